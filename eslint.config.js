@@ -1,0 +1,85 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// A layer may import only the layers that follow it.
+const LAYERS = ['bootstrap', 'app', 'components', 'hooks', 'store', 'services', 'utils'];
+const LEAF_DIRECTORIES = ['theme', 'i18n'];
+const PRODUCTION_DIRECTORIES = [...LAYERS, ...LEAF_DIRECTORIES, 'device'];
+const PRODUCTION_FILES = ['index.js', `{${PRODUCTION_DIRECTORIES}}/**/*.js`];
+const TEST_FILES = ['**/*.test.js', 'test/**/*.js'];
+
+const IMPORT_ZONES = [
+  ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
+  { target: LEAF_DIRECTORIES, from: LAYERS },
+  { target: ['services', 'utils'], from: 'i18n', message: 'Take `t` as a parameter.' },
+  { target: 'components/ui', from: 'components', except: ['./ui'] },
+  { target: [...LAYERS, ...LEAF_DIRECTORIES], from: 'device', message: 'Use `useServices`.' },
+  { target: [...PRODUCTION_DIRECTORIES, 'index.js'], from: ['dev', 'test', 'e2e', 'scripts'] },
+];
+
+const BUILT_INS_MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not provide it.' }));
+
+module.exports = defineConfig([
+  { ignores: ['**/build', 'android', 'ios', '**/.expo'] },
+  expoConfig,
+  {
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+        },
+      ],
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: PRODUCTION_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+      'no-console': 'error',
+      'no-restricted-globals': ['error', 'document', 'window', 'fetch', 'XMLHttpRequest'],
+      'no-restricted-properties': ['error', ...BUILT_INS_MISSING_FROM_HERMES],
+      'no-restricted-imports': [
+        'error',
+        ...['date-fns', 'lucide-react-native', '@expo-google-fonts/inter'].map((name) => ({
+          name,
+          message: 'Import by path; the barrel adds megabytes to the bundle.',
+        })),
+      ],
+    },
+  },
+  {
+    files: ['{store,services,utils}/**/*.js'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: ['date-fns'],
+          patterns: [
+            { regex: '^@?(react|expo)\\b', message: 'These layers must run in plain Node.' },
+          ],
+        },
+      ],
+    },
+  },
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: ['**/*.config.js', '{e2e,scripts}/**/*.{js,mjs}'],
+    languageOptions: { globals: globals.node },
+  },
+]);
