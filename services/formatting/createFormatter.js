@@ -1,0 +1,110 @@
+import { addDaysToDate, getWeekday, splitDateString } from '../../utils/dates';
+import { addMinutesToTime, splitMinutes, toMinuteOfDay } from '../../utils/times';
+
+const HOURS_PER_PERIOD = 12;
+
+function createDateFormatter(t, locale, today) {
+  const weekdayNames = t('format.weekdays', { returnObjects: true });
+  const monthNames = t('format.months', { returnObjects: true });
+  const currentYear = splitDateString(today).year;
+  const relativeNames = {
+    [addDaysToDate(today, -1)]: t('format.yesterday'),
+    [today]: t('format.today'),
+    [addDaysToDate(today, 1)]: t('format.tomorrow'),
+  };
+
+  const formatWeekday = (weekday, width = 'long') => weekdayNames[width][weekday - 1];
+  const formatMonthName = (date, width = 'long') =>
+    monthNames[width][splitDateString(date).month - 1];
+
+  function formatParts(date, { width = 'short', hasWeekday = true, isYearForced = false }) {
+    const { year, day } = splitDateString(date);
+    const monthName = formatMonthName(date, width);
+    const parts = [locale.isMonthFirst ? `${monthName} ${day}` : `${day} ${monthName}`];
+    if (hasWeekday) parts.unshift(formatWeekday(getWeekday(date), width));
+    if (isYearForced || year !== currentYear) parts.push(year);
+    return parts.join(locale.isMonthFirst ? ', ' : ' ');
+  }
+
+  const formatDate = (date) => formatParts(date, {});
+  const formatDayAndMonth = (date) => formatParts(date, { hasWeekday: false });
+
+  return {
+    /** "Tuesday", "Tue" or "T" for `width` 'long', 'short' or 'narrow'. */
+    formatWeekday,
+    /** "April" or "Apr" for `width` 'long' or 'short'. */
+    formatMonthName,
+    /** "Thu 22 Apr" */
+    formatDate,
+    /** "22 Apr" */
+    formatDayAndMonth,
+    /** "Thu 22 Apr 2027" */
+    formatDateWithYear: (date) => formatParts(date, { isYearForced: true }),
+    /** "Thursday 22 April" */
+    formatLongDate: (date) => formatParts(date, { width: 'long' }),
+    /** "Yesterday", "Today", "Tomorrow" or "Thu 22 Apr" */
+    formatRelativeDate: (date) => relativeNames[date] ?? formatDate(date),
+    /** "April 2027" */
+    formatMonthAndYear: (date) => `${formatMonthName(date)} ${splitDateString(date).year}`,
+    /** "12 Apr – 18 Apr", or "Mon 12 Apr" for a single day. */
+    formatDateRange: (startDate, endDate) =>
+      startDate === endDate
+        ? formatDate(startDate)
+        : `${formatDayAndMonth(startDate)} – ${formatDayAndMonth(endDate)}`,
+  };
+}
+
+function createTimeFormatter(t, locale) {
+  const periodNames = t('format.dayPeriods', { returnObjects: true });
+
+  function formatTime(time) {
+    if (locale.uses24HourClock) return time;
+    const { hours } = splitMinutes(toMinuteOfDay(time));
+    const periodName = hours < HOURS_PER_PERIOD ? periodNames.am : periodNames.pm;
+    return `${hours % HOURS_PER_PERIOD || HOURS_PER_PERIOD}:${time.slice(3)} ${periodName}`;
+  }
+
+  function formatTimeRange(startTime, minutes) {
+    const start = formatTime(startTime);
+    const end = formatTime(addMinutesToTime(startTime, minutes));
+    const [startDigits, startPeriod] = start.split(' ');
+    const [, endPeriod] = end.split(' ');
+    return `${startPeriod === endPeriod ? startDigits : start}–${end}`;
+  }
+
+  function formatDuration(totalMinutes) {
+    const { hours, minutes } = splitMinutes(totalMinutes);
+    if (hours === 0) return t('format.minutes', { minutes });
+    if (minutes === 0) return t('format.hours', { hours });
+    return t('format.hoursAndMinutes', { hours, minutes });
+  }
+
+  return {
+    /** "16:55" or "4:55 pm" */
+    formatTime,
+    /** "16:55–17:40" or "4:55–5:40 pm" */
+    formatTimeRange,
+    /** "45 min", "2 h" or "1 h 45 min" */
+    formatDuration,
+  };
+}
+
+/**
+ * Returns the functions that turn stored dates, times and durations into the learner's text.
+ * `locale` is `{ uses24HourClock, isMonthFirst, firstWeekday, regionCode }`. A date outside the
+ * year of `today` shows its year.
+ */
+export function createFormatter({ t, locale, today }) {
+  return {
+    locale,
+    ...createDateFormatter(t, locale, today),
+    ...createTimeFormatter(t, locale),
+    /** "Maths, Biology and French" */
+    formatList: (items) =>
+      items.length < 2
+        ? items.join('')
+        : t('format.list', { leading: items.slice(0, -1).join(', '), last: items.at(-1) }),
+    /** "Thu 22 Apr · 09:00 · Main hall"; absent parts are omitted. */
+    formatDetails: (parts) => parts.filter(Boolean).join(' · '),
+  };
+}

@@ -1,0 +1,54 @@
+import { AMERICAN_LOCALE } from '../../dev/standIns/createFakeSystem';
+import { TODAY } from '../../test/builders';
+import { formatter, t } from '../../test/textContext';
+import { createFormatter } from './createFormatter';
+
+const americanFormatter = createFormatter({ t, locale: AMERICAN_LOCALE, today: TODAY });
+
+it('omits the current year', () => {
+  expect(formatter.formatDate('2027-04-22')).toBe('Thu 22 Apr');
+});
+
+it('shows any other year', () => {
+  expect(formatter.formatDate('2028-01-10')).toBe('Mon 10 Jan 2028');
+});
+
+it('puts the month first when the locale does', () => {
+  expect(americanFormatter.formatLongDate('2028-01-10')).toBe('Monday, January 10, 2028');
+});
+
+it.each([
+  ['2027-04-12', 'Yesterday'],
+  ['2027-04-13', 'Today'],
+  ['2027-04-14', 'Tomorrow'],
+  ['2027-04-15', 'Thu 15 Apr'],
+])('names %s relative to today as %s', (date, expected) => {
+  expect(formatter.formatRelativeDate(date)).toBe(expected);
+});
+
+it.each([
+  ['00:05', '12:05 am'],
+  ['12:00', '12:00 pm'],
+  ['16:55', '4:55 pm'],
+])('shows %s on a 12-hour clock as %s', (time, expected) => {
+  expect(americanFormatter.formatTime(time)).toBe(expected);
+});
+
+it.each([
+  ['16:55', '4:55–5:40 pm'],
+  ['11:30', '11:30 am–12:15 pm'],
+])('names each day period once in the range from %s', (startTime, expected) => {
+  expect(americanFormatter.formatTimeRange(startTime, 45)).toBe(expected);
+});
+
+it.each([
+  [0, '0 min'],
+  [120, '2 h'],
+  [105, '1 h 45 min'],
+])('shows %i minutes as %s', (minutes, expected) => {
+  expect(formatter.formatDuration(minutes)).toBe(expected);
+});
+
+it('joins a list with commas and a final "and"', () => {
+  expect(formatter.formatList(['Maths', 'Art', 'R&D'])).toBe('Maths, Art and R&D');
+});

@@ -1,0 +1,19 @@
+/** Returns a Map from each `getKey(item)` to its items, both in first-seen order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function sumBy(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+export function pickKeys(object, keys) {
+  return Object.fromEntries(keys.map((key) => [key, object[key]]));
+}

@@ -1,0 +1,43 @@
+// The secure variant needs `crypto.getRandomValues`, which Hermes lacks.
+import { nanoid } from 'nanoid/non-secure';
+
+import { sumBy } from './collections';
+
+const ID_LENGTH = 12;
+
+export function createId() {
+  return nanoid(ID_LENGTH);
+}
+
+export function findById(records, id) {
+  return records.find((record) => record.id === id);
+}
+
+export function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+/** Replaces the record with the same id, or appends `record`. Others keep their identity. */
+export function upsertRecord(records, record) {
+  if (!findById(records, record.id)) return [...records, record];
+  return records.map((current) => (current.id === record.id ? record : current));
+}
+
+/** Totals the `minutes` of sessions or logs. */
+export function sumMinutes(records) {
+  return sumBy(records, (record) => record.minutes);
+}
+
+function compareStrings(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** Returns a copy sorted by `date`, then `startTime`. A record with no time leads its day. */
+export function sortByStart(records) {
+  return [...records].sort(
+    (first, second) =>
+      compareStrings(first.date, second.date) ||
+      compareStrings(first.startTime ?? '', second.startTime ?? ''),
+  );
+}

@@ -1,0 +1,8 @@
+export function padTwoDigits(number) {
+  return number < 10 ? `0${number}` : `${number}`;
+}
+
+/** Counts Unicode code points, which is the unit of every text limit. */
+export function countCharacters(text) {
+  return Array.from(text).length;
+}
