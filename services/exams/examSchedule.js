@@ -1,0 +1,33 @@
+import { sortByStart } from '../../utils/records';
+import { toMinuteOfDay } from '../../utils/times';
+
+const ASSUMED_EXAM_MINUTES = 60;
+
+/** Returns the exams of one subject in date order. */
+export function getSubjectExams(exams, subjectId) {
+  return sortByStart(exams.filter((exam) => exam.subjectId === subjectId));
+}
+
+/** Returns the latest date in `exams`, or null when there are none. */
+export function getLastExamDate(exams) {
+  return sortByStart(exams).at(-1)?.date ?? null;
+}
+
+/** Returns the minutes of its day that `exam` takes, or null when it has no start time. */
+export function getExamInterval(exam) {
+  if (!exam.startTime) return null;
+  const startMinute = toMinuteOfDay(exam.startTime);
+  return { startMinute, endMinute: startMinute + (exam.durationMin ?? ASSUMED_EXAM_MINUTES) };
+}
+
+/** Returns true until `exam` ends. An exam with no start time lasts its whole day. */
+export function isExamUpcoming(exam, wallClock) {
+  if (exam.date !== wallClock.date) return exam.date > wallClock.date;
+  const interval = getExamInterval(exam);
+  return interval === null || interval.endMinute > wallClock.minuteOfDay;
+}
+
+/** Returns the earliest of `exams` that has not ended at `wallClock`, or null. */
+export function findNextExam(exams, wallClock) {
+  return sortByStart(exams).find((exam) => isExamUpcoming(exam, wallClock)) ?? null;
+}

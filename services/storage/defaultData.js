@@ -1,0 +1,30 @@
+import { toDateString } from '../../utils/dates';
+
+/** Returns every collection as it stands in a fresh install. */
+export function createDefaultData(now) {
+  return {
+    subjects: [],
+    exams: [],
+    availabilitySlots: [],
+    availabilityExceptions: [],
+    availabilityOverrides: [],
+    sessions: [],
+    logs: [],
+    timer: null,
+    planSettings: {
+      planStart: toDateString(now),
+      maxDailyMin: 180,
+      breakMin: 10,
+      generatedAt: null,
+      strategy: null,
+      inputHash: null,
+    },
+    appSettings: {
+      remindersOn: false,
+      reminderMode: 'daily',
+      reminderTime: '08:00',
+      theme: 'system',
+      onboardingCompleted: false,
+    },
+  };
+}

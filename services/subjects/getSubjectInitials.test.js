@@ -1,0 +1,16 @@
+import { getSubjectInitials } from './getSubjectInitials';
+
+it.each([
+  ['Maths', 'Ma'],
+  ['further maths', 'FM'],
+  ['Art & Design', 'AD'],
+  ['Physics 2', 'Ph'],
+  ['X', 'X'],
+  ['Физика', 'Фи'],
+  ['高等数学', '高'],
+  ['E\u0301conomie', 'E\u0301c'],
+  ['👩‍🔬 Chemistry', '👩‍🔬'],
+  ['🇫🇷 French', '🇫🇷'],
+])('abbreviates %s to %s', (name, expected) => {
+  expect(getSubjectInitials(name)).toBe(expected);
+});

@@ -1,0 +1,23 @@
+/** Highest first. */
+export const PRIORITIES = ['high', 'medium', 'low'];
+
+/**
+ * Sets each `sortIndex` to the subject's array index. The store keeps `subjects` in this order.
+ * A subject whose index is unchanged keeps its identity.
+ */
+export function reindexSubjects(subjects) {
+  return subjects.map((subject, sortIndex) =>
+    subject.sortIndex === sortIndex ? subject : { ...subject, sortIndex },
+  );
+}
+
+/** Inserts or moves `subject` to follow the last subject of the same or a higher priority. */
+export function insertByPriority(subjects, subject) {
+  const priorityRank = PRIORITIES.indexOf(subject.priority);
+  const orderedSubjects = subjects.filter(({ id }) => id !== subject.id);
+  const precedingIndex = orderedSubjects.findLastIndex(
+    ({ priority }) => PRIORITIES.indexOf(priority) <= priorityRank,
+  );
+  orderedSubjects.splice(precedingIndex + 1, 0, subject);
+  return reindexSubjects(orderedSubjects);
+}

@@ -1,0 +1,29 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createAvailabilitySlice } from './availabilitySlice';
+import { createChangeSlice } from './changeSlice';
+import { createImportSlice } from './importSlice';
+import { createPlanSlice } from './planSlice';
+import { createSessionSlice } from './sessionSlice';
+import { createSettingsSlice } from './settingsSlice';
+import { createStorageSlice } from './storageSlice';
+import { createSubjectSlice } from './subjectSlice';
+import { createTimerSlice } from './timerSlice';
+
+/** Builds the store on `services`. Its collections hold defaults until `loadData` resolves. */
+export function createAppStore(services) {
+  return createStore((set, get, store) => {
+    const sliceContext = { set, get, store, services };
+    return {
+      ...createStorageSlice(sliceContext),
+      ...createChangeSlice(sliceContext),
+      ...createSubjectSlice(sliceContext),
+      ...createImportSlice(sliceContext),
+      ...createAvailabilitySlice(sliceContext),
+      ...createPlanSlice(sliceContext),
+      ...createSessionSlice(sliceContext),
+      ...createTimerSlice(sliceContext),
+      ...createSettingsSlice(sliceContext),
+    };
+  });
+}
