@@ -1,0 +1,26 @@
+import { AppStack } from '../components/navigation/AppStack';
+import { RecoveryScreen } from '../components/recovery/RecoveryScreen';
+import { useAppStore } from '../hooks/useAppStore';
+import { useToastLifecycle } from '../hooks/useToastLifecycle';
+
+export { CrashScreen as ErrorBoundary } from '../components/recovery/CrashScreen';
+
+// Keeps the tabs beneath a screen opened by a link, so that Back has a destination.
+export const unstable_settings = { anchor: '(tabs)' };
+
+// A component of its own, so that a toast does not re-render the navigator.
+function ToastLifecycle() {
+  useToastLifecycle();
+  return null;
+}
+
+export default function RootLayout() {
+  const loadStatus = useAppStore((state) => state.loadStatus);
+
+  return (
+    <>
+      {loadStatus === 'ready' ? <AppStack /> : <RecoveryScreen loadStatus={loadStatus} />}
+      <ToastLifecycle />
+    </>
+  );
+}

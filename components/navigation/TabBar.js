@@ -1,0 +1,95 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Settings from 'lucide-react-native/icons/settings';
+import Timer from 'lucide-react-native/icons/timer';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+const TABS_BY_ROUTE = {
+  index: { labelKey: 'tabs.plan', icon: CalendarDays },
+  subjects: { labelKey: 'tabs.subjects', icon: LibraryBig },
+  timer: { labelKey: 'tabs.timer', icon: Timer },
+  settings: { labelKey: 'tabs.settings', icon: Settings },
+};
+
+// Four labels must share the width. On iOS a long press shows the label in full size.
+const MAX_FONT_SCALE = 1.3;
+
+function TabButton({ routeName, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { labelKey, icon } = TABS_BY_ROUTE[routeName];
+  const label = t(labelKey);
+  const color = isSelected ? 'accent' : 'textSecondary';
+
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon icon={icon} color={color} size={22} />
+      </View>
+      <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The `tabBar` of the tab navigator, whose props it takes. */
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            routeName={route.name}
+            isSelected={index === state.index}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tabs: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.sm,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  // Android drops the corner radius of a view that gains a background later, so it always has one.
+  indicator: {
+    width: 58,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  selectedIndicator: { backgroundColor: colors.accentMuted },
+}));

@@ -1,0 +1,24 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../../hooks/useScreenReader';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+
+/** Shown in place of a screen that threw while rendering. `retry` renders the app again. */
+export function CrashScreen({ retry }) {
+  const { t } = useTranslation();
+  useAnnouncement(t('crash.title'));
+
+  return (
+    <Screen footer={<Button label={t('common.tryAgain')} onPress={retry} />}>
+      <EmptyState
+        icon={TriangleAlert}
+        tone="danger"
+        title={t('crash.title')}
+        message={t('crash.message')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+
+/** Shown for a link to a route or a record that does not exist. */
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen footer={<Button label={t('notFound.action')} onPress={() => router.dismissTo('/')} />}>
+      <EmptyState icon={Signpost} title={t('notFound.title')} message={t('notFound.message')} />
+    </Screen>
+  );
+}

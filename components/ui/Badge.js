@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+/** A short status in one of the theme's tones, or on the solid `fillColor`. */
+export function Badge({ label, tone = 'neutral', fillColor, style }) {
+  const { colors, tones } = useTheme();
+  const { foreground, background } = fillColor
+    ? { foreground: colors.onFill, background: fillColor }
+    : tones[tone];
+
+  return (
+    <View style={[styles.badge, { backgroundColor: background }, style]}>
+      <AppText variant="label" style={{ color: foreground }}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,74 @@
+import X from 'lucide-react-native/icons/x';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { SheetModal } from './SheetModal';
+
+/**
+ * Every sheet and dialog. `sheet` comes from `useSheet`. `children` scroll between the title and
+ * `footer`. A sheet that opens over this one must be rendered among its `children`.
+ *
+ * `emblem` stands above the title and replaces the close button. `onRequestClose` handles the
+ * close button, the backdrop, a downward drag and Android Back.
+ */
+export function BottomSheet({
+  sheet,
+  title,
+  emblem,
+  headerAction,
+  footer,
+  onRequestClose = sheet.close,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { screenReader } = useServices();
+  const titleRef = useRef(null);
+
+  if (!sheet.isMounted) return null;
+
+  return (
+    <SheetModal
+      sheet={sheet}
+      label={title}
+      onShow={() => screenReader.focus(titleRef.current)}
+      onRequestClose={onRequestClose}
+    >
+      {emblem && <View style={styles.header}>{emblem}</View>}
+      <View style={styles.header}>
+        <AppText ref={titleRef} role="heading" variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        {headerAction}
+        {!emblem && <IconButton icon={X} label={t('common.close')} onPress={onRequestClose} />}
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </SheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: 10,
+  },
+  title: { flex: 1 },
+  scrollView: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingVertical: 2 },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
+});

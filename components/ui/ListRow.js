@@ -1,0 +1,82 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/**
+ * A row of a card. With `onPress` it is one control and takes Touchable's props.
+ *
+ * - `leading` and `trailing` are decorations at its two ends.
+ * - `status` is a badge or a value; in a compact layout it moves beneath the text.
+ * - `controls` are further controls, placed beside the row so that none is nested in another.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  label = [title, subtitle].filter(Boolean).join(', '),
+  leading,
+  status,
+  trailing,
+  hasChevron = false,
+  controls,
+  style,
+  ...touchableProps
+}) {
+  const isCompactLayout = useIsCompactLayout();
+  const contentStyle = [styles.content, controls && styles.contentBeforeControls];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+        {isCompactLayout && status && <View style={styles.stackedStatus}>{status}</View>}
+      </View>
+      {!isCompactLayout && status}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, style]}>
+      {touchableProps.onPress ? (
+        <Touchable label={label} style={contentStyle} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {controls}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.card,
+  },
+  contentBeforeControls: { paddingRight: 0 },
+  text: { flex: 1, gap: 1 },
+  stackedStatus: { flexDirection: 'row', marginTop: SPACING.xs },
+});

@@ -1,0 +1,76 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const TONE_ICONS = {
+  neutral: Info,
+  accent: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+/**
+ * A tinted message. With `onPress` the whole notice is one button, and `actionLabel` shows what
+ * it does. Pass `label` when `message` is not a plain string.
+ */
+export function Notice({
+  tone = 'accent',
+  icon = TONE_ICONS[tone],
+  title,
+  message,
+  actionLabel,
+  label = [title, message, actionLabel].filter(Boolean).join(', '),
+  onPress,
+  style,
+}) {
+  const { foreground, background } = useTheme().tones[tone];
+  const textColor = { color: foreground };
+  const Container = onPress ? Touchable : View;
+  const containerProps = onPress ? { label, onPress } : { accessible: true };
+
+  return (
+    <Container {...containerProps} style={[styles.notice, { backgroundColor: background }, style]}>
+      <Icon icon={icon} color={foreground} size={18} />
+      <View style={styles.text}>
+        {Boolean(title) && (
+          <AppText variant="noteStrong" style={textColor}>
+            {title}
+          </AppText>
+        )}
+        {Boolean(message) && (
+          <AppText variant="note" style={textColor}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {Boolean(actionLabel) && (
+        <AppText variant="noteStrong" style={[styles.action, textColor]}>
+          {actionLabel}
+        </AppText>
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  text: { flex: 1 },
+  action: { maxWidth: '40%', textDecorationLine: 'underline' },
+});

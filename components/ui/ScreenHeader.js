@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+/** The large title of a tab. `children` are its actions. */
+export function TabHeader({ title, children }) {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="screenTitle" style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+/** The back button and title of a pushed screen. `children` are its actions. */
+export function StackHeader({ title, children }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('common.back')}
+        onPress={router.back}
+        style={styles.backButton}
+      />
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: 6,
+    paddingBottom: SPACING.md,
+  },
+  backButton: { marginRight: SPACING.xs },
+  title: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useAppStore } from '../../hooks/useAppStore';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { TextButton } from './TextButton';
+
+/** Shows the store's toast, in inverted colours. `useToastLifecycle` announces and dismisses it. */
+export function Toast() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const toast = useAppStore((state) => state.toast);
+  const showToast = useAppStore((state) => state.showToast);
+  const dismissToast = useAppStore((state) => state.dismissToast);
+  const undoLastChange = useAppStore((state) => state.undoLastChange);
+
+  if (!toast) return null;
+
+  function undoChange() {
+    undoLastChange();
+    showToast(t('common.undone'));
+  }
+
+  return (
+    <View style={styles.toast}>
+      <AppText variant="note" color="background" style={styles.message}>
+        {toast.message}
+      </AppText>
+      {toast.hasUndo && (
+        <TextButton label={t('common.undo')} color="accentInverse" onPress={undoChange} />
+      )}
+      <IconButton
+        icon={X}
+        variant="plain"
+        color="background"
+        label={t('common.dismiss')}
+        onPress={dismissToast}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    bottom: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: 2,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.text,
+  },
+  message: { flex: 1, paddingVertical: 10, paddingRight: SPACING.xs },
+}));

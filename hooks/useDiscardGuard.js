@@ -1,0 +1,30 @@
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useSheet } from './useSheet';
+
+/**
+ * Asks before a screen with `hasChanges` is left. Render `<DiscardSheet sheet={discardSheet} />`.
+ * `commitAndLeave(commit)` runs `commit` at most once, then goes back without asking.
+ */
+export function useDiscardGuard(hasChanges) {
+  const navigation = useNavigation();
+  const discardSheet = useSheet();
+  const isCommittedRef = useRef(false);
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    const leaveScreen = () => navigation.dispatch(data.action);
+    if (isCommittedRef.current) leaveScreen();
+    else discardSheet.open({ onDiscard: leaveScreen });
+  });
+
+  function commitAndLeave(commit) {
+    if (isCommittedRef.current) return;
+    isCommittedRef.current = true;
+    commit();
+    router.back();
+  }
+
+  return { discardSheet, commitAndLeave };
+}

@@ -1,0 +1,67 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useLastPressedRef } from './useScreenReader';
+import { useServices } from './useServices';
+
+/**
+ * Controls one `BottomSheet`.
+ *
+ * - `open(payload)` shows it; `payload` stays readable while it closes.
+ * - `close(onClosed)` hides it, then calls `onClosed`. Navigate, print, share or open the next
+ *   sheet only from there, because iOS presents nothing while a modal is closing.
+ * - `isMounted` is true until it has closed. Render a sheet that holds state only while it is.
+ *
+ * `open` and `close` keep their identity across renders.
+ */
+export function useSheet() {
+  const { screenReader } = useServices();
+  const lastPressedRef = useLastPressedRef();
+  const [phase, setPhase] = useState('closed');
+  const [payload, setPayload] = useState(null);
+  const openerRef = useRef(null);
+  const onClosedRef = useRef(null);
+
+  const open = useCallback(
+    (nextPayload = null) => {
+      Keyboard.dismiss();
+      openerRef.current = lastPressedRef.current;
+      setPayload(nextPayload);
+      setPhase('open');
+    },
+    [lastPressedRef],
+  );
+
+  const close = useCallback((onClosed) => {
+    if (onClosed) onClosedRef.current = onClosed;
+    setPhase('closing');
+  }, []);
+
+  const finishClosing = useCallback(() => setPhase('closed'), []);
+
+  useEffect(() => {
+    if (phase !== 'closed') return;
+    const opener = openerRef.current;
+    const onClosed = onClosedRef.current;
+    openerRef.current = null;
+    onClosedRef.current = null;
+
+    if (opener) {
+      lastPressedRef.current = opener;
+      if (opener.current) screenReader.focus(opener.current);
+    }
+    onClosed?.();
+  }, [phase, lastPressedRef, screenReader]);
+
+  return useMemo(
+    () => ({
+      isOpen: phase === 'open',
+      isMounted: phase !== 'closed',
+      payload,
+      open,
+      close,
+      finishClosing,
+    }),
+    [phase, payload, open, close, finishClosing],
+  );
+}
