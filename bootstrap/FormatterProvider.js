@@ -1,0 +1,29 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
+
+import { FormatterContext } from '../hooks/useFormatter';
+import { useToday } from '../hooks/useNow';
+import { useServices } from '../hooks/useServices';
+import { createFormatter } from '../services/formatting/createFormatter';
+
+export function FormatterProvider({ children }) {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const today = useToday();
+  const [locale, setLocale] = useState(system.getLocale);
+
+  // Android does not restart the app when the region or the clock format changes.
+  useEffect(
+    () =>
+      system.subscribeToForeground(() => {
+        const nextLocale = system.getLocale();
+        setLocale((current) => (shallow(current, nextLocale) ? current : nextLocale));
+      }),
+    [system],
+  );
+
+  const formatter = useMemo(() => createFormatter({ t, locale, today }), [t, locale, today]);
+
+  return <FormatterContext value={formatter}>{children}</FormatterContext>;
+}

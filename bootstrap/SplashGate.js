@@ -1,0 +1,37 @@
+import { BebasNeue_400Regular } from '@expo-google-fonts/bebas-neue/400Regular';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { useAppStore } from '../hooks/useAppStore';
+
+const FONT_ASSETS = {
+  BebasNeue_400Regular,
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+};
+
+/** Loads the fonts and the stored data, and keeps the splash screen up until both settle. */
+export function SplashGate({ children }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isDataLoading = useAppStore((state) => state.loadStatus === 'loading');
+  const loadData = useAppStore((state) => state.loadData);
+  // With `fontError` the app still opens, in the system font.
+  const isReady = (areFontsLoaded || fontError !== null) && !isDataLoading;
+
+  useEffect(() => {
+    if (isDataLoading) loadData();
+  }, [isDataLoading, loadData]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return isReady ? children : null;
+}

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { createAppStore } from '../store/createAppStore';
+import { AppProviders } from './AppProviders';
+import { AppRouter } from './AppRouter';
+
+/** Starts the app on `services`, the adapters through which it reaches the platform. */
+export function registerApp(services) {
+  SplashScreen.preventAutoHideAsync();
+  const store = createAppStore(services);
+
+  registerRootComponent(function App() {
+    return (
+      <AppProviders services={services} store={store}>
+        <AppRouter />
+      </AppProviders>
+    );
+  });
+}

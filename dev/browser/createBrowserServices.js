@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { GridTimePicker } from '../standIns/GridTimePicker';
+import { browserFiles } from './browserFiles';
+import { browserPrinter } from './browserPrinter';
+import { createBrowserScreenReader } from './browserScreenReader';
+import { browserSystem } from './browserSystem';
+
+/** Returns stand-ins for what a browser lacks. AsyncStorage itself uses `localStorage` there. */
+export function createBrowserServices() {
+  return {
+    files: browserFiles,
+    printer: browserPrinter,
+    screenReader: createBrowserScreenReader(),
+    storage: AsyncStorage,
+    system: browserSystem,
+    TimePicker: GridTimePicker,
+  };
+}

@@ -1,0 +1,80 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+import { BottomSheet } from '../components/ui/BottomSheet';
+import { Button } from '../components/ui/Button';
+import { useFormatter } from '../hooks/useFormatter';
+import { useTheme } from '../hooks/useTheme';
+import { toInstant, toTimeString, toWallClock } from '../utils/times';
+
+// The pickers work on Dates. No clock change falls on this day, so every time of day exists.
+const REFERENCE_DATE = '2024-01-15';
+
+function toPickerValue(time) {
+  return toInstant(REFERENCE_DATE, time);
+}
+
+function fromPickerValue(pickerValue) {
+  return toTimeString(toWallClock(pickerValue).minuteOfDay);
+}
+
+function IosTimePicker({ sheet, title, value, onSelect }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const [pickerValue, setPickerValue] = useState(() => toPickerValue(value));
+
+  function confirmTime() {
+    onSelect(fromPickerValue(pickerValue));
+    sheet.close();
+  }
+
+  return (
+    <BottomSheet
+      sheet={sheet}
+      title={title}
+      footer={<Button label={t('common.done')} onPress={confirmTime} />}
+    >
+      <DateTimePicker
+        mode="time"
+        display="spinner"
+        themeVariant={theme.name}
+        value={pickerValue}
+        onValueChange={(_event, nextValue) => setPickerValue(nextValue)}
+        style={styles.spinner}
+      />
+    </BottomSheet>
+  );
+}
+
+function AndroidTimePicker({ sheet, value, onSelect }) {
+  const { locale } = useFormatter();
+
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      is24Hour: locale.uses24HourClock,
+      value: toPickerValue(value),
+      onValueChange(_event, pickerValue) {
+        onSelect(fromPickerValue(pickerValue));
+        sheet.finishClosing();
+      },
+      onDismiss: sheet.finishClosing,
+      onError: sheet.finishClosing,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+  }, []);
+
+  return null;
+}
+
+/** The phone's own time picker. Mount it while `sheet.isMounted`; times are `HH:mm`. */
+export const TimePicker = Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker;
+
+const styles = StyleSheet.create({
+  spinner: { alignSelf: 'center' },
+});

@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { files } from './files';
+import { installRandomUuid } from './installRandomUuid';
+import { printer } from './printer';
+import { createScreenReader } from './screenReader';
+import { system } from './system';
+import { TimePicker } from './TimePicker';
+
+/** Returns the adapters of a phone, after installing the built-ins that Hermes lacks. */
+export function createDeviceServices() {
+  installRandomUuid();
+
+  return {
+    files,
+    printer,
+    screenReader: createScreenReader(),
+    storage: AsyncStorage,
+    system,
+    TimePicker,
+  };
+}

@@ -1,0 +1,45 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState, Appearance, Linking } from 'react-native';
+
+const ISO_MONDAY = 1;
+const ISO_SUNDAY = 7;
+
+/** expo-localization numbers Sunday as 1 and Saturday as 7. */
+function toIsoWeekday(localizationWeekday) {
+  return localizationWeekday === 1 ? ISO_SUNDAY : localizationWeekday - 1;
+}
+
+function isMonthFirstIn(languageTag) {
+  const dateFormat = new Intl.DateTimeFormat(languageTag, { month: 'numeric', day: 'numeric' });
+  const november22 = dateFormat.format(new Date(2000, 10, 22, 12));
+  return november22.indexOf('11') < november22.indexOf('22');
+}
+
+/** The phone's settings and the app's life cycle. */
+export const system = {
+  getLocale() {
+    const [{ languageTag, regionCode }] = getLocales();
+    const [{ uses24hourClock, firstWeekday }] = getCalendars();
+    return {
+      uses24HourClock: uses24hourClock ?? true,
+      isMonthFirst: isMonthFirstIn(languageTag),
+      firstWeekday: firstWeekday ? toIsoWeekday(firstWeekday) : ISO_MONDAY,
+      regionCode,
+    };
+  },
+
+  /** Calls `listener` on each return to the foreground. Returns the function that unsubscribes. */
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+
+  /** Makes the keyboard and the system's pickers follow the app's theme setting. */
+  applyTheme(themeSetting) {
+    Appearance.setColorScheme(themeSetting === 'system' ? 'unspecified' : themeSetting);
+  },
+
+  openAppSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,29 @@
+import { expect, test } from '@playwright/test';
+
+import { FORMAT_VERSION_KEY, getCollectionKey } from '../../services/storage/storageKeys';
+import { captureScreen } from '../support/captureScreen';
+import { openApp } from '../support/openApp';
+import { tapButton } from '../support/userActions';
+
+test('unreadable data', async ({ page }) => {
+  await openApp(page, { storageEntries: [[getCollectionKey('exams'), '[{"id":']] });
+  await expect(page.getByText('Runup can’t open your data')).toBeVisible();
+  await captureScreen(page, 'recovery-unreadable');
+
+  await tapButton(page, /^Start afresh/);
+  await expect(page.getByText('Delete everything and start afresh?')).toBeVisible();
+  await captureScreen(page, 'recovery-start-afresh');
+});
+
+test('data from a newer version', async ({ page }) => {
+  await openApp(page, { storageEntries: [[FORMAT_VERSION_KEY, '2']] });
+  await tapButton(page, 'Try again');
+  await expect(page.getByText('Your data still can’t be opened')).toBeVisible();
+  await captureScreen(page, 'recovery-newer-format');
+});
+
+test('unknown link', async ({ page }) => {
+  await openApp(page, { path: '/unknown' });
+  await expect(page.getByText('This page isn’t here')).toBeVisible();
+  await captureScreen(page, 'recovery-not-found');
+});

@@ -1,0 +1,4 @@
+import { registerApp } from './bootstrap/registerApp';
+import { createDeviceServices } from './device/createDeviceServices';
+
+registerApp(createDeviceServices());

@@ -1,0 +1,58 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { MOTION_DURATION_MS } from '../theme/tokens';
+import { advanceTime } from './renderApp';
+
+/** Returns the queries for what a finger can reach: the top sheet if one is open, else the screen. */
+export function getTopLayer() {
+  const topModal = screen.queryAllByTestId('modal').at(-1);
+  return topModal ? within(topModal) : screen;
+}
+
+/** Lets writes finish and sheets close, including one that closes after the sheet above it. */
+export async function settleUi() {
+  await advanceTime(0);
+  const openSheetCount = screen.queryAllByTestId('modal').length;
+  for (let index = 0; index < openSheetCount; index += 1) await advanceTime(MOTION_DURATION_MS);
+}
+
+/** Presses the reachable control with `role` and the accessible `name`, a string or a RegExp. */
+export async function pressControl(role, name) {
+  fireEvent.press(getTopLayer().getByRole(role, { name }));
+  await settleUi();
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export function openTab(name) {
+  return pressControl('tab', name);
+}
+
+export async function enterText(label, text) {
+  fireEvent.changeText(getTopLayer().getByLabelText(label), text);
+  await settleUi();
+}
+
+/** Opens the time field named `label` and picks `time`, whose minutes are a multiple of 5. */
+export async function pickTime(label, time) {
+  const [hour, minute] = time.split(':');
+  await pressButton(new RegExp(`^${label}, `));
+  await pressControl('radio', `Hour ${hour}`);
+  await pressControl('radio', `Minute ${minute}`);
+  await pressButton('Done');
+}
+
+/** Opens the date field named `label`, pages on `monthCount` months and presses `dayName`. */
+export async function pickDate(label, dayName, { monthCount = 0 } = {}) {
+  await pressButton(new RegExp(`^${label}, `));
+  for (let index = 0; index < monthCount; index += 1) await pressButton('Next month');
+  await pressButton(dayName);
+}
+
+/** Sends Android Back to the top sheet, as the system does while a modal is open. */
+export async function requestSheetClose() {
+  fireEvent(screen.getAllByTestId('modal').at(-1), 'requestClose');
+  await settleUi();
+}
