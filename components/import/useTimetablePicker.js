@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { setIncomingFile } from '../../store/incomingFileStore';
+
+/** Returns the function that opens the picker, then the import screen unless it was cancelled. */
+export function useTimetablePicker() {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const showToast = useAppStore((state) => state.showToast);
+
+  return async function pickTimetable() {
+    try {
+      const pickedFile = await files.pickFile();
+      if (!pickedFile) return;
+      setIncomingFile({ pickedFile });
+      router.navigate('/import');
+    } catch {
+      showToast(t('import.pickerFailed'));
+    }
+  };
+}
