@@ -1,0 +1,76 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { parseBackup } from '../../services/backup/parseBackup';
+import { SPACING } from '../../theme/tokens';
+import { toTimeString, toWallClock } from '../../utils/times';
+import { navigateToTab } from '../navigation/navigateToTab';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { BackupContents } from './BackupContents';
+import { RestoreErrorSheet } from './RestoreErrorSheet';
+
+function BackupSummary({ fileName, backup }) {
+  const { t } = useTranslation();
+  const { formatDateWithYear, formatTime } = useFormatter();
+  const { date, minuteOfDay } = toWallClock(backup.createdAt);
+
+  return (
+    <Card style={styles.summary}>
+      <View>
+        <AppText variant="bodyStrong">{fileName}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('backup.createdAt', {
+            date: formatDateWithYear(date),
+            time: formatTime(toTimeString(minuteOfDay)),
+          })}
+        </AppText>
+      </View>
+      <BackupContents data={backup.data} />
+    </Card>
+  );
+}
+
+/** Validates a backup, shows its contents and asks to restore. Open with `{ fileName, text }`. */
+export function RestoreSheet({ sheet }) {
+  const { t } = useTranslation();
+  const restoreData = useAppStore((state) => state.restoreData);
+  const showToast = useAppStore((state) => state.showToast);
+  const { fileName, text } = sheet.payload;
+  const backup = useMemo(() => parseBackup(text), [text]);
+
+  if (backup.status !== 'valid') return <RestoreErrorSheet sheet={sheet} status={backup.status} />;
+
+  async function confirmRestore() {
+    try {
+      await restoreData(backup.data);
+    } catch {
+      showToast(t('backup.restoreFailed'));
+      return;
+    }
+    navigateToTab('/');
+    showToast(t('backup.restored'));
+  }
+
+  return (
+    <ConfirmSheet
+      sheet={sheet}
+      icon={ArchiveRestore}
+      title={t('backup.confirm.title')}
+      message={t('backup.confirm.message')}
+      confirmLabel={t('backup.confirm.action')}
+      onConfirm={confirmRestore}
+    >
+      <BackupSummary fileName={fileName} backup={backup} />
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.md },
+});
