@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+
+import { MissedSessionList } from '../components/sessions/MissedSessionList';
+import { useMissedSessions } from '../components/sessions/useMissedSessions';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { StackHeader } from '../components/ui/ScreenHeader';
+
+export default function MissedSessionsScreen() {
+  const { t } = useTranslation();
+  const missedSessions = useMissedSessions();
+  const header = <StackHeader title={t('missed.title')} />;
+
+  if (missedSessions.length === 0) {
+    return (
+      <Screen
+        header={header}
+        footer={<Button label={t('missed.emptyAction')} onPress={router.back} />}
+      >
+        <EmptyState
+          icon={CheckCheck}
+          tone="success"
+          title={t('missed.emptyTitle')}
+          message={t('missed.emptyMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <MissedSessionList missedSessions={missedSessions} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSubject } from '../../hooks/useSubject';
+import { useTheme } from '../../hooks/useTheme';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+function formatExamTime({ startTime, durationMin }, formatter) {
+  if (!startTime) return durationMin && formatter.formatDuration(durationMin);
+  return durationMin
+    ? formatter.formatTimeRange(startTime, durationMin)
+    : formatter.formatTime(startTime);
+}
+
+/** An exam as a fixed marker among the day's sessions. */
+export const ExamMarkerRow = memo(function ExamMarkerRow({ exam }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { getSubjectColor, getSubjectTint } = useTheme();
+  const subject = useSubject(exam.subjectId);
+  if (!subject) return null;
+
+  const subjectColor = getSubjectColor(subject.colour);
+  const isSubjectInTitle = exam.title.toLowerCase().includes(subject.name.toLowerCase());
+
+  return (
+    <ListRow
+      title={exam.title}
+      subtitle={formatter.formatDetails([
+        !isSubjectInTitle && subject.name,
+        formatExamTime(exam, formatter),
+        exam.location,
+      ])}
+      leading={
+        <View style={[styles.flagTile, { borderColor: subjectColor }]}>
+          <Icon icon={Flag} color={subjectColor} size={18} />
+        </View>
+      }
+      status={<Badge label={t('plan.exam')} fillColor={subjectColor} />}
+      style={{ backgroundColor: getSubjectTint(subject.colour) }}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  flagTile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    borderWidth: 2,
+  },
+});

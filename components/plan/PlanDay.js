@@ -1,0 +1,54 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { CalendarDay } from '../ui/CalendarDay';
+import { Icon } from '../ui/Icon';
+
+const MAX_DOT_COUNT = 4;
+const DOT_SIZE = 5;
+
+/** A day of the month view: a dot for each subject, and a tint and a flag for an exam. */
+export function PlanDay({ date, marking = {}, onPress }) {
+  const { t } = useTranslation();
+  const { formatLongDate } = useFormatter();
+  const { getSubjectColor, getSubjectTint } = useTheme();
+  const { selected = false, sessionCount = 0, subjectColours = [], examSubjects = [] } = marking;
+  const examColour = examSubjects[0]?.colour;
+
+  const labelParts = [
+    formatLongDate(date.dateString),
+    sessionCount > 0 && t('plan.sessionCount', { count: sessionCount }),
+    ...examSubjects.map(({ name }) => t('plan.subjectExam', { name })),
+  ];
+
+  return (
+    <CalendarDay
+      date={date.dateString}
+      label={labelParts.filter(Boolean).join(', ')}
+      isSelected={selected}
+      isEmphasized={Boolean(examColour)}
+      onPress={() => onPress(date)}
+      style={examColour && { backgroundColor: getSubjectTint(examColour) }}
+    >
+      <View style={styles.dots}>
+        {subjectColours.slice(0, MAX_DOT_COUNT).map((colour, index) => (
+          <View key={index} style={[styles.dot, { backgroundColor: getSubjectColor(colour) }]} />
+        ))}
+      </View>
+      {examColour && (
+        <View style={styles.flag}>
+          <Icon icon={Flag} color={getSubjectColor(examColour)} size={10} strokeWidth={2.5} />
+        </View>
+      )}
+    </CalendarDay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dots: { height: DOT_SIZE, flexDirection: 'row', gap: 2, marginTop: 2, marginBottom: 3 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE },
+  flag: { position: 'absolute', top: 1, right: 1 },
+});

@@ -1,0 +1,80 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useToday } from '../../hooks/useNow';
+import {
+  buildAgendaItems,
+  listEarlierDates,
+  listUpcomingDates,
+} from '../../services/sessions/agenda';
+import { SPACING } from '../../theme/tokens';
+import { TextButton } from '../ui/TextButton';
+import { AgendaList } from './AgendaList';
+import { AgendaRow } from './AgendaRow';
+import { SeasonFinishedCard } from './SeasonFinishedCard';
+import { UpNextCard } from './UpNextCard';
+
+/** Sessions and exams by date: from today onward, or the earlier days, most recent first. */
+export function PlanList({ notices, onAddSession, onEditSession }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const sessions = useAppStore((state) => state.sessions);
+  const exams = useAppStore((state) => state.exams);
+  const [isShowingEarlier, setIsShowingEarlier] = useState(false);
+
+  const records = useMemo(() => [...sessions, ...exams], [sessions, exams]);
+  const hasEarlierDays = records.some((record) => record.date < today);
+  const items = useMemo(() => {
+    const dates = isShowingEarlier
+      ? listEarlierDates(records, today)
+      : listUpcomingDates(records, today);
+    return buildAgendaItems({ dates, sessions, exams });
+  }, [isShowingEarlier, records, sessions, exams, today]);
+
+  const renderRow = useCallback(
+    (item) => <AgendaRow item={item} onEditSession={onEditSession} />,
+    [onEditSession],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {notices}
+      {!isShowingEarlier && <SeasonFinishedCard />}
+      {!isShowingEarlier && <UpNextCard />}
+      <View style={styles.actions}>
+        {(hasEarlierDays || isShowingEarlier) && (
+          <TextButton
+            icon={isShowingEarlier ? ArrowLeft : History}
+            label={t(isShowingEarlier ? 'plan.backToToday' : 'plan.earlierDays')}
+            onPress={() => setIsShowingEarlier(!isShowingEarlier)}
+          />
+        )}
+        <TextButton
+          icon={Plus}
+          label={t('plan.addSession')}
+          onPress={() => onAddSession(today)}
+          style={styles.addButton}
+        />
+      </View>
+    </View>
+  );
+
+  return <AgendaList items={items} header={header} renderRow={renderRow} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.sm,
+  },
+  addButton: { marginLeft: 'auto' },
+});

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { isExamUpcoming } from '../../services/exams/examSchedule';
+import { SPACING } from '../../theme/tokens';
+import { sumMinutes } from '../../utils/records';
+import { toWallClock } from '../../utils/times';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { StatRow } from '../ui/StatRow';
+
+/** Looks back on the season once its last exam has ended; renders nothing before then. */
+export function SeasonFinishedCard() {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const wallClock = toWallClock(useNow());
+  const exams = useAppStore((state) => state.exams);
+  const sessions = useAppStore((state) => state.sessions);
+  if (exams.length === 0 || exams.some((exam) => isExamUpcoming(exam, wallClock))) return null;
+
+  const doneSessions = sessions.filter((session) => session.status === 'done');
+  const stats = [
+    { value: exams.length, label: t('plan.finished.exams', { count: exams.length }) },
+    {
+      value: doneSessions.length,
+      label: t('plan.finished.sessions', { count: doneSessions.length }),
+    },
+    { value: formatDuration(sumMinutes(doneSessions)), label: t('plan.finished.studyTime') },
+  ];
+
+  return (
+    <>
+      <EmptyState
+        icon={PartyPopper}
+        tone="success"
+        title={t('plan.finished.title')}
+        message={t('plan.finished.message')}
+      />
+      <Card style={styles.card}>
+        <StatRow stats={stats} />
+        <Button label={t('plan.finished.action')} onPress={() => router.navigate('/subjects')} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+});

@@ -1,0 +1,75 @@
+import Check from 'lucide-react-native/icons/check';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { buildAgendaItems, listRecordDates } from '../../services/sessions/agenda';
+import { SPACING } from '../../theme/tokens';
+import { AgendaList } from '../plan/AgendaList';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { CardSegment } from '../ui/Card';
+import { Columns } from '../ui/Columns';
+import { playSuccessHaptic } from '../ui/haptics';
+import { MissedSessionRow } from './MissedSessionRow';
+
+/** Lists `missedSessions`, most recent day first, to be marked singly or together. */
+export function MissedSessionList({ missedSessions }) {
+  const { t } = useTranslation();
+  const setSessionStatus = useAppStore((state) => state.setSessionStatus);
+  const showToast = useAppStore((state) => state.showToast);
+
+  const items = useMemo(() => {
+    const dates = listRecordDates(missedSessions).reverse();
+    return buildAgendaItems({ dates, sessions: missedSessions, exams: [] });
+  }, [missedSessions]);
+
+  const markSessions = useCallback(
+    (sessions, status) => {
+      if (status === 'done') playSuccessHaptic();
+      setSessionStatus(
+        sessions.map(({ id }) => id),
+        status,
+      );
+      showToast(t(`missed.marked.${status}`, { count: sessions.length }), { hasUndo: true });
+    },
+    [setSessionStatus, showToast, t],
+  );
+
+  const renderRow = useCallback(
+    ({ record, isFirst, isLast }) => (
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        <MissedSessionRow session={record} onMark={markSessions} />
+      </CardSegment>
+    ),
+    [markSessions],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <AppText color="textSecondary">{t('missed.intro')}</AppText>
+      <Columns gap={SPACING.sm}>
+        <Button
+          icon={SkipForward}
+          variant="secondary"
+          label={t('missed.skipAll')}
+          onPress={() => markSessions(missedSessions, 'skipped')}
+        />
+        <Button
+          icon={Check}
+          variant="secondary"
+          label={t('missed.markAllDone')}
+          onPress={() => markSessions(missedSessions, 'done')}
+        />
+      </Columns>
+    </View>
+  );
+
+  return <AgendaList items={items} header={header} renderRow={renderRow} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});

@@ -1,0 +1,84 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { SESSION_MINUTES_RANGE } from '../../services/limits';
+import { doesSessionPassMidnight } from '../../services/sessions/sessionEditing';
+import { findTargetExam } from '../../services/sessions/sessionQueries';
+import { addMinutesToTime } from '../../utils/times';
+import { SubjectField } from '../subjects/SubjectField';
+import { AppText } from '../ui/AppText';
+import { Columns } from '../ui/Columns';
+import { DateField } from '../ui/DateField';
+import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Stepper } from '../ui/Stepper';
+import { TimeField } from '../ui/TimeField';
+
+const STATUSES = ['planned', 'done', 'skipped'];
+const LENGTH_STEP_MINUTES = 5;
+
+/** The session editor's controls. `onChange` receives the changed fields. */
+export function SessionFields({ session, onChange }) {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatter();
+  const exams = useAppStore((state) => state.exams);
+  const targetExam = findTargetExam(session, exams);
+  const endTime = addMinutesToTime(session.startTime, session.minutes);
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('sessionEditor.status')}
+        options={STATUSES.map((value) => ({ value, label: t(`plan.status.${value}`) }))}
+        value={session.status}
+        onChange={(status) => onChange({ status })}
+      />
+      <Field>
+        <SubjectField value={session.subjectId} onChange={(subjectId) => onChange({ subjectId })} />
+        <AppText variant="caption" color="textSecondary">
+          {targetExam
+            ? t('sessionEditor.reason', {
+                title: targetExam.title,
+                date: formatDate(targetExam.date),
+              })
+            : t('sessionEditor.noReason')}
+        </AppText>
+      </Field>
+      <Columns>
+        <DateField
+          label={t('sessionEditor.date')}
+          value={session.date}
+          onChange={(date) => onChange({ date })}
+        />
+        <TimeField
+          label={t('sessionEditor.startTime')}
+          value={session.startTime}
+          onChange={(startTime) => onChange({ startTime })}
+        />
+      </Columns>
+      <Field error={doesSessionPassMidnight(session) && t('sessionEditor.pastMidnight')}>
+        <Stepper
+          label={t('sessionEditor.length')}
+          hint={t('sessionEditor.endsAt', { time: formatTime(endTime) })}
+          value={session.minutes}
+          range={SESSION_MINUTES_RANGE}
+          step={LENGTH_STEP_MINUTES}
+          onChange={(minutes) => onChange({ minutes })}
+        />
+      </Field>
+      <Notice
+        tone={session.locked ? 'accent' : 'neutral'}
+        icon={session.locked ? Lock : LockOpen}
+        message={t(
+          session.locked ? 'sessionEditor.lockedMessage' : 'sessionEditor.unlockedMessage',
+        )}
+        actionLabel={t(session.locked ? 'sessionEditor.unlock' : 'sessionEditor.lock')}
+        onPress={() => onChange({ locked: !session.locked })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAnnouncement } from '../../hooks/useScreenReader';
+import {
+  applySessionChanges,
+  doesSessionPassMidnight,
+} from '../../services/sessions/sessionEditing';
+import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { SessionFields } from './SessionFields';
+import { useConflictMessages } from './useConflictMessages';
+
+/** The session editor. Open `sheet` with `{ session, isNew }`. */
+export function SessionSheet({ sheet }) {
+  const { session, isNew } = sheet.payload;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const saveSession = useAppStore((state) => state.saveSession);
+  const deleteSession = useAppStore((state) => state.deleteSession);
+  const showToast = useAppStore((state) => state.showToast);
+  const [draft, setDraft] = useState(session);
+  const hasChanges = !shallow(draft, session);
+  const conflictText = useConflictMessages(draft).join('\n');
+  useAnnouncement(conflictText);
+
+  function saveAndClose() {
+    if (isNew || hasChanges) {
+      saveSession(draft);
+      showToast(t('sessionEditor.saved', { date: formatDate(draft.date) }), { hasUndo: true });
+    }
+    sheet.close();
+  }
+
+  function deleteAndClose() {
+    deleteSession(session.id);
+    showToast(t('sessionEditor.deleted'), { hasUndo: true });
+    sheet.close();
+  }
+
+  return (
+    <FormSheet
+      sheet={sheet}
+      hasChanges={hasChanges}
+      title={t(isNew ? 'sessionEditor.addTitle' : 'sessionEditor.editTitle')}
+      headerAction={
+        !isNew && (
+          <IconButton
+            icon={Trash2}
+            color="danger"
+            label={t('sessionEditor.delete')}
+            onPress={deleteAndClose}
+          />
+        )
+      }
+      footer={
+        <>
+          {conflictText !== '' && <Notice tone="warning" message={conflictText} />}
+          <Button
+            label={t(conflictText ? 'sessionEditor.saveAnyway' : 'sessionEditor.save')}
+            disabled={doesSessionPassMidnight(draft)}
+            onPress={saveAndClose}
+          />
+        </>
+      }
+    >
+      <SessionFields
+        session={draft}
+        onChange={(changes) => setDraft(applySessionChanges(draft, changes))}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { findSessionConflicts } from '../../services/sessions/sessionEditing';
+import { findById } from '../../utils/records';
+
+/** Returns one message for each thing that `session` would conflict with if it were saved. */
+export function useConflictMessages(session) {
+  const { t } = useTranslation();
+  const { formatDuration, formatTime, formatTimeRange } = useFormatter();
+  const subjects = useAppStore((state) => state.subjects);
+  const sessions = useAppStore((state) => state.sessions);
+  const exams = useAppStore((state) => state.exams);
+  const planSettings = useAppStore((state) => state.planSettings);
+  const availabilityOverrides = useAppStore((state) => state.availabilityOverrides);
+
+  const conflicts = findSessionConflicts(session, {
+    sessions,
+    exams,
+    planSettings,
+    availabilityOverrides,
+  });
+  const messages = [
+    ...conflicts.exams.map(({ title, startTime }) =>
+      t('sessionEditor.overlapsExam', { title, time: formatTime(startTime) }),
+    ),
+    ...conflicts.sessions.map(({ subjectId, startTime, minutes }) =>
+      t('sessionEditor.overlapsSession', {
+        name: findById(subjects, subjectId).name,
+        timeRange: formatTimeRange(startTime, minutes),
+      }),
+    ),
+  ];
+  if (conflicts.exceededLimit) {
+    const { dayMinutes, maxDailyMin } = conflicts.exceededLimit;
+    messages.push(
+      t('sessionEditor.exceedsLimit', {
+        total: formatDuration(dayMinutes),
+        max: formatDuration(maxDailyMin),
+      }),
+    );
+  }
+  return messages;
+}

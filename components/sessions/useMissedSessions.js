@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useNow } from '../../hooks/useNow';
+import { listMissedSessions } from '../../services/sessions/sessionQueries';
+import { toWallClock } from '../../utils/times';
+
+export function useMissedSessions() {
+  const now = useNow();
+  const sessions = useAppStore((state) => state.sessions);
+  const timedSessionId = useAppStore((state) => state.timer?.sessionId);
+
+  return useMemo(
+    () => listMissedSessions(sessions, toWallClock(now), timedSessionId),
+    [sessions, now, timedSessionId],
+  );
+}

@@ -1,0 +1,99 @@
+import { getWeekday } from '../../utils/dates';
+import { createId, findById, sortByStart, sumMinutes } from '../../utils/records';
+import {
+  MINUTES_PER_DAY,
+  doIntervalsOverlap,
+  toMinuteOfDay,
+  toTimeString,
+} from '../../utils/times';
+import { findNextExam, getExamInterval } from '../exams/examSchedule';
+import { getSessionInterval } from './sessionStatus';
+
+const LOCKING_FIELDS = ['date', 'startTime', 'minutes', 'subjectId'];
+const FALLBACK_START_TIME = '16:00';
+const START_STEP_MINUTES = 5;
+
+function findOverride(availabilityOverrides, date) {
+  return availabilityOverrides.find(
+    ({ startDate, endDate }) => startDate <= date && date <= endDate,
+  );
+}
+
+function listActiveSessionsOn(sessions, date) {
+  return sessions.filter((session) => session.date === date && session.status !== 'skipped');
+}
+
+/** Applies `changes` to `session`. A new date, start time, length or subject locks it. */
+export function applySessionChanges(session, changes) {
+  const isRescheduled = LOCKING_FIELDS.some(
+    (field) => field in changes && changes[field] !== session[field],
+  );
+  return { ...session, locked: session.locked || isRescheduled, ...changes };
+}
+
+export function doesSessionPassMidnight(session) {
+  return getSessionInterval(session).endMinute > MINUTES_PER_DAY;
+}
+
+function suggestStartMinute(date, data, wallClock) {
+  const weekday = getWeekday(date);
+  const slots = findOverride(data.availabilityOverrides, date)?.slots ?? data.availabilitySlots;
+  const slotStartTimes = slots
+    .filter((slot) => slot.weekday === weekday)
+    .map((slot) => slot.startTime);
+  const sessionEndMinutes = listActiveSessionsOn(data.sessions, date).map(
+    (session) => getSessionInterval(session).endMinute + data.planSettings.breakMin,
+  );
+  const earliestMinute = Math.max(
+    toMinuteOfDay(slotStartTimes.sort()[0] ?? FALLBACK_START_TIME),
+    date === wallClock.date ? wallClock.minuteOfDay : 0,
+    ...sessionEndMinutes,
+  );
+  return Math.ceil(earliestMinute / START_STEP_MINUTES) * START_STEP_MINUTES;
+}
+
+/**
+ * Returns an unsaved, locked session on `date`. It follows the day's other sessions and belongs to
+ * the subject whose exam is next. `data` holds the store's collections, with at least one subject.
+ */
+export function createManualSession(date, data, wallClock) {
+  const nextExam = findNextExam(data.exams, { date, minuteOfDay: MINUTES_PER_DAY });
+  const subject = findById(data.subjects, nextExam?.subjectId) ?? data.subjects[0];
+  const latestStartMinute = MINUTES_PER_DAY - subject.sessionMinutes;
+
+  return {
+    id: createId(),
+    subjectId: subject.id,
+    date,
+    startTime: toTimeString(Math.min(suggestStartMinute(date, data, wallClock), latestStartMinute)),
+    minutes: subject.sessionMinutes,
+    status: 'planned',
+    locked: true,
+    notificationId: null,
+  };
+}
+
+/**
+ * Returns what saving `session` would conflict with in `data`, the store's collections.
+ * `exceededLimit` is `{ dayMinutes, maxDailyMin }` or null. Skipped sessions take no time.
+ */
+export function findSessionConflicts(session, data) {
+  if (session.status === 'skipped') return { sessions: [], exams: [], exceededLimit: null };
+
+  const interval = getSessionInterval(session);
+  const otherSessions = listActiveSessionsOn(data.sessions, session.date).filter(
+    ({ id }) => id !== session.id,
+  );
+  const timedExams = data.exams.filter((exam) => exam.date === session.date && exam.startTime);
+  const dayMinutes = sumMinutes(otherSessions) + session.minutes;
+  const { maxDailyMin } =
+    findOverride(data.availabilityOverrides, session.date) ?? data.planSettings;
+
+  return {
+    sessions: sortByStart(otherSessions).filter((other) =>
+      doIntervalsOverlap(interval, getSessionInterval(other)),
+    ),
+    exams: timedExams.filter((exam) => doIntervalsOverlap(interval, getExamInterval(exam))),
+    exceededLimit: dayMinutes > maxDailyMin ? { dayMinutes, maxDailyMin } : null,
+  };
+}
