@@ -6,7 +6,7 @@ import { useSheet } from './useSheet';
 
 /**
  * Asks before a screen with `hasChanges` is left. Render `<DiscardSheet sheet={discardSheet} />`.
- * `commitAndLeave(commit)` runs `commit` at most once, then goes back without asking.
+ * `commitAndLeave(commit, leave)` runs `commit` at most once, then leaves without asking.
  */
 export function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
@@ -19,11 +19,11 @@ export function useDiscardGuard(hasChanges) {
     else discardSheet.open({ onDiscard: leaveScreen });
   });
 
-  function commitAndLeave(commit) {
+  function commitAndLeave(commit, leave = router.back) {
     if (isCommittedRef.current) return;
     isCommittedRef.current = true;
     commit();
-    router.back();
+    leave();
   }
 
   return { discardSheet, commitAndLeave };

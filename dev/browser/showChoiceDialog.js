@@ -33,7 +33,7 @@ export function createDomElement(tagName, properties) {
  * Stands in for a system dialog. Each of `choices` is `{ label, getResult }`. Resolves to the
  * chosen one's result, or to null when the dialog is dismissed.
  */
-export function showChoiceDialog({ title, choices }) {
+export function showChoiceDialog({ title, contentElements = [], choices }) {
   return new Promise((resolve) => {
     const dialog = createDomElement('dialog', { className: 'choice-dialog', ariaLabel: title });
     const closeDialog = (result) => {
@@ -49,6 +49,7 @@ export function showChoiceDialog({ title, choices }) {
     dialog.append(
       createDomElement('style', { textContent: DIALOG_CSS }),
       createDomElement('h1', { textContent: title }),
+      ...contentElements,
       ...buttons,
     );
     document.body.append(dialog);
