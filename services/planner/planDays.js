@@ -1,0 +1,105 @@
+import { groupBy } from '../../utils/collections';
+import { WEEKDAYS, getWeekday, listDates } from '../../utils/dates';
+import { sumMinutes } from '../../utils/records';
+import { MINUTES_PER_DAY } from '../../utils/times';
+import { getExamInterval } from '../exams/examSchedule';
+import { getSessionInterval } from '../sessions/sessionStatus';
+import { padInterval, subtractInterval, toWeeklyIntervals } from './intervals';
+import { toTimelineInterval } from './timeline';
+
+const EXAM_MARGIN_MINUTES = 30;
+const START_STEP_MINUTES = 5;
+
+/** Returns `getHours(date, weekdayIndex)`. An exception beats an override, which beats the week. */
+function createHoursLookup(input) {
+  const exceptionDates = new Set((input.availabilityExceptions ?? []).map(({ date }) => date));
+  const usualWeek = {
+    weeklyIntervals: toWeeklyIntervals(input.availabilitySlots),
+    maxDailyMin: input.planSettings.maxDailyMin,
+  };
+  const overrides = (input.availabilityOverrides ?? []).map((override) => ({
+    ...override,
+    weeklyIntervals: toWeeklyIntervals(override.slots),
+  }));
+
+  return function getHours(date, weekdayIndex) {
+    const { weeklyIntervals, maxDailyMin } =
+      overrides.find(({ startDate, endDate }) => startDate <= date && date <= endDate) ?? usualWeek;
+    return {
+      intervals: exceptionDates.has(date) ? [] : weeklyIntervals[weekdayIndex],
+      maxDailyMin,
+    };
+  };
+}
+
+function getElapsedInterval({ nowMinute }) {
+  const endMinute = Math.ceil(nowMinute / START_STEP_MINUTES) * START_STEP_MINUTES;
+  return { startMinute: 0, endMinute };
+}
+
+function listExamIntervals(exams, { getDayIndex }) {
+  return exams
+    .filter((exam) => exam.startTime)
+    .map((exam) => toTimelineInterval(getExamInterval(exam), getDayIndex(exam.date)))
+    .map((interval) => padInterval(interval, EXAM_MARGIN_MINUTES));
+}
+
+function listSessionIntervals(sessions, breakMin, { getDayIndex }) {
+  return sessions
+    .map((session) => toTimelineInterval(getSessionInterval(session), getDayIndex(session.date)))
+    .map((interval) => padInterval(interval, breakMin));
+}
+
+/** Returns `subtract(intervals, dayIndex)`, which removes `busyIntervals` from one day's. */
+function createSubtractor(busyIntervals) {
+  const intervalsByDayIndex = new Map();
+  const getBusyIntervals = (dayIndex) => intervalsByDayIndex.get(dayIndex) ?? [];
+
+  for (const interval of busyIntervals) {
+    // An interval that crosses midnight belongs to each day that it touches.
+    const firstDayIndex = Math.floor(interval.startMinute / MINUTES_PER_DAY);
+    const lastDayIndex = Math.floor(interval.endMinute / MINUTES_PER_DAY);
+    for (let dayIndex = firstDayIndex; dayIndex <= lastDayIndex; dayIndex += 1) {
+      intervalsByDayIndex.set(dayIndex, [...getBusyIntervals(dayIndex), interval]);
+    }
+  }
+
+  return (intervals, dayIndex) => getBusyIntervals(dayIndex).reduce(subtractInterval, intervals);
+}
+
+/**
+ * Returns every day from `startDate` to `endDate`, with intervals in timeline minutes.
+ *
+ * - `availableIntervals`: its slots, less elapsed time and exams.
+ * - `freeIntervals`, `remainingMinutes`: what `retainedSessions` leave of those and of `maxDailyMin`.
+ */
+export function listPlanDays(input, { timeline, retainedSessions, startDate, endDate }) {
+  const getHours = createHoursLookup(input);
+  const subtractUnavailableTime = createSubtractor([
+    getElapsedInterval(timeline),
+    ...listExamIntervals(input.exams, timeline),
+  ]);
+  const subtractRetainedTime = createSubtractor(
+    listSessionIntervals(retainedSessions, input.planSettings.breakMin, timeline),
+  );
+  const sessionsByDate = groupBy(retainedSessions, (session) => session.date);
+  const firstDayIndex = timeline.getDayIndex(startDate);
+  const firstWeekdayIndex = getWeekday(startDate) - 1;
+
+  return listDates(startDate, endDate).map((date, offset) => {
+    const dayIndex = firstDayIndex + offset;
+    const weekdayIndex = (firstWeekdayIndex + offset) % WEEKDAYS.length;
+    const { intervals, maxDailyMin } = getHours(date, weekdayIndex);
+    const slotIntervals = intervals.map((interval) => toTimelineInterval(interval, dayIndex));
+    const availableIntervals = subtractUnavailableTime(slotIntervals, dayIndex);
+
+    return {
+      date,
+      dayIndex,
+      maxDailyMin,
+      availableIntervals,
+      freeIntervals: subtractRetainedTime(availableIntervals, dayIndex),
+      remainingMinutes: maxDailyMin - sumMinutes(sessionsByDate.get(date) ?? []),
+    };
+  });
+}

@@ -1,0 +1,29 @@
+import { countDaysBetween } from '../../utils/dates';
+import { MINUTES_PER_DAY, toWallClock } from '../../utils/times';
+
+// The planner works in integers. A day index counts calendar days from today, and a timeline
+// minute counts wall-clock minutes from the start of today, so every day has 1,440 of them.
+
+/**
+ * Returns `{ wallClock, nowMinute, getDayIndex }` for the Date `now`. `nowMinute` is the first
+ * whole timeline minute that is not before `now`.
+ */
+export function createTimeline(now) {
+  const wallClock = toWallClock(now);
+  const isWholeMinute = now.getSeconds() === 0 && now.getMilliseconds() === 0;
+  // Date arithmetic is slow on Hermes, so each date is converted once.
+  const dayIndexByDate = new Map();
+
+  function getDayIndex(date) {
+    if (!dayIndexByDate.has(date)) dayIndexByDate.set(date, countDaysBetween(wallClock.date, date));
+    return dayIndexByDate.get(date);
+  }
+
+  return { wallClock, nowMinute: wallClock.minuteOfDay + (isWholeMinute ? 0 : 1), getDayIndex };
+}
+
+/** Converts an interval in minutes of the day `dayIndex` to timeline minutes. */
+export function toTimelineInterval({ startMinute, endMinute }, dayIndex) {
+  const offset = dayIndex * MINUTES_PER_DAY;
+  return { startMinute: startMinute + offset, endMinute: endMinute + offset };
+}
