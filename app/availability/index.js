@@ -1,0 +1,1 @@
+export { AvailabilityEditor as default } from '../../components/availability/AvailabilityEditor';

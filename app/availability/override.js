@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { OverrideEditor } from '../../components/availability/OverrideEditor';
+
+export default function OverrideRoute() {
+  const { overrideId } = useLocalSearchParams();
+
+  return <OverrideEditor key={overrideId} overrideId={overrideId} />;
+}

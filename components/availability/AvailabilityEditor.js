@@ -1,0 +1,89 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useRef } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { SPACING } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { DiscardSheet } from '../ui/DiscardSheet';
+import { Screen } from '../ui/Screen';
+import { StackHeader } from '../ui/ScreenHeader';
+import { SectionHeader } from '../ui/SectionHeader';
+import { TextButton } from '../ui/TextButton';
+import { ExceptionSection } from './ExceptionSection';
+import { OverrideSection } from './OverrideSection';
+import { PlanSettingsCard } from './PlanSettingsCard';
+import { useScrollToOffset } from './useScrollToOffset';
+import { WeekEditor } from './WeekEditor';
+import { WeeklyTotalBadge } from './WeeklyTotalBadge';
+
+// The header, the controls and the footer, plus enough to show the heading beneath the grid.
+const RESERVED_HEIGHT = 385;
+
+// A component of its own, so that the first change to the form does not re-render the screen.
+function SaveButton() {
+  const { t } = useTranslation();
+  const { getValues } = useFormContext();
+  const { isDirty } = useFormState();
+  const { discardSheet, commitAndLeave } = useDiscardGuard(isDirty);
+  const saveAvailability = useAppStore((state) => state.saveAvailability);
+  const showToast = useAppStore((state) => state.showToast);
+
+  function saveDraft() {
+    saveAvailability(getValues());
+    if (isDirty) showToast(t('availability.saved'));
+  }
+
+  return (
+    <>
+      <Button label={t('availability.save')} onPress={() => commitAndLeave(saveDraft)} />
+      <DiscardSheet sheet={discardSheet} />
+    </>
+  );
+}
+
+/** The Availability screen, for the draft in `AvailabilityFormProvider`. */
+export function AvailabilityEditor() {
+  const { t } = useTranslation();
+  const { control } = useFormContext();
+  const { scrollViewRef, scrollToOffset } = useScrollToOffset();
+  const dateSectionsOffsetRef = useRef(0);
+
+  function trackDateSectionsOffset(event) {
+    dateSectionsOffsetRef.current = event.nativeEvent.layout.y;
+  }
+
+  return (
+    <Screen
+      hasFooterBar
+      scrollViewProps={{ ref: scrollViewRef }}
+      header={
+        <StackHeader title={t('availability.title')}>
+          <WeeklyTotalBadge control={control} />
+        </StackHeader>
+      }
+      footer={<SaveButton />}
+    >
+      <WeekEditor control={control} reservedHeight={RESERVED_HEIGHT} />
+      <SectionHeader title={t('availability.settings.title')}>
+        <TextButton
+          icon={ArrowDown}
+          label={t('availability.settings.skipToDates')}
+          onPress={() => scrollToOffset(dateSectionsOffsetRef.current)}
+        />
+      </SectionHeader>
+      <PlanSettingsCard control={control} />
+      <View onLayout={trackDateSectionsOffset} style={styles.dateSections}>
+        <ExceptionSection control={control} />
+        <OverrideSection control={control} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  dateSections: { gap: SPACING.md },
+});

@@ -1,0 +1,24 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DAILY_MINUTES_RANGE } from '../../services/limits';
+import { Stepper } from '../ui/Stepper';
+
+const STEP_MINUTES = 15;
+
+/** Edits the `maxDailyMin` field of the form `control`. */
+export function DailyMaximumStepper({ control }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'maxDailyMin' });
+
+  return (
+    <Stepper
+      label={t('availability.settings.maxDaily')}
+      hint={t('availability.settings.maxDailyHint')}
+      value={field.value}
+      range={DAILY_MINUTES_RANGE}
+      step={STEP_MINUTES}
+      onChange={field.onChange}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useToday } from '../../hooks/useNow';
+import { BREAK_MINUTES_RANGE } from '../../services/limits';
+import { SPACING } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { DateField } from '../ui/DateField';
+import { Stepper } from '../ui/Stepper';
+import { DailyMaximumStepper } from './DailyMaximumStepper';
+
+const BREAK_STEP_MINUTES = 5;
+
+/** Edits the daily maximum, the break and the plan's start in the form `control`. */
+export function PlanSettingsCard({ control }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const savedPlanStart = useAppStore((state) => state.planSettings.planStart);
+  const { field: breakField } = useController({ control, name: 'breakMin' });
+  const { field: planStartField } = useController({ control, name: 'planStart' });
+
+  return (
+    <Card style={styles.card}>
+      <DailyMaximumStepper control={control} />
+      <Stepper
+        label={t('availability.settings.break')}
+        hint={t('availability.settings.breakHint')}
+        value={breakField.value}
+        range={BREAK_MINUTES_RANGE}
+        step={BREAK_STEP_MINUTES}
+        onChange={breakField.onChange}
+      />
+      <DateField
+        label={t('availability.settings.planStart')}
+        value={planStartField.value}
+        minDate={savedPlanStart < today ? savedPlanStart : today}
+        onChange={planStartField.onChange}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg, padding: SPACING.card },
+});

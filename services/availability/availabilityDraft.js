@@ -1,0 +1,77 @@
+import { pickKeys } from '../../utils/collections';
+import { isJsonEqual } from '../../utils/isJsonEqual';
+import { createId, findById } from '../../utils/records';
+import { sortUniqueDates } from './dateRanges';
+import { toSlots, toWeek } from './week';
+
+const SETTING_NAMES = ['planStart', 'maxDailyMin', 'breakMin'];
+
+function toOverrideDraft({ id, startDate, endDate, maxDailyMin, slots }) {
+  return { id, startDate, endDate, maxDailyMin, week: toWeek(slots) };
+}
+
+/** Returns the form values that edit the availability in the stored `data`. */
+export function toAvailabilityDraft(data) {
+  return {
+    ...pickKeys(data.planSettings, SETTING_NAMES),
+    week: toWeek(data.availabilitySlots),
+    exceptionDates: sortUniqueDates(data.availabilityExceptions.map(({ date }) => date)),
+    overrides: data.availabilityOverrides.map(toOverrideDraft),
+  };
+}
+
+/** Returns an override without dates that starts from the draft's usual hours. */
+export function createOverrideDraft({ maxDailyMin, week }) {
+  return { id: createId(), startDate: null, endDate: null, maxDailyMin, week };
+}
+
+function getSlotKey({ weekday, startTime, endTime }) {
+  return `${weekday} ${startTime} ${endTime}`;
+}
+
+function toSlotRecords(week, storedSlots) {
+  const slotsByKey = new Map(storedSlots.map((slot) => [getSlotKey(slot), slot]));
+  return toSlots(week).map(
+    (slot) => slotsByKey.get(getSlotKey(slot)) ?? { id: createId(), ...slot },
+  );
+}
+
+function toExceptionRecords(dates, storedExceptions) {
+  const exceptionsByDate = new Map(storedExceptions.map((record) => [record.date, record]));
+  return dates.map((date) => exceptionsByDate.get(date) ?? { id: createId(), date });
+}
+
+function toOverrideRecord(overrideDraft, storedOverrides) {
+  const storedOverride = findById(storedOverrides, overrideDraft.id);
+  if (storedOverride && isJsonEqual(toOverrideDraft(storedOverride), overrideDraft)) {
+    return storedOverride;
+  }
+  const { week, ...fields } = overrideDraft;
+  return { ...fields, slots: toSlotRecords(week, storedOverride?.slots ?? []) };
+}
+
+/** Returns only the collections of `data` that `draft` changes. Equal records keep their identity. */
+export function getAvailabilityChanges(data, draft) {
+  const storedDraft = toAvailabilityDraft(data);
+  const isFieldChanged = (name) => !isJsonEqual(draft[name], storedDraft[name]);
+  const changes = {};
+
+  if (isFieldChanged('week')) {
+    changes.availabilitySlots = toSlotRecords(draft.week, data.availabilitySlots);
+  }
+  if (isFieldChanged('exceptionDates')) {
+    changes.availabilityExceptions = toExceptionRecords(
+      draft.exceptionDates,
+      data.availabilityExceptions,
+    );
+  }
+  if (isFieldChanged('overrides')) {
+    changes.availabilityOverrides = draft.overrides.map((override) =>
+      toOverrideRecord(override, data.availabilityOverrides),
+    );
+  }
+  if (SETTING_NAMES.some(isFieldChanged)) {
+    changes.planSettings = { ...data.planSettings, ...pickKeys(draft, SETTING_NAMES) };
+  }
+  return changes;
+}
