@@ -1,0 +1,76 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/tokens';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { CardList } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { FormatPicker } from './FormatPicker';
+import { RangePicker } from './RangePicker';
+import { SelectionSummary } from './SelectionSummary';
+import { useExportSelection } from './useExportSelection';
+
+/** Open `sheet` with `{ mainAction }`, 'print' or 'sharePdf', to emphasise that button. */
+export function ExportSheet({ sheet, exporter, options, onOptionsChange }) {
+  const { t } = useTranslation();
+  const selection = useExportSelection(options);
+  const { format, rangeName } = options;
+  const isEmpty = selection.days.length === 0;
+  const isPrintMain = sheet.payload.mainAction === 'print';
+
+  function closeAndExport(exportPlan) {
+    sheet.close(() => exportPlan({ selection, format }));
+  }
+
+  const footer = (
+    <>
+      <View style={styles.buttons}>
+        <Button
+          icon={Printer}
+          label={t('export.print')}
+          variant={isPrintMain ? 'primary' : 'secondary'}
+          disabled={isEmpty}
+          onPress={() => closeAndExport(exporter.printPlan)}
+          style={styles.button}
+        />
+        <Button
+          icon={Share}
+          label={t('export.sharePdf')}
+          variant={isPrintMain ? 'secondary' : 'primary'}
+          disabled={isEmpty}
+          onPress={() => closeAndExport(exporter.sharePdf)}
+          style={styles.button}
+        />
+      </View>
+      <CardList>
+        <ListRow
+          title={t('export.sendCalendarFile')}
+          titleColor={isEmpty ? 'textSecondary' : 'text'}
+          leading={<IconTile icon={CalendarPlus} tone={isEmpty ? 'neutral' : 'accent'} />}
+          hasChevron
+          disabled={isEmpty}
+          onPress={() => closeAndExport(exporter.sendCalendarFile)}
+        />
+      </CardList>
+    </>
+  );
+
+  return (
+    <BottomSheet sheet={sheet} title={t('export.title')} footer={footer}>
+      <FormatPicker value={format} onChange={(value) => onOptionsChange({ format: value })} />
+      <RangePicker rangeName={rangeName} range={selection.range} onChange={onOptionsChange} />
+      <SelectionSummary selection={selection} format={format} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The buttons stack only when their labels need it, which leaves a small screen more to scroll.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, minWidth: '48%' },
+});

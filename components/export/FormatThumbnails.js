@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useTheme } from '../../hooks/useTheme';
+import { SUBJECT_COLORS } from '../../theme/colors';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { SubjectDot } from '../subjects/SubjectDot';
+
+const THUMBNAIL_HEIGHT = 76;
+const CELL_GAP = 3;
+
+const LIST_COLORS = SUBJECT_COLORS.slice(0, 5).map(({ light }) => light);
+const [BLUE, GREEN, PINK, ORANGE, TEAL] = LIST_COLORS;
+const CALENDAR_COLORS = [
+  [BLUE, null, null, ORANGE, null, null, GREEN],
+  [PINK, null, GREEN, BLUE, null, null, ORANGE],
+  [TEAL, null, null, PINK, null, GREEN, BLUE],
+  [GREEN, BLUE, null, TEAL, null, null, PINK],
+];
+
+export function CalendarThumbnail() {
+  const styles = useStyles();
+  const { getSubjectColor } = useTheme();
+
+  return (
+    <View aria-hidden style={styles.calendar}>
+      {CALENDAR_COLORS.map((weekColors, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {weekColors.map((colour, dayIndex) => (
+            <View
+              key={dayIndex}
+              style={[styles.cell, colour && { backgroundColor: getSubjectColor(colour) }]}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ListThumbnail() {
+  const styles = useStyles();
+
+  return (
+    <View aria-hidden style={styles.list}>
+      {LIST_COLORS.map((colour) => (
+        <View key={colour} style={styles.listRow}>
+          <SubjectDot colour={colour} />
+          <View style={styles.textLine} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  calendar: { height: THUMBNAIL_HEIGHT, gap: CELL_GAP },
+  week: { flex: 1, flexDirection: 'row', gap: CELL_GAP },
+  cell: { flex: 1, borderRadius: SPACING.xs, backgroundColor: colors.surfaceMuted },
+  list: { height: THUMBNAIL_HEIGHT, justifyContent: 'space-around' },
+  listRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  textLine: { flex: 1, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
+}));

@@ -1,0 +1,33 @@
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../ui/AppText';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/IconTile';
+
+/** Offers a PDF after printing has failed. `onSharePdf` runs once the sheet has closed. */
+export function PrintFailureSheet({ sheet, onSharePdf }) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet
+      sheet={sheet}
+      title={t('export.printFailed.title')}
+      emblem={<IconTile icon={Printer} tone="warning" size={52} />}
+      footer={
+        <>
+          <Button
+            icon={Share}
+            label={t('export.sharePdf')}
+            onPress={() => sheet.close(onSharePdf)}
+          />
+          <Button variant="secondary" label={t('common.cancel')} onPress={sheet.close} />
+        </>
+      }
+    >
+      <AppText color="textSecondary">{t('export.printFailed.message')}</AppText>
+    </BottomSheet>
+  );
+}

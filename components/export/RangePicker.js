@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { moveRangeStart } from '../../services/export/dateRanges';
+import { SPACING } from '../../theme/tokens';
+import { Chip, ChipGroup } from '../ui/Chip';
+import { Columns } from '../ui/Columns';
+import { DateField } from '../ui/DateField';
+import { Field } from '../ui/Field';
+
+const RANGE_NAMES = ['thisWeek', 'thisMonth', 'wholePlan', 'custom'];
+
+/**
+ * Picks the dates to export. `range` holds the dates of `rangeName`, from which a custom range
+ * starts. `onChange` receives `{ rangeName, customRange }` or `{ customRange }`.
+ */
+export function RangePicker({ rangeName, range, onChange }) {
+  const { t } = useTranslation();
+  const isCompactLayout = useIsCompactLayout();
+
+  return (
+    <>
+      <Field label={t('export.dates')}>
+        <ChipGroup role="radiogroup" aria-label={t('export.dates')}>
+          {RANGE_NAMES.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`export.ranges.${name}`)}
+              isSelected={name === rangeName}
+              onPress={() => onChange({ rangeName: name, customRange: range })}
+              style={[styles.chip, isCompactLayout && styles.compactChip]}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+      {rangeName === 'custom' && (
+        <Columns>
+          <DateField
+            label={t('export.startDate')}
+            value={range.startDate}
+            onChange={(startDate) => onChange({ customRange: moveRangeStart(range, startDate) })}
+          />
+          <DateField
+            label={t('export.endDate')}
+            value={range.endDate}
+            minDate={range.startDate}
+            onChange={(endDate) => onChange({ customRange: { ...range, endDate } })}
+          />
+        </Columns>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  compactChip: { minWidth: '40%' },
+});

@@ -1,0 +1,81 @@
+import { css } from '../html';
+import * as dimensions from './dimensions';
+
+export const ENTRY_STYLES = css`
+  .sessions {
+    display: grid;
+    grid-template-rows: repeat(var(--row-count), auto);
+    grid-auto-columns: minmax(0, 1fr);
+    grid-auto-flow: column;
+  }
+  .entry {
+    margin-bottom: var(--entry-gap);
+    padding: var(--entry-padding) ${dimensions.ROW_PADDING}pt;
+    font-size: var(--entry-font-size);
+  }
+  .session {
+    border-left: ${dimensions.SUBJECT_BAR_WIDTH}pt solid var(--color);
+    border-radius: 0 0.3em 0.3em 0;
+    background: var(--tint);
+  }
+  .skipped {
+    border-left-color: var(--border);
+    background: none;
+  }
+  .exam {
+    border-width: ${dimensions.EXAM_BORDER_WIDTH}pt;
+    border-radius: 0.45em;
+  }
+  .time {
+    font-size: max(6pt, 0.9em);
+  }
+  .line {
+    display: flex;
+    align-items: center;
+    gap: 0.3em;
+  }
+  .line .name {
+    flex: 1;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+  .subject-number {
+    flex: none;
+    min-width: 1.15em;
+    padding: 0 0.1em;
+    border: 0.75pt solid var(--text);
+    border-radius: 0.6em;
+    font-size: max(6pt, 0.85em);
+    font-weight: 700;
+    line-height: 0.95;
+    text-align: center;
+  }
+  .rows .exam .name {
+    display: -webkit-box;
+    overflow: hidden;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: ${dimensions.MAX_ROW_TITLE_LINE_COUNT};
+  }
+  .rows .exam .time {
+    margin-left: auto;
+  }
+  .cards .sessions {
+    display: contents;
+  }
+  .cards .entry {
+    flex: 0 1 72pt;
+    padding: var(--entry-padding) ${dimensions.CARD_PADDING}pt;
+  }
+  .cards .time,
+  .cards .checkbox {
+    font-size: min(8pt, 0.9em);
+  }
+  .cards .session .line {
+    justify-content: space-between;
+    height: ${dimensions.LINE_HEIGHT}em;
+  }
+  .cards .location {
+    font-size: 0.86em;
+  }
+`;

@@ -1,0 +1,114 @@
+import { css } from '../html';
+import * as dimensions from './dimensions';
+
+// A page has no bottom padding, so that rounding cannot push its end onto a second sheet.
+export const GRID_STYLES = css`
+  .page {
+    --grid-line: ${dimensions.GRID_LINE_WIDTH}pt solid var(--border-strong);
+    display: flex;
+    flex-direction: column;
+    box-sizing: content-box;
+    padding: ${dimensions.PAGE_PADDING}pt;
+    padding-bottom: 0;
+    overflow: hidden;
+    line-height: ${dimensions.LINE_HEIGHT};
+    break-inside: avoid;
+  }
+  .page + .page {
+    break-before: page;
+  }
+  header {
+    flex: none;
+    height: ${dimensions.HEADER_HEIGHT}pt;
+  }
+  .caption {
+    display: flex;
+    justify-content: flex-end;
+    gap: 10pt;
+  }
+  .weekdays,
+  .week {
+    display: grid;
+    grid-template: minmax(0, 1fr) / repeat(7, minmax(0, 1fr));
+  }
+  .weekdays {
+    flex: none;
+    align-items: center;
+    height: ${dimensions.WEEKDAY_ROW_HEIGHT}pt;
+    border-bottom: 1.5pt solid var(--text);
+    font-size: 7pt;
+    font-weight: 700;
+    letter-spacing: 0.08em;
+    text-indent: 4pt;
+    text-transform: uppercase;
+  }
+  .week {
+    flex: 1 1 0;
+    border-bottom: var(--grid-line);
+  }
+  .cell {
+    display: flex;
+    flex-direction: column;
+    padding: 0 ${dimensions.CELL_PADDING}pt;
+  }
+  .cell + .cell {
+    border-left: var(--grid-line);
+    border-left-color: var(--border);
+  }
+  .date-row {
+    display: flex;
+    flex: none;
+    align-items: center;
+    justify-content: space-between;
+    height: ${dimensions.DATE_ROW_HEIGHT}pt;
+    padding: 0 1pt;
+    color: var(--text-secondary);
+    font-size: 6.5pt;
+  }
+  h2 {
+    color: var(--text);
+    font-size: 10pt;
+  }
+  .cards .date-row {
+    height: ${dimensions.CARD_DATE_ROW_HEIGHT}pt;
+    font-size: 8pt;
+  }
+  .cards h2 {
+    font-size: 17pt;
+  }
+  .outside {
+    background: var(--background);
+  }
+  .outside h2 {
+    color: var(--border-strong);
+    font-weight: 400;
+  }
+  .notes {
+    flex: 1 1 0;
+    overflow: hidden;
+  }
+  .notes hr {
+    height: 20pt;
+    border: 0;
+    border-bottom: 0.75pt solid var(--border);
+  }
+  .legend {
+    display: grid;
+    flex: none;
+    grid-template-columns: repeat(var(--column-count), minmax(0, max-content));
+    grid-auto-rows: ${dimensions.LEGEND_ROW_HEIGHT}pt;
+    padding-top: ${dimensions.LEGEND_PADDING}pt;
+    font-size: ${dimensions.LEGEND_FONT_SIZE}pt;
+  }
+  .legend li {
+    padding-right: 10pt;
+  }
+  .legend li::before {
+    content: '';
+    border: 3pt solid var(--color);
+    border-radius: 50%;
+  }
+  .legend .name {
+    font-weight: 400;
+  }
+`;

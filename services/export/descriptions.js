@@ -1,0 +1,37 @@
+import { sumBy } from '../../utils/collections';
+import { summarizeDay } from '../sessions/agenda';
+
+/** Returns "12 Apr – 18 Apr · 20 sessions · 1 skipped · 2 exams"; a count of 0 is omitted. */
+export function describeSelection({ range, days }, { t, formatter }) {
+  const sessions = days.flatMap((day) => day.sessions);
+  const { sessionCount } = summarizeDay(sessions);
+  const skippedCount = sessions.length - sessionCount;
+  const examCount = sumBy(days, (day) => day.exams.length);
+
+  return formatter.formatDetails([
+    formatter.formatDateRange(range.startDate, range.endDate),
+    sessionCount > 0 && t('export.sessionCount', { count: sessionCount }),
+    skippedCount > 0 && t('export.skippedCount', { count: skippedCount }),
+    examCount > 0 && t('export.examCount', { count: examCount }),
+  ]);
+}
+
+/** Returns the total length of the `sessions` that are not skipped, or null when it is 0. */
+export function describeStudyTime(sessions, formatter) {
+  const { totalMinutes } = summarizeDay(sessions);
+  return totalMinutes > 0 ? formatter.formatDuration(totalMinutes) : null;
+}
+
+/** Returns the title of `exam`, followed by its subject's name unless the title contains it. */
+export function describeExam({ title, subject }) {
+  const hasSubjectName = title.toLowerCase().includes(subject.name.toLowerCase());
+  return hasSubjectName ? title : `${title} (${subject.name})`;
+}
+
+/** Returns "09:00–10:45", "09:00" for an exam with no duration, or null with no start time. */
+export function describeExamTime({ startTime, durationMin }, formatter) {
+  if (!startTime) return null;
+  return durationMin
+    ? formatter.formatTimeRange(startTime, durationMin)
+    : formatter.formatTime(startTime);
+}
