@@ -1,0 +1,63 @@
+import { ImportError } from '../ImportError';
+import { assertRowCount } from '../importLimits';
+
+// A name, its parameters and the colon before its value. A quoted parameter may hold a colon.
+const PROPERTY_START_PATTERN = /^([\w-]+) ?(;(?:[^":]|"[^"]*"){0,500})?:/;
+const INDENTED_EVENT_PATTERN = /^[ \t]+(?:BEGIN|END):VEVENT$/im;
+
+function splitContentLines(text) {
+  // In a file that indents its components, leading space is not a fold.
+  if (INDENTED_EVENT_PATTERN.test(text)) return text.split('\n').map((line) => line.trim());
+  return text.replace(/\n[ \t]/g, '').split('\n');
+}
+
+function beginComponent(state, componentName) {
+  if (componentName === 'VCALENDAR') {
+    state.isCalendarOpen = true;
+    state.method = null;
+  } else if (componentName === 'VEVENT') {
+    state.openEvent = { METHOD: state.method };
+    state.nestingDepth = 0;
+    state.events.push(state.openEvent);
+    assertRowCount(state.events.length);
+  } else {
+    state.nestingDepth += 1;
+  }
+}
+
+function endComponent(state, componentName) {
+  if (componentName === 'VCALENDAR') state.isCalendarOpen = false;
+  else if (componentName === 'VEVENT') state.openEvent = null;
+  else state.nestingDepth -= 1;
+}
+
+function readLine(state, line) {
+  const match = PROPERTY_START_PATTERN.exec(line);
+  if (!match) return;
+  const name = match[1].toUpperCase();
+  const property = { parameters: match[2] ?? '', value: line.slice(match[0].length).trim() };
+
+  if (name === 'BEGIN') beginComponent(state, property.value.toUpperCase());
+  else if (name === 'END') endComponent(state, property.value.toUpperCase());
+  else if (name === 'METHOD') state.method = property;
+  else if (state.openEvent && state.nestingDepth <= 0) state.openEvent[name] ??= property;
+}
+
+/**
+ * Returns each VEVENT as an object from upper-case property name to `{ parameters, value }`. It has
+ * the METHOD of its calendar, and no property of a nested component such as VALARM.
+ */
+export function readEvents(text) {
+  const state = {
+    events: [],
+    openEvent: null,
+    nestingDepth: 0,
+    isCalendarOpen: false,
+    method: null,
+  };
+  for (const line of splitContentLines(text)) readLine(state, line);
+  if (state.isCalendarOpen || state.openEvent) {
+    throw new ImportError('unreadable', 'incompleteCalendar');
+  }
+  return state.events;
+}

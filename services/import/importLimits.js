@@ -1,0 +1,9 @@
+import { ImportError } from './ImportError';
+
+export const MAX_FILE_BYTES = 5 * 1024 * 1024;
+export const MAX_ROW_COUNT = 10_000;
+
+/** Throws an ImportError when `rowCount` is above MAX_ROW_COUNT. */
+export function assertRowCount(rowCount) {
+  if (rowCount > MAX_ROW_COUNT) throw new ImportError('tooLarge', 'tooManyRows');
+}

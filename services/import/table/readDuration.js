@@ -1,0 +1,35 @@
+import { getEndMinute } from '../values/clockTimes';
+import { parseDuration, toExamDuration } from '../values/parseDuration';
+
+function parseDurationCell(text, defaultUnit) {
+  return text ? toExamDuration(parseDuration(text, defaultUnit)) : null;
+}
+
+function measureToEndCell(
+  record,
+  start,
+  { parseTimeCell, parseDateCell, readDate, timeConverter },
+) {
+  const endCell = parseTimeCell(record.endTime) ?? parseTimeCell(record.endDate);
+  if (!endCell) return null;
+  const end = {
+    date: readDate(endCell.dateParts ?? parseDateCell(record.endDate)) ?? start.date,
+    minuteOfDay: getEndMinute(endCell.timeRange.start, start.minuteOfDay),
+    zoneName: endCell.timeRange.zoneName,
+  };
+  return toExamDuration(timeConverter.countMinutesBetween(start, end));
+}
+
+function measureToRangeEnd({ minuteOfDay, rangeEnd }) {
+  return rangeEnd && toExamDuration(getEndMinute(rangeEnd, minuteOfDay) - minuteOfDay);
+}
+
+/** Returns the minutes of `record`, from a duration or else an end time, or null. */
+export function readDuration(record, start, context) {
+  const statedMinutes =
+    parseDurationCell(record.durationMinutes, 'minutes') ??
+    parseDurationCell(record.duration) ??
+    parseDurationCell(record.durationHours, 'hours');
+  if (statedMinutes !== null || !start) return statedMinutes;
+  return measureToEndCell(record, start, context) ?? measureToRangeEnd(start);
+}

@@ -1,0 +1,36 @@
+import { toTimeString } from '../../../utils/times';
+import { findDayPeriod } from '../values/parseTimeRange';
+import { readDuration } from './readDuration';
+import { readStart } from './readStart';
+
+function listUnreadValues(record, dateCell, start, durationMin) {
+  // "AM" or "Afternoon" gives no time, and the learner may know the exact one.
+  const startText = start
+    ? ''
+    : record.startTime || [record.session, dateCell.text].find(findDayPeriod);
+  const statedDuration = record.durationMinutes || record.duration || record.durationHours;
+  const durationText = durationMin ? '' : statedDuration || (start && record.endTime);
+  return [
+    { field: 'startTime', text: startText },
+    { field: 'durationMin', text: durationText },
+  ].filter(({ text }) => text);
+}
+
+/** Returns the exam fields for the local date, time and duration of `record`. */
+export function readSchedule(record, dateCell, context) {
+  if (record.isAllDay) return { date: dateCell.date };
+
+  const start = readStart(record, dateCell, context);
+  const durationMin = readDuration(record, start, context);
+  const unreadValues = listUnreadValues(record, dateCell, start, durationMin);
+  if (!start) return { date: dateCell.date, durationMin, unreadValues };
+
+  const { date, minuteOfDay, unresolvedTimeZone } = context.timeConverter.toLocalTime(start);
+  return {
+    date,
+    startTime: toTimeString(minuteOfDay),
+    durationMin,
+    unresolvedTimeZone,
+    unreadValues,
+  };
+}

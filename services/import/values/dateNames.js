@@ -1,0 +1,38 @@
+// Folded names in English, French, German, Spanish, Italian, Portuguese and Dutch.
+
+const MONTH_NAMES = [
+  'january jan janvier janv januar enero ene gennaio gen janeiro januari',
+  'february feb fevrier fevr fev februar febrero febbraio fevereiro februari',
+  'march mar mars marz mrz marzo marco maart mrt',
+  'april apr avril avr abril abr aprile',
+  'may mai mayo maggio mag maio mei',
+  'june jun juin juni junio giugno giu junho',
+  'july jul juillet juil juli julio luglio lug julho',
+  'august aug aout agosto ago augustus',
+  'september sep sept septembre septiembre settembre setembro',
+  'october oct octobre oktober okt octubre ottobre ott outubro',
+  'november nov novembre noviembre novembro',
+  'december dec decembre dezember dez diciembre dic dicembre dezembro',
+];
+
+const WEEKDAY_NAMES = [
+  'monday mon mo lundi lun montag lunes lunedi segunda maandag',
+  'tuesday tue tues tu mardi dienstag di martes martedi terca dinsdag',
+  'wednesday wed weds we mercredi mer mittwoch mi miercoles mie mercoledi quarta woensdag',
+  'thursday thu thur thurs jeudi jeu donnerstag do jueves jue giovedi quinta donderdag',
+  'friday fri fr vendredi ven freitag viernes vie venerdi sexta vrijdag',
+  'saturday sat sa samedi sam samstag sabado sab sabato zaterdag',
+  'sunday sun su dimanche dim sonntag so domingo dom domenica zondag',
+];
+
+function numberNames(nameLists) {
+  return new Map(
+    nameLists.flatMap((names, index) => names.split(' ').map((name) => [name, index + 1])),
+  );
+}
+
+/** January is 1. */
+export const MONTHS_BY_NAME = numberNames(MONTH_NAMES);
+
+/** Monday is 1. */
+export const WEEKDAYS_BY_NAME = numberNames(WEEKDAY_NAMES);

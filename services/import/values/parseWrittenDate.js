@@ -1,0 +1,74 @@
+import { MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './dateNames';
+import { collapseWhitespace, foldText } from './normalizeText';
+import { parseTimeRange } from './parseTimeRange';
+
+const CENTURY_START_YEAR = 2000;
+
+const WORD_PATTERN = /[a-z]+/g;
+const FILLER_PATTERN = /(?<=\d)(?:st|nd|rd|th|er)\b|\b(?:the|of|de|del)\b|-feira\b/g;
+// A number alone beside a date may be a second day, as in "12-14 May", or a mistyped year.
+const EXPLICIT_TIME_PATTERN = /\d(?:[:.]\d\d| ?(?:[ap]\.?m|h|uhr))|\d{4} ?- ?\d{4}|noon|midday/;
+const INEXACT_DATE_PATTERN = /\b(?:week|w\/?[cb]|before|after|between|onwards|or)\b|<|>/;
+
+// The "10" of "12 May 10:30", "12 May 10am" or "12 May 10-12" is not a year.
+const NOT_A_TIME = '(?!\\d|[:.h]\\d| ?(?:[ap]\\.?m|h|uhr|noon)\\b)';
+const YEAR = `(?<year>(?:19|20)\\d\\d(?!\\d)|\\d\\d${NOT_A_TIME}(?! ?(?:[-–]|to) ?\\d))`;
+const DAY = '(?<day>\\d{1,2})';
+// `markNames` writes a month name as its number in angle brackets.
+const NAMED_MONTH = '<(?<month>\\d+)>';
+const GAP = "[ ,./'-]*";
+
+const DATE_PATTERNS = [
+  `(?<year>\\d{4})[-/.年] ?(?<month>\\d{1,2})[-/.月] ?${DAY}(?!\\d)[日t]?`,
+  `(?<year>\\d{4})${GAP}${NAMED_MONTH}${GAP}${DAY}${NOT_A_TIME}`,
+  `${DAY}${GAP}${NAMED_MONTH}(?:${GAP}${YEAR})?`,
+  `${NAMED_MONTH}${GAP}${DAY}${NOT_A_TIME}(?:${GAP}${YEAR})?`,
+  `${DAY} ?(?<separator>[-/. ]) ?(?<month>\\d{1,2}) ?\\k<separator> ?${YEAR}`,
+  `${DAY}(?<separator>[-/.])(?<month>\\d{1,2})${NOT_A_TIME}(?:,? ${YEAR})?`,
+].map((source) => new RegExp(`(?<!\\d|\\d[:.])${source}`));
+
+/** Removes weekday names and replaces each month name with "<number>". */
+function markNames(text) {
+  return text.replace(WORD_PATTERN, (word) => {
+    if (WEEKDAYS_BY_NAME.has(word)) return '';
+    return MONTHS_BY_NAME.has(word) ? `<${MONTHS_BY_NAME.get(word)}>` : word;
+  });
+}
+
+function parseYear(yearText) {
+  if (!yearText) return null;
+  return Number(yearText) + (yearText.length === 2 ? CENTURY_START_YEAR : 0);
+}
+
+/** Returns the ISO weekday that `text` names, or null. */
+export function findWeekday(text) {
+  const words = foldText(text).match(WORD_PATTERN) ?? [];
+  return WEEKDAYS_BY_NAME.get(words.find((word) => WEEKDAYS_BY_NAME.has(word))) ?? null;
+}
+
+/**
+ * Parses a numeric or month-name date, with any time beside it, to "date parts":
+ * `{ year, month, day, weekday, isOrderUnknown, timeRange }`. With `isOrderUnknown`, `day` is the
+ * first number and `month` the second. Returns null for no date, several dates or an inexact one.
+ */
+export function parseWrittenDate(text) {
+  const markedText = markNames(foldText(text).replace(FILLER_PATTERN, ''));
+  const match = DATE_PATTERNS.find((pattern) => pattern.test(markedText))?.exec(markedText);
+  if (!match) return null;
+
+  // A range may repeat its date: "12/05/2027 09:00 - 12/05/2027 11:00".
+  const timeText = collapseWhitespace(markedText.replaceAll(match[0], ' '));
+  if (INEXACT_DATE_PATTERN.test(timeText)) return null;
+  const timeRange = EXPLICIT_TIME_PATTERN.test(timeText) ? parseTimeRange(timeText) : null;
+  if (!timeRange && /\d/.test(timeText)) return null;
+
+  const { year, month, day, separator } = match.groups;
+  return {
+    year: parseYear(year),
+    month: Number(month),
+    day: Number(day),
+    weekday: findWeekday(text),
+    isOrderUnknown: separator !== undefined,
+    timeRange,
+  };
+}
