@@ -1,10 +1,42 @@
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useTranslation } from 'react-i18next';
 
+import { AddSubjectButton, ImportExamsButton } from '../../components/subjects/list/SubjectButtons';
+import { SubjectList } from '../../components/subjects/list/SubjectList';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
+import { useAppStore } from '../../hooks/useAppStore';
 
 export default function SubjectsScreen() {
   const { t } = useTranslation();
+  const hasSubjects = useAppStore((state) => state.subjects.length > 0);
+  const header = <TabHeader title={t('tabs.subjects')} />;
 
-  return <Screen isTab header={<TabHeader title={t('tabs.subjects')} />} />;
+  if (hasSubjects) {
+    return (
+      <Screen isTab isScrollable={false} header={header}>
+        <SubjectList />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      isTab
+      header={header}
+      footer={
+        <>
+          <AddSubjectButton />
+          <ImportExamsButton />
+        </>
+      }
+    >
+      <EmptyState
+        icon={LibraryBig}
+        title={t('subjects.empty.title')}
+        message={t('subjects.empty.message')}
+      />
+    </Screen>
+  );
 }

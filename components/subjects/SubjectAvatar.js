@@ -4,6 +4,8 @@ import { useTheme } from '../../hooks/useTheme';
 import { getSubjectInitials } from '../../services/subjects/getSubjectInitials';
 import { AppText } from '../ui/AppText';
 
+export const AVATAR_SIZE = 40;
+
 /** A subject's initials on its colour. Decorative: the name always stands beside it. */
 export function SubjectAvatar({ subject }) {
   const { getSubjectColor } = useTheme();
@@ -19,8 +21,8 @@ export function SubjectAvatar({ subject }) {
 
 const styles = StyleSheet.create({
   avatar: {
-    width: 40,
-    height: 40,
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 12,

@@ -1,3 +1,5 @@
+import { findById, upsertRecord } from '../../utils/records';
+
 /** Highest first. */
 export const PRIORITIES = ['high', 'medium', 'low'];
 
@@ -20,4 +22,20 @@ export function insertByPriority(subjects, subject) {
   );
   orderedSubjects.splice(precedingIndex + 1, 0, subject);
   return reindexSubjects(orderedSubjects);
+}
+
+/** Moves the subject at `fromIndex` to `toIndex`. No priority changes. */
+export function reorderSubjects(subjects, fromIndex, toIndex) {
+  const orderedSubjects = [...subjects];
+  const [movedSubject] = orderedSubjects.splice(fromIndex, 1);
+  orderedSubjects.splice(toIndex, 0, movedSubject);
+  return reindexSubjects(orderedSubjects);
+}
+
+/** Adds or replaces `subject`. It keeps its index unless it is new or its priority has changed. */
+export function upsertSubject(subjects, subject) {
+  const hasSamePriority = findById(subjects, subject.id)?.priority === subject.priority;
+  return hasSamePriority
+    ? reindexSubjects(upsertRecord(subjects, subject))
+    : insertByPriority(subjects, subject);
 }

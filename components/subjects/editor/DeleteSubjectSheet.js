@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { describeSubjectDeletion } from '../../../services/subjects/describeSubjectDeletion';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+
+export function DeleteSubjectSheet({ sheet, subject, onConfirm }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const message = useAppStore(({ exams, sessions, logs, timer }) =>
+    describeSubjectDeletion({ subjectId: subject.id, exams, sessions, logs, timer, t, formatter }),
+  );
+
+  return (
+    <ConfirmSheet
+      sheet={sheet}
+      title={t('subjects.deletion.title', { name: subject.name })}
+      message={message}
+      confirmLabel={t('subjects.deletion.action')}
+      cancelLabel={t('common.keepIt')}
+      onConfirm={onConfirm}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getLastExamDate } from '../../../services/exams/examSchedule';
+import { WINDOW_FIELDS } from '../../../services/subjects/studyWindow';
+import { Columns } from '../../ui/Columns';
+import { DateField } from '../../ui/DateField';
+import { FormField } from '../form/FormField';
+import { useSubjectExams } from './useSubjectExams';
+
+function WindowDateField({ name, initialDate }) {
+  const { t } = useTranslation();
+  const { trigger } = useFormContext();
+
+  return (
+    <FormField
+      name={name}
+      render={({ value, onChange, error }) => (
+        <DateField
+          isClearable
+          label={t(`subjects.editor.${name}`)}
+          placeholder={t(`subjects.editor.${name}Placeholder`)}
+          initialDate={initialDate}
+          value={value}
+          error={error}
+          onChange={(date) => {
+            onChange(date);
+            // Either date can make the other valid or invalid.
+            trigger(WINDOW_FIELDS);
+          }}
+        />
+      )}
+    />
+  );
+}
+
+export function StudyWindowFields() {
+  const { subjectExams } = useSubjectExams();
+
+  return (
+    <Columns>
+      <WindowDateField name="windowStart" />
+      <WindowDateField name="windowEnd" initialDate={getLastExamDate(subjectExams)} />
+    </Columns>
+  );
+}

@@ -1,0 +1,80 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useFormContext, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useSheet } from '../../../hooks/useSheet';
+import { upsertRecord } from '../../../utils/records';
+import { Button } from '../../ui/Button';
+import { DiscardSheet } from '../../ui/DiscardSheet';
+import { IconButton } from '../../ui/IconButton';
+import { StackHeader } from '../../ui/ScreenHeader';
+import { FormScreen } from '../form/FormScreen';
+import { useLimitCheck } from '../form/useLimitCheck';
+import { DeleteSubjectSheet } from './DeleteSubjectSheet';
+import { SubjectFormFields } from './SubjectFormFields';
+import { useSubjectExams } from './useSubjectExams';
+
+export function SubjectEditor() {
+  const { t } = useTranslation();
+  const { handleSubmit } = useFormContext();
+  const { isDirty, defaultValues } = useFormState();
+  const { discardSheet, commitAndLeave } = useDiscardGuard(isDirty);
+  const { subjectExams, otherExams } = useSubjectExams();
+  const subjects = useAppStore((state) => state.subjects);
+  const saveSubject = useAppStore((state) => state.saveSubject);
+  const deleteSubject = useAppStore((state) => state.deleteSubject);
+  const showToast = useAppStore((state) => state.showToast);
+  const checkLimits = useLimitCheck();
+  const deleteSheet = useSheet();
+
+  function saveAndLeave({ isNew, draftExams, ...subject }) {
+    const subjectCount = upsertRecord(subjects, subject).length;
+    if (!checkLimits({ subjectCount, examCount: subjectExams.length + otherExams.length })) return;
+
+    commitAndLeave(() => {
+      saveSubject(subject, draftExams);
+      showToast(t('subjects.editor.saved', { name: subject.name.trim() }));
+    });
+  }
+
+  function deleteAndLeave() {
+    commitAndLeave(() => {
+      deleteSubject(defaultValues.id);
+      showToast(t('subjects.deletion.done', { name: defaultValues.name }));
+    });
+  }
+
+  const header = defaultValues.isNew ? (
+    <StackHeader title={t('subjects.editor.newTitle')} />
+  ) : (
+    <StackHeader title={t('subjects.editor.editTitle')}>
+      <IconButton
+        icon={Trash2}
+        color="danger"
+        label={t('subjects.deletion.action')}
+        onPress={deleteSheet.open}
+      />
+    </StackHeader>
+  );
+
+  return (
+    <>
+      <FormScreen
+        header={header}
+        footer={<Button label={t('subjects.editor.save')} onPress={handleSubmit(saveAndLeave)} />}
+      >
+        <SubjectFormFields isNew={defaultValues.isNew} />
+      </FormScreen>
+      <DiscardSheet sheet={discardSheet} />
+      {deleteSheet.isMounted && (
+        <DeleteSubjectSheet
+          sheet={deleteSheet}
+          subject={defaultValues}
+          onConfirm={deleteAndLeave}
+        />
+      )}
+    </>
+  );
+}

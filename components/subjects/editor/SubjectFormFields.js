@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SESSION_MINUTES_RANGE } from '../../../services/limits';
+import { PRIORITIES } from '../../../services/subjects/subjectOrder';
+import { Field } from '../../ui/Field';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Stepper } from '../../ui/Stepper';
+import { FormField, FormTextField } from '../form/FormField';
+import { ColourField } from './ColourField';
+import { StudyWindowFields } from './StudyWindowFields';
+import { SubjectExamsSection } from './SubjectExamsSection';
+
+const SESSION_MINUTES_STEP = 5;
+
+function PriorityField({ value, onChange }) {
+  const { t } = useTranslation();
+  const label = t('subjects.priority.label');
+  const options = PRIORITIES.map((priority) => ({
+    value: priority,
+    label: t(`subjects.priority.names.${priority}`),
+  }));
+
+  return (
+    <Field label={label}>
+      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}
+
+function SessionLengthField({ value, onChange }) {
+  const { t } = useTranslation();
+
+  return (
+    <Stepper
+      label={t('subjects.editor.sessionLength')}
+      hint={t('subjects.editor.sessionLengthHint', SESSION_MINUTES_RANGE)}
+      range={SESSION_MINUTES_RANGE}
+      step={SESSION_MINUTES_STEP}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+export const SubjectFormFields = memo(function SubjectFormFields({ isNew }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <FormTextField
+        name="name"
+        label={t('subjects.editor.name')}
+        placeholder={t('subjects.editor.namePlaceholder')}
+        autoCapitalize="words"
+        autoFocus={isNew}
+      />
+      <FormField name="colour" render={(fieldProps) => <ColourField {...fieldProps} />} />
+      <FormField name="priority" render={(fieldProps) => <PriorityField {...fieldProps} />} />
+      <SubjectExamsSection />
+      <FormField
+        name="sessionMinutes"
+        render={(fieldProps) => <SessionLengthField {...fieldProps} />}
+      />
+      <StudyWindowFields />
+    </>
+  );
+});

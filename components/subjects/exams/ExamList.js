@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useNow } from '../../../hooks/useNow';
+import { buildExamListItems } from '../../../services/exams/buildExamListItems';
+import { SPACING } from '../../../theme/tokens';
+import { toWallClock } from '../../../utils/times';
+import { Notice } from '../../ui/Notice';
+import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { ExamListRow } from './ExamListRow';
+
+// By default the list would scroll after an exam whose date has changed.
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+function ExamListHeading({ item }) {
+  const { t } = useTranslation();
+
+  return (
+    <SectionHeader
+      title={item.title}
+      detail={t('exams.count', { count: item.examCount })}
+      style={styles.heading}
+    />
+  );
+}
+
+function renderItem({ item }) {
+  return item.type === 'heading' ? <ExamListHeading item={item} /> : <ExamListRow item={item} />;
+}
+
+export function ExamList() {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const now = useNow();
+  const exams = useAppStore((state) => state.exams);
+  const items = useMemo(
+    () => buildExamListItems(exams, { wallClock: toWallClock(now), t, formatter }),
+    [exams, now, t, formatter],
+  );
+  const overlapCount = items.filter((item) => item.overlappingExams?.length > 0).length;
+
+  const overlapNotice = (
+    <Notice
+      tone="warning"
+      title={t('exams.list.overlapTitle', { total: overlapCount })}
+      message={t('exams.list.overlapMessage')}
+      style={styles.notice}
+    />
+  );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      ListHeaderComponent={overlapCount > 0 ? overlapNotice : null}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      contentContainerStyle={SCREEN_CONTENT_PADDING}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: SPACING.sm },
+  notice: { marginBottom: SPACING.md },
+});

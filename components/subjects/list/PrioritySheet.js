@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useSubject } from '../../../hooks/useSubject';
+import { PRIORITIES } from '../../../services/subjects/subjectOrder';
+import { OptionSheet } from '../../ui/OptionSheet';
+
+/** Changes a subject's priority at once. Open `sheet` with the subject's id. */
+export function PrioritySheet({ sheet }) {
+  const { t } = useTranslation();
+  const subject = useSubject(sheet.payload);
+  const subjectCount = useAppStore((state) => state.subjects.length);
+  const setSubjectPriority = useAppStore((state) => state.setSubjectPriority);
+  const showToast = useAppStore((state) => state.showToast);
+
+  function changePriority(priority) {
+    if (priority === subject.priority) return;
+    const sortIndex = setSubjectPriority(subject.id, priority);
+    const message = t('subjects.priority.changed', {
+      name: subject.name,
+      priority: t(`subjects.priority.names.${priority}`),
+      position: sortIndex + 1,
+      total: subjectCount,
+    });
+    showToast(message, { hasUndo: true });
+  }
+
+  return (
+    <OptionSheet
+      sheet={sheet}
+      title={t('subjects.priority.title', { name: subject.name })}
+      options={PRIORITIES.map((priority) => ({
+        value: priority,
+        label: t(`subjects.priority.names.${priority}`),
+        description: t(`subjects.priority.descriptions.${priority}`),
+      }))}
+      value={subject.priority}
+      onSelect={changePriority}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useTimetablePicker } from '../../import/useTimetablePicker';
+import { Button } from '../../ui/Button';
+import { useLimitCheck } from '../form/useLimitCheck';
+import { NEW_SUBJECT_PARAM, openSubjectEditor } from '../subjectRoutes';
+
+export function AddSubjectButton() {
+  const { t } = useTranslation();
+  const subjectCount = useAppStore((state) => state.subjects.length);
+  const checkLimits = useLimitCheck();
+
+  function addSubject() {
+    if (checkLimits({ subjectCount: subjectCount + 1 })) openSubjectEditor(NEW_SUBJECT_PARAM);
+  }
+
+  return <Button icon={Plus} label={t('subjects.add')} onPress={addSubject} />;
+}
+
+export function ImportExamsButton() {
+  const { t } = useTranslation();
+  const pickTimetable = useTimetablePicker();
+
+  return (
+    <Button
+      variant="secondary"
+      icon={FileDown}
+      label={t('subjects.import')}
+      onPress={pickTimetable}
+    />
+  );
+}
