@@ -33,14 +33,12 @@ export function createPlanSlice({ get }) {
 
     /**
      * Deletes `removedSessionIds` and generates a plan, in one undoable change. Without `strategy`
-     * it uses the learner's pick, else the default. Returns `{ plan, strategy }`.
+     * it uses the default one. Returns the result of `generatePlan`.
      */
-    replacePlan({ strategy: requestedStrategy, removedSessionIds = [] } = {}) {
-      const { sessions, planSettings } = get();
-      const input = getPlanInput(sessions.filter(({ id }) => !removedSessionIds.includes(id)));
-      const strategy =
-        requestedStrategy ?? planSettings.strategy ?? compareStrategies(input).defaultStrategy;
-      return { plan: commitPlan(input, strategy), strategy };
+    replacePlan({ strategy, removedSessionIds = [] }) {
+      const sessions = get().sessions.filter(({ id }) => !removedSessionIds.includes(id));
+      const input = getPlanInput(sessions);
+      return commitPlan(input, strategy ?? compareStrategies(input).defaultStrategy);
     },
 
     /**

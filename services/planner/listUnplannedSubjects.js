@@ -23,8 +23,9 @@ function hasAvailableMinutes(day, minutes) {
 function findNoAvailabilityCause(subject, { startDayIndex, horizonDayIndex }) {
   const lastExamDayIndex = subject.examDayIndices.at(-1);
   if (lastExamDayIndex === 0) return 'examToday';
-  if (startDayIndex >= lastExamDayIndex) return 'planStartsTooLate';
-  if (Math.max(startDayIndex, subject.firstDayIndex) > horizonDayIndex) return 'beyondHorizon';
+  if (startDayIndex >= lastExamDayIndex || startDayIndex > horizonDayIndex)
+    return 'planStartsTooLate';
+  if (subject.firstDayIndex > horizonDayIndex) return 'beyondHorizon';
 
   const hasWindow = subject.firstDayIndex > 0 || subject.lastDayIndex < lastExamDayIndex - 1;
   return hasWindow ? 'noTimeInWindow' : 'noTimeBeforeExam';

@@ -22,8 +22,9 @@ export function hasAvailability({ availabilitySlots, availabilityOverrides }, to
 export function findBlockerCode(input) {
   const wallClock = toWallClock(input.now);
   const isAvailable = hasAvailability(input, wallClock.date);
+  const hasUpcomingExam = input.exams.some((exam) => isExamUpcoming(exam, wallClock));
 
-  if (input.exams.length === 0) return isAvailable ? 'noExams' : 'noExamsOrAvailability';
-  if (!input.exams.some((exam) => isExamUpcoming(exam, wallClock))) return 'allExamsPast';
-  return isAvailable ? null : 'noAvailability';
+  if (!isAvailable) return hasUpcomingExam ? 'noAvailability' : 'noExamsOrAvailability';
+  if (hasUpcomingExam) return null;
+  return input.exams.length > 0 ? 'allExamsPast' : 'noExams';
 }

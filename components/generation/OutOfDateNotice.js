@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { hashPlanInput } from '../../services/planner/hashPlanInput';
+import { AppText } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
+import { usePlanParameters } from './usePlanInput';
+
+/** Offers to regenerate once anything that affects planning differs from when the plan was made. */
+export function OutOfDateNotice({ onRegenerate }) {
+  const { t } = useTranslation();
+  const storedHash = useAppStore((state) => state.planSettings.inputHash);
+  const parameters = usePlanParameters();
+  const currentHash = useMemo(() => hashPlanInput(parameters), [parameters]);
+
+  if (storedHash === null || storedHash === currentHash) return null;
+
+  const leadingText = `${t('generation.outOfDate.message')} – `;
+  const actionText = t('generation.outOfDate.action');
+
+  return (
+    <Notice
+      tone="warning"
+      label={leadingText + actionText}
+      message={
+        <>
+          {leadingText}
+          <AppText variant="noteStrong" color="warning" style={styles.action}>
+            {actionText}
+          </AppText>
+        </>
+      }
+      onPress={onRegenerate}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { textDecorationLine: 'underline' },
+});

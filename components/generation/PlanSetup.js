@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+
+import { findBlockerCode } from '../../services/planner/planStatus';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { TabHeader } from '../ui/ScreenHeader';
+import { GenerateButton } from './GenerateButton';
+import { RequirementList } from './RequirementList';
+import { StrategyPicker } from './StrategyPicker';
+import { usePlanInput } from './usePlanInput';
+import { useStrategyChoice } from './useStrategyChoice';
+
+/** The Plan tab until a plan exists. `onGenerate` receives the options of `replacePlan`. */
+export function PlanSetup({ onGenerate }) {
+  const { t } = useTranslation();
+  const input = usePlanInput();
+  const blockerCode = findBlockerCode(input);
+  const choice = useStrategyChoice(blockerCode ? null : input);
+  const missingCount = blockerCode === 'noExamsOrAvailability' ? 2 : 1;
+
+  return (
+    <Screen
+      isTab
+      header={<TabHeader title={t('tabs.plan')} />}
+      footer={
+        <GenerateButton
+          icon={Sparkles}
+          label={t('generation.generate')}
+          blockerCode={blockerCode}
+          onPress={() => onGenerate({ strategy: choice.selectedStrategy })}
+        />
+      }
+    >
+      {blockerCode && (
+        <EmptyState
+          icon={CalendarDays}
+          title={t('generation.empty.title')}
+          message={t('generation.empty.message', { count: missingCount })}
+        />
+      )}
+      <RequirementList input={input} onNavigate={router.navigate} />
+      {!blockerCode && <StrategyPicker {...choice} />}
+    </Screen>
+  );
+}

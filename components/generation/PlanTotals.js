@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTheme } from '../../hooks/useTheme';
+import { SPACING } from '../../theme/tokens';
+import { MINUTES_PER_HOUR } from '../../utils/times';
+import { SubjectDot } from '../subjects/SubjectDot';
+import { AppText } from '../ui/AppText';
+import { Card, CardList } from '../ui/Card';
+import { ProgressBar } from '../ui/ProgressBar';
+import { StatRow } from '../ui/StatRow';
+
+const MAX_EXACT_MINUTES = 10 * MINUTES_PER_HOUR;
+
+function roundLongDuration(minutes) {
+  if (minutes <= MAX_EXACT_MINUTES) return minutes;
+  return Math.round(minutes / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
+}
+
+/** The headline figures of a `summarizePlan` result. */
+export function PlanTotals({ summary: { sessionCount, totalMinutes, dayCount } }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const stats = [
+    { value: sessionCount, label: t('generation.summary.sessions', { count: sessionCount }) },
+    {
+      value: formatDuration(roundLongDuration(totalMinutes)),
+      label: t('generation.summary.studyTime'),
+    },
+    { value: dayCount, label: t('generation.summary.studyDays', { count: dayCount }) },
+  ];
+
+  return (
+    <Card>
+      <StatRow stats={stats} />
+    </Card>
+  );
+}
+
+function SubjectTotalRow({ subject, minutes, maxMinutes }) {
+  const { formatDuration } = useFormatter();
+  const { getSubjectColor } = useTheme();
+  const isCompactLayout = useIsCompactLayout();
+  const duration = formatDuration(minutes);
+  const barProps = { fraction: minutes / maxMinutes, color: getSubjectColor(subject.colour) };
+
+  return (
+    <View accessible aria-label={`${subject.name}, ${duration}`} style={styles.row}>
+      <View style={styles.line}>
+        <SubjectDot colour={subject.colour} />
+        <AppText variant="bodyStrong" style={styles.fill}>
+          {subject.name}
+        </AppText>
+        {!isCompactLayout && <ProgressBar {...barProps} style={styles.inlineBar} />}
+        <AppText variant="caption" color="textSecondary" style={styles.duration}>
+          {duration}
+        </AppText>
+      </View>
+      {isCompactLayout && <ProgressBar {...barProps} />}
+    </View>
+  );
+}
+
+/** The time of each subject in a `summarizePlan` result. */
+export function SubjectTotals({ summary: { subjectTotals } }) {
+  return (
+    <CardList>
+      {subjectTotals.map((total) => (
+        <SubjectTotalRow key={total.subject.id} {...total} maxMinutes={subjectTotals[0].minutes} />
+      ))}
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.card, paddingVertical: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  inlineBar: { width: '30%' },
+  // Wide enough for "18 h 45 min", so that the bars line up.
+  duration: { minWidth: 82, textAlign: 'right' },
+});

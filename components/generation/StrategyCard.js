@@ -1,0 +1,89 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { describePreview, listOutcomes } from '../../services/planner/describePreview';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { RadioMark } from '../ui/SelectionMarks';
+import { PreviewStrip } from './PreviewStrip';
+
+const OUTCOME_ICONS = { neutral: CircleDashed, success: CircleCheck, warning: TriangleAlert };
+
+function Outcome({ tone, message }) {
+  const styles = useStyles();
+  const color = useTheme().tones[tone].foreground;
+
+  return (
+    <View style={styles.row}>
+      <Icon icon={OUTCOME_ICONS[tone]} color={color} size={16} />
+      <AppText variant="caption" style={[styles.fill, { color }]}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+/** One plan style as a radio button. `preview` comes from `useStrategyChoice` and may be null. */
+export function StrategyCard({ strategy, preview, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const styles = useStyles();
+
+  const name = t(`generation.strategies.${strategy}.name`);
+  const description = t(`generation.strategies.${strategy}.description`);
+  const isSuggested = Boolean(preview?.shortfall) && strategy === preview.defaultStrategy;
+  const badgeLabel = isSuggested ? t('generation.suggested') : null;
+  const outcomes = preview
+    ? listOutcomes(preview, strategy, { t, formatter })
+    : [{ tone: 'neutral', message: t('generation.outcome.pending') }];
+  const labelParts = [name, badgeLabel, description, ...outcomes.map(({ message }) => message)];
+
+  return (
+    <Card
+      role="radio"
+      label={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint={preview ? describePreview(preview, strategy, { t, formatter }) : undefined}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <View style={styles.title}>
+            <AppText variant="bodyStrong">{name}</AppText>
+            {isSuggested && <Badge tone="accent" label={badgeLabel} />}
+          </View>
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        </View>
+        <RadioMark isChecked={isSelected} />
+      </View>
+      <PreviewStrip sessions={preview?.plans[strategy].newSessions} subjects={preview?.subjects} />
+      <View style={styles.outcomes}>
+        {outcomes.map((outcome) => (
+          <Outcome key={outcome.message} {...outcome} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { gap: 10, padding: SPACING.card },
+  // The padding gives way to the thicker border, so that the content does not move.
+  selectedCard: { padding: SPACING.card - 1, borderWidth: 2, borderColor: colors.accent },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  outcomes: { gap: SPACING.xs },
+}));
