@@ -3,15 +3,21 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
 import { MissedSessionList } from '../components/sessions/MissedSessionList';
+import { ReplanAction } from '../components/sessions/ReplanAction';
 import { useMissedSessions } from '../components/sessions/useMissedSessions';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
+import { useAppStore } from '../hooks/useAppStore';
+import { useNow } from '../hooks/useNow';
+import { findBlockerCode } from '../services/planner/planStatus';
 
 export default function MissedSessionsScreen() {
   const { t } = useTranslation();
   const missedSessions = useMissedSessions();
+  const now = useNow();
+  const canReplan = useAppStore((state) => findBlockerCode({ ...state, now }) === null);
   const header = <StackHeader title={t('missed.title')} />;
 
   if (missedSessions.length === 0) {
@@ -31,7 +37,12 @@ export default function MissedSessionsScreen() {
   }
 
   return (
-    <Screen header={header} isScrollable={false}>
+    <Screen
+      header={header}
+      isScrollable={false}
+      hasFooterBar={canReplan}
+      footer={canReplan && <ReplanAction missedSessions={missedSessions} />}
+    >
       <MissedSessionList missedSessions={missedSessions} />
     </Screen>
   );

@@ -2,6 +2,8 @@
 
 export const MAX_SUBJECT_COUNT = 50;
 export const MAX_EXAM_COUNT = 500;
+export const MAX_EXCEPTION_COUNT = 365;
+export const MAX_OVERRIDE_COUNT = 20;
 
 // Android cannot read a stored value above about 2 MB; 8,000 sessions take 1.3 MB.
 export const MAX_SESSION_COUNT = 8000;

@@ -6,16 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
+import { describeExamTime, doesTitleNameSubject } from '../../services/exams/examText';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-
-function formatExamTime({ startTime, durationMin }, formatter) {
-  if (!startTime) return durationMin && formatter.formatDuration(durationMin);
-  return durationMin
-    ? formatter.formatTimeRange(startTime, durationMin)
-    : formatter.formatTime(startTime);
-}
 
 /** An exam as a fixed marker among the day's sessions. */
 export const ExamMarkerRow = memo(function ExamMarkerRow({ exam }) {
@@ -26,14 +20,13 @@ export const ExamMarkerRow = memo(function ExamMarkerRow({ exam }) {
   if (!subject) return null;
 
   const subjectColor = getSubjectColor(subject.colour);
-  const isSubjectInTitle = exam.title.toLowerCase().includes(subject.name.toLowerCase());
 
   return (
     <ListRow
       title={exam.title}
       subtitle={formatter.formatDetails([
-        !isSubjectInTitle && subject.name,
-        formatExamTime(exam, formatter),
+        !doesTitleNameSubject(exam, subject) && subject.name,
+        describeExamTime(exam, formatter),
         exam.location,
       ])}
       leading={

@@ -6,6 +6,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useSheet } from '../../hooks/useSheet';
 import { MAX_SESSION_COUNT } from '../../services/limits';
 import { SPACING } from '../../theme/tokens';
+import { ExportActions } from '../export/ExportActions';
+import { OutOfDateNotice } from '../generation/OutOfDateNotice';
 import { SessionSheet } from '../sessions/SessionSheet';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -35,6 +37,7 @@ export function PlanView({ onRegenerate }) {
   const viewProps = {
     notices: (
       <>
+        <OutOfDateNotice onRegenerate={onRegenerate} />
         <MissedNotice />
       </>
     ),
@@ -49,6 +52,7 @@ export function PlanView({ onRegenerate }) {
       header={
         <TabHeader title={t('tabs.plan')}>
           <IconButton icon={RefreshCw} label={t('plan.regenerate')} onPress={onRegenerate} />
+          <ExportActions />
         </TabHeader>
       }
     >

@@ -5,9 +5,12 @@ import { browserFiles } from './browserFiles';
 import { browserPrinter } from './browserPrinter';
 import { createBrowserScreenReader } from './browserScreenReader';
 import { browserSystem } from './browserSystem';
+import { installScrollLock } from './installScrollLock';
 
 /** Returns stand-ins for what a browser lacks. AsyncStorage itself uses `localStorage` there. */
 export function createBrowserServices() {
+  installScrollLock();
+
   return {
     files: browserFiles,
     printer: browserPrinter,

@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { createDefaultData } from '../../services/storage/defaultData';
 import { createSubject } from '../../services/subjects/createSubject';
+import { addStudyHistory } from './addStudyHistory';
 import { listSampleExams } from './sampleExams';
 
 const DAYS_SINCE_PLAN_START = 21;
@@ -48,7 +49,7 @@ export function createDemoData(now) {
   const planStartedAt = subDays(now, DAYS_SINCE_PLAN_START);
   const defaultData = createDefaultData(planStartedAt);
 
-  return {
+  const data = {
     ...defaultData,
     subjects: createDemoSubjects(planStartedAt),
     exams: createDemoExams(now),
@@ -60,4 +61,5 @@ export function createDemoData(now) {
     })),
     appSettings: { ...defaultData.appSettings, onboardingCompleted: true },
   };
+  return addStudyHistory(data, now);
 }

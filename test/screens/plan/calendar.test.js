@@ -1,0 +1,58 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { TODAY, buildExam, buildSession } from '../../builders';
+import { pressButton, pressControl, settleUi } from '../../userActions';
+import { renderPlan } from './renderPlan';
+
+const sessions = [buildSession(), buildSession({ date: '2027-05-04', subjectId: 'biology' })];
+
+async function renderCalendar(collections = { sessions }) {
+  await renderPlan(collections);
+  await pressControl('radio', 'Calendar');
+}
+
+it('reads a day aloud with its sessions and exams', async () => {
+  await renderCalendar({
+    sessions: ['16:00', '17:00', '18:00'].map((startTime) => buildSession({ startTime })),
+    exams: [buildExam({ subjectId: 'biology', date: TODAY })],
+  });
+
+  expect(
+    screen.getByRole('button', { name: 'Tuesday 13 April, 3 sessions, Biology exam' }),
+  ).toBeSelected();
+});
+
+it('shows the sessions of the chosen day only', async () => {
+  await renderCalendar();
+
+  await pressButton('Next month');
+  await pressButton('Tuesday 4 May, 1 session');
+
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Done: Biology, Tue 4 May, 17:00');
+});
+
+it('returns to today from another month', async () => {
+  await renderCalendar();
+  await pressButton('Next month');
+
+  await pressButton('Back to today');
+
+  expect(screen.getByRole('button', { name: /^Tuesday 13 April/ })).toBeSelected();
+});
+
+it('opens the day of a link at launch', async () => {
+  await renderPlan({ sessions }, { path: '/?date=2027-05-04' });
+
+  expect(screen.getByRole('button', { name: /^Tuesday 4 May/ })).toBeSelected();
+});
+
+it('opens the same day again on a second link', async () => {
+  await renderPlan({ sessions }, { path: '/?date=2027-05-04' });
+  await pressButton('Back to today');
+
+  act(() => router.navigate('/?date=2027-05-04'));
+  await settleUi();
+
+  expect(screen.getByRole('button', { name: /^Tuesday 4 May/ })).toBeSelected();
+});

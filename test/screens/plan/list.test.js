@@ -1,0 +1,136 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { MS_PER_MINUTE } from '../../../utils/times';
+import { TODAY, buildExam, buildSession, buildTimer } from '../../builders';
+import { advanceTime } from '../../renderApp';
+import { pressButton, pressControl } from '../../userActions';
+import { renderPlan } from './renderPlan';
+
+const queryHeading = (name) => screen.queryByRole('heading', { name });
+
+describe('the days', () => {
+  const sessions = [buildSession({ date: '2027-04-12', status: 'done' }), buildSession()];
+
+  it('open at today', async () => {
+    await renderPlan({ sessions });
+
+    expect(queryHeading('Today')).toBeOnTheScreen();
+    expect(queryHeading('Yesterday')).not.toBeOnTheScreen();
+  });
+
+  it('include earlier ones on request', async () => {
+    await renderPlan({ sessions });
+
+    await pressButton('Earlier days');
+
+    expect(queryHeading('Yesterday')).toBeOnTheScreen();
+  });
+
+  it('show their progress', async () => {
+    await renderPlan({
+      sessions: [
+        buildSession({ status: 'done' }),
+        buildSession({ startTime: '18:00', minutes: 90 }),
+      ],
+    });
+
+    expect(screen.getByText('1 of 2 · 1 h 30 min left')).toBeOnTheScreen();
+  });
+
+  it('show an exam with its time and location', async () => {
+    await renderPlan({
+      sessions,
+      exams: [buildExam({ startTime: '09:00', durationMin: 105, location: 'Main hall' })],
+    });
+
+    expect(screen.getByText('09:00–10:45 · Main hall')).toBeOnTheScreen();
+  });
+});
+
+describe('the checkbox of a session', () => {
+  it('marks it done', async () => {
+    const session = buildSession();
+    const { readStored } = await renderPlan({ sessions: [session] });
+
+    await pressControl('checkbox', 'Done: Maths, Tue 13 Apr, 17:00');
+
+    expect(readStored('sessions')).toEqual([{ ...session, status: 'done' }]);
+  });
+
+  it('returns a done session to planned', async () => {
+    const { readStored } = await renderPlan({ sessions: [buildSession({ status: 'done' })] });
+
+    await pressControl('checkbox', /^Done: Maths/);
+
+    expect(readStored('sessions')[0].status).toBe('planned');
+  });
+});
+
+describe('the clock', () => {
+  it('turns a session missed as its end passes', async () => {
+    await renderPlan({ sessions: [buildSession({ startTime: '11:16', minutes: 45 })] });
+    expect(screen.getByText('Planned')).toBeOnTheScreen();
+
+    await advanceTime(MS_PER_MINUTE);
+
+    expect(screen.getByText('Missed')).toBeOnTheScreen();
+  });
+
+  it('does not turn the timed session missed', async () => {
+    const session = buildSession({ startTime: '09:00' });
+
+    await renderPlan({ sessions: [session], timer: buildTimer({ sessionId: session.id }) });
+
+    expect(screen.getByText('Planned')).toBeOnTheScreen();
+  });
+
+  it('moves Today on return to the foreground', async () => {
+    const { services } = await renderPlan({ sessions: [buildSession({ date: '2027-04-15' })] });
+
+    jest.setSystemTime(new Date(2027, 3, 14, 8, 0));
+    await act(async () => services.system.emitForeground());
+
+    expect(queryHeading('Tomorrow')).toBeOnTheScreen();
+  });
+});
+
+describe('the Up next card', () => {
+  it('names the exam that the session prepares for', async () => {
+    await renderPlan({ sessions: [buildSession(), buildSession({ date: '2027-04-14' })] });
+
+    expect(screen.getByText('Maths Paper 1 in 14 days · session 1 of 2')).toBeOnTheScreen();
+  });
+
+  it('starts the timer on the session in one tap', async () => {
+    const session = buildSession();
+    const { getPathname, readStored } = await renderPlan({ sessions: [session] });
+
+    await pressButton('Start studying');
+
+    expect(getPathname()).toBe('/timer');
+    expect(readStored('timer')).toMatchObject({ subjectId: 'maths', sessionId: session.id });
+  });
+
+  it('opens a running timer without replacing it', async () => {
+    const timer = buildTimer({ subjectId: 'biology' });
+    const { readStored } = await renderPlan({ sessions: [buildSession()], timer });
+
+    await pressButton('Open timer');
+
+    expect(readStored('timer')).toEqual(timer);
+  });
+});
+
+describe('a day without sessions', () => {
+  const sessions = [buildSession({ date: '2027-04-01', status: 'done' })];
+
+  it.each([
+    ['Free day', '2027-04-27'],
+    ['Exam day', TODAY],
+    ['All exams are over', '2027-04-12'],
+  ])('shows "%s" when the only exam is on %s', async (expectedText, date) => {
+    await renderPlan({ sessions, exams: [buildExam({ date })] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});

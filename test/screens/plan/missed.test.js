@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildExam, buildSession } from '../../builders';
+import { pressButton } from '../../userActions';
+import { renderPlan } from './renderPlan';
+
+const SESSIONS = [
+  buildSession({ date: '2027-04-09' }),
+  buildSession({ date: '2027-04-12' }),
+  buildSession({ date: '2027-04-14' }),
+];
+
+async function renderMissedList(collections) {
+  const app = await renderPlan({ sessions: SESSIONS, ...collections });
+  await pressButton('2 missed sessions, Catch up');
+  return { ...app, readStatuses: () => app.readStored('sessions').map(({ status }) => status) };
+}
+
+it.each([
+  ['Mark done: Maths, Mon 12 Apr, 17:00', ['planned', 'done', 'planned']],
+  ['Skip: Maths, Fri 9 Apr, 17:00', ['skipped', 'planned', 'planned']],
+  ['Mark all done', ['done', 'done', 'planned']],
+  ['Skip all', ['skipped', 'skipped', 'planned']],
+])('"%s" stores the statuses %j', async (buttonName, expectedStatuses) => {
+  const { readStatuses } = await renderMissedList();
+
+  await pressButton(buttonName);
+
+  expect(readStatuses()).toEqual(expectedStatuses);
+});
+
+it('says so once nothing is missed', async () => {
+  await renderMissedList();
+
+  await pressButton('Skip all');
+
+  expect(screen.getByText('You’re all caught up')).toBeOnTheScreen();
+});
+
+it('skips the missed sessions and replaces the upcoming ones when replanning', async () => {
+  const { readStored, readStatuses } = await renderMissedList();
+
+  await pressButton('Skip all and replan');
+
+  expect(readStatuses().slice(0, 3)).toEqual(['skipped', 'skipped', 'planned']);
+  expect(readStored('sessions')).not.toContainEqual(SESSIONS[2]);
+});
+
+it('undoes the replanning in one step', async () => {
+  const { readStored } = await renderMissedList();
+  await pressButton('Skip all and replan');
+
+  await pressButton('Undo');
+
+  expect(readStored('sessions')).toEqual(SESSIONS);
+});
+
+it('does not offer to replan after the last exam', async () => {
+  await renderMissedList({ exams: [buildExam({ date: '2027-04-10' })] });
+
+  expect(screen.queryByRole('button', { name: 'Skip all and replan' })).not.toBeOnTheScreen();
+});

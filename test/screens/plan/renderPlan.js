@@ -1,0 +1,14 @@
+import { NOW, buildExam, buildSubject, buildWeekdaySlots } from '../../builders';
+import { renderApp } from '../../renderApp';
+
+/** Opens the Plan tab of a learner with Maths and Biology. `collections` replace the defaults. */
+export function renderPlan(collections, options) {
+  const data = {
+    subjects: [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 })],
+    exams: [buildExam()],
+    availabilitySlots: buildWeekdaySlots(),
+    planSettings: { generatedAt: NOW.toISOString() },
+    ...collections,
+  };
+  return renderApp({ data, ...options });
+}

@@ -1,0 +1,171 @@
+import { screen } from '@testing-library/react-native';
+
+import { MAX_SESSION_COUNT } from '../../../services/limits';
+import { TODAY, buildExam, buildSession } from '../../builders';
+import {
+  pickDate,
+  pickTime,
+  pressButton,
+  pressControl,
+  requestSheetClose,
+} from '../../userActions';
+import { renderPlan } from './renderPlan';
+
+const SESSION = buildSession({ startTime: '17:00', minutes: 45 });
+
+async function renderEditor(collections) {
+  const app = await renderPlan({ sessions: [SESSION], ...collections });
+  await pressButton(/^Maths, Tue 13 Apr, 17:00/);
+  return app;
+}
+
+it('acceptance check 5: a session moved to Saturday survives regeneration, locked', async () => {
+  const { readStored } = await renderPlan({ planSettings: {} });
+  await pressButton('Generate plan');
+  await pressButton('See my plan');
+  const [firstSession] = readStored('sessions');
+  await pressButton(/^Maths, Tue 13 Apr, 17:00/);
+  await pickDate('Date', 'Saturday 17 April');
+  await pressButton('Save session');
+
+  await pressButton('Regenerate');
+  await pressButton(/^Regenerate/);
+
+  expect(readStored('sessions')).toContainEqual({
+    ...firstSession,
+    date: '2027-04-17',
+    locked: true,
+  });
+});
+
+it('changes the subject', async () => {
+  const { readStored } = await renderEditor();
+
+  await pressButton('Subject, Maths');
+  await pressControl('radio', 'Biology');
+  await pressButton('Save session');
+
+  expect(readStored('sessions')).toEqual([{ ...SESSION, subjectId: 'biology', locked: true }]);
+});
+
+it('marks a session skipped without locking it', async () => {
+  const { readStored } = await renderEditor();
+
+  await pressControl('radio', 'Skipped');
+  await pressButton('Save session');
+
+  expect(readStored('sessions')).toEqual([{ ...SESSION, status: 'skipped' }]);
+});
+
+it('unlocks a session', async () => {
+  const { readStored } = await renderEditor({ sessions: [{ ...SESSION, locked: true }] });
+
+  await pressButton(/Unlock$/);
+  await pressButton('Save session');
+
+  expect(readStored('sessions')).toEqual([SESSION]);
+});
+
+it('refuses a session that runs past midnight', async () => {
+  await renderEditor();
+
+  await pickTime('Start time', '23:30');
+
+  expect(screen.getByText(/^A session can’t run past midnight/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save session' })).toBeDisabled();
+});
+
+it('asks before Android Back discards a change', async () => {
+  await renderEditor();
+  await pressButton('Increase Length');
+
+  await requestSheetClose();
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('stores nothing when a change is discarded', async () => {
+  const { readStored } = await renderEditor();
+  await pressButton('Increase Length');
+
+  await pressButton('Close');
+  await pressButton('Discard changes');
+
+  expect(screen.queryByText('Edit session')).not.toBeOnTheScreen();
+  expect(readStored('sessions')).toEqual([SESSION]);
+});
+
+describe('a conflict', () => {
+  const biologySession = buildSession({ subjectId: 'biology', startTime: '17:45' });
+
+  it.each([
+    ['Overlaps Biology, 17:45–18:30', { sessions: [SESSION, biologySession] }],
+    [
+      'Overlaps the exam Maths Paper 1 at 17:45',
+      { exams: [buildExam({ date: TODAY, startTime: '17:45' })] },
+    ],
+    [
+      'Brings the day to 3 h 5 min, over your 3 h maximum',
+      { sessions: [SESSION, buildSession({ startTime: '19:00', minutes: 135 })] },
+    ],
+  ])('is named before saving: %s', async (expectedMessage, collections) => {
+    await renderEditor(collections);
+
+    await pressButton('Increase Length');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('can be saved anyway', async () => {
+    const { readStored } = await renderEditor({ sessions: [SESSION, biologySession] });
+    await pressButton('Increase Length');
+
+    await pressButton('Save anyway');
+
+    expect(readStored('sessions')[0].minutes).toBe(50);
+  });
+});
+
+describe('deleting', () => {
+  it('removes the session and explains the alternative', async () => {
+    const { readStored } = await renderEditor();
+
+    await pressButton('Delete session');
+
+    expect(readStored('sessions')).toEqual([]);
+    expect(
+      screen.getByText(/Regenerating may refill this time; Skipped keeps it free/),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be undone', async () => {
+    const { readStored } = await renderEditor();
+    await pressButton('Delete session');
+
+    await pressButton('Undo');
+
+    expect(readStored('sessions')).toEqual([SESSION]);
+  });
+});
+
+describe('adding', () => {
+  it('creates a locked session on the chosen day', async () => {
+    const { readStored } = await renderPlan({ sessions: [SESSION] }, { path: '/?date=2027-04-17' });
+
+    await pressButton('Add session');
+    await pressButton('Save session');
+
+    expect(readStored('sessions')[1]).toMatchObject({ date: '2027-04-17', locked: true });
+  });
+
+  it('is refused at the session limit', async () => {
+    const sessions = Array.from({ length: MAX_SESSION_COUNT }, () =>
+      buildSession({ date: '2027-01-04', status: 'done' }),
+    );
+    await renderPlan({ sessions });
+
+    await pressButton('Add session');
+
+    expect(screen.getByText(/^Runup holds up to 8,000 sessions/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,36 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakeScreenReader } from '../../dev/standIns/createFakeScreenReader';
+import { MS_PER_MINUTE } from '../../utils/times';
+import { advanceTime, renderApp } from '../renderApp';
+
+async function renderUndoToast(options) {
+  const app = await renderApp(options);
+  await act(async () => {
+    app.store.getState().commitChanges({ logs: [] }, { isUndoable: true });
+    app.store.getState().showToast('Entry deleted', { hasUndo: true });
+  });
+  return app;
+}
+
+it('announces its message', async () => {
+  const { services } = await renderUndoToast();
+
+  expect(services.screenReader.announcements).toContain('Entry deleted');
+});
+
+it('times out', async () => {
+  await renderUndoToast();
+
+  await advanceTime(MS_PER_MINUTE);
+
+  expect(screen.queryByText('Entry deleted')).not.toBeOnTheScreen();
+});
+
+it('keeps Undo under a screen reader', async () => {
+  await renderUndoToast({ screenReader: createFakeScreenReader({ isEnabled: true }) });
+
+  await advanceTime(MS_PER_MINUTE);
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
