@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: SPACING.md,
   },
   title: { flexGrow: 1, flexShrink: 1 },
