@@ -1,18 +1,25 @@
 import { sumBy } from '../../utils/collections';
 import { summarizeDay } from '../sessions/agenda';
 
-/** Returns "12 Apr – 18 Apr · 20 sessions · 1 skipped · 2 exams"; a count of 0 is omitted. */
-export function describeSelection({ range, days }, { t, formatter }) {
+/** Returns "20 sessions · 1 skipped · 2 exams"; a count of 0 is omitted. */
+export function describeCounts(days, { t, formatter }) {
   const sessions = days.flatMap((day) => day.sessions);
   const { sessionCount } = summarizeDay(sessions);
   const skippedCount = sessions.length - sessionCount;
   const examCount = sumBy(days, (day) => day.exams.length);
 
   return formatter.formatDetails([
-    formatter.formatDateRange(range.startDate, range.endDate),
     sessionCount > 0 && t('export.sessionCount', { count: sessionCount }),
     skippedCount > 0 && t('export.skippedCount', { count: skippedCount }),
     examCount > 0 && t('export.examCount', { count: examCount }),
+  ]);
+}
+
+/** Returns "12 Apr – 18 Apr · 20 sessions · 2 exams". */
+export function describeSelection({ range, days }, { t, formatter }) {
+  return formatter.formatDetails([
+    formatter.formatDateRange(range.startDate, range.endDate),
+    describeCounts(days, { t, formatter }),
   ]);
 }
 

@@ -14,7 +14,7 @@ const SMALLEST_DENSITY = { variant: 'compact', fontSize: MIN_FONT_SIZE, padding:
  * The ways to set the entries of a page, from the most spacious. `padding` is above and below an
  * entry's text and `gap` is beneath the entry, in points.
  *
- * - 'cards': times, a checkbox, and names and locations in full.
+ * - 'cards': times, a checkbox, and names and locations in full, so the page has no legend.
  * - 'rows': one line for a session, up to three for an exam.
  * - 'compact': one line for each.
  *
@@ -27,10 +27,12 @@ export const DENSITIES = [
   { variant: 'cards', fontSize: 9, padding: 3, gap: 3 },
   { variant: 'cards', fontSize: 8, padding: 2, gap: 2 },
   { variant: 'cards', fontSize: 7, padding: 2, gap: 2 },
+  { variant: 'cards', fontSize: 6.5, padding: 1.5, gap: 1.5 },
   { variant: 'rows', fontSize: 9.5, padding: 1.5, gap: 1.5, requiresFullNames: true },
   { variant: 'rows', fontSize: 8, padding: 1.5, gap: 1.5 },
   { variant: 'rows', fontSize: 8, padding: 0.5, gap: 1 },
   { variant: 'rows', fontSize: 7, padding: 0.25, gap: 0.75 },
+  { variant: 'rows', fontSize: 6.5, padding: 0, gap: 0.5 },
   { variant: 'compact', fontSize: 7, padding: 0, gap: 0.75 },
   { variant: 'compact', fontSize: 6.5, padding: 0, gap: 0.5 },
   ...DESCENDING_ROW_COUNTS.map((maxRowCount) => ({ ...SMALLEST_DENSITY, maxRowCount })),

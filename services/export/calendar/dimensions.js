@@ -16,7 +16,7 @@ export const CARD_PADDING = 5;
 
 export const LEGEND_PADDING = 6;
 export const LEGEND_ROW_HEIGHT = 10;
-export const LEGEND_FONT_SIZE = 7.5;
+export const LEGEND_FONT_SIZE = 7;
 
 /** As a multiple of the font size. */
 export const LINE_HEIGHT = 1.2;

@@ -34,6 +34,14 @@ export const ENTRY_STYLES = css`
     align-items: center;
     gap: 0.3em;
   }
+  .entry .line {
+    height: ${dimensions.LINE_HEIGHT}em;
+  }
+  .entry .line .time,
+  .entry .line .name,
+  .entry .exam-label {
+    align-self: baseline;
+  }
   .line .name {
     flex: 1;
     overflow: hidden;
@@ -60,22 +68,22 @@ export const ENTRY_STYLES = css`
   .rows .exam .time {
     margin-left: auto;
   }
-  .cards .sessions {
-    display: contents;
-  }
   .cards .entry {
-    flex: 0 1 72pt;
     padding: var(--entry-padding) ${dimensions.CARD_PADDING}pt;
+    padding-bottom: calc(var(--entry-padding) + var(--writing-height));
   }
-  .cards .time,
+  .cards .time {
+    font-size: min(8pt, 0.93em);
+  }
   .cards .checkbox {
-    font-size: min(8pt, 0.9em);
+    width: 9pt;
+    height: 9pt;
+    font-size: 7.5pt;
   }
   .cards .session .line {
     justify-content: space-between;
-    height: ${dimensions.LINE_HEIGHT}em;
   }
   .cards .location {
-    font-size: 0.86em;
+    font-size: 0.93em;
   }
 `;

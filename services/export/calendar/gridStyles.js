@@ -5,12 +5,8 @@ import * as dimensions from './dimensions';
 export const GRID_STYLES = css`
   .page {
     --grid-line: ${dimensions.GRID_LINE_WIDTH}pt solid var(--border-strong);
-    display: flex;
-    flex-direction: column;
-    box-sizing: content-box;
     padding: ${dimensions.PAGE_PADDING}pt;
     padding-bottom: 0;
-    overflow: hidden;
     line-height: ${dimensions.LINE_HEIGHT};
     break-inside: avoid;
   }
@@ -18,7 +14,6 @@ export const GRID_STYLES = css`
     break-before: page;
   }
   header {
-    flex: none;
     height: ${dimensions.HEADER_HEIGHT}pt;
   }
   .caption {
@@ -32,7 +27,6 @@ export const GRID_STYLES = css`
     grid-template: minmax(0, 1fr) / repeat(7, minmax(0, 1fr));
   }
   .weekdays {
-    flex: none;
     align-items: center;
     height: ${dimensions.WEEKDAY_ROW_HEIGHT}pt;
     border-bottom: 1.5pt solid var(--text);
@@ -43,7 +37,6 @@ export const GRID_STYLES = css`
     text-transform: uppercase;
   }
   .week {
-    flex: 1 1 0;
     border-bottom: var(--grid-line);
   }
   .cell {
@@ -59,19 +52,22 @@ export const GRID_STYLES = css`
     display: flex;
     flex: none;
     align-items: center;
-    justify-content: space-between;
+    gap: 6pt;
     height: ${dimensions.DATE_ROW_HEIGHT}pt;
     padding: 0 1pt;
+    font-size: 8pt;
+  }
+  .study-time {
+    margin-left: auto;
     color: var(--text-secondary);
-    font-size: 6.5pt;
+    font-size: 0.8em;
   }
   h2 {
-    color: var(--text);
     font-size: 10pt;
   }
   .cards .date-row {
     height: ${dimensions.CARD_DATE_ROW_HEIGHT}pt;
-    font-size: 8pt;
+    font-size: 10pt;
   }
   .cards h2 {
     font-size: 17pt;
@@ -84,17 +80,18 @@ export const GRID_STYLES = css`
     font-weight: 400;
   }
   .notes {
+    display: flex;
+    flex-direction: column-reverse;
     flex: 1 1 0;
     overflow: hidden;
   }
   .notes hr {
-    height: 20pt;
+    flex: 0 0 19.5pt;
     border: 0;
-    border-bottom: 0.75pt solid var(--border);
+    border-top: 0.75pt solid var(--border);
   }
   .legend {
     display: grid;
-    flex: none;
     grid-template-columns: repeat(var(--column-count), minmax(0, max-content));
     grid-auto-rows: ${dimensions.LEGEND_ROW_HEIGHT}pt;
     padding-top: ${dimensions.LEGEND_PADDING}pt;

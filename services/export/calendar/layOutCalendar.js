@@ -6,12 +6,13 @@ import { DENSITIES } from './densities';
 import * as dimensions from './dimensions';
 import { layOutCell } from './layOutCell';
 import { listCalendarPages } from './listCalendarPages';
+import { stretchWeeks } from './spareHeight';
 import { isNameTruncated, numberAmbiguousSubjects } from './subjectNames';
 import { estimateTextWidth } from './textMetrics';
 
 // The dot, the number and the space around a name, in points.
 const LEGEND_ITEM_PADDING = 22;
-// Three columns for the most subjects that there can be. The grid's last density fits above them.
+// Holds MAX_SUBJECT_COUNT in three columns, and leaves room for six weeks at the last density.
 const MAX_LEGEND_ROW_COUNT = 17;
 
 /** Returns the `{ width, height }` inside the padding of a calendar page, in points. */
@@ -42,43 +43,45 @@ function layOutWeeks(weeks, cellContext) {
   });
 }
 
-function chooseDensity(page, { subjects, entryWidth, gridHeight, locale }) {
-  const isSuitable = (density) => {
-    if (density.variant === 'cards' && page.isMonth) return false;
+/** Returns the `{ density, legend, weeks }` of the first of DENSITIES at which `page` fits. */
+function fitPage(page, { subjects, entryWidth, locale }) {
+  const { width, height } = getContentSize(locale);
+  const availableHeight = height - dimensions.HEADER_HEIGHT - dimensions.WEEKDAY_ROW_HEIGHT;
+  const subjectLegend = layOutLegend(subjects, width);
 
-    const rowMetrics = { rowWidth: entryWidth, fontSize: density.fontSize, locale };
-    const isTruncated = (subject) => isNameTruncated(subject, rowMetrics);
-    if (density.requiresFullNames && subjects.some(isTruncated)) return false;
+  function isApplicable({ variant, fontSize, requiresFullNames }) {
+    if (variant === 'cards') return !page.isMonth;
+    const rowMetrics = { rowWidth: entryWidth, fontSize, locale };
+    return !requiresFullNames || !subjects.some((subject) => isNameTruncated(subject, rowMetrics));
+  }
 
+  let layout;
+  for (const density of DENSITIES.filter(isApplicable)) {
+    const legend = density.variant === 'cards' ? null : subjectLegend;
     const weeks = layOutWeeks(page.weeks, { density, entryWidth });
-    return sumBy(weeks, (week) => week.height) <= gridHeight;
-  };
-  return DENSITIES.find(isSuitable) ?? DENSITIES.at(-1);
+    const gridHeight = availableHeight - (legend?.height ?? 0);
+    layout = { density, legend, weeks: stretchWeeks(weeks, gridHeight) };
+    if (sumBy(weeks, (week) => week.height) <= gridHeight) break;
+  }
+  return layout;
 }
 
 function layOutPage(page, locale) {
-  const { width, height } = getContentSize(locale);
   const subjects = listSubjects(page.days);
-  const legend = layOutLegend(subjects, width);
-  const entryWidth =
-    width / WEEKDAYS.length - 2 * dimensions.CELL_PADDING - dimensions.GRID_LINE_WIDTH;
-  const gridHeight =
-    height - dimensions.HEADER_HEIGHT - dimensions.WEEKDAY_ROW_HEIGHT - legend.height;
+  const cellWidth = getContentSize(locale).width / WEEKDAYS.length;
+  const entryWidth = cellWidth - 2 * dimensions.CELL_PADDING - dimensions.GRID_LINE_WIDTH;
+  const { density, legend, weeks } = fitPage(page, { subjects, entryWidth, locale });
 
-  const density = chooseDensity(page, { subjects, entryWidth, gridHeight, locale });
-  const weeks = layOutWeeks(page.weeks, { density, entryWidth });
   const cells = weeks.flatMap((week) => week.cells);
   const rowWidth = entryWidth / Math.max(...cells.map((cell) => cell.columnCount));
+  const rowMetrics = { rowWidth, fontSize: density.fontSize, locale };
 
   return {
     ...page,
-    weeks,
     density,
     legend,
-    subjectNumbers:
-      density.variant === 'cards'
-        ? new Map()
-        : numberAmbiguousSubjects(subjects, { rowWidth, fontSize: density.fontSize, locale }),
+    weeks,
+    subjectNumbers: numberAmbiguousSubjects(legend?.subjects ?? [], rowMetrics),
     hasOverflow: cells.some((cell) => cell.omittedSessionCount + cell.omittedExamCount > 0),
   };
 }

@@ -1,5 +1,11 @@
 import { groupBy } from '../../../utils/collections';
-import { WEEKDAYS, countDaysBetween, getMonthStart, listDates } from '../../../utils/dates';
+import {
+  WEEKDAYS,
+  countDaysBetween,
+  getMonthStart,
+  getWeekday,
+  listDates,
+} from '../../../utils/dates';
 import { getMonthRange, getWeekRange, intersectRanges } from '../dateRanges';
 
 const MAX_SHORT_RANGE_DAY_COUNT = 14;
@@ -17,13 +23,28 @@ function listWeeks(gridRange, days, firstWeekday) {
   );
 }
 
+/** The columns start on the range's own first day when that saves a row. */
+function createShortRangePage({ range, days }, localeFirstWeekday) {
+  const [localePage, shiftedPage] = [localeFirstWeekday, getWeekday(range.startDate)].map(
+    (firstWeekday) => ({
+      range,
+      days,
+      weeks: listWeeks(range, days, firstWeekday),
+      firstWeekday,
+      isMonth: false,
+    }),
+  );
+  return shiftedPage.weeks.length < localePage.weeks.length ? shiftedPage : localePage;
+}
+
 /**
- * Splits a selection into pages, each a selection with `weeks` and `isMonth`. A short range takes
- * one page even when it spans two months. A longer one takes a page for each month with records.
+ * Splits a selection into pages, each a selection with `weeks`, `firstWeekday` and `isMonth`. A
+ * short range takes one page even when it spans two months. A longer one takes a page for each
+ * month that has a session or an exam.
  */
 export function listCalendarPages({ range, days }, firstWeekday) {
   if (countDaysBetween(range.startDate, range.endDate) < MAX_SHORT_RANGE_DAY_COUNT) {
-    return [{ range, days, weeks: listWeeks(range, days, firstWeekday), isMonth: false }];
+    return [createShortRangePage({ range, days }, firstWeekday)];
   }
 
   const daysByMonth = groupBy(days, (day) => getMonthStart(day.date));
@@ -33,6 +54,7 @@ export function listCalendarPages({ range, days }, firstWeekday) {
       range: intersectRanges(range, monthRange),
       days: monthDays,
       weeks: listWeeks(monthRange, monthDays, firstWeekday),
+      firstWeekday,
       isMonth: true,
     };
   });

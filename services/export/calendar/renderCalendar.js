@@ -1,18 +1,20 @@
 import { listWeekdaysFrom, splitDateString } from '../../../utils/dates';
 import { isDateInRange } from '../dateRanges';
-import { describeSelection, describeStudyTime } from '../descriptions';
+import { describeCounts, describeSelection, describeStudyTime } from '../descriptions';
 import { html } from '../html';
 import { FLAG_ICON, TICK_ICON, getSubjectStyle, renderPageHeader } from '../pageElements';
 import { ENTRY_STYLES } from './entryStyles';
 import { GRID_STYLES } from './gridStyles';
-import { getContentSize, layOutCalendar } from './layOutCalendar';
-import { renderExams, renderSessions, renderSubjectNumber } from './renderEntries';
+import { layOutCalendar } from './layOutCalendar';
+import { renderExamLabel, renderExams, renderSessions, renderSubjectNumber } from './renderEntries';
+import { getWritingHeight } from './spareHeight';
 
 // Enough to rule an empty cell of a one-week page; the cell clips the rest.
 const NOTE_LINE_COUNT = 24;
 const NOTE_LINES = html`<div class="notes">${Array(NOTE_LINE_COUNT).fill(html`<hr />`)}</div>`;
 
-function renderHeader(page, { t, formatter }) {
+function renderHeader(page, context) {
+  const { t, formatter } = context;
   const { startDate, endDate } = page.range;
 
   return renderPageHeader({
@@ -21,7 +23,7 @@ function renderHeader(page, { t, formatter }) {
       : formatter.formatDateRange(startDate, endDate),
     summary: formatter.formatDetails([
       t('export.page.title'),
-      describeSelection(page, { t, formatter }),
+      page.isMonth ? describeSelection(page, context) : describeCounts(page.days, context),
     ]),
     caption: html`${page.hasOverflow && html`<span>${t('export.page.overflowNote')}</span>`}
       <span class="line">${FLAG_ICON} ${t('export.page.exam')}</span>
@@ -31,21 +33,25 @@ function renderHeader(page, { t, formatter }) {
 }
 
 function renderCell(cell, context) {
-  const { date, sessions } = cell.day;
-  const isInRange = isDateInRange(date, context.range);
+  const { t, formatter, range, density } = context;
+  const { date, exams, sessions } = cell.day;
+  const isInRange = isDateInRange(date, range);
+  // A compact exam has no room for its label, so the date carries it.
+  const hasExamLabel = density.variant === 'compact' && exams.length > 0;
 
   return html`<div class="cell ${!isInRange && 'outside'}">
     <div class="date-row">
       <h2>${splitDateString(date).day}</h2>
-      <span>${describeStudyTime(sessions, context.formatter)}</span>
+      ${hasExamLabel && html`<b class="line">${renderExamLabel(t)}</b>`}
+      <span class="study-time">${describeStudyTime(sessions, formatter)}</span>
     </div>
     ${renderExams(cell, context)} ${renderSessions(cell, context)}
-    ${isInRange && context.density.variant === 'cards' && NOTE_LINES}
+    ${isInRange && density.variant === 'cards' && NOTE_LINES}
   </div>`;
 }
 
 function renderWeek({ cells, height }, context) {
-  return html`<div class="week" style="min-height: ${height}pt">
+  return html`<div class="week" style="height: ${height}pt">
     ${cells.map((cell) => renderCell(cell, context))}
   </div>`;
 }
@@ -66,12 +72,12 @@ function renderLegend({ legend, subjectNumbers }) {
 function renderPage(page, { t, formatter }) {
   const { range, density, subjectNumbers } = page;
   const context = { t, formatter, range, density, subjectNumbers };
-  const weekdays = listWeekdaysFrom(formatter.locale.firstWeekday);
+  const weekdays = listWeekdaysFrom(page.firstWeekday);
   const pageStyle = [
-    `height: ${getContentSize(formatter.locale).height}pt`,
     `--entry-font-size: ${density.fontSize}pt`,
     `--entry-padding: ${density.padding}pt`,
     `--entry-gap: ${density.gap}pt`,
+    `--writing-height: ${getWritingHeight(page.weeks)}pt`,
   ].join(';');
 
   return html`<section class="page ${density.variant}" style="${pageStyle}">
@@ -79,7 +85,7 @@ function renderPage(page, { t, formatter }) {
     <div class="weekdays">
       ${weekdays.map((weekday) => html`<span>${formatter.formatWeekday(weekday)}</span>`)}
     </div>
-    ${page.weeks.map((week) => renderWeek(week, context))} ${renderLegend(page)}
+    ${page.weeks.map((week) => renderWeek(week, context))} ${page.legend && renderLegend(page)}
   </section>`;
 }
 

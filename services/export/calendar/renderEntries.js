@@ -12,7 +12,7 @@ function renderStartTime({ startTime }, formatter) {
   return startTime && html`<span class="time">${formatter.formatTime(startTime)}</span>`;
 }
 
-function renderExamLabel(t) {
+export function renderExamLabel(t) {
   return html`${FLAG_ICON} <span class="exam-label">${t('export.page.exam')}</span>`;
 }
 

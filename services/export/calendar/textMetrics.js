@@ -1,13 +1,14 @@
 import { sumBy } from '../../../utils/collections';
 import { memoize } from '../../../utils/memoize';
 
-// The page is laid out before any font is loaded, so widths are estimates. They are in em, and
-// slightly above those of the bold system fonts.
+// The layout is calculated without access to the fonts, so widths are estimates. They are in em,
+// and slightly above those of a bold sans-serif font.
 const CHARACTER_CLASSES = [
   { pattern: /[ijlI .,:;'!|]/, width: 0.3 },
   { pattern: /[frt()-]/, width: 0.41 },
   { pattern: /[mwMW@%]/, width: 0.96 },
-  { pattern: /[a-z0-9à-ÿ]/, width: 0.61 },
+  { pattern: /[acekvsxyz]/, width: 0.57 },
+  { pattern: /[a-z0-9à-ÿ]/, width: 0.62 },
   // Symbols, emoji and East Asian scripts.
   { pattern: /[\u2100-\uffff]/, width: 1.25 },
 ];

@@ -1,0 +1,112 @@
+import { assert, constantFrom, integer, property, record } from 'fast-check';
+
+import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../../dev/standIns/createFakeSystem';
+import { buildSession, buildSubject } from '../../../test/builders';
+import {
+  SIX_WEEK_MONTH,
+  THIS_MONTH,
+  THIS_WEEK,
+  buildCrowdedSelection,
+  buildSelection,
+} from '../../../test/exportBuilders';
+import { sumBy } from '../../../utils/collections';
+import { MAX_SUBJECT_COUNT } from '../../limits';
+import { HEADER_HEIGHT, WEEKDAY_ROW_HEIGHT } from './dimensions';
+import { getContentSize, layOutCalendar } from './layOutCalendar';
+
+function layOutCrowdedPage({ locale = BRITISH_LOCALE, ...options }) {
+  return layOutCalendar(buildCrowdedSelection(options), locale)[0];
+}
+
+function sumCells(page, getValue) {
+  return sumBy(page.weeks, (week) => sumBy(week.cells, getValue));
+}
+
+describe.each([
+  ['A4', BRITISH_LOCALE],
+  ['Letter', AMERICAN_LOCALE],
+])('on %s, with six sessions and an exam each day', (_, locale) => {
+  const options = { locale, sessionsPerDay: 6, examsPerDay: 1 };
+
+  it('fits all of a six-week month', () => {
+    expect(layOutCrowdedPage({ ...options, range: SIX_WEEK_MONTH }).hasOverflow).toBe(false);
+  });
+
+  it('sets a week as cards, which show names in full', () => {
+    expect(layOutCrowdedPage({ ...options, range: THIS_WEEK }).density.variant).toBe('cards');
+  });
+});
+
+it('uses two columns before it omits a session', () => {
+  const page = layOutCrowdedPage({ sessionsPerDay: 14 });
+
+  expect(page.weeks[1].cells[0]).toMatchObject({ columnCount: 2, omittedSessionCount: 0 });
+});
+
+it('omits sessions before it omits an exam', () => {
+  const [cell] = layOutCrowdedPage({ sessionsPerDay: 40, examsPerDay: 4 }).weeks[1].cells;
+
+  expect(cell.exams).toHaveLength(4);
+  expect(cell.omittedSessionCount).toBeGreaterThan(0);
+});
+
+it('numbers only the subjects whose truncated names are alike', () => {
+  const subjects = [
+    buildSubject({ id: 'mechanics', name: 'Advanced Mathematics with Mechanics' }),
+    buildSubject({ id: 'history', name: 'Modern World History from 1918 to 1991' }),
+    buildSubject({ id: 'statistics', name: 'Advanced Mathematics with Statistics' }),
+  ];
+  const sessions = subjects.map(({ id }) => buildSession({ subjectId: id }));
+
+  const [page] = layOutCalendar(
+    buildSelection({ range: THIS_MONTH, subjects, sessions }),
+    BRITISH_LOCALE,
+  );
+
+  expect(Object.fromEntries(page.subjectNumbers)).toEqual({ mechanics: 1, statistics: 2 });
+});
+
+describe('any page', () => {
+  const optionsArbitrary = record({
+    locale: constantFrom(BRITISH_LOCALE, AMERICAN_LOCALE),
+    range: constantFrom(THIS_WEEK, THIS_MONTH, SIX_WEEK_MONTH),
+    subjectCount: integer({ min: 1, max: MAX_SUBJECT_COUNT }),
+    sessionsPerDay: integer({ min: 1, max: 96 }),
+    examsPerDay: integer({ min: 0, max: 16 }),
+  });
+
+  function assertForAnyPage(assertPage) {
+    assert(
+      property(optionsArbitrary, (options) => assertPage(layOutCrowdedPage(options), options)),
+    );
+  }
+
+  it('fills exactly one sheet', () => {
+    assertForAnyPage(({ weeks, legend }, { locale }) => {
+      const gridHeight = WEEKDAY_ROW_HEIGHT + sumBy(weeks, (week) => week.height);
+
+      expect(HEADER_HEIGHT + gridHeight + (legend?.height ?? 0)).toBeCloseTo(
+        getContentSize(locale).height,
+      );
+    });
+  });
+
+  it('shows or counts every session', () => {
+    assertForAnyPage((page) => {
+      const sessionCount = sumCells(
+        page,
+        (cell) => cell.sessions.length + cell.omittedSessionCount,
+      );
+
+      expect(sessionCount).toBe(sumBy(page.days, (day) => day.sessions.length));
+    });
+  });
+
+  it('shows or counts every exam', () => {
+    assertForAnyPage((page) => {
+      const examCount = sumCells(page, (cell) => cell.exams.length + cell.omittedExamCount);
+
+      expect(examCount).toBe(sumBy(page.days, (day) => day.exams.length));
+    });
+  });
+});

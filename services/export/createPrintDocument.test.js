@@ -1,0 +1,129 @@
+import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../dev/standIns/createFakeSystem';
+import { TODAY, buildExam, buildSession, buildSubject } from '../../test/builders';
+import {
+  MARKUP_NAME,
+  THIS_MONTH,
+  THIS_WEEK,
+  buildCrowdedSelection,
+  buildSelection,
+} from '../../test/exportBuilders';
+import { buildPrintDocument, getPrintedText } from '../../test/printDocuments';
+
+function printPlan({ format, locale, ...plan }) {
+  return buildPrintDocument(buildSelection({ sessions: [buildSession()], ...plan }), {
+    format,
+    locale,
+  });
+}
+
+it.each([
+  ['calendar', 'GB', { orientation: 'landscape', width: 842, height: 595 }],
+  ['calendar', 'US', { orientation: 'landscape', width: 792, height: 612 }],
+  ['list', 'CA', { orientation: 'portrait', width: 612, height: 792 }],
+  ['list', null, { orientation: 'portrait', width: 595, height: 842 }],
+])('sizes a %s for the paper of region %s', (format, regionCode, expectedPage) => {
+  const { page, html } = printPlan({ format, locale: { ...BRITISH_LOCALE, regionCode } });
+
+  expect(page).toMatchObject(expectedPage);
+  expect(html).toContain(`size: ${expectedPage.width}pt ${expectedPage.height}pt`);
+});
+
+it.each([
+  ['calendar', 'study-calendar-2027-04-12-to-2027-04-18.pdf'],
+  ['list', 'study-list-2027-04-12-to-2027-04-18.pdf'],
+])('names the file of a %s after its format and dates', (format, expected) => {
+  expect(printPlan({ format }).fileName).toBe(expected);
+});
+
+describe.each([
+  ['a list', { format: 'list', range: THIS_WEEK }],
+  ['a week calendar', { format: 'calendar', range: THIS_WEEK }],
+  ['a month calendar', { format: 'calendar', range: THIS_MONTH }],
+])('%s', (_, options) => {
+  const exams = [buildExam({ date: TODAY, title: '<i>Paper</i>', location: '<u>Hall</u>' })];
+
+  it("escapes the learner's text", () => {
+    const subjects = [buildSubject({ id: 'maths', name: MARKUP_NAME })];
+
+    const { html } = printPlan({ ...options, subjects, exams });
+
+    expect(html).toContain('&lt;b&gt;R&amp;D&lt;/b&gt;, &quot;A;B&quot;');
+    expect(html).not.toMatch(/<[biu]>/);
+  });
+
+  it('refers to no other resource', () => {
+    expect(printPlan({ ...options, exams }).html).not.toMatch(/src=|href=|url\(|@import|<script/);
+  });
+
+  it('labels an exam in words', () => {
+    const countLabels = (plan) =>
+      getPrintedText(printPlan({ ...options, ...plan })).split('Exam').length - 1;
+
+    expect(countLabels({ exams })).toBe(countLabels({ exams: [] }) + 1);
+  });
+
+  it('ticks only a done session', () => {
+    const hasTick = (status) => {
+      const { html } = printPlan({ ...options, sessions: [buildSession({ status })] });
+      return html.match(/<li class="[^"]*session.*?<\/li>/s)[0].includes('<svg');
+    };
+
+    expect(['planned', 'done', 'skipped'].filter(hasTick)).toEqual(['done']);
+  });
+
+  it("follows the phone's clock format", () => {
+    expect(getPrintedText(printPlan({ ...options, locale: AMERICAN_LOCALE }))).toMatch(
+      /5:00.* pm Maths/,
+    );
+  });
+});
+
+describe('a list', () => {
+  it('orders an exam among the sessions of its day', () => {
+    const exams = [
+      buildExam({ date: TODAY, startTime: '13:30', durationMin: 90, location: 'Main hall' }),
+    ];
+    const sessions = [buildSession({ startTime: '09:00' }), buildSession({ startTime: '17:00' })];
+
+    expect(getPrintedText(printPlan({ format: 'list', exams, sessions }))).toContain(
+      '09:00–09:45 Maths 45 min 13:30–15:00 Maths Paper 1 Main hall Exam 17:00–17:45 Maths',
+    );
+  });
+
+  it('has a checkbox for each session', () => {
+    const { html } = printPlan({ format: 'list', sessions: [buildSession(), buildSession()] });
+
+    expect(html.match(/class="checkbox"/g)).toHaveLength(2);
+  });
+
+  it('labels a skipped session', () => {
+    const sessions = [buildSession({ status: 'skipped' })];
+
+    expect(getPrintedText(printPlan({ format: 'list', sessions }))).toContain(
+      '17:00–17:45 Maths Skipped',
+    );
+  });
+});
+
+describe('a calendar', () => {
+  it("starts its weeks on the phone's first weekday", () => {
+    const printDocument = printPlan({
+      format: 'calendar',
+      range: THIS_MONTH,
+      locale: AMERICAN_LOCALE,
+    });
+
+    expect(getPrintedText(printDocument)).toContain(
+      'Sunday Monday Tuesday Wednesday Thursday Friday Saturday 28 29',
+    );
+  });
+
+  it('says where to find the sessions that do not fit', () => {
+    const selection = buildCrowdedSelection({ sessionsPerDay: 40 });
+
+    const printedText = getPrintedText(buildPrintDocument(selection, { format: 'calendar' }));
+
+    expect(printedText).toMatch(/\+\d+ more/);
+    expect(printedText).toContain('shown in full in the List format');
+  });
+});

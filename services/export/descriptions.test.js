@@ -1,0 +1,36 @@
+import { TODAY, buildExam, buildSession, buildSubject } from '../../test/builders';
+import { buildSelection } from '../../test/exportBuilders';
+import { formatter, t } from '../../test/textContext';
+import { describeExam, describeSelection, describeStudyTime } from './descriptions';
+
+it('counts skipped sessions apart from the others', () => {
+  const selection = buildSelection({
+    exams: [buildExam({ date: TODAY })],
+    sessions: ['planned', 'done', 'skipped'].map((status) => buildSession({ status })),
+  });
+
+  expect(describeSelection(selection, { t, formatter })).toBe(
+    '12 Apr – 18 Apr · 2 sessions · 1 skipped · 1 exam',
+  );
+});
+
+it('omits a count of zero', () => {
+  const selection = buildSelection({ sessions: [buildSession()] });
+
+  expect(describeSelection(selection, { t, formatter })).toBe('12 Apr – 18 Apr · 1 session');
+});
+
+it('excludes skipped sessions from the study time', () => {
+  const sessions = ['planned', 'done', 'skipped'].map((status) =>
+    buildSession({ status, minutes: 30 }),
+  );
+
+  expect(describeStudyTime(sessions, formatter)).toBe('1 h');
+});
+
+it.each([
+  ['Paper 1', 'Paper 1 (Maths)'],
+  ['MATHS Paper 1', 'MATHS Paper 1'],
+])('names the subject of the exam "%s" once', (title, expected) => {
+  expect(describeExam({ title, subject: buildSubject() })).toBe(expected);
+});

@@ -1,0 +1,32 @@
+import { buildExam, buildSession, buildSubject } from '../../test/builders';
+import { THIS_WEEK } from '../../test/exportBuilders';
+import { selectPlanRange } from './planSelection';
+
+function selectWeekDays({ exams = [], sessions = [] }) {
+  return selectPlanRange({ subjects: [buildSubject()], exams, sessions }, THIS_WEEK).days;
+}
+
+it('includes both ends of the range and nothing beyond them', () => {
+  const dates = ['2027-04-11', '2027-04-12', '2027-04-18', '2027-04-19'];
+
+  const days = selectWeekDays({ sessions: dates.map((date) => buildSession({ date })) });
+
+  expect(days.map((day) => day.date)).toEqual(['2027-04-12', '2027-04-18']);
+});
+
+it('orders a day that has only an exam among the study days', () => {
+  const days = selectWeekDays({
+    exams: [buildExam({ date: '2027-04-15' })],
+    sessions: [buildSession({ date: '2027-04-16' }), buildSession({ date: '2027-04-14' })],
+  });
+
+  expect(days.map((day) => day.date)).toEqual(['2027-04-14', '2027-04-15', '2027-04-16']);
+});
+
+it('orders the sessions of a day by start time', () => {
+  const sessions = [buildSession({ startTime: '18:00' }), buildSession({ startTime: '09:00' })];
+
+  const [day] = selectWeekDays({ sessions });
+
+  expect(day.sessions.map((session) => session.startTime)).toEqual(['09:00', '18:00']);
+});
