@@ -1,6 +1,13 @@
+import { removeLog, upsertLog } from '../services/timer/logChanges';
+import { resolveTimerStop } from '../services/timer/resolveTimerStop';
 import { createTimer, toPausedTimer, toRunningTimer } from '../services/timer/timerRecord';
 
 export function createTimerSlice({ get }) {
+  function commitLogChange({ logs, sessions, newStatus }) {
+    get().commitChanges({ logs, sessions }, { isUndoable: true });
+    return newStatus;
+  }
+
   return {
     /** Does nothing while a timer exists, running or paused. */
     startTimer({ subjectId, sessionId = null }) {
@@ -17,5 +24,26 @@ export function createTimerSlice({ get }) {
       const { timer, commitChanges } = get();
       if (timer) commitChanges({ timer: toRunningTimer(timer, new Date()) });
     },
+
+    /** Returns the result of `resolveTimerStop`, or null when there is no timer. */
+    stopTimer({ confirmedMinutes } = {}) {
+      const { timer, sessions, logs, commitChanges } = get();
+      if (!timer) return null;
+
+      const result = resolveTimerStop({ timer, sessions, logs, now: new Date(), confirmedMinutes });
+      if (result.changes) commitChanges(result.changes);
+      return result;
+    },
+
+    /** Ends the timer with no log. Undoable. */
+    discardTimer() {
+      get().commitChanges({ timer: null }, { isUndoable: true });
+    },
+
+    /** Adds or replaces `log`. Undoable. Returns the status that a session took, or null. */
+    saveLog: (log) => commitLogChange(upsertLog(get(), log)),
+
+    /** Undoable. Returns the status that the session of `log` took, or null. */
+    deleteLog: (log) => commitLogChange(removeLog(get(), log)),
   };
 }

@@ -1,10 +1,25 @@
-import { useTranslation } from 'react-i18next';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
-import { Screen } from '../../components/ui/Screen';
-import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ActiveTimerView } from '../../components/timer/ActiveTimerView';
+import { IdleTimerView } from '../../components/timer/IdleTimerView';
+import { NoSubjectsView } from '../../components/timer/NoSubjectsView';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useSubject } from '../../hooks/useSubject';
 
 export default function TimerScreen() {
-  const { t } = useTranslation();
+  const hasSubjects = useAppStore((state) => state.subjects.length > 0);
+  const timer = useAppStore((state) => state.timer);
+  const timedSubject = useSubject(timer?.subjectId);
+  const [stopSummary, setStopSummary] = useState(null);
+  const clearStopSummary = useCallback(() => setStopSummary(null), []);
 
-  return <Screen isTab header={<TabHeader title={t('tabs.timer')} />} />;
+  // Returned as the cleanup, so the summary is cleared when the learner leaves the tab.
+  useFocusEffect(useCallback(() => clearStopSummary, [clearStopSummary]));
+
+  if (!hasSubjects) return <NoSubjectsView />;
+  if (timer && timedSubject) {
+    return <ActiveTimerView timer={timer} subject={timedSubject} onStopped={setStopSummary} />;
+  }
+  return <IdleTimerView stopSummary={stopSummary} onDismissSummary={clearStopSummary} />;
 }

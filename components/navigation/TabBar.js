@@ -7,6 +7,8 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { TimerBar } from '../timer/TimerBar';
+import { TimerKeepAwake } from '../timer/TimerKeepAwake';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -51,9 +53,12 @@ function TabButton({ routeName, isSelected, onPress }) {
 /** The `tabBar` of the tab navigator, whose props it takes. */
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const isTimerTabSelected = state.routes[state.index].name === 'timer';
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <TimerKeepAwake />
+      {!isTimerTabSelected && <TimerBar onPress={() => navigation.navigate('timer')} />}
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => (
           <TabButton

@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '../../utils/times';
-import { getRemainingMinutes } from './sessionCompletion';
-import { findLinkedSession, isTimerRunning } from './timerRecord';
+import { findLinkedSession, getRemainingMinutes } from './sessionCompletion';
+import { isTimerRunning } from './timerRecord';
 
 /**
  * Returns the Date, possibly past, at which the running `timer` and the earlier `logs` of its

@@ -1,4 +1,3 @@
-import { findById } from '../../utils/records';
 import { MS_PER_MINUTE } from '../../utils/times';
 
 /** Returns a timer that runs from `now`. */
@@ -31,13 +30,4 @@ export function toPausedTimer(timer, now) {
 /** Returns `timer` counting on from `now`. */
 export function toRunningTimer(timer, now) {
   return { ...timer, accumulatedMs: getElapsedMs(timer, now), resumedAt: now.toISOString() };
-}
-
-/**
- * Returns the session that a timer or a log counts toward. It is null once that session has been
- * deleted or given to another subject.
- */
-export function findLinkedSession({ subjectId, sessionId }, sessions) {
-  const session = findById(sessions, sessionId);
-  return session?.subjectId === subjectId ? session : null;
 }

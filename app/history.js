@@ -1,0 +1,52 @@
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useTranslation } from 'react-i18next';
+
+import { HistoryFullNotice } from '../components/timer/history/HistoryFullNotice';
+import { HistoryList } from '../components/timer/history/HistoryList';
+import { LogSheet } from '../components/timer/history/LogSheet';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { StackHeader } from '../components/ui/ScreenHeader';
+import { useAppStore } from '../hooks/useAppStore';
+import { useSheet } from '../hooks/useSheet';
+import { isHistoryFull } from '../services/timer/logChanges';
+
+export default function HistoryScreen() {
+  const { t } = useTranslation();
+  const hasSubjects = useAppStore((state) => state.subjects.length > 0);
+  const logs = useAppStore((state) => state.logs);
+  const logSheet = useSheet();
+  const hasLogs = logs.length > 0;
+
+  return (
+    <Screen
+      isScrollable={!hasLogs}
+      hasFooterBar={hasLogs}
+      header={<StackHeader title={t('history.title')} />}
+      footer={
+        <>
+          <HistoryFullNotice />
+          <Button
+            label={t('history.add')}
+            icon={Plus}
+            disabled={!hasSubjects || isHistoryFull(logs)}
+            onPress={logSheet.open}
+          />
+        </>
+      }
+    >
+      {hasLogs ? (
+        <HistoryList logs={logs} onOpenLog={logSheet.open} />
+      ) : (
+        <EmptyState
+          icon={RotateCcwClock}
+          title={t('history.empty.title')}
+          message={t('history.empty.message')}
+        />
+      )}
+      {logSheet.isMounted && <LogSheet sheet={logSheet} />}
+    </Screen>
+  );
+}

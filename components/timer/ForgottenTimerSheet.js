@@ -1,0 +1,64 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { LOG_MINUTES_RANGE } from '../../services/limits';
+import { parseDurationInput, toDurationInput } from '../../services/timer/durationInput';
+import { AppText } from '../ui/AppText';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { DurationField } from './DurationField';
+
+/**
+ * Asks how long the learner really studied, and passes the minutes to `onConfirm`. Open `sheet`
+ * with `{ elapsedMinutes }`. Dismissing it leaves the timer as it was.
+ */
+export function ForgottenTimerSheet({ sheet, suggestedMinutes, onConfirm }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const discardTimer = useAppStore((state) => state.discardTimer);
+  const showToast = useAppStore((state) => state.showToast);
+
+  const { elapsedMinutes } = sheet.payload;
+  const duration = formatDuration(elapsedMinutes);
+  const maxMinutes = Math.min(elapsedMinutes, LOG_MINUTES_RANGE.max);
+  const defaultMinutes = Math.min(suggestedMinutes, maxMinutes);
+  const presets = [
+    { minutes: defaultMinutes },
+    { minutes: elapsedMinutes, label: t('timer.forgotten.countedTime', { duration }) },
+  ].filter(({ minutes }) => minutes <= maxMinutes);
+
+  const { control, handleSubmit } = useForm({
+    defaultValues: { duration: toDurationInput(defaultMinutes) },
+  });
+
+  const confirmDuration = handleSubmit((values) => {
+    sheet.close(() => onConfirm(parseDurationInput(values.duration)));
+  });
+
+  function discardTime() {
+    discardTimer();
+    showToast(t('timer.forgotten.discarded'), { hasUndo: true });
+  }
+
+  return (
+    <BottomSheet
+      sheet={sheet}
+      title={t('timer.forgotten.title')}
+      footer={
+        <>
+          <Button label={t('timer.forgotten.save')} onPress={confirmDuration} />
+          <Button
+            variant="secondary"
+            label={t('timer.forgotten.discard')}
+            onPress={() => sheet.close(discardTime)}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">{t('timer.forgotten.message', { duration })}</AppText>
+      <DurationField control={control} maxMinutes={maxMinutes} presets={presets} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { listSubjectProgress } from '../../services/timer/listSubjectProgress';
+import { SPACING } from '../../theme/tokens';
+import { SCREEN_CONTENT_PADDING, Screen } from '../ui/Screen';
+import { TabHeader } from '../ui/ScreenHeader';
+import { SectionHeader } from '../ui/SectionHeader';
+import { TextButton } from '../ui/TextButton';
+import { HistoryFullNotice } from './history/HistoryFullNotice';
+import { RecentStudyCard } from './RecentStudyCard';
+import { StartCard } from './StartCard';
+import { StopSummaryCard } from './StopSummaryCard';
+import { SubjectProgressRow } from './SubjectProgressRow';
+
+/** The Timer tab with no timer: the latest `stopSummary` if any, Start, and the progress so far. */
+export function IdleTimerView({ stopSummary, onDismissSummary }) {
+  const { t } = useTranslation();
+  const subjects = useAppStore((state) => state.subjects);
+  const sessions = useAppStore((state) => state.sessions);
+  const logs = useAppStore((state) => state.logs);
+  const progressRows = useMemo(
+    () => listSubjectProgress({ subjects, sessions, logs }),
+    [subjects, sessions, logs],
+  );
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {stopSummary && <StopSummaryCard summary={stopSummary} onDismiss={onDismissSummary} />}
+      <HistoryFullNotice hasLink />
+      <StartCard onStarted={onDismissSummary} />
+      <RecentStudyCard />
+      <SectionHeader title={t('timer.progress.title')}>
+        <TextButton label={t('history.title')} onPress={() => router.navigate('/history')} />
+      </SectionHeader>
+    </View>
+  );
+
+  return (
+    <Screen isTab isScrollable={false} header={<TabHeader title={t('tabs.timer')} />}>
+      <FlashList
+        data={progressRows}
+        keyExtractor={(progress) => progress.subject.id}
+        renderItem={({ item, index }) => (
+          <SubjectProgressRow
+            progress={item}
+            isFirst={index === 0}
+            isLast={index === progressRows.length - 1}
+          />
+        )}
+        ListHeaderComponent={listHeader}
+        // By default the list scrolls to follow its first row when the subjects are reordered.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={SCREEN_CONTENT_PADDING}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: SPACING.md, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Timer from 'lucide-react-native/icons/timer';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { TabHeader } from '../ui/ScreenHeader';
+
+/** The Timer tab before the first subject is added. */
+export function NoSubjectsView() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen
+      isTab
+      header={<TabHeader title={t('tabs.timer')} />}
+      footer={
+        <Button
+          label={t('timer.empty.action')}
+          icon={Plus}
+          onPress={() => router.navigate('/subject/new')}
+        />
+      }
+    >
+      <EmptyState icon={Timer} title={t('timer.empty.title')} message={t('timer.empty.message')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { useSheet } from '../../hooks/useSheet';
+import {
+  describeTimerTarget,
+  listTimerTargets,
+  selectTimerTarget,
+} from '../../services/timer/timerTargets';
+import { SPACING } from '../../theme/tokens';
+import { findById } from '../../utils/records';
+import { toWallClock } from '../../utils/times';
+import { SubjectAvatar } from '../subjects/SubjectAvatar';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { playImpactHaptic } from '../ui/haptics';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { OptionSheet } from '../ui/OptionSheet';
+
+/**
+ * Picks a session or a subject and starts the timer on it. The pick is held in the route's
+ * `sessionId` or `subjectId` parameter, so that a link can set it too.
+ */
+export function StartCard({ onStarted }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { screenReader } = useServices();
+  const subjects = useAppStore((state) => state.subjects);
+  const sessions = useAppStore((state) => state.sessions);
+  const logs = useAppStore((state) => state.logs);
+  const startTimer = useAppStore((state) => state.startTimer);
+  const wallClock = toWallClock(useNow());
+  const { sessionId, subjectId } = useLocalSearchParams();
+  const sheet = useSheet();
+
+  const requestedId = sessionId ?? subjectId;
+  const targets = listTimerTargets({ subjects, sessions, wallClock, requestedId });
+  const selectedTarget = selectTimerTarget(targets, requestedId);
+  if (!selectedTarget) return null;
+
+  const describeTarget = (target) => describeTimerTarget(target, { logs, t, formatter });
+  const getTargetIds = ({ subject, session }) => ({
+    subjectId: subject.id,
+    sessionId: session?.id,
+  });
+
+  function startSelectedTarget() {
+    startTimer(getTargetIds(selectedTarget));
+    playImpactHaptic();
+    screenReader.announce(t('timer.announcement.started'));
+    onStarted();
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={selectedTarget.subject.name}
+        subtitle={describeTarget(selectedTarget)}
+        accessibilityHint={t('timer.chooseTargetHint')}
+        leading={<SubjectAvatar subject={selectedTarget.subject} />}
+        trailing={<Icon icon={ChevronDown} color="textSecondary" />}
+        onPress={sheet.open}
+      />
+      <Button
+        label={t('timer.start')}
+        icon={Play}
+        onPress={startSelectedTarget}
+        style={styles.button}
+      />
+      {sheet.isMounted && (
+        <OptionSheet
+          sheet={sheet}
+          title={t('timer.chooseTarget')}
+          options={targets.map((target) => ({
+            value: target.id,
+            label: target.subject.name,
+            description: describeTarget(target),
+            leading: <SubjectAvatar subject={target.subject} />,
+          }))}
+          value={selectedTarget.id}
+          onSelect={(targetId) => router.setParams(getTargetIds(findById(targets, targetId)))}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // ListRow brings most of the card's padding.
+  card: { padding: 2 },
+  button: { marginHorizontal: SPACING.card, marginBottom: SPACING.card },
+});

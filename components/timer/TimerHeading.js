@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useNow } from '../../hooks/useNow';
+import { describeExamCountdown } from '../../services/exams/describeExamCountdown';
+import { findNextExam, getSubjectExams } from '../../services/exams/examSchedule';
+import { toWallClock } from '../../utils/times';
+import { AppText } from '../ui/AppText';
+
+/** The name of the timed subject, above the countdown to its next exam. */
+export function TimerHeading({ subject }) {
+  const { t } = useTranslation();
+  const exams = useAppStore((state) => state.exams);
+  const wallClock = toWallClock(useNow());
+  const nextExam = findNextExam(getSubjectExams(exams, subject.id), wallClock);
+
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="title" isCentered>
+        {subject.name}
+      </AppText>
+      {nextExam && (
+        <AppText color="textSecondary" isCentered>
+          {describeExamCountdown(nextExam, wallClock.date, t)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignSelf: 'stretch' },
+});

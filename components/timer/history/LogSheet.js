@@ -1,0 +1,71 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useNow } from '../../../hooks/useNow';
+import { findSessionForValues, toLog, toLogFormValues } from '../../../services/timer/logForm';
+import { Button } from '../../ui/Button';
+import { FormSheet } from '../../ui/FormSheet';
+import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
+import { LogFields } from './LogFields';
+
+/** Adds a log, or corrects or deletes the one that `sheet` was opened with. */
+export function LogSheet({ sheet }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const now = useNow();
+  const defaultSubject = useAppStore((state) => state.subjects[0]);
+  const sessions = useAppStore((state) => state.sessions);
+  const logs = useAppStore((state) => state.logs);
+  const saveLog = useAppStore((state) => state.saveLog);
+  const deleteLog = useAppStore((state) => state.deleteLog);
+  const showToast = useAppStore((state) => state.showToast);
+
+  const log = sheet.payload;
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: toLogFormValues({ log, defaultSubject, now }),
+  });
+  const session = findSessionForValues(useWatch({ control }), { log, sessions, logs });
+
+  function commitValues(values) {
+    const newStatus = saveLog(toLog(values, { log, session }));
+    showToast(t('history.saved', { context: newStatus }), { hasUndo: true });
+  }
+
+  function commitDeletion() {
+    const newStatus = deleteLog(log);
+    showToast(t('history.deleted', { context: newStatus }), { hasUndo: true });
+  }
+
+  // `sheet.close` runs its callback once, so a double tap adds one log.
+  const submitForm = handleSubmit((values) => sheet.close(() => commitValues(values)));
+
+  return (
+    <FormSheet
+      sheet={sheet}
+      title={t(log ? 'history.form.editTitle' : 'history.add')}
+      hasChanges={formState.isDirty}
+      headerAction={
+        log && (
+          <IconButton
+            icon={Trash2}
+            color="danger"
+            label={t('history.form.delete')}
+            onPress={() => sheet.close(commitDeletion)}
+          />
+        )
+      }
+      footer={<Button label={t('history.form.save')} onPress={submitForm} />}
+    >
+      <LogFields control={control} />
+      {session && (
+        <Notice
+          message={t('history.form.linkedSession', { time: formatTime(session.startTime) })}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { findLinkedSession, getLoggedMinutes } from '../../services/timer/sessionCompletion';
+
+/** Returns the `session` that `timer` counts toward, or null, and the minutes already logged for it. */
+export function useTimedSession(timer) {
+  const sessions = useAppStore((state) => state.sessions);
+  const logs = useAppStore((state) => state.logs);
+
+  return useMemo(() => {
+    const session = findLinkedSession(timer, sessions);
+    return { session, earlierMinutes: session ? getLoggedMinutes(session, logs) : 0 };
+  }, [timer, sessions, logs]);
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSheet } from '../../hooks/useSheet';
+import { describeStopResult } from '../../services/timer/describeStopResult';
+import { playImpactHaptic, playSuccessHaptic } from '../ui/haptics';
+
+/**
+ * Returns `requestStop(confirmedMinutes)`, and the `forgottenSheet` that it opens when the learner
+ * must give `confirmedMinutes`. Once the timer has ended, `onStopped` receives the summary to show.
+ */
+export function useTimerStop({ subject, onStopped }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const stopTimer = useAppStore((state) => state.stopTimer);
+  const showToast = useAppStore((state) => state.showToast);
+  const forgottenSheet = useSheet();
+
+  function requestStop(confirmedMinutes) {
+    const result = stopTimer({ confirmedMinutes });
+    // The second tap of a double tap finds no timer.
+    if (!result) return;
+
+    if (result.session?.status === 'done') playSuccessHaptic();
+    else playImpactHaptic();
+
+    if (result.outcome === 'forgotten') forgottenSheet.open(result);
+    else if (result.outcome === 'historyFull') showToast(t('timer.result.historyFull'));
+    else onStopped(describeStopResult(result, { subject, t, formatter }));
+  }
+
+  return { requestStop, forgottenSheet };
+}

@@ -1,0 +1,60 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { createId } from '../../utils/records';
+import { toInstant, toMinuteOfDay } from '../../utils/times';
+import { parseDurationInput, toDurationInput } from './durationInput';
+import { getLocalStart } from './getLocalStart';
+import { findLinkedSession, isSessionComplete } from './sessionCompletion';
+
+// In this module `log` is the log being corrected, or null while one is being added.
+
+/** Returns the form values of `log`, or of one usual session of `defaultSubject` ending at `now`. */
+export function toLogFormValues({ log, defaultSubject, now }) {
+  if (log) {
+    return {
+      subjectId: log.subjectId,
+      ...getLocalStart(log.startedAt),
+      duration: toDurationInput(log.minutes),
+    };
+  }
+  return {
+    subjectId: defaultSubject.id,
+    ...getLocalStart(subMinutes(now, defaultSubject.sessionMinutes).toISOString()),
+    duration: toDurationInput(defaultSubject.sessionMinutes),
+  };
+}
+
+/**
+ * Returns the session that `values` count toward, or null. `log` keeps its session while its
+ * subject and date are unchanged. Otherwise it is that day's nearest session of the subject that
+ * is not skipped and that no logs complete.
+ */
+export function findSessionForValues({ subjectId, date, startTime }, { log, sessions, logs }) {
+  if (log?.subjectId === subjectId && getLocalStart(log.startedAt).date === date) {
+    return findLinkedSession(log, sessions);
+  }
+
+  const getDistance = (session) =>
+    Math.abs(toMinuteOfDay(session.startTime) - toMinuteOfDay(startTime));
+  const candidates = sessions
+    .filter((session) => session.subjectId === subjectId && session.date === date)
+    .filter((session) => session.status !== 'skipped' && !isSessionComplete(session, logs))
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return candidates[0] ?? null;
+}
+
+/** Returns the log to save for validated `values`. */
+export function toLog(values, { log, session }) {
+  return {
+    id: log?.id ?? createId(),
+    subjectId: values.subjectId,
+    sessionId: session?.id ?? null,
+    startedAt: toInstant(values.date, values.startTime).toISOString(),
+    minutes: parseDurationInput(values.duration),
+  };
+}
+
+/** Returns true when `values` start at or before `now`, else the error text. */
+export function validateLogStart({ date, startTime }, { now, t }) {
+  return toInstant(date, startTime) <= now || t('history.form.futureStart');
+}

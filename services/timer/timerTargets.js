@@ -1,0 +1,55 @@
+import { findById, indexById, sortByStart } from '../../utils/records';
+import { hasSessionEnded } from '../sessions/sessionStatus';
+import { getRemainingMinutes } from './sessionCompletion';
+
+/**
+ * Lists what the timer can start on, each `{ id, subject, session, isNextSession }`: today's
+ * unfinished sessions in time order, then every subject that has none, with a null `session`. A
+ * planned session on another day is included when its id is `requestedId`.
+ */
+export function listTimerTargets({ subjects, sessions, wallClock, requestedId }) {
+  const unfinishedSessions = sortByStart(
+    sessions.filter(
+      ({ id, date, status }) =>
+        status === 'planned' && (date === wallClock.date || id === requestedId),
+    ),
+  );
+  const nextSession = unfinishedSessions.find(
+    (session) => session.date === wallClock.date && !hasSessionEnded(session, wallClock),
+  );
+  const subjectsById = indexById(subjects);
+
+  const sessionTargets = unfinishedSessions.map((session) => ({
+    id: session.id,
+    subject: subjectsById.get(session.subjectId),
+    session,
+    isNextSession: session === nextSession,
+  }));
+  const subjectTargets = subjects
+    .filter((subject) => !sessionTargets.some((target) => target.subject === subject))
+    .map((subject) => ({ id: subject.id, subject, session: null, isNextSession: false }));
+
+  return [...sessionTargets, ...subjectTargets];
+}
+
+/** Returns the target with `requestedId`, else today's next session, else the first of `targets`. */
+export function selectTimerTarget(targets, requestedId) {
+  return (
+    findById(targets, requestedId) ?? targets.find((target) => target.isNextSession) ?? targets[0]
+  );
+}
+
+/** Returns "Today’s next session · 16:55 · 45 min", with the time left once part is logged. */
+export function describeTimerTarget({ session, isNextSession }, { logs, t, formatter }) {
+  if (!session) return t('timer.extraStudy');
+
+  const remainingMinutes = getRemainingMinutes(session, logs);
+  const isPartlyLogged = remainingMinutes > 0 && remainingMinutes < session.minutes;
+  return formatter.formatDetails([
+    isNextSession ? t('timer.nextSession') : formatter.formatRelativeDate(session.date),
+    formatter.formatTime(session.startTime),
+    isPartlyLogged
+      ? t('timer.timeLeft', { duration: formatter.formatDuration(remainingMinutes) })
+      : formatter.formatDuration(session.minutes),
+  ]);
+}
