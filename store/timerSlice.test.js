@@ -15,11 +15,14 @@ it.each([
   expect(store.getState().timer).toEqual(timer);
 });
 
-it.each(['pauseTimer', 'resumeTimer', 'stopTimer'])('%s changes nothing when there is no timer', async (actionName) => {
-  const { store } = await createLoadedStore({ data: { subjects } });
-  const initialState = store.getState();
+it.each(['pauseTimer', 'resumeTimer', 'stopTimer'])(
+  '%s changes nothing when there is no timer',
+  async (actionName) => {
+    const { store } = await createLoadedStore({ data: { subjects } });
+    const initialState = store.getState();
 
-  initialState[actionName]();
+    initialState[actionName]();
 
-  expect(store.getState()).toBe(initialState);
-});
+    expect(store.getState()).toBe(initialState);
+  },
+);

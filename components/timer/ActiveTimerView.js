@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Screen } from '../ui/Screen';
 import { ForgottenTimerSheet } from './ForgottenTimerSheet';
 import { HistoryFullNotice } from './history/HistoryFullNotice';
+import { ProgressHeader } from './ProgressHeader';
 import { SubjectProgressRow } from './SubjectProgressRow';
 import { TimerControls } from './TimerControls';
 import { TimerDial } from './TimerDial';
@@ -52,7 +53,10 @@ export function ActiveTimerView({ timer, subject, onStopped }) {
           </AppText>
         )}
       </View>
-      <SubjectProgressRow progress={progress} isFirst isLast />
+      <View style={styles.progress}>
+        <ProgressHeader />
+        <SubjectProgressRow progress={progress} isFirst isLast />
+      </View>
       {forgottenSheet.isMounted && (
         <ForgottenTimerSheet
           sheet={forgottenSheet}
@@ -67,4 +71,5 @@ export function ActiveTimerView({ timer, subject, onStopped }) {
 const styles = StyleSheet.create({
   timer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
   compactTimer: { gap: SPACING.lg },
+  progress: { gap: SPACING.sm },
 });

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +8,8 @@ import { listSubjectProgress } from '../../services/timer/listSubjectProgress';
 import { SPACING } from '../../theme/tokens';
 import { SCREEN_CONTENT_PADDING, Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
-import { SectionHeader } from '../ui/SectionHeader';
-import { TextButton } from '../ui/TextButton';
 import { HistoryFullNotice } from './history/HistoryFullNotice';
+import { ProgressHeader } from './ProgressHeader';
 import { RecentStudyCard } from './RecentStudyCard';
 import { StartCard } from './StartCard';
 import { StopSummaryCard } from './StopSummaryCard';
@@ -34,9 +32,7 @@ export function IdleTimerView({ stopSummary, onDismissSummary }) {
       <HistoryFullNotice hasLink />
       <StartCard onStarted={onDismissSummary} />
       <RecentStudyCard />
-      <SectionHeader title={t('timer.progress.title')}>
-        <TextButton label={t('history.title')} onPress={() => router.navigate('/history')} />
-      </SectionHeader>
+      <ProgressHeader />
     </View>
   );
 

@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
@@ -6,17 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
-import {
-  describeTimerTarget,
-  listTimerTargets,
-  selectTimerTarget,
-} from '../../services/timer/timerTargets';
+import { describeTimerTarget } from '../../services/timer/timerTargets';
 import { SPACING } from '../../theme/tokens';
-import { findById } from '../../utils/records';
-import { toWallClock } from '../../utils/times';
 import { SubjectAvatar } from '../subjects/SubjectAvatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -24,36 +16,25 @@ import { playImpactHaptic } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { OptionSheet } from '../ui/OptionSheet';
+import { useTimerTargets } from './useTimerTargets';
 
-/**
- * Picks a session or a subject and starts the timer on it. The pick is held in the route's
- * `sessionId` or `subjectId` parameter, so that a link can set it too.
- */
+/** Picks a session or a subject and starts the timer on it. */
 export function StartCard({ onStarted }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { screenReader } = useServices();
-  const subjects = useAppStore((state) => state.subjects);
-  const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
   const startTimer = useAppStore((state) => state.startTimer);
-  const wallClock = toWallClock(useNow());
-  const { sessionId, subjectId } = useLocalSearchParams();
+  const { targets, selectedTarget, pickTarget, clearPick } = useTimerTargets();
   const sheet = useSheet();
 
-  const requestedId = sessionId ?? subjectId;
-  const targets = listTimerTargets({ subjects, sessions, wallClock, requestedId });
-  const selectedTarget = selectTimerTarget(targets, requestedId);
   if (!selectedTarget) return null;
 
   const describeTarget = (target) => describeTimerTarget(target, { logs, t, formatter });
-  const getTargetIds = ({ subject, session }) => ({
-    subjectId: subject.id,
-    sessionId: session?.id,
-  });
 
   function startSelectedTarget() {
-    startTimer(getTargetIds(selectedTarget));
+    startTimer({ subjectId: selectedTarget.subject.id, sessionId: selectedTarget.session?.id });
+    clearPick();
     playImpactHaptic();
     screenReader.announce(t('timer.announcement.started'));
     onStarted();
@@ -86,7 +67,7 @@ export function StartCard({ onStarted }) {
             leading: <SubjectAvatar subject={target.subject} />,
           }))}
           value={selectedTarget.id}
-          onSelect={(targetId) => router.setParams(getTargetIds(findById(targets, targetId)))}
+          onSelect={pickTarget}
         />
       )}
     </Card>

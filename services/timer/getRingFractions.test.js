@@ -5,7 +5,10 @@ import { getRingFractions } from './getRingFractions';
 const session = buildSession({ minutes: 30 });
 
 it('fills over the planned length, with the mark at 80%', () => {
-  expect(getRingFractions(session, 15 * MS_PER_MINUTE)).toEqual({ fraction: 0.5, markFraction: 0.8 });
+  expect(getRingFractions(session, 15 * MS_PER_MINUTE)).toEqual({
+    fraction: 0.5,
+    markFraction: 0.8,
+  });
 });
 
 it('stays full past the planned length', () => {
@@ -13,5 +16,8 @@ it('stays full past the planned length', () => {
 });
 
 it('fills once an hour, with no mark, when there is no session', () => {
-  expect(getRingFractions(null, 75 * MS_PER_MINUTE)).toEqual({ fraction: 0.25, markFraction: null });
+  expect(getRingFractions(null, 75 * MS_PER_MINUTE)).toEqual({
+    fraction: 0.25,
+    markFraction: null,
+  });
 });

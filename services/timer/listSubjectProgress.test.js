@@ -6,13 +6,19 @@ function getMathsProgress({ sessions = [], logs = [] }) {
 }
 
 it('totals only the logs of the subject', () => {
-  const logs = [buildLog({ minutes: 20 }), buildLog({ minutes: 5 }), buildLog({ subjectId: 'art' })];
+  const logs = [
+    buildLog({ minutes: 20 }),
+    buildLog({ minutes: 5 }),
+    buildLog({ subjectId: 'art' }),
+  ];
 
   expect(getMathsProgress({ logs }).loggedMinutes).toBe(25);
 });
 
 it('leaves skipped sessions out of the planned time', () => {
-  const sessions = ['planned', 'done', 'skipped'].map((status) => buildSession({ status, minutes: 30 }));
+  const sessions = ['planned', 'done', 'skipped'].map((status) =>
+    buildSession({ status, minutes: 30 }),
+  );
 
   expect(getMathsProgress({ sessions }).plannedMinutes).toBe(60);
 });
@@ -20,7 +26,10 @@ it('leaves skipped sessions out of the planned time', () => {
 it('counts a session ticked done with no log apart from the logged time', () => {
   const sessions = [buildSession({ status: 'done', minutes: 30 })];
 
-  expect(getMathsProgress({ sessions })).toMatchObject({ loggedMinutes: 0, unloggedDoneMinutes: 30 });
+  expect(getMathsProgress({ sessions })).toMatchObject({
+    loggedMinutes: 0,
+    unloggedDoneMinutes: 30,
+  });
 });
 
 it('counts a done session that has a log only by that log', () => {

@@ -6,7 +6,11 @@ import { findSessionForValues, toLogFormValues, validateLogStart } from './logFo
 it('starts a new log one usual session before now, across midnight too', () => {
   const now = new Date(2027, 3, 13, 0, 15);
 
-  const values = toLogFormValues({ log: null, defaultSubject: buildSubject({ sessionMinutes: 45 }), now });
+  const values = toLogFormValues({
+    log: null,
+    defaultSubject: buildSubject({ sessionMinutes: 45 }),
+    now,
+  });
 
   expect(values).toMatchObject({ date: '2027-04-12', startTime: '23:30' });
 });

@@ -13,7 +13,9 @@ function stopAfter(minutes, overrides) {
 it('ends the timer and logs its whole minutes', () => {
   expect(stopAfter(12.9).changes).toMatchObject({
     timer: null,
-    logs: [{ subjectId: 'maths', sessionId: session.id, startedAt: NOW.toISOString(), minutes: 12 }],
+    logs: [
+      { subjectId: 'maths', sessionId: session.id, startedAt: NOW.toISOString(), minutes: 12 },
+    ],
   });
 });
 

@@ -1,5 +1,5 @@
 import { findById, indexById, sortByStart } from '../../utils/records';
-import { hasSessionEnded } from '../sessions/sessionStatus';
+import { findNextSession } from '../sessions/sessionQueries';
 import { getRemainingMinutes } from './sessionCompletion';
 
 /**
@@ -14,16 +14,14 @@ export function listTimerTargets({ subjects, sessions, wallClock, requestedId })
         status === 'planned' && (date === wallClock.date || id === requestedId),
     ),
   );
-  const nextSession = unfinishedSessions.find(
-    (session) => session.date === wallClock.date && !hasSessionEnded(session, wallClock),
-  );
+  const nextSession = findNextSession(unfinishedSessions, wallClock);
   const subjectsById = indexById(subjects);
 
   const sessionTargets = unfinishedSessions.map((session) => ({
     id: session.id,
     subject: subjectsById.get(session.subjectId),
     session,
-    isNextSession: session === nextSession,
+    isNextSession: session === nextSession && session.date === wallClock.date,
   }));
   const subjectTargets = subjects
     .filter((subject) => !sessionTargets.some((target) => target.subject === subject))

@@ -28,6 +28,14 @@ it('acceptance check 8: 25 minutes of a 30-minute session are logged and complet
   expect(screen.getByLabelText('Maths, 25 min of 30 min')).toBeOnTheScreen();
 });
 
+it('starts from Plan’s Up next card in one tap', async () => {
+  await renderTimer({ planSettings: { generatedAt: NOW.toISOString() } }, '/');
+
+  await pressButton('Start studying');
+
+  expect(screen.getByRole('timer', { name: '0 min of 30 min' })).toBeOnTheScreen();
+});
+
 describe('before the start', () => {
   it('leads to the subject editor when there are no subjects', async () => {
     const { getPathname } = await renderApp({ path: '/timer' });
@@ -40,7 +48,9 @@ describe('before the start', () => {
   it('preselects the session that a link names', async () => {
     await renderTimer({}, `/timer?sessionId=${biologySession.id}`);
 
-    expect(screen.getByRole('button', { name: 'Biology, Today · 18:00 · 45 min' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Biology, Today · 18:00 · 45 min' }),
+    ).toBeOnTheScreen();
   });
 
   it('links a picked subject to its unfinished session today', async () => {
@@ -50,17 +60,32 @@ describe('before the start', () => {
     await pressControl('radio', /^Biology/);
     await pressButton('Start');
 
-    expect(readStored('timer')).toMatchObject({ subjectId: 'biology', sessionId: biologySession.id });
+    expect(readStored('timer')).toMatchObject({
+      subjectId: 'biology',
+      sessionId: biologySession.id,
+    });
   });
 
   it('times a subject with no session that is picked in place of a linked session', async () => {
-    const { readStored } = await renderTimer({ sessions: [mathsSession] }, `/timer?sessionId=${mathsSession.id}`);
+    const { readStored } = await renderTimer(
+      { sessions: [mathsSession] },
+      `/timer?sessionId=${mathsSession.id}`,
+    );
 
     await pressButton(/next session/);
     await pressControl('radio', 'Biology, Extra study');
     await pressButton('Start');
 
     expect(readStored('timer')).toMatchObject({ subjectId: 'biology', sessionId: null });
+  });
+
+  it('returns to the next session after another one has been timed', async () => {
+    await renderTimer({}, `/timer?sessionId=${biologySession.id}`);
+
+    await pressButton('Start');
+    await pressButton('Stop');
+
+    expect(screen.getByRole('button', { name: /^Maths, Today’s next session/ })).toBeOnTheScreen();
   });
 
   it('gives each day of the chart as text', async () => {
@@ -72,7 +97,9 @@ describe('before the start', () => {
   it('shows time ticked done apart from logged time', async () => {
     await renderTimer({ sessions: [{ ...mathsSession, status: 'done' }] });
 
-    expect(screen.getByLabelText('Maths, 0 min of 30 min, Plus 30 min ticked done')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Maths, 0 min of 30 min, Plus 30 min ticked done'),
+    ).toBeOnTheScreen();
   });
 });
 

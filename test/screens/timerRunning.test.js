@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
-import { requireNativeModule } from 'expo';
 
 import { NOW, buildSession, buildSubject } from '../builders';
 import { advanceTime, renderApp } from '../renderApp';
@@ -113,7 +112,8 @@ describe('another tab', () => {
 });
 
 describe('the wake lock', () => {
-  const nativeModule = requireNativeModule('ExpoKeepAwake');
+  // jest-expo gives each caller its own wrapper around this mock.
+  const nativeModule = jest.requireActual('expo-modules-core').requireNativeModule('ExpoKeepAwake');
   const activeTags = new Set();
 
   beforeEach(() => {

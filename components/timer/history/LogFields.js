@@ -10,7 +10,7 @@ import { DateField } from '../../ui/DateField';
 import { TimeField } from '../../ui/TimeField';
 import { DurationField } from '../DurationField';
 
-const DURATION_PRESETS = [15, 30, 45, 60, 120].map((minutes) => ({ minutes }));
+const DURATION_PRESETS = [15, 30, 45, 60].map((minutes) => ({ minutes }));
 
 /** The fields of the form whose values come from `toLogFormValues`. */
 export function LogFields({ control }) {

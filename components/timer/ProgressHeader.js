@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { SectionHeader } from '../ui/SectionHeader';
+import { TextButton } from '../ui/TextButton';
+
+/** The heading of the progress rows, with the link to the history. */
+export function ProgressHeader() {
+  const { t } = useTranslation();
+
+  return (
+    <SectionHeader title={t('timer.progress.title')}>
+      <TextButton label={t('history.title')} onPress={() => router.navigate('/history')} />
+    </SectionHeader>
+  );
+}

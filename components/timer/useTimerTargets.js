@@ -1,0 +1,42 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useNow } from '../../hooks/useNow';
+import { listTimerTargets, selectTimerTarget } from '../../services/timer/timerTargets';
+import { findById } from '../../utils/records';
+import { toWallClock } from '../../utils/times';
+
+/**
+ * Returns the `targets` of `listTimerTargets` and the `selectedTarget`, which is undefined only
+ * when there are no subjects. The learner's pick is held in the route's `sessionId` or `subjectId`
+ * parameter, so that a link can set it too.
+ */
+export function useTimerTargets() {
+  const subjects = useAppStore((state) => state.subjects);
+  const sessions = useAppStore((state) => state.sessions);
+  const now = useNow();
+  const { sessionId, subjectId } = useLocalSearchParams();
+
+  const requestedId = sessionId ?? subjectId;
+  const targets = useMemo(
+    () => listTimerTargets({ subjects, sessions, wallClock: toWallClock(now), requestedId }),
+    [subjects, sessions, now, requestedId],
+  );
+
+  function pickTarget(targetId) {
+    const { subject, session } = findById(targets, targetId);
+    router.setParams({ subjectId: subject.id, sessionId: session?.id });
+  }
+
+  function clearPick() {
+    if (requestedId) router.setParams({ subjectId: undefined, sessionId: undefined });
+  }
+
+  return {
+    targets,
+    selectedTarget: selectTimerTarget(targets, requestedId),
+    pickTarget,
+    clearPick,
+  };
+}
