@@ -8,7 +8,7 @@ import { EmptyIllustration } from './EmptyIllustration';
 export function EmptyState({ icon, tone = 'accent', title, message }) {
   return (
     <View style={styles.container}>
-      <EmptyIllustration icon={icon} tone={tone} />
+      {icon && <EmptyIllustration icon={icon} tone={tone} />}
       <AppText role="heading" variant="title" isCentered style={styles.text}>
         {title}
       </AppText>
