@@ -1,6 +1,10 @@
+import { useEffect } from 'react';
+
 import { AppStack } from '../components/navigation/AppStack';
+import { navigateToTab } from '../components/navigation/navigateToTab';
 import { RecoveryScreen } from '../components/recovery/RecoveryScreen';
 import { useAppStore } from '../hooks/useAppStore';
+import { useServices } from '../hooks/useServices';
 import { useToastLifecycle } from '../hooks/useToastLifecycle';
 
 export { CrashScreen as ErrorBoundary } from '../components/recovery/CrashScreen';
@@ -15,11 +19,18 @@ function ToastLifecycle() {
 }
 
 export default function RootLayout() {
+  const { notifier } = useServices();
   const loadStatus = useAppStore((state) => state.loadStatus);
+  const isDataReady = loadStatus === 'ready';
+
+  useEffect(() => {
+    if (!isDataReady) return undefined;
+    return notifier.subscribeToPress(navigateToTab);
+  }, [isDataReady, notifier]);
 
   return (
     <>
-      {loadStatus === 'ready' ? <AppStack /> : <RecoveryScreen loadStatus={loadStatus} />}
+      {isDataReady ? <AppStack /> : <RecoveryScreen loadStatus={loadStatus} />}
       <ToastLifecycle />
     </>
   );

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { files } from './files';
 import { installRandomUuid } from './installRandomUuid';
+import { createNotifier } from './notifier';
 import { printer } from './printer';
 import { createScreenReader } from './screenReader';
 import { system } from './system';
@@ -13,6 +14,7 @@ export function createDeviceServices() {
 
   return {
     files,
+    notifier: createNotifier(),
     printer,
     screenReader: createScreenReader(),
     storage: AsyncStorage,

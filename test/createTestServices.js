@@ -1,4 +1,5 @@
 import { createFakeFiles } from '../dev/standIns/createFakeFiles';
+import { createFakeNotifier } from '../dev/standIns/createFakeNotifier';
 import { createFakePrinter } from '../dev/standIns/createFakePrinter';
 import { createFakeScreenReader } from '../dev/standIns/createFakeScreenReader';
 import { createFakeSystem } from '../dev/standIns/createFakeSystem';
@@ -23,6 +24,7 @@ export function readStoredCollection(storage, collectionName) {
 export function createTestServices({ data, ...overrides } = {}) {
   return {
     files: createFakeFiles(),
+    notifier: createFakeNotifier(),
     printer: createFakePrinter(),
     screenReader: createFakeScreenReader(),
     storage: createStorageWith(data),

@@ -39,7 +39,7 @@ function BackupSummary({ fileName, backup }) {
 /** Validates a backup, shows its contents and asks to restore. Open with `{ fileName, text }`. */
 export function RestoreSheet({ sheet }) {
   const { t } = useTranslation();
-  const restoreData = useAppStore((state) => state.restoreData);
+  const restoreBackup = useAppStore((state) => state.restoreBackup);
   const showToast = useAppStore((state) => state.showToast);
   const { fileName, text } = sheet.payload;
   const backup = useMemo(() => parseBackup(text), [text]);
@@ -48,7 +48,7 @@ export function RestoreSheet({ sheet }) {
 
   async function confirmRestore() {
     try {
-      await restoreData(backup.data);
+      await restoreBackup(backup.data);
     } catch {
       showToast(t('backup.restoreFailed'));
       return;

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { GridTimePicker } from '../standIns/GridTimePicker';
 import { browserFiles } from './browserFiles';
+import { createBrowserNotifier } from './browserNotifier';
 import { browserPrinter } from './browserPrinter';
 import { createBrowserScreenReader } from './browserScreenReader';
 import { browserSystem } from './browserSystem';
@@ -13,6 +14,7 @@ export function createBrowserServices() {
 
   return {
     files: browserFiles,
+    notifier: createBrowserNotifier(),
     printer: browserPrinter,
     screenReader: createBrowserScreenReader(),
     storage: AsyncStorage,

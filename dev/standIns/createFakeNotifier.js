@@ -1,0 +1,45 @@
+/**
+ * Records `pendingReminders` in the order of scheduling, duplicates included. Set `canNotify` to
+ * false for a denied permission. `emitPress` simulates a press, and `launchUrl` one that launched
+ * the app.
+ */
+export function createFakeNotifier({ launchUrl = null, ...overrides } = {}) {
+  const pressListeners = new Set();
+
+  const notifier = {
+    canNotify: true,
+    canScheduleExactly: true,
+    pendingReminders: [],
+    permissionRequestCount: 0,
+    exactAlarmSettingsOpenCount: 0,
+    emitPress: (url) => pressListeners.forEach((listener) => listener(url)),
+
+    maxPendingCount: 60,
+    async requestPermission() {
+      notifier.permissionRequestCount += 1;
+      return notifier.canNotify;
+    },
+    async getPermissions() {
+      return { canNotify: notifier.canNotify, canScheduleExactly: notifier.canScheduleExactly };
+    },
+    async schedule(reminder) {
+      notifier.pendingReminders.push(reminder);
+    },
+    async cancel(id) {
+      notifier.pendingReminders = notifier.pendingReminders.filter((pending) => pending.id !== id);
+    },
+    async cancelAll() {
+      notifier.pendingReminders = [];
+    },
+    async openExactAlarmSettings() {
+      notifier.exactAlarmSettingsOpenCount += 1;
+    },
+    subscribeToPress(listener) {
+      pressListeners.add(listener);
+      if (launchUrl) listener(launchUrl);
+      return () => pressListeners.delete(listener);
+    },
+    ...overrides,
+  };
+  return notifier;
+}

@@ -1,0 +1,48 @@
+import { sumMinutes } from '../../utils/records';
+import { toMinuteOfDay } from '../../utils/times';
+import { describeExamCountdown } from '../exams/describeExamCountdown';
+import { findNextExam, getSubjectExams } from '../exams/examSchedule';
+
+// Each function returns a notification's `{ title, body, url }`, where a press opens `url`.
+
+/** Lists the sessions of `date`: "Today: Biology 16:55, Maths 17:50". */
+export function createDailyContent(date, daySessions, { subjectsById, t, formatter }) {
+  const sessionTexts = daySessions.map(
+    ({ subjectId, startTime }) =>
+      `${subjectsById.get(subjectId).name} ${formatter.formatTime(startTime)}`,
+  );
+  return {
+    title: t('reminders.daily.title', {
+      count: daySessions.length,
+      duration: formatter.formatDuration(sumMinutes(daySessions)),
+    }),
+    body: t('reminders.daily.body', { sessions: sessionTexts.join(', ') }),
+    url: `/?date=${date}`,
+  };
+}
+
+/** Gives the start as a time of day, which stays true when Android delivers the reminder late. */
+export function createSessionContent(session, { subjectsById, exams, t, formatter }) {
+  const sessionStart = { date: session.date, minuteOfDay: toMinuteOfDay(session.startTime) };
+  const nextExam = findNextExam(getSubjectExams(exams, session.subjectId), sessionStart);
+  return {
+    title: t('reminders.sessionTitle', {
+      subject: subjectsById.get(session.subjectId).name,
+      time: formatter.formatTime(session.startTime),
+    }),
+    body: formatter.formatDetails([
+      formatter.formatDuration(session.minutes),
+      nextExam && describeExamCountdown(nextExam, session.date, t),
+    ]),
+    url: `/timer?sessionId=${encodeURIComponent(session.id)}`,
+  };
+}
+
+/** Says that the timer has reached the planned length of `session`. */
+export function createTimerContent(session, { subjectsById, t, formatter }) {
+  return {
+    title: t('reminders.timer.title', { subject: subjectsById.get(session.subjectId).name }),
+    body: t('reminders.timer.body', { duration: formatter.formatDuration(session.minutes) }),
+    url: '/timer',
+  };
+}

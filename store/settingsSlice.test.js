@@ -1,0 +1,93 @@
+import { createFakeNotifier } from '../dev/standIns/createFakeNotifier';
+import { buildAppData, buildSession } from '../test/builders';
+import { flushPromises } from '../test/createLoadedStore';
+import { REMINDER_DATA, createReminderStore } from '../test/createReminderStore';
+
+const REMINDERS_OFF = { appSettings: { remindersOn: false } };
+
+function createDeniedStore(data) {
+  return createReminderStore({ data, notifier: createFakeNotifier({ canNotify: false }) });
+}
+
+function grantInSystemSettings({ notifier, system }) {
+  notifier.canNotify = true;
+  system.emitForeground();
+  return flushPromises();
+}
+
+it('enables reminders although the prompt causes a foreground event before the grant', async () => {
+  const { store, notifier, system } = await createDeniedStore(REMINDERS_OFF);
+  notifier.requestPermission = async () => {
+    system.emitForeground();
+    await flushPromises();
+    notifier.canNotify = true;
+    return true;
+  };
+
+  await store.getState().enableReminders();
+  await flushPromises();
+
+  expect(store.getState()).toMatchObject({ appSettings: { remindersOn: true }, toast: null });
+});
+
+it('treats a rejected permission request as a denial', async () => {
+  const { store, notifier } = await createDeniedStore(REMINDERS_OFF);
+  jest.spyOn(notifier, 'requestPermission').mockRejectedValue(new Error('Simulated failure'));
+
+  await store.getState().enableReminders();
+
+  expect(store.getState().reminderFailure).toBe('permissionDenied');
+});
+
+describe('permission granted in system settings', () => {
+  it('switches on the reminders that a denial switched off', async () => {
+    const { store, ...services } = await createDeniedStore();
+
+    await grantInSystemSettings(services);
+
+    expect(store.getState().reminderFailure).toBeNull();
+    expect(services.notifier.pendingReminders).toHaveLength(1);
+  });
+
+  it('leaves off the reminders that the learner never switched on', async () => {
+    const { store, ...services } = await createDeniedStore(REMINDERS_OFF);
+
+    await grantInSystemSettings(services);
+
+    expect(store.getState().appSettings.remindersOn).toBe(false);
+  });
+
+  it('leaves reminders off after all data was deleted', async () => {
+    const { store, ...services } = await createDeniedStore();
+    await store.getState().deleteAllData();
+
+    await grantInSystemSettings(services);
+
+    expect(store.getState().appSettings.remindersOn).toBe(false);
+  });
+});
+
+it('cancels the reminders that were scheduled before a scheduling error', async () => {
+  const notifier = createFakeNotifier();
+  notifier.schedule = jest
+    .fn()
+    .mockImplementationOnce(notifier.schedule)
+    .mockRejectedValue(new Error('Simulated scheduling failure'));
+  const sessions = ['2027-04-14', '2027-04-15'].map((date) => buildSession({ date }));
+
+  await createReminderStore({ notifier, data: { sessions } });
+
+  expect(notifier.pendingReminders).toEqual([]);
+});
+
+it.each([
+  ['asks for permission', true, 1],
+  ['asks for no permission', false, 0],
+])('%s to restore a backup whose remindersOn is %s', async (_, remindersOn, expectedCount) => {
+  const { store, notifier } = await createReminderStore({ data: REMINDERS_OFF });
+  const data = buildAppData({ ...REMINDER_DATA, appSettings: { remindersOn } });
+
+  await store.getState().restoreBackup(data);
+
+  expect(notifier.permissionRequestCount).toBe(expectedCount);
+});
