@@ -1,10 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '../../components/navigation/TabBar';
+import { OnboardingGate } from '../../components/onboarding/OnboardingGate';
 
 export default function TabsLayout() {
   return (
     <Tabs
+      layout={(layoutProps) => <OnboardingGate {...layoutProps} />}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       screenOptions={{ headerShown: false }}
     >

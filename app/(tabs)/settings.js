@@ -1,10 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
+import { DataSection } from '../../components/settings/DataSection';
+import { PlanningSection } from '../../components/settings/PlanningSection';
+import { ReminderSection } from '../../components/settings/ReminderSection';
+import { ThemeSection } from '../../components/settings/ThemeSection';
+import { AppText } from '../../components/ui/AppText';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
 
-  return <Screen isTab header={<TabHeader title={t('tabs.settings')} />} />;
+  return (
+    <Screen isTab header={<TabHeader title={t('tabs.settings')} />}>
+      <ReminderSection />
+      <PlanningSection />
+      <ThemeSection />
+      <DataSection />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('settings.disclaimer')}
+      </AppText>
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -7,6 +8,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
 import { readRawValues } from '../../services/storage/readStoredData';
+import { RestoreSheet } from '../backup/RestoreSheet';
+import { useBackupPicker } from '../backup/useBackupPicker';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -25,6 +28,7 @@ export function RecoveryScreen({ loadStatus }) {
   const deleteAllData = useAppStore((state) => state.deleteAllData);
   const showToast = useAppStore((state) => state.showToast);
   const deleteSheet = useSheet();
+  const { restoreSheet, pickBackup } = useBackupPicker();
 
   async function retryLoad() {
     if ((await loadData()) !== 'ready') showToast(t('recovery.retryFailed'));
@@ -55,6 +59,12 @@ export function RecoveryScreen({ loadStatus }) {
           onPress={shareRawData}
         />
         <ListRow
+          title={t('backup.restore.action')}
+          subtitle={t('backup.restore.hint')}
+          leading={<IconTile icon={ArchiveRestore} />}
+          onPress={pickBackup}
+        />
+        <ListRow
           title={t('recovery.startAfresh')}
           subtitle={t('recovery.startAfreshHint')}
           titleColor="danger"
@@ -62,6 +72,7 @@ export function RecoveryScreen({ loadStatus }) {
           onPress={deleteSheet.open}
         />
       </CardList>
+      {restoreSheet.isMounted && <RestoreSheet sheet={restoreSheet} />}
       <ConfirmSheet
         sheet={deleteSheet}
         title={t('recovery.startAfreshTitle')}

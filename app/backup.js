@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { RestoreBackupCard } from '../components/backup/RestoreBackupCard';
+import { ShareBackupCard } from '../components/backup/ShareBackupCard';
+import { Screen } from '../components/ui/Screen';
+import { StackHeader } from '../components/ui/ScreenHeader';
+
+export default function BackupScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen header={<StackHeader title={t('backup.title')} />}>
+      <ShareBackupCard />
+      <RestoreBackupCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../ui/Button';
+import { BackupCard } from './BackupCard';
+import { RestoreSheet } from './RestoreSheet';
+import { useBackupPicker } from './useBackupPicker';
+
+export function RestoreBackupCard() {
+  const { t } = useTranslation();
+  const { restoreSheet, pickBackup } = useBackupPicker();
+
+  return (
+    <BackupCard
+      icon={ArchiveRestore}
+      title={t('backup.restore.title')}
+      message={t('backup.restore.message')}
+    >
+      <Button variant="secondary" label={t('backup.restore.action')} onPress={pickBackup} />
+      {restoreSheet.isMounted && <RestoreSheet sheet={restoreSheet} />}
+    </BackupCard>
+  );
+}

@@ -1,0 +1,46 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Share from 'lucide-react-native/icons/share';
+import { useTransition } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/shallow';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { createBackupFile } from '../../services/backup/createBackupFile';
+import { COLLECTION_NAMES } from '../../services/storage/schemas';
+import { pickKeys } from '../../utils/collections';
+import { Button } from '../ui/Button';
+import { BackupCard } from './BackupCard';
+import { BackupContents } from './BackupContents';
+
+export function ShareBackupCard() {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const data = useAppStore(useShallow((state) => pickKeys(state, COLLECTION_NAMES)));
+  const showToast = useAppStore((state) => state.showToast);
+  const [isSharing, startSharing] = useTransition();
+
+  async function shareBackup() {
+    try {
+      await files.shareText(createBackupFile(data, new Date()));
+    } catch {
+      showToast(t('backup.create.failed'));
+    }
+  }
+
+  return (
+    <BackupCard
+      icon={Archive}
+      title={t('backup.create.title')}
+      message={t('backup.create.message')}
+    >
+      <BackupContents data={data} />
+      <Button
+        label={t('backup.create.action')}
+        icon={Share}
+        disabled={isSharing}
+        onPress={() => startSharing(shareBackup)}
+      />
+    </BackupCard>
+  );
+}

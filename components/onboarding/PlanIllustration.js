@@ -1,0 +1,86 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { SUBJECT_COLORS } from '../../theme/colors';
+import { SubjectAvatar } from '../subjects/SubjectAvatar';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { CheckboxMark } from '../ui/SelectionMarks';
+import { IllustrationRow } from './IllustrationRow';
+
+const [BLUE, GREEN, PINK] = SUBJECT_COLORS.map(({ light }) => light);
+
+const SESSIONS = [
+  { nameKey: 'maths', colour: BLUE, weekday: 1, minutes: 45, isDone: true },
+  { nameKey: 'english', colour: PINK, weekday: 2, minutes: 30, isDone: true },
+  { nameKey: 'biology', colour: GREEN, weekday: 3, minutes: 45, isDone: false },
+];
+const EXAM = { colour: GREEN, weekday: 4, startTime: '09:00' };
+
+function SessionCard({ nameKey, colour, weekday, minutes, isDone }) {
+  const { t } = useTranslation();
+  const { formatDetails, formatDuration, formatWeekday } = useFormatter();
+  const name = t(`onboarding.illustrations.${nameKey}`);
+
+  return (
+    <IllustrationRow
+      leading={<SubjectAvatar subject={{ name, colour }} />}
+      title={name}
+      subtitle={formatDetails([formatWeekday(weekday, 'short'), formatDuration(minutes)])}
+    >
+      {isDone ? (
+        <Badge label={t('onboarding.illustrations.done')} tone="success" />
+      ) : (
+        <Badge label={t('onboarding.illustrations.planned')} />
+      )}
+      <CheckboxMark isChecked={isDone} />
+    </IllustrationRow>
+  );
+}
+
+function ExamCard({ colour, weekday, startTime }) {
+  const { t } = useTranslation();
+  const { formatDetails, formatTime, formatWeekday } = useFormatter();
+  const { getSubjectColor, getSubjectTint } = useTheme();
+  const color = getSubjectColor(colour);
+
+  return (
+    <IllustrationRow
+      leading={
+        <View style={[styles.flag, { borderColor: color }]}>
+          <Icon icon={Flag} color={color} size={18} />
+        </View>
+      }
+      title={t('onboarding.illustrations.examTitle')}
+      subtitle={formatDetails([formatWeekday(weekday, 'short'), formatTime(startTime)])}
+      style={{ backgroundColor: getSubjectTint(colour) }}
+    >
+      <Badge label={t('onboarding.illustrations.exam')} fillColor={color} />
+    </IllustrationRow>
+  );
+}
+
+export function PlanIllustration() {
+  return (
+    <>
+      {SESSIONS.map((session) => (
+        <SessionCard key={session.nameKey} {...session} />
+      ))}
+      <ExamCard {...EXAM} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  flag: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    borderWidth: 2,
+  },
+});

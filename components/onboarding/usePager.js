@@ -1,0 +1,53 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
+/** Pages the ScrollView that receives `scrollViewProps`. Android Back shows the previous page. */
+export function usePager(pageWidth) {
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef(null);
+  const scrolledIndexRef = useRef(0);
+  const [pageIndex, setPageIndex] = useState(0);
+
+  const showPage = useCallback(
+    (index, { isAnimated = !isMotionReduced } = {}) => {
+      setPageIndex(index);
+      scrollViewRef.current.scrollTo({ x: index * pageWidth, animated: isAnimated });
+    },
+    [pageWidth, isMotionReduced],
+  );
+
+  // The first frames of an animated `showPage` are still nearest to the previous page.
+  function handleScroll({ nativeEvent }) {
+    const scrolledIndex = Math.round(nativeEvent.contentOffset.x / pageWidth);
+    if (scrolledIndex !== scrolledIndexRef.current) setPageIndex(scrolledIndex);
+    scrolledIndexRef.current = scrolledIndex;
+  }
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || pageIndex === 0) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        showPage(pageIndex - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [pageIndex, showPage]),
+  );
+
+  const scrollViewProps = {
+    ref: scrollViewRef,
+    horizontal: true,
+    pagingEnabled: true,
+    bounces: false,
+    showsHorizontalScrollIndicator: false,
+    scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+    onScroll: handleScroll,
+    onContentSizeChange: () => showPage(pageIndex, { isAnimated: false }),
+  };
+
+  return { pageIndex, showPage, scrollViewProps };
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { useSheet } from '../../hooks/useSheet';
+import { CardList } from '../ui/Card';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { SettingsSection } from './SettingsSection';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const { screenReader } = useServices();
+  const deleteAllData = useAppStore((state) => state.deleteAllData);
+  const showToast = useAppStore((state) => state.showToast);
+  const deleteSheet = useSheet();
+
+  async function confirmDeletion() {
+    try {
+      await deleteAllData();
+      // Onboarding now covers the tabs. Android Back leaves the app only from the first tab.
+      router.navigate('/');
+      screenReader.announce(t('settings.deleteAll.deleted'));
+    } catch {
+      showToast(t('settings.deleteAll.failed'));
+    }
+  }
+
+  return (
+    <SettingsSection title={t('settings.data')}>
+      <CardList>
+        <ListRow
+          title={t('backup.title')}
+          leading={<IconTile icon={Archive} />}
+          hasChevron
+          onPress={() => router.navigate('/backup')}
+        />
+        <ListRow
+          title={t('settings.deleteAll.action')}
+          titleColor="danger"
+          leading={<IconTile icon={Trash2} tone="danger" />}
+          onPress={deleteSheet.open}
+        />
+      </CardList>
+      <ConfirmSheet
+        sheet={deleteSheet}
+        title={t('settings.deleteAll.title')}
+        message={t('settings.deleteAll.message')}
+        confirmLabel={t('settings.deleteAll.confirm')}
+        cancelLabel={t('common.keepIt')}
+        onConfirm={confirmDeletion}
+      />
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,40 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../../hooks/useScreenReader';
+import { useServices } from '../../hooks/useServices';
+import { Notice } from '../ui/Notice';
+
+export function PermissionNotice() {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  useAnnouncement(t('reminders.blocked'));
+
+  return (
+    <Notice
+      tone="warning"
+      icon={BellOff}
+      message={t('reminders.blocked')}
+      actionLabel={t('reminders.openSettings')}
+      onPress={system.openAppSettings}
+    />
+  );
+}
+
+export function ExactAlarmNotice() {
+  const { t } = useTranslation();
+  const { notifier } = useServices();
+  useAnnouncement(t('reminders.exactAlarm.title'));
+
+  return (
+    <Notice
+      tone="warning"
+      icon={AlarmClock}
+      title={t('reminders.exactAlarm.title')}
+      message={t('reminders.exactAlarm.message')}
+      actionLabel={t('reminders.exactAlarm.action')}
+      onPress={notifier.openExactAlarmSettings}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { CardList } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { SwitchRow } from '../ui/SwitchRow';
+import { ReminderModes } from './ReminderModes';
+import { ExactAlarmNotice, PermissionNotice } from './ReminderNotices';
+import { SettingsSection } from './SettingsSection';
+
+export function ReminderSection() {
+  const { t } = useTranslation();
+  const { remindersOn, reminderMode } = useAppStore((state) => state.appSettings);
+  const reminderFailure = useAppStore((state) => state.reminderFailure);
+  const canScheduleExactly = useAppStore((state) => state.canScheduleExactly);
+  const enableReminders = useAppStore((state) => state.enableReminders);
+  const updateAppSettings = useAppStore((state) => state.updateAppSettings);
+  const [isRequestingPermission, setIsRequestingPermission] = useState(false);
+
+  async function toggleReminders(isChecked) {
+    if (!isChecked) {
+      updateAppSettings({ remindersOn: false });
+      return;
+    }
+    setIsRequestingPermission(true);
+    await enableReminders();
+    setIsRequestingPermission(false);
+  }
+
+  return (
+    <SettingsSection title={t('reminders.title')}>
+      <CardList>
+        <SwitchRow
+          title={t('reminders.name')}
+          leading={<IconTile icon={Bell} />}
+          isChecked={remindersOn || isRequestingPermission}
+          onChange={toggleReminders}
+        />
+        {remindersOn && <ReminderModes />}
+      </CardList>
+      {reminderFailure && <PermissionNotice />}
+      {remindersOn && reminderMode === 'beforeSession' && !canScheduleExactly && (
+        <ExactAlarmNotice />
+      )}
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  NOW,
+  buildAppData,
+  buildExam,
+  buildLog,
+  buildSession,
+  buildSubject,
+} from '../../test/builders';
+import { createId } from '../../utils/records';
+import * as limits from '../limits';
+import { MAX_BACKUP_BYTES } from './backupFormat';
+import { createBackupFile } from './createBackupFile';
+import { parseBackup } from './parseBackup';
+
+const FOUR_BYTE_CHARACTER = '📚';
+
+function buildLargestData() {
+  const subjects = Array.from({ length: limits.MAX_SUBJECT_COUNT }, (_, sortIndex) =>
+    buildSubject({
+      id: createId(),
+      name: FOUR_BYTE_CHARACTER.repeat(limits.MAX_SUBJECT_NAME_LENGTH),
+      sortIndex,
+    }),
+  );
+  const subjectId = subjects[0].id;
+  const exams = Array.from({ length: limits.MAX_EXAM_COUNT }, () =>
+    buildExam({
+      subjectId,
+      title: FOUR_BYTE_CHARACTER.repeat(limits.MAX_EXAM_TITLE_LENGTH),
+      location: FOUR_BYTE_CHARACTER.repeat(limits.MAX_LOCATION_LENGTH),
+    }),
+  );
+  const sessions = Array.from({ length: limits.MAX_SESSION_COUNT }, () =>
+    buildSession({ subjectId }),
+  );
+  const logs = Array.from({ length: limits.MAX_LOG_COUNT }, () =>
+    buildLog({ subjectId, sessionId: sessions[0].id }),
+  );
+  return buildAppData({ subjects, exams, sessions, logs });
+}
+
+it('names the file after the local date', () => {
+  const { fileName } = createBackupFile(buildAppData(), new Date(2027, 3, 14, 0, 30));
+
+  expect(fileName).toBe('Runup backup 2027-04-14.json');
+});
+
+it('writes the format version and only the collections', () => {
+  const { text } = createBackupFile({ ...buildAppData(), toast: { message: 'Saved' } }, NOW);
+
+  expect(JSON.parse(text)).toEqual({
+    format: 'runup-backup',
+    formatVersion: 1,
+    createdAt: NOW.toISOString(),
+    data: buildAppData(),
+  });
+});
+
+it('writes a restorable backup of the largest allowed data', () => {
+  const data = buildLargestData();
+
+  const { text } = createBackupFile(data, NOW);
+
+  expect(Buffer.byteLength(text)).toBeLessThan(MAX_BACKUP_BYTES);
+  expect(parseBackup(text).data).toEqual(data);
+});

@@ -1,0 +1,86 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
+import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
+import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
+
+function renderFreshInstall() {
+  return renderApp({ storage: createMemoryStorage() });
+}
+
+async function renderLastPage() {
+  const app = await renderFreshInstall();
+  await pressButton('Next');
+  await pressButton('Next');
+  return app;
+}
+
+it('shows the first page in place of the tabs in a fresh install', async () => {
+  await renderFreshInstall();
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Know what to study, every day');
+  expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
+});
+
+it('says that data stays on the phone and that Runup is a study aid', async () => {
+  await renderLastPage();
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Your data stays on this phone');
+  expect(screen.getByText(/^Runup is a study aid/)).toBeOnTheScreen();
+});
+
+it('ends on Subjects without asking for permission', async () => {
+  const { services } = await renderLastPage();
+
+  await pressButton('Get started');
+
+  expect(screen.getByRole('tab', { name: 'Subjects' })).toBeSelected();
+  expect(services.notifier.permissionRequestCount).toBe(0);
+});
+
+it('skips to Subjects', async () => {
+  const { getPathname } = await renderFreshInstall();
+
+  await pressButton('Skip');
+
+  expect(getPathname()).toBe('/subjects');
+});
+
+it('is not shown again after a restart', async () => {
+  const { restart } = await renderFreshInstall();
+  await pressButton('Skip');
+
+  await restart();
+
+  expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+});
+
+it('announces the next page', async () => {
+  const { services } = await renderFreshInstall();
+
+  await pressButton('Next');
+
+  expect(services.screenReader.announcements.at(-1)).toMatch(/^Start on time/);
+});
+
+it('follows a swipe', async () => {
+  await renderFreshInstall();
+
+  fireEvent.scroll(screen.getByRole('heading'), {
+    nativeEvent: { contentOffset: { x: MAX_CONTENT_WIDTH, y: 0 } },
+  });
+
+  expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  it('shows the previous page on Back', async () => {
+    await renderLastPage();
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+  });
+}
