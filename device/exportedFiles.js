@@ -21,6 +21,11 @@ export function prepareExportFile(fileName) {
 }
 
 /** Opens the system share sheet on `file`. Resolves also when the learner cancels. */
-export function shareFile(file) {
-  return Sharing.shareAsync(file.uri, SHARE_OPTIONS_BY_EXTENSION[file.extension]);
+export async function shareFile(file) {
+  try {
+    await Sharing.shareAsync(file.uri, SHARE_OPTIONS_BY_EXTENSION[file.extension]);
+  } catch (error) {
+    // After a double tap on Android, the first call's share sheet is already open.
+    if (error.code !== 'ERR_SHARING_IN_PROGRESS') throw error;
+  }
 }

@@ -1,7 +1,17 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 
+import { decodeText } from '../utils/decodeText';
+import { isShareUrl } from '../utils/handOverUrls';
 import { EXPORT_DIRECTORY_NAME, prepareExportFile, shareFile } from './exportedFiles';
+
+// Providers label .ics and .csv files inconsistently, so there is no `type` filter.
+const PICKER_OPTIONS = {
+  // Android would copy a file of any size on the main thread, and can read it in place instead.
+  copyToCacheDirectory: Platform.OS === 'ios',
+};
 
 /** Every directory in which the app or a library leaves a copy of the learner's data. */
 function listCacheDirectories() {
@@ -14,22 +24,37 @@ function listCacheDirectories() {
   ];
 }
 
+function toReadableFile(file, name) {
+  // Unless the file is UTF-8, `file.text()` loses its accents on Android and can throw on iOS.
+  return { name, size: file.size, readText: async () => decodeText(await file.bytes()) };
+}
+
 export const files = {
   /** Resolves to `{ name, size, readText }`, or to null when the learner cancels. */
   async pickFile() {
-    // Providers label .ics and .csv files inconsistently, so the picker filters by no type.
-    const { canceled, assets } = await DocumentPicker.getDocumentAsync();
-    if (canceled) return null;
+    try {
+      const { canceled, assets } = await DocumentPicker.getDocumentAsync(PICKER_OPTIONS);
+      return canceled ? null : toReadableFile(new File(assets[0].uri), assets[0].name);
+    } catch (error) {
+      // After a double tap, the first call receives the file.
+      if (error.code === 'ERR_PICKING_IN_PROGRESS') return null;
+      throw error;
+    }
+  },
 
-    const [{ uri, name }] = assets;
-    const file = new File(uri);
-    return { name, size: file.size, readText: () => file.text() };
+  /** Resolves to the `{ name, size, readText }` of a hand-over. `name` is null when unknown. */
+  async openHandOver(url) {
+    const fileUri = isShareUrl(url) ? Sharing.getSharedPayloads()[0]?.value : url;
+    if (!fileUri) throw new Error(`No shared payload for url ${url}`);
+
+    // A content URI may end in a row id instead of a file name.
+    const file = new File(fileUri);
+    return toReadableFile(file, file.extension ? file.name : null);
   },
 
   /** Shares `text` as a file. `fileName` ends in .ics or .json. */
   async shareText({ fileName, text }) {
     const file = prepareExportFile(fileName);
-    file.create();
     file.write(text);
     await shareFile(file);
   },

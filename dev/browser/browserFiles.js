@@ -1,3 +1,4 @@
+import { decodeText } from '../../utils/decodeText';
 import { createSampleTimetable } from '../sampleData/createSampleTimetable';
 import { createDomElement, showChoiceDialog } from './showChoiceDialog';
 
@@ -16,6 +17,11 @@ function createSampleFile() {
   return new File([createSampleTimetable(new Date())], 'sample-timetable.ics');
 }
 
+async function readText(file) {
+  return decodeText(new Uint8Array(await file.arrayBuffer()));
+}
+
+// A browser receives no hand-over, so there is no `openHandOver`.
 export const browserFiles = {
   async pickFile() {
     const file = await showChoiceDialog({
@@ -25,7 +31,7 @@ export const browserFiles = {
         { label: 'Use a sample timetable', getResult: createSampleFile },
       ],
     });
-    return file && { name: file.name, size: file.size, readText: () => file.text() };
+    return file && { name: file.name, size: file.size, readText: () => readText(file) };
   },
 
   async shareText({ fileName, text }) {
