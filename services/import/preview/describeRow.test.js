@@ -1,0 +1,33 @@
+import { buildExam } from '../../../test/builders';
+import { buildPreviewRows } from '../../../test/importBuilders';
+import { formatter, t } from '../../../test/textContext';
+import { describeRow } from './describeRow';
+
+function describeFileExam(fileExam, exams = []) {
+  return describeRow(buildPreviewRows([fileExam], { exams })[0], { t, formatter });
+}
+
+it('names the saved exam that a duplicate matches', () => {
+  expect(describeFileExam({}, [buildExam()]).warnings).toEqual([
+    'Matches “Maths Paper 1” in Maths, Tue 27 Apr',
+  ]);
+});
+
+it('lists the old and new values of a changed exam', () => {
+  const { changes } = describeFileExam({ date: '2027-04-29', location: 'Gym' }, [buildExam()]);
+
+  expect(changes).toEqual([
+    { fieldName: 'Date', oldValue: 'Tue 27 Apr', newValue: 'Thu 29 Apr' },
+    { fieldName: 'Room', oldValue: 'not set', newValue: 'Gym' },
+  ]);
+});
+
+it.each([
+  [{ isYearAssumed: true }, '2027 is assumed'],
+  [{ isRepeating: true }, 'Only this date'],
+  [{ unresolvedTimeZone: 'Campus Time' }, 'time zone “Campus Time”'],
+  [{ unreadValues: [{ field: 'startTime', text: 'TBC' }] }, 'the time “TBC”'],
+  [{ unreadValues: [{ field: 'durationMin', text: 'varies' }] }, 'the length “varies”'],
+])('warns about %j', (fileExam, expectedText) => {
+  expect(describeFileExam(fileExam).warnings).toEqual([expect.stringContaining(expectedText)]);
+});

@@ -1,0 +1,63 @@
+import { buildExam, buildSubject } from '../../../test/builders';
+import { buildNumberedExams, buildPreviewRows } from '../../../test/importBuilders';
+import { assignSubject, getBulkSelection, setRowActions } from './rowSelection';
+
+const SAVED_DATA = { exams: [buildExam()] };
+
+it.each([
+  ['new', { title: 'Maths Paper 2' }, 'add'],
+  ['duplicate', {}, null],
+  ['changed', { date: '2027-04-29' }, null],
+  ['repeating', { title: 'Maths club', isRepeating: true }, null],
+])('sets the initial action of a %s row', (_, fileExam, expectedAction) => {
+  expect(buildPreviewRows([fileExam], SAVED_DATA)[0].action).toBe(expectedAction);
+});
+
+it('ticks no row of a bulk file', () => {
+  const rows = buildPreviewRows(buildNumberedExams(41));
+
+  expect(rows.filter((row) => row.action)).toEqual([]);
+});
+
+it('keeps the identity of rows whose action is not set', () => {
+  const rows = buildPreviewRows(buildNumberedExams(2));
+
+  expect(setRowActions(rows, [0], null)[1]).toBe(rows[1]);
+});
+
+describe('getBulkSelection', () => {
+  const rows = buildPreviewRows([{}, { title: 'Maths Paper 2' }], SAVED_DATA);
+
+  it('ticks every row but the duplicates', () => {
+    const unselectedRows = setRowActions(rows, [0, 1], null);
+
+    expect(getBulkSelection(unselectedRows)).toEqual({ rowIds: [1], action: 'add' });
+  });
+
+  it('unticks every row once the new ones are ticked', () => {
+    const selectedRows = setRowActions(rows, [0, 1], 'add');
+
+    expect(getBulkSelection(selectedRows)).toEqual({ rowIds: [0, 1], action: null });
+  });
+});
+
+describe('assignSubject', () => {
+  function assignFirstRow(fileExams, name) {
+    const options = { rowIds: [0], name, savedSubjects: [buildSubject()] };
+    return assignSubject(buildPreviewRows(fileExams), options).map((row) => row.subjectName);
+  }
+
+  it('changes only the given rows', () => {
+    expect(assignFirstRow([{}, {}], 'Mechanics')).toEqual(['Mechanics', 'Maths']);
+  });
+
+  it('matches a typed name to a saved subject', () => {
+    expect(assignFirstRow([{ subjectName: null }], 'mathematics')).toEqual(['Maths']);
+  });
+
+  it('respells a new subject instead of creating it twice', () => {
+    const fileExams = [{ subjectName: null }, { subjectName: 'CHEM' }];
+
+    expect(assignFirstRow(fileExams, 'Chemistry')).toEqual(['Chemistry', 'Chemistry']);
+  });
+});

@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+
+import { setRowActions } from '../services/import/preview/rowSelection';
+import { COLLECTION_SCHEMAS } from '../services/storage/schemas';
+import { buildExam, buildSubject } from '../test/builders';
+import { createLoadedStore } from '../test/createLoadedStore';
+import { buildPreviewRows } from '../test/importBuilders';
+
+async function importFileExams(fileExams, { action = 'add', data } = {}) {
+  const { store } = await createLoadedStore({ data });
+  const rows = buildPreviewRows(fileExams, store.getState());
+  const listener = jest.fn();
+  store.subscribe(listener);
+  store.getState().importExams(setRowActions(rows, [...rows.keys()], action));
+  return { ...store.getState(), store, listener };
+}
+
+function updateSavedExam(fileExam, savedExam, subject = buildSubject()) {
+  const data = { subjects: [subject], exams: [savedExam] };
+  return importFileExams([fileExam], { action: 'update', data });
+}
+
+it('puts both papers of a new subject in one subject', async () => {
+  const { subjects, exams } = await importFileExams([{}, { subjectName: 'Mathematics' }]);
+
+  expect(subjects).toHaveLength(1);
+  expect(exams.map((exam) => exam.subjectId)).toEqual([subjects[0].id, subjects[0].id]);
+});
+
+it('inserts a new subject above those of low priority', async () => {
+  const data = { subjects: [buildSubject({ name: 'Art', priority: 'low' })] };
+
+  const { subjects } = await importFileExams([{}], { data });
+
+  expect(subjects.map((subject) => subject.name)).toEqual(['Maths', 'Art']);
+});
+
+it('completes onboarding in the same store update', async () => {
+  const data = { appSettings: { onboardingCompleted: false } };
+
+  const { appSettings, listener } = await importFileExams([{}], { data });
+
+  expect(appSettings.onboardingCompleted).toBe(true);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('can be undone', async () => {
+  const { store, undoLastChange } = await importFileExams([{}]);
+
+  undoLastChange();
+
+  expect(store.getState()).toMatchObject({ subjects: [], exams: [] });
+});
+
+it('keeps the values of an updated exam that the file lacks', async () => {
+  const savedExam = buildExam({ startTime: '09:00', location: 'Hall' });
+
+  const { exams } = await updateSavedExam({ date: '2027-04-29', externalRef: 'b1' }, savedExam);
+
+  expect(exams).toEqual([{ ...savedExam, date: '2027-04-29', externalRef: 'b1' }]);
+});
+
+it('unsets a study window end that an updated exam leaves too late', async () => {
+  const subject = buildSubject({ windowEnd: '2027-04-26' });
+
+  const { subjects } = await updateSavedExam({ date: '2027-04-20' }, buildExam(), subject);
+
+  expect(subjects[0].windowEnd).toBeNull();
+});
+
+it('saves only records that pass the stored format, for any text and duration', async () => {
+  const text = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 300, size: 'max' });
+  const fileExam = fc.record({
+    title: text,
+    subjectName: text,
+    location: text,
+    durationMin: fc.integer({ min: -60, max: 3000 }),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(fileExam, { maxLength: 5 }), async (fileExams) => {
+      const { subjects, exams } = await importFileExams(fileExams);
+
+      expect(v.is(COLLECTION_SCHEMAS.subjects, subjects)).toBe(true);
+      expect(v.is(COLLECTION_SCHEMAS.exams, exams)).toBe(true);
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+});
