@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listRowsOfSameSubject } from '../../services/import/preview/rowSelection';
+import { MAX_SUBJECT_NAME_LENGTH } from '../../services/limits';
+import { countCharacters } from '../../utils/text';
+import { SubjectAvatar } from '../subjects/SubjectAvatar';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { CardList } from '../ui/Card';
+import { FormSheet } from '../ui/FormSheet';
+import { ListRow } from '../ui/ListRow';
+import { CheckboxMark, RadioMark } from '../ui/SelectionMarks';
+import { TextField } from '../ui/TextField';
+
+function SubjectOptions({ subjects, selectedName, onSelect }) {
+  const { t } = useTranslation();
+
+  return (
+    <CardList role="radiogroup" aria-label={t('common.subject')}>
+      {subjects.map((subject) => (
+        <ListRow
+          key={subject.id ?? subject.name}
+          role="radio"
+          aria-checked={subject.name === selectedName}
+          title={subject.name}
+          subtitle={subject.isNew && t('import.subject.new')}
+          leading={<SubjectAvatar subject={subject} />}
+          trailing={<RadioMark isChecked={subject.name === selectedName} />}
+          onPress={() => onSelect(subject.name)}
+        />
+      ))}
+    </CardList>
+  );
+}
+
+/** Picks or names the subject of a row, then calls `onAssign(rowIds, name)`. Open with the row. */
+export function SubjectSheet({ sheet, rows, subjects, onAssign }) {
+  const { t } = useTranslation();
+  const row = sheet.payload;
+  const sameSubjectRows = listRowsOfSameSubject(rows, row);
+  const [isAppliedToAll, setIsAppliedToAll] = useState(false);
+  const [nameText, setNameText] = useState('');
+  const name = nameText.trim();
+  const isNameTooLong = countCharacters(name) > MAX_SUBJECT_NAME_LENGTH;
+
+  function selectSubject(subjectName) {
+    const rowIds = (isAppliedToAll ? sameSubjectRows : [row]).map(({ id }) => id);
+    sheet.close(() => onAssign(rowIds, subjectName));
+  }
+
+  function submitName() {
+    if (name !== '' && !isNameTooLong) selectSubject(name);
+  }
+
+  return (
+    <FormSheet
+      sheet={sheet}
+      title={t('common.chooseSubject')}
+      hasChanges={name !== ''}
+      footer={
+        name !== '' && (
+          <Button
+            label={t('import.subject.useName')}
+            disabled={isNameTooLong}
+            onPress={submitName}
+          />
+        )
+      }
+    >
+      <AppText color="textSecondary">{t('import.subject.forExam', { title: row.title })}</AppText>
+      {sameSubjectRows.length > 1 && (
+        <CardList>
+          <ListRow
+            role="checkbox"
+            aria-checked={isAppliedToAll}
+            title={t('import.subject.applyToOthers', {
+              count: sameSubjectRows.length - 1,
+              name: row.subjectName,
+            })}
+            leading={<CheckboxMark isChecked={isAppliedToAll} />}
+            onPress={() => setIsAppliedToAll(!isAppliedToAll)}
+          />
+        </CardList>
+      )}
+      <TextField
+        label={t('import.subject.nameLabel')}
+        placeholder={t('import.subject.namePlaceholder')}
+        value={nameText}
+        onChangeText={setNameText}
+        onSubmitEditing={submitName}
+        autoCapitalize="words"
+        error={
+          isNameTooLong
+            ? t('import.subject.nameTooLong', { maxLength: MAX_SUBJECT_NAME_LENGTH })
+            : undefined
+        }
+      />
+      {subjects.length > 0 && (
+        <SubjectOptions
+          subjects={subjects}
+          selectedName={row.subjectName}
+          onSelect={selectSubject}
+        />
+      )}
+    </FormSheet>
+  );
+}

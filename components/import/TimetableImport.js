@@ -1,0 +1,30 @@
+import { useMemo, useState } from 'react';
+
+import { tryParseExamFile } from '../../services/import/preview/tryParseExamFile';
+import { DateOrderQuestion } from './DateOrderQuestion';
+import { ImportFailure } from './ImportFailure';
+import { ImportPreview } from './ImportPreview';
+
+/** Parses `file` and shows its preview, its error, or the question that parsing it raises. */
+export function TimetableImport({ file, onEdit, onOpenPendingFile }) {
+  const { fileName, text } = file;
+  const [dateOrder, setDateOrder] = useState(undefined);
+  const { timetable, error } = useMemo(
+    () => tryParseExamFile(text, { now: new Date(), dateOrder }),
+    [text, dateOrder],
+  );
+
+  if (error?.code === 'ambiguousDateOrder') {
+    return <DateOrderQuestion example={error.details} onAnswer={setDateOrder} />;
+  }
+  if (error) return <ImportFailure fileName={fileName} error={error} />;
+
+  return (
+    <ImportPreview
+      timetable={{ ...timetable, fileName, dateOrder }}
+      onResetDateOrder={() => setDateOrder(undefined)}
+      onEdit={onEdit}
+      onOpenPendingFile={onOpenPendingFile}
+    />
+  );
+}

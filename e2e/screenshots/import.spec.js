@@ -1,0 +1,138 @@
+import { expect, test } from '@playwright/test';
+
+import { createSampleTimetable } from '../../dev/sampleData/createSampleTimetable';
+import { createBackupFile } from '../../services/backup/createBackupFile';
+import { NOW, buildAppData, buildExam, buildSubject } from '../../test/builders';
+import { buildNumberedExams } from '../../test/importBuilders';
+import { captureScreen } from '../support/captureScreen';
+import { openApp } from '../support/openApp';
+import { chooseFile, tapButton, tapControl } from '../support/userActions';
+
+const SAVED_DATA = {
+  subjects: [buildSubject(), buildSubject({ name: 'Biology', colour: '#1B7F45', sortIndex: 1 })],
+  exams: [
+    buildExam({
+      subjectId: 'biology',
+      title: 'Biology Paper 1',
+      date: '2027-04-22',
+      startTime: '09:00',
+      durationMin: 105,
+      location: 'Main hall',
+    }),
+  ],
+};
+
+const REISSUED_CSV = `Title,Date,Time,Room
+Biology Paper 1,2027-04-26,13:30,Sports hall
+Maths Paper 1,2027-04-27,09:00,Main hall`;
+
+const IRREGULAR_CSV = `Subject,Title,Date,Time,Room
+Comparative International Environmental Law and Public Policy,Open-book written examination on treaties and their enforcement in domestic courts,14 May,soonish,Sir Alexander Building lecture theatre 2
+,Paper 2,18 May 2027,09:00,Hall
+Art,Art portfolio,,,Studio
+Drama,Drama practical,31 April 2027,,Studio
+History,History mock,12 January 2027,09:00,Hall`;
+
+const DEPARTMENT_NAMES = ['Economics', 'Physics', 'Philosophy', 'Linguistics', 'Geology'];
+const UNIVERSITY_EXAMS = buildNumberedExams(2000, (number) => ({
+  subject: `${DEPARTMENT_NAMES[number % 5]} ${number}`,
+  title: `${DEPARTMENT_NAMES[number % 5]} ${number} final`,
+  date: `2027-05-${10 + (number % 19)}`,
+  startTime: '09:30',
+}));
+
+async function openFile(page, name, text) {
+  await openApp(page, { path: '/import', data: SAVED_DATA });
+  await tapButton(page, 'Choose a file');
+  await chooseFile(page, name, text);
+}
+
+async function captureWhenVisible(page, text, name) {
+  await expect(page.getByText(text, { exact: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('no file', async ({ page }) => {
+  await openApp(page, { path: '/import' });
+  await captureWhenVisible(page, 'Bring in your timetable', 'import-start');
+});
+
+test('loading', async ({ page }) => {
+  await page.addInitScript(() => {
+    File.prototype.arrayBuffer = () => new Promise(() => {});
+  });
+  await openFile(page, 'exams.ics', '');
+  await captureWhenVisible(page, 'Reading your timetable…', 'import-loading');
+});
+
+test('usual timetable', async ({ page }) => {
+  await openFile(page, 'summer-exams.ics', createSampleTimetable(NOW));
+  await captureWhenVisible(page, 'Duplicate', 'import-preview');
+
+  await tapButton(page, 'Subject of Maths Paper 1, Maths');
+  await captureWhenVisible(page, 'Name a new subject', 'import-subject');
+
+  await page.getByLabel('Name a new subject').fill('Mathematics '.repeat(6));
+  await captureWhenVisible(page, 'Use this name', 'import-subject-error');
+
+  await tapControl(page, 'radio', 'Maths');
+  await tapButton(page, 'Import selected');
+  await captureWhenVisible(page, 'Undo', 'import-done');
+});
+
+test('reissued timetable', async ({ page }) => {
+  await openFile(page, 'summer-exams-v2.csv', REISSUED_CSV);
+  await tapControl(page, 'radio', 'Update, Biology Paper 1');
+  await captureWhenVisible(page, '1 exam has changed', 'import-changed');
+});
+
+test('irregular rows', async ({ page }) => {
+  await openFile(page, 'Provisional examination timetable for the summer term.csv', IRREGULAR_CSV);
+  await captureWhenVisible(page, 'Paper 2', 'import-warnings');
+
+  await tapButton(page, /^2 rows ignored/);
+  await captureWhenVisible(page, 'Art portfolio', 'import-ignored');
+});
+
+test('past timetable', async ({ page }) => {
+  await openFile(page, 'mocks.csv', 'Title,Date\nArt mock,2027-01-12\nMaths mock,2027-01-14');
+  await tapButton(page, /^2 past exams/);
+  await captureWhenVisible(page, 'Art mock', 'import-past');
+});
+
+test('university timetable', async ({ page }) => {
+  await openFile(page, 'all-exams.json', JSON.stringify(UNIVERSITY_EXAMS));
+  await captureWhenVisible(page, 'Select all', 'import-bulk');
+
+  await page.getByLabel('Search exams').fill('physics');
+  await expect(page.getByRole('heading', { name: '400 matches' })).toBeVisible();
+  await tapButton(page, 'Select all');
+  await captureWhenVisible(page, 'Select none', 'import-limit');
+
+  await page.getByLabel('Search exams').fill('latin');
+  await captureWhenVisible(page, 'No matches', 'import-no-matches');
+});
+
+test('ambiguous dates', async ({ page }) => {
+  await openFile(page, 'exams.csv', 'Title,Date\nArt,05/06/2027\nLaw,07/06/2027');
+  await captureWhenVisible(page, 'Day, then month', 'import-date-order');
+});
+
+test('backup', async ({ page }) => {
+  const { fileName, text } = createBackupFile(buildAppData(SAVED_DATA), NOW);
+  await openFile(page, fileName, text);
+  await captureWhenVisible(page, 'Restore this backup', 'import-backup');
+});
+
+test('bad files', async ({ page }) => {
+  await openFile(page, 'notes.txt', 'Remember to buy pens');
+  await captureWhenVisible(page, "This file isn't an exam timetable", 'import-unreadable');
+
+  await tapButton(page, 'Choose another file');
+  await chooseFile(page, 'exams.ics', 'BEGIN:VCALENDAR\nEND:VCALENDAR');
+  await captureWhenVisible(page, 'No exams found', 'import-empty');
+
+  await tapButton(page, 'Choose another file');
+  await chooseFile(page, 'whole-school.ics', 'x'.repeat(6_000_000));
+  await captureWhenVisible(page, 'This file is too large', 'import-too-large');
+});

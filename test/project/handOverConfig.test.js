@@ -1,0 +1,52 @@
+import { introspectConfig } from './introspectConfig';
+
+const TIMETABLE_MIME_TYPES = [
+  'text/calendar',
+  'application/ics',
+  'application/json',
+  'text/csv',
+  'text/comma-separated-values',
+];
+
+const { android, ios } = introspectConfig()._internal.modResults;
+const [mainActivity] = android.manifest.manifest.application[0].activity;
+
+function listIntentData(actionName) {
+  return mainActivity['intent-filter']
+    .filter(({ action }) => action[0].$['android:name'] === `android.intent.action.${actionName}`)
+    .flatMap(({ data }) => data.map((element) => element.$));
+}
+
+describe('the Android manifest', () => {
+  it.each(TIMETABLE_MIME_TYPES)('opens a content URI of type %s', (mimeType) => {
+    expect(listIntentData('VIEW')).toContainEqual({
+      'android:scheme': 'content',
+      'android:mimeType': mimeType,
+    });
+  });
+
+  it.each(TIMETABLE_MIME_TYPES)('receives a shared file of type %s', (mimeType) => {
+    expect(listIntentData('SEND')).toContainEqual({ 'android:mimeType': mimeType });
+  });
+
+  it('receives no text/plain share, whose file expo-sharing would drop', () => {
+    expect(listIntentData('SEND')).not.toContainEqual({ 'android:mimeType': 'text/plain' });
+  });
+
+  it('delivers a file to the running activity', () => {
+    expect(mainActivity.$['android:launchMode']).toBe('singleTask');
+  });
+});
+
+describe('Info.plist', () => {
+  it.each(['com.apple.ical.ics', 'public.json', 'public.comma-separated-values-text'])(
+    'opens documents of type %s',
+    (typeIdentifier) => {
+      expect(ios.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(typeIdentifier);
+    },
+  );
+
+  it('has each document copied into the app', () => {
+    expect(ios.infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
+  });
+});
