@@ -44,8 +44,8 @@ export function createSubjectSlice({ get }) {
       get().commitChanges({ subjects, ...dropOrphanedRecords({ ...get(), subjects }) });
     },
 
-    moveSubject(fromIndex, toIndex) {
-      get().commitChanges({ subjects: reorderSubjects(get().subjects, fromIndex, toIndex) });
+    moveSubject(subjectId, toIndex) {
+      get().commitChanges({ subjects: reorderSubjects(get().subjects, subjectId, toIndex) });
     },
 
     /** Undoable. Returns the subject's new `sortIndex`. */

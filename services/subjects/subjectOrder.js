@@ -24,11 +24,10 @@ export function insertByPriority(subjects, subject) {
   return reindexSubjects(orderedSubjects);
 }
 
-/** Moves the subject at `fromIndex` to `toIndex`. No priority changes. */
-export function reorderSubjects(subjects, fromIndex, toIndex) {
-  const orderedSubjects = [...subjects];
-  const [movedSubject] = orderedSubjects.splice(fromIndex, 1);
-  orderedSubjects.splice(toIndex, 0, movedSubject);
+/** Moves the subject `subjectId` to `toIndex`. No priority changes. */
+export function reorderSubjects(subjects, subjectId, toIndex) {
+  const orderedSubjects = subjects.filter(({ id }) => id !== subjectId);
+  orderedSubjects.splice(toIndex, 0, findById(subjects, subjectId));
   return reindexSubjects(orderedSubjects);
 }
 

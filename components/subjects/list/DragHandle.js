@@ -1,41 +1,18 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { GestureDetector } from 'react-native-gesture-handler';
 
-import { MIN_TOUCH_TARGET, MOTION_DURATION_MS } from '../../../theme/tokens';
-import { playSelectionHaptic } from '../../ui/haptics';
+import { MIN_TOUCH_TARGET } from '../../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 
-// Less than the distance at which either platform starts to scroll.
-const DRAG_START_DISTANCE = 6;
-
 const INDEX_OFFSET_BY_ACTION = { moveUp: -1, moveDown: 1 };
 
-/**
- * Starts a drag when it is moved, and calls `onPress` when it is tapped. `listPanGesture` is the
- * list's own gesture, which then moves the row. `onMove` serves the accessibility actions.
- */
-export function DragHandle({ subject, subjectCount, listPanGesture, onMove, onPress }) {
+/** `drag` comes from `useRowDrag`. `onMove` serves the accessibility actions, and `onPress` a tap. */
+export function DragHandle({ subject, subjectCount, drag, onMove, onPress }) {
   const { t } = useTranslation();
-  const startDrag = useReorderableDrag();
-  const [isDragging, setIsDragging] = useState(false);
   const { name, sortIndex } = subject;
-
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
-    .simultaneousWithExternalGesture(listPanGesture)
-    .onStart(() => {
-      playSelectionHaptic();
-      setIsDragging(true);
-      startDrag();
-    })
-    // The handle stays disabled until the row has settled, so the release is not taken for a tap.
-    .onEnd(() => setTimeout(() => setIsDragging(false), MOTION_DURATION_MS));
 
   const moveActions = [
     sortIndex > 0 && { name: 'moveUp', label: t('subjects.order.moveUp') },
@@ -48,7 +25,7 @@ export function DragHandle({ subject, subjectCount, listPanGesture, onMove, onPr
   }
 
   return (
-    <GestureDetector gesture={dragGesture}>
+    <GestureDetector gesture={drag.gesture}>
       <View collapsable={false}>
         <Touchable
           label={t('subjects.order.handle', { name })}
@@ -58,11 +35,12 @@ export function DragHandle({ subject, subjectCount, listPanGesture, onMove, onPr
           accessibilityHint={t('subjects.order.handleHint')}
           accessibilityActions={moveActions}
           onAccessibilityAction={handleAccessibilityAction}
-          disabled={isDragging}
+          // Otherwise the release that ends a drag could count as a tap.
+          disabled={drag.isActive}
           onPress={onPress}
           style={styles.handle}
         >
-          <Icon icon={GripVertical} color={isDragging ? 'accent' : 'textSecondary'} />
+          <Icon icon={GripVertical} color={drag.isActive ? 'accent' : 'textSecondary'} />
         </Touchable>
       </View>
     </GestureDetector>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useNow } from '../../../hooks/useNow';
 import { describeExamCountdown } from '../../../services/exams/describeExamCountdown';
 import { findNextExam } from '../../../services/exams/examSchedule';
@@ -65,6 +66,7 @@ function ExamsFinishedCard() {
 export function NextExamCard() {
   const { t } = useTranslation();
   const { formatDate, formatDetails, formatTime } = useFormatter();
+  const isCompactLayout = useIsCompactLayout();
   const wallClock = toWallClock(useNow());
   const exams = useAppStore((state) => state.exams);
   const exam = findNextExam(exams, wallClock);
@@ -96,7 +98,7 @@ export function NextExamCard() {
           {details}
         </AppText>
       </View>
-      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+      {!isCompactLayout && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
     </Card>
   );
 }

@@ -18,6 +18,7 @@ import { MoveSubjectSheet } from './MoveSubjectSheet';
 import { PrioritySheet } from './PrioritySheet';
 import { SubjectListHeader } from './SubjectListHeader';
 import { SubjectRow } from './SubjectRow';
+import { useDropHandlers } from './useDropHandlers';
 import { useSubjectMove } from './useSubjectMove';
 
 // The library's default is translucent, which mixes the dragged row's text with the row beneath.
@@ -37,6 +38,7 @@ export function SubjectList() {
   const examsBySubjectId = useMemo(() => groupBy(exams, (exam) => exam.subjectId), [exams]);
   const listPanGesture = useMemo(() => Gesture.Pan(), []);
   const moveSubject = useSubjectMove();
+  const dropHandlers = useDropHandlers(subjects, moveSubject);
   const prioritySheet = useSheet();
   const moveSheet = useSheet();
 
@@ -59,7 +61,6 @@ export function SubjectList() {
     <>
       <ReorderableList
         data={subjects}
-        keyExtractor={(subject) => subject.id}
         renderItem={renderSubject}
         ListHeaderComponent={<SubjectListHeader canReorder={subjects.length > 1} />}
         contentContainerStyle={SCREEN_CONTENT_PADDING}
@@ -67,7 +68,7 @@ export function SubjectList() {
         animationDuration={MOTION_DURATION_MS}
         cellAnimations={DRAGGED_CELL_STYLE}
         onIndexChange={handleIndexChange}
-        onReorder={({ from, to }) => moveSubject(subjects[from], to)}
+        {...dropHandlers}
       />
       {prioritySheet.isMounted && <PrioritySheet sheet={prioritySheet} />}
       {moveSheet.isMounted && <MoveSubjectSheet sheet={moveSheet} />}

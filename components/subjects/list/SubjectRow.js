@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
-import { MIN_TOUCH_TARGET, SPACING } from '../../../theme/tokens';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../../theme/tokens';
 import { Badge } from '../../ui/Badge';
 import { CardSegment } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -11,9 +12,11 @@ import { Touchable } from '../../ui/Touchable';
 import { AVATAR_SIZE, SubjectAvatar } from '../SubjectAvatar';
 import { openSubjectEditor } from '../subjectRoutes';
 import { DragHandle } from './DragHandle';
+import { useRowDrag } from './useRowDrag';
 
 function PriorityButton({ subject, onPress }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const priority = t(`subjects.priority.names.${subject.priority}`);
 
   return (
@@ -37,6 +40,8 @@ export const SubjectRow = memo(function SubjectRow({
   onHandlePress,
   onPriorityPress,
 }) {
+  const styles = useStyles();
+  const drag = useRowDrag(listPanGesture);
   const isCompactLayout = useIsCompactLayout();
   const canReorder = subjectCount > 1;
   const priorityButton = (
@@ -47,7 +52,11 @@ export const SubjectRow = memo(function SubjectRow({
     <CardSegment
       isFirst={subject.sortIndex === 0}
       isLast={subject.sortIndex === subjectCount - 1}
-      style={[styles.row, !canReorder && styles.rowWithoutHandle]}
+      style={[
+        styles.row,
+        !canReorder && styles.rowWithoutHandle,
+        drag.isActive && styles.draggedRow,
+      ]}
     >
       <View style={styles.content}>
         <ListRow
@@ -63,7 +72,7 @@ export const SubjectRow = memo(function SubjectRow({
         <DragHandle
           subject={subject}
           subjectCount={subjectCount}
-          listPanGesture={listPanGesture}
+          drag={drag}
           onMove={onMove}
           onPress={() => onHandlePress(subject.id)}
         />
@@ -72,9 +81,16 @@ export const SubjectRow = memo(function SubjectRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row' },
   rowWithoutHandle: { paddingRight: SPACING.card },
+  draggedRow: {
+    borderRadius: RADIUS.card,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: -2,
+    outlineColor: colors.accent,
+  },
   content: { flex: 1 },
   priority: {
     minWidth: MIN_TOUCH_TARGET,
@@ -88,4 +104,4 @@ const styles = StyleSheet.create({
     marginLeft: SPACING.card + AVATAR_SIZE + SPACING.xs,
     marginTop: -SPACING.gutter,
   },
-});
+}));

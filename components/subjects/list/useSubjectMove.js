@@ -13,8 +13,8 @@ export function useSubjectMove() {
   const moveSubject = useAppStore((state) => state.moveSubject);
 
   return useCallback(
-    ({ name, sortIndex }, toIndex) => {
-      moveSubject(sortIndex, toIndex);
+    ({ id, name }, toIndex) => {
+      moveSubject(id, toIndex);
       playSelectionHaptic();
       screenReader.announce(
         t('subjects.order.moved', { name, position: toIndex + 1, total: subjectCount }),
