@@ -1,5 +1,5 @@
 import { SUBJECT_COLORS } from '../theme/colors';
-import { buildSubject } from './builders';
+import { buildExam, buildSubject } from './builders';
 
 /** Builds subjects in the order given. Each entry is a name, or the overrides of `buildSubject`. */
 export function buildOrderedSubjects(entries) {
@@ -15,6 +15,10 @@ export function buildOrderedSubjects(entries) {
 /** Builds "Subject 1" to "Subject `count`". */
 export function buildNumberedSubjects(count) {
   return buildOrderedSubjects(Array.from({ length: count }, (_, index) => `Subject ${index + 1}`));
+}
+
+export function buildExams(count, overrides) {
+  return Array.from({ length: count }, () => buildExam(overrides));
 }
 
 export function listNames(subjects) {

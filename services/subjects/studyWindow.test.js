@@ -1,0 +1,71 @@
+import { buildExam, buildSubject } from '../../test/builders';
+import { t } from '../../test/textContext';
+import {
+  describeWindowReset,
+  fitWindowToExams,
+  isWindowEndTooLate,
+  resetLateWindowEnds,
+} from './studyWindow';
+
+const EXAMS = [buildExam({ date: '2027-04-27' }), buildExam({ date: '2027-04-20' })];
+
+describe('isWindowEndTooLate', () => {
+  it.each([
+    [null, false],
+    ['2027-04-27', false],
+    ['2027-04-28', true],
+  ])('for %s and a last exam on 27 April is %s', (windowDate, expected) => {
+    expect(isWindowEndTooLate(windowDate, EXAMS)).toBe(expected);
+  });
+
+  it('is false when there is no exam', () => {
+    expect(isWindowEndTooLate('2027-04-28', [])).toBe(false);
+  });
+});
+
+describe('fitWindowToExams', () => {
+  it('unsets a late end and keeps the start', () => {
+    const subject = buildSubject({ windowStart: '2027-04-15', windowEnd: '2027-04-30' });
+
+    expect(fitWindowToExams(subject, EXAMS)).toEqual({ ...subject, windowEnd: null });
+  });
+
+  it('unsets a start that would leave no day to study', () => {
+    const subject = buildSubject({ windowStart: '2027-04-28' });
+
+    expect(fitWindowToExams(subject, EXAMS).windowStart).toBeNull();
+  });
+
+  it('returns the same object when the window fits', () => {
+    const subject = buildSubject({ windowEnd: '2027-04-27' });
+
+    expect(fitWindowToExams(subject, EXAMS)).toBe(subject);
+  });
+});
+
+describe('resetLateWindowEnds', () => {
+  it('resets and reports only the subjects whose own exams end too early', () => {
+    const maths = buildSubject({ windowEnd: '2027-04-30' });
+    const art = buildSubject({ name: 'Art', windowEnd: '2027-04-30' });
+    const exams = [...EXAMS, buildExam({ subjectId: 'art', date: '2027-05-10' })];
+
+    expect(resetLateWindowEnds([maths, art], exams)).toEqual({
+      subjects: [{ ...maths, windowEnd: null }, art],
+      resetSubjects: [maths],
+    });
+  });
+});
+
+describe('describeWindowReset', () => {
+  it.each([
+    [{ windowEnd: '2027-04-30' }, /^The study end date was/],
+    [{ windowStart: '2027-04-28' }, /^The study start date was/],
+    [{ windowStart: '2027-04-28', windowEnd: '2027-04-30' }, /^The study dates were/],
+  ])('names what is unset in %j', (windowDates, expected) => {
+    expect(describeWindowReset(buildSubject(windowDates), EXAMS, t)).toMatch(expected);
+  });
+
+  it('is null when the window fits', () => {
+    expect(describeWindowReset(buildSubject(), EXAMS, t)).toBeNull();
+  });
+});

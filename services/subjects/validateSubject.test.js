@@ -1,0 +1,73 @@
+import { buildExam, buildSubject } from '../../test/builders';
+import { formatter, t } from '../../test/textContext';
+import { validateSubject } from './validateSubject';
+
+function getErrors(fields, { subjects = [], subjectExams = [] } = {}) {
+  const subject = buildSubject({ id: 'edited', ...fields });
+  return validateSubject(subject, { subjects, subjectExams, t, formatter });
+}
+
+describe('the name', () => {
+  it.each(['', ' \t '])('is required, given %j', (name) => {
+    expect(getErrors({ name })).toEqual({ name: 'Enter a name for this subject' });
+  });
+
+  it.each([` ${'a'.repeat(60)} `, '🧪'.repeat(60), '高等数学', 'الرياضيات'])(
+    'can be %s',
+    (name) => {
+      expect(getErrors({ name })).toEqual({});
+    },
+  );
+
+  it('cannot have 61 characters', () => {
+    expect(getErrors({ name: 'a'.repeat(61) })).toEqual({
+      name: 'Shorten the name to 60 characters or fewer',
+    });
+  });
+
+  it.each([
+    [' MATHS ', 'Maths'],
+    ['further  maths', 'Further Maths'],
+    ['физика', 'ФИЗИКА'],
+    ['STRASSENBAU', 'Straßenbau'],
+    ['e\u0301conomie', 'Économie'],
+  ])('cannot be %j when %j exists', (name, existingName) => {
+    const subjects = [buildSubject({ name: existingName })];
+
+    expect(getErrors({ name }, { subjects })).toEqual({
+      name: `You already have a subject called ${existingName}`,
+    });
+  });
+
+  it('can change its own letter case', () => {
+    const subjects = [buildSubject({ id: 'edited', name: 'maths' })];
+
+    expect(getErrors({ name: 'Maths' }, { subjects })).toEqual({});
+  });
+});
+
+describe('the study window', () => {
+  const subjectExams = [buildExam({ date: '2027-04-27' })];
+
+  it('can start and end on the day of the last exam', () => {
+    const windowDates = { windowStart: '2027-04-27', windowEnd: '2027-04-27' };
+
+    expect(getErrors(windowDates, { subjectExams })).toEqual({});
+  });
+
+  it.each(['windowStart', 'windowEnd'])('cannot have its %s after the last exam', (field) => {
+    expect(getErrors({ [field]: '2027-04-28' }, { subjectExams })).toEqual({
+      [field]: 'Pick a date on or before the last exam, 27 Apr',
+    });
+  });
+
+  it('cannot start after its end', () => {
+    expect(getErrors({ windowStart: '2027-04-21', windowEnd: '2027-04-20' })).toEqual({
+      windowStart: 'Pick a date on or before the end, 20 Apr',
+    });
+  });
+
+  it('can end on any date while there is no exam', () => {
+    expect(getErrors({ windowEnd: '2028-01-01' })).toEqual({});
+  });
+});

@@ -1,0 +1,98 @@
+import { buildExam, buildLog, buildSession, buildSubject, buildTimer } from '../test/builders';
+import { createLoadedStore } from '../test/createLoadedStore';
+import {
+  buildExams,
+  buildNumberedSubjects,
+  buildOrderedSubjects,
+  listNames,
+} from '../test/subjectBuilders';
+
+const SUBJECTS = buildOrderedSubjects(['Maths', 'Art']);
+
+async function createStoreWith(data) {
+  const { store } = await createLoadedStore({ data: { subjects: SUBJECTS, ...data } });
+  return store;
+}
+
+describe('saveSubject', () => {
+  it('trims the name', async () => {
+    const store = await createStoreWith({ subjects: [] });
+
+    store.getState().saveSubject(buildSubject({ name: '  Music ' }));
+
+    expect(listNames(store.getState().subjects)).toEqual(['Music']);
+  });
+
+  it('throws for a 51st subject', async () => {
+    const store = await createStoreWith({ subjects: buildNumberedSubjects(50) });
+
+    expect(() => store.getState().saveSubject(buildSubject())).toThrow(
+      'subjects must have at most 50 records, received 51',
+    );
+  });
+});
+
+describe('deleteSubject', () => {
+  const MATHS_RECORDS = {
+    exams: [buildExam()],
+    sessions: [buildSession()],
+    logs: [buildLog()],
+    timer: buildTimer(),
+  };
+
+  it('removes its exams, sessions, logs and timer', async () => {
+    const store = await createStoreWith(MATHS_RECORDS);
+
+    store.getState().deleteSubject('maths');
+
+    expect(store.getState()).toMatchObject({ exams: [], sessions: [], logs: [], timer: null });
+  });
+
+  it('keeps the records and timer of another subject', async () => {
+    const store = await createStoreWith(MATHS_RECORDS);
+
+    store.getState().deleteSubject('art');
+
+    expect(store.getState()).toMatchObject(MATHS_RECORDS);
+  });
+
+  it('renumbers the remaining subjects from 0', async () => {
+    const store = await createStoreWith();
+
+    store.getState().deleteSubject('maths');
+
+    expect(store.getState().subjects).toMatchObject([{ name: 'Art', sortIndex: 0 }]);
+  });
+});
+
+describe('saveExam', () => {
+  it('keeps the identity of subjects when the window fits', async () => {
+    const store = await createStoreWith();
+    const { subjects } = store.getState();
+
+    store.getState().saveExam(buildExam());
+
+    expect(store.getState().subjects).toBe(subjects);
+  });
+
+  it('throws for a 501st exam', async () => {
+    const store = await createStoreWith({ exams: buildExams(500) });
+
+    expect(() => store.getState().saveExam(buildExam())).toThrow(
+      'exams must have at most 500 records, received 501',
+    );
+  });
+});
+
+describe('deleteExam', () => {
+  it('unsets a window end that the remaining exams leave too late', async () => {
+    const store = await createStoreWith({
+      subjects: [buildSubject({ windowEnd: '2027-05-01' })],
+      exams: [buildExam({ date: '2027-04-27' }), buildExam({ id: 'last', date: '2027-05-11' })],
+    });
+
+    store.getState().deleteExam('last');
+
+    expect(store.getState().subjects[0].windowEnd).toBeNull();
+  });
+});

@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildExam, buildSubject } from '../../builders';
+import { renderApp } from '../../renderApp';
+import { enterText, pickDate, pressButton, settleUi } from '../../userActions';
+
+/** Opens the Subjects tab, presses "Add subject" and types `name`. */
+export async function renderNewSubject(name, data) {
+  const app = await renderApp({ path: '/subjects', data });
+  await pressButton('Add subject');
+  await enterText('Name', name);
+  return app;
+}
+
+/** Opens Maths from the Subjects tab. By default it has one exam, Maths Paper 1 on 27 April. */
+export async function renderMathsEditor(data) {
+  const app = await renderApp({
+    path: '/subjects',
+    data: { subjects: [buildSubject()], exams: [buildExam()], ...data },
+  });
+  await pressButton(/^Maths, /);
+  return app;
+}
+
+/** From the subject editor, adds an exam with the prefilled title. */
+export async function addExam(dayName) {
+  await pressButton('Add exam');
+  await pickDate('Date', dayName);
+  await pressButton('Save exam');
+}
+
+export async function pressButtonTwice(name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await settleUi();
+}

@@ -1,0 +1,73 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildExam, buildLog, buildSession, buildTimer } from '../../builders';
+import { buildOrderedSubjects } from '../../subjectBuilders';
+import { openTab, pressButton, pressControl, settleUi } from '../../userActions';
+import { renderMathsEditor } from './subjectActions';
+
+async function deleteAndConfirm() {
+  await pressButton('Delete subject');
+  await pressButton('Delete subject');
+}
+
+it('acceptance check 12: the exams and sessions of a deleted subject leave the plan', async () => {
+  await renderMathsEditor({
+    subjects: buildOrderedSubjects(['Maths', 'Art']),
+    exams: [buildExam(), buildExam({ subjectId: 'art', title: 'Art practical' })],
+    sessions: [buildSession(), buildSession({ subjectId: 'art', startTime: '18:00' })],
+  });
+
+  await deleteAndConfirm();
+  await pressButton('Dismiss');
+  await openTab('Plan');
+  await pressControl('radio', 'List');
+
+  expect(screen.getByText('Art practical')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName(/Art/);
+  expect(screen.queryAllByText(/Maths/)).toHaveLength(0);
+});
+
+it('names what is removed with the subject', async () => {
+  await renderMathsEditor({ sessions: [buildSession()], logs: [buildLog({ minutes: 30 })] });
+
+  await pressButton('Delete subject');
+
+  expect(
+    screen.getByText('Its 1 exam, 1 session and 30 min of logged study will be removed too.'),
+  ).toBeOnTheScreen();
+});
+
+it('discards the running timer', async () => {
+  const { store } = await renderMathsEditor({ timer: buildTimer() });
+
+  await deleteAndConfirm();
+
+  expect(store.getState().timer).toBeNull();
+});
+
+it('keeps the subject after "Keep it"', async () => {
+  const { readStored } = await renderMathsEditor();
+
+  await pressButton('Delete subject');
+  await pressButton('Keep it');
+
+  expect(readStored('subjects')).toHaveLength(1);
+});
+
+it('does not ask about unsaved edits', async () => {
+  const { getPathname } = await renderMathsEditor();
+  await pressControl('radio', 'High');
+
+  await deleteAndConfirm();
+
+  expect(getPathname()).toBe('/subjects');
+});
+
+it('keeps the editor on screen between the deletion and the end of the transition', async () => {
+  const { store } = await renderMathsEditor();
+
+  act(() => store.getState().deleteSubject('maths'));
+  await settleUi();
+
+  expect(screen.getByRole('heading', { name: 'Edit subject' })).toBeOnTheScreen();
+});

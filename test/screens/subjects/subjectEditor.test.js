@@ -1,0 +1,158 @@
+import { screen } from '@testing-library/react-native';
+
+import { SUBJECT_COLORS } from '../../../theme/colors';
+import { buildSubject } from '../../builders';
+import { renderApp } from '../../renderApp';
+import { enterText, pickDate, pressButton, pressControl } from '../../userActions';
+import { addExam, pressButtonTwice, renderMathsEditor, renderNewSubject } from './subjectActions';
+
+describe('a new subject', () => {
+  it('acceptance check 2: Maths (high) with an exam in 14 days is listed with that exam', async () => {
+    await renderNewSubject('Maths');
+
+    await pressControl('radio', 'High');
+    await addExam('Tuesday 27 April');
+    await pressButton('Save subject');
+
+    expect(screen.getByRole('button', { name: 'Maths, 1 exam · next 27 Apr' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Priority for Maths, High' })).toBeOnTheScreen();
+  });
+
+  it('needs only its name and six taps to be stored with an exam', async () => {
+    const { readStored } = await renderApp({ path: '/subjects' });
+
+    await pressButton('Add subject');
+    await enterText('Name', 'Biology');
+    await pressButton('Add exam');
+    await pressButton('Date, Choose a date');
+    await pressButton('Thursday 22 April');
+    await pressButton('Save exam');
+    await pressButton('Save subject');
+
+    const [{ id: subjectId }] = readStored('subjects');
+    expect(readStored('exams')).toMatchObject([
+      { subjectId, title: 'Biology exam', date: '2027-04-22', source: 'manual' },
+    ]);
+  });
+
+  it('survives a restart with its exam', async () => {
+    const { restart } = await renderNewSubject(' 🧪 化学 ');
+    await addExam('Thursday 22 April');
+    await pressButton('Save subject');
+
+    await restart({ path: '/subjects' });
+
+    expect(screen.getByRole('button', { name: '🧪 化学, 1 exam · next 22 Apr' })).toBeOnTheScreen();
+  });
+
+  it('takes the next unused colour', async () => {
+    await renderNewSubject('Art', { subjects: [buildSubject()] });
+
+    expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
+  });
+
+  it('is saved once by a double tap', async () => {
+    const { readStored, getPathname } = await renderNewSubject('Art');
+    await addExam('Thursday 22 April');
+
+    await pressButtonTwice('Save subject');
+
+    expect(readStored('subjects')).toHaveLength(1);
+    expect(readStored('exams')).toHaveLength(1);
+    expect(getPathname()).toBe('/subjects');
+  });
+
+  it('is refused with the name of another subject', async () => {
+    const { readStored } = await renderNewSubject('MATHS', { subjects: [buildSubject()] });
+
+    await pressButton('Save subject');
+
+    expect(screen.getByText('You already have a subject called Maths')).toBeOnTheScreen();
+    expect(readStored('subjects')).toHaveLength(1);
+  });
+
+  it('keeps its draft after "Keep editing"', async () => {
+    await renderNewSubject('Art');
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Art');
+  });
+
+  it('stores no exam after "Discard changes"', async () => {
+    const { readStored, getPathname } = await renderNewSubject('');
+    await addExam('Thursday 22 April');
+
+    await pressButton('Back');
+    await pressButton('Discard changes');
+
+    expect(getPathname()).toBe('/subjects');
+    expect(readStored('exams')).toEqual([]);
+  });
+});
+
+describe('an existing subject', () => {
+  it('stores every edited field', async () => {
+    const { readStored } = await renderMathsEditor();
+
+    await enterText('Name', 'Algebra');
+    await pressControl('radio', 'Teal');
+    await pressControl('radio', 'Low');
+    await pressButton('Increase Session length');
+    await pickDate('Study from', 'Thursday 15 April');
+    await pickDate('Until', 'Sunday 25 April');
+    await pressButton('Save subject');
+
+    expect(readStored('subjects')).toEqual([
+      buildSubject({
+        id: 'maths',
+        name: 'Algebra',
+        colour: SUBJECT_COLORS.find(({ name }) => name === 'teal').light,
+        priority: 'low',
+        sessionMinutes: 50,
+        windowStart: '2027-04-15',
+        windowEnd: '2027-04-25',
+      }),
+    ]);
+  });
+
+  it('is left without a question after only an exam was stored', async () => {
+    const { getPathname } = await renderMathsEditor();
+    await addExam('Thursday 22 April');
+
+    await pressButton('Back');
+
+    expect(getPathname()).toBe('/subjects');
+  });
+
+  it('keeps an unsaved edit, and asks about it, after an exam was stored', async () => {
+    await renderMathsEditor();
+    await enterText('Name', 'Algebra');
+    await addExam('Thursday 22 April');
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Algebra');
+  });
+
+  it('stores an edit made after an exam was stored', async () => {
+    const { readStored } = await renderMathsEditor();
+    await addExam('Thursday 22 April');
+
+    await enterText('Name', 'Algebra');
+    await pressButton('Save subject');
+
+    expect(readStored('subjects')[0].name).toBe('Algebra');
+  });
+});
+
+it.each(['/subject/unknown', '/subject/maths/exam?examId=unknown'])(
+  'shows the not-found screen at %s',
+  async (path) => {
+    await renderApp({ path, data: { subjects: [buildSubject()] } });
+
+    expect(screen.getByRole('heading', { name: 'This page isn’t here' })).toBeOnTheScreen();
+  },
+);

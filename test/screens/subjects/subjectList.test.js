@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTextFile } from '../../../dev/standIns/createFakeFiles';
+import { MS_PER_MINUTE } from '../../../utils/times';
+import { TODAY, buildExam, buildSubject } from '../../builders';
+import { advanceTime, renderApp } from '../../renderApp';
+import { enterText, pressButton } from '../../userActions';
+
+function renderSubjectsTab(exams) {
+  return renderApp({ path: '/subjects', data: { subjects: [buildSubject()], exams } });
+}
+
+describe('the Subjects tab', () => {
+  it('starts empty, with both buttons', async () => {
+    await renderApp({ path: '/subjects' });
+
+    expect(screen.getByRole('heading', { name: 'No subjects yet' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add subject' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import exams' })).toBeOnTheScreen();
+  });
+
+  it('opens a picked file for import', async () => {
+    const { services, getPathname } = await renderSubjectsTab([]);
+    services.files.fileToPick = createTextFile('exams.csv', 'Title,Date\nArt,2027-05-11');
+
+    await pressButton('Import exams');
+
+    expect(getPathname()).toBe('/import');
+  });
+
+  it('marks a subject that has no exam', async () => {
+    await renderSubjectsTab([]);
+
+    expect(screen.getByRole('button', { name: 'Maths, No exam – not planned' })).toBeOnTheScreen();
+  });
+
+  it('counts down to the next exam', async () => {
+    await renderSubjectsTab([
+      buildExam({ date: '2027-04-22', startTime: '09:00', location: 'Gym' }),
+    ]);
+
+    const name = 'Next exam, Maths Paper 1 in 9 days, Thu 22 Apr · 09:00 · Gym';
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('marks a subject as finished once its last exam ends', async () => {
+    await renderSubjectsTab([buildExam({ date: TODAY, startTime: '11:00', durationMin: 61 })]);
+
+    await advanceTime(MS_PER_MINUTE);
+
+    expect(screen.getByRole('button', { name: 'Maths, Exams finished' })).toBeOnTheScreen();
+  });
+});
+
+describe('the list of all exams', () => {
+  it('opens from the countdown, in date order', async () => {
+    await renderSubjectsTab([
+      buildExam({ title: 'Paper 2', date: '2027-05-11' }),
+      buildExam({ title: 'Paper 1', date: '2027-04-22' }),
+    ]);
+
+    await pressButton(/^Next exam/);
+
+    const [firstRow, secondRow] = screen.getAllByRole('button', { name: /^Paper \d, / });
+    expect(firstRow).toHaveAccessibleName(/^Paper 1, Thursday 22 April/);
+    expect(secondRow).toHaveAccessibleName(/^Paper 2, Tuesday 11 May/);
+  });
+
+  it('stays reachable when every exam has finished', async () => {
+    await renderSubjectsTab([buildExam({ date: '2027-04-01' })]);
+
+    await pressButton(/See all exams$/);
+
+    expect(screen.getByRole('heading', { name: 'Finished' })).toBeOnTheScreen();
+  });
+
+  it('flags overlapping exams', async () => {
+    await renderSubjectsTab([
+      buildExam({ title: 'Written', startTime: '09:00', durationMin: 90 }),
+      buildExam({ title: 'Oral', startTime: '10:00' }),
+    ]);
+
+    await pressButton(/^Next exam/);
+
+    expect(screen.getByText('2 exams overlap')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Oral, .*Overlaps Written$/ })).toBeOnTheScreen();
+  });
+
+  it('opens an exam for editing and then shows the change', async () => {
+    const { getPathname } = await renderSubjectsTab([buildExam()]);
+    await pressButton(/^Next exam/);
+
+    await pressButton(/^Maths Paper 1, /);
+    await enterText('Title', 'Algebra');
+    await pressButton('Save exam');
+
+    expect(getPathname()).toBe('/exams');
+    expect(screen.getByRole('button', { name: /^Algebra, / })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,145 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+
+import { advanceTime, renderApp } from '../../renderApp';
+import { buildOrderedSubjects, listNames } from '../../subjectBuilders';
+import { pressButton, pressControl, settleUi } from '../../userActions';
+
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+
+const DROP_SETTLE_MS = 1000;
+
+beforeEach(() => Haptics.selectionAsync.mockClear());
+
+function renderThreeSubjects() {
+  const subjects = buildOrderedSubjects([{ name: 'Maths', priority: 'high' }, 'Art', 'French']);
+  return renderApp({ path: '/subjects', data: { subjects } });
+}
+
+function getHandle(subjectName) {
+  return screen.getByRole('button', { name: `Reorder ${subjectName}` });
+}
+
+/** Sends `eventNames` from the list, for a drop of Maths on the last index. */
+async function dropMathsLast(eventNames) {
+  for (const eventName of eventNames) {
+    fireEvent(getHandle('Maths'), eventName, { from: 0, to: 2 });
+    await settleUi();
+  }
+  await advanceTime(DROP_SETTLE_MS);
+}
+
+describe('a drop', () => {
+  it('sets the order and keeps the priority', async () => {
+    const { readStored } = await renderThreeSubjects();
+
+    await dropMathsLast(['dragEnd', 'reorder']);
+
+    expect(readStored('subjects')[2]).toMatchObject({
+      name: 'Maths',
+      priority: 'high',
+      sortIndex: 2,
+    });
+  });
+
+  it('plays one haptic', async () => {
+    await renderThreeSubjects();
+
+    await dropMathsLast(['dragEnd', 'reorder']);
+
+    expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('is stored even when the list sends no reorder event', async () => {
+    const { readStored } = await renderThreeSubjects();
+
+    await dropMathsLast(['dragEnd']);
+
+    expect(listNames(readStored('subjects'))).toEqual(['Art', 'French', 'Maths']);
+  });
+});
+
+describe('a tap on the handle', () => {
+  it.each([
+    ['Move up', ['Art', 'Maths', 'French']],
+    ['Move down', ['Maths', 'French', 'Art']],
+  ])('offers %s', async (buttonName, expected) => {
+    const { readStored } = await renderThreeSubjects();
+
+    await pressButton('Reorder Art');
+    await pressButton(buttonName);
+
+    expect(listNames(readStored('subjects'))).toEqual(expected);
+  });
+
+  it.each([
+    ['Move up', 'Maths'],
+    ['Move down', 'French'],
+  ])('disables %s for %s', async (buttonName, subjectName) => {
+    await renderThreeSubjects();
+
+    await pressButton(`Reorder ${subjectName}`);
+
+    expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
+  });
+});
+
+describe('the accessibility actions', () => {
+  async function performAction(subjectName, actionName) {
+    fireEvent(getHandle(subjectName), 'accessibilityAction', { nativeEvent: { actionName } });
+    await settleUi();
+  }
+
+  it.each([
+    ['Maths', ['Move down']],
+    ['Art', ['Move up', 'Move down']],
+    ['French', ['Move up']],
+  ])('of %s are %j', async (subjectName, expected) => {
+    await renderThreeSubjects();
+
+    const { accessibilityActions } = getHandle(subjectName).props;
+
+    expect(accessibilityActions.map(({ label }) => label)).toEqual(expected);
+  });
+
+  it('move the subject', async () => {
+    const { readStored } = await renderThreeSubjects();
+
+    await performAction('French', 'moveUp');
+
+    expect(listNames(readStored('subjects'))).toEqual(['Maths', 'French', 'Art']);
+  });
+
+  it('announce the new position', async () => {
+    const { services } = await renderThreeSubjects();
+
+    await performAction('Maths', 'moveDown');
+
+    expect(services.screenReader.announcements).toContain('Maths moved to position 2 of 3');
+  });
+});
+
+describe('a priority changed from the row', () => {
+  async function setFrenchToHigh() {
+    await pressButton('Priority for French, Medium');
+    await pressControl('radio', /^High/);
+  }
+
+  it('moves the subject after the last of that priority', async () => {
+    const { readStored } = await renderThreeSubjects();
+
+    await setFrenchToHigh();
+
+    expect(readStored('subjects')[1]).toMatchObject({ name: 'French', priority: 'high' });
+    expect(screen.getByText('French is now High priority, position 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('can be undone', async () => {
+    const { readStored } = await renderThreeSubjects();
+    await setFrenchToHigh();
+
+    await pressButton('Undo');
+
+    expect(readStored('subjects')[2]).toMatchObject({ name: 'French', priority: 'medium' });
+  });
+});
