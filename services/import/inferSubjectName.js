@@ -1,28 +1,22 @@
 import { findCourseCode } from './titles/courseCodes';
 import { stripExamTerms } from './titles/stripExamTerms';
-import { SUBJECT_VARIANT } from './titles/titleTerms';
 import { collapseWhitespace } from './values/normalizeText';
 
 // Bounds the cost of the patterns. A subject's name is near the start of its title.
 const MAX_SCANNED_LENGTH = 200;
 
 // Arrows, symbols, and the surrogate pairs and joiners of emoji.
-const DECORATION_PATTERN = /[*_\u2190-\u2bff\ufe0f]\u200d?|[\ud83c-\ud83e][\udc00-\udfff]?\u200d?/g;
-const VARIANT_PATTERN = new RegExp(`\\((${SUBJECT_VARIANT})\\)`, 'gi');
+const DECORATION_PATTERN = /[*_\u2190-\u2bff\ufe0f\ud83c-\ud83e][\udc00-\udfff]?\u200d?/g;
+// These tell two subjects apart, unlike other text in brackets.
+const VARIANT_PATTERN =
+  /\((further|additional|advanced|standard|applied|extension(?: \d)?|language|literature|i{1,3})\)/gi;
 const BRACKETED_PATTERN = /[([（【][^)\]）】]*[)\]）】]*/g;
-const BRACKET_PATTERN = /[()[\]（）【】]/g;
-const PHRASE_SEPARATOR_PATTERN = / [-–]+|[-–]+ |[—|：·•@]|:(?!\d\d)/;
+const TAG_PATTERN = /\[([^\]]*)\]/;
+// The last alternative is the Chinese word for an exam, which no space sets apart.
+const PHRASE_SEPARATOR_PATTERN = / [-–]+|[-–]+ |[—|：·•@]|:(?!\d\d)|(?:期[中末])?考试/;
 
-function splitPhrases(text) {
-  const bracketedTexts = text.match(BRACKETED_PATTERN) ?? [];
-  return {
-    mainPhrases: text.replace(BRACKETED_PATTERN, ' ').split(PHRASE_SEPARATOR_PATTERN),
-    bracketedPhrases: bracketedTexts.map((phrase) => phrase.replace(BRACKET_PATTERN, '')),
-  };
-}
-
-function findName(phrases) {
-  for (const phrase of phrases) {
+function findName(text) {
+  for (const phrase of text.split(PHRASE_SEPARATOR_PATTERN)) {
     const name = stripExamTerms(collapseWhitespace(phrase));
     if (name) return name;
   }
@@ -31,13 +25,17 @@ function findName(phrases) {
 
 /**
  * Returns the subject of an exam's `title`, in the title's letter case: "Physics" for
- * "GCSE Physics Paper 2 (OCR)". Falls back to a course code, and returns null when there is neither.
+ * "GCSE Physics Paper 2 (OCR)". Falls back to a course code, then to a tag such as "[Physics]",
+ * then to null.
  */
 export function inferSubjectName(title) {
   const text = title
     .slice(0, MAX_SCANNED_LENGTH)
     .replace(DECORATION_PATTERN, ' ')
     .replace(VARIANT_PATTERN, ' $1');
-  const { mainPhrases, bracketedPhrases } = splitPhrases(text);
-  return findName(mainPhrases) ?? findCourseCode(text) ?? findName(bracketedPhrases);
+  return (
+    findName(text.replace(BRACKETED_PATTERN, ' ')) ??
+    findCourseCode(text) ??
+    findName(TAG_PATTERN.exec(text)?.[1] ?? '')
+  );
 }

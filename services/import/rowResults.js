@@ -1,20 +1,23 @@
 // Each event or table row gives one row result: `{ exam }` or `{ ignoredRow }`.
 
-const EXAM_DEFAULTS = {
-  subjectName: null,
-  startTime: null,
-  durationMin: null,
-  location: null,
-  externalRef: null,
-  isRepeating: false,
-  isYearAssumed: false,
-  isDateInherited: false,
-  unresolvedTimeZone: null,
-};
-
-/** `fields` has at least `title` and `date`. */
-export function createExamResult(fields) {
-  return { exam: { ...EXAM_DEFAULTS, unreadValues: [], ...fields } };
+/** `schedule` has `date`, and those of the exam's other date and time fields that apply. */
+export function createExamResult({ title, subjectName, location, externalRef, schedule, isRepeating = false, isYearAssumed = false, isDateInherited = false }) {
+  return {
+    exam: {
+      title,
+      subjectName,
+      date: schedule.date,
+      startTime: schedule.startTime ?? null,
+      durationMin: schedule.durationMin ?? null,
+      location: location || null,
+      externalRef: externalRef || null,
+      isRepeating,
+      isYearAssumed,
+      isDateInherited,
+      unresolvedTimeZone: schedule.unresolvedTimeZone ?? null,
+      unreadValues: schedule.unreadValues ?? [],
+    },
+  };
 }
 
 /** `reasonCode` is 'cancelled', 'noDate', 'invalidDate' or 'noTitle'. */

@@ -1,11 +1,12 @@
-import { MINUTES_PER_DAY, toTimeString } from '../../../utils/times';
-import { inferSubjectName } from '../inferSubjectName';
+import { toTimeString } from '../../../utils/times';
 import { createExamResult, createIgnoredResult } from '../rowResults';
 import { isCancellationText } from '../titles/isCancellationText';
 import { createTimeConverter } from '../values/createTimeConverter';
+import { spansWholeDay } from '../values/dateTimes';
 import { parseIsoDuration, toExamDuration } from '../values/parseDuration';
 import { hasValue, readDateTime, readText } from './propertyValues';
 import { readEvents } from './readEvents';
+import { readSubjectName } from './readSubjectName';
 import { applyOverrides, isRepeatingEvent } from './recurrence';
 
 function isCancelled(event, title) {
@@ -27,8 +28,8 @@ function readSchedule(event, start, timeConverter) {
 
   const elapsedMinutes = readElapsedMinutes(event, start, timeConverter);
   const localStart = timeConverter.toLocalTime(start);
-  // Some calendars write an all-day event as midnight to 23:59 or to the next midnight.
-  if (elapsedMinutes >= MINUTES_PER_DAY - 1) {
+  // Some calendars write an all-day event with times, from midnight to midnight.
+  if (spansWholeDay(elapsedMinutes)) {
     if (start.minuteOfDay === 0) return { date: start.date };
     if (localStart.minuteOfDay === 0) return { date: localStart.date };
   }
@@ -50,11 +51,11 @@ function parseEvent(event, timeConverter) {
 
   return createExamResult({
     title,
-    subjectName: inferSubjectName(title),
+    subjectName: readSubjectName(event, title),
     location: readText(event.LOCATION),
-    externalRef: event.UID?.value || null,
+    externalRef: event.UID?.value,
     isRepeating: isRepeatingEvent(event),
-    ...readSchedule(event, start, timeConverter),
+    schedule: readSchedule(event, start, timeConverter),
   });
 }
 

@@ -14,9 +14,9 @@ function splitContentLines(text) {
 function beginComponent(state, componentName) {
   if (componentName === 'VCALENDAR') {
     state.isCalendarOpen = true;
-    state.method = null;
+    state.calendarProperties = {};
   } else if (componentName === 'VEVENT') {
-    state.openEvent = { METHOD: state.method };
+    state.openEvent = { ...state.calendarProperties };
     state.nestingDepth = 0;
     state.events.push(state.openEvent);
     assertRowCount(state.events.length);
@@ -39,13 +39,13 @@ function readLine(state, line) {
 
   if (name === 'BEGIN') beginComponent(state, property.value.toUpperCase());
   else if (name === 'END') endComponent(state, property.value.toUpperCase());
-  else if (name === 'METHOD') state.method = property;
+  else if (name === 'METHOD' || name === 'PRODID') state.calendarProperties[name] = property;
   else if (state.openEvent && state.nestingDepth <= 0) state.openEvent[name] ??= property;
 }
 
 /**
  * Returns each VEVENT as an object from upper-case property name to `{ parameters, value }`. It has
- * the METHOD of its calendar, and no property of a nested component such as VALARM.
+ * the METHOD and PRODID of its calendar, and no property of a nested component such as VALARM.
  */
 export function readEvents(text) {
   const state = {
@@ -53,7 +53,7 @@ export function readEvents(text) {
     openEvent: null,
     nestingDepth: 0,
     isCalendarOpen: false,
-    method: null,
+    calendarProperties: {},
   };
   for (const line of splitContentLines(text)) readLine(state, line);
   if (state.isCalendarOpen || state.openEvent) {

@@ -1,3 +1,4 @@
+import { isDateText } from '../values/parseDateCell';
 import { findDayPeriod } from '../values/parseTimeRange';
 
 function isScheduled(record) {
@@ -13,9 +14,16 @@ function canInheritDate(record, previousRecord) {
   return record.date === '' && previousRecord.date !== '' && isSameDay && isScheduled(record);
 }
 
+function isDateHeading(record) {
+  const { titles, subjects, paper, code, description } = record;
+  const hasName = [...titles, ...subjects, paper, code, description].some(Boolean);
+  return !hasName && !isScheduled(record) && isDateText(record.date);
+}
+
 /**
  * A spreadsheet exports a merged date cell in its first row only. Copies that date to the rows
  * below and marks them. A row with no time, session or duration may be undated, so it is left.
+ * Rows that hold only a date are headings, and are removed.
  */
 export function fillMergedDates(records) {
   const filledRecords = [];
@@ -27,5 +35,5 @@ export function fillMergedDates(records) {
         : record,
     );
   }
-  return filledRecords;
+  return filledRecords.filter((record) => !isDateHeading(record));
 }

@@ -1,73 +1,102 @@
 import { memoize } from '../../../utils/memoize';
 import { assertRowCount } from '../importLimits';
-import { parseDateCell } from '../values/parseDateCell';
-import { flattenObject, isContainer } from './flattenObject';
+import { inferSubjectName } from '../inferSubjectName';
+import { isDateText } from '../values/parseDateCell';
+import { flattenObject, isContainer, toCellText } from './flattenObject';
 import { canHoldDate, NAME_FIELDS } from './mapColumns';
 import { matchColumn } from './matchColumn';
 
 const MAX_DEPTH = 8;
 const EXAM_LIST_KEY_PATTERN =
   /(?:exams|examinations|papers|assessments|tests|finals|midterms|mocks|sittings|components|exam.?(?:list|dates|schedule|timetable))$/i;
+const GENERIC_LIST_KEY_PATTERN = /^(?:data|items|rows|entries|timetable|schedule)$/i;
+// A low-ranked name of the subject column, so that a row's own subject takes precedence.
+const INHERITED_SUBJECT_KEY = 'discipline';
+
+function findValue(row, fields, { getField }) {
+  return row[Object.keys(row).find((key) => fields.includes(getField(key)))];
+}
 
 function hasDate(row, { getField }) {
   return Object.keys(row).some(
-    (key) => getField(key) === 'date' || (canHoldDate(getField(key)) && parseDateCell(row[key])),
+    (key) => getField(key) === 'date' || (canHoldDate(getField(key)) && isDateText(row[key])),
   );
-}
-
-function hasName(row, { getField }) {
-  return Object.keys(row).some((key) => NAME_FIELDS.includes(getField(key)));
 }
 
 function hasDatedRow(rows, context) {
   return rows.some((row) => hasDate(row, context));
 }
 
-/** Gives `rows` the subject or the date of the object that lists them. */
-function inheritFromParent(rows, parent, context) {
-  const findValue = (field) =>
-    parent[Object.keys(parent).find((key) => context.getField(key) === field)];
-  // The name and date of the outermost object are those of the file.
-  const isRoot = context.depth === 0;
-  const inheritedCells = {
-    // The lowest-ranked subject name, so that a row's own subject takes precedence.
-    discipline: findValue('subject') ?? (isRoot ? '' : findValue('title')),
-    code: isRoot ? '' : findValue('code'),
-    date: isRoot || hasDatedRow(rows, context) ? '' : parent.date,
-  };
-  const filledEntries = Object.entries(inheritedCells).filter(([, text]) => text);
-  return rows.map((row) => ({ ...Object.fromEntries(filledEntries), ...row }));
+function addDefaultCells(rows, defaultCells) {
+  const filledCells = Object.fromEntries(Object.entries(defaultCells).filter(([, text]) => text));
+  return Object.keys(filledCells).length > 0
+    ? rows.map((row) => ({ ...filledCells, ...row }))
+    : rows;
 }
 
-/** Reads `{ "2027-05-12": [...] }`, `{ "Maths": [...] }` and wrappers such as `{ "data": [...] }`. */
+/** Gives `rows` the subject or the date of the object that lists them. */
+function inheritFromParent(rows, parent, context) {
+  const subject = findValue(parent, ['subject'], context);
+  // The name and date of the outermost object are those of the file.
+  if (context.depth === 0) return addDefaultCells(rows, { [INHERITED_SUBJECT_KEY]: subject });
+  const isScheduledByParent = !hasDatedRow(rows, context);
+  return addDefaultCells(rows, {
+    [INHERITED_SUBJECT_KEY]: subject ?? findValue(parent, ['title'], context),
+    code: findValue(parent, ['code'], context),
+    date: isScheduledByParent ? parent.date : '',
+    time: isScheduledByParent ? findValue(parent, ['startTime'], context) : '',
+  });
+}
+
+/** Gives `rows` their `key` as a subject, unless they have a title that may name a better one. */
+function inheritFromKey(rows, key, context) {
+  if (!inferSubjectName(key)) return rows;
+  const hasTitles = rows.some((row) => findValue(row, ['title'], context));
+  return addDefaultCells(rows, { [hasTitles ? 'code' : INHERITED_SUBJECT_KEY]: key });
+}
+
+/** `value` is a title, a row, or an array of either. */
+function findRowsOnDate(date, value, context) {
+  const rows = [value]
+    .flat()
+    .flatMap((item) =>
+      typeof item === 'string' ? { title: toCellText(item) } : findChildRows(item, context),
+    );
+  return hasDatedRow(rows, context) ? rows : addDefaultCells(rows, { date });
+}
+
+/** Reads `{ "2027-05-12": [] }`, `{ "Maths": [], "Art": [] }` and wrappers like `{ "data": [] }`. */
 function findKeyedRows(entries, context) {
   const groups = entries
-    .map(([key, value]) => {
-      const rows = findChildRows(value, context);
-      if (!parseDateCell(key)) return { name: key, rows };
-      return {
-        rows: hasDatedRow(rows, context) ? rows : rows.map((row) => ({ ...row, date: key })),
-      };
-    })
+    .map(([key, value]) =>
+      isDateText(key)
+        ? { key: '', rows: findRowsOnDate(key, value, context) }
+        : { key, rows: findChildRows(value, context) },
+    )
     .filter(({ rows }) => hasDatedRow(rows, context));
-  return groups.flatMap(({ name, rows }) =>
-    name && groups.length > 1 ? rows.map((row) => ({ code: name, ...row })) : rows,
-  );
+  if (groups.length === 1) return groups[0].rows;
+
+  // Beside the file's main list, other keys hold metadata or holidays.
+  const mainGroups = groups.filter(({ key }) => GENERIC_LIST_KEY_PATTERN.test(key));
+  if (mainGroups.length > 0) return mainGroups.flatMap(({ rows }) => rows);
+  return groups.flatMap(({ key, rows }) => inheritFromKey(rows, key, context));
 }
 
 function findObjectRows(object, context) {
+  const entries = Object.entries(object);
+  assertRowCount(entries.length);
   const row = flattenObject(object);
-  const childEntries = Object.entries(object).filter(([, value]) => isContainer(value));
-  if (childEntries.length === 0) return [row];
 
-  const listedRows = childEntries
-    .filter(([key]) => EXAM_LIST_KEY_PATTERN.test(key))
-    .flatMap(([, value]) => findChildRows(value, context));
-  if (listedRows.length > 0) return inheritFromParent(listedRows, row, context);
-  if (context.depth > 0 && hasDate(row, context) && hasName(row, context)) return [row];
+  const listedRows = entries
+    .filter(([key, value]) => isContainer(value) && EXAM_LIST_KEY_PATTERN.test(key))
+    .flatMap(([, value]) => inheritFromParent(findChildRows(value, context), row, context));
+  if (hasDatedRow(listedRows, context)) return listedRows;
+  if (context.depth > 0 && hasDate(row, context) && findValue(row, NAME_FIELDS, context))
+    return [row];
 
-  const keyedRows = findKeyedRows(childEntries, context);
-  return keyedRows.length > 0 ? inheritFromParent(keyedRows, row, context) : [row];
+  const keyedRows = findKeyedRows(entries, context);
+  if (keyedRows.length > 0) return inheritFromParent(keyedRows, row, context);
+  return listedRows.length > 0 ? listedRows : [row];
 }
 
 function findRows(value, context) {

@@ -23,11 +23,11 @@ function parseRecord(record, dateCell, context) {
   return createExamResult({
     title,
     subjectName,
-    location: record.location || null,
-    externalRef: record.externalRef || null,
+    location: record.location,
+    externalRef: record.externalRef,
     isYearAssumed: dateCell.isYearAssumed,
     isDateInherited: record.isDateInherited,
-    ...readSchedule(record, dateCell, context),
+    schedule: readSchedule(record, dateCell, context),
   });
 }
 
@@ -40,7 +40,7 @@ export function parseRecords(records, { now, dateOrder }) {
     parseDateCell: memoize(parseDateCell),
     parseTimeCell: memoize(parseTimeCell),
   };
-  return dropMidnightTimes(dateCells, context.timeConverter).map((dateCell, index) =>
+  return dropMidnightTimes(dateCells, records, context).map((dateCell, index) =>
     parseRecord(records[index], dateCell, context),
   );
 }

@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 
 import { ImportError } from '../ImportError';
-import { assertRowCount } from '../importLimits';
+import { assertRowCount, MAX_COLUMN_COUNT } from '../importLimits';
 import { collapseWhitespace } from '../values/normalizeText';
 import { mapColumns } from './mapColumns';
 import { readGridRecords } from './readGridRecords';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+// The comma is last, because it also occurs inside the cells of the other formats.
+const DELIMITERS = ['\t', ';', '|', ','];
 const HEADER_SEARCH_LENGTH = 20_000;
 const MAX_HEADER_ROW_COUNT = 30;
 
@@ -19,7 +20,7 @@ function detectDelimiter(text) {
     );
     if (delimiter) return delimiter;
   }
-  return DELIMITERS.find((candidate) => lines[0].includes(candidate)) ?? DELIMITERS[0];
+  return DELIMITERS.find((candidate) => lines[0].includes(candidate)) ?? ',';
 }
 
 /** Papa Parse reads a quote as plain text when a space precedes it. */
@@ -38,7 +39,9 @@ export function readCsvRecords(text) {
   // Refuses a long file before its cells are read; the exact count follows the header search.
   assertRowCount(rows.length - MAX_HEADER_ROW_COUNT);
 
-  const records = readGridRecords(rows.map((cells) => cells.map(collapseWhitespace)));
+  const records = readGridRecords(
+    rows.map((cells) => cells.slice(0, MAX_COLUMN_COUNT).map(collapseWhitespace)),
+  );
   // Checked last, so that prose with a stray quote is reported as an unknown format.
   if (errors.some((error) => error.type === 'Quotes')) {
     throw new ImportError('unreadable', 'unclosedQuote');

@@ -5,7 +5,8 @@ function parseDurationCell(text, defaultUnit) {
   return text ? toExamDuration(parseDuration(text, defaultUnit)) : null;
 }
 
-function measureToEndCell(
+/** Returns the minutes from `start` to the end time of `record`, or null. */
+export function measureToEndCell(
   record,
   start,
   { parseTimeCell, parseDateCell, readDate, timeConverter },
@@ -31,5 +32,5 @@ export function readDuration(record, start, context) {
     parseDurationCell(record.duration) ??
     parseDurationCell(record.durationHours, 'hours');
   if (statedMinutes !== null || !start) return statedMinutes;
-  return measureToEndCell(record, start, context) ?? measureToRangeEnd(start);
+  return measureToRangeEnd(start) ?? measureToEndCell(record, start, context);
 }

@@ -2,8 +2,10 @@ import { sumBy } from '../../../utils/collections';
 import { ImportError } from '../ImportError';
 import { assertRowCount } from '../importLimits';
 import { fillMergedDates } from './fillMergedDates';
+import { inferHeaders } from './inferHeaders';
 import { canHoldDate, hasNameColumn, mapColumns } from './mapColumns';
 import { readTable } from './readTable';
+import { splitSideBySide } from './splitSideBySide';
 
 // A date or a time, which makes a row data even when its other cells read like headers.
 const NUMERIC_VALUE_PATTERN = /^\d+[-/.: ]\w/;
@@ -30,9 +32,17 @@ function getMissingHeaderCause(rows) {
   return columns.date ? 'noTitleColumn' : 'noDateColumn';
 }
 
+function readHeaderlessTable(rows) {
+  const headers = inferHeaders(rows);
+  if (!headers) throw new ImportError('unreadable', getMissingHeaderCause(rows));
+  return { headers, rows };
+}
+
 /** Each header row starts a table. Rows above the first are titles. */
 function splitTables(rows) {
   const headerRows = findHeaderRows(rows);
+  if (headerRows.size === 0) return [readHeaderlessTable(rows)];
+
   const tables = [];
   for (const cells of rows) {
     if (headerRows.has(cells)) tables.push({ headers: cells, rows: [] });
@@ -47,10 +57,10 @@ export function readGridRecords(gridRows) {
   if (filledRows.length === 0) return [];
 
   const tables = splitTables(filledRows);
-  if (tables.length === 0) throw new ImportError('unreadable', getMissingHeaderCause(filledRows));
   assertRowCount(sumBy(tables, (table) => table.rows.length));
 
   return tables
+    .flatMap(splitSideBySide)
     .filter((table) => table.rows.length > 0)
     .flatMap((table) => {
       const { records, isDateFirst } = readTable(table.headers, table.rows);

@@ -1,6 +1,6 @@
 import { groupBy } from '../../../utils/collections';
 import { ImportError } from '../ImportError';
-import { assertRowCount } from '../importLimits';
+import { assertRowCount, MAX_COLUMN_COUNT } from '../importLimits';
 import { findJsonRows } from './findJsonRows';
 import { toCellText } from './flattenObject';
 import { matchColumn, toColumnKey } from './matchColumn';
@@ -15,12 +15,15 @@ function parseJson(text) {
   }
 }
 
+/** An empty array is a grid with no rows. */
 function isGrid(value) {
   return Array.isArray(value) && value.every(Array.isArray);
 }
 
 function readObjectRows(rows) {
-  const knownKeys = [...new Set(rows.flatMap(Object.keys))].filter(matchColumn);
+  const knownKeys = [...new Set(rows.flatMap(Object.keys))]
+    .filter(matchColumn)
+    .slice(0, MAX_COLUMN_COUNT);
   if (knownKeys.length === 0) throw new ImportError('unreadable', 'unknownFormat');
 
   // "startTime" in one row and "Start time" in another are one column.
@@ -35,8 +38,8 @@ function readObjectRows(rows) {
 /** Returns the records of JSON `text`, whose rows are objects, or arrays below a header row. */
 export function readJsonRecords(text) {
   const root = parseJson(text);
-  const grid = [root, root.exams, root.values].find(isGrid);
-  if (grid) return readGridRecords(grid.map((values) => values.map(toCellText)));
+  const list = root.exams ?? root.events ?? root.items ?? root.rows ?? root.data ?? root;
+  if (isGrid(list)) return readGridRecords(list.map((values) => values.map(toCellText)));
 
   const rows = findJsonRows(root);
   assertRowCount(rows.length);

@@ -1,5 +1,6 @@
 import { inferSubjectName } from '../inferSubjectName';
 import { isCourseCode } from '../titles/courseCodes';
+import { hasPaperLabel } from '../titles/stripExamTerms';
 
 const PAPER_NUMBER_PATTERN = /^(?:\d{1,2}[a-z]?|i{1,3})$/i;
 const DEPARTMENT_PATTERN = /^[A-Z]{2,5}$/;
@@ -29,6 +30,7 @@ export function readNames(record) {
   const name = ownTitle || subject || (record.paper ? '' : code || record.description);
   const title = appendPaper(name, record.paper) || null;
   // Without a title or paper beside it, a subject cell is a title too: "Biology Paper 1".
-  if (subject && title !== subject) return { title, subjectName: subject };
-  return { title, subjectName: (title && inferSubjectName(title)) || code || null };
+  if (subject && title !== subject && !hasPaperLabel(subject))
+    return { title, subjectName: subject };
+  return { title, subjectName: inferSubjectName(subject ?? title ?? '') || code || null };
 }

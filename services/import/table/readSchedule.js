@@ -1,13 +1,17 @@
 import { toTimeString } from '../../../utils/times';
-import { findDayPeriod } from '../values/parseTimeRange';
+import { findDayPeriod, hasExplicitTime } from '../values/parseTimeRange';
 import { readDuration } from './readDuration';
 import { readStart } from './readStart';
 
-function listUnreadValues(record, dateCell, start, durationMin) {
+function findTimeText(record, dateCell) {
   // "AM" or "Afternoon" gives no time, and the learner may know the exact one.
-  const startText = start
-    ? ''
-    : record.startTime || [record.session, dateCell.text].find(findDayPeriod);
+  const periodText = [record.session, dateCell.text].find((text) => findDayPeriod(text) && !hasExplicitTime(text));
+  const sessionTimeText = hasExplicitTime(record.session) ? record.session : '';
+  return record.startTime || sessionTimeText || periodText || dateCell.unreadTimeText;
+}
+
+function listUnreadValues(record, dateCell, start, durationMin) {
+  const startText = start ? '' : findTimeText(record, dateCell);
   const statedDuration = record.durationMinutes || record.duration || record.durationHours;
   const durationText = durationMin ? '' : statedDuration || (start && record.endTime);
   return [

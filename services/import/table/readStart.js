@@ -1,24 +1,22 @@
 import { countDaysBetween } from '../../../utils/dates';
 import { getStartMinute } from '../values/clockTimes';
-import { findDayPeriod } from '../values/parseTimeRange';
-
-// A session cell may also hold a number or a year, such as "2" or "2027".
-const SESSION_TIME_PATTERN = /\d(?:[:.h]\d\d| ?[ap]\.?m)/i;
+import { findDayPeriod, hasExplicitTime } from '../values/parseTimeRange';
 
 function createStart(record, date, timeRange) {
-  const isAfternoon = findDayPeriod(record.session) === 'pm';
+  const { start, end, zoneName } = timeRange;
+  const isAfternoon = timeRange.isAfternoon || findDayPeriod(record.session) === 'pm';
   return {
     date,
-    minuteOfDay: getStartMinute(timeRange.start, timeRange.end, isAfternoon),
-    zoneName: timeRange.zoneName ?? (record.timeZone || null),
-    rangeEnd: timeRange.end,
+    minuteOfDay: getStartMinute({ start, end, isAfternoon }),
+    zoneName: zoneName ?? (record.timeZone || null),
+    rangeEnd: end,
   };
 }
 
 function readColumnStart(record, date, { parseTimeCell, readDate }) {
   const timeCell =
     parseTimeCell(record.startTime) ??
-    (SESSION_TIME_PATTERN.test(record.session) ? parseTimeCell(record.session) : null);
+    (hasExplicitTime(record.session) ? parseTimeCell(record.session) : null);
   if (!timeCell) return null;
 
   const { timeRange, dateParts } = timeCell;
@@ -34,7 +32,11 @@ function readColumnStart(record, date, { parseTimeCell, readDate }) {
  * the clock time that ends a range such as "9-11am", or null.
  */
 export function readStart(record, { date, timeRange }, context) {
-  if (timeRange?.zoneName) return createStart(record, date, timeRange);
   const columnStart = readColumnStart(record, date, context);
-  return columnStart ?? (timeRange && createStart(record, date, timeRange));
+  const cellStart = timeRange && createStart(record, date, timeRange);
+  if (!columnStart || !cellStart) return columnStart ?? cellStart;
+  if (columnStart.minuteOfDay === cellStart.minuteOfDay) return columnStart;
+  if (columnStart.zoneName && cellStart.zoneName) return cellStart;
+  // The time column is local and the date cell is not, so its day has to be converted.
+  return { ...columnStart, date: context.timeConverter.toLocalTime(cellStart).date };
 }

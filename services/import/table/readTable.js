@@ -1,28 +1,23 @@
 import { ImportError } from '../ImportError';
 import { isCancellationText } from '../titles/isCancellationText';
-import { parseDateCell } from '../values/parseDateCell';
+import { findDateIndex } from './findDateIndex';
 import {
-  DATE_FALLBACK_FIELDS,
   hasNameColumn,
   listColumnIndices,
   mapColumns,
   NAME_FIELDS,
 } from './mapColumns';
 
+const CANCELLATION_FIELDS = ['status', 'title', 'subject', 'date', 'startTime', 'location'];
+const YEAR_PATTERN = /^20\d\d$/;
 const EMPTY_VALUE_PATTERN = /^(?:[-–—?]+|#?n\/a|null|none|nan)$/i;
 const TRUE_PATTERN = /^(?:true|yes|y|1|on|x)$/i;
 
-function findDateIndex(columns, rows) {
-  if (columns.date) return columns.date[0];
-  const dateIndex = listColumnIndices(columns, DATE_FALLBACK_FIELDS).find((index) =>
-    rows.some((cells) => {
-      const dateParts = parseDateCell(cells[index] ?? '');
-      // "9.10" in a time column is not 9 October.
-      return dateParts && !(dateParts.isOrderUnknown && dateParts.year === null);
-    }),
-  );
-  if (dateIndex === undefined) throw new ImportError('unreadable', 'noDateColumn');
-  return dateIndex;
+/** An unquoted "May 12, 2027" takes two cells, which shifts the rest of its row. */
+function rejoinSplitDate(cells, dateIndex, columnCount) {
+  if (cells.length <= columnCount || !YEAR_PATTERN.test(cells[dateIndex + 1])) return cells;
+  const [dateText, yearText, ...laterCells] = cells.slice(dateIndex);
+  return [...cells.slice(0, dateIndex), `${dateText}, ${yearText}`, ...laterCells];
 }
 
 /** Returns the one column that is read for each field. */
@@ -65,7 +60,7 @@ function createRecord(cells, columns, indices) {
     location: readCells([indices.building, indices.location]).join(' '),
     externalRef: readCell(indices.externalRef),
     isAllDay: TRUE_PATTERN.test(readCell(indices.allDay)),
-    isCancelled: TRUE_PATTERN.test(readCell(indices.cancelled)) || cells.some(isCancellationText),
+    isCancelled: TRUE_PATTERN.test(readCell(indices.cancelled)) || readCells(CANCELLATION_FIELDS.map((field) => indices[field])).some(isCancellationText),
     isDateInherited: false,
   };
 }
@@ -76,12 +71,12 @@ function createRecord(cells, columns, indices) {
  */
 export function readTable(headers, rows) {
   const columns = mapColumns(headers);
-  const dateIndex = findDateIndex(columns, rows);
+  const dateIndex = findDateIndex(headers, rows, columns);
   if (!hasNameColumn(columns)) throw new ImportError('unreadable', 'noTitleColumn');
 
   const indices = selectIndices(columns, dateIndex);
   return {
-    records: rows.map((cells) => createRecord(cells, columns, indices)),
+    records: rows.map((cells) => createRecord(rejoinSplitDate(cells, dateIndex, headers.length), columns, indices)),
     isDateFirst: listColumnIndices(columns, NAME_FIELDS).every((index) => index > dateIndex),
   };
 }

@@ -1,60 +1,56 @@
-// Each export is the source of a case-insensitive regular expression group.
+// Each constant is the source of a group in a case-insensitive regular expression.
 
 function joinAlternatives(...alternatives) {
   return `(?:${alternatives.join('|')})`;
 }
 
-/** The "2", "1H", "II" or "B" that numbers a paper. */
-export const PAPER_NUMBER = joinAlternatives(
-  '#?\\d{1,2}[a-z]{0,2}',
-  'i{1,3}|iv|[a-d]|one|two|three',
+const PAPER_NUMBER = joinAlternatives('#?\\d{1,2}[a-z]{0,2}', 'i{1,3}|iv|[a-d]|one|two|three');
+
+const EXAM_NOUN = joinAlternatives(
+  'exams?|(?<!physical )examinations?|mid[ -]?terms?|mocks?|re-?sits?|retake|prelims?|quiz',
+  '(?:examens?|exame|esame|épreuve|prova)(?: (?:final|terminal|parcial|trimestral|oral|écrit)e?)?',
+  '(?:nach|probe)?klausur|(?:modul)?prüfung|(?:her|om)?tentamen|partiel|parcial',
+  'eksamen|egzamin|экзамен|зач[её]т',
 );
 
-/** Words that are never part of a subject's name. */
-export const EXAM_NOUN = joinAlternatives(
-  'exams?|examinations?|papers?|mid-?terms?|mid term|mocks?|re-?sits?|retake|prelims?|quiz',
-  'examen|examens|exame|esame|épreuve|partiel|parcial|prova',
-  '(?:nach|probe)?klausur|(?:modul)?prüfung|(?:her|om)?tentamen|eksamen|egzamin|экзамен|зач[её]т',
-);
-
-/** Words that name a part of an exam only when PAPER_NUMBER follows. */
-export const NUMBERED_PART = joinAlternatives(
+const EXAM_PART = joinAlternatives(
   'component|unit|module|section|session|sitting|option|booklet|test|assessment|day|week',
+  'sac|sa|teil|unidad',
 );
 
-/** Words that describe an exam, but may also start a subject's name: "Oral Pathology". */
-export const EXAM_MODIFIER = joinAlternatives(
+// These may also start a subject's name, as in "Oral Pathology".
+const EXAM_MODIFIER = joinAlternatives(
   'finals?|written|oral|aural|practical|online|trial|deferred|supplementary|make-?up',
   '(?:class |unit )?test|end[ -]of[ -](?:year|term|semester)|(?:mid|end)[ -]?(?:year|sem|semester)',
-  '(?:non[ -]?)?calculator|multiple[ -]choice|(?:open|closed)[ -]book|take[ -]home|in[ -]person',
-  'summer|winter|spring|autumn|schriftliche?|mündliche?|écrit|escrito|scritto|orale',
+  '(?:non[ -]?)?calculator|non[ -]?calc|multiple[ -]choice|(?:open|closed)[ -]book',
+  'take[ -]home|in[ -](?:person|class)|opens|closes|(?:is )?due',
+  'schriftliche?|mündliche?|wiederholung|écrit|escrito|scritto',
 );
 
-export const BOARD = joinAlternatives(
-  'aqa|ocr(?: [ab](?![ -]level))?|edexcel|pearson|wjec|eduqas|ccea|sqa|caie|cie|cambridge|cbse|icse',
+const BOARD = joinAlternatives(
+  'aqa|ocr(?: [ab](?![ -]level))?|edexcel|pearson|wjec|eduqas|ccea|sqa',
+  'caie|cie|cambridge|cbse|icse',
 );
 
-export const QUALIFICATION = joinAlternatives(
-  '(?:international |i)?gcse|gce|btec|fsmq|ibdp|ib|ap|hsc|vce|ncea|leaving cert(?:ificate)?',
+const QUALIFICATION = joinAlternatives(
+  '(?:international |i)?gcse|gce|btec|fsmq|ibdp|ib|ap|as|hsc|vce|ncea|leaving cert(?:ificate)?',
   '(?:a|as|o|t)[ -]?levels?|(?:national|nat) ?[45]|n5|ks[1-5]',
-  '(?:level|year|yr|grade|class|semester|sem|term) ?\\d{1,2}|y\\d{1,2}|20\\d\\d(?:[/-]\\d{2,4})?',
+  '(?:level|year|yr|grade|class|semester|sem|term) ?\\d{1,2}|y\\d{1,2}',
 );
 
-/** Levels that precede a subject. */
-export const LEADING_LEVEL = joinAlternatives(
-  '(?:advanced |adv )?higher(?! education| order)|as|a2',
+const TIER = joinAlternatives(
+  'hl(?:/sl)?|sl(?:/hl)?|(?:standard|ordinary) level',
+  '(?:(?:advanced )?higher|foundation)(?: tier| level)?|tier [fh]|\\d[fh]',
 );
 
-/** Levels that follow a subject. */
-export const TRAILING_LEVEL = joinAlternatives(
-  'hl(?:/sl)?|sl(?:/hl)?|as|(?:advanced )?higher(?: tier| level)?|foundation(?: tier| level)?',
-  '(?:standard|ordinary) level|tier [fh]',
-);
+const SEASON = joinAlternatives('spring|summer|autumn|fall|winter');
+const YEAR = `(?:${SEASON} )?20\\d\\d(?:[/-]\\d{2,4})?`;
+const TIME = joinAlternatives('\\d\\d?:\\d\\d(?: ?[ap]m)?', '\\d\\d?(?:\\.\\d\\d)? ?[ap]m');
 
 export const LANGUAGE = joinAlternatives(
   'english|french|german|spanish|italian|portuguese|dutch|polish|russian|greek|latin|turkish',
   'welsh|irish|gaelic|arabic|hebrew|persian|urdu|hindi|bengali|gujarati|p[au]njabi',
-  'chinese|mandarin|cantonese|japanese|korean|indonesian|vietnamese|ielts|toefl',
+  'chinese|mandarin|cantonese|japanese|korean|indonesian|malay|vietnamese|ielts|toefl',
 );
 
 /** Papers of a LANGUAGE. After another word they belong to the name: "Creative Writing". */
@@ -62,7 +58,38 @@ export const LANGUAGE_SKILL = joinAlternatives(
   'reading|(?:directed )?writing|listening|speaking|translation|dictation',
 );
 
-/** Words in brackets that tell two subjects apart: "English (Literature)". */
-export const SUBJECT_VARIANT = joinAlternatives(
-  'further|additional|advanced|standard|applied|extension(?: \\d)?|language|literature|i{1,3}',
+/** Ends a subject's name, or precedes it: "Paper 2H", "Exam in", "Unit 3". */
+export const PAPER_LABEL = joinAlternatives(
+  `(?:paper|${EXAM_PART})[ -]${PAPER_NUMBER}`,
+  '(?:paper|p)\\d[a-z]?',
+  '(?<!general )papers?$',
+  // The "C" of "Exam C Programming" is not a number.
+  `${EXAM_NOUN}(?:[ -]${PAPER_NUMBER}$|[ -]?#?\\d{1,2})?(?: (?:for|in|of|on|de|d|di|en|zu|по))?`,
+);
+
+export const LEADING_TERM = joinAlternatives(
+  BOARD,
+  QUALIFICATION,
+  YEAR,
+  TIME,
+  '(?:advanced |adv )?higher(?! education| order)|a2|finals?(?! year| project)|\\d{1,2}\\.',
+);
+
+export const TRAILING_TERM = joinAlternatives(
+  BOARD,
+  QUALIFICATION,
+  YEAR,
+  TIME,
+  TIER,
+  EXAM_MODIFIER,
+  'and|at',
+);
+
+/** Phrases that name no subject when they stand alone. */
+export const GENERIC_PHRASE = joinAlternatives(
+  LANGUAGE_SKILL,
+  EXAM_PART,
+  SEASON,
+  'theory|lab|lecture|tutorial|seminar|morning|afternoon|[ap]m|tb[acd]|reminder',
+  '(?:room|hall|seat|group|part|chapters?|raum|aula|salle) [a-z]?\\d.*',
 );

@@ -4,6 +4,7 @@ import { MINUTES_PER_HOUR, splitMinutes } from '../../../utils/times';
 // null. Its minute of the day depends on its context.
 
 const HOURS_PER_HALF_DAY = 12;
+const NOON_MINUTE = HOURS_PER_HALF_DAY * MINUTES_PER_HOUR;
 // Timetables write "1.30" for 13:30. No exam starts before this hour unless the text says so.
 const FIRST_MORNING_HOUR = 7;
 // An afternoon session that starts at "11:30" starts before noon.
@@ -35,8 +36,8 @@ export function toClockTime(minuteOfDay) {
   return { hour: hours, minute: minutes, meridiem, isPadded: true };
 }
 
-/** Returns the minute of the day of `start`. `end` may be null. */
-export function getStartMinute(start, end, isAfternoon) {
+/** Returns the minute of the day at which a time range starts. */
+export function getStartMinute({ start, end, isAfternoon }) {
   if (start.meridiem) return toMinute(start, start.meridiem);
   if (end?.meridiem) {
     const startMinute = toMinute(start, end.meridiem);
@@ -49,5 +50,7 @@ export function getStartMinute(start, end, isAfternoon) {
 /** Returns the minute of the day of `end`: 13:00 for the "1:00" of "11:00-1:00". */
 export function getEndMinute(end, startMinute) {
   const endMinute = toMinute(end, end.meridiem);
-  return end.meridiem || endMinute >= startMinute ? endMinute : toMinute(end, 'pm');
+  if (end.meridiem || endMinute >= startMinute) return endMinute;
+  const isAfternoon = end.hour < FIRST_MORNING_HOUR || startMinute >= NOON_MINUTE;
+  return isAfternoon ? toMinute(end, 'pm') : endMinute;
 }

@@ -11,6 +11,10 @@ const IANA_NAME_PATTERN =
 // Intl accepts some of these with an unexpected meaning: it takes BST for Bangladesh.
 const AMBIGUOUS_ABBREVIATION_PATTERN = /^(?!CET|EET|WET)[a-z]{3}$/i;
 
+const WINDOWS_NAMES_BY_LOWER_CASE = new Map(
+  WINDOWS_TO_IANA_MAP.map(({ windowsName }) => [windowsName.toLowerCase(), windowsName]),
+);
+
 function parseFixedOffsetMs(zoneName) {
   if (UTC_PATTERN.test(zoneName)) return 0;
   const match = FIXED_OFFSET_PATTERN.exec(zoneName);
@@ -26,11 +30,8 @@ function listIanaNames(zoneName) {
   const ianaName = IANA_NAME_PATTERN.exec(zoneName)?.[0];
   if (ianaName) return [ianaName, ...findIanaAliases(ianaName)];
 
-  const lowerCaseName = zoneName.toLowerCase();
-  const windowsZone = WINDOWS_TO_IANA_MAP.find(
-    ({ windowsName }) => windowsName.toLowerCase() === lowerCaseName,
-  );
-  return windowsZone ? findIana(windowsZone.windowsName, '001') : [zoneName];
+  const windowsName = WINDOWS_NAMES_BY_LOWER_CASE.get(zoneName.toLowerCase());
+  return windowsName ? findIana(windowsName, '001') : [zoneName];
 }
 
 function createZoneFormat(timeZone) {

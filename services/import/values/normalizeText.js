@@ -1,9 +1,12 @@
-const IRREGULAR_SPACE_PATTERN = /[\s\p{Cc}\u200b]{2,}|[^\S ]|[\p{Cc}\u200b]/gu;
+const WHITESPACE_PATTERN = /[\s\p{Cc}\u200b]+/gu;
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
 /** Returns `text` on one line, with single spaces and no control characters. */
 export function collapseWhitespace(text) {
-  return text.replace(IRREGULAR_SPACE_PATTERN, ' ').trim();
+  // Most texts need no replacement, and this test is several times faster.
+  if (PRINTABLE_ASCII_PATTERN.test(text) && !text.includes('  ')) return text.trim();
+  return text.replace(WHITESPACE_PATTERN, ' ').trim();
 }
 
 /** Returns `text` in lower case, without accents and with full-width characters as ASCII. */

@@ -2,6 +2,7 @@ import { addDaysToDate, splitDateString } from '../../../utils/dates';
 import { MINUTES_PER_DAY } from '../../../utils/times';
 import { parseIsoDateTime } from './dateTimes';
 import { toClockTime } from './clockTimes';
+import { parseTimeRange } from './parseTimeRange';
 import { parseWrittenDate } from './parseWrittenDate';
 
 const MAX_TEXT_LENGTH = 100;
@@ -37,6 +38,12 @@ export function parseDateCell(text) {
   const { date, minuteOfDay, zoneName } = dateTime;
   const { year, month, day } = splitDateString(date);
   const timeRange =
-    minuteOfDay === null ? null : { start: toClockTime(minuteOfDay), end: null, zoneName };
+    minuteOfDay === null ? null : { start: toClockTime(minuteOfDay), end: null, zoneName, isAfternoon: false };
   return { year, month, day, weekday: null, isOrderUnknown: false, timeRange };
+}
+
+/** Returns true when `text` reads as a date and, unlike "9.10" or "9-11", not as a time. */
+export function isDateText(text) {
+  const dateParts = parseDateCell(text);
+  return dateParts !== null && (dateParts.year !== null || parseTimeRange(text) === null);
 }

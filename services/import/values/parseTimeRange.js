@@ -3,14 +3,32 @@ import { parseClockTime } from './clockTimes';
 
 const MAX_TEXT_LENGTH = 80;
 
-const ZONE_PATTERN =
-  /\b(?:(?:utc|gmt)(?:[+-][\d:]+)?|[ecmp][sd]?t|[bijk]st|ces?t|ae[sd]t|nz[sd]t|sast|sgt|hkt)\b|\+\d\d:?\d\d$|(?<=\d)z$/;
+const ZONE_FORMS = [
+  '\\b(?:utc|gmt)(?:[+-][\\d:]+)?',
+  '\\b(?:[ecmp][sd]?t|[bijk]st|ces?t|ae[sd]t|nz[sd]t|sast|sgt|hkt)\\b',
+  '\\b[a-z]{4,}/[a-z_/]+$',
+  '(?<=\\d)z$',
+  '\\+\\d\\d:?\\d\\d$',
+  // Without seconds before it, "-11:00" ends a range.
+  '(?<=:\\d\\d:\\d\\d) ?-\\d\\d:?\\d\\d$',
+];
+const ZONE_PATTERN = new RegExp(ZONE_FORMS.join('|'));
+const EXPLICIT_TIME_FORMS = [
+  '\\d[:.]\\d\\d',
+  '\\b\\d\\d? ?(?:[ap]\\.?m|uhr)',
+  // "2h" is more likely a duration.
+  '(?:[7-9]|\\d\\d) ?h(?:\\d\\d)?\\b',
+  '\\b[01]\\d{3} ?(?:- ?\\d{4}|h)',
+  '\\b(?:noon|midday)',
+];
+const EXPLICIT_TIME_PATTERN = new RegExp(EXPLICIT_TIME_FORMS.join('|'), 'i');
+const BRACKETED_PATTERN = /\(([^()]*)\)/;
 const MORNING_PATTERN = /\b(?:a\.?m|morning|forenoon|fn)\b/i;
 const AFTERNOON_PATTERN = /\b(?:p\.?m|afternoon|evening)\b|^(?:an|ev)\b/i;
-const MERIDIEM_PATTERN = /(\d) ?([ap])(?:\.? ?m)?\b\.?/g;
+const MERIDIEM_PATTERN = /(\d) ?\(?([ap])(?:\.? ?m)?\b\.?/g;
 const NOON_PATTERN = /(?:12(?:[:.]00)? ?|\b)(?:noon|midday)\b/g;
 const FILLER_PATTERN =
-  /\b(?:at|from|starts?|um|von|de|morning|forenoon|afternoon|evening|session)\b|(?:uhr|hrs|o['’]clock)\b|^(?:am|pm|fn|an)\b|[()[\],@*]/g;
+  /\b(?:at|from|starts?|um|om|von|de|a las|alle|as|a|morning|forenoon|afternoon|evening|session)\b|(?:uhr|hrs|o['’]clock)\b|^(?:am|pm|fn|an)\b|[()[\],@*]/g;
 const EDGE_PUNCTUATION_PATTERN = /^[ .:;|/·–—-]+|[ .:;|/·–—-]+$/g;
 const RANGE_SEPARATOR_PATTERN = / *(?:[-‐−–—~]+|to|until|bis) */;
 
@@ -20,17 +38,31 @@ export function findDayPeriod(text) {
   return AFTERNOON_PATTERN.test(text) ? 'pm' : null;
 }
 
+/** Returns true when `text` holds a time that cannot be a day, a year or a slot number. */
+export function hasExplicitTime(text) {
+  return EXPLICIT_TIME_PATTERN.test(text);
+}
+
+/** Removes the note of "9:00 (2 hours)" and the label of "Shift 1 (9:00-11:00)". */
+function selectTimeText(text) {
+  const match = BRACKETED_PATTERN.exec(text);
+  if (!match) return text;
+  const outerText = text.replace(match[0], '').trim();
+  return hasExplicitTime(outerText) || !hasExplicitTime(match[1]) ? outerText : match[1];
+}
+
 /**
- * Parses a time or a range, such as "7 p.m.", "Noon" or "9-11am EST", to the clock times
- * `{ start, end, zoneName }`. `end` and `zoneName` may be null. Returns null for any other text.
+ * Parses a time or a range, such as "7 p.m.", "Noon" or "9-11am EST", to a "time range":
+ * `{ start, end, zoneName, isAfternoon }`. `start` and `end` are clock times; `end` and `zoneName`
+ * may be null. Returns null for any other text.
  */
 export function parseTimeRange(text) {
   if (text === '' || text.length > MAX_TEXT_LENGTH) return null;
-  const foldedText = foldText(text);
-  const clockTimes = foldedText
+  const timeText = selectTimeText(
+    foldText(text).replace(NOON_PATTERN, '12pm').replace(MERIDIEM_PATTERN, '$1$2m'),
+  );
+  const clockTimes = timeText
     .replace(ZONE_PATTERN, '')
-    .replace(NOON_PATTERN, '12pm')
-    .replace(MERIDIEM_PATTERN, '$1$2m')
     .replace(FILLER_PATTERN, '')
     .replace(EDGE_PUNCTUATION_PATTERN, '')
     .split(RANGE_SEPARATOR_PATTERN)
@@ -38,5 +70,6 @@ export function parseTimeRange(text) {
   if (clockTimes.length > 2 || clockTimes.includes(null)) return null;
 
   const [start, end = null] = clockTimes;
-  return { start, end, zoneName: ZONE_PATTERN.exec(foldedText)?.[0].toUpperCase() ?? null };
+  const zoneName = ZONE_PATTERN.exec(timeText)?.[0].trim().toUpperCase() ?? null;
+  return { start, end, zoneName, isAfternoon: findDayPeriod(text) === 'pm' };
 }

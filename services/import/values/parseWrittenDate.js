@@ -1,18 +1,20 @@
 import { MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './dateNames';
 import { collapseWhitespace, foldText } from './normalizeText';
-import { parseTimeRange } from './parseTimeRange';
+import { hasExplicitTime, parseTimeRange } from './parseTimeRange';
 
 const CENTURY_START_YEAR = 2000;
 
 const WORD_PATTERN = /[a-z]+/g;
 const FILLER_PATTERN = /(?<=\d)(?:st|nd|rd|th|er)\b|\b(?:the|of|de|del)\b|-feira\b/g;
-// A number alone beside a date may be a second day, as in "12-14 May", or a mistyped year.
-const EXPLICIT_TIME_PATTERN = /\d(?:[:.]\d\d| ?(?:[ap]\.?m|h|uhr))|\d{4} ?- ?\d{4}|noon|midday/;
-const INEXACT_DATE_PATTERN = /\b(?:week|w\/?[cb]|before|after|between|onwards|or)\b|<|>/;
+// Includes a second month name, and the start of the range "12.05.-14.05.2027".
+const INEXACT_DATE_PATTERN =
+  /\b(?:week|w\/?[cb]|before|after|between|onwards|or)\b|[<>]|^\d+\.\d+\.? ?[-–]$/;
 
 // The "10" of "12 May 10:30", "12 May 10am" or "12 May 10-12" is not a year.
 const NOT_A_TIME = '(?!\\d|[:.h]\\d| ?(?:[ap]\\.?m|h|uhr|noon)\\b)';
-const YEAR = `(?<year>(?:19|20)\\d\\d(?!\\d)|\\d\\d${NOT_A_TIME}(?! ?(?:[-–]|to) ?\\d))`;
+const LONG_YEAR = '(?:19|20)\\d\\d(?!\\d)';
+const SHORT_YEAR = `\\d\\d${NOT_A_TIME}(?! ?(?:[-–]|to) ?\\d)`;
+const YEAR = `(?<year>${LONG_YEAR}|${SHORT_YEAR})`;
 const DAY = '(?<day>\\d{1,2})';
 // `markNames` writes a month name as its number in angle brackets.
 const NAMED_MONTH = '<(?<month>\\d+)>';
@@ -22,7 +24,9 @@ const DATE_PATTERNS = [
   `(?<year>\\d{4})[-/.年] ?(?<month>\\d{1,2})[-/.月] ?${DAY}(?!\\d)[日t]?`,
   `(?<year>\\d{4})${GAP}${NAMED_MONTH}${GAP}${DAY}${NOT_A_TIME}`,
   `${DAY}${GAP}${NAMED_MONTH}(?:${GAP}${YEAR})?`,
-  `${NAMED_MONTH}${GAP}${DAY}${NOT_A_TIME}(?:${GAP}${YEAR})?`,
+  `${NAMED_MONTH}[-/]${DAY}[-/]${YEAR}`,
+  // The "28" of "May 27-28" is a second day, so a short year needs an apostrophe.
+  `${NAMED_MONTH}${GAP}${DAY}${NOT_A_TIME}(?:${GAP}(?<year>${LONG_YEAR}|(?<=')\\d\\d))?`,
   `${DAY} ?(?<separator>[-/. ]) ?(?<month>\\d{1,2}) ?\\k<separator> ?${YEAR}`,
   `${DAY}(?<separator>[-/.])(?<month>\\d{1,2})${NOT_A_TIME}(?:,? ${YEAR})?`,
 ].map((source) => new RegExp(`(?<!\\d|\\d[:.])${source}`));
@@ -59,7 +63,8 @@ export function parseWrittenDate(text) {
   // A range may repeat its date: "12/05/2027 09:00 - 12/05/2027 11:00".
   const timeText = collapseWhitespace(markedText.replaceAll(match[0], ' '));
   if (INEXACT_DATE_PATTERN.test(timeText)) return null;
-  const timeRange = EXPLICIT_TIME_PATTERN.test(timeText) ? parseTimeRange(timeText) : null;
+  const timeRange = hasExplicitTime(timeText) ? parseTimeRange(timeText) : null;
+  // Any other number may be a second day, as in "12-14 May", or a mistyped year.
   if (!timeRange && /\d/.test(timeText)) return null;
 
   const { year, month, day, separator } = match.groups;

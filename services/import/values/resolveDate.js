@@ -1,4 +1,4 @@
-import { countDaysBetween, getWeekday, splitDateString } from '../../../utils/dates';
+import { getWeekday, splitDateString } from '../../../utils/dates';
 import { toValidDate } from './dateTimes';
 
 // A day of the year falls on a given weekday at least once in 12 years.
@@ -10,13 +10,16 @@ function toMatchingDate(year, { month, day, weekday }) {
 }
 
 function findNearestDate(dateParts, today) {
-  const firstYear = splitDateString(today).year - MAX_YEAR_DISTANCE;
-  const candidates = Array.from({ length: 2 * MAX_YEAR_DISTANCE + 1 }, (_, yearIndex) =>
-    toMatchingDate(firstYear + yearIndex, dateParts),
-  )
-    .filter(Boolean)
-    .map((date) => ({ date, distance: Math.abs(countDaysBetween(today, date)) }));
-  return candidates.sort((first, second) => first.distance - second.distance)[0]?.date ?? null;
+  const { year: currentYear, month, day } = splitDateString(today);
+  const todayMs = Date.UTC(currentYear, month - 1, day);
+  const candidates = Array.from({ length: 2 * MAX_YEAR_DISTANCE + 1 }, (_, yearIndex) => {
+    const year = currentYear - MAX_YEAR_DISTANCE + yearIndex;
+    return { year, distanceMs: Math.abs(Date.UTC(year, dateParts.month - 1, dateParts.day) - todayMs) };
+  });
+  const nearest = candidates
+    .sort((first, second) => first.distanceMs - second.distanceMs)
+    .find(({ year }) => toMatchingDate(year, dateParts));
+  return nearest ? toMatchingDate(nearest.year, dateParts) : null;
 }
 
 /**
