@@ -1,7 +1,16 @@
 // Each event or table row gives one row result: `{ exam }` or `{ ignoredRow }`.
 
 /** `schedule` has `date`, and those of the exam's other date and time fields that apply. */
-export function createExamResult({ title, subjectName, location, externalRef, schedule, isRepeating = false, isYearAssumed = false, isDateInherited = false }) {
+export function createExamResult({
+  title,
+  subjectName,
+  location,
+  externalRef,
+  schedule,
+  isRepeating = false,
+  isYearAssumed = false,
+  isDateInherited = false,
+}) {
   return {
     exam: {
       title,

@@ -20,7 +20,9 @@ function isDateColumn(rows, index) {
 export function findDateIndex(headers, rows, columns) {
   const indices = [
     ...(columns.date ?? []),
-    ...listColumnIndices(columns, DATE_FALLBACK_FIELDS).filter((index) => isDateColumn(rows, index)),
+    ...listColumnIndices(columns, DATE_FALLBACK_FIELDS).filter((index) =>
+      isDateColumn(rows, index),
+    ),
   ];
   if (indices.length === 0) throw new ImportError('unreadable', 'noDateColumn');
   return indices.find((index) => EXAM_HEADER_PATTERN.test(headers[index])) ?? indices[0];

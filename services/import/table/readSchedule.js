@@ -5,7 +5,9 @@ import { readStart } from './readStart';
 
 function findTimeText(record, dateCell) {
   // "AM" or "Afternoon" gives no time, and the learner may know the exact one.
-  const periodText = [record.session, dateCell.text].find((text) => findDayPeriod(text) && !hasExplicitTime(text));
+  const periodText = [record.session, dateCell.text].find(
+    (text) => findDayPeriod(text) && !hasExplicitTime(text),
+  );
   const sessionTimeText = hasExplicitTime(record.session) ? record.session : '';
   return record.startTime || sessionTimeText || periodText || dateCell.unreadTimeText;
 }

@@ -1,12 +1,7 @@
 import { ImportError } from '../ImportError';
 import { isCancellationText } from '../titles/isCancellationText';
 import { findDateIndex } from './findDateIndex';
-import {
-  hasNameColumn,
-  listColumnIndices,
-  mapColumns,
-  NAME_FIELDS,
-} from './mapColumns';
+import { hasNameColumn, listColumnIndices, mapColumns, NAME_FIELDS } from './mapColumns';
 
 const CANCELLATION_FIELDS = ['status', 'title', 'subject', 'date', 'startTime', 'location'];
 const YEAR_PATTERN = /^20\d\d$/;
@@ -60,7 +55,9 @@ function createRecord(cells, columns, indices) {
     location: readCells([indices.building, indices.location]).join(' '),
     externalRef: readCell(indices.externalRef),
     isAllDay: TRUE_PATTERN.test(readCell(indices.allDay)),
-    isCancelled: TRUE_PATTERN.test(readCell(indices.cancelled)) || readCells(CANCELLATION_FIELDS.map((field) => indices[field])).some(isCancellationText),
+    isCancelled:
+      TRUE_PATTERN.test(readCell(indices.cancelled)) ||
+      readCells(CANCELLATION_FIELDS.map((field) => indices[field])).some(isCancellationText),
     isDateInherited: false,
   };
 }
@@ -76,7 +73,9 @@ export function readTable(headers, rows) {
 
   const indices = selectIndices(columns, dateIndex);
   return {
-    records: rows.map((cells) => createRecord(rejoinSplitDate(cells, dateIndex, headers.length), columns, indices)),
+    records: rows.map((cells) =>
+      createRecord(rejoinSplitDate(cells, dateIndex, headers.length), columns, indices),
+    ),
     isDateFirst: listColumnIndices(columns, NAME_FIELDS).every((index) => index > dateIndex),
   };
 }

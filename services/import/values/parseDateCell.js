@@ -38,7 +38,9 @@ export function parseDateCell(text) {
   const { date, minuteOfDay, zoneName } = dateTime;
   const { year, month, day } = splitDateString(date);
   const timeRange =
-    minuteOfDay === null ? null : { start: toClockTime(minuteOfDay), end: null, zoneName, isAfternoon: false };
+    minuteOfDay === null
+      ? null
+      : { start: toClockTime(minuteOfDay), end: null, zoneName, isAfternoon: false };
   return { year, month, day, weekday: null, isOrderUnknown: false, timeRange };
 }
 

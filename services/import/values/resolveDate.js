@@ -14,7 +14,10 @@ function findNearestDate(dateParts, today) {
   const todayMs = Date.UTC(currentYear, month - 1, day);
   const candidates = Array.from({ length: 2 * MAX_YEAR_DISTANCE + 1 }, (_, yearIndex) => {
     const year = currentYear - MAX_YEAR_DISTANCE + yearIndex;
-    return { year, distanceMs: Math.abs(Date.UTC(year, dateParts.month - 1, dateParts.day) - todayMs) };
+    return {
+      year,
+      distanceMs: Math.abs(Date.UTC(year, dateParts.month - 1, dateParts.day) - todayMs),
+    };
   });
   const nearest = candidates
     .sort((first, second) => first.distanceMs - second.distanceMs)
