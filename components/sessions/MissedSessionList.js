@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -52,13 +50,11 @@ export function MissedSessionList({ missedSessions }) {
       <AppText color="textSecondary">{t('missed.intro')}</AppText>
       <Columns gap={SPACING.sm}>
         <Button
-          icon={SkipForward}
           variant="secondary"
           label={t('missed.skipAll')}
           onPress={() => markSessions(missedSessions, 'skipped')}
         />
         <Button
-          icon={Check}
           variant="secondary"
           label={t('missed.markAllDone')}
           onPress={() => markSessions(missedSessions, 'done')}

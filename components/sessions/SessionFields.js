@@ -48,28 +48,28 @@ export function SessionFields({ session, onChange }) {
             : t('sessionEditor.noReason')}
         </AppText>
       </Field>
-      <Columns>
-        <DateField
-          label={t('sessionEditor.date')}
-          value={session.date}
-          onChange={(date) => onChange({ date })}
-        />
-        <TimeField
-          label={t('sessionEditor.startTime')}
-          value={session.startTime}
-          onChange={(startTime) => onChange({ startTime })}
-        />
-      </Columns>
       <Field error={doesSessionPassMidnight(session) && t('sessionEditor.pastMidnight')}>
-        <Stepper
-          label={t('sessionEditor.length')}
-          hint={t('sessionEditor.endsAt', { time: formatTime(endTime) })}
-          value={session.minutes}
-          range={SESSION_MINUTES_RANGE}
-          step={LENGTH_STEP_MINUTES}
-          onChange={(minutes) => onChange({ minutes })}
-        />
+        <Columns>
+          <DateField
+            label={t('sessionEditor.date')}
+            value={session.date}
+            onChange={(date) => onChange({ date })}
+          />
+          <TimeField
+            label={t('sessionEditor.startTime')}
+            value={session.startTime}
+            onChange={(startTime) => onChange({ startTime })}
+          />
+        </Columns>
       </Field>
+      <Stepper
+        label={t('sessionEditor.length')}
+        hint={t('sessionEditor.endsAt', { time: formatTime(endTime) })}
+        value={session.minutes}
+        range={SESSION_MINUTES_RANGE}
+        step={LENGTH_STEP_MINUTES}
+        onChange={(minutes) => onChange({ minutes })}
+      />
       <Notice
         tone={session.locked ? 'accent' : 'neutral'}
         icon={session.locked ? Lock : LockOpen}

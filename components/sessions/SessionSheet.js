@@ -60,16 +60,15 @@ export function SessionSheet({ sheet }) {
         )
       }
       footer={
-        <>
-          {conflictText !== '' && <Notice tone="warning" message={conflictText} />}
-          <Button
-            label={t(conflictText ? 'sessionEditor.saveAnyway' : 'sessionEditor.save')}
-            disabled={doesSessionPassMidnight(draft)}
-            onPress={saveAndClose}
-          />
-        </>
+        <Button
+          label={t(conflictText ? 'sessionEditor.saveAnyway' : 'sessionEditor.save')}
+          disabled={doesSessionPassMidnight(draft)}
+          onPress={saveAndClose}
+        />
       }
     >
+      {/* The sheet grows upward, so a notice here leaves the controls under the finger. */}
+      {conflictText !== '' && <Notice tone="warning" message={conflictText} />}
       <SessionFields
         session={draft}
         onChange={(changes) => setDraft(applySessionChanges(draft, changes))}

@@ -70,7 +70,7 @@ test('exam day with a long name', async ({ page }) => {
       planSettings: { generatedAt: NOW.toISOString(), inputHash: 'outdated' },
     },
   });
-  await expect(page.getByText('Exam day')).toBeVisible();
+  await expect(page.getByText('Exam day').first()).toBeVisible();
   await captureScreen(page, 'plan-exam-day');
 
   await tapControl(page, 'radio', 'Calendar');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildExam, buildSession } from '../../builders';
-import { pressButton } from '../../userActions';
+import { pressButton, pressControl } from '../../userActions';
 import { renderPlan } from './renderPlan';
 
 const SESSIONS = [
@@ -16,8 +16,15 @@ async function renderMissedList(collections) {
   return { ...app, readStatuses: () => app.readStored('sessions').map(({ status }) => status) };
 }
 
+it('marks one session done', async () => {
+  const { readStatuses } = await renderMissedList();
+
+  await pressControl('checkbox', 'Done: Maths, Mon 12 Apr, 17:00');
+
+  expect(readStatuses()).toEqual(['planned', 'done', 'planned']);
+});
+
 it.each([
-  ['Mark done: Maths, Mon 12 Apr, 17:00', ['planned', 'done', 'planned']],
   ['Skip: Maths, Fri 9 Apr, 17:00', ['skipped', 'planned', 'planned']],
   ['Mark all done', ['done', 'done', 'planned']],
   ['Skip all', ['skipped', 'skipped', 'planned']],

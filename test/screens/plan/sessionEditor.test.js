@@ -29,7 +29,7 @@ it('acceptance check 5: a session moved to Saturday survives regeneration, locke
   await pressButton('Save session');
 
   await pressButton('Regenerate');
-  await pressButton(/^Regenerate/);
+  await pressButton('Regenerate plan');
 
   expect(readStored('sessions')).toContainEqual({
     ...firstSession,
