@@ -1,0 +1,68 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import easConfig from '../../eas.json';
+import { introspectConfig } from './introspectConfig';
+import { listLibraryPermissions } from './libraryPermissions';
+
+function introspectAndroid(env) {
+  return introspectConfig({ APP_VARIANT: undefined, ...env })._internal.modResults.android;
+}
+
+/** Merges as Gradle does: the app's and the libraries' permissions, without the blocked ones. */
+function listMergedPermissions({ manifest }) {
+  const entries = manifest.manifest['uses-permission'].map((element) => element.$);
+  const permissionNames = new Set(listLibraryPermissions());
+  for (const entry of entries) {
+    if (entry['tools:node'] === 'remove') permissionNames.delete(entry['android:name']);
+    else permissionNames.add(entry['android:name']);
+  }
+  return [...permissionNames].sort();
+}
+
+describe('with no variable set', () => {
+  let android;
+
+  beforeAll(() => {
+    android = introspectAndroid();
+  });
+
+  function getGradleProperty(key) {
+    return android.gradleProperties.find((property) => property.key === key).value;
+  }
+
+  it('turns Android auto-backup off', () => {
+    expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  it('keeps only the permissions of reminders and haptics, so not INTERNET', () => {
+    expect(listMergedPermissions(android)).toEqual([
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.VIBRATE',
+      'android.permission.WAKE_LOCK',
+    ]);
+  });
+
+  it('points Gradle at the core library of Notifee', () => {
+    const [{ url }] = JSON.parse(getGradleProperty('android.extraMavenRepos'));
+    const repositoryDirectory = path.join(__dirname, '../../android/app', url);
+
+    expect(fs.existsSync(path.join(repositoryDirectory, 'app/notifee/core'))).toBe(true);
+  });
+
+  it('raises the size limit of AsyncStorage for a staged restore', () => {
+    expect(getGradleProperty('AsyncStorage_db_size_in_MB')).toBe('20');
+  });
+});
+
+it('lets a development build reach Metro', () => {
+  const android = introspectAndroid(easConfig.build.development.env);
+
+  expect(listMergedPermissions(android)).toContain('android.permission.INTERNET');
+});
+
+it.each(['preview', 'production'])('builds the %s profile with the release config', (profile) => {
+  expect(easConfig.build[profile]).not.toHaveProperty('env.APP_VARIANT');
+});
