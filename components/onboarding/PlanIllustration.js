@@ -32,9 +32,9 @@ function SessionCard({ nameKey, colour, weekday, minutes, isDone }) {
       subtitle={formatDetails([formatWeekday(weekday, 'short'), formatDuration(minutes)])}
     >
       {isDone ? (
-        <Badge label={t('onboarding.illustrations.done')} tone="success" />
+        <Badge label={t('plan.status.done')} tone="success" />
       ) : (
-        <Badge label={t('onboarding.illustrations.planned')} />
+        <Badge label={t('plan.status.planned')} />
       )}
       <CheckboxMark isChecked={isDone} />
     </IllustrationRow>
@@ -58,7 +58,7 @@ function ExamCard({ colour, weekday, startTime }) {
       subtitle={formatDetails([formatWeekday(weekday, 'short'), formatTime(startTime)])}
       style={{ backgroundColor: getSubjectTint(colour) }}
     >
-      <Badge label={t('onboarding.illustrations.exam')} fillColor={color} />
+      <Badge label={t('plan.exam')} fillColor={color} />
     </IllustrationRow>
   );
 }
