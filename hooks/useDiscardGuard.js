@@ -14,7 +14,8 @@ export function useDiscardGuard(hasChanges) {
   const isCommittedRef = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
-    const leaveScreen = () => navigation.dispatch(data.action);
+    // Without `source: undefined` this screen becomes the source, which a parent stack rejects.
+    const leaveScreen = () => navigation.dispatch({ source: undefined, ...data.action });
     if (isCommittedRef.current) leaveScreen();
     else discardSheet.open({ onDiscard: leaveScreen });
   });
