@@ -48,7 +48,6 @@ function SaveButton() {
 /** The Availability screen, for the draft in `AvailabilityFormProvider`. */
 export function AvailabilityEditor() {
   const { t } = useTranslation();
-  const { control } = useFormContext();
   const { scrollViewRef, scrollToOffset } = useScrollToOffset();
   const dateSectionsOffsetRef = useRef(0);
 
@@ -62,12 +61,12 @@ export function AvailabilityEditor() {
       scrollViewProps={{ ref: scrollViewRef }}
       header={
         <StackHeader title={t('availability.title')}>
-          <WeeklyTotalBadge control={control} />
+          <WeeklyTotalBadge />
         </StackHeader>
       }
       footer={<SaveButton />}
     >
-      <WeekEditor control={control} reservedHeight={RESERVED_HEIGHT} />
+      <WeekEditor reservedHeight={RESERVED_HEIGHT} />
       <SectionHeader title={t('availability.settings.title')}>
         <TextButton
           icon={ArrowDown}
@@ -75,10 +74,10 @@ export function AvailabilityEditor() {
           onPress={() => scrollToOffset(dateSectionsOffsetRef.current)}
         />
       </SectionHeader>
-      <PlanSettingsCard control={control} />
+      <PlanSettingsCard />
       <View onLayout={trackDateSectionsOffset} style={styles.dateSections}>
-        <ExceptionSection control={control} />
-        <OverrideSection control={control} />
+        <ExceptionSection />
+        <OverrideSection />
       </View>
     </Screen>
   );

@@ -6,10 +6,10 @@ import { Stepper } from '../ui/Stepper';
 
 const STEP_MINUTES = 15;
 
-/** Edits the `maxDailyMin` field of the form `control`. */
-export function DailyMaximumStepper({ control }) {
+/** Edits the `maxDailyMin` field of the enclosing form. */
+export function DailyMaximumStepper() {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'maxDailyMin' });
+  const { field } = useController({ name: 'maxDailyMin' });
 
   return (
     <Stepper

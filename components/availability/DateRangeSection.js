@@ -13,30 +13,33 @@ import { SectionHeader } from '../ui/SectionHeader';
 const INITIAL_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 12;
 
+function getStartDates(dateRanges) {
+  return new Set(dateRanges.map(({ startDate }) => startDate));
+}
+
 /** A titled card of `dateRanges`, upcoming ones first and a page at a time, with a row to add one. */
 export function DateRangeSection({ title, dateRanges, renderRow, addLabel, addHint, onAdd }) {
   const { t } = useTranslation();
   const today = useToday();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const hiddenCount = dateRanges.length - rowCount;
-
-  function addDateRange() {
-    // Makes room for the new row, so that it hides no other.
-    setRowCount(rowCount + 1);
-    onAdd();
-  }
+  const sortedRanges = sortUpcomingFirst(dateRanges, today);
+  // Only rows that exist on opening are collapsed, so a row that is added later always shows.
+  const [hiddenStartDates, setHiddenStartDates] = useState(() =>
+    getStartDates(sortedRanges.slice(INITIAL_ROW_COUNT)),
+  );
+  const isHidden = ({ startDate }) => hiddenStartDates.has(startDate);
+  const hiddenRanges = sortedRanges.filter(isHidden);
 
   return (
     <>
       <SectionHeader title={title} />
       <CardList>
-        {sortUpcomingFirst(dateRanges, today).slice(0, rowCount).map(renderRow)}
-        {hiddenCount > 0 && (
+        {sortedRanges.filter((dateRange) => !isHidden(dateRange)).map(renderRow)}
+        {hiddenRanges.length > 0 && (
           <ListRow
             title={t('availability.dateRanges.showMore')}
-            subtitle={t('availability.dateRanges.hiddenCount', { count: hiddenCount })}
+            subtitle={t('availability.dateRanges.hiddenCount', { count: hiddenRanges.length })}
             leading={<IconTile icon={Ellipsis} tone="neutral" />}
-            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+            onPress={() => setHiddenStartDates(getStartDates(hiddenRanges.slice(PAGE_ROW_COUNT)))}
           />
         )}
         <ListRow
@@ -44,7 +47,7 @@ export function DateRangeSection({ title, dateRanges, renderRow, addLabel, addHi
           titleColor="accent"
           subtitle={addHint}
           leading={<IconTile icon={Plus} />}
-          onPress={addDateRange}
+          onPress={onAdd}
         />
       </CardList>
     </>

@@ -1,4 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,69 +10,73 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
+import { TextButton } from '../ui/TextButton';
+
+function RangeChips({ weekday, ranges, onEdit }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const styles = useStyles();
+
+  if (ranges.length === 0) {
+    return <AppText color="textSecondary">{t('availability.list.emptyDay')}</AppText>;
+  }
+
+  return (
+    <ChipGroup>
+      {ranges.map((range) => (
+        <Chip
+          key={range.startMinute}
+          label={describeRange(range, formatter)}
+          accessibilityLabel={describeSelection({ weekdays: [weekday], range }, formatter)}
+          onPress={() => onEdit(range)}
+          style={styles.range}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
 
 /** One day of the List view: its `ranges`, each a button, and the buttons to copy and add. */
 export function DayRow({ weekday, ranges, onAdd, onEdit, onCopy }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { formatWeekday } = useFormatter();
   const styles = useStyles();
   const isCompactLayout = useIsCompactLayout();
-  const day = formatter.formatWeekday(weekday);
-  const hasRanges = ranges.length > 0;
+  const day = formatWeekday(weekday);
+  const rangeChips = <RangeChips weekday={weekday} ranges={ranges} onEdit={onEdit} />;
 
   return (
-    <View style={styles.row}>
-      <View style={isCompactLayout ? styles.stackedContent : styles.content}>
+    <View style={styles.container}>
+      <View style={styles.row}>
         <AppText role="heading" aria-label={day} variant="bodyStrong" style={styles.dayName}>
-          {isCompactLayout ? day : formatter.formatWeekday(weekday, 'short')}
+          {formatWeekday(weekday, 'short')}
         </AppText>
-        {hasRanges ? (
-          <ChipGroup style={styles.ranges}>
-            {ranges.map((range) => (
-              <Chip
-                key={range.startMinute}
-                label={describeRange(range, formatter)}
-                accessibilityLabel={describeSelection({ weekdays: [weekday], range }, formatter)}
-                onPress={() => onEdit(range)}
-                style={styles.range}
-              />
-            ))}
-          </ChipGroup>
-        ) : (
-          <AppText color="textSecondary">{t('availability.list.emptyDay')}</AppText>
+        <View style={styles.inlineRanges}>{!isCompactLayout && rangeChips}</View>
+        {ranges.length > 0 && (
+          <TextButton
+            label={t('availability.copy.shortTitle')}
+            accessibilityLabel={t('availability.copy.open', { day })}
+            onPress={onCopy}
+          />
         )}
-      </View>
-      {hasRanges && (
         <IconButton
-          icon={Copy}
+          icon={Plus}
           variant="plain"
-          label={t('availability.copy.open', { day })}
-          onPress={onCopy}
+          color="accent"
+          label={t('availability.list.add', { day })}
+          onPress={onAdd}
         />
-      )}
-      <IconButton
-        icon={Plus}
-        variant="plain"
-        color="accent"
-        label={t('availability.list.add', { day })}
-        onPress={onAdd}
-      />
+      </View>
+      {isCompactLayout && <View style={styles.stackedRanges}>{rangeChips}</View>}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
-    paddingLeft: SPACING.card,
-    paddingRight: SPACING.xs,
-  },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  stackedContent: { flex: 1, gap: SPACING.xs },
+  container: { padding: SPACING.xs, paddingLeft: SPACING.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   dayName: { minWidth: 40 },
-  ranges: { flexShrink: 1 },
+  inlineRanges: { flex: 1, paddingVertical: 6 },
+  stackedRanges: { paddingBottom: SPACING.sm },
   range: { borderColor: colors.accentMuted, backgroundColor: colors.accentMuted },
 }));

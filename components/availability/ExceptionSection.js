@@ -14,12 +14,12 @@ import { DateRangeRow } from './DateRangeRow';
 import { DateRangeSection } from './DateRangeSection';
 import { ExceptionSheet } from './ExceptionSheet';
 
-/** "Days off": edits `exceptionDates` in the form `control`. Consecutive days show as one row. */
-export function ExceptionSection({ control }) {
+/** "Days off": edits `exceptionDates` in the enclosing form. Consecutive days show as one row. */
+export function ExceptionSection() {
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const sheet = useSheet();
-  const { field } = useController({ control, name: 'exceptionDates' });
+  const { field } = useController({ name: 'exceptionDates' });
   const dates = field.value;
   const dateRanges = useMemo(() => groupConsecutiveDates(dates), [dates]);
 

@@ -12,19 +12,17 @@ function getRequiredError({ error }) {
   return error?.type === 'required' ? error.message : undefined;
 }
 
-/** The first and last day of the override in the form `control`, which may overlap no `overrides`. */
-export function OverrideDateFields({ control, overrides }) {
+/** Edits the first and last day in the enclosing form. They may overlap none of `overrides`. */
+export function OverrideDateFields({ overrides }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   const validateDates = (override) => validateOverrideDates(override, overrides, { t, formatter });
   const start = useController({
-    control,
     name: 'startDate',
     rules: { required: t('availability.errors.startDateRequired') },
   });
   const end = useController({
-    control,
     name: 'endDate',
     rules: {
       required: t('availability.errors.endDateRequired'),
@@ -32,7 +30,7 @@ export function OverrideDateFields({ control, overrides }) {
     },
   });
   // This error concerns both fields, so it spans them and shows as soon as either causes it.
-  const rangeError = useWatch({ control, compute: validateDates });
+  const rangeError = useWatch({ compute: validateDates });
 
   return (
     <Field error={rangeError}>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm, useFormContext } from 'react-hook-form';
+import { FormProvider, useForm, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -33,8 +33,8 @@ export function OverrideEditor({ overrideId }) {
   const [defaultValues] = useState(
     () => findById(draft.overrides, overrideId) ?? createOverrideDraft(draft),
   );
-  const { control, formState, handleSubmit } = useForm({ defaultValues });
-  const { discardSheet, commitAndLeave } = useDiscardGuard(formState.isDirty);
+  const overrideForm = useForm({ defaultValues });
+  const { discardSheet, commitAndLeave } = useDiscardGuard(overrideForm.formState.isDirty);
   const { scrollViewRef, scrollToOffset } = useScrollToOffset();
   useEdgeOnlyBackSwipe();
 
@@ -53,22 +53,27 @@ export function OverrideEditor({ overrideId }) {
   const revealDateErrors = () => scrollToOffset(0);
 
   return (
-    <Screen
-      hasFooterBar
-      scrollViewProps={{ ref: scrollViewRef }}
-      header={
-        <StackHeader title={t('availability.overrides.title')}>
-          <WeeklyTotalBadge control={control} />
-        </StackHeader>
-      }
-      footer={
-        <Button label={t('common.done')} onPress={handleSubmit(submitOverride, revealDateErrors)} />
-      }
-    >
-      <OverrideDateFields control={control} overrides={draft.overrides} />
-      <DailyMaximumStepper control={control} />
-      <WeekEditor control={control} reservedHeight={RESERVED_HEIGHT} />
-      <DiscardSheet sheet={discardSheet} />
-    </Screen>
+    <FormProvider {...overrideForm}>
+      <Screen
+        hasFooterBar
+        scrollViewProps={{ ref: scrollViewRef }}
+        header={
+          <StackHeader title={t('availability.overrides.title')}>
+            <WeeklyTotalBadge />
+          </StackHeader>
+        }
+        footer={
+          <Button
+            label={t('common.done')}
+            onPress={overrideForm.handleSubmit(submitOverride, revealDateErrors)}
+          />
+        }
+      >
+        <OverrideDateFields overrides={draft.overrides} />
+        <DailyMaximumStepper />
+        <WeekEditor reservedHeight={RESERVED_HEIGHT} />
+        <DiscardSheet sheet={discardSheet} />
+      </Screen>
+    </FormProvider>
   );
 }

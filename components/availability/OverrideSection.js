@@ -15,14 +15,14 @@ import { DateRangeSection } from './DateRangeSection';
 
 const OVERRIDE_PATH = '/availability/override';
 
-/** "Different hours": lists the `overrides` of the form `control` and opens their editor. */
-export function OverrideSection({ control }) {
+/** "Different hours": lists the `overrides` of the enclosing form and opens their editor. */
+export function OverrideSection() {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { screenReader } = useServices();
   const showToast = useAppStore((state) => state.showToast);
   const removeSheet = useSheet();
-  const { field } = useController({ control, name: 'overrides' });
+  const { field } = useController({ name: 'overrides' });
   const overrides = field.value;
 
   function addOverride() {

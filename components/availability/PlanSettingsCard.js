@@ -13,17 +13,17 @@ import { DailyMaximumStepper } from './DailyMaximumStepper';
 
 const BREAK_STEP_MINUTES = 5;
 
-/** Edits the daily maximum, the break and the plan's start in the form `control`. */
-export function PlanSettingsCard({ control }) {
+/** Edits the daily maximum, the break and the plan's start in the enclosing form. */
+export function PlanSettingsCard() {
   const { t } = useTranslation();
   const today = useToday();
   const savedPlanStart = useAppStore((state) => state.planSettings.planStart);
-  const { field: breakField } = useController({ control, name: 'breakMin' });
-  const { field: planStartField } = useController({ control, name: 'planStart' });
+  const { field: breakField } = useController({ name: 'breakMin' });
+  const { field: planStartField } = useController({ name: 'planStart' });
 
   return (
     <Card style={styles.card}>
-      <DailyMaximumStepper control={control} />
+      <DailyMaximumStepper />
       <Stepper
         label={t('availability.settings.break')}
         hint={t('availability.settings.breakHint')}

@@ -1,41 +1,39 @@
-import { useRef, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useCallback, useRef, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../hooks/useFormatter';
 import { useIsScreenReaderEnabled } from '../../hooks/useScreenReader';
-import { useServices } from '../../hooks/useServices';
-import { describeWeeklyTotal } from '../../services/availability/availabilityText';
+import { applyStroke } from '../../services/availability/gridCells';
 import { togglePreset } from '../../services/availability/presets';
 import { SPACING } from '../../theme/tokens';
 import { ChipGroup } from '../ui/Chip';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { ClearChip, PresetChips } from './PresetChips';
+import { useWeekField } from './useWeekField';
 import { WeekGrid } from './WeekGrid';
 import { WeekList } from './WeekList';
 
 const VIEW_NAMES = ['grid', 'list'];
 
 /**
- * Edits the `week` field of the form `control` with presets, a grid or a list. The grid's hours take
+ * Edits the `week` field of the enclosing form with presets, a grid or a list. The grid's hours take
  * the height of the screen less `reservedHeight`.
  */
-export function WeekEditor({ control, reservedHeight }) {
+export function WeekEditor({ reservedHeight }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { screenReader } = useServices();
-  const { field } = useController({ control, name: 'week' });
+  const { getValues } = useFormContext();
+  const { week, changeWeek } = useWeekField();
   const gridRef = useRef(null);
   const [selectedView, setSelectedView] = useState(null);
   const defaultView = useIsScreenReaderEnabled() ? 'list' : 'grid';
   const view = selectedView ?? defaultView;
-  const week = field.value;
 
-  function changeWeek(nextWeek) {
-    field.onChange(nextWeek);
-    screenReader.announce(describeWeeklyTotal(nextWeek, { t, formatter }));
-  }
+  // Reads the form, not `week`, because a second tap can arrive before the first has rendered.
+  const commitStroke = useCallback(
+    (stroke) => changeWeek(applyStroke(getValues('week'), stroke)),
+    [changeWeek, getValues],
+  );
 
   function applyPreset(preset) {
     changeWeek(togglePreset(week, preset));
@@ -60,7 +58,12 @@ export function WeekEditor({ control, reservedHeight }) {
         </View>
       </ChipGroup>
       {view === 'grid' ? (
-        <WeekGrid ref={gridRef} week={week} reservedHeight={reservedHeight} onChange={changeWeek} />
+        <WeekGrid
+          ref={gridRef}
+          week={week}
+          reservedHeight={reservedHeight}
+          onStroke={commitStroke}
+        />
       ) : (
         <WeekList week={week} onChange={changeWeek} />
       )}

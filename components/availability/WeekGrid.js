@@ -17,24 +17,24 @@ import { useGridPainting } from './useGridPainting';
 import { useGridViewport } from './useGridViewport';
 
 /**
- * Edits `week` by tapping and dragging. The hours scroll beneath the day names, and pass a swipe on
- * to the page at either end. `ref` receives `{ revealRange }`.
+ * Shows `week` and reports each tap or drag to `onStroke`. The hours scroll beneath the day names,
+ * and pass a swipe on to the page at either end. `ref` receives `{ revealRange }`.
  */
-export function WeekGrid({ ref, week, reservedHeight, onChange }) {
+export function WeekGrid({ ref, week, reservedHeight, onStroke }) {
   const { t } = useTranslation();
   const [gridWidth, setGridWidth] = useState(0);
   const { scrollViewProps, revealRange } = useGridViewport(week, reservedHeight);
   useImperativeHandle(ref, () => ({ revealRange }), [revealRange]);
 
-  const commitStroke = useCallback(
+  const completeStroke = useCallback(
     (stroke) => {
-      onChange(applyStroke(week, stroke));
+      onStroke(stroke);
       // A drag can end beyond the visible hours.
       revealRange(selectCells(stroke.endCell, stroke.endCell).range);
     },
-    [week, onChange, revealRange],
+    [onStroke, revealRange],
   );
-  const { activeStroke, gesture } = useGridPainting(gridWidth, commitStroke);
+  const { activeStroke, gesture } = useGridPainting(gridWidth, completeStroke);
   const displayedWeek = activeStroke ? applyStroke(week, activeStroke) : week;
 
   return (

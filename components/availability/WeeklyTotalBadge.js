@@ -7,11 +7,11 @@ import { describeWeeklyTotal } from '../../services/availability/availabilityTex
 import { isWeekEmpty } from '../../services/availability/week';
 import { Badge } from '../ui/Badge';
 
-/** The free hours in the `week` field of the form `control`. */
-export function WeeklyTotalBadge({ control }) {
+/** The free hours in the `week` field of the enclosing form. */
+export function WeeklyTotalBadge() {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const week = useWatch({ control, name: 'week' });
+  const week = useWatch({ name: 'week' });
 
   return (
     <Badge

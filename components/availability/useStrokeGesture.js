@@ -8,6 +8,8 @@ import { playSelectionHaptic } from '../ui/haptics';
 const HOLD_DURATION_MS = 250;
 // The distance at which a scroll view claims a vertical swipe.
 const TOUCH_SLOP = 8;
+// With the default distance, a swipe of exactly that length would start a drag without the hold.
+const UNREACHABLE_DISTANCE = 10_000;
 
 function activateForMouse(event, stateManager) {
   'worklet';
@@ -57,6 +59,7 @@ export function useStrokeGesture(handlers) {
       .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP]);
     const holdDrag = createDragGesture(startPoint, handlers)
       .activateAfterLongPress(HOLD_DURATION_MS)
+      .minDistance(UNREACHABLE_DISTANCE)
       .withTestId('grid-drag');
     const mouseDrag = createDragGesture(startPoint, handlers)
       .manualActivation(true)

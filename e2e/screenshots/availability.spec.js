@@ -1,10 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import {
-  MAX_EXCEPTION_COUNT,
-  MAX_OVERRIDE_COUNT,
-} from '../../services/availability/availabilityValidation';
+import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT } from '../../services/limits';
 import { NOW, TODAY, buildException, buildOverride, buildSlot } from '../../test/builders';
 import { WEEKDAYS, addDaysToDate, listDates } from '../../utils/dates';
 import { addMinutesToTime } from '../../utils/times';
@@ -64,7 +61,7 @@ test('usual week and days off', async ({ page }) => {
   await page.getByText('Plan starts').scrollIntoViewIfNeeded();
   await captureScreen(page, 'availability-settings');
 
-  await tapButton(page, 'Days off and holidays');
+  await tapButton(page, 'Days off, holidays');
   await captureScreen(page, 'availability-dates');
 
   await tapButton(page, /^Not available on…/);

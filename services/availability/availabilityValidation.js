@@ -1,9 +1,7 @@
+import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT } from '../limits';
 import { countDays, doDateRangesOverlap, removeDateRange } from './dateRanges';
 import { CELL_MINUTES, GRID_TIMES } from './gridCells';
 import { getRangeMinutes, toRange } from './timeRanges';
-
-export const MAX_EXCEPTION_COUNT = 365;
-export const MAX_OVERRIDE_COUNT = 20;
 
 // Each function returns the learner's error message, or undefined when the value is valid.
 
