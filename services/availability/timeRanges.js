@@ -25,12 +25,17 @@ export function addRange(ranges, addedRange) {
 
 /** Returns the minutes that are in `ranges` and not in `removedRange`. */
 export function subtractRange(ranges, removedRange) {
-  return ranges
-    .flatMap(({ startMinute, endMinute }) => [
-      { startMinute, endMinute: Math.min(endMinute, removedRange.startMinute) },
-      { startMinute: Math.max(startMinute, removedRange.endMinute), endMinute },
-    ])
-    .filter((range) => getRangeMinutes(range) > 0);
+  // The planner calls this for every session, and `flatMap` is several times slower without a JIT.
+  const remainders = [];
+  for (const { startMinute, endMinute } of ranges) {
+    if (startMinute < removedRange.startMinute) {
+      remainders.push({ startMinute, endMinute: Math.min(endMinute, removedRange.startMinute) });
+    }
+    if (endMinute > removedRange.endMinute) {
+      remainders.push({ startMinute: Math.max(startMinute, removedRange.endMinute), endMinute });
+    }
+  }
+  return remainders;
 }
 
 /** Returns true when every minute of `innerRange` is in `outerRange`. */
