@@ -56,5 +56,5 @@ export function RangePicker({ rangeName, range, onChange }) {
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, paddingHorizontal: SPACING.xs },
-  compactChip: { minWidth: '40%' },
+  compactChip: { flexBasis: '40%' },
 });

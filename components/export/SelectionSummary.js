@@ -1,19 +1,22 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { layOutCalendar } from '../../services/export/calendar/layOutCalendar';
-import { describeSelection } from '../../services/export/descriptions';
+import { describeCounts, describeSelection } from '../../services/export/descriptions';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 function CalendarOverflowNotice({ selection }) {
   const { t } = useTranslation();
   const { locale } = useFormatter();
+  // Laying out a long plan must not delay the response to a tap.
+  const deferredSelection = useDeferredValue(selection);
   const hasOverflow = useMemo(
-    () => layOutCalendar(selection, locale).some((page) => page.hasOverflow),
-    [selection, locale],
+    () => layOutCalendar(deferredSelection, locale).some((page) => page.hasOverflow),
+    [deferredSelection, locale],
   );
   const message = hasOverflow ? t('export.calendarOverflow') : null;
   useAnnouncement(message);
@@ -25,10 +28,12 @@ function CalendarOverflowNotice({ selection }) {
 export function SelectionSummary({ selection, format }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isCompactLayout = useIsCompactLayout();
   const { range, days } = selection;
   const isEmpty = days.length === 0;
+  const dates = formatter.formatDateRange(range.startDate, range.endDate);
   const summary = isEmpty
-    ? t('export.emptyRange', { dates: formatter.formatDateRange(range.startDate, range.endDate) })
+    ? t('export.emptyRange', { dates })
     : describeSelection(selection, { t, formatter });
   useAnnouncement(summary);
 
@@ -37,7 +42,7 @@ export function SelectionSummary({ selection, format }) {
   return (
     <>
       <AppText variant="caption" color="textSecondary">
-        {summary}
+        {isCompactLayout ? `${dates}\n${describeCounts(days, { t, formatter })}` : summary}
       </AppText>
       {format === 'calendar' && <CalendarOverflowNotice selection={selection} />}
     </>

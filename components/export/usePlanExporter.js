@@ -17,29 +17,38 @@ export function usePlanExporter({ onPrintFailure }) {
   const showToast = useAppStore((state) => state.showToast);
   const dismissToast = useAppStore((state) => state.dismissToast);
 
-  // The phone renders the PDF before its own dialog opens, which takes a moment.
-  async function exportDocument({ selection, format }, sendDocument) {
+  async function runExport(sendFile, onFailure) {
     showToast(t('export.preparing'));
+    // Building a large plan's file blocks the thread, so the toast is drawn first.
+    await new Promise((resolve) => setTimeout(resolve, 0));
     try {
-      await sendDocument(createPrintDocument(selection, { format, t, formatter }));
-    } finally {
+      await sendFile();
       dismissToast();
+    } catch {
+      dismissToast();
+      onFailure();
     }
+  }
+
+  function createDocument({ selection, format }) {
+    return createPrintDocument(selection, { format, t, formatter });
   }
 
   return {
     printPlan: (request) =>
-      exportDocument(request, printer.print).catch(() => onPrintFailure(request)),
-
+      runExport(
+        () => printer.print(createDocument(request)),
+        () => onPrintFailure(request),
+      ),
     sharePdf: (request) =>
-      exportDocument(request, printer.sharePdf).catch(() => showToast(t('export.sharePdfFailed'))),
-
-    async sendCalendarFile({ selection }) {
-      try {
-        await files.shareText(createCalendarFile(selection, { now: new Date(), t }));
-      } catch {
-        showToast(t('export.sendCalendarFileFailed'));
-      }
-    },
+      runExport(
+        () => printer.sharePdf(createDocument(request)),
+        () => showToast(t('export.sharePdfFailed')),
+      ),
+    sendCalendarFile: ({ selection }) =>
+      runExport(
+        () => files.shareText(createCalendarFile(selection, { now: new Date(), t })),
+        () => showToast(t('export.sendCalendarFileFailed')),
+      ),
   };
 }

@@ -1,25 +1,30 @@
 import { LIGHT_COLORS } from '../../theme/colors';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
 import { createDomElement, showChoiceDialog } from './showChoiceDialog';
 
 const PIXELS_PER_POINT = 96 / 72;
 
-/** Returns an iframe that shows `html` scaled to the dialog's width, and prints it at full size. */
-function createPreviewFrame({ html, fileName, page }) {
-  const frameWidth = Math.min(window.innerWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.gutter;
-  const scale = frameWidth / (page.width * PIXELS_PER_POINT);
-  const screenCss = `
-    html { zoom: ${scale}; overflow-x: hidden; scrollbar-width: none; }
-    body { margin: ${page.margin}pt; }
-  `;
+/** Scales the loaded document to the width of `frame`, on screen only. */
+function scaleToFrame(frame, page) {
+  const style = createDomElement('style', { media: 'screen' });
+  function updateScale() {
+    const scale = frame.clientWidth / (page.width * PIXELS_PER_POINT);
+    style.textContent = `
+      html { zoom: ${scale}; overflow-x: hidden; scrollbar-width: none; }
+      body { margin: ${page.margin}pt; }
+    `;
+  }
 
+  updateScale();
+  frame.contentWindow.addEventListener('resize', updateScale);
+  frame.contentDocument.head.append(style);
+}
+
+function createPreviewFrame({ html, fileName, page }) {
   const frame = createDomElement('iframe', {
     title: fileName,
     srcdoc: html,
-    onload() {
-      const style = createDomElement('style', { media: 'screen', textContent: screenCss });
-      frame.contentDocument.head.append(style);
-    },
+    onload: () => scaleToFrame(frame, page),
   });
   frame.style.cssText = `
     display: block; width: 100%; aspect-ratio: ${page.width} / ${page.height}; max-height: 50vh;
@@ -58,5 +63,5 @@ export const browserPrinter = {
   print: (printDocument) =>
     showPreview(printDocument, { title: 'Print preview', actionLabel: 'Choose a printer' }),
   sharePdf: (printDocument) =>
-    showPreview(printDocument, { title: printDocument.fileName, actionLabel: 'Save as PDF' }),
+    showPreview(printDocument, { title: 'PDF preview', actionLabel: 'Save as PDF' }),
 };

@@ -1,4 +1,5 @@
 import { sumBy } from '../../utils/collections';
+import { doesTitleNameSubject } from '../exams/examText';
 import { summarizeDay } from '../sessions/agenda';
 
 /** Returns "20 sessions · 1 skipped · 2 exams"; a count of 0 is omitted. */
@@ -30,15 +31,7 @@ export function describeStudyTime(sessions, formatter) {
 }
 
 /** Returns the title of `exam`, followed by its subject's name unless the title contains it. */
-export function describeExam({ title, subject }) {
-  const hasSubjectName = title.toLowerCase().includes(subject.name.toLowerCase());
-  return hasSubjectName ? title : `${title} (${subject.name})`;
-}
-
-/** Returns "09:00–10:45", "09:00" for an exam with no duration, or null with no start time. */
-export function describeExamTime({ startTime, durationMin }, formatter) {
-  if (!startTime) return null;
-  return durationMin
-    ? formatter.formatTimeRange(startTime, durationMin)
-    : formatter.formatTime(startTime);
+export function describeExam(exam) {
+  const { title, subject } = exam;
+  return doesTitleNameSubject(exam, subject) ? title : `${title} (${subject.name})`;
 }

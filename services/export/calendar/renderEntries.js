@@ -1,4 +1,5 @@
-import { describeExam, describeExamTime } from '../descriptions';
+import { describeExamTime } from '../../exams/examText';
+import { describeExam } from '../descriptions';
 import { html } from '../html';
 import { FLAG_ICON, TICK_ICON, getSubjectStyle, renderCheckbox } from '../pageElements';
 

@@ -1,11 +1,7 @@
 import { memoize } from '../../../utils/memoize';
 import { sortByStart } from '../../../utils/records';
-import {
-  describeExam,
-  describeExamTime,
-  describeSelection,
-  describeStudyTime,
-} from '../descriptions';
+import { describeExamTime } from '../../exams/examText';
+import { describeExam, describeSelection, describeStudyTime } from '../descriptions';
 import { html } from '../html';
 import { FLAG_ICON, getSubjectStyle, renderCheckbox, renderPageHeader } from '../pageElements';
 import { LIST_STYLES } from './listStyles';

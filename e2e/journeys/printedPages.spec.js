@@ -1,0 +1,64 @@
+import { expect, test } from '@playwright/test';
+
+import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../dev/standIns/createFakeSystem';
+import { MAX_SUBJECT_COUNT } from '../../services/limits';
+import { THIS_WEEK, buildCrowdedSelection } from '../../test/exportBuilders';
+import { buildPrintDocument } from '../../test/printDocuments';
+
+const LOCALES_BY_PAPER = { A4: BRITISH_LOCALE, Letter: AMERICAN_LOCALE };
+
+const ONE_PAGE_PLANS = {
+  'a week with six sessions a day': { range: THIS_WEEK, sessionsPerDay: 6, examsPerDay: 1 },
+  'a six-week month with six sessions a day': { sessionsPerDay: 6, examsPerDay: 1 },
+  'a six-week month at the limits': {
+    sessionsPerDay: 40,
+    examsPerDay: 16,
+    subjectCount: MAX_SUBJECT_COUNT,
+  },
+};
+
+async function loadDocument(page, { format, locale, ...planOptions }) {
+  const { html } = buildPrintDocument(buildCrowdedSelection(planOptions), { format, locale });
+  await page.setContent(html);
+}
+
+async function countPdfPages(page) {
+  const pdf = await page.pdf({ preferCSSPageSize: true });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+}
+
+function countOverflowingEntries(page) {
+  return page.locator('.entry').evaluateAll((entries) => {
+    const getBottom = (element) => element.getBoundingClientRect().bottom;
+    return entries.filter((entry) => getBottom(entry) > getBottom(entry.closest('.week'))).length;
+  });
+}
+
+for (const [paperName, locale] of Object.entries(LOCALES_BY_PAPER)) {
+  test.describe(`on ${paperName}`, () => {
+    for (const [planName, planOptions] of Object.entries(ONE_PAGE_PLANS)) {
+      test(`the calendar of ${planName} fits one page`, async ({ page }) => {
+        await loadDocument(page, { format: 'calendar', locale, ...planOptions });
+
+        expect(await countOverflowingEntries(page)).toBe(0);
+        expect(await countPdfPages(page)).toBe(1);
+      });
+    }
+
+    test('a calendar takes a page for each month', async ({ page }) => {
+      const range = { startDate: '2027-03-23', endDate: '2027-06-03' };
+      await loadDocument(page, { format: 'calendar', locale, range, sessionsPerDay: 3 });
+
+      expect(await countPdfPages(page)).toBe(4);
+    });
+
+    // Each of these days takes over half a page, so seven unsplit days take exactly seven pages.
+    for (const sessionsPerDay of [12, 16, 40]) {
+      test(`a list splits no day of ${sessionsPerDay} sessions`, async ({ page }) => {
+        await loadDocument(page, { format: 'list', locale, range: THIS_WEEK, sessionsPerDay });
+
+        expect(await countPdfPages(page)).toBe(7);
+      });
+    }
+  });
+}
