@@ -1,4 +1,11 @@
-import { NOW, buildAppData, buildExam, buildSubject, buildWeekdaySlots } from './builders';
+import {
+  NOW,
+  buildAppData,
+  buildExam,
+  buildSession,
+  buildSubject,
+  buildWeekdaySlots,
+} from './builders';
 
 /** Maths with an exam in 14 days, and 17:00–19:00 free from Monday to Friday. */
 export function buildPlannableData(overrides) {
@@ -27,4 +34,9 @@ export function buildSubjectsWithExams(...definitions) {
     });
   }
   return { subjects, exams };
+}
+
+/** One session at 17:00 on each of `dates`. */
+export function buildSessionsOn(dates, overrides) {
+  return dates.map((date) => buildSession({ date, ...overrides }));
 }

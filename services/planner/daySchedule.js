@@ -1,4 +1,5 @@
-import { getIntervalMinutes, padInterval, subtractInterval } from './intervals';
+import { getRangeMinutes, subtractRange } from '../availability/timeRanges';
+import { padInterval } from './timeline';
 
 /** Returns an empty schedule for a plan day. Booking changes the schedule, never `day`. */
 export function createDaySchedule({ freeIntervals, remainingMinutes }, breakMin) {
@@ -8,7 +9,7 @@ export function createDaySchedule({ freeIntervals, remainingMinutes }, breakMin)
 /** Returns the first free interval of a day or schedule that can take `minutes`, if any. */
 export function findFreeInterval({ freeIntervals, remainingMinutes }, minutes) {
   if (minutes > remainingMinutes) return undefined;
-  return freeIntervals.find((interval) => getIntervalMinutes(interval) >= minutes);
+  return freeIntervals.find((interval) => getRangeMinutes(interval) >= minutes);
 }
 
 /** Books one session of `subject` as early as it fits. Returns false when it fits nowhere. */
@@ -19,7 +20,7 @@ export function bookSession(schedule, subject) {
   const { startMinute } = freeInterval;
   const sessionInterval = { startMinute, endMinute: startMinute + subject.sessionMinutes };
   const busyInterval = padInterval(sessionInterval, schedule.breakMin);
-  schedule.freeIntervals = subtractInterval(schedule.freeIntervals, busyInterval);
+  schedule.freeIntervals = subtractRange(schedule.freeIntervals, busyInterval);
   schedule.remainingMinutes -= subject.sessionMinutes;
   schedule.bookings.push({ subject, startMinute, busyInterval });
   return true;

@@ -20,11 +20,11 @@ function getCost(minutes, weight, daysToExam = RAMP_DAYS) {
  * divided by its subject's share, to that subject's virtual time. The next session goes to the
  * subject whose virtual time would then be lowest.
  */
-export function createFairQueue(subjects, receivedSessions) {
-  const sessionsBySubjectId = groupBy(receivedSessions, (session) => session.subjectId);
+export function createFairQueue(subjects, countedSessions) {
+  const sessionsBySubject = groupBy(countedSessions, (session) => session.subject);
   // These three are indexed by `subject.index`.
-  const catchUpCosts = subjects.map(({ id, weight }) =>
-    getCost(sumMinutes(sessionsBySubjectId.get(id) ?? []) / CATCH_UP_DAYS, weight),
+  const catchUpCosts = subjects.map((subject) =>
+    getCost(sumMinutes(sessionsBySubject.get(subject) ?? []) / CATCH_UP_DAYS, subject.weight),
   );
   const sessionCosts = subjects.map(() => 0);
   const virtualTimes = subjects.map(() => 0);

@@ -1,7 +1,7 @@
 import hashString from '@emotion/hash';
 
+import { toWeek } from '../availability/week';
 import { getExamInterval } from '../exams/examSchedule';
-import { toWeeklyIntervals } from './intervals';
 
 function serializeUnordered(records, getFields) {
   return records.map((record) => JSON.stringify(getFields(record))).sort();
@@ -23,13 +23,13 @@ export function hashPlanInput(input) {
     exam.date,
     getExamInterval(exam),
   ]);
-  const week = toWeeklyIntervals(input.availabilitySlots);
+  const week = toWeek(input.availabilitySlots);
   const exceptions = serializeUnordered(input.availabilityExceptions, ({ date }) => date);
   const overrides = serializeUnordered(input.availabilityOverrides, (override) => [
     override.startDate,
     override.endDate,
     override.maxDailyMin,
-    toWeeklyIntervals(override.slots),
+    toWeek(override.slots),
   ]);
 
   return hashString(

@@ -1,6 +1,6 @@
+import { getRangeMinutes } from '../availability/timeRanges';
 import { SESSION_MINUTES_RANGE } from '../limits';
 import { findFreeInterval } from './daySchedule';
-import { getIntervalMinutes } from './intervals';
 import { canStudyOnDay } from './planSubjects';
 
 const REASON_CODES_BY_CAUSE = {
@@ -17,7 +17,7 @@ const REASON_CODES_BY_CAUSE = {
 };
 
 function hasAvailableMinutes(day, minutes) {
-  return day.availableIntervals.some((interval) => getIntervalMinutes(interval) >= minutes);
+  return day.availableIntervals.some((interval) => getRangeMinutes(interval) >= minutes);
 }
 
 function findNoAvailabilityCause(subject, { startDayIndex, horizonDayIndex }) {

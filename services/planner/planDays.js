@@ -1,32 +1,34 @@
 import { groupBy } from '../../utils/collections';
-import { WEEKDAYS, getWeekday, listDates } from '../../utils/dates';
+import { getWeekday, listDates, listWeekdaysFrom } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
 import { MINUTES_PER_DAY } from '../../utils/times';
+import { containsDate } from '../availability/dateRanges';
+import { subtractRange } from '../availability/timeRanges';
+import { getDayRanges, toWeek } from '../availability/week';
 import { getExamInterval } from '../exams/examSchedule';
 import { getSessionInterval } from '../sessions/sessionStatus';
-import { padInterval, subtractInterval, toWeeklyIntervals } from './intervals';
-import { toTimelineInterval } from './timeline';
+import { padInterval, toTimelineInterval } from './timeline';
 
 const EXAM_MARGIN_MINUTES = 30;
 const START_STEP_MINUTES = 5;
 
-/** Returns `getHours(date, weekdayIndex)`. An exception beats an override, which beats the week. */
+/** Returns `getHours(date, weekday)`. An exception beats an override, which beats the week. */
 function createHoursLookup(input) {
   const exceptionDates = new Set((input.availabilityExceptions ?? []).map(({ date }) => date));
-  const usualWeek = {
-    weeklyIntervals: toWeeklyIntervals(input.availabilitySlots),
+  const usualHours = {
+    week: toWeek(input.availabilitySlots),
     maxDailyMin: input.planSettings.maxDailyMin,
   };
   const overrides = (input.availabilityOverrides ?? []).map((override) => ({
     ...override,
-    weeklyIntervals: toWeeklyIntervals(override.slots),
+    week: toWeek(override.slots),
   }));
 
-  return function getHours(date, weekdayIndex) {
-    const { weeklyIntervals, maxDailyMin } =
-      overrides.find(({ startDate, endDate }) => startDate <= date && date <= endDate) ?? usualWeek;
+  return function getHours(date, weekday) {
+    const { week, maxDailyMin } =
+      overrides.find((override) => containsDate(override, date)) ?? usualHours;
     return {
-      intervals: exceptionDates.has(date) ? [] : weeklyIntervals[weekdayIndex],
+      intervals: exceptionDates.has(date) ? [] : getDayRanges(week, weekday),
       maxDailyMin,
     };
   };
@@ -64,7 +66,7 @@ function createSubtractor(busyIntervals) {
     }
   }
 
-  return (intervals, dayIndex) => getBusyIntervals(dayIndex).reduce(subtractInterval, intervals);
+  return (intervals, dayIndex) => getBusyIntervals(dayIndex).reduce(subtractRange, intervals);
 }
 
 /**
@@ -84,12 +86,11 @@ export function listPlanDays(input, { timeline, retainedSessions, startDate, end
   );
   const sessionsByDate = groupBy(retainedSessions, (session) => session.date);
   const firstDayIndex = timeline.getDayIndex(startDate);
-  const firstWeekdayIndex = getWeekday(startDate) - 1;
+  const weekdays = listWeekdaysFrom(getWeekday(startDate));
 
   return listDates(startDate, endDate).map((date, offset) => {
     const dayIndex = firstDayIndex + offset;
-    const weekdayIndex = (firstWeekdayIndex + offset) % WEEKDAYS.length;
-    const { intervals, maxDailyMin } = getHours(date, weekdayIndex);
+    const { intervals, maxDailyMin } = getHours(date, weekdays[offset % weekdays.length]);
     const slotIntervals = intervals.map((interval) => toTimelineInterval(interval, dayIndex));
     const availableIntervals = subtractUnavailableTime(slotIntervals, dayIndex);
 

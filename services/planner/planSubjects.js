@@ -14,8 +14,11 @@ export function getSubjectWeight({ priority, sortIndex }, subjectCount) {
  * `firstDayIndex` and `lastDayIndex` are the inclusive ends of its study period.
  */
 export function listPlanSubjects({ subjects, exams }, { wallClock, getDayIndex }) {
-  const upcomingExams = exams.filter((exam) => isExamUpcoming(exam, wallClock));
-  const examsBySubjectId = groupBy(upcomingExams, (exam) => exam.subjectId);
+  // An exam that ended earlier today still rules today out for its subject.
+  const currentExams = exams.filter((exam) => exam.date >= wallClock.date);
+  const examsBySubjectId = groupBy(currentExams, (exam) => exam.subjectId);
+  const hasUpcomingExam = (subject) =>
+    examsBySubjectId.get(subject.id)?.some((exam) => isExamUpcoming(exam, wallClock));
 
   function toPlanSubject(subject, index) {
     const examDayIndices = examsBySubjectId
@@ -36,7 +39,7 @@ export function listPlanSubjects({ subjects, exams }, { wallClock, getDayIndex }
   }
 
   return subjects
-    .filter((subject) => examsBySubjectId.has(subject.id))
+    .filter(hasUpcomingExam)
     .sort((first, second) => first.sortIndex - second.sortIndex)
     .map(toPlanSubject);
 }

@@ -1,52 +1,17 @@
-import { bookSession, createDaySchedule, findFreeInterval } from './daySchedule';
-import { canStudyOnDay } from './planSubjects';
-
-const FINAL_DAY_COUNT = 2;
-
-function isDayAvailable(day, subject) {
-  return (
-    canStudyOnDay(subject, day.dayIndex) && Boolean(findFreeInterval(day, subject.sessionMinutes))
-  );
-}
-
-/** Returns up to `count` of the consecutive `days` before `dayIndex` that match, latest first. */
-function findLatestDays(days, { dayIndex, count, isMatch }) {
-  const matchingDays = [];
-  const lastOffset = Math.min(dayIndex - days[0].dayIndex, days.length) - 1;
-  for (let offset = lastOffset; offset >= 0 && matchingDays.length < count; offset -= 1) {
-    if (isMatch(days[offset])) matchingDays.push(days[offset]);
-  }
-  return matchingDays;
-}
-
-/** Returns one request for each exam. Every subject's first exam precedes any second exam. */
-function listRequests(subjects, days) {
-  const requests = subjects.flatMap((subject) =>
-    subject.examDayIndices.map((dayIndex, examIndex) => {
-      const isMatch = (day) => isDayAvailable(day, subject);
-      const finalDays = findLatestDays(days, { dayIndex, count: FINAL_DAY_COUNT, isMatch });
-      const previousExamDayIndex = subject.examDayIndices[examIndex - 1] ?? -Infinity;
-      const hasOwnFinalDay = finalDays.some((day) => day.dayIndex > previousExamDayIndex);
-      return { subject, dayIndex, examIndex, finalDays, hasOwnFinalDay };
-    }),
-  );
-  return requests.sort(
-    (first, second) =>
-      first.examIndex - second.examIndex || second.subject.weight - first.subject.weight,
-  );
-}
+import { bookSession, createDaySchedule } from './daySchedule';
+import { findLatestDays } from './reservationRequests';
 
 /**
- * Reserves a session for each exam in its subject's last two available days, or as late as
- * possible when those are full. Returns `getReservedSubjects(dayIndex)`.
+ * Reserves a session for each of `requests` on one of its final days, or as late as possible when
+ * those are full. Returns `getReservedSubjects(dayIndex)`.
  */
-export function reserveExamSessions({ subjects, days, breakMin }) {
+export function reserveExamSessions(requests, days, breakMin) {
   const requestsByDayIndex = new Map();
   const getRequests = (dayIndex) => requestsByDayIndex.get(dayIndex) ?? [];
 
-  function canHoldRequests(day, requests) {
+  function canHoldRequests(day, dayRequests) {
     const schedule = createDaySchedule(day, breakMin);
-    return requests.every(({ subject }) => bookSession(schedule, subject));
+    return dayRequests.every(({ subject }) => bookSession(schedule, subject));
   }
 
   function canAddRequest(day, request) {
@@ -82,19 +47,17 @@ export function reserveExamSessions({ subjects, days, breakMin }) {
   }
 
   function reserveLatestFreeDay(request) {
-    const isMatch = (day) => isDayAvailable(day, request.subject) && canAddRequest(day, request);
-    const [freeDay] = findLatestDays(days, { dayIndex: request.dayIndex, count: 1, isMatch });
+    const [freeDay] = findLatestDays(days, request, 1, (day) => canAddRequest(day, request));
     if (freeDay) addRequest(freeDay, request);
   }
 
-  const requests = days.length > 0 ? listRequests(subjects, days) : [];
   const unmetRequests = [];
-  for (const request of requests.filter(({ hasOwnFinalDay }) => hasOwnFinalDay)) {
-    if (!reserveFinalDay(request)) unmetRequests.push(request);
+  for (const request of requests) {
+    if (!request.sharesFinalDays && !reserveFinalDay(request)) unmetRequests.push(request);
   }
   unmetRequests.forEach(reserveLatestFreeDay);
   // These come last because the session for the previous exam already lies in their final days.
-  requests.filter(({ hasOwnFinalDay }) => !hasOwnFinalDay).forEach(reserveLatestFreeDay);
+  requests.filter((request) => request.sharesFinalDays).forEach(reserveLatestFreeDay);
 
   return (dayIndex) => getRequests(dayIndex).map(({ subject }) => subject);
 }

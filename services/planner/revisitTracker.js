@@ -1,21 +1,12 @@
-import { indexById, sortByStart } from '../../utils/records';
-
 const REVISIT_DAYS = 6;
 // Where time is scarce, every subject would always be overdue and weights would have no effect.
 // A subject therefore also waits for this many sessions per competing subject.
 const REVISIT_SESSIONS_PER_SUBJECT = 1.5;
 
-/** Tracks when each subject was last studied, in `receivedSessions` or in a new session. */
-export function createRevisitTracker(subjects, receivedSessions, timeline) {
-  const subjectsById = indexById(subjects);
-  // Latest first, so that `pop` returns them in date order.
-  const unrecordedSessions = sortByStart(receivedSessions)
-    .filter(({ subjectId }) => subjectsById.has(subjectId))
-    .map(({ subjectId, date }) => ({
-      subject: subjectsById.get(subjectId),
-      dayIndex: timeline.getDayIndex(date),
-    }))
-    .reverse();
+/** Tracks when each subject was last studied, in `countedSessions` or in a new session. */
+export function createRevisitTracker(subjects, countedSessions) {
+  // Latest first, so that `pop` returns them in start order.
+  const unrecordedSessions = [...countedSessions].reverse();
   // `{ dayIndex, sessionNumber }` by `subject.index`.
   let lastVisits = null;
   let sessionCount = 0;

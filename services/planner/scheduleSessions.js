@@ -1,6 +1,6 @@
 import { toTimeString } from '../../utils/times';
+import { getRangeMinutes, subtractRange } from '../availability/timeRanges';
 import { bookSession, createDaySchedule } from './daySchedule';
-import { getIntervalMinutes, subtractInterval } from './intervals';
 import { canStudyOnDay } from './planSubjects';
 
 function fillSchedule(schedule, { dayIndex, subjects, selector }) {
@@ -12,7 +12,7 @@ function fillSchedule(schedule, { dayIndex, subjects, selector }) {
   reservedSubjects.forEach(bookSubject);
 
   while (schedule.freeIntervals.length > 0) {
-    const intervalMinutes = getIntervalMinutes(schedule.freeIntervals[0]);
+    const intervalMinutes = getRangeMinutes(schedule.freeIntervals[0]);
     const maxMinutes = Math.min(intervalMinutes, schedule.remainingMinutes);
     const candidates = subjects.filter((subject) => subject.sessionMinutes <= maxMinutes);
 
@@ -53,7 +53,7 @@ export function scheduleSessions({ days, subjects, selector, breakMin, maxCount 
     const schedule = createDaySchedule(day, breakMin);
     if (lastBooking) {
       // The previous day's last break may run past midnight.
-      schedule.freeIntervals = subtractInterval(schedule.freeIntervals, lastBooking.busyInterval);
+      schedule.freeIntervals = subtractRange(schedule.freeIntervals, lastBooking.busyInterval);
     }
     const daySubjects = subjects.filter((subject) => canStudyOnDay(subject, dayIndex));
     fillSchedule(schedule, { dayIndex, subjects: daySubjects, selector });

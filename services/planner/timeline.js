@@ -1,4 +1,5 @@
 import { countDaysBetween } from '../../utils/dates';
+import { memoize } from '../../utils/memoize';
 import { MINUTES_PER_DAY, toWallClock } from '../../utils/times';
 
 // The planner works in integers. A day index counts calendar days from today, and a timeline
@@ -12,12 +13,7 @@ export function createTimeline(now) {
   const wallClock = toWallClock(now);
   const isWholeMinute = now.getSeconds() === 0 && now.getMilliseconds() === 0;
   // Date arithmetic is slow on Hermes, so each date is converted once.
-  const dayIndexByDate = new Map();
-
-  function getDayIndex(date) {
-    if (!dayIndexByDate.has(date)) dayIndexByDate.set(date, countDaysBetween(wallClock.date, date));
-    return dayIndexByDate.get(date);
-  }
+  const getDayIndex = memoize((date) => countDaysBetween(wallClock.date, date));
 
   return { wallClock, nowMinute: wallClock.minuteOfDay + (isWholeMinute ? 0 : 1), getDayIndex };
 }
@@ -26,4 +22,9 @@ export function createTimeline(now) {
 export function toTimelineInterval({ startMinute, endMinute }, dayIndex) {
   const offset = dayIndex * MINUTES_PER_DAY;
   return { startMinute: startMinute + offset, endMinute: endMinute + offset };
+}
+
+/** Extends an interval by `minutes` at each end. */
+export function padInterval({ startMinute, endMinute }, minutes) {
+  return { startMinute: startMinute - minutes, endMinute: endMinute + minutes };
 }

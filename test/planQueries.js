@@ -1,0 +1,20 @@
+import { generatePlan } from '../services/planner/generatePlan';
+import { sumMinutes } from '../utils/records';
+import { buildPlanInput } from './planBuilders';
+
+/** Generates the plan of `buildPlanInput(overrides)` and adds queries on its new sessions. */
+export function generateTestPlan(overrides) {
+  const plan = generatePlan(buildPlanInput(overrides));
+  const filterSessions = (field, value) =>
+    plan.newSessions.filter((session) => session[field] === value);
+
+  return {
+    ...plan,
+    getStartTimes: (date) => filterSessions('date', date).map((session) => session.startTime),
+    getSubjectIds: (date) => filterSessions('date', date).map((session) => session.subjectId),
+    getDates: (subjectId) => [
+      ...new Set(filterSessions('subjectId', subjectId).map((session) => session.date)),
+    ],
+    getMinutes: (subjectId) => sumMinutes(filterSessions('subjectId', subjectId)),
+  };
+}
