@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 import { CardSegment } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 
-/** One subject's logged time against its planned time. `progress` comes from `listSubjectProgress`. */
+/** A subject's logged time against planned time. `progress` comes from `listSubjectProgress`. */
 export const SubjectProgressRow = memo(function SubjectProgressRow({ progress, isFirst, isLast }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();

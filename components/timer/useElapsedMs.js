@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import { MS_PER_SECOND } from '../../services/timer/formatElapsedTime';
 import { getElapsedMs, isTimerRunning } from '../../services/timer/timerRecord';
 
-/** Returns the time that `timer` has counted, and re-renders its caller each second while it runs. */
+/** Returns the time that `timer` has counted. While it runs, the caller re-renders each second. */
 export function useElapsedMs(timer) {
   const { system } = useServices();
   const [now, setNow] = useState(() => new Date());

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { findLinkedSession, getLoggedMinutes } from '../../services/timer/sessionCompletion';
 
-/** Returns the `session` that `timer` counts toward, or null, and the minutes already logged for it. */
+/** Returns the `session` that `timer` counts toward, or null, and its logged `earlierMinutes`. */
 export function useTimedSession(timer) {
   const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);

@@ -16,7 +16,7 @@ export function parseDurationInput({ hours, minutes }) {
   return Number(hours) * MINUTES_PER_HOUR + Number(minutes);
 }
 
-/** Returns true when `durationInput` is a log's length of at most `maxMinutes`, else the error text. */
+/** Returns true when `durationInput` is a log length up to `maxMinutes`, else the error text. */
 export function validateDurationInput(durationInput, { maxMinutes, t, formatter }) {
   const minutes = parseDurationInput(durationInput);
   if (minutes === null) return t('timer.duration.notWholeNumber');

@@ -17,7 +17,7 @@ export function isTimerForgotten({ timer, sessions, logs, now }) {
   return getElapsedMinutes(timer, now) >= limitMinutes;
 }
 
-/** Returns the likeliest length of a forgotten timer: the rest of `session`, else the usual length. */
+/** Returns the remaining minutes of `session`, else the usual session length of `subject`. */
 export function getSuggestedMinutes({ subject, session, logs }) {
   const remainingMinutes = session ? getRemainingMinutes(session, logs) : 0;
   return remainingMinutes > 0 ? remainingMinutes : subject.sessionMinutes;

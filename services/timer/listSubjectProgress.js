@@ -15,7 +15,7 @@ function getSubjectProgress(subject, sessions, logs) {
 
 /**
  * Returns `{ subject, plannedMinutes, loggedMinutes, unloggedDoneMinutes }` for each of `subjects`.
- * Skipped sessions are not planned time. `unloggedDoneMinutes` totals the done sessions with no log.
+ * Skipped sessions are not planned time. `unloggedDoneMinutes` totals done sessions with no log.
  */
 export function listSubjectProgress({ subjects, sessions, logs }) {
   const sessionsBySubjectId = groupBy(sessions, (session) => session.subjectId);

@@ -8,7 +8,7 @@ import { findLinkedSession, isSessionComplete } from './sessionCompletion';
 
 // In this module `log` is the log being corrected, or null while one is being added.
 
-/** Returns the form values of `log`, or of one usual session of `defaultSubject` ending at `now`. */
+/** Returns the form values of `log`, or of one session of `defaultSubject` ending at `now`. */
 export function toLogFormValues({ log, defaultSubject, now }) {
   if (log) {
     return {

@@ -37,17 +37,19 @@ export function selectTimerTarget(targets, requestedId) {
   );
 }
 
-/** Returns "Today’s next session · 16:55 · 45 min", with the time left once part is logged. */
+/** Returns "Today’s next session · 16:55 · 45 min", or "Today · 16:55 · 20 min left". */
 export function describeTimerTarget({ session, isNextSession }, { logs, t, formatter }) {
   if (!session) return t('timer.extraStudy');
 
+  const { formatDetails, formatDuration, formatRelativeDate, formatTime } = formatter;
+  const dateText = formatRelativeDate(session.date);
+  const timeText = formatTime(session.startTime);
   const remainingMinutes = getRemainingMinutes(session, logs);
-  const isPartlyLogged = remainingMinutes > 0 && remainingMinutes < session.minutes;
-  return formatter.formatDetails([
-    isNextSession ? t('timer.nextSession') : formatter.formatRelativeDate(session.date),
-    formatter.formatTime(session.startTime),
-    isPartlyLogged
-      ? t('timer.timeLeft', { duration: formatter.formatDuration(remainingMinutes) })
-      : formatter.formatDuration(session.minutes),
-  ]);
+
+  if (remainingMinutes > 0 && remainingMinutes < session.minutes) {
+    const duration = formatDuration(remainingMinutes);
+    return formatDetails([dateText, timeText, t('timer.timeLeft', { duration })]);
+  }
+  const leadingText = isNextSession ? t('timer.nextSession') : dateText;
+  return formatDetails([leadingText, timeText, formatDuration(session.minutes)]);
 }

@@ -69,6 +69,6 @@ it('describes a partly logged session by the time left', () => {
   const logs = [buildLog({ subjectId: 'biology', sessionId: firstSession.id, minutes: 20 })];
 
   expect(describeTimerTarget(selectTarget({}), { logs, t, formatter })).toBe(
-    'Today’s next session · 17:00 · 25 min left',
+    'Today · 17:00 · 25 min left',
   );
 });

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -12,7 +12,9 @@ import { LogRow } from './LogRow';
 /** `logs` grouped by day, newest first. `onOpenLog` receives the log that was pressed. */
 export const HistoryList = memo(function HistoryList({ logs, onOpenLog }) {
   const { formatDuration, formatRelativeDate } = useFormatter();
-  const rows = useMemo(() => listHistoryRows(logs), [logs]);
+  // The rows follow the first paint, so that the screen opens at once.
+  const deferredLogs = useDeferredValue(logs, []);
+  const rows = useMemo(() => listHistoryRows(deferredLogs), [deferredLogs]);
 
   function renderRow({ item: row }) {
     return row.type === 'heading' ? (
