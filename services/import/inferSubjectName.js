@@ -1,6 +1,6 @@
 import { findCourseCode } from './titles/courseCodes';
 import { stripExamTerms } from './titles/stripExamTerms';
-import { collapseWhitespace } from './values/normalizeText';
+import { collapseWhitespace } from './values/cleanText';
 
 // Bounds the cost of the patterns. A subject's name is near the start of its title.
 const MAX_SCANNED_LENGTH = 200;
@@ -11,6 +11,8 @@ const DECORATION_PATTERN = /[*_\u2190-\u2bff\ufe0f\ud83c-\ud83e][\udc00-\udfff]?
 const VARIANT_PATTERN =
   /\((further|additional|advanced|standard|applied|extension(?: \d)?|language|literature|i{1,3})\)/gi;
 const BRACKETED_PATTERN = /[([（【][^)\]）】]*[)\]）】]*/g;
+// A tag in capitals, such as "[CM]", abbreviates a kind of event.
+const LEADING_TAG_PATTERN = /^\[([^\]]*[a-z][^\]]*)\]/;
 const TAG_PATTERN = /\[([^\]]*)\]/;
 // The last alternative is the Chinese word for an exam, which no space sets apart.
 const PHRASE_SEPARATOR_PATTERN = / [-–]+|[-–]+ |[—|：·•@]|:(?!\d\d)|(?:期[中末])?考试/;
@@ -25,13 +27,14 @@ function findName(text) {
 
 /**
  * Returns the subject of an exam's `title`, in the title's letter case: "Physics" for
- * "GCSE Physics Paper 2 (OCR)". Falls back to a course code, then to a tag such as "[Physics]",
- * then to null.
+ * "GCSE Physics Paper 2 (OCR)". Falls back to a course code, then to a later tag such as
+ * "[Physics]", then to null.
  */
 export function inferSubjectName(title) {
   const text = title
     .slice(0, MAX_SCANNED_LENGTH)
     .replace(DECORATION_PATTERN, ' ')
+    .replace(LEADING_TAG_PATTERN, '$1 | ')
     .replace(VARIANT_PATTERN, ' $1');
   return (
     findName(text.replace(BRACKETED_PATTERN, ' ')) ??

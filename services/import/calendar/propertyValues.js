@@ -1,5 +1,5 @@
 import { parseIsoDateTime } from '../values/dateTimes';
-import { collapseWhitespace } from '../values/normalizeText';
+import { collapseWhitespace } from '../values/cleanText';
 
 // Each function accepts an absent `property`.
 

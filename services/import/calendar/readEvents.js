@@ -1,8 +1,17 @@
 import { ImportError } from '../ImportError';
 import { assertRowCount } from '../importLimits';
 
+// Other properties are skipped. They are most of the lines of a calendar service's export.
+const PROPERTY_NAMES = [
+  'BEGIN|END|METHOD|PRODID',
+  'UID|SUMMARY|LOCATION|CATEGORIES|STATUS',
+  'DTSTART|DTEND|DURATION|RRULE|RDATE|RECURRENCE-ID',
+].join('|');
 // A name, its parameters and the colon before its value. A quoted parameter may hold a colon.
-const PROPERTY_START_PATTERN = /^([\w-]+) ?(;(?:[^":]|"[^"]*"){0,500})?:/;
+const PROPERTY_START_PATTERN = new RegExp(
+  `^(${PROPERTY_NAMES}) ?(;(?:[^":]|"[^"]*"){0,500})?:`,
+  'i',
+);
 const INDENTED_EVENT_PATTERN = /^[ \t]+(?:BEGIN|END):VEVENT$/im;
 
 function splitContentLines(text) {

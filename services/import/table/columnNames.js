@@ -4,13 +4,13 @@
  */
 export const COLUMN_NAMES = {
   title: `title, exam, exams, examination, section title, paper title, paper name, component title,
-    component name, summary, name, event, assessment, test, activity, titre, titel, titulo, examen,
-    epreuve, prüfung, klausur, esame`,
+    component name, summary, name, event, assessment, test, activity, label,
+    titre, titel, titulo, examen, épreuve, prüfung, klausur, esame`,
   subject: `subject name, subject title, course name, course title, module name, module title,
     subject, subjects, course, courses, module, syllabus name, syllabus, unit name, unit title,
     class name, class title, discipline, matière, cours, fach, modul, asignatura, materia,
     disciplina, vak, 课程名称, 科目`,
-  paper: 'paper, paper number, paper no, component, unit',
+  paper: 'paper, papers, paper number, paper no, component, unit',
   code: `course code, module code, subject code, unit code, paper code, code, course number,
     course no, catalog number, catalog nbr, catalog, course id, subject id, class`,
   description: 'description, details',

@@ -1,5 +1,5 @@
 import { isDateText } from '../values/parseDateCell';
-import { findDayPeriod } from '../values/parseTimeRange';
+import { findDayPeriod } from '../values/classifyTimeText';
 
 function isScheduled(record) {
   const { startTime, session, duration, durationMinutes, durationHours } = record;

@@ -8,7 +8,7 @@ import { matchColumn } from './matchColumn';
 
 const MAX_DEPTH = 8;
 const EXAM_LIST_KEY_PATTERN =
-  /(?:exams|examinations|papers|assessments|tests|finals|midterms|mocks|sittings|components|exam.?(?:list|dates|schedule|timetable))$/i;
+  /(?:exams|examinations|papers|assessments|tests|finals|midterms|mocks|sittings|components|exam.?(?:list|dates|schedules?|timetable))$/i;
 const GENERIC_LIST_KEY_PATTERN = /^(?:data|items|rows|entries|timetable|schedule)$/i;
 // A low-ranked name of the subject column, so that a row's own subject takes precedence.
 const INHERITED_SUBJECT_KEY = 'discipline';

@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../values/normalizeText';
+import { collapseWhitespace } from '../values/cleanText';
 
 /** Returns true for a JSON object or array. */
 export function isContainer(value) {

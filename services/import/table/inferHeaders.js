@@ -1,5 +1,5 @@
 import { parseDateCell } from '../values/parseDateCell';
-import { hasExplicitTime } from '../values/parseTimeRange';
+import { hasExplicitTime } from '../values/classifyTimeText';
 
 const LETTER_PATTERN = /\p{L}/u;
 

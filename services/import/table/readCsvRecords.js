@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { ImportError } from '../ImportError';
 import { assertRowCount, MAX_COLUMN_COUNT } from '../importLimits';
-import { collapseWhitespace } from '../values/normalizeText';
+import { collapseWhitespace } from '../values/cleanText';
 import { mapColumns } from './mapColumns';
 import { readGridRecords } from './readGridRecords';
 

@@ -30,7 +30,7 @@ export function readNames(record) {
   const name = ownTitle || subject || (record.paper ? '' : code || record.description);
   const title = appendPaper(name, record.paper) || null;
   // Without a title or paper beside it, a subject cell is a title too: "Biology Paper 1".
-  if (subject && title !== subject && !hasPaperLabel(subject))
-    return { title, subjectName: subject };
-  return { title, subjectName: inferSubjectName(subject ?? title ?? '') || code || null };
+  const isSubjectName = subject && title !== subject && !hasPaperLabel(subject);
+  const subjectName = isSubjectName ? subject : inferSubjectName(subject ?? title ?? '');
+  return { title, subjectName: subjectName || code || null };
 }

@@ -1,5 +1,5 @@
 import { toTimeString } from '../../../utils/times';
-import { findDayPeriod, hasExplicitTime } from '../values/parseTimeRange';
+import { findDayPeriod, hasExplicitTime } from '../values/classifyTimeText';
 import { readDuration } from './readDuration';
 import { readStart } from './readStart';
 

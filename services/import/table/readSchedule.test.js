@@ -121,6 +121,12 @@ describe('date and time in one cell, on a device in Europe/London', () => {
     );
   });
 
+  it('reports a start cell that contradicts the date column', () => {
+    const start = '2027-05-20 09:00';
+
+    expect(parseExam({ start }).unreadValues).toEqual([{ field: 'startTime', text: start }]);
+  });
+
   it('prefers a time column to the time in the date cell', () => {
     expect(parseExam({ date: '2027-05-13T12:00:00Z', time: '09:00' }).startTime).toBe('09:00');
   });

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../../../utils/dates';
 import { getStartMinute } from '../values/clockTimes';
-import { findDayPeriod, hasExplicitTime } from '../values/parseTimeRange';
+import { findDayPeriod, hasExplicitTime } from '../values/classifyTimeText';
 
 function createStart(record, date, timeRange) {
   const { start, end, zoneName } = timeRange;
@@ -20,11 +20,12 @@ function readColumnStart(record, date, { parseTimeCell, readDate }) {
   if (!timeCell) return null;
 
   const { timeRange, dateParts } = timeCell;
-  if (!dateParts || !timeRange.zoneName) return createStart(record, date, timeRange);
-  // In its own zone, an instant may be one day away from the date column, but no more.
-  const instantDate = readDate(dateParts);
-  const isConsistent = instantDate && Math.abs(countDaysBetween(date, instantDate)) <= 1;
-  return isConsistent ? createStart(record, instantDate, timeRange) : null;
+  if (!dateParts) return createStart(record, date, timeRange);
+  // A date in the time cell has to match the date column, or be one day away in another zone.
+  const cellDate = readDate(dateParts);
+  const maxDayCount = timeRange.zoneName ? 1 : 0;
+  const isConsistent = cellDate && Math.abs(countDaysBetween(date, cellDate)) <= maxDayCount;
+  return isConsistent ? createStart(record, cellDate, timeRange) : null;
 }
 
 /**

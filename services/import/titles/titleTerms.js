@@ -15,14 +15,14 @@ const EXAM_NOUN = joinAlternatives(
 
 const EXAM_PART = joinAlternatives(
   'component|unit|module|section|session|sitting|option|booklet|test|assessment|day|week',
-  'sac|sa|teil|unidad',
+  'round|sac|sa|teil|unidad',
 );
 
 // These may also start a subject's name, as in "Oral Pathology".
 const EXAM_MODIFIER = joinAlternatives(
   'finals?|written|oral|aural|practical|online|trial|deferred|supplementary|make-?up',
   '(?:class |unit )?test|end[ -]of[ -](?:year|term|semester)|(?:mid|end)[ -]?(?:year|sem|semester)',
-  '(?:non[ -]?)?calculator|non[ -]?calc|multiple[ -]choice|(?:open|closed)[ -]book',
+  '(?:non[ -]?)?calculator|non[ -]?calc|multiple[ -]choice|mcq|saq|osce|viva|(?:open|closed)[ -]book',
   'take[ -]home|in[ -](?:person|class)|opens|closes|(?:is )?due',
   'schriftliche?|mündliche?|wiederholung|écrit|escrito|scritto',
 );
@@ -72,7 +72,8 @@ export const LEADING_TERM = joinAlternatives(
   QUALIFICATION,
   YEAR,
   TIME,
-  '(?:advanced |adv )?higher(?! education| order)|a2|finals?(?! year| project)|\\d{1,2}\\.',
+  '(?:advanced |adv )?higher(?! education| order)|a2|h[1-3]',
+  'finals?(?! year| project)|\\d{1,2}\\.',
 );
 
 export const TRAILING_TERM = joinAlternatives(
@@ -90,6 +91,7 @@ export const GENERIC_PHRASE = joinAlternatives(
   LANGUAGE_SKILL,
   EXAM_PART,
   SEASON,
-  'theory|lab|lecture|tutorial|seminar|morning|afternoon|[ap]m|tb[acd]|reminder',
+  'theory|lab|lecture|tutorial|seminar|morning|afternoon|[ap]m|tb[acd]',
+  'reminder|important|draft|provisional|updated|new',
   '(?:room|hall|seat|group|part|chapters?|raum|aula|salle) [a-z]?\\d.*',
 );

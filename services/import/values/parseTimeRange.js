@@ -1,4 +1,5 @@
-import { foldText } from './normalizeText';
+import { findDayPeriod, hasExplicitTime } from './classifyTimeText';
+import { foldText } from './cleanText';
 import { parseClockTime } from './clockTimes';
 
 const MAX_TEXT_LENGTH = 80;
@@ -13,35 +14,20 @@ const ZONE_FORMS = [
   '(?<=:\\d\\d:\\d\\d) ?-\\d\\d:?\\d\\d$',
 ];
 const ZONE_PATTERN = new RegExp(ZONE_FORMS.join('|'));
-const EXPLICIT_TIME_FORMS = [
-  '\\d[:.]\\d\\d',
-  '\\b\\d\\d? ?(?:[ap]\\.?m|uhr)',
-  // "2h" is more likely a duration.
-  '(?:[7-9]|\\d\\d) ?h(?:\\d\\d)?\\b',
-  '\\b[01]\\d{3} ?(?:- ?\\d{4}|h)',
-  '\\b(?:noon|midday)',
+
+const FILLER_FORMS = [
+  '\\b(?:at|from|starts?|um|om|von|de|a las|alle|as|a)\\b',
+  '\\b(?:morning|forenoon|afternoon|evening|session)\\b|^(?:am|pm|fn|an)\\b',
+  "(?:uhr|hrs|o['’]clock)\\b",
+  '[()[\\],@*]',
 ];
-const EXPLICIT_TIME_PATTERN = new RegExp(EXPLICIT_TIME_FORMS.join('|'), 'i');
+const FILLER_PATTERN = new RegExp(FILLER_FORMS.join('|'), 'g');
+
 const BRACKETED_PATTERN = /\(([^()]*)\)/;
-const MORNING_PATTERN = /\b(?:a\.?m|morning|forenoon|fn)\b/i;
-const AFTERNOON_PATTERN = /\b(?:p\.?m|afternoon|evening)\b|^(?:an|ev)\b/i;
 const MERIDIEM_PATTERN = /(\d) ?\(?([ap])(?:\.? ?m)?\b\.?/g;
 const NOON_PATTERN = /(?:12(?:[:.]00)? ?|\b)(?:noon|midday)\b/g;
-const FILLER_PATTERN =
-  /\b(?:at|from|starts?|um|om|von|de|a las|alle|as|a|morning|forenoon|afternoon|evening|session)\b|(?:uhr|hrs|o['’]clock)\b|^(?:am|pm|fn|an)\b|[()[\],@*]/g;
 const EDGE_PUNCTUATION_PATTERN = /^[ .:;|/·–—-]+|[ .:;|/·–—-]+$/g;
 const RANGE_SEPARATOR_PATTERN = / *(?:[-‐−–—~]+|to|until|bis) */;
-
-/** Returns 'am' or 'pm' when `text` names a half of the day, as "Afternoon" does, else null. */
-export function findDayPeriod(text) {
-  if (MORNING_PATTERN.test(text)) return 'am';
-  return AFTERNOON_PATTERN.test(text) ? 'pm' : null;
-}
-
-/** Returns true when `text` holds a time that cannot be a day, a year or a slot number. */
-export function hasExplicitTime(text) {
-  return EXPLICIT_TIME_PATTERN.test(text);
-}
 
 /** Removes the note of "9:00 (2 hours)" and the label of "Shift 1 (9:00-11:00)". */
 function selectTimeText(text) {

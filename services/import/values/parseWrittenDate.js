@@ -1,6 +1,7 @@
+import { hasExplicitTime } from './classifyTimeText';
 import { MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './dateNames';
-import { collapseWhitespace, foldText } from './normalizeText';
-import { hasExplicitTime, parseTimeRange } from './parseTimeRange';
+import { collapseWhitespace, foldText } from './cleanText';
+import { parseTimeRange } from './parseTimeRange';
 
 const CENTURY_START_YEAR = 2000;
 
@@ -21,13 +22,19 @@ const NAMED_MONTH = '<(?<month>\\d+)>';
 const GAP = "[ ,./'-]*";
 
 const DATE_PATTERNS = [
+  // 2027/5/13
   `(?<year>\\d{4})[-/.年] ?(?<month>\\d{1,2})[-/.月] ?${DAY}(?!\\d)[日t]?`,
+  // 2027 May 13
   `(?<year>\\d{4})${GAP}${NAMED_MONTH}${GAP}${DAY}${NOT_A_TIME}`,
+  // 13 May 2027
   `${DAY}${GAP}${NAMED_MONTH}(?:${GAP}${YEAR})?`,
+  // May-13-27
   `${NAMED_MONTH}[-/]${DAY}[-/]${YEAR}`,
-  // The "28" of "May 27-28" is a second day, so a short year needs an apostrophe.
+  // May 13, 2027. The "28" of "May 27-28" is a second day, so a short year needs an apostrophe.
   `${NAMED_MONTH}${GAP}${DAY}${NOT_A_TIME}(?:${GAP}(?<year>${LONG_YEAR}|(?<=')\\d\\d))?`,
+  // 13/05/2027
   `${DAY} ?(?<separator>[-/. ]) ?(?<month>\\d{1,2}) ?\\k<separator> ?${YEAR}`,
+  // 13/05
   `${DAY}(?<separator>[-/.])(?<month>\\d{1,2})${NOT_A_TIME}(?:,? ${YEAR})?`,
 ].map((source) => new RegExp(`(?<!\\d|\\d[:.])${source}`));
 
