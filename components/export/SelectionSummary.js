@@ -13,12 +13,12 @@ function CalendarOverflowNotice({ selection }) {
   const { t } = useTranslation();
   const { locale } = useFormatter();
   // Laying out a long plan must not delay the response to a tap.
-  const deferredSelection = useDeferredValue(selection);
-  const hasOverflow = useMemo(
-    () => layOutCalendar(deferredSelection, locale).some((page) => page.hasOverflow),
+  const deferredSelection = useDeferredValue(selection, null);
+  const pages = useMemo(
+    () => (deferredSelection ? layOutCalendar(deferredSelection, locale) : []),
     [deferredSelection, locale],
   );
-  const message = hasOverflow ? t('export.calendarOverflow') : null;
+  const message = pages.some((page) => page.hasOverflow) ? t('export.calendarOverflow') : null;
   useAnnouncement(message);
 
   return message && <Notice tone="neutral" message={message} />;

@@ -6,7 +6,7 @@ import { html } from '../html';
 import { FLAG_ICON, getSubjectStyle, renderCheckbox, renderPageHeader } from '../pageElements';
 import { LIST_STYLES } from './listStyles';
 
-// A Letter page holds this many rows whose names wrap. A longer day is set in smaller type.
+// A Letter page holds this many two-line rows. A longer day is set in smaller type.
 const MAX_REGULAR_ROW_COUNT = 16;
 const ROWS_PER_EXAM = 3;
 
