@@ -42,7 +42,7 @@ function createExamEvent(exam, t) {
   };
 }
 
-/** `sessions` share one date and start time. Skipped ones come last, so the first UID stays in use. */
+/** `sessions` share a date and start time. The first UID goes to one that is not skipped. */
 function createSessionEvents(sessions, getSummaries) {
   return [...sessions]
     .sort((first, second) => Number(isSkipped(first)) - Number(isSkipped(second)))
