@@ -1,13 +1,11 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { SUBJECT_COLORS } from '../../theme/colors';
+import { ExamFlag } from '../plan/ExamFlag';
 import { SubjectAvatar } from '../subjects/SubjectAvatar';
 import { Badge } from '../ui/Badge';
-import { Icon } from '../ui/Icon';
 import { CheckboxMark } from '../ui/SelectionMarks';
 import { IllustrationRow } from './IllustrationRow';
 
@@ -49,11 +47,7 @@ function ExamCard({ colour, weekday, startTime }) {
 
   return (
     <IllustrationRow
-      leading={
-        <View style={[styles.flag, { borderColor: color }]}>
-          <Icon icon={Flag} color={color} size={18} />
-        </View>
-      }
+      leading={<ExamFlag color={color} />}
       title={t('onboarding.illustrations.examTitle')}
       subtitle={formatDetails([formatWeekday(weekday, 'short'), formatTime(startTime)])}
       style={{ backgroundColor: getSubjectTint(colour) }}
@@ -73,14 +67,3 @@ export function PlanIllustration() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  flag: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 12,
-    borderWidth: 2,
-  },
-});

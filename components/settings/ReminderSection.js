@@ -12,7 +12,8 @@ import { SettingsSection } from './SettingsSection';
 
 export function ReminderSection() {
   const { t } = useTranslation();
-  const { remindersOn, reminderMode } = useAppStore((state) => state.appSettings);
+  const remindersOn = useAppStore((state) => state.appSettings.remindersOn);
+  const reminderMode = useAppStore((state) => state.appSettings.reminderMode);
   const reminderFailure = useAppStore((state) => state.reminderFailure);
   const canScheduleExactly = useAppStore((state) => state.canScheduleExactly);
   const enableReminders = useAppStore((state) => state.enableReminders);

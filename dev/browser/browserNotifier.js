@@ -12,6 +12,15 @@ function isGranted(permissionKey) {
   return localStorage.getItem(permissionKey) !== 'denied';
 }
 
+// Resolves in a later task, as a native call does.
+async function getPermissions() {
+  await new Promise((resolve) => setTimeout(resolve));
+  return {
+    canNotify: isGranted(NOTIFICATION_PERMISSION_KEY),
+    canScheduleExactly: isGranted(EXACT_ALARM_PERMISSION_KEY),
+  };
+}
+
 // Unlike a phone it asks again after a denial, because a browser has no system settings.
 async function requestPermission() {
   if (localStorage.getItem(NOTIFICATION_PERMISSION_KEY) === 'granted') return true;
@@ -30,10 +39,7 @@ async function requestPermission() {
 export function createBrowserNotifier() {
   const notifier = createFakeNotifier({
     requestPermission,
-    getPermissions: async () => ({
-      canNotify: isGranted(NOTIFICATION_PERMISSION_KEY),
-      canScheduleExactly: isGranted(EXACT_ALARM_PERMISSION_KEY),
-    }),
+    getPermissions,
     openExactAlarmSettings: () =>
       showChoiceDialog({ title: 'On Android, “Alarms & reminders” opens here', choices: [] }),
   });
