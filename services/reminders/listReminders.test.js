@@ -57,7 +57,7 @@ describe('a daily reminder', () => {
   it.each([
     ['07:59:59', 1],
     ['08:00:00', 0],
-  ])('at %s has a count of %i for today', (time, expectedCount) => {
+  ])('for today, at %s, is listed %i time(s)', (time, expectedCount) => {
     const now = new Date(`${TODAY}T${time}`);
 
     const reminders = listRemindersInMode('daily', { sessions: [buildSession()], now });

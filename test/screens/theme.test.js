@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { createDemoData } from '../../dev/sampleData/createDemoData';
 import { DARK_COLORS, LIGHT_COLORS } from '../../theme/colors';
 import { NOW } from '../builders';
-import { MIN_TEXT_CONTRAST, getContrastRatio } from '../contrast';
+import { MIN_TEXT_CONTRAST, getContrastRatio } from '../getContrastRatio';
 import { renderApp } from '../renderApp';
 import { openTab, pressControl } from '../userActions';
 
@@ -54,7 +54,7 @@ it('keeps the theme after a restart', async () => {
   expect(getScreenBackground('Plan')).toBe(DARK_COLORS.background);
 });
 
-it('follows the light phone again with System', async () => {
+it('follows the system’s light colour scheme with System', async () => {
   await renderApp({ path: '/settings', data: { appSettings: { theme: 'dark' } } });
 
   await pressControl('radio', 'System');
