@@ -1,4 +1,7 @@
+import * as v from 'valibot';
+
 import { applyImport } from '../services/import/preview/applyImport';
+import { COLLECTION_SCHEMAS } from '../services/storage/schemas';
 
 export function createImportSlice({ get }) {
   return {
@@ -6,11 +9,15 @@ export function createImportSlice({ get }) {
     importExams(rows) {
       const { subjects, exams, appSettings, commitChanges } = get();
       const { outcome, ...changes } = applyImport({ rows, subjects, exams, now: new Date() });
+      v.assert(COLLECTION_SCHEMAS.subjects, changes.subjects);
+      v.assert(COLLECTION_SCHEMAS.exams, changes.exams);
 
-      // An undo of the second kind of change would reopen onboarding.
-      if (appSettings.onboardingCompleted) commitChanges(changes, { isUndoable: true });
-      else
+      if (appSettings.onboardingCompleted) {
+        commitChanges(changes, { isUndoable: true });
+      } else {
+        // Not undoable, because an undo would reopen onboarding.
         commitChanges({ ...changes, appSettings: { ...appSettings, onboardingCompleted: true } });
+      }
       return outcome;
     },
   };

@@ -5,7 +5,7 @@ import { setRowActions } from '../services/import/preview/rowSelection';
 import { COLLECTION_SCHEMAS } from '../services/storage/schemas';
 import { buildExam, buildSubject } from '../test/builders';
 import { createLoadedStore } from '../test/createLoadedStore';
-import { buildPreviewRows } from '../test/importBuilders';
+import { buildNumberedExams, buildPreviewRows } from '../test/importBuilders';
 
 async function importFileExams(fileExams, { action = 'add', data } = {}) {
   const { store } = await createLoadedStore({ data });
@@ -67,6 +67,10 @@ it('unsets a study window end that an updated exam leaves too late', async () =>
   const { subjects } = await updateSavedExam({ date: '2027-04-20' }, buildExam(), subject);
 
   expect(subjects[0].windowEnd).toBeNull();
+});
+
+it('throws instead of saving more exams than can be loaded', async () => {
+  await expect(importFileExams(buildNumberedExams(501))).rejects.toThrow('received 501');
 });
 
 it('saves only records that pass the stored format, for any text and duration', async () => {

@@ -1,18 +1,22 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import { useSheet } from '../../hooks/useSheet';
 import { DiscardSheet } from '../ui/DiscardSheet';
 import { FileActions } from './FileActions';
 import { ImportFrame } from './ImportFrame';
+import { PendingFileNotice } from './PendingFileNotice';
+import { PreviewFilter } from './PreviewFilter';
 import { PreviewFooter } from './PreviewFooter';
 import { PreviewList } from './PreviewList';
 import { PreviewSummary } from './PreviewSummary';
-import { PreviewToolbar } from './PreviewToolbar';
 import { SubjectSheet } from './SubjectSheet';
 import { useFinishImport } from './useFinishImport';
 import { usePreviewRows } from './usePreviewRows';
 
-/** `timetable` is the result of `parseExamFile`, plus `fileName` and the chosen `dateOrder`. */
+/**
+ * `timetable` is the result of `parseExamFile`, plus `fileName` and the chosen `dateOrder`.
+ * `onEdit` reports input that must not be lost. `onOpenPendingFile` is null unless a file waits.
+ */
 export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendingFile }) {
   const { preview, rows, selection, hasChanges, setAction, setSubject } = usePreviewRows(
     timetable.exams,
@@ -20,8 +24,17 @@ export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendi
   );
   const { discardSheet, finishImport } = useFinishImport({ hasChanges, onOpenPendingFile });
   const subjectSheet = useSheet();
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
+  const openSubjectSheet = subjectSheet.open;
+  const [filter, setFilter] = useState(null);
+  const deferredFilter = useDeferredValue(filter);
+
+  const chooseSubject = useCallback(
+    (row) => {
+      onEdit();
+      openSubjectSheet(row);
+    },
+    [onEdit, openSubjectSheet],
+  );
 
   function resetDateOrder() {
     if (hasChanges) discardSheet.open({ onDiscard: onResetDateOrder });
@@ -32,7 +45,7 @@ export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendi
     <PreviewFooter
       selection={selection}
       rowCount={rows.length}
-      onChooseSubject={subjectSheet.open}
+      onChooseSubject={chooseSubject}
       onImport={() => finishImport(selection.selectedRows)}
     />
   );
@@ -43,17 +56,15 @@ export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendi
       hasFooterBar
       footer={rows.length > 0 ? selectionFooter : <FileActions />}
     >
-      <PreviewToolbar
-        hasSearch={preview.isBulkFile && rows.length > 0}
-        query={query}
-        onQueryChange={setQuery}
-        onOpenPendingFile={onOpenPendingFile}
-      />
+      {onOpenPendingFile && <PendingFileNotice onOpen={onOpenPendingFile} />}
+      {preview.isBulkFile && rows.length > 0 && (
+        <PreviewFilter rows={rows} filter={filter} onChange={setFilter} />
+      )}
       <PreviewList
         preview={preview}
         rows={rows}
         subjects={selection.subjects}
-        query={deferredQuery}
+        filter={deferredFilter}
         summary={
           <PreviewSummary
             timetable={timetable}
@@ -63,7 +74,7 @@ export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendi
           />
         }
         onSetAction={setAction}
-        onChooseSubject={subjectSheet.open}
+        onChooseSubject={chooseSubject}
       />
       {subjectSheet.isMounted && (
         <SubjectSheet

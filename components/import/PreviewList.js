@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { SPACING } from '../../theme/tokens';
+import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { SCREEN_CONTENT_PADDING } from '../ui/Screen';
 import { ExamsHeader } from './ExamsHeader';
@@ -18,12 +20,12 @@ const UNANCHORED_POSITION = { disabled: true };
 const getItemType = (item) => item.type;
 const getItemKey = (item) => `${item.type}-${item.rowIndex ?? 0}`;
 
-/** Changed exams, then the other upcoming ones, then past ones. `summary` leads unless searching. */
+/** Changed exams, then the other upcoming ones, then past ones. `summary` leads unless filtered. */
 export function PreviewList({
   preview,
   rows,
   subjects,
-  query,
+  filter,
   summary,
   onSetAction,
   onChooseSubject,
@@ -31,13 +33,13 @@ export function PreviewList({
   const { t } = useTranslation();
   const listRef = useRef(null);
   const [isPastExpanded, setIsPastExpanded] = useState(false);
-  const { items, matchCount } = usePreviewItems(preview, { query, isPastExpanded });
-  const matchesText = query ? t('import.search.matches', { count: matchCount }) : null;
+  const { items, matchCount } = usePreviewItems(preview, { filter, isPastExpanded });
+  const matchesText = filter ? t('import.search.matches', { count: matchCount }) : null;
   useAnnouncement(matchesText);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  }, [filter]);
 
   function renderRow({ rowIndex, isFirst, isLast }) {
     const row = rows[rowIndex];
@@ -86,9 +88,9 @@ export function PreviewList({
       renderItem={({ item }) => itemRenderers[item.type](item)}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      ListHeaderComponent={query ? null : summary}
+      ListHeaderComponent={filter ? null : summary}
       ListEmptyComponent={
-        <Notice tone="neutral" title={matchesText} message={t('import.search.noMatches')} />
+        <EmptyState icon={SearchX} title={matchesText} message={t('import.search.noMatches')} />
       }
       maintainVisibleContentPosition={UNANCHORED_POSITION}
       keyboardShouldPersistTaps="handled"

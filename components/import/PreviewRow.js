@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getToggledAction } from '../../services/import/preview/rowSelection';
 import { SPACING } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { CardSegment } from '../ui/Card';
@@ -12,7 +11,7 @@ import { SubjectChip } from './SubjectChip';
 
 const CHANGE_ACTIONS = ['update', 'add'];
 
-function ChangeOptions({ row, onSelect }) {
+function ChangeOptions({ row, onSetAction }) {
   const { t } = useTranslation();
 
   return (
@@ -26,7 +25,7 @@ function ChangeOptions({ row, onSelect }) {
             label={label}
             accessibilityLabel={`${label}, ${row.title}`}
             isSelected={row.action === action}
-            onPress={() => onSelect(action)}
+            onPress={() => onSetAction([row.id], action)}
           />
         );
       })}
@@ -46,12 +45,11 @@ export const PreviewRow = memo(function PreviewRow({
 }) {
   const { t } = useTranslation();
   const isChanged = row.status === 'changed';
-  const setAction = (action) => onSetAction([row.id], action);
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} style={[styles.row, isLast && styles.lastRow]}>
-      <RowCheckbox row={row} onPress={() => setAction(getToggledAction(row))} />
-      {isChanged && <ChangeOptions row={row} onSelect={setAction} />}
+      <RowCheckbox row={row} onSetAction={onSetAction} />
+      {isChanged && <ChangeOptions row={row} onSetAction={onSetAction} />}
       {(!isChanged || row.action === 'add') && (
         <View style={styles.controls}>
           <SubjectChip row={row} colour={subjectColour} onPress={() => onChooseSubject(row)} />

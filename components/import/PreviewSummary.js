@@ -64,7 +64,7 @@ export function PreviewSummary({ timetable, preview, newSubjectCount, onResetDat
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.sm, marginBottom: SPACING.md },
+  summary: { gap: SPACING.md, marginBottom: SPACING.md },
   card: { gap: SPACING.sm },
   file: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fileName: { flex: 1 },

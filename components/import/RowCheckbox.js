@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeRow } from '../../services/import/preview/describeRow';
+import { getToggledAction } from '../../services/import/preview/rowSelection';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { CheckboxMark } from '../ui/SelectionMarks';
@@ -13,8 +15,8 @@ const CHECKBOX_WIDTH = 24;
 /** The distance from a row's left edge to its text. */
 export const ROW_TEXT_INSET = SPACING.card + CHECKBOX_WIDTH + SPACING.md;
 
-/** The tick box and all the text of a preview row, as one control. */
-export function RowCheckbox({ row, onPress }) {
+/** The checkbox and all the text of a preview row, as one control. */
+export const RowCheckbox = memo(function RowCheckbox({ row, onSetAction }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { details, changes, warnings, label } = describeRow(row, { t, formatter });
@@ -25,7 +27,7 @@ export function RowCheckbox({ row, onPress }) {
       role="checkbox"
       label={label}
       aria-checked={isChecked}
-      onPress={onPress}
+      onPress={() => onSetAction([row.id], getToggledAction(row))}
       style={styles.checkbox}
     >
       <CheckboxMark isChecked={isChecked} />
@@ -48,7 +50,7 @@ export function RowCheckbox({ row, onPress }) {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   checkbox: {

@@ -92,7 +92,7 @@ export function SubjectSheet({ sheet, rows, subjects, onAssign }) {
         autoCapitalize="words"
         error={
           isNameTooLong
-            ? t('import.subject.nameTooLong', { maxLength: MAX_SUBJECT_NAME_LENGTH })
+            ? t('subjects.errors.nameTooLong', { max: MAX_SUBJECT_NAME_LENGTH })
             : undefined
         }
       />

@@ -30,20 +30,20 @@ function createPastSection(pastRows, isExpanded) {
 }
 
 /**
- * Returns the list's `items` and the `matchCount` of `query`. Items refer to rows by index, so
+ * Returns the list's `items` and the `matchCount` of `filter`. Items refer to rows by index, so
  * ticking a row does not rebuild them.
  */
-export function usePreviewItems({ rows, pastRows }, { query, isPastExpanded }) {
+export function usePreviewItems({ rows, pastRows }, { filter, isPastExpanded }) {
   const searchIndex = useMemo(() => createSearchIndex(rows), [rows]);
 
   return useMemo(() => {
-    const rowIndices = findMatchingIndices(searchIndex, query);
+    const rowIndices = filter?.rowIndices ?? findMatchingIndices(searchIndex, filter?.query ?? '');
     const isChanged = (rowIndex) => rows[rowIndex].status === 'changed';
     const items = [
       ...createChangedSection(rowIndices.filter(isChanged)),
       ...createExamSection(rowIndices.filter((rowIndex) => !isChanged(rowIndex))),
-      ...(query ? [] : createPastSection(pastRows, isPastExpanded)),
+      ...(filter ? [] : createPastSection(pastRows, isPastExpanded)),
     ];
     return { items, matchCount: rowIndices.length };
-  }, [rows, pastRows, searchIndex, query, isPastExpanded]);
+  }, [rows, pastRows, searchIndex, filter, isPastExpanded]);
 }

@@ -10,7 +10,7 @@ import {
 } from '../../services/import/preview/rowSelection';
 import { summarizeSelection } from '../../services/import/preview/summarizeSelection';
 
-/** Holds the `preview` of `parsedExams` and its `rows` as edited. Each edit calls `onEdit`. */
+/** Holds the `preview` of `parsedExams` and its `rows` as edited. `setAction` calls `onEdit`. */
 export function usePreviewRows(parsedExams, onEdit) {
   const subjects = useAppStore((state) => state.subjects);
   const exams = useAppStore((state) => state.exams);
@@ -31,7 +31,6 @@ export function usePreviewRows(parsedExams, onEdit) {
 
   function setSubject(rowIds, name) {
     setRows(assignSubject(rows, { rowIds, name, savedSubjects: preview.savedSubjects }));
-    onEdit();
   }
 
   return { preview, rows, selection, hasChanges: rows !== initialRows, setAction, setSubject };

@@ -104,6 +104,10 @@ test('university timetable', async ({ page }) => {
   await openFile(page, 'all-exams.json', JSON.stringify(UNIVERSITY_EXAMS));
   await captureWhenVisible(page, 'Select all', 'import-bulk');
 
+  await page.getByRole('checkbox').first().tap();
+  await tapControl(page, 'switch', 'Ticked exams only');
+  await captureWhenVisible(page, 'Select none', 'import-ticked');
+
   await page.getByLabel('Search exams').fill('physics');
   await expect(page.getByRole('heading', { name: '400 matches' })).toBeVisible();
   await tapButton(page, 'Select all');

@@ -71,7 +71,7 @@ it('offers a backup as a restore', async () => {
   const { readStored } = await renderImport(createTextFile(fileName, text));
 
   await pressButton('Restore this backup');
-  await pressButton(/^Replace/);
+  await pressButton('Replace and restore');
 
   expect(readStored('subjects')).toEqual(subjects);
 });

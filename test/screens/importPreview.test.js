@@ -144,7 +144,7 @@ describe('a changed exam', () => {
 
 describe('a file with everyone’s exams', () => {
   const modules = buildNumberedExams(60, (number) => ({
-    subject: `Module ${number}`,
+    subject: `Economics ${number}`,
     title: `Final ${number}`,
     date: '2027-06-01',
   }));
@@ -158,6 +158,15 @@ describe('a file with everyone’s exams', () => {
     await pressButton('Import selected');
 
     expect(listStoredValues(app, 'exams', 'title')).toEqual(['Maths Paper 1', 'Maths Paper 2']);
+  });
+
+  it('lists only the ticked exams on request', async () => {
+    await renderImport(BULK_FILE);
+    await togglePreviewRow('Maths Paper 2');
+
+    await pressControl('switch', 'Ticked exams only');
+
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName(/^Maths Paper 2/);
   });
 
   it('cannot be imported beyond the subject limit', async () => {

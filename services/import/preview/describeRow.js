@@ -21,13 +21,26 @@ function describeChanges(row, { t, formatter }) {
   }));
 }
 
-function describeDuplicate({ title, subjectName, date }, { t, formatter }) {
-  return t('import.row.matches', { title, subjectName, date: formatter.formatDate(date) });
+function describeUnchangedValues(row, formatter) {
+  const values = formatFields(row, formatter);
+  const changedFields = listChangedFields(row, row.savedExam);
+  const unchangedValues = Object.keys(values)
+    .filter((field) => !changedFields.includes(field))
+    .map((field) => values[field]);
+  return formatter.formatDetails([row.savedExam.subjectName, ...unchangedValues]);
+}
+
+function describeDuplicate(row, { t, formatter }) {
+  const { title, subjectName, date } = row.savedExam;
+  const values = { title, subjectName, date: formatter.formatDayAndMonth(date) };
+  return subjectName === row.subjectName
+    ? t('import.row.matches', values)
+    : t('import.row.matchesInSubject', values);
 }
 
 function describeWarnings(row, { t, formatter }) {
   return [
-    row.status === 'duplicate' && describeDuplicate(row.savedExam, { t, formatter }),
+    row.status === 'duplicate' && describeDuplicate(row, { t, formatter }),
     row.isRepeating && t('import.row.oneDateOnly'),
     row.isYearAssumed && t('import.row.yearAssumed', { year: splitDateString(row.date).year }),
     row.unresolvedTimeZone &&
@@ -50,10 +63,9 @@ export function describeSchedule(row, formatter) {
 export function describeRow(row, textContext) {
   const { t, formatter } = textContext;
   const isChanged = row.status === 'changed';
-  const details = formatter.formatDetails([
-    isChanged && row.savedExam.subjectName,
-    describeSchedule(row, formatter),
-  ]);
+  const details = isChanged
+    ? describeUnchangedValues(row, formatter)
+    : describeSchedule(row, formatter);
   const changes = isChanged ? describeChanges(row, textContext) : [];
   const warnings = describeWarnings(row, textContext);
   const changeLabels = changes.map((change) => t('import.changed.changeLabel', change));

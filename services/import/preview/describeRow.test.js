@@ -9,7 +9,13 @@ function describeFileExam(fileExam, exams = []) {
 
 it('names the saved exam that a duplicate matches', () => {
   expect(describeFileExam({}, [buildExam()]).warnings).toEqual([
-    'Matches “Maths Paper 1” in Maths, Tue 27 Apr',
+    'Matches “Maths Paper 1” on 27 Apr',
+  ]);
+});
+
+it('names the subject of the matching exam when the row has another', () => {
+  expect(describeFileExam({ subjectName: 'Algebra' }, [buildExam()]).warnings).toEqual([
+    'Matches “Maths Paper 1” in Maths on 27 Apr',
   ]);
 });
 

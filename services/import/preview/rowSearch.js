@@ -1,4 +1,5 @@
 import { normalizeText } from './normalizeText';
+import { getSubjectKey } from './subjectNames';
 
 /** Returns the searchable text of each of `rows`, in the same order. */
 export function createSearchIndex(rows) {
@@ -8,11 +9,12 @@ export function createSearchIndex(rows) {
   );
 }
 
-/** Returns the indices in `searchIndex` whose text contains every word of `query`. */
+/**
+ * Returns the indices in `searchIndex` whose text contains every word of `query`, as typed or with
+ * its short forms expanded.
+ */
 export function findMatchingIndices(searchIndex, query) {
-  const words = normalizeText(query).split(' ');
-  return words.reduce(
-    (indices, word) => indices.filter((index) => searchIndex[index].includes(word)),
-    searchIndex.map((_, index) => index),
-  );
+  const wordLists = [normalizeText(query).split(' '), getSubjectKey(query).split(' ')];
+  const isMatch = (text) => wordLists.some((words) => words.every((word) => text.includes(word)));
+  return [...searchIndex.keys()].filter((index) => isMatch(searchIndex[index]));
 }

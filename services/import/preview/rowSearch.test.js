@@ -15,3 +15,9 @@ it.each([
 ])('finds the rows that match "%s"', (query, expectedIndices) => {
   expect(findMatchingIndices(createSearchIndex(ROWS), query)).toEqual(expectedIndices);
 });
+
+it('finds a subject by its short form', () => {
+  const rows = buildPreviewRows([{ title: 'Pure', subjectName: 'Further Mathematics' }]);
+
+  expect(findMatchingIndices(createSearchIndex(rows), 'maths')).toEqual([0]);
+});
