@@ -24,7 +24,7 @@ export function PreviewFilter({ rows, filter, onChange }) {
         <TextField
           label={t('import.search.label')}
           isLabelHidden
-          placeholder={t('import.search.placeholder')}
+          placeholder={t('import.search.label')}
           icon={Search}
           value={query}
           onChangeText={(text) => onChange(text === '' ? null : { query: text })}

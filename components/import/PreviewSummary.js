@@ -29,7 +29,7 @@ export function PreviewSummary({ timetable, preview, newSubjectCount, onResetDat
     value: count,
     label: t(`import.summary.${name}`, { count }),
   });
-  const foundStat = createStat(preview.isBulkFile ? 'entries' : 'exams', exams.length);
+  const foundStat = createStat(preview.isBulkFile ? 'rows' : 'exams', exams.length);
   useAnnouncement(`${foundStat.value} ${foundStat.label}`);
 
   return (
@@ -65,7 +65,8 @@ export function PreviewSummary({ timetable, preview, newSubjectCount, onResetDat
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.md, marginBottom: SPACING.md },
-  card: { gap: SPACING.sm },
+  // Less padding than other cards, so that the three counts share one line at 320 pt.
+  card: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
   file: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fileName: { flex: 1 },
 });
