@@ -1,26 +1,28 @@
 import { groupBy } from '../../utils/collections';
 import { sortByStart } from '../../utils/records';
 import { generatePlan } from './generatePlan';
-import { listReceivedSessions } from './retainedSessions';
 
-/** Returns a Map from each exam to the minutes that `plan` gives it since the previous exam. */
-function sumMinutesByExam(plan, input) {
-  const examsBySubjectId = groupBy(sortByStart(input.exams), (exam) => exam.subjectId);
-  const sessions = [...listReceivedSessions(plan.retainedSessions, input), ...plan.newSessions];
+/** Returns a Map from each exam to the minutes of `sessions` since its subject's previous exam. */
+function sumMinutesByExam(sessions, exams) {
+  const examsBySubjectId = groupBy(sortByStart(exams), (exam) => exam.subjectId);
   const minutesByExam = new Map();
 
   for (const { subjectId, date, minutes } of sessions) {
-    const nextExam = examsBySubjectId.get(subjectId)?.find((exam) => exam.date > date);
-    if (nextExam) minutesByExam.set(nextExam, (minutesByExam.get(nextExam) ?? 0) + minutes);
+    const nextExam = examsBySubjectId.get(subjectId).find((exam) => exam.date > date);
+    minutesByExam.set(nextExam, (minutesByExam.get(nextExam) ?? 0) + minutes);
   }
   return minutesByExam;
 }
 
-function findWorstShortfall(plans, input) {
-  const examFocusMinutesByExam = sumMinutesByExam(plans.examFocus, input);
+/**
+ * Among the `exams` to which `plans.examFocus` gives less than half the new minutes that
+ * `plans.balanced` does, returns the worst as `{ exam, examFocusMinutes, balancedMinutes }`, or null.
+ */
+export function findWorstShortfall(plans, exams) {
+  const examFocusMinutesByExam = sumMinutesByExam(plans.examFocus.newSessions, exams);
   const getRatio = (shortfall) => shortfall.examFocusMinutes / shortfall.balancedMinutes;
 
-  const shortfalls = [...sumMinutesByExam(plans.balanced, input)]
+  const shortfalls = [...sumMinutesByExam(plans.balanced.newSessions, exams)]
     .map(([exam, balancedMinutes]) => ({
       exam,
       balancedMinutes,
@@ -31,16 +33,12 @@ function findWorstShortfall(plans, input) {
   return shortfalls[0] ?? null;
 }
 
-/**
- * Generates both `plans` for `input`. `defaultStrategy` is 'examFocus' unless that gives some exam
- * less than half the minutes that 'balanced' does. `shortfall` is then the worst such case,
- * `{ exam, examFocusMinutes, balancedMinutes }`, and otherwise null.
- */
+/** Generates both `plans` for `input`. `defaultStrategy` is 'balanced' only with a `shortfall`. */
 export function compareStrategies(input) {
   const plans = {
     examFocus: generatePlan({ ...input, strategy: 'examFocus' }),
     balanced: generatePlan({ ...input, strategy: 'balanced' }),
   };
-  const shortfall = findWorstShortfall(plans, input);
+  const shortfall = findWorstShortfall(plans, input.exams);
   return { plans, shortfall, defaultStrategy: shortfall ? 'balanced' : 'examFocus' };
 }

@@ -1,6 +1,7 @@
-import { buildSession } from '../../test/builders';
-import { buildPlanInput, buildSubjectsWithExams } from '../../test/planBuilders';
-import { compareStrategies } from './compareStrategies';
+import { buildExam, buildSession } from '../../test/builders';
+import { buildPlanInput, buildSessionsOn, buildSubjectsWithExams } from '../../test/planBuilders';
+import { listDates } from '../../utils/dates';
+import { compareStrategies, findWorstShortfall } from './compareStrategies';
 
 function compareSeason(subjectDefinitions, overrides) {
   const season = buildSubjectsWithExams(...subjectDefinitions);
@@ -30,22 +31,29 @@ it('counts minutes since the previous exam of the subject', () => {
   expect(shortfall).toMatchObject({ exam: { title: 'Art Paper 2' }, examFocusMinutes: 0 });
 });
 
-describe('the threshold', () => {
-  // Today holds two sessions: examFocus gives Art none, and balanced gives it one of 45 minutes.
-  function getDefaultStrategy(doneMinutes) {
-    const examDates = ['2027-04-14'];
-    const sessions = [
-      buildSession({ subjectId: 'art', date: '2027-04-12', status: 'done', minutes: doneMinutes }),
-    ];
-    const subjectDefinitions = ['Maths', 'Art'].map((name) => ({ name, examDates }));
-    return compareSeason(subjectDefinitions, { sessions }).defaultStrategy;
-  }
-
-  it('keeps examFocus at exactly half the minutes', () => {
-    expect(getDefaultStrategy(45)).toBe('examFocus');
+it('is not swayed by sessions that both plans retain', () => {
+  const sessions = buildSessionsOn(listDates('2027-03-01', '2027-04-12'), {
+    subjectId: 'art',
+    status: 'done',
   });
 
-  it('selects balanced just below half the minutes', () => {
-    expect(getDefaultStrategy(44)).toBe('balanced');
+  const { defaultStrategy } = compareSeason([{ name: 'Maths' }, { name: 'Art' }], { sessions });
+
+  expect(defaultStrategy).toBe('balanced');
+});
+
+describe('findWorstShortfall', () => {
+  function findShortfall(examFocusMinutes, balancedMinutes) {
+    const buildPlan = (minutes) => ({ newSessions: [buildSession({ minutes })] });
+    const plans = { examFocus: buildPlan(examFocusMinutes), balanced: buildPlan(balancedMinutes) };
+    return findWorstShortfall(plans, [buildExam()]);
+  }
+
+  it('accepts exactly half the minutes', () => {
+    expect(findShortfall(45, 90)).toBeNull();
+  });
+
+  it('reports less than half the minutes', () => {
+    expect(findShortfall(44, 90)).toMatchObject({ examFocusMinutes: 44, balancedMinutes: 90 });
   });
 });

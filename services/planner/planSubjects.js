@@ -11,7 +11,8 @@ export function getSubjectWeight({ priority, sortIndex }, subjectCount) {
 
 /**
  * Returns the planner's view of each subject that has an upcoming exam, in `sortIndex` order.
- * `firstDayIndex` and `lastDayIndex` are the inclusive ends of its study period.
+ * `index` is its position in the result. `firstDayIndex` and `lastDayIndex` are the inclusive ends
+ * of its study period.
  */
 export function listPlanSubjects({ subjects, exams }, { wallClock, getDayIndex }) {
   // An exam that ended earlier today still rules today out for its subject.
