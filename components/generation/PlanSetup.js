@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { findBlockerCode } from '../../services/planner/planStatus';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -16,6 +17,7 @@ import { useStrategyChoice } from './useStrategyChoice';
 /** The Plan tab until a plan exists. `onGenerate` receives the options of `replacePlan`. */
 export function PlanSetup({ onGenerate }) {
   const { t } = useTranslation();
+  const isCompactLayout = useIsCompactLayout();
   const input = usePlanInput();
   const blockerCode = findBlockerCode(input);
   const choice = useStrategyChoice(blockerCode ? null : input);
@@ -36,7 +38,8 @@ export function PlanSetup({ onGenerate }) {
     >
       {blockerCode && (
         <EmptyState
-          icon={CalendarDays}
+          // On a small screen the picture would push the second requirement out of view.
+          icon={isCompactLayout ? null : CalendarDays}
           title={t('generation.empty.title')}
           message={t('generation.empty.message', { count: missingCount })}
         />

@@ -13,6 +13,8 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { StatRow } from '../ui/StatRow';
 
 const MAX_EXACT_MINUTES = 10 * MINUTES_PER_HOUR;
+// With a longer name, the bars move beneath the names.
+const MAX_INLINE_NAME_LENGTH = 11;
 
 function roundLongDuration(minutes) {
   if (minutes <= MAX_EXACT_MINUTES) return minutes;
@@ -39,10 +41,9 @@ export function PlanTotals({ summary: { sessionCount, totalMinutes, dayCount } }
   );
 }
 
-function SubjectTotalRow({ subject, minutes, maxMinutes }) {
+function SubjectTotalRow({ subject, minutes, maxMinutes, isStacked }) {
   const { formatDuration } = useFormatter();
   const { getSubjectColor } = useTheme();
-  const isCompactLayout = useIsCompactLayout();
   const duration = formatDuration(minutes);
   const barProps = { fraction: minutes / maxMinutes, color: getSubjectColor(subject.colour) };
 
@@ -53,22 +54,32 @@ function SubjectTotalRow({ subject, minutes, maxMinutes }) {
         <AppText variant="bodyStrong" style={styles.fill}>
           {subject.name}
         </AppText>
-        {!isCompactLayout && <ProgressBar {...barProps} style={styles.inlineBar} />}
+        {!isStacked && <ProgressBar {...barProps} style={styles.inlineBar} />}
         <AppText variant="caption" color="textSecondary" style={styles.duration}>
           {duration}
         </AppText>
       </View>
-      {isCompactLayout && <ProgressBar {...barProps} />}
+      {isStacked && <ProgressBar {...barProps} />}
     </View>
   );
 }
 
 /** The time of each subject in a `summarizePlan` result. */
 export function SubjectTotals({ summary: { subjectTotals } }) {
+  const isCompactLayout = useIsCompactLayout();
+  const hasLongName = subjectTotals.some(
+    ({ subject }) => subject.name.length > MAX_INLINE_NAME_LENGTH,
+  );
+
   return (
     <CardList>
       {subjectTotals.map((total) => (
-        <SubjectTotalRow key={total.subject.id} {...total} maxMinutes={subjectTotals[0].minutes} />
+        <SubjectTotalRow
+          key={total.subject.id}
+          {...total}
+          maxMinutes={subjectTotals[0].minutes}
+          isStacked={isCompactLayout || hasLongName}
+        />
       ))}
     </CardList>
   );
