@@ -9,7 +9,7 @@ import { CheckboxMark } from '../ui/SelectionMarks';
 
 const MAX_NAMED_SESSIONS = 3;
 
-/** Points out locked `sessions` that follow their subject's last exam, and offers to remove them. */
+/** Offers to remove locked `sessions` that follow their subject's last exam. */
 export function ObsoleteSessionsOption({ sessions, isChecked, onChange }) {
   const { t } = useTranslation();
   const { formatDate, formatList } = useFormatter();

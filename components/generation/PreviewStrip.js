@@ -7,7 +7,7 @@ import { findById } from '../../utils/records';
 
 const MAX_CELL_COUNT = 30;
 
-/** A plan's `sessions` from first to last in the colours of `subjects`; grey when there are none. */
+/** A plan's `sessions` from first to last in the colours of `subjects`; grey with none. */
 export const PreviewStrip = memo(function PreviewStrip({ sessions = [], subjects }) {
   const { colors, getSubjectColor } = useTheme();
   const getCellColor = (subjectId) => getSubjectColor(findById(subjects, subjectId).colour);

@@ -42,7 +42,7 @@ function ReplacementWarning({ input }) {
   );
 }
 
-/** Asks before a plan is replaced. Once closed, it gives `onGenerate` the options of `replacePlan`. */
+/** Asks before a plan is replaced. `onGenerate` receives the options of `replacePlan`. */
 export function RegenerateSheet({ sheet, onGenerate }) {
   const { t } = useTranslation();
   const [isRemovingObsolete, setIsRemovingObsolete] = useState(false);

@@ -7,7 +7,7 @@ import { createRevisitTracker } from './revisitTracker';
 // Older sessions are ignored, so that an earlier exam season does not count against a subject.
 const HISTORY_DAYS = 84;
 
-/** Returns `{ subject, dayIndex, minutes }` for the recent and upcoming sessions, in start order. */
+/** Returns `{ subject, dayIndex, minutes }` for recent and upcoming sessions, in start order. */
 function listCountedSessions(receivedSessions, subjects, { getDayIndex }) {
   const subjectsById = indexById(subjects);
   const countedSessions = receivedSessions.filter(

@@ -16,7 +16,7 @@ function sumMinutesByExam(sessions, exams) {
 
 /**
  * Among the `exams` to which `plans.examFocus` gives less than half the new minutes that
- * `plans.balanced` does, returns the worst as `{ exam, examFocusMinutes, balancedMinutes }`, or null.
+ * `plans.balanced` does, returns the worst, `{ exam, examFocusMinutes, balancedMinutes }`, or null.
  */
 export function findWorstShortfall(plans, exams) {
   const examFocusMinutesByExam = sumMinutesByExam(plans.examFocus.newSessions, exams);

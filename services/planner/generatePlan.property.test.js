@@ -15,7 +15,7 @@ function getHours(input, date) {
   return input.availabilityOverrides.find((override) => containsDate(override, date)) ?? usualHours;
 }
 
-/** Returns the wall-clock minutes between two `{ date, startTime, minutes }`; negative on overlap. */
+/** Returns wall-clock minutes between two `{ date, startTime, minutes }`; negative on overlap. */
 function getGapMinutes(first, second) {
   const getStart = ({ date, startTime }) => Date.parse(`${date}T${startTime}Z`) / MS_PER_MINUTE;
   const offset = getStart(second) - getStart(first);

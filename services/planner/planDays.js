@@ -73,7 +73,7 @@ function createSubtractor(busyIntervals) {
  * Returns every day from `startDate` to `endDate`, with intervals in timeline minutes.
  *
  * - `availableIntervals`: its slots, less elapsed time and exams.
- * - `freeIntervals`, `remainingMinutes`: what `retainedSessions` leave of those and of `maxDailyMin`.
+ * - `freeIntervals`, `remainingMinutes`: what `retainedSessions` leave of those and `maxDailyMin`.
  */
 export function listPlanDays(input, { timeline, retainedSessions, startDate, endDate }) {
   const getHours = createHoursLookup(input);
