@@ -1,5 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +22,12 @@ import { WeeklyTotalBadge } from './WeeklyTotalBadge';
 
 // The header, the controls and the footer, plus enough to show the heading beneath the grid.
 const RESERVED_HEIGHT = 385;
+
+// Renders `children` after the first frame, so that the screen opens with only its visible part.
+function DeferredContent({ children }) {
+  const isReady = useDeferredValue(true, false);
+  return isReady ? children : null;
+}
 
 // A component of its own, so that the first change to the form does not re-render the screen.
 function SaveButton() {
@@ -74,11 +80,13 @@ export function AvailabilityEditor() {
           onPress={() => scrollToOffset(dateSectionsOffsetRef.current)}
         />
       </SectionHeader>
-      <PlanSettingsCard />
-      <View onLayout={trackDateSectionsOffset} style={styles.dateSections}>
-        <ExceptionSection />
-        <OverrideSection />
-      </View>
+      <DeferredContent>
+        <PlanSettingsCard />
+        <View onLayout={trackDateSectionsOffset} style={styles.dateSections}>
+          <ExceptionSection />
+          <OverrideSection />
+        </View>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -24,5 +24,5 @@ export function WeeklyTotalBadge() {
 
 const styles = StyleSheet.create({
   // With large text the badge wraps, which leaves the screen's title its room.
-  badge: { maxWidth: '40%' },
+  badge: { maxWidth: '45%' },
 });
