@@ -1,0 +1,61 @@
+import { memo, useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { MOTION_DURATION_MS } from '../../../theme/tokens';
+import { playSelectionHaptic } from '../../ui/haptics';
+import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
+import { SubjectListHeader } from './SubjectListHeader';
+import { SubjectRow } from './SubjectRow';
+import { useDropHandlers } from './useDropHandlers';
+import { useExamSummaries } from './useExamSummaries';
+import { useSubjectMove } from './useSubjectMove';
+
+// The library's default is translucent, which mixes the dragged row's text with the row beneath.
+const DRAGGED_CELL_STYLE = { opacity: 1 };
+
+function handleIndexChange() {
+  'worklet';
+  scheduleOnRN(playSelectionHaptic);
+}
+
+export const ReorderableSubjectList = memo(function ReorderableSubjectList({
+  onHandlePress,
+  onPriorityPress,
+}) {
+  const subjects = useAppStore((state) => state.subjects);
+  const getExamSummary = useExamSummaries();
+  const listPanGesture = useMemo(() => Gesture.Pan(), []);
+  const moveSubject = useSubjectMove();
+  const dropHandlers = useDropHandlers(subjects, moveSubject);
+
+  function renderSubject({ item: subject }) {
+    return (
+      <SubjectRow
+        subject={subject}
+        subjectCount={subjects.length}
+        examSummary={getExamSummary(subject.id)}
+        listPanGesture={listPanGesture}
+        onMove={moveSubject}
+        onHandlePress={onHandlePress}
+        onPriorityPress={onPriorityPress}
+      />
+    );
+  }
+
+  return (
+    <ReorderableList
+      data={subjects}
+      renderItem={renderSubject}
+      ListHeaderComponent={<SubjectListHeader canReorder={subjects.length > 1} />}
+      contentContainerStyle={SCREEN_CONTENT_PADDING}
+      panGesture={listPanGesture}
+      animationDuration={MOTION_DURATION_MS}
+      cellAnimations={DRAGGED_CELL_STYLE}
+      onIndexChange={handleIndexChange}
+      {...dropHandlers}
+    />
+  );
+});
