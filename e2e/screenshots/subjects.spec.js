@@ -119,7 +119,7 @@ test('an existing subject', async ({ page }) => {
   await pickDate(page, 'Until', 'Thursday 20 May');
   await page.setViewportSize({ width: 320, height: 640 });
   await tapButton(page, 'Save subject');
-  await expect(page.getByText(/^Pick a date on or before/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/or earlier$/)).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'subject-editor-window-error');
 
   await tapButton(page, 'Delete subject');

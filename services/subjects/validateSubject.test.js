@@ -57,13 +57,13 @@ describe('the study window', () => {
 
   it.each(['windowStart', 'windowEnd'])('cannot have its %s after the last exam', (field) => {
     expect(getErrors({ [field]: '2027-04-28' }, { subjectExams })).toEqual({
-      [field]: 'Pick a date on or before the last exam, 27 Apr',
+      [field]: 'Pick 27 Apr (the last exam) or earlier',
     });
   });
 
   it('cannot start after its end', () => {
     expect(getErrors({ windowStart: '2027-04-21', windowEnd: '2027-04-20' })).toEqual({
-      windowStart: 'Pick a date on or before the end, 20 Apr',
+      windowStart: 'Pick 20 Apr (the end date) or earlier',
     });
   });
 

@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +7,7 @@ import { useSheet } from '../../../hooks/useSheet';
 import { upsertRecord } from '../../../utils/records';
 import { Button } from '../../ui/Button';
 import { DiscardSheet } from '../../ui/DiscardSheet';
-import { IconButton } from '../../ui/IconButton';
-import { StackHeader } from '../../ui/ScreenHeader';
+import { EditorHeader } from '../form/EditorHeader';
 import { FormScreen } from '../form/FormScreen';
 import { useLimitCheck } from '../form/useLimitCheck';
 import { DeleteSubjectSheet } from './DeleteSubjectSheet';
@@ -46,17 +44,12 @@ export function SubjectEditor() {
     });
   }
 
-  const header = defaultValues.isNew ? (
-    <StackHeader title={t('subjects.editor.newTitle')} />
-  ) : (
-    <StackHeader title={t('subjects.editor.editTitle')}>
-      <IconButton
-        icon={Trash2}
-        color="danger"
-        label={t('subjects.deletion.action')}
-        onPress={deleteSheet.open}
-      />
-    </StackHeader>
+  const header = (
+    <EditorHeader
+      title={t(defaultValues.isNew ? 'subjects.editor.newTitle' : 'subjects.editor.editTitle')}
+      deleteLabel={t('subjects.deletion.action')}
+      onDelete={defaultValues.isNew ? null : deleteSheet.open}
+    />
   );
 
   return (

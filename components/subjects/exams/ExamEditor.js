@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,10 +8,9 @@ import { parseExamFormValues } from '../../../services/exams/examForm';
 import { upsertRecord } from '../../../utils/records';
 import { Button } from '../../ui/Button';
 import { DiscardSheet } from '../../ui/DiscardSheet';
-import { IconButton } from '../../ui/IconButton';
-import { StackHeader } from '../../ui/ScreenHeader';
 import { TextButton } from '../../ui/TextButton';
 import { useSubjectExams } from '../editor/useSubjectExams';
+import { EditorHeader } from '../form/EditorHeader';
 import { FormScreen } from '../form/FormScreen';
 import { useLimitCheck } from '../form/useLimitCheck';
 import { DeleteExamSheet } from './DeleteExamSheet';
@@ -48,17 +46,12 @@ export function ExamEditor({ exam, isNew, onAddAnother }) {
     onAddAnother(validExam);
   });
 
-  const header = isNew ? (
-    <StackHeader title={t('exams.editor.newTitle')} />
-  ) : (
-    <StackHeader title={t('exams.editor.editTitle')}>
-      <IconButton
-        icon={Trash2}
-        color="danger"
-        label={t('exams.deletion.action')}
-        onPress={deleteSheet.open}
-      />
-    </StackHeader>
+  const header = (
+    <EditorHeader
+      title={t(isNew ? 'exams.editor.newTitle' : 'exams.editor.editTitle')}
+      deleteLabel={t('exams.deletion.action')}
+      onDelete={isNew ? null : deleteSheet.open}
+    />
   );
 
   const footer = (

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useToday } from '../../../hooks/useNow';
 import { SPACING } from '../../../theme/tokens';
 import { splitDateString } from '../../../utils/dates';
@@ -37,6 +38,7 @@ function DateTile({ date }) {
  */
 export function ExamRow({ exam, extraLabels = [], onPress, children }) {
   const { formatDetails, formatDuration, formatLongDate, formatTime } = useFormatter();
+  const isCompactLayout = useIsCompactLayout();
   const details = formatDetails([
     exam.startTime && formatTime(exam.startTime),
     exam.durationMin && formatDuration(exam.durationMin),
@@ -56,7 +58,7 @@ export function ExamRow({ exam, extraLabels = [], onPress, children }) {
         )}
         {children}
       </View>
-      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+      {!isCompactLayout && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
     </Touchable>
   );
 }

@@ -5,8 +5,8 @@ import { pickDate, pressButton } from '../../userActions';
 import { addExam, renderMathsEditor, renderNewSubject } from './subjectActions';
 
 const RESET_MESSAGE = /The study end date was after the last exam, so it now follows the last exam/;
-const LATE_END_ERROR = 'Pick a date on or before the last exam, 27 Apr';
-const LATE_START_ERROR = 'Pick a date on or before the end, 25 Apr';
+const LATE_END_ERROR = 'Pick 27 Apr (the last exam) or earlier';
+const LATE_START_ERROR = 'Pick 25 Apr (the end date) or earlier';
 
 function renderWindowUntil25April() {
   return renderMathsEditor({ subjects: [buildSubject({ windowEnd: '2027-04-25' })] });
