@@ -17,7 +17,7 @@ import { ExceptionSection } from './ExceptionSection';
 import { OverrideSection } from './OverrideSection';
 import { PlanSettingsCard } from './PlanSettingsCard';
 import { useScrollToOffset } from './useScrollToOffset';
-import { WeekEditor } from './WeekEditor';
+import { WeekField } from './WeekField';
 import { WeeklyTotalBadge } from './WeeklyTotalBadge';
 
 // The header, the controls and the footer, plus enough to show the heading beneath the grid.
@@ -72,7 +72,7 @@ export function AvailabilityEditor() {
       }
       footer={<SaveButton />}
     >
-      <WeekEditor reservedHeight={RESERVED_HEIGHT} />
+      <WeekField reservedHeight={RESERVED_HEIGHT} />
       <SectionHeader title={t('availability.settings.title')}>
         <TextButton
           icon={ArrowDown}

@@ -15,7 +15,7 @@ import { DailyMaximumStepper } from './DailyMaximumStepper';
 import { OverrideDateFields } from './OverrideDateFields';
 import { useEdgeOnlyBackSwipe } from './useEdgeOnlyBackSwipe';
 import { useScrollToOffset } from './useScrollToOffset';
-import { WeekEditor } from './WeekEditor';
+import { WeekField } from './WeekField';
 import { WeeklyTotalBadge } from './WeeklyTotalBadge';
 
 // The header, the dates, the daily maximum, the controls and the footer.
@@ -71,7 +71,7 @@ export function OverrideEditor({ overrideId }) {
       >
         <OverrideDateFields overrides={draft.overrides} />
         <DailyMaximumStepper />
-        <WeekEditor reservedHeight={RESERVED_HEIGHT} />
+        <WeekField reservedHeight={RESERVED_HEIGHT} />
         <DiscardSheet sheet={discardSheet} />
       </Screen>
     </FormProvider>
