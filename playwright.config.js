@@ -37,6 +37,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/journeys' },
+    { name: 'timings', testDir: 'e2e/timings' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -1,4 +1,8 @@
-import { FORMAT_VERSION_ENTRY, toStorageEntries } from '../../services/storage/storageKeys';
+import {
+  FORMAT_VERSION_ENTRY,
+  getCollectionKey,
+  toStorageEntries,
+} from '../../services/storage/storageKeys';
 import { NOW, buildAppData } from '../../test/builders';
 
 /** Runs in the page before each load. It seeds once, so that a reload finds what the app saved. */
@@ -25,4 +29,12 @@ export async function openApp(
   await page.addInitScript(seedLocalStorage, storageEntries);
   await page.goto(path);
   await page.getByRole('heading').first().waitFor();
+}
+
+export async function readStored(page, collectionName) {
+  const json = await page.evaluate(
+    (key) => localStorage.getItem(key),
+    getCollectionKey(collectionName),
+  );
+  return JSON.parse(json);
 }

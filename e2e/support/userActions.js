@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** Returns the visible control with `role` and the accessible `name`, a whole string or a RegExp. */
 export function getControl(scope, role, name) {
   return scope.getByRole(role, { name, exact: true });
@@ -21,4 +23,16 @@ export async function chooseFile(page, name, text) {
   await tapButton(page, 'Choose from disk');
   const fileChooser = await fileChooserPromise;
   await fileChooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
+export function waitForSheetsToClose(page) {
+  return expect(page.locator('[aria-modal]')).toHaveCount(0);
+}
+
+/** Opens the date field named `label`, pages on `monthCount` months and taps `dayName`. */
+export async function pickDate(page, label, dayName, { monthCount = 0 } = {}) {
+  await tapButton(page, new RegExp(`^${label}, `));
+  for (let index = 0; index < monthCount; index += 1) await tapButton(page, 'Next month');
+  await tapButton(page, dayName);
+  await waitForSheetsToClose(page);
 }
