@@ -3,7 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { decodeText } from '../utils/decodeText';
 import { isShareUrl } from '../utils/handOverUrls';
 import { EXPORT_DIRECTORY_NAME, prepareExportFile, shareFile } from './exportedFiles';
 
@@ -25,8 +24,7 @@ function listCacheDirectories() {
 }
 
 function toReadableFile(file, name) {
-  // Unless the file is UTF-8, `file.text()` loses its accents on Android and can throw on iOS.
-  return { name, size: file.size, readText: async () => decodeText(await file.bytes()) };
+  return { name, size: file.size, readText: () => file.text() };
 }
 
 export const files = {

@@ -1,4 +1,3 @@
-import { decodeText } from '../../utils/decodeText';
 import { createSampleTimetable } from '../sampleData/createSampleTimetable';
 import { createDomElement, showChoiceDialog } from './showChoiceDialog';
 
@@ -17,10 +16,6 @@ function createSampleFile() {
   return new File([createSampleTimetable(new Date())], 'sample-timetable.ics');
 }
 
-async function readText(file) {
-  return decodeText(new Uint8Array(await file.arrayBuffer()));
-}
-
 // A browser receives no hand-over, so there is no `openHandOver`.
 export const browserFiles = {
   async pickFile() {
@@ -31,7 +26,7 @@ export const browserFiles = {
         { label: 'Use a sample timetable', getResult: createSampleFile },
       ],
     });
-    return file && { name: file.name, size: file.size, readText: () => readText(file) };
+    return file && { name: file.name, size: file.size, readText: () => file.text() };
   },
 
   async shareText({ fileName, text }) {

@@ -14,7 +14,8 @@ function observePaint(xpath) {
   const isMatched = () => document.evaluate(`boolean(${xpath})`, document).booleanValue;
 
   addEventListener('touchend', (event) => (window.inputTime = event.timeStamp), { capture: true });
-  window.paintTime = new Promise((resolve) => {
+  window.paintTime = new Promise((resolve, reject) => {
+    setTimeout(() => reject(new Error(`Timed out waiting for xpath ${xpath}`)), 20_000);
     function checkFrame() {
       if (isMatched()) setTimeout(() => resolve(performance.now()));
       else requestAnimationFrame(checkFrame);

@@ -43,6 +43,7 @@ function describeWarnings(row, { t, formatter }) {
     row.status === 'duplicate' && describeDuplicate(row, { t, formatter }),
     row.isRepeating && t('import.row.oneDateOnly'),
     row.isYearAssumed && t('import.row.yearAssumed', { year: splitDateString(row.date).year }),
+    row.isDateInherited && t('import.row.dateInherited'),
     row.unresolvedTimeZone &&
       t('import.row.unknownTimeZone', { name: truncateQuotedText(row.unresolvedTimeZone) }),
     ...row.unreadValues.map(({ field, text }) =>

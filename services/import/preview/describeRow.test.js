@@ -30,6 +30,7 @@ it('lists the old and new values of a changed exam', () => {
 
 it.each([
   [{ isYearAssumed: true }, '2027 is assumed'],
+  [{ isDateInherited: true }, 'the row above'],
   [{ isRepeating: true }, 'Only this date'],
   [{ unresolvedTimeZone: 'Campus Time' }, 'time zone “Campus Time”'],
   [{ unreadValues: [{ field: 'startTime', text: 'TBC' }] }, 'the time “TBC”'],
