@@ -46,7 +46,7 @@ const PLANNED_STEPS = [
     'List',
     `//body[.${matchText('Earlier days')}][.${matchText('Tomorrow')}]`,
   ],
-  ['Open Regenerate', 'button', 'Regenerate', matchText('Regenerate your plan?')],
+  ['Open Regenerate', 'button', 'Regenerate', matchText('Regenerate plan?')],
   ['Regenerate, to the summary', 'button', 'Regenerate plan', matchText('Your plan is ready')],
   CLOSE_SHEET_STEP,
   ['Open Share or print', 'button', 'Share', matchText('Share or print')],
@@ -101,12 +101,12 @@ async function measureImport(page, { timetableText }) {
   await throttleCpu(page);
   await tapButton(page, 'Import exams');
   const chooseTimetable = () => chooseFile(page, 'exams.ics', timetableText);
+  const readMs = await measureFileRead(page, chooseTimetable, '//*[@role="checkbox"]');
+  // A long timetable starts with nothing ticked.
+  if (await getControl(page, 'button', 'Select all').isVisible())
+    await tapButton(page, 'Select all');
   return {
-    'Read a timetable, to the preview': await measureFileRead(
-      page,
-      chooseTimetable,
-      '//*[@role="checkbox"]',
-    ),
+    'Read a timetable, to the preview': readMs,
     ...(await measureSteps(page, [
       ['Import selected', 'button', 'Import selected', matchText('Priority order')],
       ['Open the subject editor', 'button', /^Applied Physics, \d/, matchText('Edit subject')],
