@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { TimeField } from '../components/ui/TimeField';
-import { renderApp } from '../test/renderApp';
+import { renderScreen } from '../test/renderApp';
 import { pressButton } from '../test/userActions';
 import { toWallClock } from '../utils/times';
 import { TimePicker } from './TimePicker';
@@ -31,7 +31,7 @@ const nativePicker = Platform.select({
 async function openPicker() {
   const onChange = jest.fn();
   const FieldScreen = () => <TimeField label="Start" value="09:15" onChange={onChange} />;
-  await renderApp({ TimePicker, path: '/field', routeOverrides: { field: FieldScreen } });
+  await renderScreen(FieldScreen, { TimePicker });
   await pressButton('Start, 09:15');
   return onChange;
 }

@@ -22,16 +22,20 @@ export function advanceTime(ms) {
 }
 
 /**
- * Launches the whole app at `path` with the fake clock at `now`. `routeOverrides` replace route
- * modules; other options go to `createTestServices`.
+ * Launches the whole app at `path` with the fake clock at `now`. Other options
+ * go to `createTestServices`.
  */
-export async function renderApp({ path = '/', now = NOW, routeOverrides, ...serviceOptions } = {}) {
+export async function renderApp({
+  path = '/',
+  now = NOW,
+  routes = './app',
+  ...serviceOptions
+} = {}) {
   jest.useFakeTimers({ now });
   const services = createTestServices({ TimePicker: GridTimePicker, ...serviceOptions });
   const store = createAppStore(services);
   openStores.add(store);
 
-  const routes = routeOverrides ? { appDir: './app', overrides: routeOverrides } : './app';
   const { getPathname } = renderRouter(routes, {
     initialUrl: path,
     wrapper: ({ children }) => (
@@ -54,4 +58,11 @@ export async function renderApp({ path = '/', now = NOW, routeOverrides, ...serv
       return renderApp({ ...services, now: new Date(), ...options });
     },
   };
+}
+
+/** Launches the app with `ScreenComponent` as its only screen. */
+export function renderScreen(ScreenComponent, options) {
+  const { default: RootLayout, ErrorBoundary } = require('../app/_layout');
+  const routes = { _layout: { default: RootLayout, ErrorBoundary }, index: ScreenComponent };
+  return renderApp({ routes, ...options });
 }

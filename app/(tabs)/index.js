@@ -1,21 +1,19 @@
-import { memo } from 'react';
-
 import { PlanSetup } from '../../components/generation/PlanSetup';
 import { PlanSummarySheet } from '../../components/generation/PlanSummarySheet';
 import { RegenerateSheet } from '../../components/generation/RegenerateSheet';
 import { PlanView } from '../../components/plan/PlanView';
+import { SessionSheet } from '../../components/sessions/SessionSheet';
+import { useSessionEditor } from '../../components/sessions/useSessionEditor';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSheet } from '../../hooks/useSheet';
 import { hasPlan } from '../../services/planner/planStatus';
-
-// Opening or closing a sheet re-renders this screen, and must not re-render the plan beneath.
-const MemoizedPlanView = memo(PlanView);
 
 export default function PlanScreen() {
   const isPlanned = useAppStore(hasPlan);
   const replacePlan = useAppStore((state) => state.replacePlan);
   const regenerateSheet = useSheet();
   const summarySheet = useSheet();
+  const { sessionSheet, addSession } = useSessionEditor();
 
   function generateAndSummarize(options) {
     summarySheet.open({ plan: replacePlan(options), isRegeneration: isPlanned });
@@ -24,10 +22,15 @@ export default function PlanScreen() {
   return (
     <>
       {isPlanned ? (
-        <MemoizedPlanView onRegenerate={regenerateSheet.open} />
+        <PlanView
+          onRegenerate={regenerateSheet.open}
+          onAddSession={addSession}
+          onEditSession={sessionSheet.open}
+        />
       ) : (
         <PlanSetup onGenerate={generateAndSummarize} />
       )}
+      {sessionSheet.isMounted && <SessionSheet sheet={sessionSheet} />}
       {regenerateSheet.isMounted && (
         <RegenerateSheet sheet={regenerateSheet} onGenerate={generateAndSummarize} />
       )}

@@ -1,11 +1,12 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useDeferredValue, useRef } from 'react';
+import { useRef } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsAfterFirstFrame } from '../../hooks/useIsAfterFirstFrame';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { DiscardSheet } from '../ui/DiscardSheet';
@@ -25,8 +26,7 @@ const RESERVED_HEIGHT = 385;
 
 // Renders `children` after the first frame, so that the screen opens with only its visible part.
 function DeferredContent({ children }) {
-  const isReady = useDeferredValue(true, false);
-  return isReady ? children : null;
+  return useIsAfterFirstFrame() ? children : null;
 }
 
 // A component of its own, so that the first change to the form does not re-render the screen.

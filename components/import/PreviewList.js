@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +7,12 @@ import { useAnnouncement } from '../../hooks/useScreenReader';
 import { SPACING } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
-import { SCREEN_CONTENT_PADDING } from '../ui/Screen';
+import { VirtualList } from '../ui/VirtualList';
 import { ExamsHeader } from './ExamsHeader';
 import { PastExamRow, PastExamsToggle } from './PastExams';
 import { PreviewRow } from './PreviewRow';
 import { usePreviewItems } from './usePreviewItems';
 
-// By default FlashList would scroll to keep a visible row in place when the search changes.
-const UNANCHORED_POSITION = { disabled: true };
-
-const getItemType = (item) => item.type;
 const getItemKey = (item) => `${item.type}-${item.rowIndex ?? 0}`;
 
 /** Changed exams, then the other upcoming ones, then past ones. `summary` leads unless filtered. */
@@ -82,19 +77,15 @@ export function PreviewList({
   };
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       renderItem={({ item }) => itemRenderers[item.type](item)}
       keyExtractor={getItemKey}
-      getItemType={getItemType}
       ListHeaderComponent={filter ? null : summary}
       ListEmptyComponent={
         <EmptyState icon={SearchX} title={matchesText} message={t('import.search.noMatches')} />
       }
-      maintainVisibleContentPosition={UNANCHORED_POSITION}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={SCREEN_CONTENT_PADDING}
     />
   );
 }

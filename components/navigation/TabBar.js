@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +24,7 @@ const TABS_BY_ROUTE = {
 // Four labels must share the width. On iOS a long press shows the label in full size.
 const MAX_FONT_SCALE = 1.3;
 
-function TabButton({ routeName, isSelected, onPress }) {
+const TabButton = memo(function TabButton({ routeName, isSelected, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { labelKey, icon } = TABS_BY_ROUTE[routeName];
@@ -37,7 +38,7 @@ function TabButton({ routeName, isSelected, onPress }) {
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onSelect(routeName)}
       style={styles.tab}
     >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
@@ -48,7 +49,7 @@ function TabButton({ routeName, isSelected, onPress }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 /** The `tabBar` of the tab navigator, whose props it takes. */
 export function TabBar({ state, navigation, insets }) {
@@ -65,7 +66,7 @@ export function TabBar({ state, navigation, insets }) {
             key={route.key}
             routeName={route.name}
             isSelected={index === state.index}
-            onPress={() => navigation.navigate(route.name)}
+            onSelect={navigation.navigate}
           />
         ))}
       </View>

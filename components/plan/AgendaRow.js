@@ -1,10 +1,12 @@
+import { memo } from 'react';
+
 import { SessionRow } from '../sessions/SessionRow';
 import { CardSegment } from '../ui/Card';
 import { ExamMarkerRow } from './ExamMarkerRow';
 import { FreeDayRow } from './FreeDayRow';
 
-/** Draws one row item of `buildAgendaItems`. */
-export function AgendaRow({ item, onEditSession }) {
+/** Draws one row of `buildAgendaItems`, whose fields it takes as props. */
+export const AgendaRow = memo(function AgendaRow({ onEditSession, ...item }) {
   return (
     <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
       {item.type === 'session' && <SessionRow session={item.record} onEdit={onEditSession} />}
@@ -12,4 +14,4 @@ export function AgendaRow({ item, onEditSession }) {
       {item.type === 'freeDay' && <FreeDayRow date={item.date} hasExam={item.hasExam} />}
     </CardSegment>
   );
-}
+});

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
@@ -21,8 +22,8 @@ function describeDay(
   });
 }
 
-/** A day's name and totals. With `onAddSession` it also has an add button. */
-export function DayHeader({ date, summary, onAddSession, style }) {
+/** A day's name and its `summarizeDay` totals. With `onAddSession` it also has an add button. */
+export const DayHeader = memo(function DayHeader({ date, onAddSession, style, ...summary }) {
   const { t } = useTranslation();
   const { formatRelativeDate, formatDuration } = useFormatter();
 
@@ -42,4 +43,4 @@ export function DayHeader({ date, summary, onAddSession, style }) {
       )}
     </SectionHeader>
   );
-}
+});

@@ -1,15 +1,13 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
 import { describeExamTime, doesTitleNameSubject } from '../../services/exams/examText';
 import { Badge } from '../ui/Badge';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { ExamFlag } from './ExamFlag';
 
 /** An exam as a fixed marker among the day's sessions. */
 export const ExamMarkerRow = memo(function ExamMarkerRow({ exam }) {
@@ -29,24 +27,9 @@ export const ExamMarkerRow = memo(function ExamMarkerRow({ exam }) {
         describeExamTime(exam, formatter),
         exam.location,
       ])}
-      leading={
-        <View style={[styles.flagTile, { borderColor: subjectColor }]}>
-          <Icon icon={Flag} color={subjectColor} size={18} />
-        </View>
-      }
+      leading={<ExamFlag color={subjectColor} />}
       status={<Badge label={t('plan.exam')} fillColor={subjectColor} />}
       style={{ backgroundColor: getSubjectTint(subject.colour) }}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  flagTile: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 12,
-    borderWidth: 2,
-  },
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -14,11 +14,12 @@ import { TextButton } from '../ui/TextButton';
 import { AgendaRow } from './AgendaRow';
 import { DayHeader } from './DayHeader';
 import { PlanDay } from './PlanDay';
+import { PlanNotices } from './PlanNotices';
 import { SeasonFinishedCard } from './SeasonFinishedCard';
 
 /** The month view, with the chosen day beneath it. */
-export function PlanCalendar({
-  notices,
+export const PlanCalendar = memo(function PlanCalendar({
+  onRegenerate,
   selectedDate,
   visibleDate,
   onSelectDate,
@@ -45,7 +46,7 @@ export function PlanCalendar({
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {notices}
+      <PlanNotices onRegenerate={onRegenerate} />
       <MonthCalendar
         visibleDate={visibleDate}
         onVisibleDateChange={onVisibleDateChange}
@@ -63,16 +64,16 @@ export function PlanCalendar({
           )
         }
       />
-      <DayHeader date={selectedDate} summary={dayHeader.summary} onAddSession={onAddSession} />
+      <DayHeader date={selectedDate} {...dayHeader.summary} onAddSession={onAddSession} />
       <View>
-        {dayRows.map((item) => (
-          <AgendaRow key={item.key} item={item} onEditSession={onEditSession} />
+        {dayRows.map(({ key, ...item }) => (
+          <AgendaRow key={key} {...item} onEditSession={onEditSession} />
         ))}
       </View>
       <SeasonFinishedCard />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, ...SCREEN_CONTENT_PADDING },

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,11 +16,12 @@ import { SPACING } from '../../theme/tokens';
 import { TextButton } from '../ui/TextButton';
 import { AgendaList } from './AgendaList';
 import { AgendaRow } from './AgendaRow';
+import { PlanNotices } from './PlanNotices';
 import { SeasonFinishedCard } from './SeasonFinishedCard';
 import { UpNextCard } from './UpNextCard';
 
 /** Sessions and exams by date: from today onward, or the earlier days, most recent first. */
-export function PlanList({ notices, onAddSession, onEditSession }) {
+export const PlanList = memo(function PlanList({ onRegenerate, onAddSession, onEditSession }) {
   const { t } = useTranslation();
   const today = useToday();
   const sessions = useAppStore((state) => state.sessions);
@@ -37,13 +38,13 @@ export function PlanList({ notices, onAddSession, onEditSession }) {
   }, [isShowingEarlier, records, sessions, exams, today]);
 
   const renderRow = useCallback(
-    (item) => <AgendaRow item={item} onEditSession={onEditSession} />,
+    ({ key, ...item }) => <AgendaRow {...item} onEditSession={onEditSession} />,
     [onEditSession],
   );
 
   const header = (
     <View style={styles.header}>
-      {notices}
+      <PlanNotices onRegenerate={onRegenerate} />
       {!isShowingEarlier && <SeasonFinishedCard />}
       {!isShowingEarlier && <UpNextCard />}
       <View style={styles.actions}>
@@ -65,7 +66,7 @@ export function PlanList({ notices, onAddSession, onEditSession }) {
   );
 
   return <AgendaList items={items} header={header} renderRow={renderRow} />;
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },

@@ -15,8 +15,8 @@ import {
   findTargetExam,
   getSessionPosition,
 } from '../../services/sessions/sessionQueries';
+import { findLinkedSession } from '../../services/timer/sessionCompletion';
 import { SPACING } from '../../theme/tokens';
-import { findById } from '../../utils/records';
 import { toWallClock } from '../../utils/times';
 import { SubjectDot } from '../subjects/SubjectDot';
 import { AppText } from '../ui/AppText';
@@ -34,7 +34,7 @@ export function UpNextCard() {
   const exams = useAppStore((state) => state.exams);
   const timer = useAppStore((state) => state.timer);
   const startTimer = useAppStore((state) => state.startTimer);
-  const timedSession = timer && findById(sessions, timer.sessionId);
+  const timedSession = timer && findLinkedSession(timer, sessions);
   const session = timedSession ?? findNextSession(sessions, wallClock);
   const subject = useSubject(session?.subjectId);
   if (!subject) return null;

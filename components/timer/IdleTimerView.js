@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { listSubjectProgress } from '../../services/timer/listSubjectProgress';
 import { SPACING } from '../../theme/tokens';
-import { SCREEN_CONTENT_PADDING, Screen } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
+import { VirtualList } from '../ui/VirtualList';
 import { HistoryFullNotice } from './history/HistoryFullNotice';
 import { ProgressHeader } from './ProgressHeader';
 import { RecentStudyCard } from './RecentStudyCard';
@@ -40,7 +40,7 @@ export function IdleTimerView({ stopSummary, onDismissSummary }) {
 
   return (
     <Screen isTab isScrollable={false} header={<TabHeader title={t('tabs.timer')} />}>
-      <FlashList
+      <VirtualList
         data={progressRows}
         keyExtractor={(progress) => progress.subject.id}
         renderItem={({ item, index }) => (
@@ -51,9 +51,6 @@ export function IdleTimerView({ stopSummary, onDismissSummary }) {
           />
         )}
         ListHeaderComponent={listHeader}
-        // By default the list scrolls to follow its first row when the subjects are reordered.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={SCREEN_CONTENT_PADDING}
       />
     </Screen>
   );

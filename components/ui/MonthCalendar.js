@@ -7,6 +7,7 @@ import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
 import { WEEKDAYS, addMonthsToDate, getMonthStart, listWeekdaysFrom } from '../../utils/dates';
 import { AppText } from './AppText';
@@ -52,9 +53,15 @@ export function MonthCalendar({
 }) {
   const { t } = useTranslation();
   const { locale, formatMonthAndYear } = useFormatter();
+  const { screenReader } = useServices();
   const monthStart = getMonthStart(visibleDate);
-  const changeMonth = (delta) => onVisibleDateChange(addMonthsToDate(monthStart, delta));
   const handleDayPress = useCallback((day) => onSelect(day.dateString), [onSelect]);
+
+  function changeMonth(delta) {
+    const nextMonthStart = addMonthsToDate(monthStart, delta);
+    onVisibleDateChange(nextMonthStart);
+    screenReader.announce(formatMonthAndYear(nextMonthStart));
+  }
 
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
@@ -88,7 +95,9 @@ export function MonthCalendar({
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false}>
           <Calendar
-            initialDate={monthStart}
+            // Changing `initialDate` instead would render each month twice.
+            key={monthStart}
+            current={monthStart}
             // The library counts Sunday as 0.
             firstDay={locale.firstWeekday % WEEKDAYS.length}
             theme={LIBRARY_THEME}

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useIsRouteOpening } from '../../hooks/useIsRouteOpening';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { Toast } from './Toast';
@@ -39,6 +40,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
+  const content = useIsRouteOpening() ? null : children;
 
   return (
     // Edge-to-edge Android does not resize for the keyboard either. The keyboard covers the inset.
@@ -58,10 +60,10 @@ export function Screen({
             contentContainerStyle={styles.content}
             {...scrollViewProps}
           >
-            {children}
+            {content}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>{content}</View>
         )}
         <FocusedContent>
           <Toast />

@@ -5,10 +5,9 @@ import {
   Platform,
   Pressable,
   StyleSheet,
-  View,
   useWindowDimensions,
 } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -19,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
+import { SheetHandle } from './SheetHandle';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -56,14 +56,11 @@ export function SheetModal({ sheet, label, onShow, onRequestClose, children }) {
   const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      // `onRequestClose` may keep the sheet open, so the panel always starts back.
-      offset.set(withTiming(0, EXIT_TIMING));
-      if (event.translationY > DISMISS_DRAG_DISTANCE) onRequestClose();
-    });
+  function handleRelease(distance) {
+    // `onRequestClose` may keep the sheet open, so the panel always starts back.
+    offset.set(withTiming(0, EXIT_TIMING));
+    if (distance > DISMISS_DRAG_DISTANCE) onRequestClose();
+  }
 
   return (
     <Modal
@@ -102,11 +99,7 @@ export function SheetModal({ sheet, label, onShow, onRequestClose, children }) {
               panelStyle,
             ]}
           >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.handleArea}>
-                <View style={styles.handle} />
-              </View>
-            </GestureDetector>
+            <SheetHandle onDrag={(distance) => offset.set(distance)} onRelease={handleRelease} />
             {children}
           </Animated.View>
         </KeyboardAvoidingView>
@@ -130,6 +123,4 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: SPACING.md },
-  handle: { width: 40, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.borderStrong },
 }));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { renderApp } from '../../test/renderApp';
+import { renderScreen } from '../../test/renderApp';
 import { pickDate, pickTime, pressButton, requestSheetClose } from '../../test/userActions';
 import { DateField } from './DateField';
 import { TimeField } from './TimeField';
@@ -11,7 +11,7 @@ function renderField(FieldComponent, props) {
     const [value, setValue] = useState(null);
     return <FieldComponent label="Start" value={value} onChange={setValue} {...props} />;
   }
-  return renderApp({ path: '/field', routeOverrides: { field: FieldScreen } });
+  return renderScreen(FieldScreen);
 }
 
 it('picks a date in a later month', async () => {

@@ -59,7 +59,7 @@ test('no file', async ({ page }) => {
 
 test('loading', async ({ page }) => {
   await page.addInitScript(() => {
-    File.prototype.arrayBuffer = () => new Promise(() => {});
+    File.prototype.text = () => new Promise(() => {});
   });
   await openFile(page, 'exams.ics', '');
   await captureWhenVisible(page, 'Reading your timetable…', 'import-loading');

@@ -1,4 +1,4 @@
-const CPU_SLOWDOWN = 4;
+const CPU_SLOWDOWN = Number(process.env.CPU_SLOWDOWN ?? 4);
 const IDLE_DELAY_MS = 700;
 
 export async function throttleCpu(page) {
@@ -7,25 +7,49 @@ export async function throttleCpu(page) {
 }
 
 /**
- * Runs in the page. Sets `window.paintTime` to a promise for the time at which the first frame that
- * matches `xpath` has been drawn, and `window.inputTime` to that of the latest touch or file read.
+ * Runs in the page. `window.response` resolves to the milliseconds from `startTime`, a touch or a
+ * file read to the first frame that changes the page, and to the first that matches `xpath`.
  */
-function observePaint(xpath) {
-  const isMatched = () => document.evaluate(`boolean(${xpath})`, document).booleanValue;
+function observeResponse({ xpath, startTime = null }) {
+  const TIMEOUT_MS = 20_000;
+  window.inputTime = startTime;
+  let hasChanged = false;
 
-  addEventListener('touchend', (event) => (window.inputTime = event.timeStamp), { capture: true });
-  window.paintTime = new Promise((resolve, reject) => {
-    setTimeout(() => reject(new Error(`Timed out waiting for xpath ${xpath}`)), 20_000);
-    function checkFrame() {
-      if (isMatched()) setTimeout(() => resolve(performance.now()));
-      else requestAnimationFrame(checkFrame);
-    }
-    requestAnimationFrame(checkFrame);
+  function measureUntilDrawn(isReady) {
+    return new Promise((resolve, reject) => {
+      setTimeout(() => reject(new Error(`Timed out waiting for xpath ${xpath}`)), TIMEOUT_MS);
+      // A task posted from a frame's callback runs once that frame has been painted.
+      const stopClock = () => resolve(performance.now() - window.inputTime);
+      requestAnimationFrame(function checkFrame() {
+        if (isReady()) scheduler.postTask(stopClock, { priority: 'user-blocking' });
+        else requestAnimationFrame(checkFrame);
+      });
+    });
+  }
+
+  // A pressed state changes only styles, so it does not count as a response.
+  const changeObserver = new MutationObserver(() => {
+    hasChanged = window.inputTime !== null;
+    if (hasChanged) changeObserver.disconnect();
   });
+  changeObserver.observe(document, {
+    subtree: true,
+    childList: true,
+    characterData: true,
+    attributeFilter: ['aria-checked', 'aria-selected'],
+  });
+  addEventListener('touchend', (event) => (window.inputTime = event.timeStamp), {
+    capture: true,
+    once: true,
+  });
+
+  const isComplete = () => document.evaluate(`boolean(${xpath})`, document).booleanValue;
+  window.response = Promise.all([() => hasChanged, isComplete].map(measureUntilDrawn));
 }
 
-function readResponseMs(page) {
-  return page.evaluate(async () => (await window.paintTime) - window.inputTime);
+async function readResponseMs(page) {
+  const [answerMs, completeMs] = (await page.evaluate(() => window.response)).map(Math.round);
+  return { answerMs, completeMs };
 }
 
 export const matchText = (text) => `//*[starts-with(text(), "${text}")]`;
@@ -39,16 +63,16 @@ export async function measureTap(page, locator, xpath) {
   if ((await page.locator(xpath).count()) > 0)
     throw new Error(`xpath matches before the tap: ${xpath}`);
 
-  await page.evaluate(observePaint, xpath);
+  await page.evaluate(observeResponse, { xpath });
   await page.touchscreen.tap(x + width / 2, y + height / 2);
   return readResponseMs(page);
 }
 
 /** Returns the milliseconds from the start of a reload until `xpath` is drawn. */
 export async function measureLaunch(page, xpath) {
-  await page.addInitScript(observePaint, xpath);
+  await page.addInitScript(observeResponse, { xpath, startTime: 0 });
   await page.reload();
-  return page.evaluate(() => window.paintTime);
+  return readResponseMs(page);
 }
 
 /** Returns the milliseconds from reading the file that `chooseFile` picks until `xpath` is drawn. */
@@ -59,7 +83,7 @@ export async function measureFileRead(page, chooseFile, xpath) {
       return Blob.prototype.text.call(this);
     };
   });
-  await page.evaluate(observePaint, xpath);
+  await page.evaluate(observeResponse, { xpath });
   await chooseFile();
   return readResponseMs(page);
 }

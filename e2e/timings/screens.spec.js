@@ -16,14 +16,21 @@ import {
 
 const RUN_COUNT = Number(process.env.RUN_COUNT ?? 5);
 
-const matchSelectedTab = (name) => `${matchLabel(name)}[@role="tab"][@aria-selected="true"]`;
-const listTabSteps = (visitName) =>
-  ['Subjects', 'Timer', 'Settings', 'Plan'].map((name) => [
+const CONTENT_TEXT_BY_TAB = {
+  Subjects: 'Priority order',
+  Timer: 'Progress',
+  Settings: 'Study reminders',
+  Plan: 'Earlier days',
+};
+
+function listTabSteps(visitName) {
+  return Object.entries(CONTENT_TEXT_BY_TAB).map(([name, text]) => [
     `${name} tab, ${visitName}`,
     'tab',
     name,
-    matchSelectedTab(name),
+    `//body[.${matchLabel(name)}[@aria-selected="true"]][.${matchText(text)}]`,
   ]);
+}
 
 // Step name, the role and name of the control to tap, and what is then drawn.
 const CLOSE_SHEET_STEP = [null, 'button', 'Close', '//body[not(.//*[@aria-modal])]'];
@@ -124,7 +131,7 @@ async function measureSeason(browser, season) {
   return durations;
 }
 
-test('response times at 4x CPU throttling', async ({ browser }) => {
+test('response times', async ({ browser }) => {
   test.setTimeout(0);
   const medianMsByStep = {};
 
@@ -137,8 +144,14 @@ test('response times at 4x CPU throttling', async ({ browser }) => {
     for (let index = 0; index < RUN_COUNT; index += 1)
       runs.push(await measureSeason(browser, season));
     for (const stepName of Object.keys(runs[0])) {
-      const medianMs = Math.round(getMedian(runs.map((run) => run[stepName])));
-      medianMsByStep[stepName] = { ...medianMsByStep[stepName], [sizeName]: medianMs };
+      const [answerMs, completeMs] = ['answerMs', 'completeMs'].map((measure) =>
+        getMedian(runs.map((run) => run[stepName][measure])),
+      );
+      medianMsByStep[stepName] = {
+        ...medianMsByStep[stepName],
+        [`${sizeName}, answer`]: answerMs,
+        [`${sizeName}, complete`]: completeMs,
+      };
     }
   }
   console.table(medianMsByStep);

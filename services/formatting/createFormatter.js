@@ -1,4 +1,5 @@
 import { addDaysToDate, getWeekday, splitDateString } from '../../utils/dates';
+import { memoize } from '../../utils/memoize';
 import { addMinutesToTime, splitMinutes, toMinuteOfDay } from '../../utils/times';
 
 const HOURS_PER_PERIOD = 12;
@@ -26,7 +27,7 @@ function createDateFormatter(t, locale, today) {
     return parts.join(locale.isMonthFirst ? ', ' : ' ');
   }
 
-  const formatDate = (date) => formatParts(date, {});
+  const formatDate = memoize((date) => formatParts(date, {}));
   const formatDayAndMonth = (date) => formatParts(date, { hasWeekday: false });
 
   return {
@@ -85,7 +86,7 @@ function createTimeFormatter(t, locale) {
     /** "16:55–17:40" or "4:55–5:40 pm" */
     formatTimeRange,
     /** "45 min", "2 h" or "1 h 45 min" */
-    formatDuration,
+    formatDuration: memoize(formatDuration),
   };
 }
 

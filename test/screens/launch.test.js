@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { createStorageWith } from '../createTestServices';
-import { advanceTime, renderApp } from '../renderApp';
+import { advanceTime, renderApp, renderScreen } from '../renderApp';
 import { pressButton } from '../userActions';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
@@ -29,7 +29,7 @@ it('shows the error screen when a screen throws', async () => {
     throw new Error('Simulated render failure');
   }
 
-  await renderApp({ path: '/throwing', routeOverrides: { throwing: ThrowingScreen } });
+  await renderScreen(ThrowingScreen);
 
   expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,12 +9,9 @@ import { buildExamListItems } from '../../../services/exams/buildExamListItems';
 import { SPACING } from '../../../theme/tokens';
 import { toWallClock } from '../../../utils/times';
 import { Notice } from '../../ui/Notice';
-import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { VirtualList } from '../../ui/VirtualList';
 import { ExamListRow } from './ExamListRow';
-
-// By default the list would scroll after an exam whose date has changed.
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 function ExamListHeading({ item }) {
   const { t } = useTranslation();
@@ -54,14 +50,10 @@ export function ExamList() {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
       renderItem={renderItem}
       ListHeaderComponent={overlapCount > 0 ? overlapNotice : null}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      contentContainerStyle={SCREEN_CONTENT_PADDING}
     />
   );
 }

@@ -13,6 +13,10 @@ import { useDropHandlers } from './useDropHandlers';
 import { useExamSummaries } from './useExamSummaries';
 import { useSubjectMove } from './useSubjectMove';
 
+// One screen of rows first, then the rest in batches short enough not to delay a tap.
+const INITIAL_ROW_COUNT = 8;
+const BATCH_ROW_COUNT = 3;
+
 // The library's default is translucent, which mixes the dragged row's text with the row beneath.
 const DRAGGED_CELL_STYLE = { opacity: 1 };
 
@@ -51,6 +55,8 @@ export const ReorderableSubjectList = memo(function ReorderableSubjectList({
       renderItem={renderSubject}
       ListHeaderComponent={<SubjectListHeader canReorder={subjects.length > 1} />}
       contentContainerStyle={SCREEN_CONTENT_PADDING}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
       panGesture={listPanGesture}
       animationDuration={MOTION_DURATION_MS}
       cellAnimations={DRAGGED_CELL_STYLE}
