@@ -4,7 +4,7 @@ import { parseHexColor } from '../theme/mixColors';
 export const MIN_TEXT_CONTRAST = 4.5;
 export const MIN_GRAPHIC_CONTRAST = 3;
 
-export function getLuminance(hexColor) {
+function getLuminance(hexColor) {
   const [red, green, blue] = parseHexColor(hexColor)
     .map((channel) => channel / 255)
     .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));

@@ -3,7 +3,8 @@ import { padTwoDigits } from './text';
 
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-export const MS_PER_MINUTE = 60_000;
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 
 /** Converts the wall-clock string `HH:mm` to minutes since midnight. */
 export function toMinuteOfDay(timeString) {

@@ -5,11 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
-import {
-  countDays,
-  groupConsecutiveDates,
-  removeDateRange,
-} from '../../services/availability/dateRanges';
+import { groupConsecutiveDates, removeDateRange } from '../../services/availability/dateRanges';
+import { countDays } from '../../utils/dateRanges';
 import { DateRangeRow } from './DateRangeRow';
 import { DateRangeSection } from './DateRangeSection';
 import { ExceptionSheet } from './ExceptionSheet';

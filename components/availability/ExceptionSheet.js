@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useNow';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { validateExceptionCount } from '../../services/availability/availabilityValidation';
-import { addDateRange, countDays } from '../../services/availability/dateRanges';
+import { selectRangeDate, addDateRange } from '../../services/availability/dateRanges';
+import { countDays } from '../../utils/dateRanges';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/Field';
 import { FormSheet } from '../ui/FormSheet';
-import { DateRangeCalendar } from './DateRangeCalendar';
+import { PickerCalendar } from '../ui/PickerCalendar';
 
 /**
  * Picks one day off or a range. Open `sheet` with `{ editedRange, otherDates }`; `editedRange` is
@@ -18,6 +20,7 @@ import { DateRangeCalendar } from './DateRangeCalendar';
 export function ExceptionSheet({ sheet, onChange }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
+  const today = useToday();
   const { editedRange, otherDates } = sheet.payload;
   const [dateRange, setDateRange] = useState(editedRange);
   const dayCount = dateRange ? countDays(dateRange) : 0;
@@ -47,7 +50,11 @@ export function ExceptionSheet({ sheet, onChange }) {
       }
     >
       <AppText color="textSecondary">{t('availability.exceptions.pickHint')}</AppText>
-      <DateRangeCalendar dateRange={dateRange} onChange={setDateRange} />
+      <PickerCalendar
+        selectedRange={dateRange}
+        minDate={today}
+        onSelect={(date) => setDateRange(selectRangeDate(dateRange, date))}
+      />
     </FormSheet>
   );
 }

@@ -43,7 +43,7 @@ export function OverrideSection() {
       icon={CalendarClock}
       details={[
         describeWeeklyTotal(override.week, { t, formatter }),
-        t('availability.overrides.dailyMaximum', {
+        t('availability.dailyMaximum', {
           duration: formatter.formatDuration(override.maxDailyMin),
         }),
       ]}

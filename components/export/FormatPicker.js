@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook } from '../../hooks/createStylesHook';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { RadioCard } from '../ui/RadioCard';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { CalendarThumbnail, ListThumbnail } from './FormatThumbnails';
 
@@ -14,7 +13,6 @@ const THUMBNAILS_BY_FORMAT = { calendar: <CalendarThumbnail />, list: <ListThumb
 /** Picks 'calendar' or 'list'. A compact layout omits the thumbnails to keep the dates in view. */
 export function FormatPicker({ value, onChange }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isCompactLayout = useIsCompactLayout();
   const label = t('export.format');
   const options = Object.keys(THUMBNAILS_BY_FORMAT).map((format) => ({
@@ -29,27 +27,25 @@ export function FormatPicker({ value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map((option) => (
-        <Card
+        <RadioCard
           key={option.value}
-          role="radio"
           label={option.label}
           accessibilityHint={t(`export.formatHints.${option.value}`)}
-          aria-checked={option.value === value}
+          isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.card, option.value === value && styles.selected]}
+          style={styles.card}
         >
           {THUMBNAILS_BY_FORMAT[option.value]}
           <AppText variant="bodyStrong" isCentered>
             {option.label}
           </AppText>
-        </Card>
+        </RadioCard>
       ))}
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
-  card: { flex: 1, gap: SPACING.md, padding: SPACING.card },
-  selected: { borderWidth: 2, borderColor: colors.accent, padding: SPACING.card - 1 },
-}));
+  card: { flex: 1 },
+});

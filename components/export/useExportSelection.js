@@ -3,8 +3,9 @@ import { useMemo } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
-import { getMonthRange, getPlanRange, getWeekRange } from '../../services/export/dateRanges';
+import { getPlanRange } from '../../services/export/dateRanges';
 import { selectPlanRange } from '../../services/export/planSelection';
+import { getMonthRange, getWeekRange } from '../../utils/dateRanges';
 
 /** Returns `selectPlanRange`'s selection for the range named `rangeName`. */
 export function useExportSelection({ rangeName, customRange }) {

@@ -5,30 +5,23 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../theme/tokens';
-import { MINUTES_PER_HOUR } from '../../utils/times';
 import { SubjectDot } from '../subjects/SubjectDot';
 import { AppText } from '../ui/AppText';
 import { Card, CardList } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { StatRow } from '../ui/StatRow';
 
-const MAX_EXACT_MINUTES = 10 * MINUTES_PER_HOUR;
 // With a longer name, the bars move beneath the names.
 const MAX_INLINE_NAME_LENGTH = 11;
-
-function roundLongDuration(minutes) {
-  if (minutes <= MAX_EXACT_MINUTES) return minutes;
-  return Math.round(minutes / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
-}
 
 /** The headline figures of a `summarizePlan` result. */
 export function PlanTotals({ summary: { sessionCount, totalMinutes, dayCount } }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
+  const { formatRoundedDuration } = useFormatter();
   const stats = [
     { value: sessionCount, label: t('generation.summary.sessions', { count: sessionCount }) },
     {
-      value: formatDuration(roundLongDuration(totalMinutes)),
+      value: formatRoundedDuration(totalMinutes),
       label: t('generation.summary.studyTime'),
     },
     { value: dayCount, label: t('generation.summary.studyDays', { count: dayCount }) },

@@ -2,24 +2,22 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { describePreview, listOutcomes } from '../../services/planner/describePreview';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { RadioCard } from '../ui/RadioCard';
 import { RadioMark } from '../ui/SelectionMarks';
 import { PreviewStrip } from './PreviewStrip';
 
 const OUTCOME_ICONS = { neutral: CircleDashed, success: CircleCheck, warning: TriangleAlert };
 
 function Outcome({ tone, message }) {
-  const styles = useStyles();
   const color = useTheme().tones[tone].foreground;
 
   return (
@@ -36,7 +34,6 @@ function Outcome({ tone, message }) {
 export function StrategyCard({ strategy, preview, isSelected, onPress }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const styles = useStyles();
 
   const name = t(`generation.strategies.${strategy}.name`);
   const description = t(`generation.strategies.${strategy}.description`);
@@ -48,13 +45,11 @@ export function StrategyCard({ strategy, preview, isSelected, onPress }) {
   const labelParts = [name, badgeLabel, description, ...outcomes.map(({ message }) => message)];
 
   return (
-    <Card
-      role="radio"
+    <RadioCard
       label={labelParts.filter(Boolean).join(', ')}
       accessibilityHint={preview ? describePreview(preview, strategy, { t, formatter }) : undefined}
-      aria-checked={isSelected}
+      isSelected={isSelected}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selectedCard]}
     >
       <View style={styles.row}>
         <View style={styles.fill}>
@@ -74,16 +69,13 @@ export function StrategyCard({ strategy, preview, isSelected, onPress }) {
           <Outcome key={outcome.message} {...outcome} />
         ))}
       </View>
-    </Card>
+    </RadioCard>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  card: { gap: 10, padding: SPACING.card },
-  // The padding gives way to the thicker border, so that the content does not move.
-  selectedCard: { padding: SPACING.card - 1, borderWidth: 2, borderColor: colors.accent },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   outcomes: { gap: SPACING.xs },
-}));
+});

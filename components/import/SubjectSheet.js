@@ -10,28 +10,17 @@ import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
 import { FormSheet } from '../ui/FormSheet';
 import { ListRow } from '../ui/ListRow';
-import { CheckboxMark, RadioMark } from '../ui/SelectionMarks';
+import { OptionList } from '../ui/OptionList';
+import { CheckboxMark } from '../ui/SelectionMarks';
 import { TextField } from '../ui/TextField';
 
-function SubjectOptions({ subjects, selectedName, onSelect }) {
-  const { t } = useTranslation();
-
-  return (
-    <CardList role="radiogroup" aria-label={t('common.subject')}>
-      {subjects.map((subject) => (
-        <ListRow
-          key={subject.id ?? subject.name}
-          role="radio"
-          aria-checked={subject.name === selectedName}
-          title={subject.name}
-          subtitle={subject.isNew && t('import.subject.new')}
-          leading={<SubjectAvatar subject={subject} />}
-          trailing={<RadioMark isChecked={subject.name === selectedName} />}
-          onPress={() => onSelect(subject.name)}
-        />
-      ))}
-    </CardList>
-  );
+function toOption(subject, t) {
+  return {
+    value: subject.name,
+    label: subject.name,
+    description: subject.isNew && t('import.subject.new'),
+    leading: <SubjectAvatar subject={subject} />,
+  };
 }
 
 /** Picks or names the subject of a row, then calls `onAssign(rowIds, name)`. Open with the row. */
@@ -97,9 +86,10 @@ export function SubjectSheet({ sheet, rows, subjects, onAssign }) {
         }
       />
       {subjects.length > 0 && (
-        <SubjectOptions
-          subjects={subjects}
-          selectedName={row.subjectName}
+        <OptionList
+          label={t('common.subject')}
+          options={subjects.map((subject) => toOption(subject, t))}
+          value={row.subjectName}
           onSelect={selectSubject}
         />
       )}

@@ -20,7 +20,7 @@ export function PlanDay({ date, marking = {}, onPress }) {
 
   const labelParts = [
     formatLongDate(date.dateString),
-    sessionCount > 0 && t('plan.sessionCount', { count: sessionCount }),
+    sessionCount > 0 && t('common.sessionCount', { count: sessionCount }),
     ...examSubjects.map(({ name }) => t('plan.subjectExam', { name })),
   ];
 

@@ -18,7 +18,7 @@ import { StatRow } from '../ui/StatRow';
 /** Looks back on the season once its last exam has ended; renders nothing before then. */
 export function SeasonFinishedCard() {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
+  const { formatRoundedDuration } = useFormatter();
   const wallClock = toWallClock(useNow());
   const exams = useAppStore((state) => state.exams);
   const sessions = useAppStore((state) => state.sessions);
@@ -31,7 +31,7 @@ export function SeasonFinishedCard() {
       value: doneSessions.length,
       label: t('plan.finished.sessions', { count: doneSessions.length }),
     },
-    { value: formatDuration(sumMinutes(doneSessions)), label: t('plan.finished.studyTime') },
+    { value: formatRoundedDuration(sumMinutes(doneSessions)), label: t('plan.finished.studyTime') },
   ];
 
   return (

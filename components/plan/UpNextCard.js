@@ -9,7 +9,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useSubject } from '../../hooks/useSubject';
-import { describeExamCountdown } from '../../services/exams/describeExamCountdown';
+import { describeExamCountdown } from '../../services/exams/examText';
 import {
   findNextSession,
   findTargetExam,

@@ -17,7 +17,7 @@ export function PlanningSection() {
   const weeklyMinutes = useAppStore((state) => getWeeklyMinutes(state.availabilitySlots));
   const summary =
     weeklyMinutes > 0
-      ? t('settings.weeklyDuration', { duration: formatDuration(weeklyMinutes) })
+      ? t('availability.weeklyTotal', { duration: formatDuration(weeklyMinutes) })
       : t('settings.noAvailability');
 
   return (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
-import { describeExamCountdown } from '../../services/exams/describeExamCountdown';
 import { findNextExam, getSubjectExams } from '../../services/exams/examSchedule';
+import { describeExamCountdown } from '../../services/exams/examText';
 import { toWallClock } from '../../utils/times';
 import { AppText } from '../ui/AppText';
 

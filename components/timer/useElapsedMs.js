@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
-import { MS_PER_SECOND } from '../../services/timer/formatElapsedTime';
 import { getElapsedMs, isTimerRunning } from '../../services/timer/timerRecord';
+import { MS_PER_SECOND } from '../../utils/times';
 
 /** Returns the time that `timer` has counted. While it runs, the caller re-renders each second. */
 export function useElapsedMs(timer) {

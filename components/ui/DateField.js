@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSheet } from '../../hooks/useSheet';
-import { DatePickerSheet } from './DatePickerSheet';
+import { BottomSheet } from './BottomSheet';
+import { PickerCalendar } from './PickerCalendar';
 import { PickerField } from './PickerField';
 
 /**
@@ -27,6 +28,11 @@ export function DateField({
   const sheet = useSheet();
   const formatValue = isYearShown ? formatDateWithYear : formatDate;
 
+  function selectDate(date) {
+    onChange(date);
+    sheet.close();
+  }
+
   return (
     <>
       <PickerField
@@ -38,17 +44,15 @@ export function DateField({
         onPress={sheet.open}
         onClear={isClearable ? () => onChange(null) : undefined}
       />
-      {sheet.isMounted && (
-        <DatePickerSheet
-          sheet={sheet}
-          title={label}
-          value={value}
+      <BottomSheet sheet={sheet} title={label}>
+        <PickerCalendar
+          selectedRange={value ? { startDate: value, endDate: value } : null}
           initialDate={initialDate}
           minDate={minDate}
           maxDate={maxDate}
-          onSelect={onChange}
+          onSelect={selectDate}
         />
-      )}
+      </BottomSheet>
     </>
   );
 }

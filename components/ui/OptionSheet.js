@@ -1,31 +1,16 @@
 import { BottomSheet } from './BottomSheet';
-import { CardList } from './Card';
-import { ListRow } from './ListRow';
-import { RadioMark } from './SelectionMarks';
+import { OptionList } from './OptionList';
 
-/** Picks one of `options`, each `{ value, label, description, leading }`, and closes. */
+/** An `OptionList` in a sheet that closes on a choice. */
 export function OptionSheet({ sheet, title, options, value, onSelect }) {
-  function selectOption(option) {
-    onSelect(option.value);
+  function selectAndClose(selectedValue) {
+    onSelect(selectedValue);
     sheet.close();
   }
 
   return (
     <BottomSheet sheet={sheet} title={title}>
-      <CardList role="radiogroup" aria-label={title}>
-        {options.map((option) => (
-          <ListRow
-            key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
-            title={option.label}
-            subtitle={option.description}
-            leading={option.leading}
-            trailing={<RadioMark isChecked={option.value === value} />}
-            onPress={() => selectOption(option)}
-          />
-        ))}
-      </CardList>
+      <OptionList label={title} options={options} value={value} onSelect={selectAndClose} />
     </BottomSheet>
   );
 }

@@ -1,10 +1,10 @@
-import { expect, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
 import { NOW, buildExam, buildSession, buildSubject } from '../../test/builders';
 import { buildPlannableData, buildSubjectsWithExams } from '../../test/planBuilders';
 import { SUBJECT_COLORS } from '../../theme/colors';
-import { captureScreen } from '../support/captureScreen';
+import { captureWhenVisible } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 import { tapButton, tapControl } from '../support/userActions';
 
@@ -13,27 +13,22 @@ const LONG_NAME = 'Comparative Politics and International Relations since 1945';
 const demoData = createDemoData(NOW);
 const { subjects, exams, availabilitySlots } = demoData;
 
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScreen(page, `generation-${name}`);
-}
-
 test('nothing entered', async ({ page }) => {
   await openApp(page);
-  await captureWithText(page, 'Two things first', 'empty');
+  await captureWhenVisible(page, 'Two things first', 'generation-empty');
 });
 
 test('every exam past', async ({ page }) => {
   await openApp(page, { data: buildPlannableData({ exams: [buildExam({ date: '2027-04-01' })] }) });
-  await captureWithText(page, 'All your exams are over', 'exams-past');
+  await captureWhenVisible(page, 'All your exams are over', 'generation-exams-past');
 });
 
 test('a usual season', async ({ page }) => {
   await openApp(page, { data: { subjects, exams, availabilitySlots } });
-  await captureWithText(page, 'Suggested', 'setup');
+  await captureWhenVisible(page, 'Suggested', 'generation-setup');
 
   await tapButton(page, 'Generate plan');
-  await captureWithText(page, 'Your plan is ready', 'summary');
+  await captureWhenVisible(page, 'Your plan is ready', 'generation-summary');
 });
 
 test('subjects that cannot be planned', async ({ page }) => {
@@ -44,16 +39,16 @@ test('subjects that cannot be planned', async ({ page }) => {
   );
   await openApp(page, { data: buildPlannableData(season) });
   await tapButton(page, 'Generate plan');
-  await captureWithText(page, 'Not enough study time for History', 'summary-notices');
+  await captureWhenVisible(page, 'Not enough study time for History', 'generation-summary-notices');
 });
 
 test('no session fits', async ({ page }) => {
   const data = buildPlannableData({ subjects: [buildSubject({ sessionMinutes: 180 })] });
   await openApp(page, { data });
-  await captureWithText(page, 'No sessions would fit', 'setup-no-sessions');
+  await captureWhenVisible(page, 'No sessions would fit', 'generation-setup-no-sessions');
 
   await tapButton(page, 'Generate plan');
-  await captureWithText(page, 'No sessions fit yet', 'summary-no-sessions');
+  await captureWhenVisible(page, 'No sessions fit yet', 'generation-summary-no-sessions');
 });
 
 test('a crowded season', async ({ page }) => {
@@ -65,16 +60,16 @@ test('a crowded season', async ({ page }) => {
     })),
   );
   await openApp(page, { data: { ...season, availabilitySlots } });
-  await captureWithText(page, 'Suggested', 'setup-crowded');
+  await captureWhenVisible(page, 'Suggested', 'generation-setup-crowded');
 
   await tapButton(page, 'Generate plan');
-  await captureWithText(page, 'Your plan is ready', 'summary-crowded');
+  await captureWhenVisible(page, 'Your plan is ready', 'generation-summary-crowded');
 
   await tapButton(page, 'See my plan');
   await tapButton(page, 'Regenerate');
   await tapControl(page, 'radio', /^Exam focus/);
   await tapButton(page, 'Regenerate plan');
-  await captureWithText(page, 'Try Balanced', 'summary-many-unplanned');
+  await captureWhenVisible(page, 'Try Balanced', 'generation-summary-many-unplanned');
 });
 
 test('an out-of-date plan', async ({ page }) => {
@@ -82,19 +77,23 @@ test('an out-of-date plan', async ({ page }) => {
   const sessions = [...demoData.sessions, lockedSession];
   const planSettings = { ...demoData.planSettings, inputHash: 'stale' };
   await openApp(page, { data: { ...demoData, sessions, planSettings } });
-  await captureWithText(page, 'Plan may be out of date', 'out-of-date');
+  await captureWhenVisible(page, 'Plan may be out of date', 'generation-out-of-date');
 
   await tapButton(page, 'Plan may be out of date – Regenerate');
-  await captureWithText(page, 'Every subject gets time', 'regenerate');
+  await captureWhenVisible(page, 'Every subject gets time', 'generation-regenerate');
 
   await tapButton(page, 'Regenerate plan');
   await tapButton(page, 'See my plan');
-  await captureWithText(page, 'Plan regenerated', 'undo');
+  await captureWhenVisible(page, 'Plan regenerated', 'generation-undo');
 });
 
 test('regeneration without availability', async ({ page }) => {
   const data = buildPlannableData({ availabilitySlots: [], sessions: [buildSession()] });
   await openApp(page, { data });
   await tapButton(page, 'Regenerate');
-  await captureWithText(page, 'Add at least one study time first.', 'regenerate-blocked');
+  await captureWhenVisible(
+    page,
+    'Add at least one study time first.',
+    'generation-regenerate-blocked',
+  );
 });

@@ -4,7 +4,7 @@ import { createSampleTimetable } from '../../dev/sampleData/createSampleTimetabl
 import { createBackupFile } from '../../services/backup/createBackupFile';
 import { NOW, buildAppData, buildExam, buildSubject } from '../../test/builders';
 import { buildNumberedExams } from '../../test/importBuilders';
-import { captureScreen } from '../support/captureScreen';
+import { captureWhenVisible } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 import { chooseFile, tapButton, tapControl } from '../support/userActions';
 
@@ -45,11 +45,6 @@ async function openFile(page, name, text) {
   await openApp(page, { path: '/import', data: SAVED_DATA });
   await tapButton(page, 'Choose a file');
   await chooseFile(page, name, text);
-}
-
-async function captureWhenVisible(page, text, name) {
-  await expect(page.getByText(text, { exact: true }).first()).toBeVisible();
-  await captureScreen(page, name);
 }
 
 test('no file', async ({ page }) => {

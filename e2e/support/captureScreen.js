@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const LAYOUT_DELAY_MS = 350;
 
@@ -17,4 +19,9 @@ export async function captureScreen(page, name) {
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${width}-${colorScheme}.png` });
   }
+}
+
+export async function captureWhenVisible(page, text, name) {
+  await expect(page.getByText(text).first()).toBeVisible();
+  await captureScreen(page, name);
 }

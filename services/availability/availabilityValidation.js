@@ -1,5 +1,6 @@
+import { doDateRangesOverlap, countDays } from '../../utils/dateRanges';
 import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT } from '../limits';
-import { countDays, doDateRangesOverlap, removeDateRange } from './dateRanges';
+import { removeDateRange } from './dateRanges';
 import { CELL_MINUTES, GRID_TIMES } from './gridCells';
 import { getRangeMinutes, toRange } from './timeRanges';
 

@@ -1,18 +1,5 @@
-import { addDaysToDate, countDaysBetween, listDates } from '../../utils/dates';
-
-// A "date range" is `{ startDate, endDate }`, both inclusive.
-
-export function countDays({ startDate, endDate }) {
-  return countDaysBetween(startDate, endDate) + 1;
-}
-
-export function containsDate({ startDate, endDate }, date) {
-  return startDate <= date && date <= endDate;
-}
-
-export function doDateRangesOverlap(first, second) {
-  return first.startDate <= second.endDate && second.startDate <= first.endDate;
-}
+import { containsDate, countDays } from '../../utils/dateRanges';
+import { addDaysToDate, listDates } from '../../utils/dates';
 
 /** Returns one date range for each run of consecutive days in `sortedDates`. */
 export function groupConsecutiveDates(sortedDates) {

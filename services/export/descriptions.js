@@ -10,9 +10,9 @@ export function describeCounts(days, { t, formatter }) {
   const examCount = sumBy(days, (day) => day.exams.length);
 
   return formatter.formatDetails([
-    sessionCount > 0 && t('export.sessionCount', { count: sessionCount }),
+    sessionCount > 0 && t('common.sessionCount', { count: sessionCount }),
     skippedCount > 0 && t('export.skippedCount', { count: skippedCount }),
-    examCount > 0 && t('export.examCount', { count: examCount }),
+    examCount > 0 && t('common.examCount', { count: examCount }),
   ]);
 }
 

@@ -1,6 +1,6 @@
 import { groupBy } from '../../utils/collections';
+import { containsDate } from '../../utils/dateRanges';
 import { indexById, sortByStart } from '../../utils/records';
-import { isDateInRange } from './dateRanges';
 
 /**
  * Returns the selection that every export takes: `{ range, days: [{ date, exams, sessions }] }`.
@@ -11,7 +11,7 @@ export function selectPlanRange({ subjects, exams, sessions }, range) {
 
   function groupByDate(records) {
     const selectedRecords = records
-      .filter((record) => isDateInRange(record.date, range))
+      .filter((record) => containsDate(range, record.date))
       .map((record) => ({ ...record, subject: subjectsById.get(record.subjectId) }));
     return groupBy(sortByStart(selectedRecords), (record) => record.date);
   }

@@ -1,8 +1,14 @@
 import { addDaysToDate, getWeekday, splitDateString } from '../../utils/dates';
 import { memoize } from '../../utils/memoize';
-import { addMinutesToTime, splitMinutes, toMinuteOfDay } from '../../utils/times';
+import { MINUTES_PER_HOUR, addMinutesToTime, splitMinutes, toMinuteOfDay } from '../../utils/times';
 
 const HOURS_PER_PERIOD = 12;
+const MAX_EXACT_MINUTES = 10 * MINUTES_PER_HOUR;
+
+function roundLongDuration(minutes) {
+  if (minutes <= MAX_EXACT_MINUTES) return minutes;
+  return Math.round(minutes / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
+}
 
 function createDateFormatter(t, locale, today) {
   const weekdayNames = t('format.weekdays', { returnObjects: true });
@@ -87,6 +93,8 @@ function createTimeFormatter(t, locale) {
     formatTimeRange,
     /** "45 min", "2 h" or "1 h 45 min" */
     formatDuration: memoize(formatDuration),
+    /** The same, but in whole hours above MAX_EXACT_MINUTES. */
+    formatRoundedDuration: (minutes) => formatDuration(roundLongDuration(minutes)),
   };
 }
 

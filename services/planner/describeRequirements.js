@@ -17,7 +17,7 @@ export function describeExamRequirement({ exams, now }, t, formatter) {
 
   const subjectCount = new Set(upcomingExams.map((exam) => exam.subjectId)).size;
   const count = upcomingExams.length;
-  const subjects = t('generation.exams.subjectCount', { count: subjectCount });
+  const subjects = t('common.subjectCount', { count: subjectCount });
   const date = formatter.formatDate(upcomingExams[0].date);
   return {
     isMet: true,
@@ -44,7 +44,7 @@ export function describeAvailabilityRequirement(input, t, formatter) {
       planStart > today
         ? t('generation.availability.fromDate', { date: formatDate(planStart) })
         : t('generation.availability.fromToday'),
-      t('generation.availability.dailyMaximum', { duration: formatDuration(maxDailyMin) }),
+      t('availability.dailyMaximum', { duration: formatDuration(maxDailyMin) }),
     ]),
   };
 }

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { planInputArbitrary } from '../../test/planArbitraries';
+import { containsDate } from '../../utils/dateRanges';
 import { getWeekday, toDateString } from '../../utils/dates';
 import { findById, sumMinutes } from '../../utils/records';
 import { MS_PER_MINUTE, addMinutesToTime, toInstant } from '../../utils/times';
-import { containsDate } from '../availability/dateRanges';
 import { getSubjectExams } from '../exams/examSchedule';
 import { STRATEGIES, generatePlan } from './generatePlan';
 

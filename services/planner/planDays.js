@@ -1,8 +1,8 @@
 import { groupBy } from '../../utils/collections';
+import { containsDate } from '../../utils/dateRanges';
 import { getWeekday, listDates, listWeekdaysFrom } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
 import { MINUTES_PER_DAY } from '../../utils/times';
-import { containsDate } from '../availability/dateRanges';
 import { subtractRange } from '../availability/timeRanges';
 import { getDayRanges, toWeek } from '../availability/week';
 import { getExamInterval } from '../exams/examSchedule';

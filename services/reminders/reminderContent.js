@@ -1,7 +1,6 @@
 import { sumMinutes } from '../../utils/records';
-import { toMinuteOfDay } from '../../utils/times';
-import { describeExamCountdown } from '../exams/describeExamCountdown';
-import { findNextExam, getSubjectExams } from '../exams/examSchedule';
+import { describeExamCountdown } from '../exams/examText';
+import { findTargetExam } from '../sessions/sessionQueries';
 
 // Each function returns a notification's `{ title, body, url }`, where a press opens `url`.
 
@@ -23,8 +22,7 @@ export function createDailyContent(date, daySessions, { subjectsById, t, formatt
 
 /** Gives the start as a time of day, which stays true when Android delivers the reminder late. */
 export function createSessionContent(session, { subjectsById, exams, t, formatter }) {
-  const sessionStart = { date: session.date, minuteOfDay: toMinuteOfDay(session.startTime) };
-  const nextExam = findNextExam(getSubjectExams(exams, session.subjectId), sessionStart);
+  const nextExam = findTargetExam(session, exams);
   return {
     title: t('reminders.sessionTitle', {
       subject: subjectsById.get(session.subjectId).name,

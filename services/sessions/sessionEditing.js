@@ -1,3 +1,4 @@
+import { containsDate } from '../../utils/dateRanges';
 import { getWeekday } from '../../utils/dates';
 import { createId, findById, sortByStart, sumMinutes } from '../../utils/records';
 import {
@@ -14,9 +15,7 @@ const FALLBACK_START_TIME = '16:00';
 const START_STEP_MINUTES = 5;
 
 function findOverride(availabilityOverrides, date) {
-  return availabilityOverrides.find(
-    ({ startDate, endDate }) => startDate <= date && date <= endDate,
-  );
+  return availabilityOverrides.find((override) => containsDate(override, date));
 }
 
 function listActiveSessionsOn(sessions, date) {

@@ -8,8 +8,8 @@ export function describeSubjectDeletion({ subjectId, exams, sessions, logs, time
   const loggedMinutes = sumMinutes(logs.filter(belongsToSubject));
 
   const recordTexts = [
-    examCount > 0 && t('exams.count', { count: examCount }),
-    sessionCount > 0 && t('subjects.deletion.sessionCount', { count: sessionCount }),
+    examCount > 0 && t('common.examCount', { count: examCount }),
+    sessionCount > 0 && t('common.sessionCount', { count: sessionCount }),
     loggedMinutes > 0 &&
       t('subjects.deletion.loggedTime', { duration: formatter.formatDuration(loggedMinutes) }),
   ].filter(Boolean);

@@ -8,7 +8,7 @@ export function describeSubjectExams(subjectExams, { wallClock, t, formatter }) 
   if (!nextExam) return t('subjects.status.finished');
 
   return formatter.formatDetails([
-    t('exams.count', { count: subjectExams.length }),
+    t('common.examCount', { count: subjectExams.length }),
     t('subjects.status.nextDate', { date: formatter.formatDayAndMonth(nextExam.date) }),
   ]);
 }

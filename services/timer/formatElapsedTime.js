@@ -1,7 +1,5 @@
 import { padTwoDigits } from '../../utils/text';
-import { MS_PER_MINUTE, splitMinutes } from '../../utils/times';
-
-export const MS_PER_SECOND = 1000;
+import { MS_PER_SECOND, MS_PER_MINUTE, splitMinutes } from '../../utils/times';
 
 /** Returns "07:24", or "1:07:24" from one hour on. */
 export function formatElapsedTime(elapsedMs) {

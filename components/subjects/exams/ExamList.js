@@ -19,7 +19,7 @@ function ExamListHeading({ item }) {
   return (
     <SectionHeader
       title={item.title}
-      detail={t('exams.count', { count: item.examCount })}
+      detail={t('common.examCount', { count: item.examCount })}
       style={styles.heading}
     />
   );

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../utils/collections';
+import { getMonthRange, getWeekRange, intersectRanges } from '../../../utils/dateRanges';
 import {
   WEEKDAYS,
   countDaysBetween,
@@ -6,7 +7,6 @@ import {
   getWeekday,
   listDates,
 } from '../../../utils/dates';
-import { getMonthRange, getWeekRange, intersectRanges } from '../dateRanges';
 
 const MAX_SHORT_RANGE_DAY_COUNT = 14;
 

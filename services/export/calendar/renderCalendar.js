@@ -1,5 +1,5 @@
+import { containsDate } from '../../../utils/dateRanges';
 import { listWeekdaysFrom, splitDateString } from '../../../utils/dates';
-import { isDateInRange } from '../dateRanges';
 import { describeCounts, describeSelection, describeStudyTime } from '../descriptions';
 import { html } from '../html';
 import { FLAG_ICON, TICK_ICON, getSubjectStyle, renderPageHeader } from '../pageElements';
@@ -35,7 +35,7 @@ function renderHeader(page, context) {
 function renderCell(cell, context) {
   const { t, formatter, range, density } = context;
   const { date, exams, sessions } = cell.day;
-  const isInRange = isDateInRange(date, range);
+  const isInRange = containsDate(range, date);
   // A compact exam has no room for its label, so the date carries it.
   const hasExamLabel = density.variant === 'compact' && exams.length > 0;
 

@@ -2,8 +2,8 @@
 export function describeOutcome(outcome, { t, formatter }) {
   const { addedExamCount, addedSubjectCount, updatedExamCount, resetSubjects } = outcome;
   const addedItems = [
-    addedExamCount > 0 && t('import.outcome.exams', { count: addedExamCount }),
-    addedSubjectCount > 0 && t('import.outcome.subjects', { count: addedSubjectCount }),
+    addedExamCount > 0 && t('common.examCount', { count: addedExamCount }),
+    addedSubjectCount > 0 && t('common.subjectCount', { count: addedSubjectCount }),
   ].filter(Boolean);
 
   return [

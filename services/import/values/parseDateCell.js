@@ -1,12 +1,11 @@
 import { addDaysToDate, splitDateString } from '../../../utils/dates';
-import { MINUTES_PER_DAY } from '../../../utils/times';
+import { MS_PER_SECOND, MINUTES_PER_DAY } from '../../../utils/times';
 import { parseIsoDateTime } from './dateTimes';
 import { toClockTime } from './clockTimes';
 import { parseTimeRange } from './parseTimeRange';
 import { parseWrittenDate } from './parseWrittenDate';
 
 const MAX_TEXT_LENGTH = 100;
-const MS_PER_SECOND = 1000;
 const SPREADSHEET_EPOCH_DATE = '1899-12-30';
 
 // These cover about 2009 to 2039, so that few other numbers pass for a date.

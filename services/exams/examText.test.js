@@ -1,6 +1,6 @@
 import { TODAY, buildExam } from '../../test/builders';
 import { t } from '../../test/textContext';
-import { describeExamCountdown } from './describeExamCountdown';
+import { describeExamCountdown } from './examText';
 
 it.each([
   ['2027-04-13', 'Maths Paper 1 today'],
