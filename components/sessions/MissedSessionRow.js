@@ -16,12 +16,12 @@ export const MissedSessionRow = memo(function MissedSessionRow({ session, onMark
   const subject = useSubject(session.subjectId);
   if (!subject) return null;
 
-  const { name, details } = describeSession(session, subject, formatter);
+  const name = describeSession(session, subject, formatter);
 
   return (
     <ListRow
       title={subject.name}
-      subtitle={details}
+      subtitle={formatter.formatTimeRange(session.startTime, session.minutes)}
       leading={<SubjectAvatar subject={subject} />}
       controls={
         <>

@@ -32,9 +32,11 @@ export const SessionRow = memo(function SessionRow({ session, onEdit }) {
   const setSessionStatus = useAppStore((state) => state.setSessionStatus);
   if (!subject) return null;
 
-  const { name, details } = describeSession(session, subject, formatter);
+  const name = describeSession(session, subject, formatter);
+  const timeRange = formatter.formatTimeRange(session.startTime, session.minutes);
+  const duration = formatter.formatDuration(session.minutes);
   const statusLabel = t(`plan.status.${status}`);
-  const labelParts = [name, formatter.formatDuration(session.minutes), statusLabel];
+  const labelParts = [name, duration, statusLabel];
   if (session.locked) labelParts.push(t('plan.locked'));
 
   function setIsDone(isDone) {
@@ -45,7 +47,7 @@ export const SessionRow = memo(function SessionRow({ session, onEdit }) {
   return (
     <ListRow
       title={subject.name}
-      subtitle={details}
+      subtitle={formatter.formatDetails([timeRange, duration])}
       label={labelParts.join(', ')}
       leading={<SubjectAvatar subject={subject} />}
       status={

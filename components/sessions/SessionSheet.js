@@ -30,18 +30,16 @@ export function SessionSheet({ sheet }) {
   const conflictText = useConflictMessages(draft).join('\n');
   useAnnouncement(conflictText);
 
-  function saveAndClose() {
-    if (isNew || hasChanges) {
-      saveSession(draft);
-      showToast(t('sessionEditor.saved', { date: formatDate(draft.date) }), { hasUndo: true });
-    }
-    sheet.close();
+  // Both run once the sheet has closed, so that the focus returns before the list recycles the row.
+  function commitDraft() {
+    if (!isNew && !hasChanges) return;
+    saveSession(draft);
+    showToast(t('sessionEditor.saved', { date: formatDate(draft.date) }), { hasUndo: true });
   }
 
-  function deleteAndClose() {
+  function commitDeletion() {
     deleteSession(session.id);
     showToast(t('sessionEditor.deleted'), { hasUndo: true });
-    sheet.close();
   }
 
   return (
@@ -55,7 +53,7 @@ export function SessionSheet({ sheet }) {
             icon={Trash2}
             color="danger"
             label={t('sessionEditor.delete')}
-            onPress={deleteAndClose}
+            onPress={() => sheet.close(commitDeletion)}
           />
         )
       }
@@ -63,7 +61,7 @@ export function SessionSheet({ sheet }) {
         <Button
           label={t(conflictText ? 'sessionEditor.saveAnyway' : 'sessionEditor.save')}
           disabled={doesSessionPassMidnight(draft)}
-          onPress={saveAndClose}
+          onPress={() => sheet.close(commitDraft)}
         />
       }
     >

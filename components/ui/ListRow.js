@@ -7,11 +7,13 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const MAX_INLINE_TITLE_LENGTH = 28;
+
 /**
  * A row of a card. With `onPress` it is one control and takes Touchable's props.
  *
  * - `leading` and `trailing` are decorations at its two ends.
- * - `status` is a badge or a value; in a compact layout it moves beneath the text.
+ * - `status` is a badge or a value; in a compact layout or with a long title it moves beneath.
  * - `controls` are further controls, placed beside the row so that none is nested in another.
  */
 export function ListRow({
@@ -27,7 +29,7 @@ export function ListRow({
   style,
   ...touchableProps
 }) {
-  const isCompactLayout = useIsCompactLayout();
+  const isStatusStacked = useIsCompactLayout() || title.length > MAX_INLINE_TITLE_LENGTH;
   const contentStyle = [styles.content, controls && styles.contentBeforeControls];
   const content = (
     <>
@@ -41,9 +43,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {isCompactLayout && status && <View style={styles.stackedStatus}>{status}</View>}
+        {isStatusStacked && status && <View style={styles.stackedStatus}>{status}</View>}
       </View>
-      {!isCompactLayout && status}
+      {!isStatusStacked && status}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
     </>

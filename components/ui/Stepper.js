@@ -53,9 +53,10 @@ export function Stepper({ label, hint, value, range, step, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: SPACING.sm },
+  // The text takes the spare width of a shared line; on a line of their own the controls take it.
+  text: { flexGrow: 1000 },
+  controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   // Wide enough for "2 h 45 min", so the buttons stay under the finger as the value changes.
-  value: { minWidth: 84 },
+  value: { flexGrow: 1, minWidth: 82 },
 });

@@ -8,8 +8,14 @@ function isWideGrapheme(grapheme) {
   return grapheme.codePointAt(0) >= FIRST_WIDE_CODE_POINT;
 }
 
-function hasLetterCase(text) {
-  return text.toLowerCase() !== text.toUpperCase();
+function getFirstGrapheme(word) {
+  return [...splitGraphemes(word)][0];
+}
+
+/** Accepts a word that starts with a cased letter, and the "2" of "Physics 2". */
+function hasInitial(word) {
+  const grapheme = getFirstGrapheme(word);
+  return grapheme.toLowerCase() !== grapheme.toUpperCase() || /^\d$/.test(word);
 }
 
 /** Returns one or two characters for an avatar: "Ma" for Maths, "FM" for Further Maths. */
@@ -18,9 +24,7 @@ export function getSubjectInitials(name) {
   const [firstGrapheme = '', secondGrapheme = ''] = splitGraphemes(firstWord);
   if (isWideGrapheme(firstGrapheme)) return firstGrapheme;
 
-  const lastInitial = otherWords
-    .map((word) => [...splitGraphemes(word)][0])
-    .findLast(hasLetterCase);
-  if (lastInitial) return (firstGrapheme + lastInitial).toUpperCase();
+  const lastWord = otherWords.findLast(hasInitial);
+  if (lastWord) return (firstGrapheme + getFirstGrapheme(lastWord)).toUpperCase();
   return firstGrapheme.toUpperCase() + (isWideGrapheme(secondGrapheme) ? '' : secondGrapheme);
 }
