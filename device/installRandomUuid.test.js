@@ -1,6 +1,6 @@
 import { createCalendarFile } from '../services/export/createCalendarFile';
-import { NOW, buildSession } from '../test/builders';
-import { buildSelection } from '../test/exportBuilders';
+import { buildSelection } from '../test/builders/export';
+import { NOW, buildSession } from '../test/builders/records';
 import { t } from '../test/textContext';
 import { installRandomUuid } from './installRandomUuid';
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { NOW } from '../test/builders';
+import { NOW } from '../test/builders/records';
 import { flushPromises } from '../test/createLoadedStore';
 import {
   AUTHORIZATION_STATUS,

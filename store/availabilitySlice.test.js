@@ -1,6 +1,6 @@
 import { toAvailabilityDraft } from '../services/availability/availabilityDraft';
 import { toWeek } from '../services/availability/week';
-import { buildException, buildOverride, buildSlot } from '../test/builders';
+import { buildException, buildOverride, buildSlot } from '../test/builders/records';
 import { createLoadedStore, flushPromises } from '../test/createLoadedStore';
 
 const OVERRIDE_DRAFT = {

@@ -1,4 +1,4 @@
-import { buildSession, buildSubject } from '../test/builders';
+import { buildSession, buildSubject } from '../test/builders/records';
 import { createLoadedStore } from '../test/createLoadedStore';
 
 const SESSIONS = [buildSession()];

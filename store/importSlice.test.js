@@ -3,9 +3,9 @@ import * as v from 'valibot';
 
 import { setRowActions } from '../services/import/preview/rowSelection';
 import { COLLECTION_SCHEMAS } from '../services/storage/schemas';
-import { buildExam, buildSubject } from '../test/builders';
+import { buildNumberedExams, buildPreviewRows } from '../test/builders/import';
+import { buildExam, buildSubject } from '../test/builders/records';
 import { createLoadedStore } from '../test/createLoadedStore';
-import { buildNumberedExams, buildPreviewRows } from '../test/importBuilders';
 
 async function importFileExams(fileExams, { action = 'add', data } = {}) {
   const { store } = await createLoadedStore({ data });

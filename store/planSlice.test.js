@@ -2,9 +2,9 @@ import * as v from 'valibot';
 
 import { hasPlan } from '../services/planner/planStatus';
 import { COLLECTION_SCHEMAS } from '../services/storage/schemas';
-import { buildSession, buildTimer } from '../test/builders';
+import { buildPlannableData, buildSubjectsWithExams } from '../test/builders/planner';
+import { buildSession, buildTimer } from '../test/builders/records';
 import { createLoadedStore } from '../test/createLoadedStore';
-import { buildPlannableData, buildSubjectsWithExams } from '../test/planBuilders';
 
 const missedSession = buildSession({ date: '2027-04-12' });
 

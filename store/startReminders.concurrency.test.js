@@ -1,5 +1,5 @@
 import { createFakeNotifier } from '../dev/standIns/createFakeNotifier';
-import { buildAppData, buildSession } from '../test/builders';
+import { buildAppData, buildSession } from '../test/builders/records';
 import { flushPromises } from '../test/createLoadedStore';
 import { REMINDER_DATA, createReminderStore, listPendingIds } from '../test/createReminderStore';
 

@@ -1,6 +1,6 @@
 import { createFakeNotifier } from '../dev/standIns/createFakeNotifier';
 import { AMERICAN_LOCALE, createFakeSystem } from '../dev/standIns/createFakeSystem';
-import { buildSession, buildSubject, buildTimer } from '../test/builders';
+import { buildSession, buildSubject, buildTimer } from '../test/builders/records';
 import { flushPromises } from '../test/createLoadedStore';
 import { createReminderStore, listPendingIds } from '../test/createReminderStore';
 import { readStoredCollection } from '../test/createTestServices';

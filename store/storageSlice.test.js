@@ -1,4 +1,4 @@
-import { buildExam, buildSubject } from '../test/builders';
+import { buildExam, buildSubject } from '../test/builders/records';
 import { createLoadedStore, flushPromises } from '../test/createLoadedStore';
 import { createStorageWith, readStoredCollection } from '../test/createTestServices';
 

@@ -1,11 +1,17 @@
-import { buildExam, buildLog, buildSession, buildSubject, buildTimer } from '../test/builders';
-import { createLoadedStore } from '../test/createLoadedStore';
+import {
+  buildExam,
+  buildLog,
+  buildSession,
+  buildSubject,
+  buildTimer,
+} from '../test/builders/records';
 import {
   buildExams,
   buildNumberedSubjects,
   buildOrderedSubjects,
   listNames,
-} from '../test/subjectBuilders';
+} from '../test/builders/subjects';
+import { createLoadedStore } from '../test/createLoadedStore';
 
 const SUBJECTS = buildOrderedSubjects(['Maths', 'Art']);
 

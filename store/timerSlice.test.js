@@ -1,6 +1,6 @@
-import { buildSubject } from '../test/builders';
+import { buildSubject } from '../test/builders/records';
+import { buildPausedTimer, buildRunningTimer } from '../test/builders/timer';
 import { createLoadedStore } from '../test/createLoadedStore';
-import { buildPausedTimer, buildRunningTimer } from '../test/timerBuilders';
 
 const subjects = [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 })];
 

@@ -1,5 +1,5 @@
 import { createAppStore } from '../store/createAppStore';
-import { NOW } from './builders';
+import { NOW } from './builders/records';
 import { createTestServices } from './createTestServices';
 
 /** Resolves once pending promises, such as queued writes, have settled. Needs fake timers. */

@@ -1,4 +1,4 @@
-import { buildSession, buildSubject } from './builders';
+import { buildSession, buildSubject } from './builders/records';
 import { createLoadedStore } from './createLoadedStore';
 
 /** Reminders are on, and the one session has the reminder `day-2027-04-14`. */

@@ -9,7 +9,7 @@ import {
   getCollectionKey,
   toStorageEntries,
 } from '../services/storage/storageKeys';
-import { buildAppData } from './builders';
+import { buildAppData } from './builders/records';
 
 /** Returns a storage that holds `buildAppData(data)`. */
 export function createStorageWith(data) {

@@ -1,5 +1,5 @@
 import { parseExamFile } from '../services/import/parseExamFile';
-import { NOW } from './builders';
+import { NOW } from './builders/records';
 
 /** Parses the file whose lines are `lines`. */
 export function parseLines(lines, { dateOrder } = {}) {

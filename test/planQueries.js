@@ -1,6 +1,6 @@
 import { generatePlan } from '../services/planner/generatePlan';
 import { sumMinutes } from '../utils/records';
-import { buildPlanInput } from './planBuilders';
+import { buildPlanInput } from './builders/planner';
 
 /** Generates the plan of `buildPlanInput(overrides)` and adds queries on its new sessions. */
 export function generateTestPlan(overrides) {

@@ -1,7 +1,7 @@
 import { BRITISH_LOCALE } from '../dev/standIns/createFakeSystem';
 import { createPrintDocument } from '../services/export/createPrintDocument';
 import { createFormatter } from '../services/formatting/createFormatter';
-import { TODAY } from './builders';
+import { TODAY } from './builders/records';
 import { t } from './textContext';
 
 export function buildPrintDocument(selection, { format, locale = BRITISH_LOCALE }) {

@@ -4,7 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../bootstrap/AppProviders';
 import { GridTimePicker } from '../dev/standIns/GridTimePicker';
 import { createAppStore } from '../store/createAppStore';
-import { NOW } from './builders';
+import { NOW } from './builders/records';
 import { createTestServices, readStoredCollection } from './createTestServices';
 
 const openStores = new Set();

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { getCollectionKey } from '../../services/storage/storageKeys';
-import { buildSlot } from '../../test/builders';
+import { buildSlot } from '../../test/builders/records';
 import { dragMouse, dragTouch, getCellPoint, getGrid } from '../support/availabilityGrid';
 import { openApp } from '../support/openApp';
 import { getControl, tapControl } from '../support/userActions';

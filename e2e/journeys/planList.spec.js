@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { NOW } from '../../test/builders';
+import { NOW } from '../../test/builders/records';
 import { openApp } from '../support/openApp';
 import { getControl, tapButton, waitForSheetsToClose } from '../support/userActions';
 

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../dev/standIns/createFakeSystem';
 import { MAX_SUBJECT_COUNT } from '../../services/limits';
-import { THIS_WEEK, buildCrowdedSelection } from '../../test/exportBuilders';
+import { THIS_WEEK, buildCrowdedSelection } from '../../test/builders/export';
 import { buildPrintDocument } from '../../test/printDocuments';
 
 const LOCALES_BY_PAPER = { A4: BRITISH_LOCALE, Letter: AMERICAN_LOCALE };

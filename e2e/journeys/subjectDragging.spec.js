@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { getCollectionKey } from '../../services/storage/storageKeys';
-import { buildNumberedSubjects, listNames } from '../../test/subjectBuilders';
+import { buildNumberedSubjects, listNames } from '../../test/builders/subjects';
 import { openApp } from '../support/openApp';
 import { getControl } from '../support/userActions';
 

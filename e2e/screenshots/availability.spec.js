@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
 import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT } from '../../services/limits';
-import { NOW, TODAY, buildException, buildOverride, buildSlot } from '../../test/builders';
+import { NOW, TODAY, buildException, buildOverride, buildSlot } from '../../test/builders/records';
 import { WEEKDAYS, addDaysToDate, listDates } from '../../utils/dates';
 import { addMinutesToTime } from '../../utils/times';
 import { captureScreen } from '../support/captureScreen';

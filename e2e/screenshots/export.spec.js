@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { NOW, buildSession, buildSubject } from '../../test/builders';
-import { THIS_MONTH, buildCrowdedPlan } from '../../test/exportBuilders';
+import { THIS_MONTH, buildCrowdedPlan } from '../../test/builders/export';
+import { NOW, buildSession, buildSubject } from '../../test/builders/records';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 import { tapButton, tapControl } from '../support/userActions';

@@ -1,8 +1,8 @@
 import { test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { NOW, buildExam, buildSession, buildSubject } from '../../test/builders';
-import { buildPlannableData, buildSubjectsWithExams } from '../../test/planBuilders';
+import { buildPlannableData, buildSubjectsWithExams } from '../../test/builders/planner';
+import { NOW, buildExam, buildSession, buildSubject } from '../../test/builders/records';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { captureWhenVisible } from '../support/captureScreen';
 import { openApp } from '../support/openApp';

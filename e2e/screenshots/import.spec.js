@@ -2,8 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { createSampleTimetable } from '../../dev/sampleData/createSampleTimetable';
 import { createBackupFile } from '../../services/backup/createBackupFile';
-import { NOW, buildAppData, buildExam, buildSubject } from '../../test/builders';
-import { buildNumberedExams } from '../../test/importBuilders';
+import { buildNumberedExams } from '../../test/builders/import';
+import { NOW, buildAppData, buildExam, buildSubject } from '../../test/builders/records';
 import { captureWhenVisible } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 import { chooseFile, tapButton, tapControl } from '../support/userActions';

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { NOW, TODAY, buildExam, buildSession, buildSubject } from '../../test/builders';
+import { NOW, TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 import { tapButton, tapControl } from '../support/userActions';

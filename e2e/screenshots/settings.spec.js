@@ -6,7 +6,7 @@ import {
 } from '../../dev/browser/browserNotifier';
 import { createDemoData } from '../../dev/sampleData/createDemoData';
 import { createBackupFile } from '../../services/backup/createBackupFile';
-import { NOW, buildSession, buildSubject } from '../../test/builders';
+import { NOW, buildSession, buildSubject } from '../../test/builders/records';
 import { captureScreen } from '../support/captureScreen';
 import { buildStorageEntries, openApp } from '../support/openApp';
 import { chooseFile, getControl, tapButton, tapControl } from '../support/userActions';

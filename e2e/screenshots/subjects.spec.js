@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { NOW, TODAY, buildExam, buildSubject, buildTimer } from '../../test/builders';
-import { buildNumberedSubjects, buildOrderedSubjects } from '../../test/subjectBuilders';
+import { NOW, TODAY, buildExam, buildSubject, buildTimer } from '../../test/builders/records';
+import { buildNumberedSubjects, buildOrderedSubjects } from '../../test/builders/subjects';
 import { addDaysToDate } from '../../utils/dates';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';

@@ -1,13 +1,13 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { NOW, TODAY, buildExam, buildSession, buildSubject } from '../../test/builders';
+import { NOW, TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
 import {
   buildFullHistory,
   buildLogAt,
   buildPausedTimer,
   buildRunningTimer,
-} from '../../test/timerBuilders';
+} from '../../test/builders/timer';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 import { getControl, openTab, tapButton } from '../support/userActions';

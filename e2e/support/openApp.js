@@ -3,7 +3,7 @@ import {
   getCollectionKey,
   toStorageEntries,
 } from '../../services/storage/storageKeys';
-import { NOW, buildAppData } from '../../test/builders';
+import { NOW, buildAppData } from '../../test/builders/records';
 
 /** Runs in the page before each load. It seeds once, so that a reload finds what the app saved. */
 function seedLocalStorage(entries) {

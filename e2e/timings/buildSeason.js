@@ -1,7 +1,7 @@
 import { addStudyHistory } from '../../dev/sampleData/addStudyHistory';
 import { toCalendarText } from '../../dev/sampleData/createSampleTimetable';
 import { PRIORITIES } from '../../services/subjects/subjectOrder';
-import { buildAppData, buildExam, buildSlot, buildSubject } from '../../test/builders';
+import { buildAppData, buildExam, buildSlot, buildSubject } from '../../test/builders/records';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { WEEKDAYS, addDaysToDate, toDateString } from '../../utils/dates';
 

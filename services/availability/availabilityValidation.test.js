@@ -1,4 +1,4 @@
-import { TODAY, buildOverride } from '../../test/builders';
+import { TODAY, buildOverride } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { addDaysToDate, listDates } from '../../utils/dates';
 import { MAX_EXCEPTION_COUNT } from '../limits';

@@ -1,4 +1,4 @@
-import { TODAY } from '../../test/builders';
+import { TODAY } from '../../test/builders/records';
 import {
   addDateRange,
   groupConsecutiveDates,

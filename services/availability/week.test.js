@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildSlot } from '../../test/builders';
+import { buildSlot } from '../../test/builders/records';
 import { toMinuteOfDay } from '../../utils/times';
 import { getWeeklyMinutes } from './getWeeklyMinutes';
 import { CELL_MINUTES, GRID_RANGE, applyStroke } from './gridCells';

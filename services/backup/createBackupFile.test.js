@@ -5,7 +5,7 @@ import {
   buildLog,
   buildSession,
   buildSubject,
-} from '../../test/builders';
+} from '../../test/builders/records';
 import { createId } from '../../utils/records';
 import * as limits from '../limits';
 import { MAX_BACKUP_BYTES } from './backupFormat';

@@ -1,4 +1,4 @@
-import { NOW, buildAppData } from '../../test/builders';
+import { NOW, buildAppData } from '../../test/builders/records';
 import { createBackupFile } from './createBackupFile';
 import { isBackupText } from './isBackupText';
 

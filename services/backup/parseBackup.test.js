@@ -6,7 +6,7 @@ import {
   buildSession,
   buildSubject,
   buildTimer,
-} from '../../test/builders';
+} from '../../test/builders/records';
 import { createBackupFile } from './createBackupFile';
 import { parseBackup } from './parseBackup';
 

@@ -1,4 +1,4 @@
-import { TODAY, buildExam, buildSubject } from '../../test/builders';
+import { TODAY, buildExam, buildSubject } from '../../test/builders/records';
 import { t } from '../../test/textContext';
 import {
   createExamDraft,

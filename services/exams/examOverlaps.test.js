@@ -1,4 +1,4 @@
-import { buildExam } from '../../test/builders';
+import { buildExam } from '../../test/builders/records';
 import { t } from '../../test/textContext';
 import { describeExamOverlap, findExamOverlaps } from './examOverlaps';
 

@@ -1,4 +1,4 @@
-import { TODAY, buildExam } from '../../test/builders';
+import { TODAY, buildExam } from '../../test/builders/records';
 import {
   findNextExam,
   getExamInterval,

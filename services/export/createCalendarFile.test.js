@@ -1,9 +1,9 @@
 import ICAL from 'ical.js';
 
-import { NOW, TODAY, buildExam, buildSession, buildSubject } from '../../test/builders';
-import { MARKUP_NAME, buildSelection } from '../../test/exportBuilders';
-import { createCalendarFile } from './createCalendarFile';
+import { MARKUP_NAME, buildSelection } from '../../test/builders/export';
+import { NOW, TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
 import { t } from '../../test/textContext';
+import { createCalendarFile } from './createCalendarFile';
 
 /** Exports the plan and returns its events as ical.js reads them. */
 function exportEvents({ now = NOW, ...plan }) {

@@ -1,12 +1,12 @@
 import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../dev/standIns/createFakeSystem';
-import { TODAY, buildExam, buildSession, buildSubject } from '../../test/builders';
 import {
   MARKUP_NAME,
   THIS_MONTH,
   THIS_WEEK,
   buildCrowdedSelection,
   buildSelection,
-} from '../../test/exportBuilders';
+} from '../../test/builders/export';
+import { TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
 import { buildPrintDocument, getPrintedText } from '../../test/printDocuments';
 
 function printPlan({ format, locale, ...plan }) {

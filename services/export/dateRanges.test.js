@@ -1,5 +1,5 @@
-import { TODAY, buildExam, buildSession } from '../../test/builders';
-import { THIS_WEEK } from '../../test/exportBuilders';
+import { THIS_WEEK } from '../../test/builders/export';
+import { TODAY, buildExam, buildSession } from '../../test/builders/records';
 import { getPlanRange, moveRangeStart } from './dateRanges';
 
 describe('getPlanRange', () => {

@@ -1,5 +1,5 @@
-import { TODAY, buildExam, buildSession, buildSubject } from '../../test/builders';
-import { buildSelection } from '../../test/exportBuilders';
+import { buildSelection } from '../../test/builders/export';
+import { TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { describeExam, describeSelection, describeStudyTime } from './descriptions';
 

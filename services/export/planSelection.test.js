@@ -1,5 +1,5 @@
-import { buildExam, buildSession, buildSubject } from '../../test/builders';
-import { THIS_WEEK } from '../../test/exportBuilders';
+import { THIS_WEEK } from '../../test/builders/export';
+import { buildExam, buildSession, buildSubject } from '../../test/builders/records';
 import { selectPlanRange } from './planSelection';
 
 function selectWeekDays({ exams = [], sessions = [] }) {

@@ -1,5 +1,5 @@
 import { AMERICAN_LOCALE } from '../../dev/standIns/createFakeSystem';
-import { TODAY } from '../../test/builders';
+import { TODAY } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { createFormatter } from './createFormatter';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { NOW } from '../../test/builders';
+import { NOW } from '../../test/builders/records';
 import { buildCalendarLines } from '../../test/parseTimetable';
 import { isValidDateString } from '../../utils/dates';
 import { EXAM_MINUTES_RANGE } from '../limits';

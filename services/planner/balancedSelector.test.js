@@ -1,5 +1,5 @@
-import { TODAY, buildSession, buildSlot, buildWeekdaySlots } from '../../test/builders';
-import { buildSessionsOn, buildSubjectsWithExams } from '../../test/planBuilders';
+import { buildSessionsOn, buildSubjectsWithExams } from '../../test/builders/planner';
+import { TODAY, buildSession, buildSlot, buildWeekdaySlots } from '../../test/builders/records';
 import { generateTestPlan } from '../../test/planQueries';
 import { countDaysBetween, listDates } from '../../utils/dates';
 

@@ -1,5 +1,9 @@
-import { buildExam, buildSession } from '../../test/builders';
-import { buildPlanInput, buildSessionsOn, buildSubjectsWithExams } from '../../test/planBuilders';
+import {
+  buildPlanInput,
+  buildSessionsOn,
+  buildSubjectsWithExams,
+} from '../../test/builders/planner';
+import { buildExam, buildSession } from '../../test/builders/records';
 import { listDates } from '../../utils/dates';
 import { compareStrategies, findWorstShortfall } from './compareStrategies';
 

@@ -1,4 +1,4 @@
-import { buildPlanInput, buildSubjectsWithExams } from '../../test/planBuilders';
+import { buildPlanInput, buildSubjectsWithExams } from '../../test/builders/planner';
 import { formatter, t } from '../../test/textContext';
 import { compareStrategies } from './compareStrategies';
 import { describePreview, listOutcomes } from './describePreview';

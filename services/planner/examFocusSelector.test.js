@@ -1,5 +1,5 @@
-import { TODAY, buildSession } from '../../test/builders';
-import { buildSubjectsWithExams } from '../../test/planBuilders';
+import { buildSubjectsWithExams } from '../../test/builders/planner';
+import { TODAY, buildSession } from '../../test/builders/records';
 import { generateTestPlan } from '../../test/planQueries';
 import { getSubjectWeight } from './planSubjects';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { planInputArbitrary } from '../../test/planArbitraries';
+import { planInputArbitrary } from '../../test/builders/plannerArbitraries';
 import { containsDate } from '../../utils/dateRanges';
 import { getWeekday, toDateString } from '../../utils/dates';
 import { findById, sumMinutes } from '../../utils/records';

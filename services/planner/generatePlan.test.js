@@ -1,3 +1,4 @@
+import { buildSubjectsWithExams } from '../../test/builders/planner';
 import {
   TODAY,
   buildExam,
@@ -7,8 +8,7 @@ import {
   buildSlot,
   buildSubject,
   buildWeekdaySlots,
-} from '../../test/builders';
-import { buildSubjectsWithExams } from '../../test/planBuilders';
+} from '../../test/builders/records';
 import { generateTestPlan } from '../../test/planQueries';
 import { toInstant } from '../../utils/times';
 import { MAX_SESSION_COUNT } from '../limits';

@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 
 import { buildSync } from 'esbuild';
 
-import { buildSlot } from '../../test/builders';
-import { buildPlanInput, buildSubjectsWithExams } from '../../test/planBuilders';
+import { buildPlanInput, buildSubjectsWithExams } from '../../test/builders/planner';
+import { buildSlot } from '../../test/builders/records';
 import { WEEKDAYS } from '../../utils/dates';
 import { STRATEGIES, generatePlan } from './generatePlan';
 

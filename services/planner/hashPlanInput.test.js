@@ -1,3 +1,4 @@
+import { buildPlannableData } from '../../test/builders/planner';
 import {
   buildExam,
   buildException,
@@ -5,8 +6,7 @@ import {
   buildSession,
   buildSubject,
   buildWeekdaySlots,
-} from '../../test/builders';
-import { buildPlannableData } from '../../test/planBuilders';
+} from '../../test/builders/records';
 import { hashPlanInput } from './hashPlanInput';
 
 const getHash = (overrides) => hashPlanInput(buildPlannableData(overrides));

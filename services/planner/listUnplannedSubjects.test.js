@@ -1,3 +1,4 @@
+import { buildSubjectsWithExams } from '../../test/builders/planner';
 import {
   TODAY,
   buildExam,
@@ -5,8 +6,7 @@ import {
   buildSession,
   buildSubject,
   buildWeekdaySlots,
-} from '../../test/builders';
-import { buildSubjectsWithExams } from '../../test/planBuilders';
+} from '../../test/builders/records';
 import { generateTestPlan } from '../../test/planQueries';
 import { STRATEGIES } from './generatePlan';
 

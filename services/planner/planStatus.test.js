@@ -1,3 +1,4 @@
+import { buildPlanInput, buildPlannableData } from '../../test/builders/planner';
 import {
   NOW,
   TODAY,
@@ -5,8 +6,7 @@ import {
   buildOverride,
   buildSession,
   buildSubject,
-} from '../../test/builders';
-import { buildPlanInput, buildPlannableData } from '../../test/planBuilders';
+} from '../../test/builders/records';
 import { findBlockerCode, hasPlan } from './planStatus';
 
 describe('findBlockerCode', () => {

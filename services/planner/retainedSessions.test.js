@@ -1,5 +1,5 @@
-import { TODAY, buildExam, buildSession, buildWeekdaySlots } from '../../test/builders';
-import { buildPlanInput } from '../../test/planBuilders';
+import { buildPlanInput } from '../../test/builders/planner';
+import { TODAY, buildExam, buildSession, buildWeekdaySlots } from '../../test/builders/records';
 import { generateTestPlan } from '../../test/planQueries';
 import { listObsoleteSessions } from './retainedSessions';
 

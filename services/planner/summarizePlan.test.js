@@ -1,4 +1,4 @@
-import { NOW, buildSession, buildSubject } from '../../test/builders';
+import { NOW, buildSession, buildSubject } from '../../test/builders/records';
 import { summarizePlan } from './summarizePlan';
 
 const maths = buildSubject();

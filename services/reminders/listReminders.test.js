@@ -6,7 +6,7 @@ import {
   buildSession,
   buildSubject,
   buildTimer,
-} from '../../test/builders';
+} from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { listReminders } from './listReminders';
 

@@ -1,4 +1,4 @@
-import { TODAY, buildExam, buildSession } from '../../test/builders';
+import { TODAY, buildExam, buildSession } from '../../test/builders/records';
 import { buildAgendaItems, listEarlierDates, listUpcomingDates, summarizeDay } from './agenda';
 
 const RECORDS = ['2027-04-20', '2027-04-01', '2027-04-14', '2027-04-12', '2027-04-14'].map((date) =>

@@ -1,4 +1,4 @@
-import { TODAY, buildSession, buildSubject } from '../../test/builders';
+import { TODAY, buildSession, buildSubject } from '../../test/builders/records';
 import { buildMonthMarkings } from './buildMonthMarkings';
 
 const MATHS = buildSubject();

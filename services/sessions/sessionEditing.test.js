@@ -7,7 +7,7 @@ import {
   buildSession,
   buildSubject,
   buildWeekdaySlots,
-} from '../../test/builders';
+} from '../../test/builders/records';
 import { toWallClock } from '../../utils/times';
 import {
   applySessionChanges,

@@ -1,4 +1,4 @@
-import { NOW, TODAY, buildExam, buildSession } from '../../test/builders';
+import { NOW, TODAY, buildExam, buildSession } from '../../test/builders/records';
 import { toWallClock } from '../../utils/times';
 import { findNextSession, findTargetExam, getSessionPosition } from './sessionQueries';
 

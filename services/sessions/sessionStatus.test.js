@@ -1,4 +1,4 @@
-import { TODAY, buildSession } from '../../test/builders';
+import { TODAY, buildSession } from '../../test/builders/records';
 import { toMinuteOfDay } from '../../utils/times';
 import { getSessionStatus } from './sessionStatus';
 

@@ -7,7 +7,7 @@ import {
   buildSession,
   buildSubject,
   buildTimer,
-} from '../../test/builders';
+} from '../../test/builders/records';
 import { createStorageWith } from '../../test/createTestServices';
 import { createRepository } from './createRepository';
 import { createDefaultData } from './defaultData';

@@ -1,5 +1,5 @@
-import { NOW, buildSubject } from '../../test/builders';
-import { buildNumberedSubjects } from '../../test/subjectBuilders';
+import { NOW, buildSubject } from '../../test/builders/records';
+import { buildNumberedSubjects } from '../../test/builders/subjects';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { createSubject, getNextSubjectColour } from './createSubject';
 

@@ -1,4 +1,10 @@
-import { buildAppData, buildExam, buildLog, buildSession, buildTimer } from '../../test/builders';
+import {
+  buildAppData,
+  buildExam,
+  buildLog,
+  buildSession,
+  buildTimer,
+} from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { describeSubjectDeletion } from './describeSubjectDeletion';
 

@@ -1,4 +1,4 @@
-import { NOW, buildExam } from '../../test/builders';
+import { NOW, buildExam } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { toWallClock } from '../../utils/times';
 import { describeSubjectExams } from './describeSubjectExams';

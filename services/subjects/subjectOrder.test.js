@@ -1,5 +1,5 @@
-import { buildSubject } from '../../test/builders';
-import { buildOrderedSubjects, listNames } from '../../test/subjectBuilders';
+import { buildSubject } from '../../test/builders/records';
+import { buildOrderedSubjects, listNames } from '../../test/builders/subjects';
 import { insertByPriority, reindexSubjects, reorderSubjects, upsertSubject } from './subjectOrder';
 
 const SUBJECTS = buildOrderedSubjects([

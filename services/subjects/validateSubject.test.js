@@ -1,4 +1,4 @@
-import { buildExam, buildSubject } from '../../test/builders';
+import { buildExam, buildSubject } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { validateSubject } from './validateSubject';
 

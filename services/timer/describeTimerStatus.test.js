@@ -1,4 +1,4 @@
-import { buildSession } from '../../test/builders';
+import { buildSession } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { describeTimerStatus } from './describeTimerStatus';
 

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { NOW, buildLog, buildSession, buildTimer } from '../../test/builders';
-import { buildPausedTimer, buildRunningTimer } from '../../test/timerBuilders';
+import { NOW, buildLog, buildSession, buildTimer } from '../../test/builders/records';
+import { buildPausedTimer, buildRunningTimer } from '../../test/builders/timer';
 import { getPlannedEndInstant } from './getPlannedEndInstant';
 
 const session = buildSession({ minutes: 45 });

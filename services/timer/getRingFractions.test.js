@@ -1,4 +1,4 @@
-import { buildSession } from '../../test/builders';
+import { buildSession } from '../../test/builders/records';
 import { MS_PER_MINUTE } from '../../utils/times';
 import { getRingFractions } from './getRingFractions';
 

@@ -1,5 +1,5 @@
-import { TODAY } from '../../test/builders';
-import { buildLogAt } from '../../test/timerBuilders';
+import { TODAY } from '../../test/builders/records';
+import { buildLogAt } from '../../test/builders/timer';
 import { listHistoryRows } from './listHistoryRows';
 
 it('lists each day’s total and then its logs, newest first', () => {

@@ -1,4 +1,4 @@
-import { buildLog, buildSession, buildSubject } from '../../test/builders';
+import { buildLog, buildSession, buildSubject } from '../../test/builders/records';
 import { listSubjectProgress } from './listSubjectProgress';
 
 function getMathsProgress({ sessions = [], logs = [] }) {

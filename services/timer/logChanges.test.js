@@ -1,4 +1,4 @@
-import { buildLog, buildSession } from '../../test/builders';
+import { buildLog, buildSession } from '../../test/builders/records';
 import { removeLog, upsertLog } from './logChanges';
 
 function buildLoggedSession({ status, loggedMinutes }) {

@@ -1,6 +1,6 @@
-import { NOW, TODAY, buildLog, buildSession, buildSubject } from '../../test/builders';
+import { NOW, TODAY, buildLog, buildSession, buildSubject } from '../../test/builders/records';
+import { buildLogAt } from '../../test/builders/timer';
 import { t } from '../../test/textContext';
-import { buildLogAt } from '../../test/timerBuilders';
 import { findSessionForValues, toLogFormValues, validateLogStart } from './logForm';
 
 it('starts a new log one usual session before now, across midnight too', () => {

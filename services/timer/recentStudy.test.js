@@ -1,5 +1,5 @@
-import { NOW, TODAY, buildSession, buildSubject } from '../../test/builders';
-import { buildLogAt } from '../../test/timerBuilders';
+import { NOW, TODAY, buildSession, buildSubject } from '../../test/builders/records';
+import { buildLogAt } from '../../test/builders/timer';
 import { toWallClock } from '../../utils/times';
 import { countRecentSessions, listRecentDays } from './recentStudy';
 

@@ -1,5 +1,5 @@
-import { NOW, buildLog, buildSession } from '../../test/builders';
-import { buildFullHistory, buildPausedTimer, buildRunningTimer } from '../../test/timerBuilders';
+import { NOW, buildLog, buildSession } from '../../test/builders/records';
+import { buildFullHistory, buildPausedTimer, buildRunningTimer } from '../../test/builders/timer';
 import { resolveTimerStop } from './resolveTimerStop';
 
 const session = buildSession({ minutes: 30 });

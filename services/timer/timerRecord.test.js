@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { NOW, buildTimer } from '../../test/builders';
-import { buildPausedTimer, buildRunningTimer } from '../../test/timerBuilders';
+import { NOW, buildTimer } from '../../test/builders/records';
+import { buildPausedTimer, buildRunningTimer } from '../../test/builders/timer';
 import {
   createTimer,
   getElapsedMinutes,

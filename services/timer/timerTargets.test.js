@@ -1,4 +1,4 @@
-import { TODAY, buildLog, buildSession, buildSubject } from '../../test/builders';
+import { TODAY, buildLog, buildSession, buildSubject } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { toMinuteOfDay } from '../../utils/times';
 import { describeTimerTarget, listTimerTargets, selectTimerTarget } from './timerTargets';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FORMAT_VERSION_KEY, getCollectionKey } from '../../services/storage/storageKeys';
-import { buildSubject } from '../builders';
+import { buildSubject } from '../builders/records';
 import { createStorageWith } from '../createTestServices';
 import { renderApp } from '../renderApp';
 import { pressButton, settleUi } from '../userActions';

@@ -1,14 +1,14 @@
 import { assert, constantFrom, integer, property, record } from 'fast-check';
 
 import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../../dev/standIns/createFakeSystem';
-import { buildSession, buildSubject } from '../../../test/builders';
 import {
   SIX_WEEK_MONTH,
   THIS_MONTH,
   THIS_WEEK,
   buildCrowdedSelection,
   buildSelection,
-} from '../../../test/exportBuilders';
+} from '../../../test/builders/export';
+import { buildSession, buildSubject } from '../../../test/builders/records';
 import { sumBy } from '../../../utils/collections';
 import { MAX_SUBJECT_COUNT } from '../../limits';
 import { HEADER_HEIGHT, WEEKDAY_ROW_HEIGHT } from './dimensions';

@@ -1,5 +1,5 @@
-import { buildSession } from '../../../test/builders';
-import { SIX_WEEK_MONTH, buildSelection } from '../../../test/exportBuilders';
+import { SIX_WEEK_MONTH, buildSelection } from '../../../test/builders/export';
+import { buildSession } from '../../../test/builders/records';
 import { listCalendarPages } from './listCalendarPages';
 
 const MONDAY = 1;

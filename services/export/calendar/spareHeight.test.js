@@ -1,4 +1,4 @@
-import { buildSession } from '../../../test/builders';
+import { buildSession } from '../../../test/builders/records';
 import { getWritingHeight, stretchWeeks } from './spareHeight';
 
 function stretchHeights(heights, gridHeight) {

@@ -1,5 +1,5 @@
-import { parseIsoDateTime } from '../values/dateTimes';
 import { collapseWhitespace } from '../values/cleanText';
+import { parseIsoDateTime } from '../values/dateTimes';
 
 // Each function accepts an absent `property`.
 

@@ -1,5 +1,5 @@
-import { TODAY } from '../../../test/builders';
-import { buildNumberedExams, buildPreview } from '../../../test/importBuilders';
+import { buildNumberedExams, buildPreview } from '../../../test/builders/import';
+import { TODAY } from '../../../test/builders/records';
 
 it('sorts rows by date', () => {
   const { rows } = buildPreview([{ date: '2027-05-04' }, { date: '2027-04-27' }]);

@@ -1,4 +1,4 @@
-import { NOW } from '../../../test/builders';
+import { NOW } from '../../../test/builders/records';
 import { formatter, t } from '../../../test/textContext';
 import { describeImportError } from './describeImportError';
 import { tryParseExamFile } from './tryParseExamFile';

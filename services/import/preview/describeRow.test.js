@@ -1,5 +1,5 @@
-import { buildExam } from '../../../test/builders';
-import { buildPreviewRows } from '../../../test/importBuilders';
+import { buildPreviewRows } from '../../../test/builders/import';
+import { buildExam } from '../../../test/builders/records';
 import { formatter, t } from '../../../test/textContext';
 import { describeRow } from './describeRow';
 

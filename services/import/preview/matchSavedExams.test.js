@@ -1,5 +1,5 @@
-import { buildExam, buildSubject } from '../../../test/builders';
-import { buildPreview } from '../../../test/importBuilders';
+import { buildPreview } from '../../../test/builders/import';
+import { buildExam, buildSubject } from '../../../test/builders/records';
 
 const SUBJECTS = [buildSubject(), buildSubject({ name: 'Art', sortIndex: 1 })];
 

@@ -1,4 +1,4 @@
-import { buildPreviewRows } from '../../../test/importBuilders';
+import { buildPreviewRows } from '../../../test/builders/import';
 import { createSearchIndex, findMatchingIndices } from './rowSearch';
 
 const ROWS = buildPreviewRows([

@@ -1,5 +1,5 @@
-import { buildExam, buildSubject } from '../../../test/builders';
-import { buildNumberedExams, buildPreviewRows } from '../../../test/importBuilders';
+import { buildNumberedExams, buildPreviewRows } from '../../../test/builders/import';
+import { buildExam, buildSubject } from '../../../test/builders/records';
 import { assignSubject, getBulkSelection, setRowActions } from './rowSelection';
 
 const SAVED_DATA = { exams: [buildExam()] };

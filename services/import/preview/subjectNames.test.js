@@ -1,4 +1,4 @@
-import { buildSubject } from '../../../test/builders';
+import { buildSubject } from '../../../test/builders/records';
 import { createSubjectNameResolver } from './subjectNames';
 
 function createResolver(...savedNames) {

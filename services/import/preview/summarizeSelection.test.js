@@ -1,5 +1,5 @@
-import { buildSubject } from '../../../test/builders';
-import { buildNumberedExams, buildParsedExam } from '../../../test/importBuilders';
+import { buildNumberedExams, buildParsedExam } from '../../../test/builders/import';
+import { buildSubject } from '../../../test/builders/records';
 import { summarizeSelection } from './summarizeSelection';
 
 function summarizeRows(rowOverrides, savedExamCount = 0) {

@@ -1,5 +1,5 @@
-import { isDateText } from '../values/parseDateCell';
 import { findDayPeriod } from '../values/classifyTimeText';
+import { isDateText } from '../values/parseDateCell';
 
 function isScheduled(record) {
   const { startTime, session, duration, durationMinutes, durationHours } = record;

@@ -1,5 +1,5 @@
-import { parseDateCell } from '../values/parseDateCell';
 import { hasExplicitTime } from '../values/classifyTimeText';
+import { parseDateCell } from '../values/parseDateCell';
 
 const LETTER_PATTERN = /\p{L}/u;
 

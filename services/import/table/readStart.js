@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../../../utils/dates';
-import { getStartMinute } from '../values/clockTimes';
 import { findDayPeriod, hasExplicitTime } from '../values/classifyTimeText';
+import { getStartMinute } from '../values/clockTimes';
 
 function createStart(record, date, timeRange) {
   const { start, end, zoneName } = timeRange;

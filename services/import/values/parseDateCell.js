@@ -1,7 +1,7 @@
 import { addDaysToDate, splitDateString } from '../../../utils/dates';
 import { MS_PER_SECOND, MINUTES_PER_DAY } from '../../../utils/times';
-import { parseIsoDateTime } from './dateTimes';
 import { toClockTime } from './clockTimes';
+import { parseIsoDateTime } from './dateTimes';
 import { parseTimeRange } from './parseTimeRange';
 import { parseWrittenDate } from './parseWrittenDate';
 

@@ -1,6 +1,6 @@
 import { hasExplicitTime } from './classifyTimeText';
-import { MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './dateNames';
 import { collapseWhitespace, foldText } from './cleanText';
+import { MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './dateNames';
 import { parseTimeRange } from './parseTimeRange';
 
 const CENTURY_START_YEAR = 2000;

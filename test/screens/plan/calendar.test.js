@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { TODAY, buildExam, buildSession } from '../../builders';
+import { TODAY, buildExam, buildSession } from '../../builders/records';
 import { pressButton, pressControl, settleUi } from '../../userActions';
 import { renderPlan } from './renderPlan';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MS_PER_MINUTE } from '../../../utils/times';
-import { TODAY, buildExam, buildSession, buildTimer } from '../../builders';
+import { TODAY, buildExam, buildSession, buildTimer } from '../../builders/records';
 import { advanceTime } from '../../renderApp';
 import { pressButton, pressControl } from '../../userActions';
 import { renderPlan } from './renderPlan';

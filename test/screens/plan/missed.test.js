@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildExam, buildSession } from '../../builders';
+import { buildExam, buildSession } from '../../builders/records';
 import { pressButton, pressControl } from '../../userActions';
 import { renderPlan } from './renderPlan';
 

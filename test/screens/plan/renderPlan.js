@@ -1,4 +1,4 @@
-import { NOW, buildExam, buildSubject, buildWeekdaySlots } from '../../builders';
+import { NOW, buildExam, buildSubject, buildWeekdaySlots } from '../../builders/records';
 import { renderApp } from '../../renderApp';
 
 /** Opens the Plan tab of a learner with Maths and Biology. `collections` replace the defaults. */

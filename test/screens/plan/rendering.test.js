@@ -1,6 +1,6 @@
 import * as describeSessionModule from '../../../services/sessions/describeSession';
 import { listDates } from '../../../utils/dates';
-import { TODAY, buildSession } from '../../builders';
+import { TODAY, buildSession } from '../../builders/records';
 import { pressControl } from '../../userActions';
 import { renderPlan } from './renderPlan';
 

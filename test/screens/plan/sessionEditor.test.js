@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_SESSION_COUNT } from '../../../services/limits';
-import { TODAY, buildExam, buildSession } from '../../builders';
+import { TODAY, buildExam, buildSession } from '../../builders/records';
 import {
   pickDate,
   pickTime,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MS_PER_MINUTE } from '../../../utils/times';
-import { buildExam, buildSubject } from '../../builders';
+import { buildExam, buildSubject } from '../../builders/records';
 import { advanceTime, renderApp } from '../../renderApp';
 import { enterText, pickDate, pickTime, pressButton, pressControl } from '../../userActions';
 import { addExam, pressButtonTwice, renderMathsEditor, renderNewSubject } from './subjectActions';

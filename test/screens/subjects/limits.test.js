@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildExam } from '../../builders';
+import { buildExam } from '../../builders/records';
+import { buildExams, buildNumberedSubjects, buildOrderedSubjects } from '../../builders/subjects';
 import { renderApp } from '../../renderApp';
-import { buildExams, buildNumberedSubjects, buildOrderedSubjects } from '../../subjectBuilders';
 import { enterText, pickDate, pressButton } from '../../userActions';
 import { addExam, renderMathsEditor, renderNewSubject } from './subjectActions';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSubject } from '../../builders';
+import { buildSubject } from '../../builders/records';
 import { pickDate, pressButton } from '../../userActions';
 import { addExam, renderMathsEditor, renderNewSubject } from './subjectActions';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildExam, buildSubject } from '../../builders';
+import { buildExam, buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
 import { enterText, pickDate, pressButton, settleUi } from '../../userActions';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildExam, buildLog, buildSession, buildTimer } from '../../builders';
-import { buildOrderedSubjects } from '../../subjectBuilders';
+import { buildExam, buildLog, buildSession, buildTimer } from '../../builders/records';
+import { buildOrderedSubjects } from '../../builders/subjects';
 import { openTab, pressButton, pressControl, settleUi } from '../../userActions';
 import { renderMathsEditor } from './subjectActions';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { SUBJECT_COLORS } from '../../../theme/colors';
-import { buildSubject } from '../../builders';
+import { buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
 import { enterText, pickDate, pressButton, pressControl } from '../../userActions';
 import { addExam, pressButtonTwice, renderMathsEditor, renderNewSubject } from './subjectActions';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTextFile } from '../../../dev/standIns/createFakeFiles';
 import { MS_PER_MINUTE } from '../../../utils/times';
-import { TODAY, buildExam, buildSubject } from '../../builders';
+import { TODAY, buildExam, buildSubject } from '../../builders/records';
 import { advanceTime, renderApp } from '../../renderApp';
 import { enterText, pressButton } from '../../userActions';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
+import { buildOrderedSubjects, listNames } from '../../builders/subjects';
 import { advanceTime, renderApp } from '../../renderApp';
-import { buildOrderedSubjects, listNames } from '../../subjectBuilders';
 import { pressButton, pressControl, settleUi } from '../../userActions';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));

@@ -1,0 +1,43 @@
+import { createTextFile } from '../../dev/standIns/createFakeFiles';
+import { createPreview } from '../../services/import/preview/createPreview';
+import { selectInitialRows } from '../../services/import/preview/rowSelection';
+import { TODAY, buildSubject } from './records';
+
+/** An exam as `parseExamFile` returns it. The defaults equal those of `buildExam`. */
+export function buildParsedExam(overrides) {
+  return {
+    title: 'Maths Paper 1',
+    subjectName: 'Maths',
+    date: '2027-04-27',
+    startTime: null,
+    durationMin: null,
+    location: null,
+    externalRef: null,
+    isRepeating: false,
+    isYearAssumed: false,
+    unresolvedTimeZone: null,
+    unreadValues: [],
+    ...overrides,
+  };
+}
+
+/** The preview of one parsed exam for each of `examOverrides`, for a learner who has Maths. */
+export function buildPreview(examOverrides, { subjects = [buildSubject()], exams = [] } = {}) {
+  const parsedExams = examOverrides.map(buildParsedExam);
+  return createPreview({ parsedExams, subjects, exams, today: TODAY });
+}
+
+/** The rows of `buildPreview`, with their initial actions. */
+export function buildPreviewRows(examOverrides, savedData) {
+  return selectInitialRows(buildPreview(examOverrides, savedData));
+}
+
+/** Returns `createExam(number)` for the numbers 1 to `count`. */
+export function buildNumberedExams(count, createExam = (number) => ({ title: `Paper ${number}` })) {
+  return Array.from({ length: count }, (_, index) => createExam(index + 1));
+}
+
+/** A JSON timetable as the file adapter returns it. */
+export function buildTimetableFile(exams, name = 'exams.json') {
+  return createTextFile(name, JSON.stringify({ exams }));
+}

@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+
+import { MAX_OVERRIDE_COUNT } from '../../../services/limits';
+import { addDaysToDate, listDates } from '../../../utils/dates';
+import { TODAY, buildOverride, buildSlot } from '../../builders/records';
+import { pickDate, pressButton, pressControl } from '../../userActions';
+import { renderAvailability, saveAndReadCollection } from './availabilityActions';
+
+const ADD_LABEL = /^Add different hours/;
+const SAVED_OVERRIDE = buildOverride({
+  startDate: '2027-04-19',
+  endDate: '2027-04-25',
+  maxDailyMin: 240,
+});
+
+async function startOverride(firstDayName, lastDayName) {
+  await pressButton(ADD_LABEL);
+  await pickDate('First day', firstDayName);
+  await pickDate('Last day', lastDayName);
+}
+
+describe('a new override', () => {
+  it('starts from the usual week and leaves it unchanged', async () => {
+    const usualSlots = [buildSlot({ weekday: 1 })];
+    const app = await renderAvailability({ availabilitySlots: usualSlots });
+
+    await startOverride('Monday 19 April', 'Sunday 25 April');
+    await pressControl('checkbox', 'Weekends');
+    await pressButton('Done');
+
+    expect(await saveAndReadCollection(app, 'availabilityOverrides')).toMatchObject([
+      {
+        startDate: '2027-04-19',
+        endDate: '2027-04-25',
+        slots: [{ weekday: 1 }, { weekday: 6 }, { weekday: 7 }],
+      },
+    ]);
+    expect(app.readStored('availabilitySlots')).toEqual(usualSlots);
+  });
+
+  it('keeps the unsaved draft of the screen beneath', async () => {
+    await renderAvailability();
+    await pressControl('checkbox', 'Evenings');
+
+    await pressButton(ADD_LABEL);
+    await pressButton('Back');
+
+    expect(screen.getByRole('checkbox', { name: 'Evenings' })).toBeChecked();
+  });
+
+  it('needs both dates', async () => {
+    await renderAvailability();
+
+    await pressButton(ADD_LABEL);
+    await pressButton('Done');
+
+    expect(screen.getByText('Choose the first day')).toBeOnTheScreen();
+    expect(screen.getByText('Choose the last day')).toBeOnTheScreen();
+  });
+
+  it('cannot overlap another', async () => {
+    const { getPathname } = await renderAvailability({ availabilityOverrides: [SAVED_OVERRIDE] });
+
+    await startOverride('Sunday 25 April', 'Friday 30 April');
+    await pressButton('Done');
+
+    expect(
+      screen.getByText(/^You already have different hours for 19 Apr – 25 Apr/),
+    ).toBeOnTheScreen();
+    expect(getPathname()).toBe('/availability/override');
+  });
+
+  it('is refused at the limit', async () => {
+    const dates = listDates(TODAY, addDaysToDate(TODAY, MAX_OVERRIDE_COUNT - 1));
+    const { getPathname } = await renderAvailability({
+      availabilityOverrides: dates.map((date) => buildOverride({ startDate: date, endDate: date })),
+    });
+
+    await pressButton(ADD_LABEL);
+
+    expect(screen.getByText(/^You can have up to 20 sets/)).toBeOnTheScreen();
+    expect(getPathname()).toBe('/availability');
+  });
+});
+
+describe('a saved override', () => {
+  async function editDailyMaximum() {
+    const app = await renderAvailability({ availabilityOverrides: [SAVED_OVERRIDE] });
+    await pressButton(/^19 Apr – 25 Apr/);
+    await pressButton('Increase Daily maximum');
+    return app;
+  }
+
+  it('is replaced by its edit', async () => {
+    const app = await editDailyMaximum();
+
+    await pressButton('Done');
+
+    expect(await saveAndReadCollection(app, 'availabilityOverrides')).toEqual([
+      { ...SAVED_OVERRIDE, maxDailyMin: 255 },
+    ]);
+  });
+
+  it('is unchanged by a discarded edit', async () => {
+    const app = await editDailyMaximum();
+
+    await pressButton('Back');
+    await pressButton('Discard changes');
+
+    expect(await saveAndReadCollection(app, 'availabilityOverrides')).toEqual([SAVED_OVERRIDE]);
+  });
+
+  it('counts as an unsaved change once edited', async () => {
+    await editDailyMaximum();
+    await pressButton('Done');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('is removed after confirmation', async () => {
+    const app = await renderAvailability({ availabilityOverrides: [SAVED_OVERRIDE] });
+
+    await pressButton('Remove different hours, 19 Apr – 25 Apr');
+    await pressButton('Remove different hours');
+
+    expect(await saveAndReadCollection(app, 'availabilityOverrides')).toEqual([]);
+  });
+});

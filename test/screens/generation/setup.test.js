@@ -1,0 +1,155 @@
+import { act, screen } from '@testing-library/react-native';
+
+import * as comparisonModule from '../../../services/planner/compareStrategies';
+import { groupBy } from '../../../utils/collections';
+import { getWeekday } from '../../../utils/dates';
+import { sumMinutes } from '../../../utils/records';
+import { MS_PER_MINUTE, addMinutesToTime } from '../../../utils/times';
+import { buildPlannableData, buildSubjectsWithExams } from '../../builders/planner';
+import { buildExam } from '../../builders/records';
+import { advanceTime, renderApp } from '../../renderApp';
+import { openTab, pressButton, pressControl, settleUi } from '../../userActions';
+
+const HIGH_AND_LOW_DATA = buildPlannableData(
+  buildSubjectsWithExams({ name: 'Maths', priority: 'high' }, { name: 'Art', priority: 'low' }),
+);
+
+describe('the empty state', () => {
+  it('acceptance check 1: disables Generate plan and gives the reason', async () => {
+    await renderApp();
+
+    expect(screen.getByRole('button', { name: 'Generate plan' })).toBeDisabled();
+    expect(screen.getByText('Add at least one exam and one study time first.')).toBeOnTheScreen();
+  });
+
+  it('disables Generate plan when every exam is past', async () => {
+    await renderApp({ data: buildPlannableData({ exams: [buildExam({ date: '2027-04-01' })] }) });
+
+    expect(screen.getByRole('button', { name: 'Generate plan' })).toBeDisabled();
+    expect(screen.getByText('All your exams are over. Add a new one first.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/^Add an exam/, '/subjects'],
+    [/^Choose study times/, '/availability'],
+  ])('opens the screen for %s', async (name, expectedPath) => {
+    const { getPathname } = await renderApp();
+
+    await pressButton(name);
+
+    expect(getPathname()).toBe(expectedPath);
+  });
+
+  it('returns once every subject is deleted', async () => {
+    const { store } = await renderApp({ data: buildPlannableData() });
+    await pressButton('Generate plan');
+    await pressButton('See my plan');
+
+    act(() => store.getState().deleteSubject('maths'));
+    await settleUi();
+
+    expect(screen.getByText('Add at least one exam first.')).toBeOnTheScreen();
+  });
+});
+
+describe('the setup state', () => {
+  it('sums up the exams and the free time', async () => {
+    await renderApp({ data: HIGH_AND_LOW_DATA });
+
+    expect(screen.getByLabelText('2 exams in 2 subjects, First on Tue 27 Apr')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('10 h free each week, From today · up to 3 h a day'),
+    ).toBeOnTheScreen();
+  });
+
+  it('selects Exam focus when it serves every exam', async () => {
+    await renderApp({ data: buildPlannableData() });
+
+    expect(screen.getByRole('radio', { name: /^Exam focus/ })).toBeChecked();
+  });
+
+  it('selects Balanced and says why when Exam focus neglects an exam', async () => {
+    await renderApp({ data: HIGH_AND_LOW_DATA });
+
+    const name = /^Balanced, Suggested.*Art Paper 1 gets .* instead of none$/;
+    expect(screen.getByRole('radio', { name })).toBeChecked();
+  });
+
+  it('remembers a pick after a restart', async () => {
+    const { restart } = await renderApp({ data: HIGH_AND_LOW_DATA });
+    await pressControl('radio', /^Exam focus/);
+
+    await restart();
+
+    expect(screen.getByRole('radio', { name: /^Exam focus/ })).toBeChecked();
+  });
+});
+
+describe('the previews', () => {
+  const spyOnComparison = () => jest.spyOn(comparisonModule, 'compareStrategies').mockClear();
+
+  it('follow the clock', async () => {
+    await renderApp({ data: HIGH_AND_LOW_DATA });
+    const comparisonSpy = spyOnComparison();
+
+    await advanceTime(MS_PER_MINUTE);
+
+    expect(comparisonSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('are not recomputed by a pick', async () => {
+    await renderApp({ data: HIGH_AND_LOW_DATA });
+    const comparisonSpy = spyOnComparison();
+
+    await pressControl('radio', /^Exam focus/);
+
+    expect(comparisonSpy).not.toHaveBeenCalled();
+  });
+
+  it('are not recomputed while the tab is hidden', async () => {
+    await renderApp({ data: HIGH_AND_LOW_DATA });
+    await openTab('Settings');
+    const comparisonSpy = spyOnComparison();
+
+    await advanceTime(MS_PER_MINUTE);
+
+    expect(comparisonSpy).not.toHaveBeenCalled();
+  });
+});
+
+describe.each(['Exam focus', 'Balanced'])('generating with %s', (styleName) => {
+  async function generateSessions(data) {
+    const { readStored } = await renderApp({ data });
+    await pressControl('radio', new RegExp(`^${styleName}`));
+    await pressButton('Generate plan');
+    return readStored('sessions');
+  }
+
+  it('acceptance check 3: keeps to the free time, the daily maximum and the exams', async () => {
+    const examDates = { maths: '2027-04-27', art: '2027-04-20' };
+    const season = buildSubjectsWithExams(
+      { name: 'Maths', sessionMinutes: 30, examDates: [examDates.maths] },
+      { name: 'Art', sessionMinutes: 30, examDates: [examDates.art] },
+    );
+
+    const sessions = await generateSessions(
+      buildPlannableData({ ...season, planSettings: { maxDailyMin: 60 } }),
+    );
+
+    expect(new Set(sessions.map((session) => session.subjectId)).size).toBe(2);
+    const sessionsByDate = groupBy(sessions, (session) => session.date);
+    for (const { subjectId, date, startTime, minutes } of sessions) {
+      expect(getWeekday(date)).toBeLessThanOrEqual(5);
+      expect(startTime >= '17:00' && addMinutesToTime(startTime, minutes) <= '19:00').toBe(true);
+      expect(date < examDates[subjectId]).toBe(true);
+      expect(sumMinutes(sessionsByDate.get(date))).toBeLessThanOrEqual(60);
+    }
+  });
+
+  it('acceptance check 4: gives the high subject more minutes', async () => {
+    const sessions = await generateSessions(HIGH_AND_LOW_DATA);
+
+    const getMinutes = (id) => sumMinutes(sessions.filter(({ subjectId }) => subjectId === id));
+    expect(getMinutes('maths')).toBeGreaterThan(getMinutes('art'));
+  });
+});

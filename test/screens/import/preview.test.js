@@ -1,0 +1,180 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildNumberedExams, buildTimetableFile } from '../../builders/import';
+import { buildExam, buildSubject } from '../../builders/records';
+import { enterText, pressButton, pressControl } from '../../userActions';
+import { pickImportFile, queryPreviewRow, renderImport, togglePreviewRow } from './importActions';
+
+const MATHS_1 = { title: 'Maths Paper 1', date: '2027-04-27' };
+const MATHS_2 = { title: 'Maths Paper 2', date: '2027-05-04' };
+const BIOLOGY_1 = { title: 'Biology Paper 1', date: '2027-05-06' };
+const THREE_EXAMS_FILE = buildTimetableFile([MATHS_1, MATHS_2, BIOLOGY_1]);
+const SAVED_MATHS = { subjects: [buildSubject()], exams: [buildExam()] };
+
+function listStoredValues(app, collectionName, field) {
+  return app.readStored(collectionName).map((record) => record[field]);
+}
+
+it('acceptance check 6: imports three exams, then shows them as duplicates', async () => {
+  const app = await renderImport(THREE_EXAMS_FILE);
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
+
+  await pressButton('Import selected');
+
+  expect(app.getPathname()).toBe('/subjects');
+  expect(screen.getByText('3 exams and 2 subjects added')).toBeOnTheScreen();
+  expect(listStoredValues(app, 'subjects', 'name')).toEqual(['Maths', 'Biology']);
+  expect(listStoredValues(app, 'exams', 'source')).toEqual(['imported', 'imported', 'imported']);
+
+  await pickImportFile(app, THREE_EXAMS_FILE);
+
+  expect(screen.getAllByText('Duplicate')).toHaveLength(3);
+  expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(3);
+});
+
+it('creates no subject for an unticked exam', async () => {
+  const app = await renderImport(THREE_EXAMS_FILE);
+
+  await togglePreviewRow('Biology Paper 1');
+  await pressButton('Import selected');
+
+  expect(listStoredValues(app, 'subjects', 'name')).toEqual(['Maths']);
+});
+
+it('adds a duplicate that is ticked', async () => {
+  const app = await renderImport(buildTimetableFile([MATHS_1]), SAVED_MATHS);
+
+  await togglePreviewRow('Maths Paper 1');
+  await pressButton('Import selected');
+
+  expect(listStoredValues(app, 'exams', 'title')).toEqual(['Maths Paper 1', 'Maths Paper 1']);
+});
+
+it('asks before an edited preview is left', async () => {
+  await renderImport(THREE_EXAMS_FILE);
+  await togglePreviewRow('Biology Paper 1');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('shows a past exam only on request, and without a checkbox', async () => {
+  await renderImport(buildTimetableFile([MATHS_1, { title: 'Art mock', date: '2027-01-12' }]));
+  expect(screen.queryByText('Art mock')).not.toBeOnTheScreen();
+
+  await pressButton(/^1 past exam/);
+
+  expect(screen.getByText('Art mock')).toBeOnTheScreen();
+  expect(queryPreviewRow('Art mock')).toBeNull();
+});
+
+it('says which rows were ignored and why', async () => {
+  await renderImport(buildTimetableFile([MATHS_1, { title: 'Art', date: '2027-02-31' }]));
+
+  await pressButton(/^1 row ignored, 1 has an unreadable date/);
+
+  expect(screen.getByText('Couldn’t read the date “2027-02-31”')).toBeOnTheScreen();
+});
+
+describe('the subject of a row', () => {
+  it('can be changed together with the other rows of that subject', async () => {
+    const app = await renderImport(buildTimetableFile([MATHS_1, MATHS_2]), {
+      subjects: [buildSubject({ name: 'Numeracy' })],
+    });
+
+    await pressButton('Subject of Maths Paper 1, Maths');
+    await pressControl('checkbox', 'Also move the other Maths exam');
+    await pressControl('radio', 'Numeracy');
+    await pressButton('Import selected');
+
+    expect(listStoredValues(app, 'exams', 'subjectId')).toEqual(['numeracy', 'numeracy']);
+  });
+
+  it('must be named when the file gives none', async () => {
+    const app = await renderImport(buildTimetableFile([{ ...MATHS_1, title: 'Paper 1' }]));
+    expect(screen.getByRole('button', { name: 'Import selected' })).toBeDisabled();
+
+    await pressButton(/^1 exam needs a subject/);
+    await enterText('Name a new subject', ' Latin ');
+    await pressButton('Use this name');
+    await pressButton('Import selected');
+
+    expect(listStoredValues(app, 'subjects', 'name')).toEqual(['Latin']);
+  });
+});
+
+describe('a changed exam', () => {
+  const REISSUED_FILE = buildTimetableFile([
+    { ...BIOLOGY_1, date: '2027-04-15' },
+    { ...MATHS_1, date: '2027-04-20' },
+  ]);
+
+  it('stands first and unticked, with its old and new values', async () => {
+    await renderImport(REISSUED_FILE, SAVED_MATHS);
+
+    const [firstRow] = screen.getAllByRole('checkbox');
+    expect(screen.getByText('1 exam has changed')).toBeOnTheScreen();
+    expect(firstRow).toHaveAccessibleName(/Date was Tue 27 Apr and is now Tue 20 Apr/);
+    expect(firstRow).not.toBeChecked();
+  });
+
+  it.each([
+    ['Update', ['2027-04-20', '2027-04-15']],
+    ['Add as new', ['2027-04-27', '2027-04-15', '2027-04-20']],
+  ])('is saved by %s', async (optionName, expectedDates) => {
+    const app = await renderImport(REISSUED_FILE, SAVED_MATHS);
+
+    await pressControl('radio', `${optionName}, Maths Paper 1`);
+    await pressButton('Import selected');
+
+    expect(listStoredValues(app, 'exams', 'date')).toEqual(expectedDates);
+  });
+
+  it('reports a study window that its update shortens', async () => {
+    const subjects = [buildSubject({ windowEnd: '2027-04-26' })];
+    await renderImport(REISSUED_FILE, { ...SAVED_MATHS, subjects });
+
+    await togglePreviewRow('Maths Paper 1');
+    await pressButton('Import selected');
+
+    expect(screen.getByText(/1 exam updated\. The study window for Maths/)).toBeOnTheScreen();
+  });
+});
+
+describe('a file with everyone’s exams', () => {
+  const modules = buildNumberedExams(60, (number) => ({
+    subject: `Economics ${number}`,
+    title: `Final ${number}`,
+    date: '2027-06-01',
+  }));
+  const BULK_FILE = buildTimetableFile([...modules, MATHS_1, MATHS_2]);
+
+  it('selects all matches of a search but the duplicates', async () => {
+    const app = await renderImport(BULK_FILE, SAVED_MATHS);
+
+    await enterText('Search exams', 'maths');
+    await pressButton('Select all');
+    await pressButton('Import selected');
+
+    expect(listStoredValues(app, 'exams', 'title')).toEqual(['Maths Paper 1', 'Maths Paper 2']);
+  });
+
+  it('lists only the ticked exams on request', async () => {
+    await renderImport(BULK_FILE);
+    await togglePreviewRow('Maths Paper 2');
+
+    await pressControl('switch', 'Ticked exams only');
+
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName(/^Maths Paper 2/);
+  });
+
+  it('cannot be imported beyond the subject limit', async () => {
+    await renderImport(BULK_FILE);
+
+    await pressButton('Select all');
+
+    expect(screen.getByText(/up to 50 subjects.* 11 new subjects/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import selected' })).toBeDisabled();
+  });
+});

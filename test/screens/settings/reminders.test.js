@@ -1,0 +1,130 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakeNotifier } from '../../../dev/standIns/createFakeNotifier';
+import { REMINDER_DATA } from '../../createReminderStore';
+import { renderApp } from '../../renderApp';
+import { openTab, pickTime, pressButton, pressControl, settleUi } from '../../userActions';
+
+const GUIDANCE = 'Allow notifications in system settings';
+
+/** Other options go to `createFakeNotifier`. */
+async function renderReminders({ path = '/settings', appSettings, ...notifierOptions } = {}) {
+  const notifier = createFakeNotifier(notifierOptions);
+  const data = { ...REMINDER_DATA, appSettings: { remindersOn: true, ...appSettings } };
+  return { notifier, ...(await renderApp({ path, data, notifier })) };
+}
+
+function getReminderSwitch() {
+  return screen.getByRole('switch', { name: 'Study reminders' });
+}
+
+async function returnToForeground(services) {
+  act(services.system.emitForeground);
+  await settleUi();
+}
+
+it('acceptance check 9: with permission denied, the switch turns off and shows guidance', async () => {
+  await renderReminders({ appSettings: { remindersOn: false }, canNotify: false });
+
+  await pressControl('switch', 'Study reminders');
+
+  expect(getReminderSwitch()).not.toBeChecked();
+  expect(screen.getByText(GUIDANCE)).toBeOnTheScreen();
+});
+
+it('schedules a reminder at 08:00 when switched on', async () => {
+  const { notifier } = await renderReminders({ appSettings: { remindersOn: false } });
+
+  await pressControl('switch', 'Study reminders');
+
+  expect(getReminderSwitch()).toBeChecked();
+  expect(notifier.pendingReminders).toMatchObject([{ fireAt: new Date(2027, 3, 14, 8, 0) }]);
+});
+
+it('cancels the reminders when switched off', async () => {
+  const { notifier } = await renderReminders();
+
+  await pressControl('switch', 'Study reminders');
+
+  expect(notifier.pendingReminders).toEqual([]);
+});
+
+it('reschedules for 15 minutes before each session', async () => {
+  const { notifier } = await renderReminders();
+
+  await pressControl('radio', '15 min before each session');
+
+  expect(notifier.pendingReminders).toMatchObject([{ fireAt: new Date(2027, 3, 14, 16, 45) }]);
+});
+
+it('reschedules daily at a picked time', async () => {
+  const { notifier } = await renderReminders({ appSettings: { reminderMode: 'beforeSession' } });
+
+  await pickTime('Reminder time', '07:30');
+
+  expect(notifier.pendingReminders).toMatchObject([{ fireAt: new Date(2027, 3, 14, 7, 30) }]);
+});
+
+it('turns the switch off when permission is revoked in the background', async () => {
+  const { notifier, services } = await renderReminders();
+
+  notifier.canNotify = false;
+  await returnToForeground(services);
+
+  expect(getReminderSwitch()).not.toBeChecked();
+  expect(screen.getByText(GUIDANCE)).toBeOnTheScreen();
+});
+
+it('opens the system settings from the guidance', async () => {
+  const { services } = await renderReminders({ canNotify: false });
+
+  await pressButton(`${GUIDANCE}, Open settings`);
+
+  expect(services.system.settingsOpenCount).toBe(1);
+});
+
+describe('a scheduling error', () => {
+  const schedule = () => Promise.reject(new Error('Simulated scheduling failure'));
+
+  it('keeps the plan and shows the guidance on the open screen', async () => {
+    const { readStored } = await renderReminders({ path: '/', schedule });
+
+    expect(screen.getByText(GUIDANCE, { exact: false })).toBeOnTheScreen();
+    expect(readStored('sessions')).toEqual(REMINDER_DATA.sessions);
+  });
+
+  it('leaves the guidance beside the switch', async () => {
+    await renderReminders({ path: '/', schedule });
+
+    await openTab('Settings');
+
+    expect(getReminderSwitch()).not.toBeChecked();
+    expect(screen.getByText(GUIDANCE)).toBeOnTheScreen();
+  });
+});
+
+describe('without the exact-alarm grant', () => {
+  const NOTICE_NAME = /^Reminders may arrive late/;
+
+  it('offers the system setting only for "15 min before"', async () => {
+    const { notifier } = await renderReminders({ canScheduleExactly: false });
+    expect(screen.queryByRole('button', { name: NOTICE_NAME })).not.toBeOnTheScreen();
+
+    await pressControl('radio', '15 min before each session');
+    await pressButton(NOTICE_NAME);
+
+    expect(notifier.exactAlarmSettingsOpenCount).toBe(1);
+  });
+
+  it('removes the offer once it is granted', async () => {
+    const { notifier, services } = await renderReminders({
+      appSettings: { reminderMode: 'beforeSession' },
+      canScheduleExactly: false,
+    });
+
+    notifier.canScheduleExactly = true;
+    await returnToForeground(services);
+
+    expect(screen.queryByRole('button', { name: NOTICE_NAME })).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,137 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { toInstant } from '../../../utils/times';
+import { TODAY, buildSession, buildSubject } from '../../builders/records';
+import { buildFullHistory, buildLogAt } from '../../builders/timer';
+import { renderApp } from '../../renderApp';
+import {
+  enterText,
+  pickDate,
+  pickTime,
+  pressButton,
+  pressControl,
+  requestSheetClose,
+  settleUi,
+} from '../../userActions';
+
+const subjects = [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 })];
+
+function renderHistory(data) {
+  return renderApp({ path: '/history', data: { subjects, ...data } });
+}
+
+it('opens from the Timer tab, empty at first', async () => {
+  await renderApp({ path: '/timer', data: { subjects } });
+
+  await pressButton('History');
+
+  expect(screen.getByRole('heading', { name: 'No study time yet' })).toBeOnTheScreen();
+});
+
+describe('adding a log', () => {
+  async function renderNewLog(data) {
+    const app = await renderHistory(data);
+    await pressButton('Add study time');
+    return app;
+  }
+
+  it('saves the chosen subject, start and length', async () => {
+    const { readStored } = await renderNewLog();
+
+    await pressButton('Subject, Maths');
+    await pressControl('radio', 'Biology');
+    await pickDate('Date', 'Monday 12 April');
+    await pickTime('Start time', '18:30');
+    await pressControl('radio', '1 h');
+    await pressButton('Save study time');
+
+    const startedAt = toInstant('2027-04-12', '18:30').toISOString();
+    expect(readStored('logs')).toMatchObject([{ subjectId: 'biology', startedAt, minutes: 60 }]);
+  });
+
+  it('completes that day’s session', async () => {
+    const { readStored } = await renderNewLog({ sessions: [buildSession({ startTime: '11:00' })] });
+
+    await pressButton('Save study time');
+
+    expect(screen.getByText('Study time saved. That session is done.')).toBeOnTheScreen();
+    expect(readStored('sessions')[0].status).toBe('done');
+  });
+
+  it('saves once on a double tap', async () => {
+    const { readStored } = await renderNewLog();
+    const saveButton = screen.getByRole('button', { name: 'Save study time' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await settleUi();
+
+    expect(readStored('logs')).toHaveLength(1);
+  });
+
+  it('refuses a start in the future', async () => {
+    const { readStored } = await renderNewLog();
+
+    await pickTime('Start time', '18:30');
+    await pressButton('Save study time');
+
+    expect(screen.getByText('Choose a time that has passed')).toBeOnTheScreen();
+    expect(readStored('logs')).toEqual([]);
+  });
+
+  it('is unavailable when the history is full', async () => {
+    await renderHistory({ logs: buildFullHistory() });
+
+    expect(screen.getByText('Your history is full')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add study time' })).toBeDisabled();
+  });
+});
+
+describe('an existing log', () => {
+  const session = buildSession({ startTime: '09:00', minutes: 30, status: 'done' });
+  const log = buildLogAt(TODAY, '09:00', { sessionId: session.id, minutes: 30 });
+
+  async function renderExistingLog() {
+    const app = await renderHistory({ sessions: [session], logs: [log] });
+    await pressButton('Maths, Today, 30 min from 09:00');
+    return app;
+  }
+
+  it('can be corrected', async () => {
+    const { readStored } = await renderExistingLog();
+
+    await enterText('Minutes', '50');
+    await pressButton('Save study time');
+
+    expect(screen.getByText('50 min from 09:00')).toBeOnTheScreen();
+    expect(readStored('logs')).toEqual([{ ...log, minutes: 50 }]);
+  });
+
+  it('asks before a correction is discarded', async () => {
+    await renderExistingLog();
+
+    await enterText('Minutes', '50');
+    await requestSheetClose();
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('can be deleted', async () => {
+    const { readStored } = await renderExistingLog();
+
+    await pressButton('Delete study time');
+
+    expect(screen.getByText(/^Study time deleted. Its session no longer/)).toBeOnTheScreen();
+    expect(readStored('logs')).toEqual([]);
+  });
+
+  it('is restored with its session by Undo', async () => {
+    const { readStored } = await renderExistingLog();
+    await pressButton('Delete study time');
+
+    await pressButton('Undo');
+
+    expect(readStored('logs')).toEqual([log]);
+    expect(readStored('sessions')).toEqual([session]);
+  });
+});

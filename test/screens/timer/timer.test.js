@@ -1,0 +1,159 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { NOW, TODAY, buildSession, buildSubject } from '../../builders/records';
+import { buildLogAt, buildRunningTimer } from '../../builders/timer';
+import { renderApp } from '../../renderApp';
+import { openTab, pressButton, pressControl, settleUi } from '../../userActions';
+
+const subjects = [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 })];
+const mathsSession = buildSession({ startTime: '17:00', minutes: 30 });
+const biologySession = buildSession({ subjectId: 'biology', startTime: '18:00' });
+const sessions = [mathsSession, biologySession];
+
+function renderTimer(data, path = '/timer') {
+  return renderApp({ path, data: { subjects, sessions, ...data } });
+}
+
+it('acceptance check 8: 25 minutes of a 30-minute session are logged and complete it', async () => {
+  const { readStored } = await renderTimer();
+
+  await pressButton('Start');
+  jest.setSystemTime(addMinutes(NOW, 25));
+  await pressButton('Stop');
+
+  expect(readStored('logs')).toMatchObject([{ sessionId: mathsSession.id, minutes: 25 }]);
+  expect(readStored('sessions')[0].status).toBe('done');
+  expect(screen.getByText('25 min of Maths saved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Maths, 25 min of 30 min')).toBeOnTheScreen();
+});
+
+it('starts from Plan’s Up next card in one tap', async () => {
+  await renderTimer({ planSettings: { generatedAt: NOW.toISOString() } }, '/');
+
+  await pressButton('Start studying');
+
+  expect(screen.getByRole('timer', { name: '0 min of 30 min' })).toBeOnTheScreen();
+});
+
+describe('before the start', () => {
+  it('leads to the subject editor when there are no subjects', async () => {
+    const { getPathname } = await renderApp({ path: '/timer' });
+
+    await pressButton('Add subject');
+
+    expect(getPathname()).toBe('/subject/new');
+  });
+
+  it('preselects the session that a link names', async () => {
+    await renderTimer({}, `/timer?sessionId=${biologySession.id}`);
+
+    expect(
+      screen.getByRole('button', { name: 'Biology, Today · 18:00 · 45 min' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('links a picked subject to its unfinished session today', async () => {
+    const { readStored } = await renderTimer();
+
+    await pressButton('Maths, Today’s next session · 17:00 · 30 min');
+    await pressControl('radio', /^Biology/);
+    await pressButton('Start');
+
+    expect(readStored('timer')).toMatchObject({
+      subjectId: 'biology',
+      sessionId: biologySession.id,
+    });
+  });
+
+  it('times a subject with no session that is picked in place of a linked session', async () => {
+    const { readStored } = await renderTimer(
+      { sessions: [mathsSession] },
+      `/timer?sessionId=${mathsSession.id}`,
+    );
+
+    await pressButton(/next session/);
+    await pressControl('radio', 'Biology, Extra study');
+    await pressButton('Start');
+
+    expect(readStored('timer')).toMatchObject({ subjectId: 'biology', sessionId: null });
+  });
+
+  it('returns to the next session after another one has been timed', async () => {
+    await renderTimer({}, `/timer?sessionId=${biologySession.id}`);
+
+    await pressButton('Start');
+    await pressButton('Stop');
+
+    expect(screen.getByRole('button', { name: /^Maths, Today’s next session/ })).toBeOnTheScreen();
+  });
+
+  it('gives each day of the chart as text', async () => {
+    await renderTimer({ logs: [buildLogAt(TODAY, '09:00', { minutes: 40 })] });
+
+    expect(screen.getByRole('img', { name: 'Tuesday, Maths 40 min' })).toBeOnTheScreen();
+  });
+
+  it('shows time ticked done apart from logged time', async () => {
+    await renderTimer({ sessions: [{ ...mathsSession, status: 'done' }] });
+
+    expect(
+      screen.getByLabelText('Maths, 0 min of 30 min, Plus 30 min ticked done'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Stop', () => {
+  const timer = buildRunningTimer(10, { sessionId: mathsSession.id });
+
+  it('says that under a minute was not saved', async () => {
+    const { readStored } = await renderTimer({ timer: buildRunningTimer(0.5) });
+
+    await pressButton('Stop');
+
+    expect(screen.getByText('The timer ran for under a minute.')).toBeOnTheScreen();
+    expect(readStored('logs')).toEqual([]);
+  });
+
+  it('announces what was saved and what the session still needs', async () => {
+    const { services } = await renderTimer({ timer });
+
+    await pressButton('Stop');
+
+    expect(services.screenReader.announcements).toEqual([
+      '10 min of Maths saved. 14 min more and that session counts as done.',
+    ]);
+  });
+
+  it('lets the next timer of the session count on from the saved time', async () => {
+    await renderTimer({ timer });
+
+    await pressButton('Stop');
+    await pressButton('Start');
+
+    expect(screen.getByRole('timer', { name: '10 min of 30 min' })).toBeOnTheScreen();
+  });
+
+  it('saves once on a double tap', async () => {
+    const { readStored } = await renderTimer({ timer });
+    const stopButton = screen.getByRole('button', { name: 'Stop' });
+
+    act(() => {
+      fireEvent.press(stopButton);
+      fireEvent.press(stopButton);
+    });
+    await settleUi();
+
+    expect(readStored('logs')).toHaveLength(1);
+  });
+
+  it('shows its summary only until the tab is left', async () => {
+    await renderTimer({ timer });
+    await pressButton('Stop');
+
+    await openTab('Subjects');
+    await openTab('Timer');
+
+    expect(screen.queryByText('10 min of Maths saved')).not.toBeOnTheScreen();
+  });
+});
