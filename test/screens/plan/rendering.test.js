@@ -1,6 +1,8 @@
 import * as describeSessionModule from '../../../services/sessions/describeSession';
 import { listDates } from '../../../utils/dates';
+import { MS_PER_SECOND } from '../../../utils/times';
 import { TODAY, buildSession } from '../../builders/records';
+import { advanceTime } from '../../renderApp';
 import { pressControl } from '../../userActions';
 import { renderPlan } from './renderPlan';
 
@@ -9,6 +11,8 @@ it('re-renders only the ticked row of a plan with 1,200 sessions', async () => {
     ['15:00', '16:00', '17:00', '18:00'].map((startTime) => buildSession({ date, startTime })),
   );
   await renderPlan({ sessions });
+  // FlashList mounts its off-screen rows after its first frames.
+  await advanceTime(MS_PER_SECOND);
   // Every render of a session row describes its session.
   const describeSession = jest.spyOn(describeSessionModule, 'describeSession');
 
