@@ -14,7 +14,9 @@ export function ImportLoading() {
     <ImportFrame>
       <View style={styles.content}>
         <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-        <AppText color="textSecondary">{t('import.loading')}</AppText>
+        <AppText color="textSecondary" isCentered>
+          {t('import.loading')}
+        </AppText>
       </View>
     </ImportFrame>
   );

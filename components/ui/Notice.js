@@ -4,11 +4,15 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+// In a compact layout, a longer notice has its action beneath the text.
+const MAX_INLINE_LABEL_LENGTH = 30;
 
 const TONE_ICONS = {
   neutral: Info,
@@ -36,6 +40,12 @@ export function Notice({
   const textColor = { color: foreground };
   const Container = onPress ? Touchable : View;
   const containerProps = onPress ? { label, onPress } : { accessible: true };
+  const isActionStacked = useIsCompactLayout() && label.length > MAX_INLINE_LABEL_LENGTH;
+  const action = Boolean(actionLabel) && (
+    <AppText variant="noteStrong" style={[styles.action, textColor]}>
+      {actionLabel}
+    </AppText>
+  );
 
   return (
     <Container {...containerProps} style={[styles.notice, { backgroundColor: background }, style]}>
@@ -51,12 +61,9 @@ export function Notice({
             {message}
           </AppText>
         )}
+        {isActionStacked && action}
       </View>
-      {Boolean(actionLabel) && (
-        <AppText variant="noteStrong" style={[styles.action, textColor]}>
-          {actionLabel}
-        </AppText>
-      )}
+      {!isActionStacked && action}
     </Container>
   );
 }
@@ -72,5 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   text: { flex: 1 },
-  action: { maxWidth: '40%', textDecorationLine: 'underline' },
+  action: { textDecorationLine: 'underline' },
 });
