@@ -135,3 +135,11 @@ describe('learning platform feeds', () => {
     expect(parseExam(...MATHS_EVENT, 'CATEGORIES:School').subjectName).toBe('Maths');
   });
 });
+
+it('reads a start whose unquoted zone name holds a colon', () => {
+  const { exams } = parseEvents(['SUMMARY:Art', 'DTSTART;TZID=(UTC+01:00) Oslo:20270513T090000']);
+
+  expect(exams).toMatchObject([
+    { date: '2027-05-13', startTime: '09:00', unresolvedTimeZone: '(UTC+01:00) Oslo' },
+  ]);
+});

@@ -7,9 +7,11 @@ const PROPERTY_NAMES = [
   'UID|SUMMARY|LOCATION|CATEGORIES|STATUS',
   'DTSTART|DTEND|DURATION|RRULE|RDATE|RECURRENCE-ID',
 ].join('|');
+// Exchange leaves a zone name such as "(UTC+01:00) Amsterdam" unquoted, despite its colon.
+const BRACKETED_OFFSET = '\\((?:UTC|GMT)[+-]\\d\\d:\\d\\d\\)';
 // A name, its parameters and the colon before its value. A quoted parameter may hold a colon.
 const PROPERTY_START_PATTERN = new RegExp(
-  `^(${PROPERTY_NAMES}) ?(;(?:[^":]|"[^"]*"){0,500})?:`,
+  `^(${PROPERTY_NAMES}) ?(;(?:${BRACKETED_OFFSET}|[^":]|"[^"]*"){0,500})?:`,
   'i',
 );
 const INDENTED_EVENT_PATTERN = /^[ \t]+(?:BEGIN|END):VEVENT$/im;

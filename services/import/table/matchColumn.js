@@ -9,7 +9,7 @@ const OTHER_QUALIFIER_RANK_OFFSET = 100;
 const EXAM_QUALIFIER_PATTERN =
   /^(?:(?:final|main|written|theory|scheduled)?exam(?:ination)?|final|prufungs|klausur)|(?:of(?:the)?|del?)?exam(?:ination|en)?$/;
 const OTHER_QUALIFIER_PATTERN =
-  /^(?:test|assessment|paper|event|sitting|session|scheduled?|midterm|written|local)|(?:local|iso)$/;
+  /^(?:(?:paper|exam|midterm)\d|test|assessment|paper|event|sitting|session|scheduled?|midterm|written|local)|(?:local|iso)$/;
 // A format hint or a second name: "Date (dd/mm/yyyy)", "Hall / Room".
 const HEADER_SUFFIX_PATTERN = /[([/].*/;
 

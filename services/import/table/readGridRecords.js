@@ -5,6 +5,7 @@ import { fillMergedDates } from './fillMergedDates';
 import { inferHeaders } from './inferHeaders';
 import { canHoldDate, hasNameColumn, mapColumns } from './mapColumns';
 import { readTable } from './readTable';
+import { splitByPaper } from './splitByPaper';
 import { splitSideBySide } from './splitSideBySide';
 
 // A date or a time, which makes a row data even when its other cells read like headers.
@@ -61,6 +62,7 @@ export function readGridRecords(gridRows) {
 
   return tables
     .flatMap(splitSideBySide)
+    .flatMap(splitByPaper)
     .filter((table) => table.rows.length > 0)
     .flatMap((table) => {
       const { records, isDateFirst } = readTable(table.headers, table.rows);

@@ -6,6 +6,7 @@ import { toCellText } from './flattenObject';
 import { matchColumn, toColumnKey } from './matchColumn';
 import { readGridRecords } from './readGridRecords';
 import { readTable } from './readTable';
+import { splitByPaper } from './splitByPaper';
 
 function parseJson(text) {
   try {
@@ -32,7 +33,9 @@ function readObjectRows(rows) {
   const cellRows = rows.map((row) =>
     keyGroups.map((keys) => row[keys.find((key) => row[key])] ?? ''),
   );
-  return readTable(headers, cellRows).records;
+  return splitByPaper({ headers, rows: cellRows }).flatMap(
+    (table) => readTable(table.headers, table.rows).records,
+  );
 }
 
 /** Returns the records of JSON `text`, whose rows are objects, or arrays below a header row. */
