@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsAfterFirstFrame } from '../../hooks/useIsAfterFirstFrame';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DiscardSheet } from '../ui/DiscardSheet';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/ScreenHeader';
@@ -23,11 +23,6 @@ import { WeeklyTotalBadge } from './WeeklyTotalBadge';
 
 // The header, the controls and the footer, plus enough to show the heading beneath the grid.
 const RESERVED_HEIGHT = 385;
-
-// Renders `children` after the first frame, so that the screen opens with only its visible part.
-function DeferredContent({ children }) {
-  return useIsAfterFirstFrame() ? children : null;
-}
 
 // A component of its own, so that the first change to the form does not re-render the screen.
 function SaveButton() {

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportActions } from '../export/ExportActions';
+import { DeferredContent } from '../ui/DeferredContent';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
@@ -23,11 +24,13 @@ export const PlanView = memo(function PlanView({ onRegenerate, onAddSession, onE
         </TabHeader>
       }
     >
-      <PlanContent
-        onRegenerate={onRegenerate}
-        onAddSession={onAddSession}
-        onEditSession={onEditSession}
-      />
+      <DeferredContent>
+        <PlanContent
+          onRegenerate={onRegenerate}
+          onAddSession={onAddSession}
+          onEditSession={onEditSession}
+        />
+      </DeferredContent>
     </Screen>
   );
 });

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -28,16 +28,12 @@ export function BottomSheet({
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const titleRef = useRef(null);
+  const focusTitle = useCallback(() => screenReader.focus(titleRef.current), [screenReader]);
 
   if (!sheet.isMounted) return null;
 
   return (
-    <SheetModal
-      sheet={sheet}
-      label={title}
-      onShow={() => screenReader.focus(titleRef.current)}
-      onRequestClose={onRequestClose}
-    >
+    <SheetModal sheet={sheet} label={title} onShow={focusTitle} onRequestClose={onRequestClose}>
       {emblem && <View style={styles.header}>{emblem}</View>}
       <View style={styles.header}>
         <AppText ref={titleRef} role="heading" variant="title" style={styles.title}>

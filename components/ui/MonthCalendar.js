@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -71,6 +71,23 @@ export function MonthCalendar({
       if (isCompleted) changeMonth(event.translationX < 0 ? 1 : -1);
     });
 
+  // The month's name changes at once, and its days follow.
+  const dayGrid = useDeferredValue(
+    <Calendar
+      // Changing `initialDate` instead would render each month twice.
+      key={monthStart}
+      current={monthStart}
+      // The library counts Sunday as 0.
+      firstDay={locale.firstWeekday % WEEKDAYS.length}
+      theme={LIBRARY_THEME}
+      customHeader={EmptyHeader}
+      hideExtraDays
+      disableMonthChange
+      onDayPress={handleDayPress}
+      {...calendarProps}
+    />,
+  );
+
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.header}>
@@ -93,21 +110,7 @@ export function MonthCalendar({
       </View>
       <WeekdayNames />
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View collapsable={false}>
-          <Calendar
-            // Changing `initialDate` instead would render each month twice.
-            key={monthStart}
-            current={monthStart}
-            // The library counts Sunday as 0.
-            firstDay={locale.firstWeekday % WEEKDAYS.length}
-            theme={LIBRARY_THEME}
-            customHeader={EmptyHeader}
-            hideExtraDays
-            disableMonthChange
-            onDayPress={handleDayPress}
-            {...calendarProps}
-          />
-        </View>
+        <View collapsable={false}>{dayGrid}</View>
       </GestureDetector>
     </Card>
   );

@@ -1,39 +1,35 @@
 import { useEffect, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
-import { SheetHandle } from './SheetHandle';
+import { useIsAfterFirstFrame } from '../../hooks/useIsAfterFirstFrame';
+import { MOTION_DURATION_MS } from '../../theme/tokens';
+import { SheetPanel } from './SheetPanel';
 
-const DISMISS_DRAG_DISTANCE = 80;
+// Visible in the first frame, which answers the tap while the panel renders.
+const INITIAL_BACKDROP_OPACITY = 0.3;
 
-// `withTiming` jumps to its end value when the system's reduce-motion setting is on.
-const ENTER_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
-const EXIT_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.in(Easing.cubic) };
-
-/** Slides the panel with `sheet.isOpen`, and reports to `sheet` once the modal is gone. */
-function useSheetTransition({ isOpen, finishClosing }, hiddenOffset) {
-  const offset = useSharedValue(hiddenOffset);
-  const [isDismissing, setIsDismissing] = useState(false);
+function Backdrop({ isOpen, onPress }) {
+  const styles = useStyles();
+  const opacity = useSharedValue(INITIAL_BACKDROP_OPACITY);
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    offset.set(isOpen ? withTiming(0, ENTER_TIMING) : withTiming(hiddenOffset, EXIT_TIMING));
-  }, [isOpen, hiddenOffset, offset]);
+    opacity.set(withTiming(isOpen ? 1 : 0, { duration: MOTION_DURATION_MS }));
+  }, [isOpen, opacity]);
+
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, opacityStyle]}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.dismissArea} />
+    </Animated.View>
+  );
+}
+
+/** Keeps the modal visible for the exit animation, then reports to the sheet that it is gone. */
+function useIsModalVisible({ isOpen, finishClosing }) {
+  const [isDismissing, setIsDismissing] = useState(false);
 
   useEffect(() => {
     if (isOpen) return undefined;
@@ -43,24 +39,20 @@ function useSheetTransition({ isOpen, finishClosing }, hiddenOffset) {
     return () => clearTimeout(timeoutId);
   }, [isOpen, finishClosing]);
 
-  return { offset, isModalVisible: isOpen || !isDismissing };
+  return isOpen || !isDismissing;
 }
 
-/** The modal, backdrop and sliding panel of a `BottomSheet`. */
+/** The modal, backdrop and panel of a `BottomSheet`. */
 export function SheetModal({ sheet, label, onShow, onRequestClose, children }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
-  const { offset, isModalVisible } = useSheetTransition(sheet, windowHeight);
+  const isModalVisible = useIsModalVisible(sheet);
+  const isPanelMounted = useIsAfterFirstFrame();
+  const [isPresented, setIsPresented] = useState(false);
+  // `onRequestClose` must not receive the event.
+  const requestClose = () => onRequestClose();
 
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
-  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-
-  function handleRelease(distance) {
-    // `onRequestClose` may keep the sheet open, so the panel always starts back.
-    offset.set(withTiming(0, EXIT_TIMING));
-    if (distance > DISMISS_DRAG_DISTANCE) onRequestClose();
-  }
+  useEffect(() => {
+    if (isPresented && isPanelMounted) onShow();
+  }, [isPresented, isPanelMounted, onShow]);
 
   return (
     <Modal
@@ -69,58 +61,24 @@ export function SheetModal({ sheet, label, onShow, onRequestClose, children }) {
       navigationBarTranslucent
       aria-label={label}
       visible={isModalVisible}
-      onShow={onShow}
+      onShow={() => setIsPresented(true)}
       onDismiss={sheet.isOpen ? undefined : sheet.finishClosing}
-      onRequestClose={() => onRequestClose()}
+      onRequestClose={requestClose}
     >
       {/* A modal is a separate native window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.root}>
-        <Animated.View
-          aria-hidden
-          style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
-        >
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => onRequestClose()}
-            style={styles.root}
-          />
-        </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
-        >
-          <Animated.View
-            onAccessibilityEscape={() => onRequestClose()}
-            style={[
-              styles.panel,
-              { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-              !sheet.isOpen && styles.inert,
-              panelStyle,
-            ]}
-          >
-            <SheetHandle onDrag={(distance) => offset.set(distance)} onRelease={handleRelease} />
+      <GestureHandlerRootView>
+        <Backdrop isOpen={sheet.isOpen} onPress={requestClose} />
+        {isPanelMounted && (
+          <SheetPanel isOpen={sheet.isOpen} onRequestClose={requestClose}>
             {children}
-          </Animated.View>
-        </KeyboardAvoidingView>
+          </SheetPanel>
+        )}
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  root: { flex: 1 },
-  inert: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
-  panel: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-  },
+  dismissArea: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
 }));

@@ -1,9 +1,10 @@
 import { expect, test } from '@playwright/test';
 
 import { FORMAT_VERSION_KEY, getCollectionKey } from '../../services/storage/storageKeys';
-import { captureScreen } from '../support/captureScreen';
+import { buildSubject } from '../../test/builders/records';
+import { captureWhenVisible, captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
-import { tapButton } from '../support/userActions';
+import { openTab, tapControl, tapButton } from '../support/userActions';
 
 test('unreadable data', async ({ page }) => {
   await openApp(page, { storageEntries: [[getCollectionKey('exams'), '[{"id":']] });
@@ -26,4 +27,23 @@ test('unknown link', async ({ page }) => {
   await openApp(page, { path: '/unknown' });
   await expect(page.getByText('This page isn’t here')).toBeVisible();
   await captureScreen(page, 'recovery-not-found');
+});
+
+test('failed save', async ({ page }) => {
+  await openApp(page, { path: '/settings' });
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Simulated write failure');
+    };
+  });
+  await tapControl(page, 'radio', 'System');
+  await captureWhenVisible(page, "Couldn't save, try again", 'recovery-save-failed');
+});
+
+test('render error', async ({ page }) => {
+  await openApp(page, { data: { subjects: [buildSubject()] } });
+  // A subject's initials use this built-in, so the Subjects tab throws without it.
+  await page.evaluate(() => delete Array.prototype.findLast);
+  await openTab(page, 'Subjects');
+  await captureWhenVisible(page, 'Something went wrong', 'recovery-render-error');
 });

@@ -46,7 +46,12 @@ const PLANNED_STEPS = [
   ...listTabSteps('first switch'),
   ...listTabSteps('later switch'),
   ['Open the Calendar', 'radio', 'Calendar', matchLabel('Next month')],
-  ['Next month', 'button', 'Next month', matchLabel('Back to today')],
+  [
+    'Next month',
+    'button',
+    'Next month',
+    '//body[not(.//*[@role="button"][@aria-selected="true"])]',
+  ],
   [
     'Open the List',
     'radio',
@@ -92,7 +97,7 @@ async function measureGeneration(page, { unplannedData }) {
   await openApp(page, { data: unplannedData, now: null });
   await throttleCpu(page);
   return measureSteps(page, [
-    ['Open Availability', 'button', /free each week/, matchLabel('Save availability')],
+    ['Open Availability', 'button', /free each week/, matchLabel('Week grid')],
     [null, 'button', 'Back', `//body[not(.${matchLabel('Save availability')})]`],
     [
       'Generate, to the visible plan',
@@ -116,7 +121,7 @@ async function measureImport(page, { timetableText }) {
     'Read a timetable, to the preview': readMs,
     ...(await measureSteps(page, [
       ['Import selected', 'button', 'Import selected', matchText('Priority order')],
-      ['Open the subject editor', 'button', /^Applied Physics, \d/, matchText('Edit subject')],
+      ['Open the subject editor', 'button', /^Applied Physics, \d/, matchText('Session length')],
     ])),
   };
 }
