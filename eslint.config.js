@@ -79,7 +79,7 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['**/*.config.js', '{e2e,scripts}/**/*.{js,mjs}'],
+    files: ['**/*.config.js', '{e2e,plugins,scripts}/**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
   },
 ]);

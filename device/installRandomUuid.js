@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-/** ical-generator calls `crypto.randomUUID` even when given a UID, and Hermes has no `crypto`. */
+/** Hermes has no `crypto`, and ical-generator needs `randomUUID` for every event, UID or not. */
 export function installRandomUuid() {
   globalThis.crypto ??= {};
   globalThis.crypto.randomUUID ??= randomUUID;

@@ -1,4 +1,4 @@
-// Schemas, forms and import all use these limits, so nothing can be saved that would fail to load.
+// Schemas, forms and import all use these limits, so whatever is saved also validates on load.
 
 export const MAX_SUBJECT_COUNT = 50;
 export const MAX_EXAM_COUNT = 500;

@@ -3,7 +3,7 @@ import { toMinuteOfDay } from '../../utils/times';
 import { getSessionStatus } from '../sessions/sessionStatus';
 import { createTimeline } from './timeline';
 
-/** Returns a predicate for planned sessions that have not started and are not being timed. */
+/** Returns a predicate for sessions that are planned, in the future and not on the timer. */
 function createPendingPredicate({ now, timedSessionId }) {
   const { wallClock, nowMinute } = createTimeline(now);
 
