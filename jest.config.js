@@ -21,6 +21,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test of a file also transforms and loads the whole app.
   testTimeout: 180_000,
+  // Each screen test file leaves a copy of the app in its worker's heap.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       displayName: 'node',

@@ -9,22 +9,27 @@ const SCROLL_EVENT_INTERVAL_MS = 16;
 export function usePager(pageWidth) {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
-  const scrolledIndexRef = useRef(0);
+  // Set while `showPage` animates, so that the pages it passes do not become current.
+  const targetIndexRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
 
   const showPage = useCallback(
     (index, { isAnimated = !isMotionReduced } = {}) => {
       setPageIndex(index);
+      targetIndexRef.current = isAnimated ? index : null;
       scrollViewRef.current.scrollTo({ x: index * pageWidth, animated: isAnimated });
     },
     [pageWidth, isMotionReduced],
   );
 
-  // The first frames of an animated `showPage` are still nearest to the previous page.
+  function clearTarget() {
+    targetIndexRef.current = null;
+  }
+
   function handleScroll({ nativeEvent }) {
     const scrolledIndex = Math.round(nativeEvent.contentOffset.x / pageWidth);
-    if (scrolledIndex !== scrolledIndexRef.current) setPageIndex(scrolledIndex);
-    scrolledIndexRef.current = scrolledIndex;
+    if (scrolledIndex === targetIndexRef.current) clearTarget();
+    if (targetIndexRef.current === null) setPageIndex(scrolledIndex);
   }
 
   useFocusEffect(
@@ -46,6 +51,7 @@ export function usePager(pageWidth) {
     showsHorizontalScrollIndicator: false,
     scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
     onScroll: handleScroll,
+    onScrollBeginDrag: clearTarget,
     onContentSizeChange: () => showPage(pageIndex, { isAnimated: false }),
   };
 

@@ -40,7 +40,9 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
-  const content = useIsRouteOpening() ? null : children;
+  // The footer waits with the content, so that a form cannot be submitted before its fields mount.
+  const isRouteOpening = useIsRouteOpening();
+  const content = isRouteOpening ? null : children;
 
   return (
     // Edge-to-edge Android does not resize for the keyboard either. The keyboard covers the inset.
@@ -70,7 +72,7 @@ export function Screen({
         </FocusedContent>
       </View>
       <View style={[hasFooterBar && styles.footerBar, { paddingBottom: bottomInset }]}>
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer && !isRouteOpening && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

@@ -55,8 +55,8 @@ function createSessionEvents(sessions, getSummaries) {
 }
 
 /**
- * Returns `selection` as an iCalendar file, `{ fileName, text }`. A session's UID comes from its
- * date and start time, so the file of a regenerated plan updates the same events.
+ * Returns `selection` as an iCalendar file, `{ fileName, text }`. Session UIDs are built from
+ * `date` and `startTime`, so the file of a regenerated plan updates the same events.
  */
 export function createCalendarFile({ range, days }, { now, t }) {
   const getSummaries = memoize((name) => t('export.event', { name, returnObjects: true }));

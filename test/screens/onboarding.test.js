@@ -10,6 +10,12 @@ function renderFreshInstall() {
   return renderApp({ storage: createMemoryStorage() });
 }
 
+function scrollToSecondPage() {
+  fireEvent.scroll(screen.getByRole('heading'), {
+    nativeEvent: { contentOffset: { x: MAX_CONTENT_WIDTH, y: 0 } },
+  });
+}
+
 async function renderLastPage() {
   const app = await renderFreshInstall();
   await pressButton('Next');
@@ -68,11 +74,17 @@ it('announces the next page', async () => {
 it('follows a swipe', async () => {
   await renderFreshInstall();
 
-  fireEvent.scroll(screen.getByRole('heading'), {
-    nativeEvent: { contentOffset: { x: MAX_CONTENT_WIDTH, y: 0 } },
-  });
+  scrollToSecondPage();
 
   expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+});
+
+it('stays on the last page while its animation passes the second', async () => {
+  await renderLastPage();
+
+  scrollToSecondPage();
+
+  expect(screen.getByLabelText('Page 3 of 3')).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {
