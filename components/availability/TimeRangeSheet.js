@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +10,8 @@ import { suggestRange } from '../../services/availability/suggestRange';
 import { addRange, subtractRange, toRange, toTimes } from '../../services/availability/timeRanges';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
+import { DeleteButton } from '../ui/DeleteButton';
 import { FormSheet } from '../ui/FormSheet';
-import { IconButton } from '../ui/IconButton';
 import { TimeField } from '../ui/TimeField';
 
 function RangeTimeField({ label, ...controllerProps }) {
@@ -57,9 +56,7 @@ export function TimeRangeSheet({ sheet, onChangeDays }) {
       title={editedRange ? day : t('availability.list.add', { day })}
       headerAction={
         editedRange && (
-          <IconButton
-            icon={Trash2}
-            color="danger"
+          <DeleteButton
             label={t('availability.list.remove')}
             onPress={() => submitRanges(otherRanges)}
           />

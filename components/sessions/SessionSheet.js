@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
@@ -11,8 +10,8 @@ import {
   doesSessionPassMidnight,
 } from '../../services/sessions/sessionEditing';
 import { Button } from '../ui/Button';
+import { DeleteButton } from '../ui/DeleteButton';
 import { FormSheet } from '../ui/FormSheet';
-import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { SessionFields } from './SessionFields';
 import { useConflictMessages } from './useConflictMessages';
@@ -49,9 +48,7 @@ export function SessionSheet({ sheet }) {
       title={t(isNew ? 'sessionEditor.addTitle' : 'sessionEditor.editTitle')}
       headerAction={
         !isNew && (
-          <IconButton
-            icon={Trash2}
-            color="danger"
+          <DeleteButton
             label={t('sessionEditor.delete')}
             onPress={() => sheet.close(commitDeletion)}
           />

@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +6,8 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { findSessionForValues, toLog, toLogFormValues } from '../../../services/timer/logForm';
 import { Button } from '../../ui/Button';
+import { DeleteButton } from '../../ui/DeleteButton';
 import { FormSheet } from '../../ui/FormSheet';
-import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { LogFields } from './LogFields';
 
@@ -50,9 +49,7 @@ export function LogSheet({ sheet }) {
       hasChanges={formState.isDirty}
       headerAction={
         log && (
-          <IconButton
-            icon={Trash2}
-            color="danger"
+          <DeleteButton
             label={t('history.form.delete')}
             onPress={() => sheet.close(commitDeletion)}
           />
