@@ -4,14 +4,14 @@ import { getLastExamDate, getSubjectExams } from '../exams/examSchedule';
 export const WINDOW_FIELDS = ['windowStart', 'windowEnd'];
 
 /** Returns true when `windowDate`, either end of a window, falls after the last of `subjectExams`. */
-export function isWindowEndTooLate(windowDate, subjectExams) {
+export function isWindowDateTooLate(windowDate, subjectExams) {
   const lastExamDate = getLastExamDate(subjectExams);
   return windowDate !== null && lastExamDate !== null && windowDate > lastExamDate;
 }
 
 /** Returns the names of the window fields of `subject` that fall after its last exam. */
 export function listLateWindowFields(subject, subjectExams) {
-  return WINDOW_FIELDS.filter((field) => isWindowEndTooLate(subject[field], subjectExams));
+  return WINDOW_FIELDS.filter((field) => isWindowDateTooLate(subject[field], subjectExams));
 }
 
 /** Unsets each window date that falls after the last exam. With none, returns `subject` itself. */
@@ -25,7 +25,7 @@ export function fitWindowToExams(subject, subjectExams) {
  * Applies `fitWindowToExams` to every subject. Returns `{ subjects, resetSubjects }`; the caller
  * tells the learner about `resetSubjects`.
  */
-export function resetLateWindowEnds(subjects, exams) {
+export function resetLateWindowDates(subjects, exams) {
   const fittedSubjects = subjects.map((subject) =>
     fitWindowToExams(subject, getSubjectExams(exams, subject.id)),
   );

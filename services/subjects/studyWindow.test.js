@@ -3,23 +3,23 @@ import { t } from '../../test/textContext';
 import {
   describeWindowReset,
   fitWindowToExams,
-  isWindowEndTooLate,
-  resetLateWindowEnds,
+  isWindowDateTooLate,
+  resetLateWindowDates,
 } from './studyWindow';
 
 const EXAMS = [buildExam({ date: '2027-04-27' }), buildExam({ date: '2027-04-20' })];
 
-describe('isWindowEndTooLate', () => {
+describe('isWindowDateTooLate', () => {
   it.each([
     [null, false],
     ['2027-04-27', false],
     ['2027-04-28', true],
   ])('for %s and a last exam on 27 April is %s', (windowDate, expected) => {
-    expect(isWindowEndTooLate(windowDate, EXAMS)).toBe(expected);
+    expect(isWindowDateTooLate(windowDate, EXAMS)).toBe(expected);
   });
 
   it('is false when there is no exam', () => {
-    expect(isWindowEndTooLate('2027-04-28', [])).toBe(false);
+    expect(isWindowDateTooLate('2027-04-28', [])).toBe(false);
   });
 });
 
@@ -43,13 +43,13 @@ describe('fitWindowToExams', () => {
   });
 });
 
-describe('resetLateWindowEnds', () => {
+describe('resetLateWindowDates', () => {
   it('resets and reports only the subjects whose own exams end too early', () => {
     const maths = buildSubject({ windowEnd: '2027-04-30' });
     const art = buildSubject({ name: 'Art', windowEnd: '2027-04-30' });
     const exams = [...EXAMS, buildExam({ subjectId: 'art', date: '2027-05-10' })];
 
-    expect(resetLateWindowEnds([maths, art], exams)).toEqual({
+    expect(resetLateWindowDates([maths, art], exams)).toEqual({
       subjects: [{ ...maths, windowEnd: null }, art],
       resetSubjects: [maths],
     });

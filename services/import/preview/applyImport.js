@@ -1,7 +1,7 @@
 import { pickKeys } from '../../../utils/collections';
 import { createId } from '../../../utils/records';
 import { createSubject } from '../../subjects/createSubject';
-import { resetLateWindowEnds } from '../../subjects/studyWindow';
+import { resetLateWindowDates } from '../../subjects/studyWindow';
 import { insertByPriority } from '../../subjects/subjectOrder';
 import { listChangedFields } from './listChangedFields';
 import { listNewSubjectNames } from './rowSelection';
@@ -47,7 +47,7 @@ export function applyImport({ rows, subjects: savedSubjects, exams: savedExams, 
     ...updateExams(savedExams, updatedRows),
     ...addedRows.map((row) => createExam(row, allSubjects)),
   ];
-  const { subjects, resetSubjects } = resetLateWindowEnds(allSubjects, exams);
+  const { subjects, resetSubjects } = resetLateWindowDates(allSubjects, exams);
 
   return {
     subjects,
