@@ -69,6 +69,11 @@ export function listDates(startDate, endDate) {
   return Array.from({ length: dayCount }, (_, dayIndex) => toDateString(addDays(start, dayIndex)));
 }
 
+/** Returns `dates` in order, each once. */
+export function sortUniqueDates(dates) {
+  return [...new Set(dates)].sort();
+}
+
 /** Returns the seven ISO weekdays in display order, starting at `firstWeekday`. */
 export function listWeekdaysFrom(firstWeekday) {
   return [...WEEKDAYS.slice(firstWeekday - 1), ...WEEKDAYS.slice(0, firstWeekday - 1)];

@@ -6,6 +6,8 @@ export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 
+const START_STEP_MINUTES = 5;
+
 /** Converts the wall-clock string `HH:mm` to minutes since midnight. */
 export function toMinuteOfDay(timeString) {
   return Number(timeString.slice(0, 2)) * MINUTES_PER_HOUR + Number(timeString.slice(3, 5));
@@ -26,6 +28,11 @@ export function splitMinutes(totalMinutes) {
 
 export function addMinutesToTime(timeString, minutes) {
   return toTimeString(toMinuteOfDay(timeString) + minutes);
+}
+
+/** Rounds `minuteOfDay` up to a multiple of 5, the step of a suggested start time. */
+export function roundUpStartMinute(minuteOfDay) {
+  return Math.ceil(minuteOfDay / START_STEP_MINUTES) * START_STEP_MINUTES;
 }
 
 /** Returns the local `{ date, minuteOfDay }` of the Date `instant`, for comparing with records. */

@@ -1,7 +1,7 @@
 import { pickKeys } from '../../utils/collections';
+import { sortUniqueDates } from '../../utils/dates';
 import { isJsonEqual } from '../../utils/isJsonEqual';
 import { createId, findById } from '../../utils/records';
-import { sortUniqueDates } from './dateRanges';
 import { toSlots, toWeek } from './week';
 
 const SETTING_NAMES = ['planStart', 'maxDailyMin', 'breakMin'];

@@ -1,5 +1,5 @@
 import { containsDate, countDays } from '../../utils/dateRanges';
-import { addDaysToDate, listDates } from '../../utils/dates';
+import { addDaysToDate, listDates, sortUniqueDates } from '../../utils/dates';
 
 /** Returns one date range for each run of consecutive days in `sortedDates`. */
 export function groupConsecutiveDates(sortedDates) {
@@ -13,11 +13,6 @@ export function groupConsecutiveDates(sortedDates) {
     }
   }
   return dateRanges;
-}
-
-/** Returns `dates` in order, each once. */
-export function sortUniqueDates(dates) {
-  return [...new Set(dates)].sort();
 }
 
 /** Returns `dates` with every day of the date range, in order, each once. */

@@ -1,7 +1,7 @@
 import { sumBy } from '../../utils/collections';
-import { toMinuteOfDay } from '../../utils/times';
+import { getRangeMinutes, toRange } from './timeRanges';
 
 /** Returns the free minutes in one week of non-overlapping `slots`. */
 export function getWeeklyMinutes(slots) {
-  return sumBy(slots, (slot) => toMinuteOfDay(slot.endTime) - toMinuteOfDay(slot.startTime));
+  return sumBy(slots, (slot) => getRangeMinutes(toRange(slot)));
 }

@@ -4,6 +4,7 @@ import { groupBy } from '../../utils/collections';
 import { addDaysToDate } from '../../utils/dates';
 import { memoize } from '../../utils/memoize';
 import { MS_PER_MINUTE, toInstant } from '../../utils/times';
+import { getRangeMinutes } from '../availability/timeRanges';
 import { getExamInterval } from '../exams/examSchedule';
 import { describeExam } from './descriptions';
 
@@ -30,7 +31,7 @@ function getEventTimes({ date, startTime }, minutes) {
 function createExamEvent(exam, t) {
   const interval = getExamInterval(exam);
   const times = interval
-    ? getEventTimes(exam, interval.endMinute - interval.startMinute)
+    ? getEventTimes(exam, getRangeMinutes(interval))
     : { allDay: true, start: exam.date, end: addDaysToDate(exam.date, 1) };
 
   return {

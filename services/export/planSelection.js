@@ -1,5 +1,6 @@
 import { groupBy } from '../../utils/collections';
 import { containsDate } from '../../utils/dateRanges';
+import { sortUniqueDates } from '../../utils/dates';
 import { indexById, sortByStart } from '../../utils/records';
 
 /**
@@ -18,7 +19,7 @@ export function selectPlanRange({ subjects, exams, sessions }, range) {
 
   const examsByDate = groupByDate(exams);
   const sessionsByDate = groupByDate(sessions);
-  const dates = [...new Set([...examsByDate.keys(), ...sessionsByDate.keys()])].sort();
+  const dates = sortUniqueDates([...examsByDate.keys(), ...sessionsByDate.keys()]);
 
   return {
     range,

@@ -2,7 +2,7 @@ import { groupBy } from '../../utils/collections';
 import { containsDate } from '../../utils/dateRanges';
 import { getWeekday, listDates, listWeekdaysFrom } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
-import { MINUTES_PER_DAY } from '../../utils/times';
+import { MINUTES_PER_DAY, roundUpStartMinute } from '../../utils/times';
 import { subtractRange } from '../availability/timeRanges';
 import { getDayRanges, toWeek } from '../availability/week';
 import { getExamInterval } from '../exams/examSchedule';
@@ -10,7 +10,6 @@ import { getSessionInterval } from '../sessions/sessionStatus';
 import { padInterval, toTimelineInterval } from './timeline';
 
 const EXAM_MARGIN_MINUTES = 30;
-const START_STEP_MINUTES = 5;
 
 /** Returns `getHours(date, weekday)`. An exception beats an override, which beats the week. */
 function createHoursLookup(input) {
@@ -35,8 +34,7 @@ function createHoursLookup(input) {
 }
 
 function getElapsedInterval({ nowMinute }) {
-  const endMinute = Math.ceil(nowMinute / START_STEP_MINUTES) * START_STEP_MINUTES;
-  return { startMinute: 0, endMinute };
+  return { startMinute: 0, endMinute: roundUpStartMinute(nowMinute) };
 }
 
 function listExamIntervals(exams, { getDayIndex }) {

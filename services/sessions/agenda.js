@@ -1,4 +1,5 @@
 import { groupBy } from '../../utils/collections';
+import { sortUniqueDates } from '../../utils/dates';
 import { sortByStart, sumMinutes } from '../../utils/records';
 
 /** Totals one day's sessions. Skipped sessions count toward nothing. */
@@ -47,7 +48,7 @@ export function buildAgendaItems({ dates, sessions, exams }) {
 
 /** Returns the distinct dates of `records` in ascending order. */
 export function listRecordDates(records) {
-  return [...new Set(records.map((record) => record.date))].sort();
+  return sortUniqueDates(records.map((record) => record.date));
 }
 
 /** Returns `today`, then each later date that has a record. */

@@ -1,5 +1,5 @@
 import { groupBy } from '../../utils/collections';
-import { addMonthsToDate, getMonthStart } from '../../utils/dates';
+import { containsDate, getMonthRange } from '../../utils/dateRanges';
 import { indexById, sortByStart } from '../../utils/records';
 
 /**
@@ -7,12 +7,11 @@ import { indexById, sortByStart } from '../../utils/records';
  * an exam in the month of `visibleDate`. Skipped sessions leave no mark.
  */
 export function buildMonthMarkings({ visibleDate, subjects, sessions, exams }) {
-  const monthStart = getMonthStart(visibleDate);
-  const nextMonthStart = addMonthsToDate(monthStart, 1);
+  const monthRange = getMonthRange(visibleDate);
   const subjectsById = indexById(subjects);
 
   function groupMonthByDate(records) {
-    const monthRecords = records.filter(({ date }) => date >= monthStart && date < nextMonthStart);
+    const monthRecords = records.filter(({ date }) => containsDate(monthRange, date));
     return groupBy(sortByStart(monthRecords), (record) => record.date);
   }
 

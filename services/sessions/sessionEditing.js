@@ -4,6 +4,7 @@ import { createId, findById, sortByStart, sumMinutes } from '../../utils/records
 import {
   MINUTES_PER_DAY,
   doIntervalsOverlap,
+  roundUpStartMinute,
   toMinuteOfDay,
   toTimeString,
 } from '../../utils/times';
@@ -12,7 +13,6 @@ import { getSessionInterval } from './sessionStatus';
 
 const LOCKING_FIELDS = ['date', 'startTime', 'minutes', 'subjectId'];
 const FALLBACK_START_TIME = '16:00';
-const START_STEP_MINUTES = 5;
 
 function findOverride(availabilityOverrides, date) {
   return availabilityOverrides.find((override) => containsDate(override, date));
@@ -48,7 +48,7 @@ function suggestStartMinute(date, data, wallClock) {
     date === wallClock.date ? wallClock.minuteOfDay : 0,
     ...sessionEndMinutes,
   );
-  return Math.ceil(earliestMinute / START_STEP_MINUTES) * START_STEP_MINUTES;
+  return roundUpStartMinute(earliestMinute);
 }
 
 /**
