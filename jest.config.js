@@ -2,13 +2,14 @@
 process.env.TZ = 'Europe/London';
 
 const PURE_DIRECTORIES = '{services,store,utils,theme,i18n,dev,test/project}';
-const NATIVE_DIRECTORIES = '{components,hooks,device,test/screens}';
+const BOTH_PLATFORM_DIRECTORIES = ['device', 'test/acceptance', 'test/integration'];
+const SINGLE_PLATFORM_DIRECTORIES = ['components', 'hooks', 'test/screens'];
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, directories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: [`<rootDir>/${NATIVE_DIRECTORIES}/**/*.test.js`],
+    testMatch: [`<rootDir>/{${directories}}/**/*.test.js`],
     setupFiles: ['<rootDir>/test/setup/mockNativeModules.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleErrors.js'],
     moduleNameMapper: {
@@ -29,7 +30,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: [`<rootDir>/${PURE_DIRECTORIES}/**/*.test.js`],
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', [...BOTH_PLATFORM_DIRECTORIES, ...SINGLE_PLATFORM_DIRECTORIES]),
+    createPlatformProject('android', BOTH_PLATFORM_DIRECTORIES),
   ],
 };
