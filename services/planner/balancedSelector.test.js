@@ -124,7 +124,7 @@ it('brings a low subject back at least every 8 days among heavier ones', () => {
   expect(Math.max(...gaps)).toBeLessThanOrEqual(8);
 });
 
-describe('time received', () => {
+describe('credited time', () => {
   const subjectDefinitions = [{ name: 'Maths' }, { name: 'Art' }];
   const lastWeek = listDates('2027-04-05', '2027-04-10');
   const getArtMinutes = (sessions) =>

@@ -6,8 +6,8 @@ import { countDaysToNextExam } from './planSubjects';
  * Selects the highest weight × urgency, where urgency is 1 / (days to the next exam + 1). A tie
  * goes to fewer planned minutes, then to the lower `sortIndex`.
  */
-export function createExamFocusSelector({ subjects, receivedSessions }) {
-  const sessionsBySubjectId = groupBy(receivedSessions, (session) => session.subjectId);
+export function createExamFocusSelector({ subjects, creditedSessions }) {
+  const sessionsBySubjectId = groupBy(creditedSessions, (session) => session.subjectId);
   // Both are indexed by `subject.index`.
   const plannedMinutes = subjects.map(({ id }) => sumMinutes(sessionsBySubjectId.get(id) ?? []));
   const urgencyDivisors = subjects.map(() => 1);

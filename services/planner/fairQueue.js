@@ -4,7 +4,7 @@ import { countDaysToNextExam } from './planSubjects';
 
 // A subject's share rises evenly towards double over this many days before each exam.
 const RAMP_DAYS = 14;
-// Time already received is charged over this many study days, so that a subject that fell behind
+// Credited time is charged over this many study days, so that a subject that fell behind
 // catches up without taking every session.
 const CATCH_UP_DAYS = 10;
 // Keeps costs precise as integers.
@@ -32,7 +32,7 @@ export function createFairQueue(subjects, countedSessions) {
   let previousDayIndex = Infinity;
   let studyDayCount = 0;
 
-  function chargeReceivedTime() {
+  function addCatchUpCosts() {
     catchUpCosts.forEach((cost, index) => {
       virtualTimes[index] += cost;
     });
@@ -53,7 +53,7 @@ export function createFairQueue(subjects, countedSessions) {
 
   return {
     startDay(dayIndex, daySubjects) {
-      if (studyDayCount < CATCH_UP_DAYS) chargeReceivedTime();
+      if (studyDayCount < CATCH_UP_DAYS) addCatchUpCosts();
       daySubjects.forEach((subject) => {
         if (subject.firstDayIndex > previousDayIndex) joinQueue(subject, daySubjects);
         const daysToExam = countDaysToNextExam(subject, dayIndex);

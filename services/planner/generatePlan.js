@@ -5,7 +5,7 @@ import { createExamFocusSelector } from './examFocusSelector';
 import { listUnplannedSubjects } from './listUnplannedSubjects';
 import { listPlanDays } from './planDays';
 import { listPlanSubjects } from './planSubjects';
-import { listReceivedSessions, listRetainedSessions } from './retainedSessions';
+import { listCreditedSessions, listRetainedSessions } from './retainedSessions';
 import { scheduleSessions } from './scheduleSessions';
 import { createTimeline } from './timeline';
 
@@ -55,19 +55,19 @@ export function generatePlan(input) {
   const { planStart, breakMin } = input.planSettings;
   const timeline = createTimeline(input.now);
   const retainedSessions = listRetainedSessions(input);
-  const receivedSessions = listReceivedSessions(retainedSessions, input);
+  const creditedSessions = listCreditedSessions(retainedSessions, input);
   const subjects = listPlanSubjects(input, timeline);
   const range = getPlanRange(subjects, planStart, timeline);
   const days = listPlanDays(input, { ...range, timeline, retainedSessions });
 
   const createSelector = SELECTOR_FACTORIES[input.strategy];
-  const selector = createSelector({ subjects, days, receivedSessions, timeline, breakMin });
+  const selector = createSelector({ subjects, days, creditedSessions, timeline, breakMin });
   const maxCount = Math.max(0, MAX_SESSION_COUNT - retainedSessions.length);
   const scheduledSessions = scheduleSessions({ days, subjects, selector, breakMin, maxCount });
   const newSessions = scheduledSessions.slice(0, maxCount);
   const limit = getLimit(range, scheduledSessions[maxCount]);
 
-  const sessions = [...receivedSessions, ...newSessions];
+  const sessions = [...creditedSessions, ...newSessions];
   const unplannedSubjects = listUnplannedSubjects(subjects, sessions, { ...range, days, limit });
   return { retainedSessions, newSessions, unplannedSubjects, limit };
 }

@@ -10,9 +10,12 @@ import { STRATEGIES, generatePlan } from './generatePlan';
 
 const RUN_OPTIONS = { seed: 20270413, numRuns: 200 };
 
-function getHours(input, date) {
-  const usualHours = { ...input.planSettings, slots: input.availabilitySlots };
-  return input.availabilityOverrides.find((override) => containsDate(override, date)) ?? usualHours;
+function getAvailability(input, date) {
+  const defaultAvailability = { ...input.planSettings, slots: input.availabilitySlots };
+  return (
+    input.availabilityOverrides.find((override) => containsDate(override, date)) ??
+    defaultAvailability
+  );
 }
 
 /** Returns wall-clock minutes between two `{ date, startTime, minutes }`; negative on overlap. */
@@ -39,7 +42,9 @@ describe.each(STRATEGIES)('any %s plan', (strategy) => {
 
   it('uses only available minutes', () => {
     assertEveryNewSession(({ date, startTime, minutes }, input) => {
-      const slots = getHours(input, date).slots.filter((slot) => slot.weekday === getWeekday(date));
+      const slots = getAvailability(input, date).slots.filter(
+        (slot) => slot.weekday === getWeekday(date),
+      );
       const times = Array.from({ length: minutes }, (_, index) =>
         addMinutesToTime(startTime, index),
       );
@@ -92,7 +97,7 @@ describe.each(STRATEGIES)('any %s plan', (strategy) => {
   it('stays within the daily maximum', () => {
     assertEveryNewSession(({ date }, input, sessions) => {
       const daySessions = sessions.filter((session) => session.date === date);
-      return sumMinutes(daySessions) <= getHours(input, date).maxDailyMin;
+      return sumMinutes(daySessions) <= getAvailability(input, date).maxDailyMin;
     });
   });
 

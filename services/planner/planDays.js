@@ -1,37 +1,14 @@
 import { groupBy } from '../../utils/collections';
-import { containsDate } from '../../utils/dateRanges';
 import { getWeekday, listDates, listWeekdaysFrom } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
 import { MINUTES_PER_DAY, roundUpStartMinute } from '../../utils/times';
+import { createAvailabilityLookup } from '../availability/dayAvailability';
 import { subtractRange } from '../availability/timeRanges';
-import { getDayRanges, toWeek } from '../availability/week';
 import { getExamInterval } from '../exams/examSchedule';
 import { getSessionInterval } from '../sessions/sessionStatus';
 import { padInterval, toTimelineInterval } from './timeline';
 
 const EXAM_MARGIN_MINUTES = 30;
-
-/** Returns `getHours(date, weekday)`. An exception beats an override, which beats the week. */
-function createHoursLookup(input) {
-  const exceptionDates = new Set((input.availabilityExceptions ?? []).map(({ date }) => date));
-  const usualHours = {
-    week: toWeek(input.availabilitySlots),
-    maxDailyMin: input.planSettings.maxDailyMin,
-  };
-  const overrides = (input.availabilityOverrides ?? []).map((override) => ({
-    ...override,
-    week: toWeek(override.slots),
-  }));
-
-  return function getHours(date, weekday) {
-    const { week, maxDailyMin } =
-      overrides.find((override) => containsDate(override, date)) ?? usualHours;
-    return {
-      intervals: exceptionDates.has(date) ? [] : getDayRanges(week, weekday),
-      maxDailyMin,
-    };
-  };
-}
 
 function getElapsedInterval({ nowMinute }) {
   return { startMinute: 0, endMinute: roundUpStartMinute(nowMinute) };
@@ -74,7 +51,7 @@ function createSubtractor(busyIntervals) {
  * - `freeIntervals`, `remainingMinutes`: what `retainedSessions` leave of those and `maxDailyMin`.
  */
 export function listPlanDays(input, { timeline, retainedSessions, startDate, endDate }) {
-  const getHours = createHoursLookup(input);
+  const getAvailability = createAvailabilityLookup(input);
   const subtractUnavailableTime = createSubtractor([
     getElapsedInterval(timeline),
     ...listExamIntervals(input.exams, timeline),
@@ -88,8 +65,8 @@ export function listPlanDays(input, { timeline, retainedSessions, startDate, end
 
   return listDates(startDate, endDate).map((date, offset) => {
     const dayIndex = firstDayIndex + offset;
-    const { intervals, maxDailyMin } = getHours(date, weekdays[offset % weekdays.length]);
-    const slotIntervals = intervals.map((interval) => toTimelineInterval(interval, dayIndex));
+    const { freeRanges, maxDailyMin } = getAvailability(date, weekdays[offset % weekdays.length]);
+    const slotIntervals = freeRanges.map((interval) => toTimelineInterval(interval, dayIndex));
     const availableIntervals = subtractUnavailableTime(slotIntervals, dayIndex);
 
     return {

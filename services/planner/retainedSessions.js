@@ -22,7 +22,7 @@ export function listRetainedSessions(input) {
 }
 
 /** Returns the `sessions` that count as study time: done or upcoming, not missed or skipped. */
-export function listReceivedSessions(sessions, { now, timedSessionId }) {
+export function listCreditedSessions(sessions, { now, timedSessionId }) {
   const { wallClock } = createTimeline(now);
   return sessions.filter((session) => {
     const status = getSessionStatus(session, wallClock, timedSessionId);

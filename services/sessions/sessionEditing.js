@@ -1,5 +1,3 @@
-import { containsDate } from '../../utils/dateRanges';
-import { getWeekday } from '../../utils/dates';
 import { createId, findById, sortByStart, sumMinutes } from '../../utils/records';
 import {
   MINUTES_PER_DAY,
@@ -8,15 +6,12 @@ import {
   toMinuteOfDay,
   toTimeString,
 } from '../../utils/times';
+import { getDayAvailability } from '../availability/dayAvailability';
 import { findNextExam, getExamInterval } from '../exams/examSchedule';
 import { getSessionInterval } from './sessionStatus';
 
 const LOCKING_FIELDS = ['date', 'startTime', 'minutes', 'subjectId'];
 const FALLBACK_START_TIME = '16:00';
-
-function findOverride(availabilityOverrides, date) {
-  return availabilityOverrides.find((override) => containsDate(override, date));
-}
 
 function listActiveSessionsOn(sessions, date) {
   return sessions.filter((session) => session.date === date && session.status !== 'skipped');
@@ -35,16 +30,12 @@ export function doesSessionPassMidnight(session) {
 }
 
 function suggestStartMinute(date, data, wallClock) {
-  const weekday = getWeekday(date);
-  const slots = findOverride(data.availabilityOverrides, date)?.slots ?? data.availabilitySlots;
-  const slotStartTimes = slots
-    .filter((slot) => slot.weekday === weekday)
-    .map((slot) => slot.startTime);
+  const { freeRanges } = getDayAvailability(data, date);
   const sessionEndMinutes = listActiveSessionsOn(data.sessions, date).map(
     (session) => getSessionInterval(session).endMinute + data.planSettings.breakMin,
   );
   const earliestMinute = Math.max(
-    toMinuteOfDay(slotStartTimes.sort()[0] ?? FALLBACK_START_TIME),
+    freeRanges[0]?.startMinute ?? toMinuteOfDay(FALLBACK_START_TIME),
     date === wallClock.date ? wallClock.minuteOfDay : 0,
     ...sessionEndMinutes,
   );
@@ -85,8 +76,7 @@ export function findSessionConflicts(session, data) {
   );
   const timedExams = data.exams.filter((exam) => exam.date === session.date && exam.startTime);
   const dayMinutes = sumMinutes(otherSessions) + session.minutes;
-  const { maxDailyMin } =
-    findOverride(data.availabilityOverrides, session.date) ?? data.planSettings;
+  const { maxDailyMin } = getDayAvailability(data, session.date);
 
   return {
     sessions: sortByStart(otherSessions).filter((other) =>
