@@ -1,24 +1,27 @@
 import * as v from 'valibot';
 
+import { i18n } from '../i18n/i18n';
 import { applyImport } from '../services/import/preview/applyImport';
+import { describeOutcome } from '../services/import/preview/describeOutcome';
 import { COLLECTION_SCHEMAS } from '../services/storage/schemas';
 
 export function createImportSlice({ get }) {
   return {
-    /** Saves the ticked preview `rows` and ends onboarding. Returns the outcome of `applyImport`. */
-    importExams(rows) {
-      const { subjects, exams, appSettings, commitChanges } = get();
+    /** Saves the ticked preview `rows`, ends onboarding and reports the outcome. */
+    importExams(rows, { formatter, hasPendingFile = false }) {
+      const { subjects, exams, appSettings, commitChanges, commitWithUndo, showToast } = get();
       const { outcome, ...changes } = applyImport({ rows, subjects, exams, now: new Date() });
       v.assert(COLLECTION_SCHEMAS.subjects, changes.subjects);
       v.assert(COLLECTION_SCHEMAS.exams, changes.exams);
+      const message = describeOutcome(outcome, { t: i18n.t, formatter });
 
-      if (appSettings.onboardingCompleted) {
-        commitChanges(changes, { isUndoable: true });
-      } else {
-        // Not undoable, because an undo would reopen onboarding.
+      // An undo would reopen onboarding, or remove the exams that a pending file is compared with.
+      if (!appSettings.onboardingCompleted || hasPendingFile) {
         commitChanges({ ...changes, appSettings: { ...appSettings, onboardingCompleted: true } });
+        showToast(message);
+      } else {
+        commitWithUndo(changes, message);
       }
-      return outcome;
     },
   };
 }

@@ -6,13 +6,14 @@ import { COLLECTION_SCHEMAS } from '../services/storage/schemas';
 import { buildNumberedExams, buildPreviewRows } from '../test/builders/import';
 import { buildExam, buildSubject } from '../test/builders/records';
 import { createLoadedStore } from '../test/createLoadedStore';
+import { formatter } from '../test/textContext';
 
 async function importFileExams(fileExams, { action = 'add', data } = {}) {
   const { store } = await createLoadedStore({ data });
   const rows = buildPreviewRows(fileExams, store.getState());
   const listener = jest.fn();
   store.subscribe(listener);
-  store.getState().importExams(setRowActions(rows, [...rows.keys()], action));
+  store.getState().importExams(setRowActions(rows, [...rows.keys()], action), { formatter });
   return { ...store.getState(), store, listener };
 }
 

@@ -1,27 +1,35 @@
+import { i18n } from '../i18n/i18n';
 import { compareStrategies } from '../services/planner/compareStrategies';
 import { generatePlan } from '../services/planner/generatePlan';
 import { hashPlanInput } from '../services/planner/hashPlanInput';
 import { findBlockerCode } from '../services/planner/planStatus';
-import { createId } from '../utils/records';
+import { createId, findById } from '../utils/records';
+
+/** Returns the result of `generatePlan` as `plan`, and the `changes` that store it. */
+function createPlanChanges(input, strategy) {
+  const plan = generatePlan({ ...input, strategy });
+  const newSessions = plan.newSessions.map((session) => ({ id: createId(), ...session }));
+  const sessions = [...plan.retainedSessions, ...newSessions];
+  // With no session there is no plan, so the Plan tab stays on its setup screen.
+  const generation =
+    sessions.length > 0
+      ? { generatedAt: input.now.toISOString(), inputHash: hashPlanInput(input) }
+      : { generatedAt: null, inputHash: null };
+
+  return { plan, changes: { sessions, planSettings: { ...input.planSettings, ...generation } } };
+}
 
 export function createPlanSlice({ get }) {
   function getPlanInput(sessions) {
     return { ...get(), sessions, timedSessionId: get().timer?.sessionId, now: new Date() };
   }
 
-  function commitPlan(input, strategy) {
-    const plan = generatePlan({ ...input, strategy });
-    const newSessions = plan.newSessions.map((session) => ({ id: createId(), ...session }));
-    const sessions = [...plan.retainedSessions, ...newSessions];
-    // With no session there is no plan, so the Plan tab stays on its setup screen.
-    const generation =
-      sessions.length > 0
-        ? { generatedAt: input.now.toISOString(), inputHash: hashPlanInput(input) }
-        : { generatedAt: null, inputHash: null };
-
-    const planSettings = { ...input.planSettings, ...generation };
-    get().commitChanges({ sessions, planSettings }, { isUndoable: true });
-    return plan;
+  function describeReplan(skippedCount, unplannedSubjects, formatter) {
+    const names = unplannedSubjects.map(
+      ({ subjectId }) => findById(get().subjects, subjectId).name,
+    );
+    const messageKey = names.length > 0 ? 'missed.replannedWithShortage' : 'missed.replanned';
+    return i18n.t(messageKey, { count: skippedCount, names: formatter.formatList(names) });
   }
 
   return {
@@ -32,29 +40,38 @@ export function createPlanSlice({ get }) {
     },
 
     /**
-     * Deletes `removedSessionIds` and generates a plan, in one undoable change. Without `strategy`
+     * Deletes `removedSessionIds` and generates a plan, in one change. Without `strategy`
      * it uses the default one. Returns the result of `generatePlan`.
      */
     replacePlan({ strategy, removedSessionIds = [] }) {
       const sessions = get().sessions.filter(({ id }) => !removedSessionIds.includes(id));
       const input = getPlanInput(sessions);
-      return commitPlan(input, strategy ?? compareStrategies(input).defaultStrategy);
+      const { plan, changes } = createPlanChanges(
+        input,
+        strategy ?? compareStrategies(input).defaultStrategy,
+      );
+      get().commitChanges(changes);
+      return plan;
     },
 
     /**
-     * Skips `sessionIds` and regenerates with 'balanced', in one undoable change, and returns the
-     * result of `generatePlan`. While generation is blocked, it retains every session.
+     * Skips `sessionIds` and regenerates with 'balanced', in one change. While generation is
+     * blocked, it retains every session.
      */
-    skipAndReplan(sessionIds) {
+    skipAndReplan(sessionIds, formatter) {
       const skippedIds = new Set(sessionIds);
       const sessions = get().sessions.map((session) =>
         skippedIds.has(session.id) ? { ...session, status: 'skipped' } : session,
       );
       const input = getPlanInput(sessions);
-      if (findBlockerCode(input) === null) return commitPlan(input, 'balanced');
+      if (findBlockerCode(input) !== null) {
+        get().commitWithUndo({ sessions }, describeReplan(sessionIds.length, [], formatter));
+        return;
+      }
 
-      get().commitChanges({ sessions }, { isUndoable: true });
-      return { retainedSessions: sessions, newSessions: [], unplannedSubjects: [], limit: null };
+      const { plan, changes } = createPlanChanges(input, 'balanced');
+      const message = describeReplan(sessionIds.length, plan.unplannedSubjects, formatter);
+      get().commitWithUndo(changes, message);
     },
   };
 }

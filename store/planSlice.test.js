@@ -5,6 +5,7 @@ import { COLLECTION_SCHEMAS } from '../services/storage/schemas';
 import { buildPlannableData, buildSubjectsWithExams } from '../test/builders/planner';
 import { buildSession, buildTimer } from '../test/builders/records';
 import { createLoadedStore } from '../test/createLoadedStore';
+import { formatter } from '../test/textContext';
 
 const missedSession = buildSession({ date: '2027-04-12' });
 
@@ -68,7 +69,7 @@ describe('replacePlan', () => {
 describe('skipAndReplan', () => {
   async function skipMissedSession(overrides) {
     const store = await createPlannableStore({ sessions: [missedSession], ...overrides });
-    store.getState().skipAndReplan([missedSession.id]);
+    store.getState().skipAndReplan([missedSession.id], formatter);
     return store;
   }
 

@@ -10,8 +10,8 @@ function buildDailySessions(startDate, endDate) {
   return listDates(startDate, endDate).map((date) => buildSession({ date }));
 }
 
-function commitAndFlush(store, changes, options) {
-  store.getState().commitChanges(changes, options);
+function commitAndFlush(store, changes) {
+  store.getState().commitChanges(changes);
   return flushPromises();
 }
 
@@ -144,7 +144,7 @@ describe('notificationId', () => {
   it('does not end an undo', async () => {
     const { store, notifier } = await createReminderStore();
     const sessions = [buildSession({ date: '2027-04-20' })];
-    await commitAndFlush(store, { sessions }, { isUndoable: true });
+    await commitAndFlush(store, { sessions });
 
     store.getState().undoLastChange();
     await flushPromises();

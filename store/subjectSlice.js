@@ -1,3 +1,4 @@
+import { i18n } from '../i18n/i18n';
 import { getSubjectExams } from '../services/exams/examSchedule';
 import { MAX_EXAM_COUNT, MAX_SUBJECT_COUNT } from '../services/limits';
 import { dropOrphanedRecords } from '../services/storage/dropOrphanedRecords';
@@ -48,12 +49,16 @@ export function createSubjectSlice({ get }) {
       get().commitChanges({ subjects: reorderSubjects(get().subjects, subjectId, toIndex) });
     },
 
-    /** Undoable. Returns the subject's new `sortIndex`. */
     setSubjectPriority(subjectId, priority) {
       const subject = { ...findById(get().subjects, subjectId), priority };
       const subjects = upsertSubject(get().subjects, subject);
-      get().commitChanges({ subjects }, { isUndoable: true });
-      return findById(subjects, subjectId).sortIndex;
+      const message = i18n.t('subjects.priority.changed', {
+        name: subject.name,
+        priority: i18n.t(`subjects.priority.names.${priority}`),
+        position: findById(subjects, subjectId).sortIndex + 1,
+        total: subjects.length,
+      });
+      get().commitWithUndo({ subjects }, message);
     },
 
     /** Adds or replaces an exam of a stored subject. */

@@ -1,11 +1,11 @@
+import { i18n } from '../i18n/i18n';
 import { removeLog, upsertLog } from '../services/timer/logChanges';
 import { resolveTimerStop } from '../services/timer/resolveTimerStop';
 import { createTimer, toPausedTimer, toRunningTimer } from '../services/timer/timerRecord';
 
 export function createTimerSlice({ get }) {
-  function commitLogChange({ logs, sessions, newStatus }) {
-    get().commitChanges({ logs, sessions }, { isUndoable: true });
-    return newStatus;
+  function commitLogChange({ logs, sessions, newStatus }, messageKey) {
+    get().commitWithUndo({ logs, sessions }, i18n.t(messageKey, { context: newStatus }));
   }
 
   return {
@@ -35,15 +35,14 @@ export function createTimerSlice({ get }) {
       return result;
     },
 
-    /** Ends the timer with no log. Undoable. */
+    /** Ends the timer with no log. */
     discardTimer() {
-      get().commitChanges({ timer: null }, { isUndoable: true });
+      get().commitWithUndo({ timer: null }, i18n.t('timer.forgotten.discarded'));
     },
 
-    /** Adds or replaces `log`. Undoable. Returns the status that a session took, or null. */
-    saveLog: (log) => commitLogChange(upsertLog(get(), log)),
+    /** Adds or replaces `log`. */
+    saveLog: (log) => commitLogChange(upsertLog(get(), log), 'history.saved'),
 
-    /** Undoable. Returns the status that the session of `log` took, or null. */
-    deleteLog: (log) => commitLogChange(removeLog(get(), log)),
+    deleteLog: (log) => commitLogChange(removeLog(get(), log), 'history.deleted'),
   };
 }

@@ -43,7 +43,7 @@ function NoExamNotice({ subjects }) {
 export function PlanSummarySheet({ sheet, onChangeStrategy }) {
   const { t } = useTranslation();
   const subjects = useAppStore((state) => state.subjects);
-  const showToast = useAppStore((state) => state.showToast);
+  const showUndoToast = useAppStore((state) => state.showUndoToast);
   const now = useNow();
   const { plan, isRegeneration } = sheet.payload;
   const summary = useMemo(() => summarizePlan(plan, subjects, now), [plan, subjects, now]);
@@ -51,7 +51,7 @@ export function PlanSummarySheet({ sheet, onChangeStrategy }) {
 
   function closeSheet(onClosed) {
     sheet.close(() => {
-      if (isRegeneration) showToast(t('generation.regenerate.done'), { hasUndo: true });
+      if (isRegeneration) showUndoToast(t('generation.regenerate.done'));
       onClosed?.();
     });
   }

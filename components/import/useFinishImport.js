@@ -1,10 +1,8 @@
 import { router, useNavigation } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
-import { describeOutcome } from '../../services/import/preview/describeOutcome';
 import { navigateToTab } from '../navigation/navigateToTab';
 
 /**
@@ -12,11 +10,9 @@ import { navigateToTab } from '../navigation/navigateToTab';
  * and the `discardSheet` that guards every other exit while `hasChanges` is true.
  */
 export function useFinishImport({ hasChanges, onOpenPendingFile }) {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const importExams = useAppStore((state) => state.importExams);
-  const showToast = useAppStore((state) => state.showToast);
   const { discardSheet, commitAndLeave } = useDiscardGuard(hasChanges);
 
   function leaveScreen() {
@@ -26,14 +22,12 @@ export function useFinishImport({ hasChanges, onOpenPendingFile }) {
     else router.back();
   }
 
-  function saveRows(rows) {
-    const message = describeOutcome(importExams(rows), { t, formatter });
-    // The next file is compared with what is saved now.
-    showToast(message, { hasUndo: !onOpenPendingFile });
-  }
-
   function finishImport(rows) {
-    commitAndLeave(() => saveRows(rows), onOpenPendingFile ?? leaveScreen);
+    const hasPendingFile = Boolean(onOpenPendingFile);
+    commitAndLeave(
+      () => importExams(rows, { formatter, hasPendingFile }),
+      onOpenPendingFile ?? leaveScreen,
+    );
   }
 
   return { discardSheet, finishImport };

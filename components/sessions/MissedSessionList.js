@@ -16,8 +16,7 @@ import { MissedSessionRow } from './MissedSessionRow';
 /** Lists `missedSessions`, most recent day first, to be marked singly or together. */
 export function MissedSessionList({ missedSessions }) {
   const { t } = useTranslation();
-  const setSessionStatus = useAppStore((state) => state.setSessionStatus);
-  const showToast = useAppStore((state) => state.showToast);
+  const markMissedSessions = useAppStore((state) => state.markMissedSessions);
 
   const items = useMemo(() => {
     const dates = listRecordDates(missedSessions).reverse();
@@ -27,13 +26,12 @@ export function MissedSessionList({ missedSessions }) {
   const markSessions = useCallback(
     (sessions, status) => {
       if (status === 'done') playSuccessHaptic();
-      setSessionStatus(
+      markMissedSessions(
         sessions.map(({ id }) => id),
         status,
       );
-      showToast(t(`missed.marked.${status}`, { count: sessions.length }), { hasUndo: true });
     },
-    [setSessionStatus, showToast, t],
+    [markMissedSessions],
   );
 
   const renderRow = useCallback(

@@ -4,28 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
-import { findById } from '../../utils/records';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
 /** Skips `missedSessions`, regenerates with Balanced and returns to the plan, offering Undo. */
 export function ReplanAction({ missedSessions }) {
   const { t } = useTranslation();
-  const { formatList } = useFormatter();
-  const subjects = useAppStore((state) => state.subjects);
+  const formatter = useFormatter();
   const skipAndReplan = useAppStore((state) => state.skipAndReplan);
-  const showToast = useAppStore((state) => state.showToast);
 
   function replanAndLeave() {
-    const { unplannedSubjects } = skipAndReplan(missedSessions.map(({ id }) => id));
-    const unplannedNames = unplannedSubjects.map(
-      ({ subjectId }) => findById(subjects, subjectId).name,
-    );
-    const messageKey =
-      unplannedNames.length > 0 ? 'missed.replannedWithShortage' : 'missed.replanned';
-    showToast(t(messageKey, { count: missedSessions.length, names: formatList(unplannedNames) }), {
-      hasUndo: true,
-    });
+    const sessionIds = missedSessions.map(({ id }) => id);
+    skipAndReplan(sessionIds, formatter);
     router.back();
   }
 

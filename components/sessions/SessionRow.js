@@ -41,7 +41,7 @@ export const SessionRow = memo(function SessionRow({ session, onEdit }) {
 
   function setIsDone(isDone) {
     if (isDone) playSuccessHaptic();
-    setSessionStatus([session.id], isDone ? 'done' : 'planned');
+    setSessionStatus(session.id, isDone ? 'done' : 'planned');
   }
 
   return (

@@ -20,10 +20,9 @@ import { useConflictMessages } from './useConflictMessages';
 export function SessionSheet({ sheet }) {
   const { session, isNew } = sheet.payload;
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const saveSession = useAppStore((state) => state.saveSession);
   const deleteSession = useAppStore((state) => state.deleteSession);
-  const showToast = useAppStore((state) => state.showToast);
   const [draft, setDraft] = useState(session);
   const hasChanges = !shallow(draft, session);
   const conflictText = useConflictMessages(draft).join('\n');
@@ -31,14 +30,11 @@ export function SessionSheet({ sheet }) {
 
   // Both run once the sheet has closed, so that the focus returns before the list recycles the row.
   function commitDraft() {
-    if (!isNew && !hasChanges) return;
-    saveSession(draft);
-    showToast(t('sessionEditor.saved', { date: formatDate(draft.date) }), { hasUndo: true });
+    if (isNew || hasChanges) saveSession(draft, formatter);
   }
 
   function commitDeletion() {
     deleteSession(session.id);
-    showToast(t('sessionEditor.deleted'), { hasUndo: true });
   }
 
   return (

@@ -18,7 +18,6 @@ export function ForgottenTimerSheet({ sheet, suggestedMinutes, onConfirm }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const discardTimer = useAppStore((state) => state.discardTimer);
-  const showToast = useAppStore((state) => state.showToast);
 
   const { elapsedMinutes } = sheet.payload;
   const duration = formatDuration(elapsedMinutes);
@@ -37,11 +36,6 @@ export function ForgottenTimerSheet({ sheet, suggestedMinutes, onConfirm }) {
     sheet.close(() => onConfirm(parseDurationInput(values.duration)));
   });
 
-  function discardTime() {
-    discardTimer();
-    showToast(t('timer.forgotten.discarded'), { hasUndo: true });
-  }
-
   return (
     <BottomSheet
       sheet={sheet}
@@ -52,7 +46,7 @@ export function ForgottenTimerSheet({ sheet, suggestedMinutes, onConfirm }) {
           <Button
             variant="secondary"
             label={t('timer.forgotten.discard')}
-            onPress={() => sheet.close(discardTime)}
+            onPress={() => sheet.close(discardTimer)}
           />
         </>
       }

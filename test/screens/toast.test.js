@@ -6,10 +6,7 @@ import { advanceTime, renderApp } from '../renderApp';
 
 async function renderUndoToast(options) {
   const app = await renderApp(options);
-  await act(async () => {
-    app.store.getState().commitChanges({ logs: [] }, { isUndoable: true });
-    app.store.getState().showToast('Entry deleted', { hasUndo: true });
-  });
+  await act(async () => app.store.getState().commitWithUndo({ logs: [] }, 'Entry deleted'));
   return app;
 }
 

@@ -9,20 +9,10 @@ import { OptionSheet } from '../../ui/OptionSheet';
 export function PrioritySheet({ sheet }) {
   const { t } = useTranslation();
   const subject = useSubject(sheet.payload);
-  const subjectCount = useAppStore((state) => state.subjects.length);
   const setSubjectPriority = useAppStore((state) => state.setSubjectPriority);
-  const showToast = useAppStore((state) => state.showToast);
 
   function changePriority(priority) {
-    if (priority === subject.priority) return;
-    const sortIndex = setSubjectPriority(subject.id, priority);
-    const message = t('subjects.priority.changed', {
-      name: subject.name,
-      priority: t(`subjects.priority.names.${priority}`),
-      position: sortIndex + 1,
-      total: subjectCount,
-    });
-    showToast(message, { hasUndo: true });
+    if (priority !== subject.priority) setSubjectPriority(subject.id, priority);
   }
 
   return (

@@ -21,7 +21,6 @@ export function LogSheet({ sheet }) {
   const logs = useAppStore((state) => state.logs);
   const saveLog = useAppStore((state) => state.saveLog);
   const deleteLog = useAppStore((state) => state.deleteLog);
-  const showToast = useAppStore((state) => state.showToast);
 
   const log = sheet.payload;
   const { control, formState, handleSubmit } = useForm({
@@ -29,18 +28,10 @@ export function LogSheet({ sheet }) {
   });
   const session = findSessionForValues(useWatch({ control }), { log, sessions, logs });
 
-  function commitValues(values) {
-    const newStatus = saveLog(toLog(values, { log, session }));
-    showToast(t('history.saved', { context: newStatus }), { hasUndo: true });
-  }
-
-  function commitDeletion() {
-    const newStatus = deleteLog(log);
-    showToast(t('history.deleted', { context: newStatus }), { hasUndo: true });
-  }
-
   // `sheet.close` runs its callback once, so a double tap adds one log.
-  const submitForm = handleSubmit((values) => sheet.close(() => commitValues(values)));
+  const submitForm = handleSubmit((values) =>
+    sheet.close(() => saveLog(toLog(values, { log, session }))),
+  );
 
   return (
     <FormSheet
@@ -51,7 +42,7 @@ export function LogSheet({ sheet }) {
         log && (
           <DeleteButton
             label={t('history.form.delete')}
-            onPress={() => sheet.close(commitDeletion)}
+            onPress={() => sheet.close(() => deleteLog(log))}
           />
         )
       }
