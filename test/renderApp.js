@@ -50,7 +50,7 @@ export async function renderApp({
     services,
     store,
     getPathname,
-    readStored: (collectionName) => readStoredCollection(services.storage, collectionName),
+    readCollection: (collectionName) => readStoredCollection(services.storage, collectionName),
     /** Kills the app and launches it again on the same services. */
     restart(options) {
       screen.unmount();

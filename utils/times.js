@@ -48,8 +48,3 @@ export function toInstant(dateString, timeString) {
   const { year, month, day } = splitDateString(dateString);
   return new Date(year, month - 1, day, 0, toMinuteOfDay(timeString));
 }
-
-/** Returns true when two `{ startMinute, endMinute }` intervals share at least one minute. */
-export function doIntervalsOverlap(first, second) {
-  return first.startMinute < second.endMinute && second.startMinute < first.endMinute;
-}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { GRID_RANGE } from '../../services/availability/gridCells';
-import { getRangeMinutes } from '../../services/availability/timeRanges';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { WEEKDAYS } from '../../utils/dates';
+import { getRangeMinutes } from '../../utils/timeRanges';
 import { MINUTES_PER_HOUR, toTimeString } from '../../utils/times';
 import { AppText } from '../ui/AppText';
 import { HOUR_LABEL_WIDTH, MAX_LABEL_SCALE, getMinuteOffset } from './gridGeometry';

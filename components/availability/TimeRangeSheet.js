@@ -7,7 +7,7 @@ import {
   validateRangeLength,
 } from '../../services/availability/availabilityValidation';
 import { suggestRange } from '../../services/availability/suggestRange';
-import { addRange, subtractRange, toRange, toTimes } from '../../services/availability/timeRanges';
+import { addRange, subtractRange, toRange, toTimes } from '../../utils/timeRanges';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { DeleteButton } from '../ui/DeleteButton';

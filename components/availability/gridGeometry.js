@@ -1,7 +1,7 @@
 import { CELL_MINUTES, GRID_RANGE } from '../../services/availability/gridCells';
-import { getRangeMinutes } from '../../services/availability/timeRanges';
 import { isWeekEmpty } from '../../services/availability/week';
 import { WEEKDAYS } from '../../utils/dates';
+import { getRangeMinutes } from '../../utils/timeRanges';
 import { toMinuteOfDay } from '../../utils/times';
 
 export const ROW_COUNT = getRangeMinutes(GRID_RANGE) / CELL_MINUTES;

@@ -1,4 +1,4 @@
-import { toRange } from '../../services/availability/timeRanges';
+import { toRange } from '../../utils/timeRanges';
 import { toMinuteOfDay } from '../../utils/times';
 import { GRID_HEIGHT, ROW_HEIGHT, getCellAtPoint, getRevealingScrollOffset } from './gridGeometry';
 

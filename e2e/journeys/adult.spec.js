@@ -5,7 +5,7 @@ import {
   generateAndOpenPlan,
   openAvailabilityFromSetup,
 } from '../support/journeySteps';
-import { openApp, readStored } from '../support/openApp';
+import { openApp, readCollection } from '../support/openApp';
 import { getControl, openTab, tapButton, tapControl } from '../support/userActions';
 
 test('an adult does everything through labelled controls, with no drag or long press', async ({
@@ -27,7 +27,7 @@ test('an adult does everything through labelled controls, with no drag or long p
     await tapButton(page, 'Move up');
     await tapButton(page, 'Close');
     await expect
-      .poll(() => readStored(page, 'subjects'))
+      .poll(() => readCollection(page, 'subjects'))
       .toMatchObject([{ name: 'Taxation' }, { name: 'Audit' }]);
   });
 

@@ -5,7 +5,7 @@ import {
   openAvailabilityFromSetup,
   startFreshInstall,
 } from '../support/journeySteps';
-import { readStored } from '../support/openApp';
+import { readCollection } from '../support/openApp';
 import { getControl, tapButton, tapControl } from '../support/userActions';
 
 async function expectSessionsByDate(page) {
@@ -24,10 +24,10 @@ test('an imported timetable becomes a plan that survives a reload', async ({ pag
   await tapButton(page, 'Save availability');
   await generateAndOpenPlan(page);
   await expectSessionsByDate(page);
-  const generatedSessions = await readStored(page, 'sessions');
+  const generatedSessions = await readCollection(page, 'sessions');
 
   await page.reload();
 
   await expectSessionsByDate(page);
-  expect(await readStored(page, 'sessions')).toEqual(generatedSessions);
+  expect(await readCollection(page, 'sessions')).toEqual(generatedSessions);
 });

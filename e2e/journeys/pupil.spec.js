@@ -7,7 +7,7 @@ import {
   openAvailabilityFromSetup,
   startFreshInstall,
 } from '../support/journeySteps';
-import { readStored } from '../support/openApp';
+import { readCollection } from '../support/openApp';
 import { chooseFile, getControl, pickDate, tapButton, tapControl } from '../support/userActions';
 
 const PAPER_COUNTS = {
@@ -92,7 +92,7 @@ test('a pupil plans 22 papers around a two-week holiday, offline', async ({
 
   await test.step('gets a plan that covers every subject and follows the holiday', async () => {
     await generateAndOpenPlan(page);
-    const sessions = await readStored(page, 'sessions');
+    const sessions = await readCollection(page, 'sessions');
     const holidaySessions = sessions.filter(({ date }) => HOLIDAY_DATES.includes(date));
     expect(new Set(sessions.map(({ subjectId }) => subjectId)).size).toBe(10);
     expect(new Set(holidaySessions.map(({ startTime }) => startTime))).toEqual(

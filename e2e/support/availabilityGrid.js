@@ -1,6 +1,6 @@
 import { CELL_MINUTES, GRID_RANGE } from '../../services/availability/gridCells';
-import { getRangeMinutes } from '../../services/availability/timeRanges';
 import { WEEKDAYS } from '../../utils/dates';
+import { getRangeMinutes } from '../../utils/timeRanges';
 import { toMinuteOfDay } from '../../utils/times';
 
 const DRAG_STEP_COUNT = 8;

@@ -31,7 +31,7 @@ export async function openApp(
   await page.getByRole('heading').first().waitFor();
 }
 
-export async function readStored(page, collectionName) {
+export async function readCollection(page, collectionName) {
   const json = await page.evaluate(
     (key) => localStorage.getItem(key),
     getCollectionKey(collectionName),

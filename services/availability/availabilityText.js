@@ -1,6 +1,6 @@
+import { getRangeMinutes } from '../../utils/timeRanges';
 import { toTimeString } from '../../utils/times';
 import { getWeeklyMinutes } from './getWeeklyMinutes';
-import { getRangeMinutes } from './timeRanges';
 import { isWeekEmpty, toSlots } from './week';
 
 /** "19 h a week" or "No study times" */

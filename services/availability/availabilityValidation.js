@@ -1,8 +1,8 @@
 import { doDateRangesOverlap, countDays } from '../../utils/dateRanges';
+import { getRangeMinutes, toRange } from '../../utils/timeRanges';
 import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT } from '../limits';
 import { removeDateRange } from './dateRanges';
 import { CELL_MINUTES, GRID_TIMES } from './gridCells';
-import { getRangeMinutes, toRange } from './timeRanges';
 
 // Each function returns the learner's error message, or undefined when the value is valid.
 

@@ -1,7 +1,7 @@
 import { groupBy } from '../../utils/collections';
 import { containsDate, countDays } from '../../utils/dateRanges';
 import { getWeekday } from '../../utils/dates';
-import { mergeRanges, subtractRange, toRange } from './timeRanges';
+import { mergeRanges, subtractRange, toRange } from '../../utils/timeRanges';
 import { getDayRanges, toWeek } from './week';
 
 const NO_EXCEPTION = { isDayOff: false, busyRanges: [] };

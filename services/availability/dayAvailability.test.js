@@ -5,8 +5,8 @@ import {
   buildSlot,
   buildWeekdaySlots,
 } from '../../test/builders/records';
+import { toRange } from '../../utils/timeRanges';
 import { getDayAvailability } from './dayAvailability';
-import { toRange } from './timeRanges';
 
 const MONDAY = '2027-04-19';
 

@@ -1,5 +1,5 @@
 import { WEEKDAYS } from '../../utils/dates';
-import { toRange } from './timeRanges';
+import { toRange } from '../../utils/timeRanges';
 import { addSelection, containsSelection, removeSelection } from './week';
 
 // A "cell" is `{ weekday, startMinute }`.

@@ -1,4 +1,4 @@
-import { toRange } from './timeRanges';
+import { toRange } from '../../utils/timeRanges';
 import { addSelection, containsSelection, removeSelection } from './week';
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];

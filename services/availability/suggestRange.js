@@ -1,6 +1,6 @@
+import { containsRange, toRange } from '../../utils/timeRanges';
 import { MINUTES_PER_HOUR } from '../../utils/times';
 import { GRID_RANGE } from './gridCells';
-import { containsRange, toRange } from './timeRanges';
 
 const DEFAULT_RANGE = toRange({ startTime: '17:00', endTime: '19:00' });
 const GAP_MINUTES = MINUTES_PER_HOUR;

@@ -1,5 +1,5 @@
+import { toRange, toTimes } from '../../utils/timeRanges';
 import { suggestRange } from './suggestRange';
-import { toRange, toTimes } from './timeRanges';
 
 function suggestTimesBeside(startTime, endTime) {
   return toTimes(suggestRange([toRange({ startTime, endTime })]));

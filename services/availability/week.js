@@ -6,7 +6,7 @@ import {
   subtractRange,
   toRange,
   toTimes,
-} from './timeRanges';
+} from '../../utils/timeRanges';
 
 // A "week" is the editable form of slots: seven lists of ranges, Monday first.
 // A "selection" is `{ weekdays, range }`: the same range on each of several ISO weekdays.

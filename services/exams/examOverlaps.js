@@ -1,12 +1,12 @@
 import { countDaysBetween } from '../../utils/dates';
 import { sortByStart } from '../../utils/records';
 import { MINUTES_PER_DAY } from '../../utils/times';
-import { getExamInterval } from './examSchedule';
+import { getExamRange } from './examSchedule';
 
 // An exam lasts at most a day, so it can reach only the following date.
 function isRunningAtStartOf(exam, laterExam) {
-  const { endMinute } = getExamInterval(exam);
-  const { startMinute } = getExamInterval(laterExam);
+  const { endMinute } = getExamRange(exam);
+  const { startMinute } = getExamRange(laterExam);
   if (exam.date === laterExam.date) return endMinute > startMinute;
   return (
     endMinute - MINUTES_PER_DAY > startMinute && countDaysBetween(exam.date, laterExam.date) === 1

@@ -14,7 +14,7 @@ export function getLastExamDate(exams) {
 }
 
 /** Returns the minutes of its day that `exam` takes, or null when it has no start time. */
-export function getExamInterval(exam) {
+export function getExamRange(exam) {
   if (!exam.startTime) return null;
   const startMinute = toMinuteOfDay(exam.startTime);
   return { startMinute, endMinute: startMinute + (exam.durationMin ?? ASSUMED_EXAM_MINUTES) };
@@ -23,8 +23,8 @@ export function getExamInterval(exam) {
 /** Returns true until `exam` ends. An exam with no start time lasts its whole day. */
 export function isExamUpcoming(exam, wallClock) {
   if (exam.date !== wallClock.date) return exam.date > wallClock.date;
-  const interval = getExamInterval(exam);
-  return interval === null || interval.endMinute > wallClock.minuteOfDay;
+  const range = getExamRange(exam);
+  return range === null || range.endMinute > wallClock.minuteOfDay;
 }
 
 /** Returns the earliest of `exams` that has not ended at `wallClock`, or null. */

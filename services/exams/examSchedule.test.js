@@ -1,7 +1,7 @@
 import { TODAY, buildExam } from '../../test/builders/records';
 import {
   findNextExam,
-  getExamInterval,
+  getExamRange,
   getLastExamDate,
   getSubjectExams,
   isExamUpcoming,
@@ -30,13 +30,13 @@ describe('getLastExamDate', () => {
   });
 });
 
-describe('getExamInterval', () => {
+describe('getExamRange', () => {
   it.each([
     ['09:00', 90, { startMinute: 540, endMinute: 630 }],
     ['09:00', null, { startMinute: 540, endMinute: 600 }],
     [null, 90, null],
   ])('for the start %s and duration %s is %j', (startTime, durationMin, expected) => {
-    expect(getExamInterval(buildExam({ startTime, durationMin }))).toEqual(expected);
+    expect(getExamRange(buildExam({ startTime, durationMin }))).toEqual(expected);
   });
 });
 

@@ -3,9 +3,9 @@ import ical, { ICalEventStatus, ICalEventTransparency } from 'ical-generator';
 import { groupBy } from '../../utils/collections';
 import { addDaysToDate } from '../../utils/dates';
 import { memoize } from '../../utils/memoize';
+import { getRangeMinutes } from '../../utils/timeRanges';
 import { MS_PER_MINUTE, toInstant } from '../../utils/times';
-import { getRangeMinutes } from '../availability/timeRanges';
-import { getExamInterval } from '../exams/examSchedule';
+import { getExamRange } from '../exams/examSchedule';
 import { describeExam } from './descriptions';
 
 const PRODUCT_ID = '//Runup//Study plan//EN';
@@ -29,9 +29,9 @@ function getEventTimes({ date, startTime }, minutes) {
 }
 
 function createExamEvent(exam, t) {
-  const interval = getExamInterval(exam);
-  const times = interval
-    ? getEventTimes(exam, getRangeMinutes(interval))
+  const range = getExamRange(exam);
+  const times = range
+    ? getEventTimes(exam, getRangeMinutes(range))
     : { allDay: true, start: exam.date, end: addDaysToDate(exam.date, 1) };
 
   return {

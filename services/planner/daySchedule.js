@@ -1,27 +1,27 @@
-import { getRangeMinutes, subtractRange } from '../availability/timeRanges';
-import { padInterval } from './timeline';
+import { getRangeMinutes, subtractRange } from '../../utils/timeRanges';
+import { padRange } from './timeline';
 
 /** Returns an empty schedule for a plan day. Booking changes the schedule, never `day`. */
-export function createDaySchedule({ freeIntervals, remainingMinutes }, breakMin) {
-  return { freeIntervals, remainingMinutes, breakMin, bookings: [] };
+export function createDaySchedule({ freeRanges, remainingMinutes }, breakMin) {
+  return { freeRanges, remainingMinutes, breakMin, bookings: [] };
 }
 
-/** Returns the first free interval of a day or schedule that can take `minutes`, if any. */
-export function findFreeInterval({ freeIntervals, remainingMinutes }, minutes) {
+/** Returns the first free range of a day or schedule that can take `minutes`, if any. */
+export function findFreeRange({ freeRanges, remainingMinutes }, minutes) {
   if (minutes > remainingMinutes) return undefined;
-  return freeIntervals.find((interval) => getRangeMinutes(interval) >= minutes);
+  return freeRanges.find((range) => getRangeMinutes(range) >= minutes);
 }
 
 /** Books one session of `subject` as early as it fits. Returns false when it fits nowhere. */
 export function bookSession(schedule, subject) {
-  const freeInterval = findFreeInterval(schedule, subject.sessionMinutes);
-  if (!freeInterval) return false;
+  const freeRange = findFreeRange(schedule, subject.sessionMinutes);
+  if (!freeRange) return false;
 
-  const { startMinute } = freeInterval;
-  const sessionInterval = { startMinute, endMinute: startMinute + subject.sessionMinutes };
-  const busyInterval = padInterval(sessionInterval, schedule.breakMin);
-  schedule.freeIntervals = subtractRange(schedule.freeIntervals, busyInterval);
+  const { startMinute } = freeRange;
+  const sessionRange = { startMinute, endMinute: startMinute + subject.sessionMinutes };
+  const busyRange = padRange(sessionRange, schedule.breakMin);
+  schedule.freeRanges = subtractRange(schedule.freeRanges, busyRange);
   schedule.remainingMinutes -= subject.sessionMinutes;
-  schedule.bookings.push({ subject, startMinute, busyInterval });
+  schedule.bookings.push({ subject, startMinute, busyRange });
   return true;
 }

@@ -1,7 +1,7 @@
 import hashString from '@emotion/hash';
 
 import { toWeek } from '../availability/week';
-import { getExamInterval } from '../exams/examSchedule';
+import { getExamRange } from '../exams/examSchedule';
 
 function serializeUnordered(records, getFields) {
   return records.map((record) => JSON.stringify(getFields(record))).sort();
@@ -21,7 +21,7 @@ export function hashPlanInput(input) {
   const exams = serializeUnordered(input.exams, (exam) => [
     exam.subjectId,
     exam.date,
-    getExamInterval(exam),
+    getExamRange(exam),
   ]);
   const week = toWeek(input.availabilitySlots);
   const exceptions = serializeUnordered(input.availabilityExceptions, ({ date }) => date);

@@ -1,6 +1,6 @@
-import { getRangeMinutes } from '../availability/timeRanges';
+import { getRangeMinutes } from '../../utils/timeRanges';
 import { SESSION_MINUTES_RANGE } from '../limits';
-import { findFreeInterval } from './daySchedule';
+import { findFreeRange } from './daySchedule';
 import { canStudyOnDay } from './planSubjects';
 
 const REASON_CODES_BY_CAUSE = {
@@ -17,7 +17,7 @@ const REASON_CODES_BY_CAUSE = {
 };
 
 function hasAvailableMinutes(day, minutes) {
-  return day.availableIntervals.some((interval) => getRangeMinutes(interval) >= minutes);
+  return day.availableRanges.some((range) => getRangeMinutes(range) >= minutes);
 }
 
 function findNoAvailabilityCause(subject, { startDayIndex, horizonDayIndex }) {
@@ -45,7 +45,7 @@ function findCause(subject, planContext) {
   if (longSlotDays.every((day) => day.maxDailyMin < sessionMinutes))
     return 'longerThanDailyMaximum';
 
-  const lastFreeDay = longSlotDays.findLast((day) => findFreeInterval(day, sessionMinutes));
+  const lastFreeDay = longSlotDays.findLast((day) => findFreeRange(day, sessionMinutes));
   if (!lastFreeDay) return 'takenByRetainedSessions';
 
   const { limit } = planContext;

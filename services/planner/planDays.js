@@ -1,63 +1,63 @@
 import { groupBy } from '../../utils/collections';
 import { getWeekday, listDates, listWeekdaysFrom } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
+import { subtractRange } from '../../utils/timeRanges';
 import { MINUTES_PER_DAY, roundUpStartMinute } from '../../utils/times';
 import { createAvailabilityLookup } from '../availability/dayAvailability';
-import { subtractRange } from '../availability/timeRanges';
-import { getExamInterval } from '../exams/examSchedule';
-import { getSessionInterval } from '../sessions/sessionStatus';
-import { padInterval, toTimelineInterval } from './timeline';
+import { getExamRange } from '../exams/examSchedule';
+import { getSessionRange } from '../sessions/sessionStatus';
+import { padRange, toTimelineRange } from './timeline';
 
 const EXAM_MARGIN_MINUTES = 30;
 
-function getElapsedInterval({ nowMinute }) {
+function getElapsedRange({ nowMinute }) {
   return { startMinute: 0, endMinute: roundUpStartMinute(nowMinute) };
 }
 
-function listExamIntervals(exams, { getDayIndex }) {
+function listExamRanges(exams, { getDayIndex }) {
   return exams
     .filter((exam) => exam.startTime)
-    .map((exam) => toTimelineInterval(getExamInterval(exam), getDayIndex(exam.date)))
-    .map((interval) => padInterval(interval, EXAM_MARGIN_MINUTES));
+    .map((exam) => toTimelineRange(getExamRange(exam), getDayIndex(exam.date)))
+    .map((range) => padRange(range, EXAM_MARGIN_MINUTES));
 }
 
-function listSessionIntervals(sessions, breakMin, { getDayIndex }) {
+function listSessionRanges(sessions, breakMin, { getDayIndex }) {
   return sessions
-    .map((session) => toTimelineInterval(getSessionInterval(session), getDayIndex(session.date)))
-    .map((interval) => padInterval(interval, breakMin));
+    .map((session) => toTimelineRange(getSessionRange(session), getDayIndex(session.date)))
+    .map((range) => padRange(range, breakMin));
 }
 
-/** Returns `subtract(intervals, dayIndex)`, which removes `busyIntervals` from one day's. */
-function createSubtractor(busyIntervals) {
-  const intervalsByDayIndex = new Map();
-  const getBusyIntervals = (dayIndex) => intervalsByDayIndex.get(dayIndex) ?? [];
+/** Returns `subtract(ranges, dayIndex)`, which removes `busyRanges` from one day's. */
+function createSubtractor(busyRanges) {
+  const rangesByDayIndex = new Map();
+  const getBusyRanges = (dayIndex) => rangesByDayIndex.get(dayIndex) ?? [];
 
-  for (const interval of busyIntervals) {
-    // An interval that crosses midnight belongs to each day that it touches.
-    const firstDayIndex = Math.floor(interval.startMinute / MINUTES_PER_DAY);
-    const lastDayIndex = Math.floor(interval.endMinute / MINUTES_PER_DAY);
+  for (const range of busyRanges) {
+    // A range that crosses midnight belongs to each day that it touches.
+    const firstDayIndex = Math.floor(range.startMinute / MINUTES_PER_DAY);
+    const lastDayIndex = Math.floor(range.endMinute / MINUTES_PER_DAY);
     for (let dayIndex = firstDayIndex; dayIndex <= lastDayIndex; dayIndex += 1) {
-      intervalsByDayIndex.set(dayIndex, [...getBusyIntervals(dayIndex), interval]);
+      rangesByDayIndex.set(dayIndex, [...getBusyRanges(dayIndex), range]);
     }
   }
 
-  return (intervals, dayIndex) => getBusyIntervals(dayIndex).reduce(subtractRange, intervals);
+  return (ranges, dayIndex) => getBusyRanges(dayIndex).reduce(subtractRange, ranges);
 }
 
 /**
- * Returns every day from `startDate` to `endDate`, with intervals in timeline minutes.
+ * Returns every day from `startDate` to `endDate`, with ranges in timeline minutes.
  *
- * - `availableIntervals`: its slots, less elapsed time and exams.
- * - `freeIntervals`, `remainingMinutes`: what `retainedSessions` leave of those and `maxDailyMin`.
+ * - `availableRanges`: its slots, less elapsed time and exams.
+ * - `freeRanges`, `remainingMinutes`: what `retainedSessions` leave of those and `maxDailyMin`.
  */
 export function listPlanDays(input, { timeline, retainedSessions, startDate, endDate }) {
   const getAvailability = createAvailabilityLookup(input);
   const subtractUnavailableTime = createSubtractor([
-    getElapsedInterval(timeline),
-    ...listExamIntervals(input.exams, timeline),
+    getElapsedRange(timeline),
+    ...listExamRanges(input.exams, timeline),
   ]);
   const subtractRetainedTime = createSubtractor(
-    listSessionIntervals(retainedSessions, input.planSettings.breakMin, timeline),
+    listSessionRanges(retainedSessions, input.planSettings.breakMin, timeline),
   );
   const sessionsByDate = groupBy(retainedSessions, (session) => session.date);
   const firstDayIndex = timeline.getDayIndex(startDate);
@@ -66,15 +66,15 @@ export function listPlanDays(input, { timeline, retainedSessions, startDate, end
   return listDates(startDate, endDate).map((date, offset) => {
     const dayIndex = firstDayIndex + offset;
     const { freeRanges, maxDailyMin } = getAvailability(date, weekdays[offset % weekdays.length]);
-    const slotIntervals = freeRanges.map((interval) => toTimelineInterval(interval, dayIndex));
-    const availableIntervals = subtractUnavailableTime(slotIntervals, dayIndex);
+    const slotRanges = freeRanges.map((range) => toTimelineRange(range, dayIndex));
+    const availableRanges = subtractUnavailableTime(slotRanges, dayIndex);
 
     return {
       date,
       dayIndex,
       maxDailyMin,
-      availableIntervals,
-      freeIntervals: subtractRetainedTime(availableIntervals, dayIndex),
+      availableRanges,
+      freeRanges: subtractRetainedTime(availableRanges, dayIndex),
       remainingMinutes: maxDailyMin - sumMinutes(sessionsByDate.get(date) ?? []),
     };
   });

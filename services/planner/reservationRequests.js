@@ -1,5 +1,5 @@
 import { groupBy } from '../../utils/collections';
-import { findFreeInterval } from './daySchedule';
+import { findFreeRange } from './daySchedule';
 import { canStudyOnDay } from './planSubjects';
 
 // An exam's "final days" are the last days before it on which a session of its subject fits.
@@ -17,7 +17,7 @@ export function findLatestDays(days, { subject, examDayIndex }, count, isMatch =
   for (let offset = lastOffset; offset >= 0 && latestDays.length < count; offset -= 1) {
     const day = days[offset];
     const isAvailable =
-      canStudyOnDay(subject, day.dayIndex) && findFreeInterval(day, subject.sessionMinutes);
+      canStudyOnDay(subject, day.dayIndex) && findFreeRange(day, subject.sessionMinutes);
     if (isAvailable && isMatch(day)) latestDays.push(day);
   }
   return latestDays;

@@ -1,5 +1,5 @@
+import { getRangeMinutes, subtractRange } from '../../utils/timeRanges';
 import { toTimeString } from '../../utils/times';
-import { getRangeMinutes, subtractRange } from '../availability/timeRanges';
 import { bookSession, createDaySchedule } from './daySchedule';
 import { canStudyOnDay } from './planSubjects';
 
@@ -11,13 +11,13 @@ function fillSchedule(schedule, { dayIndex, subjects, selector }) {
   const reservedSubjects = selector.startDay(dayIndex, subjects);
   reservedSubjects.forEach(bookSubject);
 
-  while (schedule.freeIntervals.length > 0) {
-    const intervalMinutes = getRangeMinutes(schedule.freeIntervals[0]);
-    const maxMinutes = Math.min(intervalMinutes, schedule.remainingMinutes);
+  while (schedule.freeRanges.length > 0) {
+    const rangeMinutes = getRangeMinutes(schedule.freeRanges[0]);
+    const maxMinutes = Math.min(rangeMinutes, schedule.remainingMinutes);
     const candidates = subjects.filter((subject) => subject.sessionMinutes <= maxMinutes);
 
     if (candidates.length > 0) bookSubject(selector.selectSubject(candidates, dayIndex));
-    else schedule.freeIntervals = schedule.freeIntervals.slice(1);
+    else schedule.freeRanges = schedule.freeRanges.slice(1);
   }
 }
 
@@ -47,13 +47,13 @@ export function scheduleSessions({ days, subjects, selector, breakMin, maxCount 
 
   for (const day of days) {
     if (sessions.length > maxCount) break;
-    if (day.freeIntervals.length === 0) continue;
+    if (day.freeRanges.length === 0) continue;
 
     const { date, dayIndex } = day;
     const schedule = createDaySchedule(day, breakMin);
     if (lastBooking) {
       // The previous day's last break may run past midnight.
-      schedule.freeIntervals = subtractRange(schedule.freeIntervals, lastBooking.busyInterval);
+      schedule.freeRanges = subtractRange(schedule.freeRanges, lastBooking.busyRange);
     }
     const daySubjects = subjects.filter((subject) => canStudyOnDay(subject, dayIndex));
     fillSchedule(schedule, { dayIndex, subjects: daySubjects, selector });

@@ -18,13 +18,13 @@ export function createTimeline(now) {
   return { wallClock, nowMinute: wallClock.minuteOfDay + (isWholeMinute ? 0 : 1), getDayIndex };
 }
 
-/** Converts an interval in minutes of the day `dayIndex` to timeline minutes. */
-export function toTimelineInterval({ startMinute, endMinute }, dayIndex) {
+/** Converts a range in minutes of the day `dayIndex` to timeline minutes. */
+export function toTimelineRange({ startMinute, endMinute }, dayIndex) {
   const offset = dayIndex * MINUTES_PER_DAY;
   return { startMinute: startMinute + offset, endMinute: endMinute + offset };
 }
 
-/** Extends an interval by `minutes` at each end. */
-export function padInterval({ startMinute, endMinute }, minutes) {
+/** Extends a range by `minutes` at each end. */
+export function padRange({ startMinute, endMinute }, minutes) {
   return { startMinute: startMinute - minutes, endMinute: endMinute + minutes };
 }

@@ -1,14 +1,14 @@
 import { createId, findById, sortByStart, sumMinutes } from '../../utils/records';
+import { doRangesOverlap } from '../../utils/timeRanges';
 import {
   MINUTES_PER_DAY,
-  doIntervalsOverlap,
   roundUpStartMinute,
   toMinuteOfDay,
   toTimeString,
 } from '../../utils/times';
 import { getDayAvailability } from '../availability/dayAvailability';
-import { findNextExam, getExamInterval } from '../exams/examSchedule';
-import { getSessionInterval } from './sessionStatus';
+import { findNextExam, getExamRange } from '../exams/examSchedule';
+import { getSessionRange } from './sessionStatus';
 
 const LOCKING_FIELDS = ['date', 'startTime', 'minutes', 'subjectId'];
 const FALLBACK_START_TIME = '16:00';
@@ -26,13 +26,13 @@ export function applySessionChanges(session, changes) {
 }
 
 export function doesSessionPassMidnight(session) {
-  return getSessionInterval(session).endMinute > MINUTES_PER_DAY;
+  return getSessionRange(session).endMinute > MINUTES_PER_DAY;
 }
 
 function suggestStartMinute(date, data, wallClock) {
   const { freeRanges } = getDayAvailability(data, date);
   const sessionEndMinutes = listActiveSessionsOn(data.sessions, date).map(
-    (session) => getSessionInterval(session).endMinute + data.planSettings.breakMin,
+    (session) => getSessionRange(session).endMinute + data.planSettings.breakMin,
   );
   const earliestMinute = Math.max(
     freeRanges[0]?.startMinute ?? toMinuteOfDay(FALLBACK_START_TIME),
@@ -70,7 +70,7 @@ export function createManualSession(date, data, wallClock) {
 export function findSessionConflicts(session, data) {
   if (session.status === 'skipped') return { sessions: [], exams: [], exceededLimit: null };
 
-  const interval = getSessionInterval(session);
+  const range = getSessionRange(session);
   const otherSessions = listActiveSessionsOn(data.sessions, session.date).filter(
     ({ id }) => id !== session.id,
   );
@@ -80,9 +80,9 @@ export function findSessionConflicts(session, data) {
 
   return {
     sessions: sortByStart(otherSessions).filter((other) =>
-      doIntervalsOverlap(interval, getSessionInterval(other)),
+      doRangesOverlap(range, getSessionRange(other)),
     ),
-    exams: timedExams.filter((exam) => doIntervalsOverlap(interval, getExamInterval(exam))),
+    exams: timedExams.filter((exam) => doRangesOverlap(range, getExamRange(exam))),
     exceededLimit: dayMinutes > maxDailyMin ? { dayMinutes, maxDailyMin } : null,
   };
 }

@@ -1,7 +1,7 @@
 import { toMinuteOfDay } from '../../utils/times';
 
 /** Returns the minutes of its day that `session` takes. */
-export function getSessionInterval(session) {
+export function getSessionRange(session) {
   const startMinute = toMinuteOfDay(session.startTime);
   return { startMinute, endMinute: startMinute + session.minutes };
 }
@@ -9,7 +9,7 @@ export function getSessionInterval(session) {
 /** Returns true once the planned end of `session` has passed at `wallClock`. */
 export function hasSessionEnded(session, wallClock) {
   if (session.date !== wallClock.date) return session.date < wallClock.date;
-  return getSessionInterval(session).endMinute <= wallClock.minuteOfDay;
+  return getSessionRange(session).endMinute <= wallClock.minuteOfDay;
 }
 
 /**

@@ -26,12 +26,12 @@ describe('a failed write', () => {
   });
 
   it('is saved by Retry', async () => {
-    const { services, readStored } = await renderFailedWrite();
+    const { services, readCollection } = await renderFailedWrite();
     services.storage.allowWrites();
 
     await pressButton(/Retry$/);
 
-    expect(readStored('appSettings').theme).toBe('dark');
+    expect(readCollection('appSettings').theme).toBe('dark');
     expect(screen.queryByText("Couldn't save, try again")).not.toBeOnTheScreen();
   });
 });

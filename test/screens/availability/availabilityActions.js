@@ -8,5 +8,5 @@ export function renderAvailability(data, options) {
 /** Presses Save, and returns the stored collection named `collectionName`. */
 export async function saveAndReadCollection(app, collectionName) {
   await pressButton('Save availability');
-  return app.readStored(collectionName);
+  return app.readCollection(collectionName);
 }

@@ -96,14 +96,14 @@ describe('saving', () => {
 
 describe('leaving', () => {
   it('stores nothing when the changes are discarded', async () => {
-    const { getPathname, readStored } = await renderAvailability();
+    const { getPathname, readCollection } = await renderAvailability();
     await pressControl('checkbox', 'Evenings');
 
     await pressButton('Back');
     await pressButton('Discard changes');
 
     expect(getPathname()).toBe('/');
-    expect(readStored('availabilitySlots')).toEqual([]);
+    expect(readCollection('availabilitySlots')).toEqual([]);
   });
 
   it('does not ask once a change has been reversed', async () => {

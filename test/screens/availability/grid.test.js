@@ -4,8 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { getMinuteOffset } from '../../../components/availability/gridGeometry';
 import { RangeBlock } from '../../../components/availability/RangeBlock';
-import { toTimes } from '../../../services/availability/timeRanges';
 import { WEEKDAYS } from '../../../utils/dates';
+import { toTimes } from '../../../utils/timeRanges';
 import { toMinuteOfDay } from '../../../utils/times';
 import { buildSlot } from '../../builders/records';
 import { settleUi } from '../../userActions';

@@ -35,7 +35,7 @@ describe('a new override', () => {
         slots: [{ weekday: 1 }, { weekday: 6 }, { weekday: 7 }],
       },
     ]);
-    expect(app.readStored('availabilitySlots')).toEqual(usualSlots);
+    expect(app.readCollection('availabilitySlots')).toEqual(usualSlots);
   });
 
   it('keeps the unsaved draft of the screen beneath', async () => {

@@ -46,33 +46,33 @@ describe('the Regenerate sheet', () => {
   });
 
   it('changes no session when it is dismissed', async () => {
-    const { readStored } = await renderCurrentPlan();
+    const { readCollection } = await renderCurrentPlan();
     await pressButton('Regenerate');
 
     await requestSheetClose();
 
-    expect(readStored('sessions')).toEqual([...unlockedSessions, lockedSession]);
+    expect(readCollection('sessions')).toEqual([...unlockedSessions, lockedSession]);
   });
 
   it('replaces unlocked sessions and keeps a locked one', async () => {
-    const { readStored } = await renderCurrentPlan();
+    const { readCollection } = await renderCurrentPlan();
     await pressButton('Regenerate');
 
     await confirmRegeneration();
 
-    expect(readStored('sessions')).toContainEqual(lockedSession);
-    expect(readStored('sessions')).not.toContainEqual(unlockedSessions[0]);
+    expect(readCollection('sessions')).toContainEqual(lockedSession);
+    expect(readCollection('sessions')).not.toContainEqual(unlockedSessions[0]);
   });
 
   it('can be undone once the summary has closed', async () => {
-    const { readStored } = await renderCurrentPlan();
+    const { readCollection } = await renderCurrentPlan();
     await pressButton('Regenerate');
     await pressButton('Regenerate plan');
     await requestSheetClose();
 
     await pressButton('Undo');
 
-    expect(readStored('sessions')).toEqual([...unlockedSessions, lockedSession]);
+    expect(readCollection('sessions')).toEqual([...unlockedSessions, lockedSession]);
   });
 
   it('is blocked without availability', async () => {
@@ -89,22 +89,22 @@ describe('a locked session after the last exam', () => {
   const obsoleteSession = buildSession({ date: '2027-05-01', locked: true });
 
   it('is kept by default', async () => {
-    const { readStored } = await renderCurrentPlan({ sessions: [obsoleteSession] });
+    const { readCollection } = await renderCurrentPlan({ sessions: [obsoleteSession] });
     await pressButton('Regenerate');
 
     await confirmRegeneration();
 
-    expect(readStored('sessions')).toContainEqual(obsoleteSession);
+    expect(readCollection('sessions')).toContainEqual(obsoleteSession);
   });
 
   it('is removed on request', async () => {
-    const { readStored } = await renderCurrentPlan({ sessions: [obsoleteSession] });
+    const { readCollection } = await renderCurrentPlan({ sessions: [obsoleteSession] });
     await pressButton('Regenerate');
 
     await pressControl('checkbox', /^Also remove 1 locked session, Maths on Sat 1 May/);
     await confirmRegeneration();
 
-    expect(readStored('sessions')).not.toContainEqual(obsoleteSession);
+    expect(readCollection('sessions')).not.toContainEqual(obsoleteSession);
   });
 });
 

@@ -119,10 +119,10 @@ describe('the previews', () => {
 
 describe.each(['Exam focus', 'Balanced'])('generating with %s', (styleName) => {
   async function generateSessions(data) {
-    const { readStored } = await renderApp({ data });
+    const { readCollection } = await renderApp({ data });
     await pressControl('radio', new RegExp(`^${styleName}`));
     await pressButton('Generate plan');
-    return readStored('sessions');
+    return readCollection('sessions');
   }
 
   it('acceptance check 3: keeps to the free time, the daily maximum and the exams', async () => {

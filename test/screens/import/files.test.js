@@ -14,10 +14,10 @@ const AMBIGUOUS_FILE = createTextFile('exams.csv', 'Title,Date\nArt,05/06/2027')
 it('acceptance check 7: refuses a text file and changes no data', async () => {
   const data = { subjects: [buildSubject()], exams: [buildExam()] };
 
-  const { readStored } = await renderImport(NOTES_FILE, data);
+  const { readCollection } = await renderImport(NOTES_FILE, data);
 
   expect(screen.getByText("This file isn't an exam timetable")).toBeOnTheScreen();
-  expect({ subjects: readStored('subjects'), exams: readStored('exams') }).toEqual(data);
+  expect({ subjects: readCollection('subjects'), exams: readCollection('exams') }).toEqual(data);
 });
 
 it('finds no exams in an empty file', async () => {
@@ -68,12 +68,12 @@ it('says so when the picker fails', async () => {
 it('offers a backup as a restore', async () => {
   const subjects = [buildSubject()];
   const { fileName, text } = createBackupFile(buildAppData({ subjects }), NOW);
-  const { readStored } = await renderImport(createTextFile(fileName, text));
+  const { readCollection } = await renderImport(createTextFile(fileName, text));
 
   await pressButton('Restore this backup');
   await pressButton('Replace and restore');
 
-  expect(readStored('subjects')).toEqual(subjects);
+  expect(readCollection('subjects')).toEqual(subjects);
 });
 
 describe('dates that can be read two ways', () => {
@@ -81,12 +81,12 @@ describe('dates that can be read two ways', () => {
     ['Saturday 5 June, Day, then month', '2027-06-05'],
     ['Thursday 6 May, Month, then day', '2027-05-06'],
   ])('follow the answer %s', async (answer, expectedDate) => {
-    const { readStored } = await renderImport(AMBIGUOUS_FILE);
+    const { readCollection } = await renderImport(AMBIGUOUS_FILE);
 
     await pressButton(answer);
     await pressButton('Import selected');
 
-    expect(readStored('exams')).toMatchObject([{ date: expectedDate }]);
+    expect(readCollection('exams')).toMatchObject([{ date: expectedDate }]);
   });
 
   it('can be answered again from the preview', async () => {

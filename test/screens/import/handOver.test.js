@@ -135,11 +135,11 @@ describe('a second file', () => {
   });
 
   it('opens after the edited preview is imported', async () => {
-    const { readStored } = await sendFileToEditedPreview();
+    const { readCollection } = await sendFileToEditedPreview();
 
     await pressButton('Import selected');
     await pressButton('Import selected');
 
-    expect(readStored('exams')).toMatchObject([{ title: 'Art' }, { title: 'Drama' }]);
+    expect(readCollection('exams')).toMatchObject([{ title: 'Art' }, { title: 'Drama' }]);
   });
 });

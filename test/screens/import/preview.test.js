@@ -12,7 +12,7 @@ const THREE_EXAMS_FILE = buildTimetableFile([MATHS_1, MATHS_2, BIOLOGY_1]);
 const SAVED_MATHS = { subjects: [buildSubject()], exams: [buildExam()] };
 
 function listStoredValues(app, collectionName, field) {
-  return app.readStored(collectionName).map((record) => record[field]);
+  return app.readCollection(collectionName).map((record) => record[field]);
 }
 
 it('acceptance check 6: imports three exams, then shows them as duplicates', async () => {

@@ -50,19 +50,19 @@ describe('the days', () => {
 describe('the checkbox of a session', () => {
   it('marks it done', async () => {
     const session = buildSession();
-    const { readStored } = await renderPlan({ sessions: [session] });
+    const { readCollection } = await renderPlan({ sessions: [session] });
 
     await pressControl('checkbox', 'Done: Maths, Tue 13 Apr, 17:00');
 
-    expect(readStored('sessions')).toEqual([{ ...session, status: 'done' }]);
+    expect(readCollection('sessions')).toEqual([{ ...session, status: 'done' }]);
   });
 
   it('returns a done session to planned', async () => {
-    const { readStored } = await renderPlan({ sessions: [buildSession({ status: 'done' })] });
+    const { readCollection } = await renderPlan({ sessions: [buildSession({ status: 'done' })] });
 
     await pressControl('checkbox', /^Done: Maths/);
 
-    expect(readStored('sessions')[0].status).toBe('planned');
+    expect(readCollection('sessions')[0].status).toBe('planned');
   });
 });
 
@@ -103,21 +103,21 @@ describe('the Up next card', () => {
 
   it('starts the timer on the session in one tap', async () => {
     const session = buildSession();
-    const { getPathname, readStored } = await renderPlan({ sessions: [session] });
+    const { getPathname, readCollection } = await renderPlan({ sessions: [session] });
 
     await pressButton('Start studying');
 
     expect(getPathname()).toBe('/timer');
-    expect(readStored('timer')).toMatchObject({ subjectId: 'maths', sessionId: session.id });
+    expect(readCollection('timer')).toMatchObject({ subjectId: 'maths', sessionId: session.id });
   });
 
   it('opens a running timer without replacing it', async () => {
     const timer = buildTimer({ subjectId: 'biology' });
-    const { readStored } = await renderPlan({ sessions: [buildSession()], timer });
+    const { readCollection } = await renderPlan({ sessions: [buildSession()], timer });
 
     await pressButton('Open timer');
 
-    expect(readStored('timer')).toEqual(timer);
+    expect(readCollection('timer')).toEqual(timer);
   });
 });
 

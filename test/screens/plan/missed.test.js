@@ -13,7 +13,7 @@ const SESSIONS = [
 async function renderMissedList(collections) {
   const app = await renderPlan({ sessions: SESSIONS, ...collections });
   await pressButton('2 missed sessions, Catch up');
-  return { ...app, readStatuses: () => app.readStored('sessions').map(({ status }) => status) };
+  return { ...app, readStatuses: () => app.readCollection('sessions').map(({ status }) => status) };
 }
 
 it('marks one session done', async () => {
@@ -45,21 +45,21 @@ it('says so once nothing is missed', async () => {
 });
 
 it('skips the missed sessions and replaces the upcoming ones when replanning', async () => {
-  const { readStored, readStatuses } = await renderMissedList();
+  const { readCollection, readStatuses } = await renderMissedList();
 
   await pressButton('Skip all and replan');
 
   expect(readStatuses().slice(0, 3)).toEqual(['skipped', 'skipped', 'planned']);
-  expect(readStored('sessions')).not.toContainEqual(SESSIONS[2]);
+  expect(readCollection('sessions')).not.toContainEqual(SESSIONS[2]);
 });
 
 it('undoes the replanning in one step', async () => {
-  const { readStored } = await renderMissedList();
+  const { readCollection } = await renderMissedList();
   await pressButton('Skip all and replan');
 
   await pressButton('Undo');
 
-  expect(readStored('sessions')).toEqual(SESSIONS);
+  expect(readCollection('sessions')).toEqual(SESSIONS);
 });
 
 it('does not offer to replan after the last exam', async () => {

@@ -20,10 +20,10 @@ async function renderEditor(collections) {
 }
 
 it('acceptance check 5: a session moved to Saturday survives regeneration, locked', async () => {
-  const { readStored } = await renderPlan({ planSettings: {} });
+  const { readCollection } = await renderPlan({ planSettings: {} });
   await pressButton('Generate plan');
   await pressButton('See my plan');
-  const [firstSession] = readStored('sessions');
+  const [firstSession] = readCollection('sessions');
   await pressButton(/^Maths, Tue 13 Apr, 17:00/);
   await pickDate('Date', 'Saturday 17 April');
   await pressButton('Save session');
@@ -31,7 +31,7 @@ it('acceptance check 5: a session moved to Saturday survives regeneration, locke
   await pressButton('Regenerate');
   await pressButton('Regenerate plan');
 
-  expect(readStored('sessions')).toContainEqual({
+  expect(readCollection('sessions')).toContainEqual({
     ...firstSession,
     date: '2027-04-17',
     locked: true,
@@ -39,31 +39,31 @@ it('acceptance check 5: a session moved to Saturday survives regeneration, locke
 });
 
 it('changes the subject', async () => {
-  const { readStored } = await renderEditor();
+  const { readCollection } = await renderEditor();
 
   await pressButton('Subject, Maths');
   await pressControl('radio', 'Biology');
   await pressButton('Save session');
 
-  expect(readStored('sessions')).toEqual([{ ...SESSION, subjectId: 'biology', locked: true }]);
+  expect(readCollection('sessions')).toEqual([{ ...SESSION, subjectId: 'biology', locked: true }]);
 });
 
 it('marks a session skipped without locking it', async () => {
-  const { readStored } = await renderEditor();
+  const { readCollection } = await renderEditor();
 
   await pressControl('radio', 'Skipped');
   await pressButton('Save session');
 
-  expect(readStored('sessions')).toEqual([{ ...SESSION, status: 'skipped' }]);
+  expect(readCollection('sessions')).toEqual([{ ...SESSION, status: 'skipped' }]);
 });
 
 it('unlocks a session', async () => {
-  const { readStored } = await renderEditor({ sessions: [{ ...SESSION, locked: true }] });
+  const { readCollection } = await renderEditor({ sessions: [{ ...SESSION, locked: true }] });
 
   await pressButton(/Unlock$/);
   await pressButton('Save session');
 
-  expect(readStored('sessions')).toEqual([SESSION]);
+  expect(readCollection('sessions')).toEqual([SESSION]);
 });
 
 it('refuses a session that runs past midnight', async () => {
@@ -85,14 +85,14 @@ it('asks before Android Back discards a change', async () => {
 });
 
 it('stores nothing when a change is discarded', async () => {
-  const { readStored } = await renderEditor();
+  const { readCollection } = await renderEditor();
   await pressButton('Increase Length');
 
   await pressButton('Close');
   await pressButton('Discard changes');
 
   expect(screen.queryByText('Edit session')).not.toBeOnTheScreen();
-  expect(readStored('sessions')).toEqual([SESSION]);
+  expect(readCollection('sessions')).toEqual([SESSION]);
 });
 
 describe('a conflict', () => {
@@ -117,45 +117,48 @@ describe('a conflict', () => {
   });
 
   it('can be saved anyway', async () => {
-    const { readStored } = await renderEditor({ sessions: [SESSION, biologySession] });
+    const { readCollection } = await renderEditor({ sessions: [SESSION, biologySession] });
     await pressButton('Increase Length');
 
     await pressButton('Save anyway');
 
-    expect(readStored('sessions')[0].minutes).toBe(50);
+    expect(readCollection('sessions')[0].minutes).toBe(50);
   });
 });
 
 describe('deleting', () => {
   it('removes the session and explains the alternative', async () => {
-    const { readStored } = await renderEditor();
+    const { readCollection } = await renderEditor();
 
     await pressButton('Delete session');
 
-    expect(readStored('sessions')).toEqual([]);
+    expect(readCollection('sessions')).toEqual([]);
     expect(
       screen.getByText(/Regenerating may refill this time; Skipped keeps it free/),
     ).toBeOnTheScreen();
   });
 
   it('can be undone', async () => {
-    const { readStored } = await renderEditor();
+    const { readCollection } = await renderEditor();
     await pressButton('Delete session');
 
     await pressButton('Undo');
 
-    expect(readStored('sessions')).toEqual([SESSION]);
+    expect(readCollection('sessions')).toEqual([SESSION]);
   });
 });
 
 describe('adding', () => {
   it('creates a locked session on the chosen day', async () => {
-    const { readStored } = await renderPlan({ sessions: [SESSION] }, { path: '/?date=2027-04-17' });
+    const { readCollection } = await renderPlan(
+      { sessions: [SESSION] },
+      { path: '/?date=2027-04-17' },
+    );
 
     await pressButton('Add session');
     await pressButton('Save session');
 
-    expect(readStored('sessions')[1]).toMatchObject({ date: '2027-04-17', locked: true });
+    expect(readCollection('sessions')[1]).toMatchObject({ date: '2027-04-17', locked: true });
   });
 
   it('is refused at the session limit', async () => {

@@ -35,8 +35,8 @@ function pickBackup(services, text, fileOverrides) {
 }
 
 it('gives back equal data after a backup, Delete all data and a restore', async () => {
-  const { services, readStored } = await renderApp({ path: '/settings', data: BACKUP_DATA });
-  const expectedCollections = COLLECTION_NAMES.map(readStored);
+  const { services, readCollection } = await renderApp({ path: '/settings', data: BACKUP_DATA });
+  const expectedCollections = COLLECTION_NAMES.map(readCollection);
   await pressButton('Backup and restore');
   await pressButton('Share a backup');
   const [{ text }] = services.files.sharedFiles;
@@ -51,7 +51,7 @@ it('gives back equal data after a backup, Delete all data and a restore', async 
   await pickBackup(services, text);
   await pressButton('Replace and restore');
 
-  expect(COLLECTION_NAMES.map(readStored)).toEqual(expectedCollections);
+  expect(COLLECTION_NAMES.map(readCollection)).toEqual(expectedCollections);
 });
 
 it('shows what a backup holds', async () => {
@@ -75,12 +75,12 @@ it('opens the plan after a restore', async () => {
 });
 
 it('changes nothing when the restore is cancelled', async () => {
-  const { services, readStored } = await renderBackupScreen();
+  const { services, readCollection } = await renderBackupScreen();
   await pickBackup(services, BACKUP_TEXT);
 
   await pressButton('Cancel');
 
-  expect(readStored('subjects')).toEqual(CURRENT_SUBJECTS);
+  expect(readCollection('subjects')).toEqual(CURRENT_SUBJECTS);
 });
 
 it.each([
@@ -91,12 +91,12 @@ it.each([
     BACKUP_TEXT.replace('"formatVersion":1', '"formatVersion":2'),
   ],
 ])('says "%s" and changes nothing', async (expectedTitle, text) => {
-  const { services, readStored } = await renderBackupScreen();
+  const { services, readCollection } = await renderBackupScreen();
 
   await pickBackup(services, text);
 
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
-  expect(readStored('subjects')).toEqual(CURRENT_SUBJECTS);
+  expect(readCollection('subjects')).toEqual(CURRENT_SUBJECTS);
 });
 
 it('rejects an oversized file without reading it', async () => {
@@ -118,14 +118,14 @@ it('reports a file that cannot be read', async () => {
 });
 
 it('reports a failed restore and keeps the data', async () => {
-  const { services, readStored } = await renderBackupScreen();
+  const { services, readCollection } = await renderBackupScreen();
   await pickBackup(services, BACKUP_TEXT);
   services.storage.failAfterWrites(0);
 
   await pressButton('Replace and restore');
 
   expect(screen.getByText(/^Couldn’t restore the backup/)).toBeOnTheScreen();
-  expect(readStored('subjects')).toEqual(CURRENT_SUBJECTS);
+  expect(readCollection('subjects')).toEqual(CURRENT_SUBJECTS);
 });
 
 it('reports a failed share', async () => {
@@ -138,17 +138,19 @@ it('reports a failed share', async () => {
 });
 
 it('restores from the recovery screen', async () => {
-  const { services, readStored } = await renderApp({ storage: createStorageWith({ exams: 7 }) });
+  const { services, readCollection } = await renderApp({
+    storage: createStorageWith({ exams: 7 }),
+  });
 
   await pickBackup(services, BACKUP_TEXT);
   await pressButton('Replace and restore');
 
   expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
-  expect(readStored('exams')).toEqual(BACKUP_DATA.exams);
+  expect(readCollection('exams')).toEqual(BACKUP_DATA.exams);
 });
 
 it('restores from the last page of onboarding', async () => {
-  const { services, readStored } = await renderApp({ storage: createMemoryStorage() });
+  const { services, readCollection } = await renderApp({ storage: createMemoryStorage() });
   await pressButton('Next');
   await pressButton('Next');
 
@@ -156,5 +158,5 @@ it('restores from the last page of onboarding', async () => {
   await pressButton('Replace and restore');
 
   expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
-  expect(readStored('exams')).toEqual(BACKUP_DATA.exams);
+  expect(readCollection('exams')).toEqual(BACKUP_DATA.exams);
 });

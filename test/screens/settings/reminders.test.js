@@ -87,10 +87,10 @@ describe('a scheduling error', () => {
   const schedule = () => Promise.reject(new Error('Simulated scheduling failure'));
 
   it('keeps the plan and shows the guidance on the open screen', async () => {
-    const { readStored } = await renderReminders({ path: '/', schedule });
+    const { readCollection } = await renderReminders({ path: '/', schedule });
 
     expect(screen.getByText(GUIDANCE, { exact: false })).toBeOnTheScreen();
-    expect(readStored('sessions')).toEqual(REMINDER_DATA.sessions);
+    expect(readCollection('sessions')).toEqual(REMINDER_DATA.sessions);
   });
 
   it('leaves the guidance beside the switch', async () => {

@@ -52,11 +52,11 @@ describe('Delete all data', () => {
   });
 
   it('deletes nothing when cancelled', async () => {
-    const { readStored } = await renderConfirmation();
+    const { readCollection } = await renderConfirmation();
 
     await pressButton('Keep it');
 
-    expect(readStored('subjects')).toEqual(REMINDER_DATA.subjects);
+    expect(readCollection('subjects')).toEqual(REMINDER_DATA.subjects);
   });
 
   it('reports a failure and keeps the reminders', async () => {

@@ -21,26 +21,26 @@ describe('a new exam', () => {
   }
 
   it('is stored at once for an existing subject', async () => {
-    const { readStored, getPathname } = await renderExamOn11May();
+    const { readCollection, getPathname } = await renderExamOn11May();
 
     await enterDetails();
     await pressButton('Save exam');
 
     expect(getPathname()).toBe('/subject/maths');
-    expect(readStored('exams')).toMatchObject([
+    expect(readCollection('exams')).toMatchObject([
       { date: '2027-05-11', startTime: '13:30', durationMin: 90, location: 'Main hall' },
     ]);
   });
 
   it('passes its time, duration and location to the next', async () => {
-    const { readStored } = await renderExamOn11May();
+    const { readCollection } = await renderExamOn11May();
     await enterDetails();
 
     await pressButton('Save and add another');
     await pickDate('Date', 'Friday 14 May');
     await pressButton('Save exam');
 
-    expect(readStored('exams')).toMatchObject([
+    expect(readCollection('exams')).toMatchObject([
       { date: '2027-05-11' },
       { date: '2027-05-14', startTime: '13:30', durationMin: 90, location: 'Main hall' },
     ]);
@@ -58,11 +58,11 @@ describe('a new exam', () => {
   it.each(['Save exam', 'Save and add another'])(
     'is saved once by a double tap on %j',
     async (buttonName) => {
-      const { readStored } = await renderExamOn11May();
+      const { readCollection } = await renderExamOn11May();
 
       await pressButtonTwice(buttonName);
 
-      expect(readStored('exams')).toHaveLength(1);
+      expect(readCollection('exams')).toHaveLength(1);
     },
   );
 
@@ -108,12 +108,12 @@ describe('a stored exam', () => {
 
   it('can be renamed after its date', async () => {
     const exam = buildExam({ date: '2027-04-01' });
-    const { readStored } = await renderExamEditor([exam]);
+    const { readCollection } = await renderExamEditor([exam]);
 
     await enterText('Title', 'Mock');
     await pressButton('Save exam');
 
-    expect(readStored('exams')).toEqual([{ ...exam, title: 'Mock' }]);
+    expect(readCollection('exams')).toEqual([{ ...exam, title: 'Mock' }]);
   });
 
   it('cannot move to a past date', async () => {
@@ -133,12 +133,12 @@ describe('a stored exam', () => {
   });
 
   it('is deleted after a confirmation', async () => {
-    const { readStored, getPathname } = await renderExamEditor([buildExam()]);
+    const { readCollection, getPathname } = await renderExamEditor([buildExam()]);
 
     await pressButton('Delete exam');
     await pressButton('Delete exam');
 
-    expect(readStored('exams')).toEqual([]);
+    expect(readCollection('exams')).toEqual([]);
     expect(getPathname()).toBe('/subject/maths');
   });
 });
@@ -152,13 +152,13 @@ describe('an exam of an unsaved subject', () => {
   }
 
   it('can be edited', async () => {
-    const { readStored } = await renderDraftExamEditor();
+    const { readCollection } = await renderDraftExamEditor();
 
     await enterText('Title', 'Portfolio');
     await pressButton('Save exam');
     await pressButton('Save subject');
 
-    expect(readStored('exams')).toMatchObject([{ title: 'Portfolio' }]);
+    expect(readCollection('exams')).toMatchObject([{ title: 'Portfolio' }]);
   });
 
   it('can be deleted', async () => {

@@ -22,13 +22,13 @@ describe('with 50 subjects', () => {
   });
 
   it('refuses to save a new subject opened by a link', async () => {
-    const { readStored } = await renderApp({ path: '/subject/new', data });
+    const { readCollection } = await renderApp({ path: '/subject/new', data });
 
     await enterText('Name', 'Art');
     await pressButton('Save subject');
 
     expect(screen.getByText(SUBJECT_LIMIT_MESSAGE)).toBeOnTheScreen();
-    expect(readStored('subjects')).toHaveLength(50);
+    expect(readCollection('subjects')).toHaveLength(50);
   });
 });
 
@@ -48,7 +48,7 @@ describe('with 499 exams', () => {
   });
 
   it('refuses a 501st after "Save and add another"', async () => {
-    const { readStored } = await renderMathsEditor(data);
+    const { readCollection } = await renderMathsEditor(data);
     await pressButton('Add exam');
     await pickDate('Date', 'Thursday 22 April');
     await pressButton('Save and add another');
@@ -57,11 +57,11 @@ describe('with 499 exams', () => {
     await pressButton('Save exam');
 
     expect(screen.getByText(EXAM_LIMIT_MESSAGE)).toBeOnTheScreen();
-    expect(readStored('exams')).toHaveLength(500);
+    expect(readCollection('exams')).toHaveLength(500);
   });
 
   it('still saves an edit to the 500th', async () => {
-    const { readStored } = await renderMathsEditor({
+    const { readCollection } = await renderMathsEditor({
       ...data,
       exams: [buildExam(), ...data.exams],
     });
@@ -70,6 +70,6 @@ describe('with 499 exams', () => {
     await enterText('Title', 'Algebra');
     await pressButton('Save exam');
 
-    expect(readStored('exams')[0].title).toBe('Algebra');
+    expect(readCollection('exams')[0].title).toBe('Algebra');
   });
 });

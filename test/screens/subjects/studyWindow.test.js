@@ -19,22 +19,22 @@ async function moveExamTo20April() {
 }
 
 it('leaves an unset end unset as exams change', async () => {
-  const { readStored } = await renderMathsEditor();
+  const { readCollection } = await renderMathsEditor();
 
   await moveExamTo20April();
   await pressButton('Save subject');
 
-  expect(readStored('subjects')[0].windowEnd).toBeNull();
+  expect(readCollection('subjects')[0].windowEnd).toBeNull();
 });
 
 it('refuses an end after the last exam', async () => {
-  const { readStored } = await renderMathsEditor();
+  const { readCollection } = await renderMathsEditor();
 
   await pickDate('Until', 'Wednesday 28 April');
   await pressButton('Save subject');
 
   expect(screen.getByText(LATE_END_ERROR)).toBeOnTheScreen();
-  expect(readStored('subjects')[0].windowEnd).toBeNull();
+  expect(readCollection('subjects')[0].windowEnd).toBeNull();
 });
 
 it('removes the error of a late end when a later exam is added', async () => {
@@ -65,11 +65,11 @@ it('removes the error of a late start when the end is cleared', async () => {
 
 describe('an end that an exam change leaves too late', () => {
   it('is unset in storage and in the form, with a message', async () => {
-    const { readStored } = await renderWindowUntil25April();
+    const { readCollection } = await renderWindowUntil25April();
 
     await moveExamTo20April();
 
-    expect(readStored('subjects')[0].windowEnd).toBeNull();
+    expect(readCollection('subjects')[0].windowEnd).toBeNull();
     expect(screen.getByRole('button', { name: 'Until, Last exam' })).toBeOnTheScreen();
     expect(screen.getByText(RESET_MESSAGE)).toBeOnTheScreen();
   });

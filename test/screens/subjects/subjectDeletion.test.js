@@ -46,12 +46,12 @@ it('discards the running timer', async () => {
 });
 
 it('keeps the subject after "Keep it"', async () => {
-  const { readStored } = await renderMathsEditor();
+  const { readCollection } = await renderMathsEditor();
 
   await pressButton('Delete subject');
   await pressButton('Keep it');
 
-  expect(readStored('subjects')).toHaveLength(1);
+  expect(readCollection('subjects')).toHaveLength(1);
 });
 
 it('does not ask about unsaved edits', async () => {

@@ -19,7 +19,7 @@ describe('a new subject', () => {
   });
 
   it('needs only its name and six taps to be stored with an exam', async () => {
-    const { readStored } = await renderApp({ path: '/subjects' });
+    const { readCollection } = await renderApp({ path: '/subjects' });
 
     await pressButton('Add subject');
     await enterText('Name', 'Biology');
@@ -29,8 +29,8 @@ describe('a new subject', () => {
     await pressButton('Save exam');
     await pressButton('Save subject');
 
-    const [{ id: subjectId }] = readStored('subjects');
-    expect(readStored('exams')).toMatchObject([
+    const [{ id: subjectId }] = readCollection('subjects');
+    expect(readCollection('exams')).toMatchObject([
       { subjectId, title: 'Biology exam', date: '2027-04-22', source: 'manual' },
     ]);
   });
@@ -52,23 +52,23 @@ describe('a new subject', () => {
   });
 
   it('is saved once by a double tap', async () => {
-    const { readStored, getPathname } = await renderNewSubject('Art');
+    const { readCollection, getPathname } = await renderNewSubject('Art');
     await addExam('Thursday 22 April');
 
     await pressButtonTwice('Save subject');
 
-    expect(readStored('subjects')).toHaveLength(1);
-    expect(readStored('exams')).toHaveLength(1);
+    expect(readCollection('subjects')).toHaveLength(1);
+    expect(readCollection('exams')).toHaveLength(1);
     expect(getPathname()).toBe('/subjects');
   });
 
   it('is refused with the name of another subject', async () => {
-    const { readStored } = await renderNewSubject('MATHS', { subjects: [buildSubject()] });
+    const { readCollection } = await renderNewSubject('MATHS', { subjects: [buildSubject()] });
 
     await pressButton('Save subject');
 
     expect(screen.getByText('You already have a subject called Maths')).toBeOnTheScreen();
-    expect(readStored('subjects')).toHaveLength(1);
+    expect(readCollection('subjects')).toHaveLength(1);
   });
 
   it('keeps its draft after "Keep editing"', async () => {
@@ -81,20 +81,20 @@ describe('a new subject', () => {
   });
 
   it('stores no exam after "Discard changes"', async () => {
-    const { readStored, getPathname } = await renderNewSubject('');
+    const { readCollection, getPathname } = await renderNewSubject('');
     await addExam('Thursday 22 April');
 
     await pressButton('Back');
     await pressButton('Discard changes');
 
     expect(getPathname()).toBe('/subjects');
-    expect(readStored('exams')).toEqual([]);
+    expect(readCollection('exams')).toEqual([]);
   });
 });
 
 describe('an existing subject', () => {
   it('stores every edited field', async () => {
-    const { readStored } = await renderMathsEditor();
+    const { readCollection } = await renderMathsEditor();
 
     await enterText('Name', 'Algebra');
     await pressControl('radio', 'Teal');
@@ -104,7 +104,7 @@ describe('an existing subject', () => {
     await pickDate('Until', 'Sunday 25 April');
     await pressButton('Save subject');
 
-    expect(readStored('subjects')).toEqual([
+    expect(readCollection('subjects')).toEqual([
       buildSubject({
         id: 'maths',
         name: 'Algebra',
@@ -138,13 +138,13 @@ describe('an existing subject', () => {
   });
 
   it('stores an edit made after an exam was stored', async () => {
-    const { readStored } = await renderMathsEditor();
+    const { readCollection } = await renderMathsEditor();
     await addExam('Thursday 22 April');
 
     await enterText('Name', 'Algebra');
     await pressButton('Save subject');
 
-    expect(readStored('subjects')[0].name).toBe('Algebra');
+    expect(readCollection('subjects')[0].name).toBe('Algebra');
   });
 });
 

@@ -31,11 +31,11 @@ async function dropMathsLast(eventNames) {
 
 describe('a drop', () => {
   it('sets the order and keeps the priority', async () => {
-    const { readStored } = await renderThreeSubjects();
+    const { readCollection } = await renderThreeSubjects();
 
     await dropMathsLast(['dragEnd', 'reorder']);
 
-    expect(readStored('subjects')[2]).toMatchObject({
+    expect(readCollection('subjects')[2]).toMatchObject({
       name: 'Maths',
       priority: 'high',
       sortIndex: 2,
@@ -51,11 +51,11 @@ describe('a drop', () => {
   });
 
   it('is stored even when the list sends no reorder event', async () => {
-    const { readStored } = await renderThreeSubjects();
+    const { readCollection } = await renderThreeSubjects();
 
     await dropMathsLast(['dragEnd']);
 
-    expect(listNames(readStored('subjects'))).toEqual(['Art', 'French', 'Maths']);
+    expect(listNames(readCollection('subjects'))).toEqual(['Art', 'French', 'Maths']);
   });
 });
 
@@ -64,12 +64,12 @@ describe('a tap on the handle', () => {
     ['Move up', ['Art', 'Maths', 'French']],
     ['Move down', ['Maths', 'French', 'Art']],
   ])('offers %s', async (buttonName, expected) => {
-    const { readStored } = await renderThreeSubjects();
+    const { readCollection } = await renderThreeSubjects();
 
     await pressButton('Reorder Art');
     await pressButton(buttonName);
 
-    expect(listNames(readStored('subjects'))).toEqual(expected);
+    expect(listNames(readCollection('subjects'))).toEqual(expected);
   });
 
   it.each([
@@ -103,11 +103,11 @@ describe('the accessibility actions', () => {
   });
 
   it('move the subject', async () => {
-    const { readStored } = await renderThreeSubjects();
+    const { readCollection } = await renderThreeSubjects();
 
     await performAction('French', 'moveUp');
 
-    expect(listNames(readStored('subjects'))).toEqual(['Maths', 'French', 'Art']);
+    expect(listNames(readCollection('subjects'))).toEqual(['Maths', 'French', 'Art']);
   });
 
   it('announce the new position', async () => {
@@ -126,20 +126,20 @@ describe('a priority changed from the row', () => {
   }
 
   it('moves the subject after the last of that priority', async () => {
-    const { readStored } = await renderThreeSubjects();
+    const { readCollection } = await renderThreeSubjects();
 
     await setFrenchToHigh();
 
-    expect(readStored('subjects')[1]).toMatchObject({ name: 'French', priority: 'high' });
+    expect(readCollection('subjects')[1]).toMatchObject({ name: 'French', priority: 'high' });
     expect(screen.getByText('French is now High priority, position 2 of 3')).toBeOnTheScreen();
   });
 
   it('can be undone', async () => {
-    const { readStored } = await renderThreeSubjects();
+    const { readCollection } = await renderThreeSubjects();
     await setFrenchToHigh();
 
     await pressButton('Undo');
 
-    expect(readStored('subjects')[2]).toMatchObject({ name: 'French', priority: 'medium' });
+    expect(readCollection('subjects')[2]).toMatchObject({ name: 'French', priority: 'medium' });
   });
 });

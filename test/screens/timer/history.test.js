@@ -36,7 +36,7 @@ describe('adding a log', () => {
   }
 
   it('saves the chosen subject, start and length', async () => {
-    const { readStored } = await renderNewLog();
+    const { readCollection } = await renderNewLog();
 
     await pressButton('Subject, Maths');
     await pressControl('radio', 'Biology');
@@ -46,37 +46,41 @@ describe('adding a log', () => {
     await pressButton('Save study time');
 
     const startedAt = toInstant('2027-04-12', '18:30').toISOString();
-    expect(readStored('logs')).toMatchObject([{ subjectId: 'biology', startedAt, minutes: 60 }]);
+    expect(readCollection('logs')).toMatchObject([
+      { subjectId: 'biology', startedAt, minutes: 60 },
+    ]);
   });
 
   it('completes that day’s session', async () => {
-    const { readStored } = await renderNewLog({ sessions: [buildSession({ startTime: '11:00' })] });
+    const { readCollection } = await renderNewLog({
+      sessions: [buildSession({ startTime: '11:00' })],
+    });
 
     await pressButton('Save study time');
 
     expect(screen.getByText('Study time saved. That session is done.')).toBeOnTheScreen();
-    expect(readStored('sessions')[0].status).toBe('done');
+    expect(readCollection('sessions')[0].status).toBe('done');
   });
 
   it('saves once on a double tap', async () => {
-    const { readStored } = await renderNewLog();
+    const { readCollection } = await renderNewLog();
     const saveButton = screen.getByRole('button', { name: 'Save study time' });
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
     await settleUi();
 
-    expect(readStored('logs')).toHaveLength(1);
+    expect(readCollection('logs')).toHaveLength(1);
   });
 
   it('refuses a start in the future', async () => {
-    const { readStored } = await renderNewLog();
+    const { readCollection } = await renderNewLog();
 
     await pickTime('Start time', '18:30');
     await pressButton('Save study time');
 
     expect(screen.getByText('Choose a time that has passed')).toBeOnTheScreen();
-    expect(readStored('logs')).toEqual([]);
+    expect(readCollection('logs')).toEqual([]);
   });
 
   it('is unavailable when the history is full', async () => {
@@ -98,13 +102,13 @@ describe('an existing log', () => {
   }
 
   it('can be corrected', async () => {
-    const { readStored } = await renderExistingLog();
+    const { readCollection } = await renderExistingLog();
 
     await enterText('Minutes', '50');
     await pressButton('Save study time');
 
     expect(screen.getByText('50 min from 09:00')).toBeOnTheScreen();
-    expect(readStored('logs')).toEqual([{ ...log, minutes: 50 }]);
+    expect(readCollection('logs')).toEqual([{ ...log, minutes: 50 }]);
   });
 
   it('asks before a correction is discarded', async () => {
@@ -117,21 +121,21 @@ describe('an existing log', () => {
   });
 
   it('can be deleted', async () => {
-    const { readStored } = await renderExistingLog();
+    const { readCollection } = await renderExistingLog();
 
     await pressButton('Delete study time');
 
     expect(screen.getByText(/^Study time deleted. Its session no longer/)).toBeOnTheScreen();
-    expect(readStored('logs')).toEqual([]);
+    expect(readCollection('logs')).toEqual([]);
   });
 
   it('is restored with its session by Undo', async () => {
-    const { readStored } = await renderExistingLog();
+    const { readCollection } = await renderExistingLog();
     await pressButton('Delete study time');
 
     await pressButton('Undo');
 
-    expect(readStored('logs')).toEqual([log]);
-    expect(readStored('sessions')).toEqual([session]);
+    expect(readCollection('logs')).toEqual([log]);
+    expect(readCollection('sessions')).toEqual([session]);
   });
 });

@@ -20,11 +20,11 @@ describe('stopping a forgotten timer', () => {
   const timer = buildRunningTimer(300, { sessionId: session.id });
 
   it('suggests the planned length', async () => {
-    const { readStored } = await renderAndStop({ timer });
+    const { readCollection } = await renderAndStop({ timer });
 
     await pressButton('Save and stop');
 
-    expect(readStored('logs')).toMatchObject([{ minutes: 30 }]);
+    expect(readCollection('logs')).toMatchObject([{ minutes: 30 }]);
   });
 
   it('saves the time that the learner enters', async () => {
@@ -38,41 +38,41 @@ describe('stopping a forgotten timer', () => {
   });
 
   it('can save all of the counted time', async () => {
-    const { readStored } = await renderAndStop({ timer });
+    const { readCollection } = await renderAndStop({ timer });
 
     await pressControl('radio', 'All 5 h');
     await pressButton('Save and stop');
 
-    expect(readStored('logs')).toMatchObject([{ minutes: 300 }]);
+    expect(readCollection('logs')).toMatchObject([{ minutes: 300 }]);
   });
 
   it('refuses more than a log can hold, and keeps the timer', async () => {
     const twoDayTimer = buildRunningTimer(2880);
-    const { readStored } = await renderAndStop({ timer: twoDayTimer });
+    const { readCollection } = await renderAndStop({ timer: twoDayTimer });
 
     await enterText('Hours', '25');
     await pressButton('Save and stop');
 
     expect(screen.getByText('Enter between 1 min and 24 h')).toBeOnTheScreen();
-    expect(readStored('timer')).toEqual(twoDayTimer);
+    expect(readCollection('timer')).toEqual(twoDayTimer);
   });
 
   it('keeps the timer when the question is dismissed', async () => {
-    const { readStored } = await renderAndStop({ timer });
+    const { readCollection } = await renderAndStop({ timer });
 
     await requestSheetClose();
 
-    expect(readStored('timer')).toEqual(timer);
+    expect(readCollection('timer')).toEqual(timer);
   });
 
   it('can undo a stop without saving', async () => {
-    const { readStored } = await renderAndStop({ timer });
+    const { readCollection } = await renderAndStop({ timer });
     await pressButton('Stop without saving');
-    expect(readStored('timer')).toBeNull();
+    expect(readCollection('timer')).toBeNull();
 
     await pressButton('Undo');
 
-    expect(readStored('timer')).toEqual(timer);
+    expect(readCollection('timer')).toEqual(timer);
   });
 });
 

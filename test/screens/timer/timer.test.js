@@ -16,14 +16,14 @@ function renderTimer(data, path = '/timer') {
 }
 
 it('acceptance check 8: 25 minutes of a 30-minute session are logged and complete it', async () => {
-  const { readStored } = await renderTimer();
+  const { readCollection } = await renderTimer();
 
   await pressButton('Start');
   jest.setSystemTime(addMinutes(NOW, 25));
   await pressButton('Stop');
 
-  expect(readStored('logs')).toMatchObject([{ sessionId: mathsSession.id, minutes: 25 }]);
-  expect(readStored('sessions')[0].status).toBe('done');
+  expect(readCollection('logs')).toMatchObject([{ sessionId: mathsSession.id, minutes: 25 }]);
+  expect(readCollection('sessions')[0].status).toBe('done');
   expect(screen.getByText('25 min of Maths saved')).toBeOnTheScreen();
   expect(screen.getByLabelText('Maths, 25 min of 30 min')).toBeOnTheScreen();
 });
@@ -54,20 +54,20 @@ describe('before the start', () => {
   });
 
   it('links a picked subject to its unfinished session today', async () => {
-    const { readStored } = await renderTimer();
+    const { readCollection } = await renderTimer();
 
     await pressButton('Maths, Today’s next session · 17:00 · 30 min');
     await pressControl('radio', /^Biology/);
     await pressButton('Start');
 
-    expect(readStored('timer')).toMatchObject({
+    expect(readCollection('timer')).toMatchObject({
       subjectId: 'biology',
       sessionId: biologySession.id,
     });
   });
 
   it('times a subject with no session that is picked in place of a linked session', async () => {
-    const { readStored } = await renderTimer(
+    const { readCollection } = await renderTimer(
       { sessions: [mathsSession] },
       `/timer?sessionId=${mathsSession.id}`,
     );
@@ -76,7 +76,7 @@ describe('before the start', () => {
     await pressControl('radio', 'Biology, Extra study');
     await pressButton('Start');
 
-    expect(readStored('timer')).toMatchObject({ subjectId: 'biology', sessionId: null });
+    expect(readCollection('timer')).toMatchObject({ subjectId: 'biology', sessionId: null });
   });
 
   it('returns to the next session after another one has been timed', async () => {
@@ -107,12 +107,12 @@ describe('Stop', () => {
   const timer = buildRunningTimer(10, { sessionId: mathsSession.id });
 
   it('says that under a minute was not saved', async () => {
-    const { readStored } = await renderTimer({ timer: buildRunningTimer(0.5) });
+    const { readCollection } = await renderTimer({ timer: buildRunningTimer(0.5) });
 
     await pressButton('Stop');
 
     expect(screen.getByText('The timer ran for under a minute.')).toBeOnTheScreen();
-    expect(readStored('logs')).toEqual([]);
+    expect(readCollection('logs')).toEqual([]);
   });
 
   it('announces what was saved and what the session still needs', async () => {
@@ -135,7 +135,7 @@ describe('Stop', () => {
   });
 
   it('saves once on a double tap', async () => {
-    const { readStored } = await renderTimer({ timer });
+    const { readCollection } = await renderTimer({ timer });
     const stopButton = screen.getByRole('button', { name: 'Stop' });
 
     act(() => {
@@ -144,7 +144,7 @@ describe('Stop', () => {
     });
     await settleUi();
 
-    expect(readStored('logs')).toHaveLength(1);
+    expect(readCollection('logs')).toHaveLength(1);
   });
 
   it('shows its summary only until the tab is left', async () => {

@@ -1,4 +1,4 @@
-import { toMinuteOfDay, toTimeString } from '../../utils/times';
+import { toMinuteOfDay, toTimeString } from './times';
 
 // A "range" is `{ startMinute, endMinute }`, in minutes since midnight. A day's ranges are sorted,
 // and no two of them overlap or touch.
@@ -43,6 +43,11 @@ export function containsRange(outerRange, innerRange) {
   return (
     outerRange.startMinute <= innerRange.startMinute && innerRange.endMinute <= outerRange.endMinute
   );
+}
+
+/** Returns true when two ranges share at least one minute. */
+export function doRangesOverlap(first, second) {
+  return first.startMinute < second.endMinute && second.startMinute < first.endMinute;
 }
 
 export function getRangeMinutes(range) {
