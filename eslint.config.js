@@ -2,6 +2,8 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const { listCyclicImports } = require('./scripts/listCyclicImports');
+
 // A layer may import only the layers that follow it.
 const LAYERS = ['bootstrap', 'app', 'components', 'hooks', 'store', 'services', 'utils'];
 const LEAF_DIRECTORIES = ['theme', 'i18n'];
@@ -9,7 +11,17 @@ const PRODUCTION_DIRECTORIES = [...LAYERS, ...LEAF_DIRECTORIES, 'device'];
 const PRODUCTION_FILES = ['index.js', `{${PRODUCTION_DIRECTORIES}}/**/*.js`];
 const TEST_FILES = ['**/*.test.js', 'test/**/*.js'];
 
+// `import/no-cycle` sees only cycles between modules, not those between feature directories.
+const CYCLE_ZONES = ['components', 'services'].flatMap((layer) =>
+  listCyclicImports(`${__dirname}/${layer}`).map(({ importer, imported, cycle }) => ({
+    target: `${layer}/${importer}`,
+    from: `${layer}/${imported}`,
+    message: `Import cycle between directories: ${cycle.join(' → ')}.`,
+  })),
+);
+
 const IMPORT_ZONES = [
+  ...CYCLE_ZONES,
   ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
   { target: LEAF_DIRECTORIES, from: LAYERS },
   { target: ['services', 'utils'], from: 'i18n', message: 'Take `t` as a parameter.' },

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { TimeField } from '../components/ui/TimeField';
+import { TimeField } from '../components/ui/form/TimeField';
 import { renderScreen } from '../test/renderApp';
 import { pressButton } from '../test/userActions';
 import { toWallClock } from '../utils/times';

@@ -1,7 +1,7 @@
 import { i18n } from '../i18n/i18n';
 import { removeLog, upsertLog } from '../services/timer/logChanges';
-import { resolveTimerStop } from '../services/timer/resolveTimerStop';
 import { createTimer, toPausedTimer, toRunningTimer } from '../services/timer/timerRecord';
+import { resolveTimerStop } from '../services/timer/timerStop';
 
 export function createTimerSlice({ get }) {
   function commitLogChange({ logs, sessions, newStatus }, messageKey) {

@@ -10,7 +10,7 @@ export function getTopLayer() {
 }
 
 /** Lets writes finish and sheets close, including one that closes after the sheet above it. */
-export async function settleUi() {
+export async function flushUiUpdates() {
   await advanceTime(0);
   const openSheetCount = screen.queryAllByTestId('modal').length;
   for (let index = 0; index < openSheetCount; index += 1) await advanceTime(MOTION_DURATION_MS);
@@ -19,7 +19,7 @@ export async function settleUi() {
 /** Presses the reachable control with `role` and the accessible `name`, a string or a RegExp. */
 export async function pressControl(role, name) {
   fireEvent.press(getTopLayer().getByRole(role, { name }));
-  await settleUi();
+  await flushUiUpdates();
 }
 
 export function pressButton(name) {
@@ -32,7 +32,7 @@ export function openTab(name) {
 
 export async function enterText(label, text) {
   fireEvent.changeText(getTopLayer().getByLabelText(label), text);
-  await settleUi();
+  await flushUiUpdates();
 }
 
 /** Opens the time field named `label` and picks `time`, whose minutes are a multiple of 5. */
@@ -54,5 +54,5 @@ export async function pickDate(label, dayName, { monthCount = 0 } = {}) {
 /** Sends Android Back to the top sheet, as the system does while a modal is open. */
 export async function requestSheetClose() {
   fireEvent(screen.getAllByTestId('modal').at(-1), 'requestClose');
-  await settleUi();
+  await flushUiUpdates();
 }

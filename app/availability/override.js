@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { OverrideEditor } from '../../components/availability/OverrideEditor';
+import { OverrideEditor } from '../../components/availability/dates/OverrideEditor';
 
 export default function OverrideRoute() {
   const { overrideId } = useLocalSearchParams();

@@ -9,17 +9,17 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { DeferredContent } from '../ui/DeferredContent';
-import { DiscardSheet } from '../ui/DiscardSheet';
+import { DiscardSheet } from '../ui/form/DiscardSheet';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextButton } from '../ui/TextButton';
-import { ExceptionSection } from './ExceptionSection';
-import { OverrideSection } from './OverrideSection';
+import { ExceptionSection } from './dates/ExceptionSection';
+import { OverrideSection } from './dates/OverrideSection';
 import { PlanSettingsCard } from './PlanSettingsCard';
 import { useScrollToOffset } from './useScrollToOffset';
-import { WeekField } from './WeekField';
-import { WeeklyTotalBadge } from './WeeklyTotalBadge';
+import { WeekField } from './week/WeekField';
+import { WeeklyTotalBadge } from './week/WeeklyTotalBadge';
 
 // The header, the controls and the footer, plus enough to show the heading beneath the grid.
 const RESERVED_HEIGHT = 385;

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DAILY_MINUTES_RANGE } from '../../services/limits';
-import { Stepper } from '../ui/Stepper';
+import { Stepper } from '../ui/form/Stepper';
 
 const STEP_MINUTES = 15;
 

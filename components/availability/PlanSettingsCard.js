@@ -7,8 +7,8 @@ import { useToday } from '../../hooks/useNow';
 import { BREAK_MINUTES_RANGE } from '../../services/limits';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';
-import { DateField } from '../ui/DateField';
-import { Stepper } from '../ui/Stepper';
+import { DateField } from '../ui/form/DateField';
+import { Stepper } from '../ui/form/Stepper';
 import { DailyMaximumStepper } from './DailyMaximumStepper';
 
 const BREAK_STEP_MINUTES = 5;

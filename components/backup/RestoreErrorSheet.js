@@ -14,7 +14,7 @@ export function RestoreErrorSheet({ sheet, status }) {
     <BottomSheet
       sheet={sheet}
       title={t(`backup.errors.${status}.title`)}
-      emblem={<IconTile icon={FileX} tone="danger" size={52} />}
+      headerIcon={<IconTile icon={FileX} tone="danger" size={52} />}
       footer={<Button variant="secondary" label={t('common.close')} onPress={sheet.close} />}
     >
       <AppText variant="bodyStrong">{sheet.payload.fileName}</AppText>

@@ -4,7 +4,7 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { useTheme } from '../../hooks/useTheme';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { SubjectDot } from '../subjects/SubjectDot';
+import { SubjectDot } from '../ui/SubjectDot';
 
 const THUMBNAIL_HEIGHT = 76;
 const CELL_GAP = 3;

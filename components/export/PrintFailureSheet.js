@@ -15,7 +15,7 @@ export function PrintFailureSheet({ sheet, onSharePdf }) {
     <BottomSheet
       sheet={sheet}
       title={t('export.printFailed.title')}
-      emblem={<IconTile icon={Printer} tone="warning" size={52} />}
+      headerIcon={<IconTile icon={Printer} tone="warning" size={52} />}
       footer={
         <>
           <Button

@@ -6,8 +6,8 @@ import { moveRangeStart } from '../../services/export/dateRanges';
 import { SPACING } from '../../theme/tokens';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Columns } from '../ui/Columns';
-import { DateField } from '../ui/DateField';
-import { Field } from '../ui/Field';
+import { DateField } from '../ui/form/DateField';
+import { Field } from '../ui/form/Field';
 
 const RANGE_NAMES = ['thisWeek', 'thisMonth', 'wholePlan', 'custom'];
 

@@ -5,11 +5,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../theme/tokens';
-import { SubjectDot } from '../subjects/SubjectDot';
 import { AppText } from '../ui/AppText';
 import { Card, CardList } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { StatRow } from '../ui/StatRow';
+import { SubjectDot } from '../ui/SubjectDot';
 
 // With a longer name, the bars move beneath the names.
 const MAX_INLINE_NAME_LENGTH = 11;

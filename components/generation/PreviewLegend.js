@@ -4,8 +4,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useNow';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
-import { SubjectDot } from '../subjects/SubjectDot';
 import { AppText } from '../ui/AppText';
+import { SubjectDot } from '../ui/SubjectDot';
 
 /** Names the colours of the previews. It is omitted when subjects outnumber the colours. */
 export function PreviewLegend() {

@@ -1,8 +1,8 @@
 import { isBackupText } from '../../services/backup/isBackupText';
-import { BackupOffer } from './BackupOffer';
-import { ImportFailure } from './ImportFailure';
-import { ImportLoading } from './ImportLoading';
-import { ImportStart } from './ImportStart';
+import { BackupOffer } from './steps/BackupOffer';
+import { ImportFailure } from './steps/ImportFailure';
+import { ImportLoading } from './steps/ImportLoading';
+import { ImportStart } from './steps/ImportStart';
 import { TimetableImport } from './TimetableImport';
 import { useIncomingFile } from './useIncomingFile';
 

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { tryParseExamFile } from '../../services/import/preview/tryParseExamFile';
-import { DateOrderQuestion } from './DateOrderQuestion';
-import { ImportFailure } from './ImportFailure';
-import { ImportPreview } from './ImportPreview';
+import { tryParseExamFile } from '../../services/import/preview/importFile';
+import { ImportPreview } from './preview/ImportPreview';
+import { DateOrderQuestion } from './steps/DateOrderQuestion';
+import { ImportFailure } from './steps/ImportFailure';
 
 /** Parses `file` and shows its preview, its error, or the question that parsing it raises. */
 export function TimetableImport({ file, onEdit, onOpenPendingFile }) {

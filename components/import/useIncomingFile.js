@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
-import { readImportFile } from '../../services/import/preview/readImportFile';
+import { readImportFile } from '../../services/import/preview/importFile';
 import { incomingFileStore, takeIncomingFile } from '../../store/incomingFileStore';
 import { createId } from '../../utils/records';
 
@@ -39,7 +39,7 @@ export function useIncomingFile() {
 
   useFocusEffect(
     useCallback(() => {
-      function receiveFile() {
+      function handleIncomingFile() {
         const fileSource = takeIncomingFile();
         if (!fileSource) return;
         // An Undo would change the saved data with which the file is about to be compared.
@@ -47,8 +47,8 @@ export function useIncomingFile() {
         if (isRetainedRef.current) setPendingSource(fileSource);
         else openFile(fileSource);
       }
-      receiveFile();
-      return incomingFileStore.subscribe(receiveFile);
+      handleIncomingFile();
+      return incomingFileStore.subscribe(handleIncomingFile);
     }, [openFile, dismissToast]),
   );
 

@@ -4,9 +4,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { ExamFlag } from '../plan/ExamFlag';
-import { SubjectAvatar } from '../subjects/SubjectAvatar';
 import { Badge } from '../ui/Badge';
 import { CheckboxMark } from '../ui/SelectionMarks';
+import { SubjectAvatar } from '../ui/SubjectAvatar';
 import { IllustrationRow } from './IllustrationRow';
 
 const [BLUE, GREEN, PINK] = SUBJECT_COLORS.map(({ light }) => light);

@@ -9,12 +9,12 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { useTheme } from '../../hooks/useTheme';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { SubjectDot } from '../subjects/SubjectDot';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ProgressBar } from '../ui/ProgressBar';
+import { SubjectDot } from '../ui/SubjectDot';
 
 const BARS = [0.8, 0.55, 0.7, 0.35].map((fraction, index) => ({
   fraction,

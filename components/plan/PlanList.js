@@ -13,8 +13,8 @@ import {
   listUpcomingDates,
 } from '../../services/sessions/agenda';
 import { SPACING } from '../../theme/tokens';
+import { AgendaList } from '../sessions/AgendaList';
 import { TextButton } from '../ui/TextButton';
-import { AgendaList } from './AgendaList';
 import { AgendaRow } from './AgendaRow';
 import { PlanNotices } from './PlanNotices';
 import { SeasonFinishedCard } from './SeasonFinishedCard';

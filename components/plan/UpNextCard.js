@@ -18,11 +18,11 @@ import {
 import { findLinkedSession } from '../../services/timer/sessionCompletion';
 import { SPACING } from '../../theme/tokens';
 import { toWallClock } from '../../utils/times';
-import { SubjectDot } from '../subjects/SubjectDot';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { playImpactHaptic } from '../ui/haptics';
+import { SubjectDot } from '../ui/SubjectDot';
 
 /** The session being timed, else the next one, with the exam that it prepares for. */
 export function UpNextCard() {

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { buildAgendaItems, listRecordDates } from '../../services/sessions/agenda';
 import { SPACING } from '../../theme/tokens';
-import { AgendaList } from '../plan/AgendaList';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { playSuccessHaptic } from '../ui/haptics';
+import { AgendaList } from './AgendaList';
 import { MissedSessionRow } from './MissedSessionRow';
 
 /** Lists `missedSessions`, most recent day first, to be marked singly or together. */

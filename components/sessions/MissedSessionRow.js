@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubject } from '../../hooks/useSubject';
 import { describeSession } from '../../services/sessions/describeSession';
-import { SubjectAvatar } from '../subjects/SubjectAvatar';
 import { Checkbox } from '../ui/Checkbox';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
+import { SubjectAvatar } from '../ui/SubjectAvatar';
 
 /** A missed session with buttons that call `onMark([session], status)`. */
 export const MissedSessionRow = memo(function MissedSessionRow({ session, onMark }) {

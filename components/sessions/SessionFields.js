@@ -11,12 +11,12 @@ import { addMinutesToTime } from '../../utils/times';
 import { SubjectField } from '../subjects/SubjectField';
 import { AppText } from '../ui/AppText';
 import { Columns } from '../ui/Columns';
-import { DateField } from '../ui/DateField';
-import { Field } from '../ui/Field';
+import { DateField } from '../ui/form/DateField';
+import { Field } from '../ui/form/Field';
+import { Stepper } from '../ui/form/Stepper';
+import { TimeField } from '../ui/form/TimeField';
 import { Notice } from '../ui/Notice';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Stepper } from '../ui/Stepper';
-import { TimeField } from '../ui/TimeField';
 
 const STATUSES = ['planned', 'done', 'skipped'];
 const LENGTH_STEP_MINUTES = 5;

@@ -11,12 +11,12 @@ import { describeSession } from '../../services/sessions/describeSession';
 import { getSessionStatus } from '../../services/sessions/sessionStatus';
 import { SPACING } from '../../theme/tokens';
 import { toWallClock } from '../../utils/times';
-import { SubjectAvatar } from '../subjects/SubjectAvatar';
 import { Badge } from '../ui/Badge';
 import { Checkbox } from '../ui/Checkbox';
 import { playSuccessHaptic } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { SubjectAvatar } from '../ui/SubjectAvatar';
 
 const STATUS_TONES = { planned: 'neutral', done: 'success', skipped: 'warning', missed: 'danger' };
 

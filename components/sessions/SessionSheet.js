@@ -11,7 +11,7 @@ import {
 } from '../../services/sessions/sessionEditing';
 import { Button } from '../ui/Button';
 import { DeleteButton } from '../ui/DeleteButton';
-import { FormSheet } from '../ui/FormSheet';
+import { FormSheet } from '../ui/form/FormSheet';
 import { Notice } from '../ui/Notice';
 import { SessionFields } from './SessionFields';
 import { useConflictMessages } from './useConflictMessages';

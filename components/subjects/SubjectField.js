@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSheet } from '../../hooks/useSheet';
 import { findById } from '../../utils/records';
+import { PickerField } from '../ui/form/PickerField';
 import { OptionSheet } from '../ui/OptionSheet';
-import { PickerField } from '../ui/PickerField';
-import { SubjectAvatar } from './SubjectAvatar';
-import { SubjectDot } from './SubjectDot';
+import { SubjectAvatar } from '../ui/SubjectAvatar';
+import { SubjectDot } from '../ui/SubjectDot';
 
 /** Picks one of the saved subjects. `value` is its id. */
 export function SubjectField({ value, onChange }) {

@@ -7,11 +7,11 @@ import {
   parseDurationInput,
   toDurationInput,
   validateDurationInput,
-} from '../../services/timer/durationInput';
+} from '../../services/timer/logForm';
 import { SPACING } from '../../theme/tokens';
 import { Chip, ChipGroup } from '../ui/Chip';
-import { Field } from '../ui/Field';
-import { TextField } from '../ui/TextField';
+import { Field } from '../ui/form/Field';
+import { TextField } from '../ui/form/TextField';
 
 const UNITS = ['hours', 'minutes'];
 

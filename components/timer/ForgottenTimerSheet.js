@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { LOG_MINUTES_RANGE } from '../../services/limits';
-import { parseDurationInput, toDurationInput } from '../../services/timer/durationInput';
+import { parseDurationInput, toDurationInput } from '../../services/timer/logForm';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';

@@ -9,13 +9,13 @@ import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
 import { describeTimerTarget } from '../../services/timer/timerTargets';
 import { SPACING } from '../../theme/tokens';
-import { SubjectAvatar } from '../subjects/SubjectAvatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { playImpactHaptic } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { OptionSheet } from '../ui/OptionSheet';
+import { SubjectAvatar } from '../ui/SubjectAvatar';
 import { useTimerTargets } from './useTimerTargets';
 
 /** Picks a session or a subject and starts the timer on it. */

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../theme/tokens';
-import { SubjectDot } from '../subjects/SubjectDot';
 import { AppText } from '../ui/AppText';
 import { CardSegment } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
+import { SubjectDot } from '../ui/SubjectDot';
 
 /** A subject's logged time against planned time. `progress` comes from `listSubjectProgress`. */
 export const SubjectProgressRow = memo(function SubjectProgressRow({ progress, isFirst, isLast }) {
@@ -50,7 +50,7 @@ export const SubjectProgressRow = memo(function SubjectProgressRow({ progress, i
       </View>
       <ProgressBar
         fraction={loggedMinutes / scaleMinutes}
-        paleFraction={unloggedDoneMinutes / scaleMinutes}
+        secondaryFraction={unloggedDoneMinutes / scaleMinutes}
         color={getSubjectColor(subject.colour)}
       />
       {unloggedDoneText && (

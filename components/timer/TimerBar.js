@@ -8,7 +8,7 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
-import { formatElapsedTime } from '../../services/timer/formatElapsedTime';
+import { formatElapsedTime } from '../../services/timer/timerDisplay';
 import { isTimerRunning } from '../../services/timer/timerRecord';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
 import { MS_PER_MINUTE } from '../../utils/times';

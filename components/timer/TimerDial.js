@@ -3,10 +3,12 @@ import { View, useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
-import { describeTimerStatus } from '../../services/timer/describeTimerStatus';
-import { formatElapsedTime } from '../../services/timer/formatElapsedTime';
-import { getLocalStart } from '../../services/timer/getLocalStart';
-import { getRingFractions } from '../../services/timer/getRingFractions';
+import { getLocalStart } from '../../services/timer/logHistory';
+import {
+  describeTimerStatus,
+  formatElapsedTime,
+  getRingFractions,
+} from '../../services/timer/timerDisplay';
 import { isTimerRunning } from '../../services/timer/timerRecord';
 import { TYPOGRAPHY } from '../../theme/tokens';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../utils/times';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSheet } from '../../hooks/useSheet';
-import { describeStopResult } from '../../services/timer/describeStopResult';
+import { describeStopResult } from '../../services/timer/timerDisplay';
 import { playImpactHaptic, playSuccessHaptic } from '../ui/haptics';
 
 /**

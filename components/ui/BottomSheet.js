@@ -13,13 +13,13 @@ import { SheetModal } from './SheetModal';
  * Every sheet and dialog. `sheet` comes from `useSheet`. `children` scroll between the title and
  * `footer`. A sheet that opens over this one must be rendered among its `children`.
  *
- * `emblem` stands above the title and replaces the close button. `onRequestClose` handles the
+ * `headerIcon` stands above the title and replaces the close button. `onRequestClose` handles the
  * close button, the backdrop, a downward drag and Android Back.
  */
 export function BottomSheet({
   sheet,
   title,
-  emblem,
+  headerIcon,
   headerAction,
   footer,
   onRequestClose = sheet.close,
@@ -34,13 +34,13 @@ export function BottomSheet({
 
   return (
     <SheetModal sheet={sheet} label={title} onShow={focusTitle} onRequestClose={onRequestClose}>
-      {emblem && <View style={styles.header}>{emblem}</View>}
+      {headerIcon && <View style={styles.header}>{headerIcon}</View>}
       <View style={styles.header}>
         <AppText ref={titleRef} role="heading" variant="title" style={styles.title}>
           {title}
         </AppText>
         {headerAction}
-        {!emblem && <IconButton icon={X} label={t('common.close')} onPress={onRequestClose} />}
+        {!headerIcon && <IconButton icon={X} label={t('common.close')} onPress={onRequestClose} />}
       </View>
       <ScrollView
         alwaysBounceVertical={false}

@@ -23,7 +23,7 @@ export function ConfirmSheet({
     <BottomSheet
       sheet={sheet}
       title={title}
-      emblem={<IconTile icon={icon} tone="danger" size={52} />}
+      headerIcon={<IconTile icon={icon} tone="danger" size={52} />}
       footer={
         <>
           <Button variant="danger" label={confirmLabel} onPress={() => sheet.close(onConfirm)} />

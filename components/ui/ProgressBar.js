@@ -8,10 +8,10 @@ function toPercentage(fraction) {
 }
 
 /**
- * Fills `fraction` of its width with `color`, then `paleFraction` more with a paler shade. It is
- * hidden from screen readers: the figures belong in text beside it.
+ * Fills `fraction` of its width with `color`, then `secondaryFraction` more at a lower opacity.
+ * It is hidden from screen readers: the figures belong in text beside it.
  */
-export function ProgressBar({ fraction, paleFraction = 0, color, style }) {
+export function ProgressBar({ fraction, secondaryFraction = 0, color, style }) {
   const styles = useStyles();
   const getFillStyle = (width) => [
     styles.fill,
@@ -20,7 +20,9 @@ export function ProgressBar({ fraction, paleFraction = 0, color, style }) {
 
   return (
     <View aria-hidden style={[styles.track, style]}>
-      {paleFraction > 0 && <View style={[getFillStyle(fraction + paleFraction), styles.pale]} />}
+      {secondaryFraction > 0 && (
+        <View style={[getFillStyle(fraction + secondaryFraction), styles.secondaryFill]} />
+      )}
       <View style={getFillStyle(fraction)} />
     </View>
   );
@@ -29,5 +31,5 @@ export function ProgressBar({ fraction, paleFraction = 0, color, style }) {
 const useStyles = createStylesHook((colors) => ({
   track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
   fill: { position: 'absolute', height: '100%', borderRadius: RADIUS.pill },
-  pale: { opacity: 0.35 },
+  secondaryFill: { opacity: 0.35 },
 }));

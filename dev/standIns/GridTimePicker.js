@@ -5,7 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
-import { Field } from '../../components/ui/Field';
+import { Field } from '../../components/ui/form/Field';
 import { useFormatter } from '../../hooks/useFormatter';
 import { padTwoDigits } from '../../utils/text';
 

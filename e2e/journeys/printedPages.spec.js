@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../dev/standIns/createFakeSystem';
 import { MAX_SUBJECT_COUNT } from '../../services/limits';
-import { THIS_WEEK, buildCrowdedSelection } from '../../test/builders/export';
+import { THIS_WEEK, buildDenseSelection } from '../../test/builders/export';
 import { buildPrintDocument } from '../../test/printDocuments';
 
 const LOCALES_BY_PAPER = { A4: BRITISH_LOCALE, Letter: AMERICAN_LOCALE };
@@ -18,7 +18,7 @@ const ONE_PAGE_PLANS = {
 };
 
 async function loadDocument(page, { format, locale, ...planOptions }) {
-  const { html } = buildPrintDocument(buildCrowdedSelection(planOptions), { format, locale });
+  const { html } = buildPrintDocument(buildDenseSelection(planOptions), { format, locale });
   await page.setContent(html);
 }
 

@@ -45,15 +45,15 @@ function buildTimetable() {
 }
 
 /** Returns an array that collects the URL of every request that is not for one of the app's assets. */
-function recordForeignRequests(context, baseUrl) {
-  const foreignUrls = [];
+function recordExternalRequests(context, baseUrl) {
+  const externalUrls = [];
   context.on('request', (request) => {
     const isOwnOrigin = new URL(request.url()).origin === baseUrl;
     const isAsset =
       request.method() === 'GET' && ASSET_RESOURCE_TYPES.includes(request.resourceType());
-    if (!isOwnOrigin || !isAsset) foreignUrls.push(request.url());
+    if (!isOwnOrigin || !isAsset) externalUrls.push(request.url());
   });
-  return foreignUrls;
+  return externalUrls;
 }
 
 test('a pupil plans 22 papers around a two-week holiday, offline', async ({
@@ -61,7 +61,7 @@ test('a pupil plans 22 papers around a two-week holiday, offline', async ({
   context,
   baseURL,
 }) => {
-  const foreignUrls = recordForeignRequests(context, baseURL);
+  const externalUrls = recordExternalRequests(context, baseURL);
   await startFreshInstall(page);
 
   await test.step('imports the timetable into ten subjects', async () => {
@@ -107,5 +107,5 @@ test('a pupil plans 22 papers around a two-week holiday, offline', async ({
     await expect(page.frameLocator('iframe').getByText('GCSE Geography Paper 3')).toBeAttached();
   });
 
-  expect(foreignUrls).toEqual([]);
+  expect(externalUrls).toEqual([]);
 });

@@ -9,7 +9,7 @@ import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 import { tapButton, tapControl } from '../support/userActions';
 
-const USUAL_DATA = {
+const TYPICAL_DATA = {
   availabilitySlots: [
     ...createDemoData(NOW).availabilitySlots.filter(({ weekday }) => weekday !== 7),
     buildSlot({ weekday: 6, startTime: '14:00', endTime: '16:00' }),
@@ -26,7 +26,7 @@ function listAlternateDates(count) {
   return Array.from({ length: count }, (_, index) => addDaysToDate(TODAY, 2 * index));
 }
 
-const CROWDED_DATA = {
+const DENSE_DATA = {
   availabilitySlots: WEEKDAYS.flatMap((weekday) =>
     ['06:00', '09:15', '13:00', '17:30', '21:30'].map((startTime) =>
       buildSlot({ weekday, startTime, endTime: addMinutesToTime(startTime, 90) }),
@@ -55,7 +55,7 @@ test('empty week', async ({ page }) => {
 });
 
 test('usual week and days off', async ({ page }) => {
-  await openAvailability(page, USUAL_DATA);
+  await openAvailability(page, TYPICAL_DATA);
   await captureScreen(page, 'availability-grid');
 
   await page.getByText('Plan starts').scrollIntoViewIfNeeded();
@@ -71,7 +71,7 @@ test('usual week and days off', async ({ page }) => {
 });
 
 test('list view', async ({ page }) => {
-  await openAvailability(page, USUAL_DATA);
+  await openAvailability(page, TYPICAL_DATA);
   await tapControl(page, 'radio', 'List');
   await captureScreen(page, 'availability-list');
 
@@ -91,7 +91,7 @@ test('list view', async ({ page }) => {
 });
 
 test('different hours', async ({ page }) => {
-  await openAvailability(page, USUAL_DATA);
+  await openAvailability(page, TYPICAL_DATA);
   await tapButton(page, /^Remove different hours/);
   await captureScreen(page, 'availability-override-remove');
   await tapButton(page, 'Cancel');
@@ -117,7 +117,7 @@ test.describe('with a 12-hour clock', () => {
   test.use({ locale: 'en-US' });
 
   test('crowded week and full lists', async ({ page }) => {
-    await openAvailability(page, CROWDED_DATA);
+    await openAvailability(page, DENSE_DATA);
     await captureScreen(page, 'availability-crowded-grid');
 
     await tapControl(page, 'radio', 'List');

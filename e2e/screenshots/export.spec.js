@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { THIS_MONTH, buildCrowdedPlan } from '../../test/builders/export';
+import { THIS_MONTH, buildDensePlan } from '../../test/builders/export';
 import { NOW, buildSession, buildSubject } from '../../test/builders/records';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
@@ -45,7 +45,7 @@ test('an empty range', async ({ page }) => {
 });
 
 test('a month too crowded for the calendar', async ({ page }) => {
-  const data = buildCrowdedPlan({ range: THIS_MONTH, sessionsPerDay: 24 });
+  const data = buildDensePlan({ range: THIS_MONTH, sessionsPerDay: 24 });
   const sheet = await openExportSheet(page, { data });
   await expect(sheet.getByText(/^Your busiest days/)).toBeVisible();
   await captureScreen(page, 'export-crowded');

@@ -3,7 +3,7 @@ import {
   MARKUP_NAME,
   THIS_MONTH,
   THIS_WEEK,
-  buildCrowdedSelection,
+  buildDenseSelection,
   buildSelection,
 } from '../../test/builders/export';
 import { TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
@@ -119,7 +119,7 @@ describe('a calendar', () => {
   });
 
   it('says where to find the sessions that do not fit', () => {
-    const selection = buildCrowdedSelection({ sessionsPerDay: 40 });
+    const selection = buildDenseSelection({ sessionsPerDay: 40 });
 
     const printedText = getPrintedText(buildPrintDocument(selection, { format: 'calendar' }));
 

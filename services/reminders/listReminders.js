@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { groupBy } from '../../utils/collections';
 import { findById, indexById, sortByStart } from '../../utils/records';
 import { toInstant, toMinuteOfDay, toWallClock } from '../../utils/times';
-import { getPlannedEndInstant } from '../timer/getPlannedEndInstant';
+import { getPlannedEndInstant } from '../timer/timerStop';
 import { createDailyContent, createSessionContent, createTimerContent } from './reminderContent';
 
 export const REMINDER_LEAD_MINUTES = 15;

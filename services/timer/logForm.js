@@ -1,12 +1,38 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { createId } from '../../utils/records';
-import { toInstant, toMinuteOfDay } from '../../utils/times';
-import { parseDurationInput, toDurationInput } from './durationInput';
-import { getLocalStart } from './getLocalStart';
+import { MINUTES_PER_HOUR, splitMinutes, toInstant, toMinuteOfDay } from '../../utils/times';
+import { LOG_MINUTES_RANGE } from '../limits';
+import { getLocalStart } from './logHistory';
 import { findLinkedSession, isSessionComplete } from './sessionCompletion';
 
-// In this module `log` is the log being corrected, or null while one is being added.
+// A "duration input" is the text of two fields, `{ hours, minutes }`. An empty field counts as 0.
+const WHOLE_NUMBER_PATTERN = /^\s*\d*\s*$/;
+
+/** Returns the duration input that shows `totalMinutes`. */
+export function toDurationInput(totalMinutes) {
+  const { hours, minutes } = splitMinutes(totalMinutes);
+  return { hours: String(hours), minutes: String(minutes) };
+}
+
+/** Returns the total minutes, or null when a field is not a whole number. */
+export function parseDurationInput({ hours, minutes }) {
+  if (!WHOLE_NUMBER_PATTERN.test(hours) || !WHOLE_NUMBER_PATTERN.test(minutes)) return null;
+  return Number(hours) * MINUTES_PER_HOUR + Number(minutes);
+}
+
+/** Returns true when `durationInput` is a log length up to `maxMinutes`, else the error text. */
+export function validateDurationInput(durationInput, { maxMinutes, t, formatter }) {
+  const minutes = parseDurationInput(durationInput);
+  if (minutes === null) return t('timer.duration.notWholeNumber');
+  if (minutes >= LOG_MINUTES_RANGE.min && minutes <= maxMinutes) return true;
+  return t('timer.duration.outOfRange', {
+    min: formatter.formatDuration(LOG_MINUTES_RANGE.min),
+    max: formatter.formatDuration(maxMinutes),
+  });
+}
+
+// Below, `log` is the log being corrected, or null while one is being added.
 
 /** Returns the form values of `log`, or of one session of `defaultSubject` ending at `now`. */
 export function toLogFormValues({ log, defaultSubject, now }) {

@@ -1,7 +1,7 @@
 import { addDaysToDate, listDates } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
 import { getSessionStatus } from '../sessions/sessionStatus';
-import { groupLogsByDate } from './groupLogsByDate';
+import { groupLogsByDate } from './logHistory';
 
 const RECENT_DAY_COUNT = 7;
 

@@ -21,7 +21,7 @@ export function buildSelection({ range = THIS_WEEK, ...plan } = {}) {
  * Returns `{ subjects, exams, sessions }` with records on every day of `range`. The subjects' names
  * have 60 characters and differ only in the last two.
  */
-export function buildCrowdedPlan({ range, sessionsPerDay, examsPerDay = 0, subjectCount = 6 }) {
+export function buildDensePlan({ range, sessionsPerDay, examsPerDay = 0, subjectCount = 6 }) {
   const subjects = Array.from({ length: subjectCount }, (_, sortIndex) =>
     buildSubject({
       name: `Advanced Mathematics with Mechanics and Numerical Methods ${padTwoDigits(sortIndex)}`,
@@ -47,6 +47,6 @@ export function buildCrowdedPlan({ range, sessionsPerDay, examsPerDay = 0, subje
   };
 }
 
-export function buildCrowdedSelection({ range = SIX_WEEK_MONTH, ...options }) {
-  return buildSelection({ range, ...buildCrowdedPlan({ range, ...options }) });
+export function buildDenseSelection({ range = SIX_WEEK_MONTH, ...options }) {
+  return buildSelection({ range, ...buildDensePlan({ range, ...options }) });
 }

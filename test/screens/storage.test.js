@@ -4,7 +4,7 @@ import { FORMAT_VERSION_KEY, getCollectionKey } from '../../services/storage/sto
 import { buildSubject } from '../builders/records';
 import { createStorageWith } from '../createTestServices';
 import { renderApp } from '../renderApp';
-import { pressButton, settleUi } from '../userActions';
+import { pressButton, flushUiUpdates } from '../userActions';
 
 const EXAMS_KEY = getCollectionKey('exams');
 const TRUNCATED_JSON = '[{"id":';
@@ -14,7 +14,7 @@ describe('a failed write', () => {
     const app = await renderApp();
     app.services.storage.failAfterWrites(0);
     act(() => app.store.getState().updateAppSettings({ theme: 'dark' }));
-    await settleUi();
+    await flushUiUpdates();
     return app;
   }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme';
 import { SUBJECT_COLORS } from '../../../theme/colors';
 import { MIN_TOUCH_TARGET, RADIUS } from '../../../theme/tokens';
-import { Field } from '../../ui/Field';
+import { Field } from '../../ui/form/Field';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 

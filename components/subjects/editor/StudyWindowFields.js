@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getLastExamDate } from '../../../services/exams/examSchedule';
 import { WINDOW_FIELDS } from '../../../services/subjects/studyWindow';
 import { Columns } from '../../ui/Columns';
-import { DateField } from '../../ui/DateField';
-import { FormField } from '../form/FormField';
+import { DateField } from '../../ui/form/DateField';
+import { FormField } from '../../ui/form/FormField';
 import { useSubjectExams } from './useSubjectExams';
 
 function WindowDateField({ name, initialDate }) {

@@ -8,8 +8,8 @@ import { Notice } from '../../ui/Notice';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { TextButton } from '../../ui/TextButton';
 import { ExamRow } from '../exams/ExamRow';
-import { useLimitCheck } from '../form/useLimitCheck';
 import { NEW_SUBJECT_PARAM, openExamEditor } from '../subjectRoutes';
+import { useLimitCheck } from '../useLimitCheck';
 import { useSubjectExams } from './useSubjectExams';
 
 export function SubjectExamsSection() {

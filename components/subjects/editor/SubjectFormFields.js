@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SESSION_MINUTES_RANGE } from '../../../services/limits';
 import { PRIORITIES } from '../../../services/subjects/subjectOrder';
-import { Field } from '../../ui/Field';
+import { Field } from '../../ui/form/Field';
+import { FormField, FormTextField } from '../../ui/form/FormField';
+import { Stepper } from '../../ui/form/Stepper';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Stepper } from '../../ui/Stepper';
-import { FormField, FormTextField } from '../form/FormField';
 import { ColourField } from './ColourField';
 import { StudyWindowFields } from './StudyWindowFields';
 import { SubjectExamsSection } from './SubjectExamsSection';

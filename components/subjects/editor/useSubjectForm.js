@@ -8,7 +8,7 @@ import { getSubjectExams } from '../../../services/exams/examSchedule';
 import { createSubject } from '../../../services/subjects/createSubject';
 import { validateSubject } from '../../../services/subjects/validateSubject';
 import { findById } from '../../../utils/records';
-import { createResolver } from '../form/createResolver';
+import { createResolver } from '../../ui/form/createResolver';
 import { NEW_SUBJECT_PARAM } from '../subjectRoutes';
 
 function createDefaultValues(subjectId, subjects) {

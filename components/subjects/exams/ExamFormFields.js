@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../hooks/useNow';
 import { getInitialCalendarDate } from '../../../services/exams/examForm';
 import { Columns } from '../../ui/Columns';
-import { DateField } from '../../ui/DateField';
-import { TimeField } from '../../ui/TimeField';
-import { FormField, FormTextField } from '../form/FormField';
+import { DateField } from '../../ui/form/DateField';
+import { FormField, FormTextField } from '../../ui/form/FormField';
+import { TimeField } from '../../ui/form/TimeField';
 import { DurationPresets } from './DurationPresets';
 import { ExamOverlapNotice } from './ExamOverlapNotice';
 

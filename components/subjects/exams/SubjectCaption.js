@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
-import { SubjectDot } from '../SubjectDot';
+import { SubjectDot } from '../../ui/SubjectDot';
 
 /** A line of `text` that names a subject, after a dot in its `colour`. */
 export function SubjectCaption({ colour, text }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../hooks/useNow';
 import { toExamFormValues } from '../../../services/exams/examForm';
 import { validateExamForm } from '../../../services/exams/validateExamForm';
-import { createResolver } from '../form/createResolver';
+import { createResolver } from '../../ui/form/createResolver';
 
 export function useExamForm(exam) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
 import { Columns } from '../../ui/Columns';
 import { ListRow } from '../../ui/ListRow';
-import { SubjectDot } from '../SubjectDot';
+import { SubjectDot } from '../../ui/SubjectDot';
 import { useSubjectMove } from './useSubjectMove';
 
 const PREVIEW_ROW_COUNT = 3;

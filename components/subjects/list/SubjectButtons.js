@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useTimetablePicker } from '../../import/useTimetablePicker';
 import { Button } from '../../ui/Button';
-import { useLimitCheck } from '../form/useLimitCheck';
 import { NEW_SUBJECT_PARAM, openSubjectEditor } from '../subjectRoutes';
+import { useLimitCheck } from '../useLimitCheck';
 
 export function AddSubjectButton() {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { MIN_TOUCH_TARGET, SPACING } from '../../../theme/tokens';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
+import { AVATAR_SIZE, SubjectAvatar } from '../../ui/SubjectAvatar';
 import { Touchable } from '../../ui/Touchable';
-import { AVATAR_SIZE, SubjectAvatar } from '../SubjectAvatar';
 import { openSubjectEditor } from '../subjectRoutes';
 
 /** Takes a subject's fields one by one, so that a change of `sortIndex` does not re-render it. */

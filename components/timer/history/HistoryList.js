@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
-import { listHistoryRows } from '../../../services/timer/listHistoryRows';
+import { listHistoryRows } from '../../../services/timer/logHistory';
 import { SPACING } from '../../../theme/tokens';
 import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';

@@ -6,8 +6,8 @@ import { LOG_MINUTES_RANGE } from '../../../services/limits';
 import { validateLogStart } from '../../../services/timer/logForm';
 import { SubjectField } from '../../subjects/SubjectField';
 import { Columns } from '../../ui/Columns';
-import { DateField } from '../../ui/DateField';
-import { TimeField } from '../../ui/TimeField';
+import { DateField } from '../../ui/form/DateField';
+import { TimeField } from '../../ui/form/TimeField';
 import { DurationField } from '../DurationField';
 
 const DURATION_PRESETS = [15, 30, 45, 60].map((minutes) => ({ minutes }));

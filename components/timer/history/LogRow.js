@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSubject } from '../../../hooks/useSubject';
-import { getLocalStart } from '../../../services/timer/getLocalStart';
-import { SubjectAvatar } from '../../subjects/SubjectAvatar';
+import { getLocalStart } from '../../../services/timer/logHistory';
 import { CardSegment } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { SubjectAvatar } from '../../ui/SubjectAvatar';
 
 export const LogRow = memo(function LogRow({ log, isFirst, isLast, onPress }) {
   const { t } = useTranslation();

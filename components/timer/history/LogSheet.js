@@ -7,7 +7,7 @@ import { useNow } from '../../../hooks/useNow';
 import { findSessionForValues, toLog, toLogFormValues } from '../../../services/timer/logForm';
 import { Button } from '../../ui/Button';
 import { DeleteButton } from '../../ui/DeleteButton';
-import { FormSheet } from '../../ui/FormSheet';
+import { FormSheet } from '../../ui/form/FormSheet';
 import { Notice } from '../../ui/Notice';
 import { LogFields } from './LogFields';
 

@@ -70,7 +70,7 @@ export const ENTRY_STYLES = css`
   }
   .cards .entry {
     padding: var(--entry-padding) ${dimensions.CARD_PADDING}pt;
-    padding-bottom: calc(var(--entry-padding) + var(--writing-height));
+    padding-bottom: calc(var(--entry-padding) + var(--note-area-height));
   }
   .cards .time {
     font-size: min(8pt, 0.93em);

@@ -6,9 +6,9 @@ import { DENSITIES } from './densities';
 import * as dimensions from './dimensions';
 import { layOutCell } from './layOutCell';
 import { listCalendarPages } from './listCalendarPages';
-import { stretchWeeks } from './spareHeight';
-import { isNameTruncated, numberAmbiguousSubjects } from './subjectNames';
+import { isNameTruncated, assignSubjectNumbers } from './subjectNames';
 import { estimateTextWidth } from './textMetrics';
+import { expandWeekHeights } from './unusedHeight';
 
 // The dot, the number and the space around a name, in points.
 const LEGEND_ITEM_PADDING = 22;
@@ -60,7 +60,7 @@ function fitPage(page, { subjects, entryWidth, locale }) {
     const legend = density.variant === 'cards' ? null : subjectLegend;
     const weeks = layOutWeeks(page.weeks, { density, entryWidth });
     const gridHeight = availableHeight - (legend?.height ?? 0);
-    layout = { density, legend, weeks: stretchWeeks(weeks, gridHeight) };
+    layout = { density, legend, weeks: expandWeekHeights(weeks, gridHeight) };
     if (sumBy(weeks, (week) => week.height) <= gridHeight) break;
   }
   return layout;
@@ -81,7 +81,7 @@ function layOutPage(page, locale) {
     density,
     legend,
     weeks,
-    subjectNumbers: numberAmbiguousSubjects(legend?.subjects ?? [], rowMetrics),
+    subjectNumbers: assignSubjectNumbers(legend?.subjects ?? [], rowMetrics),
     hasOverflow: cells.some((cell) => cell.omittedSessionCount + cell.omittedExamCount > 0),
   };
 }

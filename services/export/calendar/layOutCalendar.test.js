@@ -5,7 +5,7 @@ import {
   SIX_WEEK_MONTH,
   THIS_MONTH,
   THIS_WEEK,
-  buildCrowdedSelection,
+  buildDenseSelection,
   buildSelection,
 } from '../../../test/builders/export';
 import { buildSession, buildSubject } from '../../../test/builders/records';
@@ -14,8 +14,8 @@ import { MAX_SUBJECT_COUNT } from '../../limits';
 import { HEADER_HEIGHT, WEEKDAY_ROW_HEIGHT } from './dimensions';
 import { getContentSize, layOutCalendar } from './layOutCalendar';
 
-function layOutCrowdedPage({ locale = BRITISH_LOCALE, ...options }) {
-  return layOutCalendar(buildCrowdedSelection(options), locale)[0];
+function layOutDensePage({ locale = BRITISH_LOCALE, ...options }) {
+  return layOutCalendar(buildDenseSelection(options), locale)[0];
 }
 
 function sumCells(page, getValue) {
@@ -29,22 +29,22 @@ describe.each([
   const options = { locale, sessionsPerDay: 6, examsPerDay: 1 };
 
   it('fits all of a six-week month', () => {
-    expect(layOutCrowdedPage({ ...options, range: SIX_WEEK_MONTH }).hasOverflow).toBe(false);
+    expect(layOutDensePage({ ...options, range: SIX_WEEK_MONTH }).hasOverflow).toBe(false);
   });
 
   it('sets a week as cards, which show names in full', () => {
-    expect(layOutCrowdedPage({ ...options, range: THIS_WEEK }).density.variant).toBe('cards');
+    expect(layOutDensePage({ ...options, range: THIS_WEEK }).density.variant).toBe('cards');
   });
 });
 
 it('uses two columns before it omits a session', () => {
-  const page = layOutCrowdedPage({ sessionsPerDay: 14 });
+  const page = layOutDensePage({ sessionsPerDay: 14 });
 
   expect(page.weeks[1].cells[0]).toMatchObject({ columnCount: 2, omittedSessionCount: 0 });
 });
 
 it('omits sessions before it omits an exam', () => {
-  const [cell] = layOutCrowdedPage({ sessionsPerDay: 40, examsPerDay: 4 }).weeks[1].cells;
+  const [cell] = layOutDensePage({ sessionsPerDay: 40, examsPerDay: 4 }).weeks[1].cells;
 
   expect(cell.exams).toHaveLength(4);
   expect(cell.omittedSessionCount).toBeGreaterThan(0);
@@ -76,9 +76,7 @@ describe('any page', () => {
   });
 
   function assertForAnyPage(assertPage) {
-    assert(
-      property(optionsArbitrary, (options) => assertPage(layOutCrowdedPage(options), options)),
-    );
+    assert(property(optionsArbitrary, (options) => assertPage(layOutDensePage(options), options)));
   }
 
   it('fills exactly one sheet', () => {

@@ -7,7 +7,7 @@ import { ENTRY_STYLES } from './entryStyles';
 import { GRID_STYLES } from './gridStyles';
 import { layOutCalendar } from './layOutCalendar';
 import { renderExamLabel, renderExams, renderSessions, renderSubjectNumber } from './renderEntries';
-import { getWritingHeight } from './spareHeight';
+import { getNoteAreaHeight } from './unusedHeight';
 
 // Enough to rule an empty cell of a one-week page; the cell clips the rest.
 const NOTE_LINE_COUNT = 24;
@@ -77,7 +77,7 @@ function renderPage(page, { t, formatter }) {
     `--entry-font-size: ${density.fontSize}pt`,
     `--entry-padding: ${density.padding}pt`,
     `--entry-gap: ${density.gap}pt`,
-    `--writing-height: ${getWritingHeight(page.weeks)}pt`,
+    `--note-area-height: ${getNoteAreaHeight(page.weeks)}pt`,
   ].join(';');
 
   return html`<section class="page ${density.variant}" style="${pageStyle}">

@@ -22,7 +22,7 @@ export function isNameTruncated(subject, rowMetrics) {
  * Returns a Map from subject id to a number, for the `subjects` whose truncated name could be
  * another's. Rows and the legend show the number, so that they match without colour.
  */
-export function numberAmbiguousSubjects(subjects, rowMetrics) {
+export function assignSubjectNumbers(subjects, rowMetrics) {
   const ambiguousSubjects = subjects.filter((subject) => {
     const visibleName = getVisibleName(subject, rowMetrics);
     if (visibleName === subject.name) return false;

@@ -1,4 +1,4 @@
-import { normalizeText } from './normalizeText';
+import { normalizeText } from './textMatching';
 
 const UPDATABLE_FIELDS = ['date', 'startTime', 'durationMin', 'location'];
 

@@ -2,17 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { getMinuteOffset } from '../../../components/availability/gridGeometry';
-import { RangeBlock } from '../../../components/availability/RangeBlock';
+import { getMinuteOffset } from '../../../components/availability/grid/gridGeometry';
+import { RangeBlock } from '../../../components/availability/grid/RangeBlock';
 import { WEEKDAYS } from '../../../utils/dates';
 import { toTimes } from '../../../utils/timeRanges';
 import { toMinuteOfDay } from '../../../utils/times';
 import { buildSlot } from '../../builders/records';
-import { settleUi } from '../../userActions';
+import { flushUiUpdates } from '../../userActions';
 import { renderAvailability, saveAndReadCollection } from './availabilityActions';
 
 // A block is not memoised, so it renders whenever its day column does.
-jest.mock('../../../components/availability/RangeBlock', () => ({
+jest.mock('../../../components/availability/grid/RangeBlock', () => ({
   RangeBlock: jest.fn(() => null),
 }));
 
@@ -23,7 +23,7 @@ async function renderGrid(availabilitySlots = []) {
   fireEvent(screen.getByRole('img', { name: /^Week grid/ }), 'layout', {
     nativeEvent: { layout: { width: WEEKDAYS.length * COLUMN_WIDTH } },
   });
-  await settleUi();
+  await flushUiUpdates();
   return app;
 }
 
@@ -37,7 +37,7 @@ async function fireGesture(testId, startPoint, endPoint = startPoint, finalState
     { state: State.ACTIVE, ...endPoint },
     { state: finalState, ...endPoint },
   ]);
-  await settleUi();
+  await flushUiUpdates();
 }
 
 it('stores a tapped cell as a 30-minute slot', async () => {

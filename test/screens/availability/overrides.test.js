@@ -21,8 +21,8 @@ async function startOverride(firstDayName, lastDayName) {
 
 describe('a new override', () => {
   it('starts from the usual week and leaves it unchanged', async () => {
-    const usualSlots = [buildSlot({ weekday: 1 })];
-    const app = await renderAvailability({ availabilitySlots: usualSlots });
+    const weeklySlots = [buildSlot({ weekday: 1 })];
+    const app = await renderAvailability({ availabilitySlots: weeklySlots });
 
     await startOverride('Monday 19 April', 'Sunday 25 April');
     await pressControl('checkbox', 'Weekends');
@@ -35,7 +35,7 @@ describe('a new override', () => {
         slots: [{ weekday: 1 }, { weekday: 6 }, { weekday: 7 }],
       },
     ]);
-    expect(app.readCollection('availabilitySlots')).toEqual(usualSlots);
+    expect(app.readCollection('availabilitySlots')).toEqual(weeklySlots);
   });
 
   it('keeps the unsaved draft of the screen beneath', async () => {

@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { AMERICAN_LOCALE, createFakeSystem } from '../../../dev/standIns/createFakeSystem';
-import { THIS_MONTH, buildCrowdedPlan } from '../../builders/export';
+import { THIS_MONTH, buildDensePlan } from '../../builders/export';
 import { buildExam, buildSession, buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
-import { getTopLayer, pickDate, pressButton, pressControl, settleUi } from '../../userActions';
+import {
+  getTopLayer,
+  pickDate,
+  pressButton,
+  pressControl,
+  flushUiUpdates,
+} from '../../userActions';
 
 const data = {
   subjects: [buildSubject()],
@@ -51,7 +57,7 @@ it('prints a custom range', async () => {
   await pickDate('From', 'Monday 26 April');
   await pickDate('To', 'Wednesday 5 May', { monthCount: 1 });
   await pressButton('Print');
-  await settleUi();
+  await flushUiUpdates();
 
   expect(printer.printedDocuments).toMatchObject([
     { fileName: 'study-calendar-2027-04-26-to-2027-05-05.pdf' },
@@ -69,7 +75,7 @@ it('offers no end date before the start of a custom range', async () => {
 
 it('suggests List while the calendar cannot show every session', async () => {
   await chooseRange('This month', {
-    data: buildCrowdedPlan({ range: THIS_MONTH, sessionsPerDay: 24 }),
+    data: buildDensePlan({ range: THIS_MONTH, sessionsPerDay: 24 }),
   });
   expect(screen.getByText(/Choose List to see everything/)).toBeOnTheScreen();
 

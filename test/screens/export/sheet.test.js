@@ -4,7 +4,7 @@ import { createFakePrinter } from '../../../dev/standIns/createFakePrinter';
 import { buildSession, buildSubject } from '../../builders/records';
 import { getPrintedText } from '../../printDocuments';
 import { renderApp } from '../../renderApp';
-import { getTopLayer, pressButton, pressControl, settleUi } from '../../userActions';
+import { getTopLayer, pressButton, pressControl, flushUiUpdates } from '../../userActions';
 
 const data = {
   subjects: [buildSubject(), buildSubject({ name: 'Art', sortIndex: 1 })],
@@ -24,7 +24,7 @@ async function openExportSheet(buttonName, serviceOverrides) {
 
 async function startExport(buttonName) {
   await pressButton(buttonName);
-  await settleUi();
+  await flushUiUpdates();
 }
 
 it('acceptance check 10: Print, List for this week, shows the sessions grouped by date', async () => {
@@ -91,7 +91,7 @@ it('shows progress until the PDF has been shared', async () => {
   expect(screen.getByText('Getting your plan ready…')).toBeOnTheScreen();
 
   finishSharing();
-  await settleUi();
+  await flushUiUpdates();
   expect(screen.queryByText('Getting your plan ready…')).not.toBeOnTheScreen();
 });
 

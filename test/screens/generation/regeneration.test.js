@@ -9,7 +9,7 @@ import {
   pressButton,
   pressControl,
   requestSheetClose,
-  settleUi,
+  flushUiUpdates,
 } from '../../userActions';
 
 const OUT_OF_DATE_TEXT = 'Plan may be out of date – Regenerate';
@@ -26,7 +26,7 @@ function renderCurrentPlan(overrides) {
 async function renderChangedPlan(changes = { exams: [buildExam({ date: '2027-05-04' })] }) {
   const app = await renderCurrentPlan();
   act(() => app.store.getState().commitChanges(changes));
-  await settleUi();
+  await flushUiUpdates();
   return app;
 }
 

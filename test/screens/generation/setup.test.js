@@ -8,7 +8,7 @@ import { MS_PER_MINUTE, addMinutesToTime } from '../../../utils/times';
 import { buildPlannableData, buildSubjectsWithExams } from '../../builders/planner';
 import { buildExam } from '../../builders/records';
 import { advanceTime, renderApp } from '../../renderApp';
-import { openTab, pressButton, pressControl, settleUi } from '../../userActions';
+import { openTab, pressButton, pressControl, flushUiUpdates } from '../../userActions';
 
 const HIGH_AND_LOW_DATA = buildPlannableData(
   buildSubjectsWithExams({ name: 'Maths', priority: 'high' }, { name: 'Art', priority: 'low' }),
@@ -46,7 +46,7 @@ describe('the empty state', () => {
     await pressButton('See my plan');
 
     act(() => store.getState().deleteSubject('maths'));
-    await settleUi();
+    await flushUiUpdates();
 
     expect(screen.getByText('Add at least one exam first.')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { createFakeFiles } from '../../../dev/standIns/createFakeFiles';
 import { buildTimetableFile } from '../../builders/import';
 import { renderApp } from '../../renderApp';
-import { enterText, pressButton, settleUi } from '../../userActions';
+import { enterText, pressButton, flushUiUpdates } from '../../userActions';
 import { queryPreviewRow, togglePreviewRow } from './importActions';
 
 const VIEW_URL = 'content://documents/document/primary%3ADownload%2Fexams.json';
@@ -32,12 +32,12 @@ async function launchApp(launchUrl, data) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(launchUrl);
   const addEventListener = jest.spyOn(expoLinking, 'addEventListener');
   const app = await renderApp({ path: null, files, data });
-  await settleUi();
+  await flushUiUpdates();
 
   async function sendUrl(url) {
     const [, listener] = addEventListener.mock.lastCall;
     await act(() => listener({ url }));
-    await settleUi();
+    await flushUiUpdates();
   }
 
   return { ...app, sendUrl };

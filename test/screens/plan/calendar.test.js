@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { TODAY, buildExam, buildSession } from '../../builders/records';
-import { pressButton, pressControl, settleUi } from '../../userActions';
+import { pressButton, pressControl, flushUiUpdates } from '../../userActions';
 import { renderPlan } from './renderPlan';
 
 const sessions = [buildSession(), buildSession({ date: '2027-05-04', subjectId: 'biology' })];
@@ -52,7 +52,7 @@ it('opens the same day again on a second link', async () => {
   await pressButton('Back to today');
 
   act(() => router.navigate('/?date=2027-05-04'));
-  await settleUi();
+  await flushUiUpdates();
 
   expect(screen.getByRole('button', { name: /^Tuesday 4 May/ })).toBeSelected();
 });

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { createFakeNotifier } from '../../../dev/standIns/createFakeNotifier';
 import { buildSession, buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
-import { enterText, pressButton, settleUi } from '../../userActions';
+import { enterText, pressButton, flushUiUpdates } from '../../userActions';
 
 const SESSIONS = [
   buildSession({ startTime: '17:00' }),
@@ -20,7 +20,7 @@ function renderPlan({ reminderMode = 'daily', ...options }) {
 
 async function pressReminder({ notifier }, index = 0) {
   act(() => notifier.emitPress(notifier.pendingReminders[index].url));
-  await settleUi();
+  await flushUiUpdates();
 }
 
 function getReminderDay() {

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeNotifier } from '../../../dev/standIns/createFakeNotifier';
 import { REMINDER_DATA } from '../../createReminderStore';
 import { renderApp } from '../../renderApp';
-import { openTab, pickTime, pressButton, pressControl, settleUi } from '../../userActions';
+import { openTab, pickTime, pressButton, pressControl, flushUiUpdates } from '../../userActions';
 
 const GUIDANCE = 'Allow notifications in system settings';
 
@@ -20,7 +20,7 @@ function getReminderSwitch() {
 
 async function returnToForeground(services) {
   act(services.system.emitForeground);
-  await settleUi();
+  await flushUiUpdates();
 }
 
 it('acceptance check 9: with permission denied, the switch turns off and shows guidance', async () => {

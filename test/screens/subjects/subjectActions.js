@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildExam, buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
-import { enterText, pickDate, pressButton, settleUi } from '../../userActions';
+import { enterText, pickDate, pressButton, flushUiUpdates } from '../../userActions';
 
 /** Opens the Subjects tab, presses "Add subject" and types `name`. */
 export async function renderNewSubject(name, data) {
@@ -33,5 +33,5 @@ export async function pressButtonTwice(name) {
   const button = screen.getByRole('button', { name });
   fireEvent.press(button);
   fireEvent.press(button);
-  await settleUi();
+  await flushUiUpdates();
 }

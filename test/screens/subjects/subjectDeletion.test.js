@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildExam, buildLog, buildSession, buildTimer } from '../../builders/records';
 import { buildOrderedSubjects } from '../../builders/subjects';
-import { openTab, pressButton, pressControl, settleUi } from '../../userActions';
+import { openTab, pressButton, pressControl, flushUiUpdates } from '../../userActions';
 import { renderMathsEditor } from './subjectActions';
 
 async function deleteAndConfirm() {
@@ -67,7 +67,7 @@ it('keeps the editor on screen between the deletion and the end of the transitio
   const { store } = await renderMathsEditor();
 
   act(() => store.getState().deleteSubject('maths'));
-  await settleUi();
+  await flushUiUpdates();
 
   expect(screen.getByRole('heading', { name: 'Edit subject' })).toBeOnTheScreen();
 });

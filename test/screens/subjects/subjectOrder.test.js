@@ -3,11 +3,11 @@ import * as Haptics from 'expo-haptics';
 
 import { buildOrderedSubjects, listNames } from '../../builders/subjects';
 import { advanceTime, renderApp } from '../../renderApp';
-import { pressButton, pressControl, settleUi } from '../../userActions';
+import { pressButton, pressControl, flushUiUpdates } from '../../userActions';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 
-const DROP_SETTLE_MS = 1000;
+const DROP_ANIMATION_MS = 1000;
 
 beforeEach(() => Haptics.selectionAsync.mockClear());
 
@@ -24,9 +24,9 @@ function getHandle(subjectName) {
 async function dropMathsLast(eventNames) {
   for (const eventName of eventNames) {
     fireEvent(getHandle('Maths'), eventName, { from: 0, to: 2 });
-    await settleUi();
+    await flushUiUpdates();
   }
-  await advanceTime(DROP_SETTLE_MS);
+  await advanceTime(DROP_ANIMATION_MS);
 }
 
 describe('a drop', () => {
@@ -87,7 +87,7 @@ describe('a tap on the handle', () => {
 describe('the accessibility actions', () => {
   async function performAction(subjectName, actionName) {
     fireEvent(getHandle(subjectName), 'accessibilityAction', { nativeEvent: { actionName } });
-    await settleUi();
+    await flushUiUpdates();
   }
 
   it.each([

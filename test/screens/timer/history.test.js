@@ -11,7 +11,7 @@ import {
   pressButton,
   pressControl,
   requestSheetClose,
-  settleUi,
+  flushUiUpdates,
 } from '../../userActions';
 
 const subjects = [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 })];
@@ -68,7 +68,7 @@ describe('adding a log', () => {
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
-    await settleUi();
+    await flushUiUpdates();
 
     expect(readCollection('logs')).toHaveLength(1);
   });

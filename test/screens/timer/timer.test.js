@@ -4,7 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { NOW, TODAY, buildSession, buildSubject } from '../../builders/records';
 import { buildLogAt, buildRunningTimer } from '../../builders/timer';
 import { renderApp } from '../../renderApp';
-import { openTab, pressButton, pressControl, settleUi } from '../../userActions';
+import { openTab, pressButton, pressControl, flushUiUpdates } from '../../userActions';
 
 const subjects = [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 })];
 const mathsSession = buildSession({ startTime: '17:00', minutes: 30 });
@@ -142,7 +142,7 @@ describe('Stop', () => {
       fireEvent.press(stopButton);
       fireEvent.press(stopButton);
     });
-    await settleUi();
+    await flushUiUpdates();
 
     expect(readCollection('logs')).toHaveLength(1);
   });

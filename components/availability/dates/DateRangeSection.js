@@ -1,0 +1,55 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '../../../hooks/useNow';
+import { sortUpcomingFirst } from '../../../services/availability/dateRanges';
+import { CardList } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { SectionHeader } from '../../ui/SectionHeader';
+
+const INITIAL_ROW_COUNT = 4;
+const PAGE_ROW_COUNT = 12;
+
+function getStartDates(dateRanges) {
+  return new Set(dateRanges.map(({ startDate }) => startDate));
+}
+
+/** A titled card of `dateRanges`, upcoming ones first and a page at a time, with a row to add one. */
+export function DateRangeSection({ title, dateRanges, renderRow, addLabel, addHint, onAdd }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const sortedRanges = sortUpcomingFirst(dateRanges, today);
+  // Only rows that exist on opening are collapsed, so a row that is added later always shows.
+  const [hiddenStartDates, setHiddenStartDates] = useState(() =>
+    getStartDates(sortedRanges.slice(INITIAL_ROW_COUNT)),
+  );
+  const isHidden = ({ startDate }) => hiddenStartDates.has(startDate);
+  const hiddenRanges = sortedRanges.filter(isHidden);
+
+  return (
+    <>
+      <SectionHeader title={title} />
+      <CardList>
+        {sortedRanges.filter((dateRange) => !isHidden(dateRange)).map(renderRow)}
+        {hiddenRanges.length > 0 && (
+          <ListRow
+            title={t('availability.dateRanges.showMore')}
+            subtitle={t('availability.dateRanges.hiddenCount', { count: hiddenRanges.length })}
+            leading={<IconTile icon={Ellipsis} tone="neutral" />}
+            onPress={() => setHiddenStartDates(getStartDates(hiddenRanges.slice(PAGE_ROW_COUNT)))}
+          />
+        )}
+        <ListRow
+          title={addLabel}
+          titleColor="accent"
+          subtitle={addHint}
+          leading={<IconTile icon={Plus} />}
+          onPress={onAdd}
+        />
+      </CardList>
+    </>
+  );
+}

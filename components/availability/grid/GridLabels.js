@@ -1,0 +1,78 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { GRID_RANGE } from '../../../services/availability/gridCells';
+import { FONTS, SPACING, TYPOGRAPHY } from '../../../theme/tokens';
+import { WEEKDAYS } from '../../../utils/dates';
+import { getRangeMinutes } from '../../../utils/timeRanges';
+import { MINUTES_PER_HOUR, toTimeString } from '../../../utils/times';
+import { AppText } from '../../ui/AppText';
+import { HOUR_LABEL_WIDTH, MAX_LABEL_SCALE, getMinuteOffset } from './gridGeometry';
+
+const LABELLED_MINUTES = Array.from(
+  { length: getRangeMinutes(GRID_RANGE) / MINUTES_PER_HOUR + 1 },
+  (_, index) => GRID_RANGE.startMinute + index * MINUTES_PER_HOUR,
+);
+
+const LABEL_PROPS = {
+  variant: 'label',
+  color: 'textSecondary',
+  isCentered: true,
+  maxFontSizeMultiplier: MAX_LABEL_SCALE,
+};
+
+export const WeekdayLabels = memo(function WeekdayLabels() {
+  const { formatWeekday } = useFormatter();
+
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {WEEKDAYS.map((weekday) => (
+        <AppText key={weekday} {...LABEL_PROPS} style={styles.weekday}>
+          {formatWeekday(weekday, 'short')}
+        </AppText>
+      ))}
+    </View>
+  );
+});
+
+export const HourLabels = memo(function HourLabels() {
+  const { locale, formatTime } = useFormatter();
+
+  // "16:00" or "4 pm"
+  function formatHour(minuteOfDay) {
+    const timeText = formatTime(toTimeString(minuteOfDay));
+    return locale.uses24HourClock ? timeText : timeText.replace(':00', '');
+  }
+
+  return (
+    <View aria-hidden style={styles.hours}>
+      {LABELLED_MINUTES.map((minuteOfDay) => (
+        <AppText
+          key={minuteOfDay}
+          {...LABEL_PROPS}
+          style={[styles.hour, { top: getMinuteOffset(minuteOfDay) }]}
+        >
+          {formatHour(minuteOfDay)}
+        </AppText>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  weekdays: {
+    flexDirection: 'row',
+    paddingLeft: HOUR_LABEL_WIDTH,
+    paddingTop: SPACING.md,
+    paddingBottom: 6,
+  },
+  weekday: { flex: 1 },
+  hours: { width: HOUR_LABEL_WIDTH },
+  hour: {
+    position: 'absolute',
+    width: '100%',
+    marginTop: -TYPOGRAPHY.label.lineHeight / 2,
+    fontFamily: FONTS.medium,
+  },
+});

@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { playSelectionHaptic } from '../../ui/haptics';
+
+const LONG_PRESS_MS = 250;
+// The distance at which a scroll view claims a vertical swipe.
+const TOUCH_SLOP = 8;
+// With the default distance, a swipe of exactly that length would start a drag without the hold.
+const UNREACHABLE_DISTANCE = 10_000;
+
+function activateForMouse(event, stateManager) {
+  'worklet';
+  if (event.pointerType === PointerType.MOUSE) stateManager.activate();
+}
+
+function createDragGesture(startPoint, { onMove, onComplete, onCancel }) {
+  return Gesture.Pan()
+    .maxPointers(1)
+    .onBegin(({ x, y }) => {
+      startPoint.set({ x, y });
+    })
+    .onStart(({ x, y }) => {
+      scheduleOnRN(playSelectionHaptic);
+      scheduleOnRN(onMove, startPoint.get(), { x, y });
+    })
+    .onUpdate(({ x, y }) => {
+      scheduleOnRN(onMove, startPoint.get(), { x, y });
+    })
+    .onEnd(({ x, y }, isCompleted) => {
+      if (isCompleted) scheduleOnRN(onComplete, startPoint.get(), { x, y });
+      else scheduleOnRN(onCancel);
+    });
+}
+
+function createTapGesture({ onComplete }) {
+  return Gesture.Tap()
+    .maxDistance(TOUCH_SLOP)
+    .onEnd(({ x, y }, isCompleted) => {
+      if (isCompleted) scheduleOnRN(onComplete, { x, y }, { x, y });
+    });
+}
+
+/**
+ * Recognises a tap, a sideways drag, a drag after a short hold and any mouse drag. A plain vertical
+ * swipe is none of these, so it scrolls.
+ *
+ * `handlers` is a memoised `{ onMove, onComplete, onCancel }`. The first two receive the start
+ * point and the current point.
+ */
+export function useStrokeGesture(handlers) {
+  const startPoint = useSharedValue(null);
+
+  return useMemo(() => {
+    const horizontalDrag = createDragGesture(startPoint, handlers)
+      .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
+      .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP]);
+    const longPressDrag = createDragGesture(startPoint, handlers)
+      .activateAfterLongPress(LONG_PRESS_MS)
+      .minDistance(UNREACHABLE_DISTANCE)
+      .withTestId('grid-drag');
+    const mouseDrag = createDragGesture(startPoint, handlers)
+      .manualActivation(true)
+      .onTouchesMove(activateForMouse);
+    const tap = createTapGesture(handlers).withTestId('grid-tap');
+
+    return Gesture.Race(horizontalDrag, longPressDrag, mouseDrag, tap);
+  }, [startPoint, handlers]);
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { describeRange } from '../../../services/availability/availabilityText';
+import { WEEKDAYS } from '../../../utils/dates';
+import { AppText } from '../../ui/AppText';
+import { BottomSheet } from '../../ui/BottomSheet';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { CheckboxMark } from '../../ui/SelectionMarks';
+
+/** Copies one day's ranges over other days. Open `sheet` with `{ weekday, ranges }`. */
+export function CopyDaySheet({ sheet, onChangeDays }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [targetWeekdays, setTargetWeekdays] = useState([]);
+  const { weekday: sourceWeekday, ranges } = sheet.payload;
+
+  function toggleWeekday(weekday) {
+    setTargetWeekdays((current) =>
+      current.includes(weekday)
+        ? current.filter((other) => other !== weekday)
+        : [...current, weekday],
+    );
+  }
+
+  function copyRanges() {
+    onChangeDays(targetWeekdays, ranges);
+    sheet.close();
+  }
+
+  return (
+    <BottomSheet
+      sheet={sheet}
+      title={t('availability.copy.title')}
+      footer={
+        <Button
+          label={t('availability.copy.confirm', { count: targetWeekdays.length })}
+          disabled={targetWeekdays.length === 0}
+          onPress={copyRanges}
+        />
+      }
+    >
+      <AppText color="textSecondary">
+        {t('availability.copy.message', {
+          day: formatter.formatWeekday(sourceWeekday),
+          times: formatter.formatList(ranges.map((range) => describeRange(range, formatter))),
+        })}
+      </AppText>
+      <CardList>
+        {WEEKDAYS.filter((weekday) => weekday !== sourceWeekday).map((weekday) => (
+          <ListRow
+            key={weekday}
+            role="checkbox"
+            aria-checked={targetWeekdays.includes(weekday)}
+            title={formatter.formatWeekday(weekday)}
+            trailing={<CheckboxMark isChecked={targetWeekdays.includes(weekday)} />}
+            onPress={() => toggleWeekday(weekday)}
+          />
+        ))}
+      </CardList>
+    </BottomSheet>
+  );
+}

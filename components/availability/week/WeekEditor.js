@@ -1,0 +1,62 @@
+import { memo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsScreenReaderEnabled } from '../../../hooks/useScreenReader';
+import { togglePreset } from '../../../services/availability/presets';
+import { SPACING } from '../../../theme/tokens';
+import { ChipGroup } from '../../ui/Chip';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { WeekGrid } from '../grid/WeekGrid';
+import { ClearChip, PresetChips } from './PresetChips';
+import { WeekList } from './WeekList';
+
+const VIEW_NAMES = ['grid', 'list'];
+
+/**
+ * Edits `week` with presets, a grid or a list. `onStroke` receives the grid's strokes and `onChange`
+ * every other edit. The grid's hours take the height of the screen less `reservedHeight`.
+ */
+export const WeekEditor = memo(function WeekEditor({ week, reservedHeight, onChange, onStroke }) {
+  const { t } = useTranslation();
+  const gridRef = useRef(null);
+  const [selectedView, setSelectedView] = useState(null);
+  const defaultView = useIsScreenReaderEnabled() ? 'list' : 'grid';
+  const view = selectedView ?? defaultView;
+
+  function applyPreset(preset) {
+    onChange(togglePreset(week, preset));
+    gridRef.current?.revealRange(preset.range);
+  }
+
+  return (
+    <>
+      <ChipGroup style={styles.controls}>
+        <PresetChips week={week} onToggle={applyPreset} />
+        <ClearChip week={week} onChange={onChange} />
+        <View style={styles.viewSwitch}>
+          <SegmentedControl
+            label={t('availability.views.label')}
+            options={VIEW_NAMES.map((value) => ({
+              value,
+              label: t(`availability.views.${value}`),
+            }))}
+            value={view}
+            onChange={setSelectedView}
+          />
+        </View>
+      </ChipGroup>
+      {view === 'grid' ? (
+        <WeekGrid ref={gridRef} week={week} reservedHeight={reservedHeight} onStroke={onStroke} />
+      ) : (
+        <WeekList week={week} onChange={onChange} />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  controls: { alignItems: 'center', rowGap: SPACING.md },
+  // On a narrow screen it shares its row with the chip that wrapped.
+  viewSwitch: { flexGrow: 1, flexBasis: '70%' },
+});

@@ -1,0 +1,41 @@
+import { useCallback } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useServices } from '../../../hooks/useServices';
+import { describeWeeklyTotal } from '../../../services/availability/availabilityText';
+import { applyStroke } from '../../../services/availability/gridCells';
+import { WeekEditor } from './WeekEditor';
+
+/** A `WeekEditor` for the `week` field of the enclosing form. Each change announces the total. */
+export function WeekField({ reservedHeight }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { screenReader } = useServices();
+  const { getValues } = useFormContext();
+  const { value: week, onChange } = useController({ name: 'week' }).field;
+
+  const changeWeek = useCallback(
+    (nextWeek) => {
+      onChange(nextWeek);
+      screenReader.announce(describeWeeklyTotal(nextWeek, { t, formatter }));
+    },
+    [onChange, screenReader, t, formatter],
+  );
+
+  // Reads the form, not `week`, because a second tap can arrive before the first has rendered.
+  const commitStroke = useCallback(
+    (stroke) => changeWeek(applyStroke(getValues('week'), stroke)),
+    [changeWeek, getValues],
+  );
+
+  return (
+    <WeekEditor
+      week={week}
+      reservedHeight={reservedHeight}
+      onChange={changeWeek}
+      onStroke={commitStroke}
+    />
+  );
+}

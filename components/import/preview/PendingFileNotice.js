@@ -1,0 +1,28 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { SPACING } from '../../../theme/tokens';
+import { Notice } from '../../ui/Notice';
+
+/** Reports a file that was handed over while the preview had edits. */
+export function PendingFileNotice({ onOpen }) {
+  const { t } = useTranslation();
+  useAnnouncement(t('import.pendingFile.title'));
+
+  return (
+    <Notice
+      icon={FileDown}
+      title={t('import.pendingFile.title')}
+      message={t('import.pendingFile.message')}
+      actionLabel={t('import.pendingFile.action')}
+      onPress={onOpen}
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { FieldError } from '../../ui/form/Field';
+import { Notice } from '../../ui/Notice';
+
+/** "Import selected", under the reason why it is disabled. `selection` is `summarizeSelection`'s. */
+export function PreviewFooter({ selection, rowCount, onChooseSubject, onImport }) {
+  const { t } = useTranslation();
+  const { selectedRows, rowsWithoutSubject, exceededLimit } = selection;
+  const isSubjectMissing = rowsWithoutSubject.length > 0;
+
+  return (
+    <>
+      {exceededLimit && (
+        <FieldError
+          message={t(`import.limits.${exceededLimit.collectionName}`, {
+            maxCount: exceededLimit.maxCount,
+            count: exceededLimit.count - exceededLimit.maxCount,
+          })}
+        />
+      )}
+      {!exceededLimit && isSubjectMissing && (
+        <Notice
+          tone="warning"
+          message={t('import.subject.missing', { count: rowsWithoutSubject.length })}
+          actionLabel={t('import.subject.choose')}
+          onPress={() => onChooseSubject(rowsWithoutSubject[0])}
+        />
+      )}
+      <View style={styles.actions}>
+        <AppText variant="caption" color="textSecondary" style={styles.count}>
+          {t('import.selectedCount', { selectedCount: selectedRows.length, rowCount })}
+        </AppText>
+        <Button
+          label={t('import.importSelected')}
+          disabled={selectedRows.length === 0 || isSubjectMissing || exceededLimit !== null}
+          onPress={onImport}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  count: { maxWidth: '40%', fontVariant: ['tabular-nums'] },
+  button: { flex: 1 },
+});

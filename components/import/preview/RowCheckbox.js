@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { describeRow } from '../../../services/import/preview/describeRow';
+import { getToggledAction } from '../../../services/import/preview/rowSelection';
+import { SPACING } from '../../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { CheckboxMark } from '../../ui/SelectionMarks';
+import { Touchable } from '../../ui/Touchable';
+
+const CHECKBOX_WIDTH = 24;
+
+/** The distance from a row's left edge to its text. */
+export const ROW_TEXT_INSET = SPACING.card + CHECKBOX_WIDTH + SPACING.md;
+
+/** The checkbox and all the text of a preview row, as one control. */
+export const RowCheckbox = memo(function RowCheckbox({ row, onSetAction }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { details, changes, warnings, label } = describeRow(row, { t, formatter });
+  const isChecked = row.action !== null;
+
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={isChecked}
+      onPress={() => onSetAction([row.id], getToggledAction(row))}
+      style={styles.checkbox}
+    >
+      <CheckboxMark isChecked={isChecked} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{row.title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {details}
+        </AppText>
+        {changes.map(({ fieldName, oldValue, newValue }) => (
+          <AppText key={fieldName} variant="caption" color="textSecondary">
+            {`${fieldName}: ${oldValue} → `}
+            <AppText variant="captionStrong">{newValue}</AppText>
+          </AppText>
+        ))}
+        {warnings.map((warning) => (
+          <AppText key={warning} variant="caption" color="warning">
+            {warning}
+          </AppText>
+        ))}
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  checkbox: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.card,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  text: { flex: 1, gap: 1 },
+});

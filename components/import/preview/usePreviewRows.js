@@ -1,0 +1,37 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useToday } from '../../../hooks/useNow';
+import { createPreview } from '../../../services/import/preview/createPreview';
+import {
+  assignSubject,
+  selectInitialRows,
+  setRowActions,
+  summarizeSelection,
+} from '../../../services/import/preview/rowSelection';
+
+/** Holds the `preview` of `parsedExams` and its `rows` as edited. `setAction` calls `onEdit`. */
+export function usePreviewRows(parsedExams, onEdit) {
+  const subjects = useAppStore((state) => state.subjects);
+  const exams = useAppStore((state) => state.exams);
+  const today = useToday();
+  // Computed once, so that imported rows do not turn into duplicates while the screen closes.
+  const [preview] = useState(() => createPreview({ parsedExams, subjects, exams, today }));
+  const [initialRows] = useState(() => selectInitialRows(preview));
+  const [rows, setRows] = useState(initialRows);
+  const selection = useMemo(() => summarizeSelection(rows, preview), [rows, preview]);
+
+  const setAction = useCallback(
+    (rowIds, action) => {
+      setRows((current) => setRowActions(current, rowIds, action));
+      onEdit();
+    },
+    [onEdit],
+  );
+
+  function setSubject(rowIds, name) {
+    setRows(assignSubject(rows, { rowIds, name, savedSubjects: preview.savedSubjects }));
+  }
+
+  return { preview, rows, selection, hasChanges: rows !== initialRows, setAction, setSubject };
+}

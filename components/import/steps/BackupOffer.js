@@ -1,0 +1,40 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useSheet } from '../../../hooks/useSheet';
+import { RestoreSheet } from '../../backup/RestoreSheet';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { ImportFrame } from '../ImportFrame';
+import { useTimetablePicker } from '../useTimetablePicker';
+
+/** Offers to restore a backup that was opened as a timetable. */
+export function BackupOffer({ file }) {
+  const { t } = useTranslation();
+  const pickTimetable = useTimetablePicker();
+  const sheet = useSheet();
+  const fileName = file.fileName ?? t('import.unnamedFile');
+  useAnnouncement(t('import.backup.title'));
+
+  const footer = (
+    <>
+      <Button
+        label={t('import.backup.action')}
+        onPress={() => sheet.open({ fileName, text: file.text })}
+      />
+      <Button variant="secondary" label={t('import.chooseAnotherFile')} onPress={pickTimetable} />
+    </>
+  );
+
+  return (
+    <ImportFrame footer={footer}>
+      <EmptyState
+        icon={ArchiveRestore}
+        title={t('import.backup.title')}
+        message={t('import.backup.message')}
+      />
+      {sheet.isMounted && <RestoreSheet sheet={sheet} />}
+    </ImportFrame>
+  );
+}

@@ -1,0 +1,36 @@
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { truncateQuotedText } from '../../../services/import/preview/importText';
+import { CardList } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListRow } from '../../ui/ListRow';
+import { ImportFrame } from '../ImportFrame';
+
+/** Shows both readings of `example`, which is `{ text, dayFirstDate, monthFirstDate }`. */
+export function DateOrderQuestion({ example, onAnswer }) {
+  const { t } = useTranslation();
+  const { formatLongDate } = useFormatter();
+  const title = t('import.dateOrder.title', { text: truncateQuotedText(example.text) });
+  const datesByOrder = { dayFirst: example.dayFirstDate, monthFirst: example.monthFirstDate };
+  useAnnouncement(title);
+
+  return (
+    <ImportFrame>
+      <EmptyState icon={CalendarSearch} title={title} message={t('import.dateOrder.message')} />
+      <CardList>
+        {Object.entries(datesByOrder).map(([dateOrder, date]) => (
+          <ListRow
+            key={dateOrder}
+            title={formatLongDate(date)}
+            subtitle={t(`import.dateOrder.options.${dateOrder}`)}
+            hasChevron
+            onPress={() => onAnswer(dateOrder)}
+          />
+        ))}
+      </CardList>
+    </ImportFrame>
+  );
+}

@@ -1,0 +1,21 @@
+import PencilOff from 'lucide-react-native/icons/pencil-off';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../ConfirmSheet';
+
+/** Asks before unsaved input is lost. Open `sheet` with `{ onDiscard }`. */
+export function DiscardSheet({ sheet }) {
+  const { t } = useTranslation();
+
+  return (
+    <ConfirmSheet
+      sheet={sheet}
+      icon={PencilOff}
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      onConfirm={() => sheet.payload.onDiscard()}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+
+import { useScrollToView } from './FormScreen';
+import { TextField } from './TextField';
+
+/**
+ * Binds `render({ value, onChange, error })` to the field `name` of the enclosing form. It scrolls
+ * into view when a save fails on it, and when the keyboard opens for its `inputRef`.
+ */
+export function FormField({ name, inputRef, render }) {
+  const { field, fieldState } = useController({ name });
+  const { ref: focusHandleRef, value, onChange } = field;
+  const containerRef = useRef(null);
+  const scrollToView = useScrollToView();
+
+  // After a failed submit, react-hook-form calls `focus` on the first invalid field.
+  useImperativeHandle(focusHandleRef, () => ({
+    focus() {
+      inputRef?.current?.focus();
+      scrollToView(containerRef.current);
+    },
+  }));
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (inputRef?.current?.isFocused()) scrollToView(containerRef.current);
+    });
+    return () => subscription.remove();
+  }, [inputRef, scrollToView]);
+
+  return (
+    <View ref={containerRef} collapsable={false}>
+      {render({ value, onChange, error: fieldState.error?.message })}
+    </View>
+  );
+}
+
+/** A `FormField` that renders a `TextField`, whose props it takes. */
+export function FormTextField({ name, ...textFieldProps }) {
+  const inputRef = useRef(null);
+
+  return (
+    <FormField
+      name={name}
+      inputRef={inputRef}
+      render={({ value, onChange, error }) => (
+        <TextField
+          ref={inputRef}
+          value={value}
+          error={error}
+          onChangeText={onChange}
+          {...textFieldProps}
+        />
+      )}
+    />
+  );
+}

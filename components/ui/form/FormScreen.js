@@ -1,0 +1,37 @@
+import { createContext, useCallback, useContext, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { MIN_TOUCH_TARGET } from '../../../theme/tokens';
+import { Screen } from '../Screen';
+
+// Part of the preceding control stays visible, which shows that the form has scrolled.
+const SCROLL_MARGIN = MIN_TOUCH_TARGET;
+
+const ScrollToViewContext = createContext(null);
+
+/** Returns the function that scrolls the enclosing `FormScreen` to one of its views. */
+export function useScrollToView() {
+  return useContext(ScrollToViewContext);
+}
+
+/** The `Screen` of an editor, in which each `FormField` can scroll itself into view. */
+export function FormScreen(screenProps) {
+  const scrollViewRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+
+  const scrollToView = useCallback(
+    (view) => {
+      const scrollView = scrollViewRef.current;
+      view?.measureLayout(scrollView.getInnerViewRef(), (_left, top) => {
+        scrollView.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN), animated: !isMotionReduced });
+      });
+    },
+    [isMotionReduced],
+  );
+
+  return (
+    <ScrollToViewContext value={scrollToView}>
+      <Screen hasFooterBar scrollViewProps={{ ref: scrollViewRef }} {...screenProps} />
+    </ScrollToViewContext>
+  );
+}

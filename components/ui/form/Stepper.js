@@ -1,0 +1,62 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useServices } from '../../../hooks/useServices';
+import { SPACING } from '../../../theme/tokens';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+/** Adjusts a duration, `value` minutes, by `step` within the inclusive `range`. */
+export function Stepper({ label, hint, value, range, step, onChange, style }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const { screenReader } = useServices();
+
+  function changeValue(delta) {
+    const nextValue = Math.min(range.max, Math.max(range.min, value + delta));
+    onChange(nextValue);
+    screenReader.announce(formatDuration(nextValue));
+  }
+
+  return (
+    <View style={[styles.row, style]}>
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        {Boolean(hint) && (
+          <AppText variant="caption" color="textSecondary">
+            {hint}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          icon={Minus}
+          label={t('common.decrease', { label })}
+          disabled={value <= range.min}
+          onPress={() => changeValue(-step)}
+        />
+        <AppText variant="bodyStrong" isCentered style={styles.value}>
+          {formatDuration(value)}
+        </AppText>
+        <IconButton
+          icon={Plus}
+          label={t('common.increase', { label })}
+          disabled={value >= range.max}
+          onPress={() => changeValue(step)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: SPACING.sm },
+  // The text takes the spare width of a shared line; on a line of their own the controls take it.
+  text: { flexGrow: 1000 },
+  controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  // Wide enough for "2 h 45 min", so the buttons stay under the finger as the value changes.
+  value: { flexGrow: 1, minWidth: 82 },
+});

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { createStylesHook } from '../../../hooks/createStylesHook';
+import { useTheme } from '../../../hooks/useTheme';
+import { SPACING, TYPOGRAPHY } from '../../../theme/tokens';
+import { Icon } from '../Icon';
+import { Field, FieldBox } from './Field';
+
+/** A labelled text input. It takes TextInput's props, `ref` included. */
+export function TextField({ label, isLabelHidden = false, error, icon, onBlur, ...inputProps }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <Field label={isLabelHidden ? null : label} error={error}>
+      <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          returnKeyType="done"
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={styles.input}
+          {...inputProps}
+        />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon icon={icon} color="textSecondary" size={18} />
+          </View>
+        )}
+      </FieldBox>
+    </Field>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  // No `lineHeight`: on iOS it misaligns the text of a single-line input.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.sm,
+    fontFamily: TYPOGRAPHY.body.fontFamily,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+    // FieldBox shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  icon: { paddingRight: SPACING.card },
+}));

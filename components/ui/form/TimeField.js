@@ -1,0 +1,42 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useServices } from '../../../hooks/useServices';
+import { useSheet } from '../../../hooks/useSheet';
+import { PickerField } from './PickerField';
+
+/**
+ * Picks an `HH:mm` time with the phone's own picker, which opens at `initialTime` when there is no
+ * `value`. `isClearable` lets `onChange` receive null.
+ */
+export function TimeField({
+  label,
+  value,
+  onChange,
+  error,
+  initialTime = '09:00',
+  isClearable = false,
+}) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const { TimePicker } = useServices();
+  const sheet = useSheet();
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        valueText={value ? formatTime(value) : null}
+        placeholder={t('common.chooseTime')}
+        icon={Clock}
+        error={error}
+        onPress={sheet.open}
+        onClear={isClearable ? () => onChange(null) : undefined}
+      />
+      {sheet.isMounted && (
+        <TimePicker sheet={sheet} title={label} value={value ?? initialTime} onSelect={onChange} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { buildSession } from '../../../test/builders/records';
+import { getNoteAreaHeight, expandWeekHeights } from './unusedHeight';
+
+function expandHeights(heights, gridHeight) {
+  const weeks = heights.map((height) => ({ height }));
+  return expandWeekHeights(weeks, gridHeight).map((week) => week.height);
+}
+
+it('gives weeks equal heights when all fit', () => {
+  expect(expandHeights([20, 90, 50], 300)).toEqual([100, 100, 100]);
+});
+
+it('shares what a taller week leaves among the others', () => {
+  expect(expandHeights([20, 180, 50], 300)).toEqual([60, 180, 60]);
+});
+
+it('limits the writing height to what the fullest cell can spare', () => {
+  const cells = [
+    { height: 40, exams: [], sessions: [buildSession()] },
+    { height: 80, exams: [], sessions: [buildSession(), buildSession()] },
+  ];
+
+  expect(getNoteAreaHeight([{ height: 100, cells }])).toBe(10);
+});

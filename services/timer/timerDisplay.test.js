@@ -1,0 +1,63 @@
+import { buildSession } from '../../test/builders/records';
+import { formatter, t } from '../../test/textContext';
+import { MS_PER_MINUTE } from '../../utils/times';
+import { describeTimerStatus, formatElapsedTime, getRingFractions } from './timerDisplay';
+
+describe('formatElapsedTime', () => {
+  it.each([
+    [999, '00:00'],
+    [444_000, '07:24'],
+    [3_599_999, '59:59'],
+    [3_600_000, '1:00:00'],
+    [90_061_000, '25:01:01'],
+  ])('formats %i ms as %s', (elapsedMs, expectedText) => {
+    expect(formatElapsedTime(elapsedMs)).toBe(expectedText);
+  });
+});
+
+describe('getRingFractions', () => {
+  const session = buildSession({ minutes: 30 });
+
+  it('fills over the planned length, with the mark at 80%', () => {
+    expect(getRingFractions(session, 15 * MS_PER_MINUTE)).toEqual({
+      fraction: 0.5,
+      markFraction: 0.8,
+    });
+  });
+
+  it('stays full past the planned length', () => {
+    expect(getRingFractions(session, 40 * MS_PER_MINUTE).fraction).toBe(1);
+  });
+
+  it('fills once an hour, with no mark, when there is no session', () => {
+    expect(getRingFractions(null, 75 * MS_PER_MINUTE)).toEqual({
+      fraction: 0.25,
+      markFraction: null,
+    });
+  });
+});
+
+describe('describeTimerStatus', () => {
+  const input = {
+    isRunning: true,
+    session: buildSession({ minutes: 45 }),
+    studiedMinutes: 0,
+    t,
+    formatter,
+  };
+
+  it.each([
+    ['below 80%', { studiedMinutes: 27 }, 'Counts as done in 9 min'],
+    ['at 80%', { studiedMinutes: 36 }, 'Counts as done'],
+    ['at the planned length', { studiedMinutes: 45 }, 'Planned time reached'],
+    [
+      'whose session was ticked done',
+      { session: buildSession({ status: 'done' }) },
+      'Counts as done',
+    ],
+    ['with no session', { session: null }, 'Extra study'],
+    ['that is paused', { isRunning: false }, 'Paused'],
+  ])('describes a timer %s', (_, overrides, expectedLabel) => {
+    expect(describeTimerStatus({ ...input, ...overrides }).label).toBe(expectedLabel);
+  });
+});
