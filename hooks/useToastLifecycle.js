@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { selectVisibleToast } from '../store/changeSlice';
 import { useAppStore } from './useAppStore';
 import { useIsScreenReaderEnabled } from './useScreenReader';
 import { useServices } from './useServices';
@@ -17,7 +18,7 @@ function getToastTimeout({ message, hasUndo }) {
 export function useToastLifecycle() {
   const { screenReader } = useServices();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const toast = useAppStore((state) => state.toast);
+  const toast = useAppStore(selectVisibleToast);
   const dismissToast = useAppStore((state) => state.dismissToast);
 
   useEffect(() => {

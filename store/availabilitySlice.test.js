@@ -5,6 +5,7 @@ import { createLoadedStore, flushPromises } from '../test/createLoadedStore';
 
 const OVERRIDE_DRAFT = {
   id: 'holiday',
+  name: null,
   startDate: '2027-05-10',
   endDate: '2027-05-16',
   maxDailyMin: 300,

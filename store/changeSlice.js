@@ -1,32 +1,44 @@
+import { assertValidChanges, findOversizedCollection } from '../services/storage/validateChanges';
 import { pickKeys } from '../utils/collections';
 
 /** The path by which actions change collections, with undo and the toast that offers it. */
 export function createChangeSlice({ set, get }) {
-  /** Sets `changes` and `otherState` in one update, and dismisses the previous change's Undo toast. */
+  /** Sets `changes` and `otherState` in one update, and dismisses the previous Undo toast. */
   function applyChanges(changes, otherState) {
+    assertValidChanges(get(), changes);
+    const oversizedCollectionName = findOversizedCollection(changes);
+    if (oversizedCollectionName) {
+      set({ oversizedCollectionName, undoSnapshot: null, toast: null });
+      return false;
+    }
+
     set((state) => ({
       ...changes,
+      oversizedCollectionName: null,
       undoSnapshot: pickKeys(state, Object.keys(changes)),
-      toast: state.toast?.hasUndo ? null : state.toast,
+      toast: state.toast?.hasUndo || state.oversizedCollectionName ? null : state.toast,
       ...otherState,
     }));
+    return true;
   }
 
   return {
     /** The collections that the latest change replaced, or null once it is undone. */
     undoSnapshot: null,
-    /** `{ message, hasUndo }` or null. */
+    /** The collection whose limit refused the latest change, or null. */
+    oversizedCollectionName: null,
+    /** `{ message, hasUndo, isError }` or null. Screens read it through `selectVisibleToast`. */
     toast: null,
 
-    /** Replaces the collections in `changes` in one update. */
-    commitChanges(changes) {
-      applyChanges(changes);
-    },
+    /**
+     * Replaces the collections in `changes` in one update. It throws on an invalid record, and
+     * returns false when a collection would exceed its limit. Nothing changes in either case.
+     */
+    commitChanges: (changes) => applyChanges(changes),
 
     /** Like `commitChanges`, and shows `message` with an Undo button in the same update. */
-    commitWithUndo(changes, message) {
-      applyChanges(changes, { toast: { message, hasUndo: true } });
-    },
+    commitWithUndo: (changes, message) =>
+      applyChanges(changes, { toast: { message, hasUndo: true } }),
 
     /** Reverts the latest change. A second call does nothing. */
     undoLastChange() {
@@ -34,9 +46,14 @@ export function createChangeSlice({ set, get }) {
       if (undoSnapshot) applyChanges(undoSnapshot, { undoSnapshot: null });
     },
 
-    /** Shows and announces `message`. */
+    /** Shows and announces the success `message`. */
     showToast(message) {
       set({ toast: { message, hasUndo: false } });
+    },
+
+    /** Shows and announces why an action failed or was refused. */
+    showErrorToast(message) {
+      set({ toast: { message, hasUndo: false, isError: true } });
     },
 
     /** Shows `message` with an Undo button, for a change that was committed beneath a sheet. */
@@ -48,4 +65,10 @@ export function createChangeSlice({ set, get }) {
       set({ toast: null });
     },
   };
+}
+
+/** Returns the toast to show. A success message is hidden while a change is unsaved. */
+export function selectVisibleToast({ toast, hasSaveFailed, oversizedCollectionName }) {
+  const hasUnsavedChange = hasSaveFailed || oversizedCollectionName !== null;
+  return hasUnsavedChange && !toast?.isError ? null : toast;
 }

@@ -1,5 +1,7 @@
-import { buildSession, buildSubject } from '../test/builders/records';
-import { createLoadedStore } from '../test/createLoadedStore';
+import { MAX_EXAM_COUNT, MAX_NOTE_LENGTH } from '../services/limits';
+import { buildExam, buildSession, buildSubject } from '../test/builders/records';
+import { createLoadedStore, flushPromises } from '../test/createLoadedStore';
+import { selectVisibleToast } from './changeSlice';
 
 const SESSIONS = [buildSession()];
 
@@ -49,4 +51,66 @@ it('dismisses the undo toast at the next change of data', async () => {
   store.getState().updateAppSettings({ theme: 'dark' });
 
   expect(store.getState().toast).toBeNull();
+});
+
+describe('validation', () => {
+  const DATA = { subjects: [buildSubject()], exams: [], sessions: SESSIONS };
+
+  it.each([
+    ['an undefined field', { exams: [buildExam({ location: undefined })] }, 'exams.location'],
+    ['a repeated id', { sessions: [...SESSIONS, ...SESSIONS] }, 'sessions repeats the id'],
+    ['a record without its subject', { subjects: [] }, 'subjectId must name a subject'],
+  ])('throws on %s and changes nothing', async (_description, changes, expectedMessage) => {
+    const { store } = await createLoadedStore({ data: DATA });
+
+    expect(() => store.getState().commitChanges(changes)).toThrow(expectedMessage);
+    expect(store.getState()).toMatchObject(DATA);
+  });
+
+  it('refuses too many records', async () => {
+    const { store } = await createLoadedStore({ data: DATA });
+
+    store
+      .getState()
+      .commitChanges({ exams: Array.from({ length: MAX_EXAM_COUNT + 1 }, buildExam) });
+
+    expect(store.getState()).toMatchObject({ ...DATA, oversizedCollectionName: 'exams' });
+  });
+
+  it('refuses a value of too many bytes', async () => {
+    const { store } = await createLoadedStore({ data: DATA });
+    const note = '📚'.repeat(MAX_NOTE_LENGTH);
+
+    store
+      .getState()
+      .commitChanges({ sessions: Array.from({ length: 2100 }, () => buildSession({ note })) });
+
+    expect(store.getState()).toMatchObject({ ...DATA, oversizedCollectionName: 'sessions' });
+  });
+});
+
+describe('after a failed write', () => {
+  async function createStoreWithFailedWrite() {
+    const { store, services } = await createLoadedStore();
+    services.storage.failAfterWrites(0);
+    store.getState().commitChanges({ subjects: [buildSubject({ name: 'Art' })] });
+    await flushPromises();
+    return store;
+  }
+
+  it('hides a success message', async () => {
+    const store = await createStoreWithFailedWrite();
+
+    store.getState().showToast('Art saved');
+
+    expect(selectVisibleToast(store.getState())).toBeNull();
+  });
+
+  it('shows an error message', async () => {
+    const store = await createStoreWithFailedWrite();
+
+    store.getState().showErrorToast('Couldn’t share');
+
+    expect(selectVisibleToast(store.getState()).message).toBe('Couldn’t share');
+  });
 });

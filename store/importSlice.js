@@ -1,9 +1,6 @@
-import * as v from 'valibot';
-
 import { i18n } from '../i18n/i18n';
 import { applyImport } from '../services/import/preview/applyImport';
 import { describeOutcome } from '../services/import/preview/describeOutcome';
-import { COLLECTION_SCHEMAS } from '../services/storage/schemas';
 
 export function createImportSlice({ get }) {
   return {
@@ -11,8 +8,6 @@ export function createImportSlice({ get }) {
     importExams(rows, { formatter, hasPendingFile = false }) {
       const { subjects, exams, appSettings, commitChanges, commitWithUndo, showToast } = get();
       const { outcome, ...changes } = applyImport({ rows, subjects, exams, now: new Date() });
-      v.assert(COLLECTION_SCHEMAS.subjects, changes.subjects);
-      v.assert(COLLECTION_SCHEMAS.exams, changes.exams);
       const message = describeOutcome(outcome, { t: i18n.t, formatter });
 
       // An undo would reopen onboarding, or remove the exams that a pending file is compared with.

@@ -45,13 +45,13 @@ export function createSettingsSlice({ set, get, services }) {
       if (!get().appSettings.remindersOn) return;
       set({ reminderFailure });
       get().updateAppSettings({ remindersOn: false });
-      get().showToast(i18n.t('reminders.switchedOff'));
+      get().showErrorToast(i18n.t('reminders.switchedOff'));
     },
 
     /** Like `restoreData`, but first asks for the permission that a new phone has not yet given. */
-    async restoreBackup(data) {
+    async restoreBackup(data, damage) {
       if (data.appSettings.remindersOn) await requestPermission();
-      await get().restoreData(data);
+      await get().restoreData(data, damage);
     },
   };
 }

@@ -2,7 +2,7 @@ import { COLLECTION_NAMES } from '../services/storage/schemas';
 
 /** Saves after every change to a collection. Returns the function that unsubscribes. */
 export function startPersistence(store) {
-  // A staged restore or dropped orphans may already differ from storage.
+  // Applies a committed stage, and writes migrated data.
   store.getState().saveData();
 
   return store.subscribe((state, previousState) => {

@@ -1,6 +1,7 @@
 import { buildExam, buildSubject } from '../test/builders/records';
 import { createLoadedStore, flushPromises } from '../test/createLoadedStore';
 import { createStorageWith, readStoredCollection } from '../test/createTestServices';
+import { WRITE_TIMEOUT_MS } from './storageSlice';
 
 it('finds a change again after a restart', async () => {
   const { store, services } = await createLoadedStore();
@@ -25,15 +26,63 @@ it('saves what failed together with the next change', async () => {
   expect(readStoredCollection(services.storage, 'subjects')).toEqual([buildSubject()]);
 });
 
-it('writes nothing while a key is unreadable', async () => {
-  const storage = createStorageWith({ subjects: 'corrupt', exams: [buildExam()] });
+it('writes nothing while the subjects key is absent', async () => {
+  const storage = createStorageWith({ subjects: [buildSubject()], exams: [buildExam()] });
+  storage.values.delete('runup.subjects');
   const originalValues = new Map(storage.values);
   const { store } = await createLoadedStore({ storage });
 
-  store.getState().updateAppSettings({ theme: 'dark' });
-  await flushPromises();
+  await store.getState().loadData();
+  await store.getState().saveData();
 
   expect(storage.values).toEqual(originalValues);
+});
+
+it('follows the stored theme while the data is damaged', async () => {
+  const { store } = await createLoadedStore({ data: { exams: 7, appSettings: { theme: 'dark' } } });
+
+  expect(store.getState()).toMatchObject({ loadStatus: 'damaged', appSettings: { theme: 'dark' } });
+});
+
+describe('a write that hangs', () => {
+  async function createStoreWithHangingWrite() {
+    const { store, services } = await createLoadedStore();
+    const { multiSet } = services.storage;
+    let resumeWrite;
+    const resumption = new Promise((resolve) => (resumeWrite = resolve));
+    jest
+      .spyOn(services.storage, 'multiSet')
+      .mockImplementationOnce((entries) => resumption.then(() => multiSet(entries)));
+    store.getState().updateAppSettings({ theme: 'dark' });
+    await jest.advanceTimersByTimeAsync(WRITE_TIMEOUT_MS);
+    return { store, storage: services.storage, resumeWrite };
+  }
+
+  it('is reported after the timeout', async () => {
+    const { store } = await createStoreWithHangingWrite();
+
+    expect(store.getState().hasSaveFailed).toBe(true);
+  });
+
+  it('stays ahead of a later write', async () => {
+    const { store, storage, resumeWrite } = await createStoreWithHangingWrite();
+    store.getState().updateAppSettings({ theme: 'light' });
+    await flushPromises();
+
+    resumeWrite();
+    await flushPromises();
+
+    expect(readStoredCollection(storage, 'appSettings').theme).toBe('light');
+  });
+
+  it('is no longer reported once it finishes', async () => {
+    const { store, resumeWrite } = await createStoreWithHangingWrite();
+
+    resumeWrite();
+    await flushPromises();
+
+    expect(store.getState().hasSaveFailed).toBe(false);
+  });
 });
 
 it('leaves no key behind after deleting all data', async () => {

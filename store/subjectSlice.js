@@ -1,25 +1,14 @@
 import { i18n } from '../i18n/i18n';
 import { getSubjectExams } from '../services/exams/examSchedule';
-import { MAX_EXAM_COUNT, MAX_SUBJECT_COUNT } from '../services/limits';
-import { dropOrphanedRecords } from '../services/storage/dropOrphanedRecords';
+import { dropOrphanedRecords } from '../services/storage/orphanedRecords';
 import { fitWindowToExams } from '../services/subjects/studyWindow';
 import { reindexSubjects, reorderSubjects, upsertSubject } from '../services/subjects/subjectOrder';
 import { findById, upsertRecord } from '../utils/records';
-
-// A larger collection would fail to load. The editors explain the limit before it is reached.
-function assertRecordCount(collectionName, records, maxCount) {
-  if (records.length > maxCount) {
-    throw new RangeError(
-      `${collectionName} must have at most ${maxCount} records, received ${records.length}`,
-    );
-  }
-}
 
 /** Changes subjects, their order and their exams. */
 export function createSubjectSlice({ get }) {
   /** Commits `exams`, and unsets the window dates of `subjectId` that they leave too late. */
   function commitExams(exams, subjectId) {
-    assertRecordCount('exams', exams, MAX_EXAM_COUNT);
     const { subjects, commitChanges } = get();
     const subject = findById(subjects, subjectId);
     const fittedSubject = fitWindowToExams(subject, getSubjectExams(exams, subjectId));
@@ -34,12 +23,10 @@ export function createSubjectSlice({ get }) {
     saveSubject(subject, newExams = []) {
       const subjects = upsertSubject(get().subjects, { ...subject, name: subject.name.trim() });
       const exams = newExams.reduce(upsertRecord, get().exams);
-      assertRecordCount('subjects', subjects, MAX_SUBJECT_COUNT);
-      assertRecordCount('exams', exams, MAX_EXAM_COUNT);
       get().commitChanges({ subjects, exams });
     },
 
-    /** Also removes the subject's exams, sessions, logs and timer. */
+    /** Also removes the subject's exams, topics, sessions, logs and timer. */
     deleteSubject(subjectId) {
       const subjects = reindexSubjects(get().subjects.filter(({ id }) => id !== subjectId));
       get().commitChanges({ subjects, ...dropOrphanedRecords({ ...get(), subjects }) });

@@ -6,3 +6,7 @@ export function padTwoDigits(number) {
 export function countCharacters(text) {
   return Array.from(text).length;
 }
+
+export function countUtf8Bytes(text) {
+  return new TextEncoder().encode(text).length;
+}

@@ -1,5 +1,5 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,23 +13,30 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { BackupContents } from './BackupContents';
+import { DamageNotices } from './DamageNotices';
 import { RestoreErrorSheet } from './RestoreErrorSheet';
 
-function BackupSummary({ fileName, backup }) {
+function CreationTime({ createdAt }) {
   const { t } = useTranslation();
   const { formatDateWithYear, formatTime } = useFormatter();
-  const { date, minuteOfDay } = toWallClock(backup.createdAt);
+  const { date, minuteOfDay } = toWallClock(createdAt);
 
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {t('backup.createdAt', {
+        date: formatDateWithYear(date),
+        time: formatTime(toTimeString(minuteOfDay)),
+      })}
+    </AppText>
+  );
+}
+
+function BackupSummary({ fileName, backup }) {
   return (
     <Card style={styles.summary}>
       <View>
         <AppText variant="bodyStrong">{fileName}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t('backup.createdAt', {
-            date: formatDateWithYear(date),
-            time: formatTime(toTimeString(minuteOfDay)),
-          })}
-        </AppText>
+        {backup.createdAt && <CreationTime createdAt={backup.createdAt} />}
       </View>
       <BackupContents data={backup.data} />
     </Card>
@@ -41,16 +48,17 @@ export function RestoreSheet({ sheet }) {
   const { t } = useTranslation();
   const restoreBackup = useAppStore((state) => state.restoreBackup);
   const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
   const { fileName, text } = sheet.payload;
-  const backup = useMemo(() => parseBackup(text), [text]);
+  const [backup] = useState(() => parseBackup(text, { now: new Date(), t }));
 
   if (backup.status !== 'valid') return <RestoreErrorSheet sheet={sheet} status={backup.status} />;
 
   async function confirmRestore() {
     try {
-      await restoreBackup(backup.data);
+      await restoreBackup(backup.data, backup.damage);
     } catch {
-      showToast(t('backup.restoreFailed'));
+      showErrorToast(t('backup.restoreFailed'));
       return;
     }
     navigateToTab('/');
@@ -67,6 +75,7 @@ export function RestoreSheet({ sheet }) {
       onConfirm={confirmRestore}
     >
       <BackupSummary fileName={fileName} backup={backup} />
+      {backup.damage && <DamageNotices damage={backup.damage} />}
     </ConfirmSheet>
   );
 }

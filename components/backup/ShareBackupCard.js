@@ -17,15 +17,12 @@ export function ShareBackupCard() {
   const { t } = useTranslation();
   const { files } = useServices();
   const data = useAppStore(useShallow((state) => pickKeys(state, COLLECTION_NAMES)));
-  const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
   const [isSharing, startSharing] = useTransition();
 
   async function shareBackup() {
-    try {
-      await files.shareText(createBackupFile(data, new Date()));
-    } catch {
-      showToast(t('backup.create.failed'));
-    }
+    const file = createBackupFile(data, { now: new Date(), t });
+    await files.shareText(file).catch(() => showErrorToast(t('backup.create.failed')));
   }
 
   return (

@@ -10,7 +10,7 @@ import { MAX_BACKUP_BYTES } from '../../services/backup/backupFormat';
 export function useBackupPicker() {
   const { t } = useTranslation();
   const { files } = useServices();
-  const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
   const restoreSheet = useSheet();
   const isPickingRef = useRef(false);
 
@@ -25,7 +25,7 @@ export function useBackupPicker() {
       const text = file.size > MAX_BACKUP_BYTES ? '' : await file.readText();
       restoreSheet.open({ fileName: file.name, text });
     } catch {
-      showToast(t('backup.readFailed'));
+      showErrorToast(t('backup.readFailed'));
     } finally {
       isPickingRef.current = false;
     }

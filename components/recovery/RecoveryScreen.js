@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
-import { readRawValues } from '../../services/storage/readStoredData';
+import { createRawDataFile } from '../../services/backup/createBackupFile';
 import { RestoreSheet } from '../backup/RestoreSheet';
 import { useBackupPicker } from '../backup/useBackupPicker';
 import { Button } from '../ui/Button';
@@ -17,34 +17,48 @@ import { EmptyState } from '../ui/EmptyState';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
+import { OpenReadableSheet } from './OpenReadableSheet';
 
-const RAW_DATA_FILE_NAME = 'Runup raw data.json';
-
-/** Shown instead of the app when `loadStatus` is 'unreadable' or 'newerFormat'. */
+/** Shown instead of the app when `loadStatus` is 'damaged' or 'newerFormat'. */
 export function RecoveryScreen({ loadStatus }) {
   const { t } = useTranslation();
-  const { storage, files } = useServices();
+  const { files } = useServices();
   const loadData = useAppStore((state) => state.loadData);
+  const readRawValues = useAppStore((state) => state.readRawValues);
+  const recovery = useAppStore((state) => state.recovery);
   const deleteAllData = useAppStore((state) => state.deleteAllData);
-  const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const openReadableSheet = useSheet();
   const deleteSheet = useSheet();
   const { restoreSheet, pickBackup } = useBackupPicker();
 
   async function retryLoad() {
-    if ((await loadData()) !== 'ready') showToast(t('recovery.retryFailed'));
+    if ((await loadData()) !== 'ready') showErrorToast(t('recovery.retryFailed'));
   }
 
   async function shareRawData() {
-    try {
-      const text = JSON.stringify(await readRawValues(storage), null, 2);
-      await files.shareText({ fileName: RAW_DATA_FILE_NAME, text });
-    } catch {
-      showToast(t('recovery.shareFailed'));
-    }
+    const file = createRawDataFile(await readRawValues(), { now: new Date(), t });
+    await files.shareText(file).catch(() => showErrorToast(t('recovery.shareFailed')));
   }
 
+  const footer = (
+    <>
+      {recovery && (
+        <Button
+          label={t('recovery.openReadable')}
+          onPress={() => openReadableSheet.open(recovery)}
+        />
+      )}
+      <Button
+        variant={recovery ? 'secondary' : 'primary'}
+        label={t('common.tryAgain')}
+        onPress={retryLoad}
+      />
+    </>
+  );
+
   return (
-    <Screen footer={<Button label={t('common.tryAgain')} onPress={retryLoad} />}>
+    <Screen footer={footer}>
       <EmptyState
         icon={DatabaseZap}
         tone="danger"
@@ -72,13 +86,16 @@ export function RecoveryScreen({ loadStatus }) {
           onPress={deleteSheet.open}
         />
       </CardList>
+      {openReadableSheet.isMounted && <OpenReadableSheet sheet={openReadableSheet} />}
       {restoreSheet.isMounted && <RestoreSheet sheet={restoreSheet} />}
       <ConfirmSheet
         sheet={deleteSheet}
         title={t('recovery.startAfreshTitle')}
         message={t('recovery.startAfreshMessage')}
         confirmLabel={t('recovery.startAfreshConfirm')}
-        onConfirm={() => deleteAllData().catch(() => showToast(t('recovery.startAfreshFailed')))}
+        onConfirm={() =>
+          deleteAllData().catch(() => showErrorToast(t('recovery.startAfreshFailed')))
+        }
       />
     </Screen>
   );

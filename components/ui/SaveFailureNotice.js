@@ -10,20 +10,15 @@ export function SaveFailureNotice() {
   const { t } = useTranslation();
   const hasSaveFailed = useAppStore((state) => state.hasSaveFailed);
   const saveData = useAppStore((state) => state.saveData);
-  const message = hasSaveFailed ? t('common.saveFailed') : null;
-  useAnnouncement(message);
+  const isStorageFull = useAppStore((state) => state.oversizedCollectionName !== null);
+  const isVisible = hasSaveFailed || isStorageFull;
+  const message = hasSaveFailed ? t('common.saveFailed') : t('common.storageFull');
+  useAnnouncement(isVisible && message);
 
-  if (!message) return null;
+  if (!isVisible) return null;
 
-  return (
-    <Notice
-      tone="danger"
-      message={message}
-      actionLabel={t('common.retry')}
-      onPress={saveData}
-      style={styles.notice}
-    />
-  );
+  const retryProps = hasSaveFailed && { actionLabel: t('common.retry'), onPress: saveData };
+  return <Notice tone="danger" message={message} style={styles.notice} {...retryProps} />;
 }
 
 const styles = StyleSheet.create({

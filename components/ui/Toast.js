@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
+import { selectVisibleToast } from '../../store/changeSlice';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -13,7 +14,7 @@ import { TextButton } from './TextButton';
 export function Toast() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const toast = useAppStore((state) => state.toast);
+  const toast = useAppStore(selectVisibleToast);
   const showToast = useAppStore((state) => state.showToast);
   const dismissToast = useAppStore((state) => state.dismissToast);
   const undoLastChange = useAppStore((state) => state.undoLastChange);

@@ -21,7 +21,9 @@ function markEndedSessions(sessions, wallClock) {
 
   return sessions.map((session, index) => {
     if (!hasSessionEnded(session, wallClock) || missedSessions.includes(session)) return session;
-    return { ...session, status: (index + 1) % SKIPPED_INTERVAL === 0 ? 'skipped' : 'done' };
+    if ((index + 1) % SKIPPED_INTERVAL === 0) return { ...session, status: 'skipped' };
+    const completionSource = (index + 1) % UNTIMED_INTERVAL === 0 ? 'manual' : 'logs';
+    return { ...session, status: 'done', completionSource };
   });
 }
 
@@ -34,9 +36,7 @@ export function addStudyHistory(data, now) {
     ...session,
   }));
   const sessions = markEndedSessions(plannedSessions, toWallClock(now));
-  const timedSessions = sessions.filter(
-    ({ status }, index) => status === 'done' && (index + 1) % UNTIMED_INTERVAL !== 0,
-  );
+  const timedSessions = sessions.filter(({ completionSource }) => completionSource === 'logs');
 
   return {
     ...data,

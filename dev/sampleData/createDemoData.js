@@ -41,6 +41,8 @@ function createDemoExams(now) {
     id: exam.externalRef,
     subjectId: subjectName.toLowerCase(),
     source: 'imported',
+    code: null,
+    importKey: null,
   }));
 }
 

@@ -1,4 +1,4 @@
-import { toStorageEntries } from '../../services/storage/storageKeys';
+import { FORMAT_VERSION_ENTRY, toStorageEntries } from '../../services/storage/storageKeys';
 import { toDateString } from '../../utils/dates';
 import { createDemoData } from './createDemoData';
 
@@ -16,7 +16,7 @@ async function seedOncePerDay(storage, now) {
   const today = toDateString(now);
   if ((await storage.getItem(SEEDED_DATE_KEY)) === today) return;
 
-  const entries = toDemoEntries(toStorageEntries(createDemoData(now)));
+  const entries = toDemoEntries([FORMAT_VERSION_ENTRY, ...toStorageEntries(createDemoData(now))]);
   await storage.multiSet([...entries, [SEEDED_DATE_KEY, today]]);
 }
 

@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
 import { createSampleTimetable } from '../../dev/sampleData/createSampleTimetable';
-import { createBackupFile } from '../../services/backup/createBackupFile';
+import { buildBackupFile } from '../../test/builders/backup';
 import { buildNumberedExams } from '../../test/builders/import';
-import { NOW, buildAppData, buildExam, buildSubject } from '../../test/builders/records';
+import { NOW, buildExam, buildSubject } from '../../test/builders/records';
 import { captureWhenVisible } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 import { chooseFile, tapButton, tapControl } from '../support/userActions';
@@ -118,7 +118,7 @@ test('ambiguous dates', async ({ page }) => {
 });
 
 test('backup', async ({ page }) => {
-  const { fileName, text } = createBackupFile(buildAppData(SAVED_DATA), NOW);
+  const { fileName, text } = buildBackupFile(SAVED_DATA);
   await openFile(page, fileName, text);
   await captureWhenVisible(page, 'Restore this backup', 'import-backup');
 });

@@ -1,15 +1,24 @@
 import { expect, test } from '@playwright/test';
 
 import { FORMAT_VERSION_KEY, getCollectionKey } from '../../services/storage/storageKeys';
-import { buildSubject } from '../../test/builders/records';
+import { buildExam, buildSession, buildSubject } from '../../test/builders/records';
 import { captureWhenVisible, captureScreen } from '../support/captureScreen';
-import { openApp } from '../support/openApp';
+import { buildStorageEntries, openApp } from '../support/openApp';
 import { openTab, tapControl, tapButton } from '../support/userActions';
 
 test('unreadable data', async ({ page }) => {
-  await openApp(page, { storageEntries: [[getCollectionKey('exams'), '[{"id":']] });
-  await expect(page.getByText('Runup can’t open your data')).toBeVisible();
+  const entries = buildStorageEntries({
+    subjects: [buildSubject()],
+    exams: [buildExam(), buildExam({ subjectId: 'missing' })],
+    sessions: [buildSession(), buildSession({ minutes: 0 })],
+  });
+  await openApp(page, { storageEntries: [...entries, [getCollectionKey('timer'), '{"sub']] });
+  await expect(page.getByText('Some of your data can’t be read')).toBeVisible();
   await captureScreen(page, 'recovery-unreadable');
+
+  await tapButton(page, 'Open what can be read');
+  await captureWhenVisible(page, 'This will be left out', 'recovery-open-readable');
+  await tapButton(page, 'Close');
 
   await tapButton(page, /^Start afresh/);
   await expect(page.getByText('Delete everything and start afresh?')).toBeVisible();
@@ -17,7 +26,7 @@ test('unreadable data', async ({ page }) => {
 });
 
 test('data from a newer version', async ({ page }) => {
-  await openApp(page, { storageEntries: [[FORMAT_VERSION_KEY, '2']] });
+  await openApp(page, { storageEntries: [[FORMAT_VERSION_KEY, '3']] });
   await tapButton(page, 'Try again');
   await expect(page.getByText('Your data still can’t be opened')).toBeVisible();
   await captureScreen(page, 'recovery-newer-format');

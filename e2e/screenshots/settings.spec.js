@@ -5,14 +5,14 @@ import {
   NOTIFICATION_PERMISSION_KEY,
 } from '../../dev/browser/browserNotifier';
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { createBackupFile } from '../../services/backup/createBackupFile';
+import { buildBackupFile } from '../../test/builders/backup';
 import { NOW, buildSession, buildSubject } from '../../test/builders/records';
 import { captureScreen } from '../support/captureScreen';
 import { buildStorageEntries, openApp } from '../support/openApp';
 import { chooseFile, getControl, tapButton, tapControl } from '../support/userActions';
 
 const DEMO_DATA = createDemoData(NOW);
-const BACKUP_FILE = createBackupFile(DEMO_DATA, NOW);
+const BACKUP_FILE = buildBackupFile(DEMO_DATA);
 
 function openWithDeniedPermission(page, permissionKey) {
   const appSettings = { remindersOn: true, reminderMode: 'beforeSession' };

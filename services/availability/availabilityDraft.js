@@ -6,8 +6,8 @@ import { toSlots, toWeek } from './week';
 
 const SETTING_NAMES = ['planStart', 'maxDailyMin', 'breakMin'];
 
-function toOverrideDraft({ id, startDate, endDate, maxDailyMin, slots }) {
-  return { id, startDate, endDate, maxDailyMin, week: toWeek(slots) };
+function toOverrideDraft({ id, name, startDate, endDate, maxDailyMin, slots }) {
+  return { id, name, startDate, endDate, maxDailyMin, week: toWeek(slots) };
 }
 
 /** Returns the form values that edit the availability in the stored `data`. */
@@ -22,7 +22,7 @@ export function toAvailabilityDraft(data) {
 
 /** Returns an override without dates that starts from the draft's usual hours. */
 export function createOverrideDraft({ maxDailyMin, week }) {
-  return { id: createId(), startDate: null, endDate: null, maxDailyMin, week };
+  return { id: createId(), name: null, startDate: null, endDate: null, maxDailyMin, week };
 }
 
 function getSlotKey({ weekday, startTime, endTime }) {
@@ -38,7 +38,10 @@ function toSlotRecords(week, storedSlots) {
 
 function toExceptionRecords(dates, storedExceptions) {
   const exceptionsByDate = new Map(storedExceptions.map((record) => [record.date, record]));
-  return dates.map((date) => exceptionsByDate.get(date) ?? { id: createId(), date });
+  return dates.map(
+    (date) =>
+      exceptionsByDate.get(date) ?? { id: createId(), date, startTime: null, endTime: null },
+  );
 }
 
 function toOverrideRecord(overrideDraft, storedOverrides) {

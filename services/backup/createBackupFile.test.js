@@ -1,3 +1,4 @@
+import { buildBackupFile } from '../../test/builders/backup';
 import {
   NOW,
   buildAppData,
@@ -5,11 +6,12 @@ import {
   buildLog,
   buildSession,
   buildSubject,
+  buildTimer,
 } from '../../test/builders/records';
+import { LOAD_CONTEXT } from '../../test/loadStoredData';
 import { createId } from '../../utils/records';
 import * as limits from '../limits';
 import { MAX_BACKUP_BYTES } from './backupFormat';
-import { createBackupFile } from './createBackupFile';
 import { parseBackup } from './parseBackup';
 
 const FOUR_BYTE_CHARACTER = '📚';
@@ -40,17 +42,17 @@ function buildLargestData() {
 }
 
 it('names the file after the local date', () => {
-  const { fileName } = createBackupFile(buildAppData(), new Date(2027, 3, 14, 0, 30));
+  const { fileName } = buildBackupFile({}, new Date(2027, 3, 14, 0, 30));
 
   expect(fileName).toBe('Runup backup 2027-04-14.json');
 });
 
 it('writes the format version and only the collections', () => {
-  const { text } = createBackupFile({ ...buildAppData(), toast: { message: 'Saved' } }, NOW);
+  const { text } = buildBackupFile({ toast: { message: 'Saved' } });
 
   expect(JSON.parse(text)).toEqual({
     format: 'runup-backup',
-    formatVersion: 1,
+    formatVersion: 2,
     createdAt: NOW.toISOString(),
     data: buildAppData(),
   });
@@ -59,8 +61,14 @@ it('writes the format version and only the collections', () => {
 it('writes a restorable backup of the largest allowed data', () => {
   const data = buildLargestData();
 
-  const { text } = createBackupFile(data, NOW);
+  const { text } = buildBackupFile(data);
 
   expect(Buffer.byteLength(text)).toBeLessThan(MAX_BACKUP_BYTES);
-  expect(parseBackup(text).data).toEqual(data);
+  expect(parseBackup(text, LOAD_CONTEXT).data).toEqual(data);
+});
+
+it('stores a running timer paused', () => {
+  const { text } = buildBackupFile({ timer: buildTimer() }, new Date(2027, 3, 13, 12, 10));
+
+  expect(JSON.parse(text).data.timer).toMatchObject({ accumulatedMs: 600_000, resumedAt: null });
 });

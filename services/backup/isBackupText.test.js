@@ -1,8 +1,7 @@
-import { NOW, buildAppData } from '../../test/builders/records';
-import { createBackupFile } from './createBackupFile';
+import { buildBackupFile } from '../../test/builders/backup';
 import { isBackupText } from './isBackupText';
 
-const BACKUP_TEXT = createBackupFile(buildAppData(), NOW).text;
+const BACKUP_TEXT = buildBackupFile().text;
 
 it.each([
   ['a backup', BACKUP_TEXT],

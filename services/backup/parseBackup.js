@@ -1,48 +1,61 @@
 import * as v from 'valibot';
 
-import { dropOrphanedRecords } from '../storage/dropOrphanedRecords';
-import { COLLECTION_SCHEMAS, FORMAT_VERSION } from '../storage/schemas';
-import { reindexSubjects } from '../subjects/subjectOrder';
+import { parseJson } from '../../utils/parseJson';
+import { migrateData } from '../storage/migrateData';
+import { listMissingSubjectIds } from '../storage/orphanedRecords';
+import { parseCollections } from '../storage/parseCollections';
+import { parseRawValues } from '../storage/parseRawValues';
+import { FORMAT_VERSION, formatVersionSchema } from '../storage/schemas';
+import { FORMAT_VERSION_KEY } from '../storage/storageKeys';
+import { instantSchema } from '../storage/valueSchemas';
+import { pauseTimerAt } from './createBackupFile';
 import { isBackupText } from './isBackupText';
 
-function hasNoOrphanedRecords(data) {
-  return Object.entries(dropOrphanedRecords(data)).every(
-    ([collectionName, collection]) => collection === data[collectionName],
-  );
-}
-
-const backupSchema = v.object({
-  formatVersion: v.literal(FORMAT_VERSION),
-  createdAt: v.pipe(v.string(), v.isoTimestamp(), v.toDate()),
-  data: v.pipe(v.object(COLLECTION_SCHEMAS), v.check(hasNoOrphanedRecords)),
+const createdAtSchema = v.pipe(instantSchema, v.toDate());
+const envelopeSchema = v.object({
+  formatVersion: formatVersionSchema,
+  createdAt: createdAtSchema,
+  data: v.looseObject({}),
 });
 
-function parseJsonOrNull(text) {
-  try {
-    // `trim` also removes a byte order mark, which `JSON.parse` rejects.
-    return JSON.parse(text.trim());
-  } catch {
-    return null;
+function parseBackupFile(file, now) {
+  if (file?.formatVersion > FORMAT_VERSION) return { status: 'newerFormat' };
+  const { success, output: envelope } = v.safeParse(envelopeSchema, file);
+  if (!success) return { status: 'invalid' };
+
+  const { formatVersion, createdAt } = envelope;
+  const { data, omittedCounts } = parseCollections(migrateData(envelope.data, formatVersion), now);
+  if (Object.keys(omittedCounts).length > 0 || listMissingSubjectIds(data).length > 0) {
+    return { status: 'invalid' };
   }
+  // A backup of format version 1 can hold a running timer.
+  return { status: 'valid', createdAt, data: pauseTimerAt(data, createdAt) };
 }
 
-function sortSubjects(subjects) {
-  return reindexSubjects([...subjects].sort((first, second) => first.sortIndex - second.sortIndex));
+function parseRawDataFile(file, context) {
+  const { status, data, damage } = parseRawValues(file, context);
+  if (status === 'newerFormat') return { status };
+  // A raw-data file of format version 1 has no creation time.
+  const createdAt = v.parse(v.fallback(createdAtSchema, null), file.createdAt);
+  return {
+    status: 'valid',
+    createdAt,
+    data: createdAt ? pauseTimerAt(data, createdAt) : data,
+    damage,
+  };
 }
 
 /**
- * Validates the `text` of a backup file. Returns `{ status: 'valid', createdAt, data }`, where
- * `createdAt` is a Date, or `{ status: 'notBackup' | 'newerFormat' | 'invalid' }`.
+ * Migrates and validates the `text` of a backup or a raw-data file. Returns
+ * `{ status: 'notBackup' | 'newerFormat' | 'invalid' }` or `{ status: 'valid', createdAt, data }`,
+ * where `createdAt` is a Date or null. A raw-data file may also have the `damage` of
+ * `parseRawValues`.
  */
-export function parseBackup(text) {
+export function parseBackup(text, { now, t }) {
   if (!isBackupText(text)) return { status: 'notBackup' };
 
-  const backup = parseJsonOrNull(text);
-  if (backup?.formatVersion > FORMAT_VERSION) return { status: 'newerFormat' };
-
-  const result = v.safeParse(backupSchema, backup, { abortEarly: true });
-  if (!result.success) return { status: 'invalid' };
-
-  const { createdAt, data } = result.output;
-  return { status: 'valid', createdAt, data: { ...data, subjects: sortSubjects(data.subjects) } };
+  // `trim` also removes a byte order mark, which `JSON.parse` rejects.
+  const file = parseJson(text.trim());
+  const isRawDataFile = file !== undefined && FORMAT_VERSION_KEY in file;
+  return isRawDataFile ? parseRawDataFile(file, { now, t }) : parseBackupFile(file, now);
 }

@@ -27,6 +27,8 @@ export function createExamDraft(subject, t) {
     location: null,
     source: 'manual',
     externalRef: null,
+    code: null,
+    importKey: null,
   };
 }
 

@@ -30,6 +30,9 @@ function toSession({ subject, startMinute }, date) {
     status: 'planned',
     locked: false,
     notificationId: null,
+    topicIds: null,
+    note: null,
+    completionSource: null,
   };
 }
 

@@ -60,6 +60,9 @@ export function createManualSession(date, data, wallClock) {
     status: 'planned',
     locked: true,
     notificationId: null,
+    topicIds: null,
+    note: null,
+    completionSource: null,
   };
 }
 

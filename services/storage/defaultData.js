@@ -5,6 +5,7 @@ export function createDefaultData(now) {
   return {
     subjects: [],
     exams: [],
+    topics: [],
     availabilitySlots: [],
     availabilityExceptions: [],
     availabilityOverrides: [],
@@ -18,6 +19,8 @@ export function createDefaultData(now) {
       generatedAt: null,
       strategy: null,
       inputHash: null,
+      seasonStart: null,
+      lastExam: null,
     },
     appSettings: {
       remindersOn: false,
@@ -25,6 +28,8 @@ export function createDefaultData(now) {
       reminderTime: '08:00',
       theme: 'system',
       onboardingCompleted: false,
+      remindersOffered: false,
+      planView: 'list',
     },
   };
 }

@@ -1,33 +1,151 @@
-// The fixture is what version 1.0 stores. Never edit it: a change of format needs a migration.
-import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
-import { NOW } from '../../test/builders/records';
-import storedValues from '../../test/fixtures/formatVersion1.json';
+import {
+  VERSION_1_DATA,
+  buildVersion1BackupText,
+  createVersion1Storage,
+} from '../../test/builders/version1';
+import { LOAD_CONTEXT, loadStoredData } from '../../test/loadStoredData';
+import { createId } from '../../utils/records';
 import { parseBackup } from '../backup/parseBackup';
 import { hashPlanInput } from '../planner/hashPlanInput';
 import { createRepository } from './createRepository';
+import { DATA_KEYS, FORMAT_VERSION_KEY } from './storageKeys';
+import { findOversizedCollection } from './validateChanges';
 
-const storedEntries = Object.entries(storedValues);
-const { formatVersion, ...expectedData } = Object.fromEntries(
-  storedEntries.map(([key, value]) => [key.replace('runup.', ''), value]),
-);
+const FOUR_BYTE_CHARACTER = '📚';
 
-it('opens the stored data whole', async () => {
-  const storage = createMemoryStorage(
-    storedEntries.map(([key, value]) => [key, JSON.stringify(value)]),
-  );
+function repeatRecord(record, count) {
+  return Array.from({ length: count }, () => ({ ...record, id: createId() }));
+}
 
-  expect(await createRepository(storage).load(NOW)).toEqual({
-    status: 'ready',
-    data: expectedData,
+// The counts and lengths are the limits of version 1.
+function buildLargestData() {
+  const { subjects, exams, sessions, logs, availabilityExceptions, availabilityOverrides } =
+    VERSION_1_DATA;
+  const longSubject = { ...subjects[0], name: FOUR_BYTE_CHARACTER.repeat(60) };
+  const longExam = {
+    ...exams[0],
+    title: FOUR_BYTE_CHARACTER.repeat(80),
+    location: FOUR_BYTE_CHARACTER.repeat(120),
+  };
+
+  return {
+    ...VERSION_1_DATA,
+    subjects: [...subjects, ...repeatRecord(longSubject, 48)].map((subject, sortIndex) => ({
+      ...subject,
+      sortIndex,
+    })),
+    exams: repeatRecord(longExam, 500),
+    availabilityExceptions: repeatRecord(availabilityExceptions[0], 365),
+    availabilityOverrides: repeatRecord(availabilityOverrides[0], 20),
+    sessions: repeatRecord(sessions[0], 8000),
+    logs: repeatRecord(logs[0], 8000),
+  };
+}
+
+async function loadMigratedData(overrides) {
+  return (await loadStoredData(createVersion1Storage({ ...VERSION_1_DATA, ...overrides }))).data;
+}
+
+describe.each([
+  ['the fixture', VERSION_1_DATA],
+  ['data at the record limits', buildLargestData()],
+])('%s', (_description, data) => {
+  it('opens whole', async () => {
+    expect(await loadStoredData(createVersion1Storage(data))).toMatchObject({
+      status: 'ready',
+      data,
+    });
+  });
+
+  it('restores whole from a backup', () => {
+    expect(parseBackup(buildVersion1BackupText(data), LOAD_CONTEXT)).toMatchObject({
+      status: 'valid',
+      data,
+    });
+  });
+
+  it('stays within the size that Android can read', async () => {
+    expect(findOversizedCollection(await loadMigratedData(data))).toBeNull();
   });
 });
 
-it('reads its backup whole', () => {
-  const backup = { format: 'runup-backup', formatVersion, createdAt: NOW, data: expectedData };
-
-  expect(parseBackup(JSON.stringify(backup)).data).toEqual(expectedData);
+it('does not report its plan as out of date', async () => {
+  expect(hashPlanInput(await loadMigratedData())).toBe(VERSION_1_DATA.planSettings.inputHash);
 });
 
-it('does not report its plan as out of date', () => {
-  expect(hashPlanInput(expectedData)).toBe(expectedData.planSettings.inputHash);
+it.each([
+  [36, 'logs'],
+  [35, 'manual'],
+])(
+  'gives a done 45-minute session with %i logged minutes the source %s',
+  async (minutes, expected) => {
+    const { sessions } = await loadMigratedData({ logs: [{ ...VERSION_1_DATA.logs[0], minutes }] });
+
+    expect(sessions.map((session) => session.completionSource)).toEqual([expected, null, null]);
+  },
+);
+
+it('ends the season at the last exam that a generated session precedes', async () => {
+  const [mathsExam, frenchExam] = VERSION_1_DATA.exams;
+  const unplannedExam = { ...mathsExam, id: 'resit', date: '2027-11-02' };
+
+  const { planSettings } = await loadMigratedData({
+    exams: [mathsExam, frenchExam, unplannedExam],
+  });
+
+  expect(planSettings.lastExam).toEqual({ id: frenchExam.id, date: frenchExam.date });
+});
+
+it('takes the default for a key that version 1 never wrote', async () => {
+  const storage = createVersion1Storage({ subjects: VERSION_1_DATA.subjects });
+
+  expect(await loadStoredData(storage)).toMatchObject({
+    status: 'ready',
+    data: { exams: [], timer: null },
+  });
+});
+
+it('reports records without their subject as damage', async () => {
+  const storage = createVersion1Storage();
+  storage.values.delete('runup.subjects');
+
+  expect(await loadStoredData(storage)).toMatchObject({
+    status: 'damaged',
+    data: { exams: VERSION_1_DATA.exams, logs: VERSION_1_DATA.logs },
+  });
+});
+
+it('does not take a key for unwritten when its read has failed before', async () => {
+  const storage = createVersion1Storage();
+  const repository = createRepository(storage);
+  // As on iOS, the failed read makes the key absent.
+  storage.getItem = async (key) => {
+    if (key === 'runup.logs' && storage.values.delete(key))
+      throw new Error('Failed to read storage file');
+    return storage.values.get(key) ?? null;
+  };
+  await repository.load(LOAD_CONTEXT);
+
+  expect((await repository.load(LOAD_CONTEXT)).status).toBe('damaged');
+});
+
+it('stores every key in the current format at the first save', async () => {
+  const storage = createVersion1Storage({ subjects: VERSION_1_DATA.subjects });
+  const repository = createRepository(storage);
+  const { data } = await repository.load(LOAD_CONTEXT);
+
+  await repository.save(() => data);
+
+  expect(new Set(storage.values.keys())).toEqual(new Set(DATA_KEYS));
+  expect(storage.values.get(FORMAT_VERSION_KEY)).toBe('2');
+});
+
+it('opens a restore that version 1 staged and did not finish', async () => {
+  const storage = createVersion1Storage({ subjects: [] });
+  for (const [name, collection] of Object.entries(VERSION_1_DATA)) {
+    storage.values.set(`runup.staging.${name}`, JSON.stringify(collection));
+  }
+  storage.values.set('runup.staging.committed', 'true');
+
+  expect(await loadStoredData(storage)).toMatchObject({ status: 'ready', data: VERSION_1_DATA });
 });

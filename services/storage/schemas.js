@@ -1,34 +1,15 @@
 import * as v from 'valibot';
 
-import { isValidDateString } from '../../utils/dates';
-import { countCharacters } from '../../utils/text';
 import * as limits from '../limits';
-
-function createIntegerSchema({ min, max }) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-}
-
-function createTextSchema(maxLength) {
-  return v.pipe(
-    v.string(),
-    v.nonEmpty(),
-    v.check((text) => countCharacters(text) <= maxLength),
-  );
-}
-
-function hasUniqueIds(records) {
-  return new Set(records.map((record) => record.id)).size === records.length;
-}
-
-function createCollectionSchema(recordSchema, maxCount = Infinity) {
-  return v.pipe(v.array(recordSchema), v.maxLength(maxCount), v.check(hasUniqueIds));
-}
-
-const idSchema = v.pipe(v.string(), v.nonEmpty());
-// `v.isoDate` accepts 31 February.
-const dateSchema = v.pipe(v.string(), v.check(isValidDateString));
-const timeSchema = v.pipe(v.string(), v.isoTime());
-const instantSchema = v.pipe(v.string(), v.isoTimestamp());
+import {
+  createIntegerSchema,
+  createTextSchema,
+  dateSchema,
+  endTimeSchema,
+  idSchema,
+  instantSchema,
+  timeSchema,
+} from './valueSchemas';
 
 const subjectSchema = v.object({
   id: idSchema,
@@ -37,6 +18,7 @@ const subjectSchema = v.object({
   priority: v.picklist(['high', 'medium', 'low']),
   sortIndex: createIntegerSchema({ min: 0, max: limits.MAX_SUBJECT_COUNT - 1 }),
   sessionMinutes: createIntegerSchema(limits.SESSION_MINUTES_RANGE),
+  targetMinutes: v.nullable(createIntegerSchema(limits.TARGET_MINUTES_RANGE)),
   windowStart: v.nullable(dateSchema),
   windowEnd: v.nullable(dateSchema),
   createdAt: instantSchema,
@@ -52,6 +34,20 @@ const examSchema = v.object({
   location: v.nullable(createTextSchema(limits.MAX_LOCATION_LENGTH)),
   source: v.picklist(['manual', 'imported']),
   externalRef: v.nullable(v.string()),
+  code: v.nullable(createTextSchema(limits.MAX_EXAM_CODE_LENGTH)),
+  // The exam's identity in its imported file, which edits do not change.
+  importKey: v.nullable(v.string()),
+});
+
+const topicSchema = v.object({
+  id: idSchema,
+  subjectId: idSchema,
+  // Null for a topic of all the subject's exams.
+  examId: v.nullable(idSchema),
+  title: createTextSchema(limits.MAX_TOPIC_TITLE_LENGTH),
+  confidence: v.nullable(v.picklist(['low', 'medium', 'high'])),
+  isInProgress: v.boolean(),
+  sortIndex: createIntegerSchema({ min: 0 }),
 });
 
 const slotSchema = v.pipe(
@@ -59,16 +55,28 @@ const slotSchema = v.pipe(
     id: idSchema,
     weekday: createIntegerSchema({ min: 1, max: 7 }),
     startTime: timeSchema,
-    endTime: timeSchema,
+    endTime: endTimeSchema,
   }),
   v.check((slot) => slot.startTime < slot.endTime),
 );
 
-const exceptionSchema = v.object({ id: idSchema, date: dateSchema });
+const exceptionSchema = v.pipe(
+  v.object({
+    id: idSchema,
+    date: dateSchema,
+    // Both null for a whole day.
+    startTime: v.nullable(timeSchema),
+    endTime: v.nullable(endTimeSchema),
+  }),
+  v.check(({ startTime, endTime }) =>
+    startTime && endTime ? startTime < endTime : startTime === endTime,
+  ),
+);
 
 const overrideSchema = v.pipe(
   v.object({
     id: idSchema,
+    name: v.nullable(createTextSchema(limits.MAX_OVERRIDE_NAME_LENGTH)),
     startDate: dateSchema,
     endDate: dateSchema,
     slots: v.array(slotSchema),
@@ -82,10 +90,14 @@ const sessionSchema = v.object({
   subjectId: idSchema,
   date: dateSchema,
   startTime: timeSchema,
-  minutes: createIntegerSchema(limits.SESSION_MINUTES_RANGE),
+  minutes: createIntegerSchema(limits.MANUAL_SESSION_MINUTES_RANGE),
   status: v.picklist(['planned', 'done', 'skipped']),
   locked: v.boolean(),
   notificationId: v.nullable(v.string()),
+  // Null while topics are assigned automatically.
+  topicIds: v.nullable(v.array(idSchema)),
+  note: v.nullable(createTextSchema(limits.MAX_NOTE_LENGTH)),
+  completionSource: v.nullable(v.picklist(['manual', 'logs'])),
 });
 
 const logSchema = v.object({
@@ -114,6 +126,10 @@ const planSettingsSchema = v.object({
   // Null until the learner picks a strategy.
   strategy: v.nullable(v.picklist(['examFocus', 'balanced'])),
   inputHash: v.nullable(v.string()),
+  // The first date that progress counts; null counts everything.
+  seasonStart: v.nullable(dateSchema),
+  // The last exam at the time of generation, whose date ends the season.
+  lastExam: v.nullable(v.object({ id: idSchema, date: dateSchema })),
 });
 
 const appSettingsSchema = v.object({
@@ -122,23 +138,32 @@ const appSettingsSchema = v.object({
   reminderTime: timeSchema,
   theme: v.picklist(['system', 'light', 'dark']),
   onboardingCompleted: v.boolean(),
+  remindersOffered: v.boolean(),
+  planView: v.picklist(['list', 'week', 'calendar']),
 });
 
-/** The schema of each stored collection, by its name in the store. */
-export const COLLECTION_SCHEMAS = {
-  subjects: createCollectionSchema(subjectSchema, limits.MAX_SUBJECT_COUNT),
-  exams: createCollectionSchema(examSchema, limits.MAX_EXAM_COUNT),
-  availabilitySlots: createCollectionSchema(slotSchema),
-  availabilityExceptions: createCollectionSchema(exceptionSchema, limits.MAX_EXCEPTION_COUNT),
-  availabilityOverrides: createCollectionSchema(overrideSchema, limits.MAX_OVERRIDE_COUNT),
-  sessions: createCollectionSchema(sessionSchema, limits.MAX_SESSION_COUNT),
-  logs: createCollectionSchema(logSchema, limits.MAX_LOG_COUNT),
+/** The schema of a record and the record limit of each collection that is an array. */
+export const RECORD_COLLECTIONS = {
+  subjects: { recordSchema: subjectSchema, maxCount: limits.MAX_SUBJECT_COUNT },
+  exams: { recordSchema: examSchema, maxCount: limits.MAX_EXAM_COUNT },
+  topics: { recordSchema: topicSchema, maxCount: limits.MAX_TOPIC_COUNT },
+  availabilitySlots: { recordSchema: slotSchema, maxCount: Infinity },
+  availabilityExceptions: { recordSchema: exceptionSchema, maxCount: limits.MAX_EXCEPTION_COUNT },
+  availabilityOverrides: { recordSchema: overrideSchema, maxCount: limits.MAX_OVERRIDE_COUNT },
+  sessions: { recordSchema: sessionSchema, maxCount: limits.MAX_SESSION_COUNT },
+  logs: { recordSchema: logSchema, maxCount: limits.MAX_LOG_COUNT },
+};
+
+/** The schema of each collection that is a single value. */
+export const SINGLE_VALUE_SCHEMAS = {
   timer: v.nullable(timerSchema),
   planSettings: planSettingsSchema,
   appSettings: appSettingsSchema,
 };
 
-export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS);
+export const COLLECTION_NAMES = Object.keys({ ...RECORD_COLLECTIONS, ...SINGLE_VALUE_SCHEMAS });
 
-/** Increment on any change to the schemas, together with a tested migration. */
-export const FORMAT_VERSION = 1;
+/** Increment on any change to the schemas of a release, and extend `migrateData`. */
+export const FORMAT_VERSION = 2;
+
+export const formatVersionSchema = createIntegerSchema({ min: 1 });

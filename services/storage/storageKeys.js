@@ -1,23 +1,45 @@
 import { COLLECTION_NAMES, FORMAT_VERSION } from './schemas';
 
+const KEY_PREFIX = 'runup.';
+
 export function getCollectionKey(collectionName) {
-  return `runup.${collectionName}`;
+  return `${KEY_PREFIX}${collectionName}`;
 }
 
-export function getStagingKey(collectionName) {
-  return `runup.staging.${collectionName}`;
+/** Returns the key that keeps the text of a damaged collection after a recovery. */
+export function getDamagedValueKey(collectionName) {
+  return `${KEY_PREFIX}damaged.${collectionName}`;
 }
 
-export const FORMAT_VERSION_KEY = 'runup.formatVersion';
+/** Returns the key that holds the next value of the live `key` during a staged write. */
+export function getStagingKey(key) {
+  return key.replace(KEY_PREFIX, `${KEY_PREFIX}staging.`);
+}
+
+export const FORMAT_VERSION_KEY = `${KEY_PREFIX}formatVersion`;
 export const FORMAT_VERSION_ENTRY = [FORMAT_VERSION_KEY, String(FORMAT_VERSION)];
 
-/** Present only while every staging key holds a collection of one complete restore. */
-export const STAGING_COMMIT_KEY = 'runup.staging.committed';
+/** Present only while the staging keys hold one complete change. */
+export const STAGING_COMMIT_KEY = `${KEY_PREFIX}staging.committed`;
 
-export const COLLECTION_KEYS = COLLECTION_NAMES.map(getCollectionKey);
-export const STAGING_KEYS = COLLECTION_NAMES.map(getStagingKey);
+/** The keys that are all present, or all absent in a fresh install. */
+export const DATA_KEYS = [FORMAT_VERSION_KEY, ...COLLECTION_NAMES.map(getCollectionKey)];
+export const LIVE_KEYS = [...DATA_KEYS, ...COLLECTION_NAMES.map(getDamagedValueKey)];
+
+// Collections are immutable, so the size check and the write share one serialization.
+const jsonByCollection = new WeakMap();
+
+export function serializeCollection(collection) {
+  if (!Array.isArray(collection)) return JSON.stringify(collection);
+  if (!jsonByCollection.has(collection))
+    jsonByCollection.set(collection, JSON.stringify(collection));
+  return jsonByCollection.get(collection);
+}
 
 /** Returns a `[key, json]` storage entry for each collection in `data`. */
-export function toStorageEntries(data, getKey = getCollectionKey) {
-  return Object.entries(data).map(([name, value]) => [getKey(name), JSON.stringify(value)]);
+export function toStorageEntries(data) {
+  return Object.entries(data).map(([name, collection]) => [
+    getCollectionKey(name),
+    serializeCollection(collection),
+  ]);
 }

@@ -20,6 +20,7 @@ export function createSubject({ name, subjects, now }) {
     priority: 'medium',
     sortIndex: subjects.length,
     sessionMinutes: DEFAULT_SESSION_MINUTES,
+    targetMinutes: null,
     windowStart: null,
     windowEnd: null,
     createdAt: now.toISOString(),

@@ -5,7 +5,7 @@ import { createId } from '../../utils/records';
 export const NOW = new Date(2027, 3, 13, 12, 0);
 export const TODAY = '2027-04-13';
 
-// Exams, sessions, logs and the timer belong to the default subject unless `subjectId` is given.
+// Records belong to the default subject unless `subjectId` is given.
 const DEFAULT_SUBJECT_ID = 'maths';
 
 /** The id defaults to the name in lower case. */
@@ -17,6 +17,7 @@ export function buildSubject({ name = 'Maths', ...overrides } = {}) {
     priority: 'medium',
     sortIndex: 0,
     sessionMinutes: 45,
+    targetMinutes: null,
     windowStart: null,
     windowEnd: null,
     createdAt: '2027-04-01T09:00:00.000Z',
@@ -35,6 +36,21 @@ export function buildExam(overrides) {
     location: null,
     source: 'manual',
     externalRef: null,
+    code: null,
+    importKey: null,
+    ...overrides,
+  };
+}
+
+export function buildTopic(overrides) {
+  return {
+    id: createId(),
+    subjectId: DEFAULT_SUBJECT_ID,
+    examId: null,
+    title: 'Algebra',
+    confidence: null,
+    isInProgress: false,
+    sortIndex: 0,
     ...overrides,
   };
 }
@@ -48,13 +64,15 @@ export function buildWeekdaySlots(overrides) {
   return [1, 2, 3, 4, 5].map((weekday) => buildSlot({ weekday, ...overrides }));
 }
 
-export function buildException(date) {
-  return { id: createId(), date };
+/** A whole day off, unless `overrides` has a `startTime` and an `endTime`. */
+export function buildException(date, overrides) {
+  return { id: createId(), date, startTime: null, endTime: null, ...overrides };
 }
 
 export function buildOverride(overrides) {
   return {
     id: createId(),
+    name: null,
     startDate: '2027-04-19',
     endDate: '2027-04-25',
     slots: buildWeekdaySlots({ startTime: '10:00', endTime: '13:00' }),
@@ -63,6 +81,7 @@ export function buildOverride(overrides) {
   };
 }
 
+/** A done session is ticked by hand, unless `overrides` has a `completionSource`. */
 export function buildSession(overrides) {
   return {
     id: createId(),
@@ -73,6 +92,9 @@ export function buildSession(overrides) {
     status: 'planned',
     locked: false,
     notificationId: null,
+    topicIds: null,
+    note: null,
+    completionSource: overrides?.status === 'done' ? 'manual' : null,
     ...overrides,
   };
 }
@@ -108,6 +130,11 @@ export function buildAppData({ planSettings, appSettings, ...collections } = {})
     ...defaultData,
     ...collections,
     planSettings: { ...defaultData.planSettings, ...planSettings },
-    appSettings: { ...defaultData.appSettings, onboardingCompleted: true, ...appSettings },
+    appSettings: {
+      ...defaultData.appSettings,
+      onboardingCompleted: true,
+      remindersOffered: true,
+      ...appSettings,
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createTextFile } from '../../dev/standIns/createFakeFiles';
 import { FORMAT_VERSION_KEY, getCollectionKey } from '../../services/storage/storageKeys';
 import { buildSubject } from '../builders/records';
 import { createStorageWith } from '../createTestServices';
@@ -25,6 +26,14 @@ describe('a failed write', () => {
     expect(store.getState().appSettings.theme).toBe('dark');
   });
 
+  it('shows no success message beside it', async () => {
+    const { store } = await renderFailedWrite();
+
+    act(() => store.getState().showToast('Art saved'));
+
+    expect(screen.queryByText('Art saved')).not.toBeOnTheScreen();
+  });
+
   it('is saved by Retry', async () => {
     const { services, readCollection } = await renderFailedWrite();
     services.storage.allowWrites();
@@ -46,7 +55,9 @@ describe('an unreadable key', () => {
   it('opens the recovery screen', async () => {
     await renderUnreadableData();
 
-    expect(screen.getByRole('heading', { name: 'Runup can’t open your data' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Some of your data can’t be read' }),
+    ).toBeOnTheScreen();
   });
 
   it('is not overwritten by trying again', async () => {
@@ -74,6 +85,40 @@ describe('an unreadable key', () => {
     expect(JSON.parse(services.files.sharedFiles[0].text)[EXAMS_KEY]).toBe(TRUNCATED_JSON);
   });
 
+  it('is named before the rest is opened', async () => {
+    await renderUnreadableData();
+
+    await pressButton('Open what can be read');
+
+    expect(screen.getByText('Exams that can’t be read')).toBeOnTheScreen();
+  });
+
+  it('is kept under a key of its own when the rest is opened', async () => {
+    const { services, store } = await renderUnreadableData();
+
+    await pressButton('Open what can be read');
+    await pressButton('Open my data');
+
+    expect(store.getState()).toMatchObject({ loadStatus: 'ready', subjects: [buildSubject()] });
+    expect(services.storage.values.get('runup.damaged.exams')).toBe(TRUNCATED_JSON);
+  });
+
+  it('is left out when the raw-data file is restored', async () => {
+    const { services, store } = await renderUnreadableData();
+    await pressButton(/^Share the raw data/);
+    const [{ fileName, text }] = services.files.sharedFiles;
+    services.files.fileToPick = createTextFile(fileName, text);
+
+    await pressButton(/^Restore a backup/);
+    await pressButton('Replace and restore');
+
+    expect(store.getState()).toMatchObject({
+      loadStatus: 'ready',
+      subjects: [buildSubject()],
+      exams: [],
+    });
+  });
+
   it('is removed by starting afresh', async () => {
     const { services } = await renderUnreadableData();
 
@@ -86,7 +131,7 @@ describe('an unreadable key', () => {
 
 it('asks for an update when the data has a newer format', async () => {
   const storage = createStorageWith();
-  storage.values.set(FORMAT_VERSION_KEY, '2');
+  storage.values.set(FORMAT_VERSION_KEY, '3');
 
   await renderApp({ storage });
 

@@ -21,6 +21,8 @@ function createExam(row, subjects) {
     subjectId: subjects.find(({ name }) => name === row.subjectName).id,
     ...pickKeys(row, IMPORTED_FIELDS),
     source: 'imported',
+    code: null,
+    importKey: null,
   };
 }
 

@@ -6,7 +6,7 @@ import { Pressable, Text, View } from 'react-native';
 import { createDemoData } from '../../../dev/sampleData/createDemoData';
 import { createSampleTimetable } from '../../../dev/sampleData/createSampleTimetable';
 import { createTextFile } from '../../../dev/standIns/createFakeFiles';
-import { createBackupFile } from '../../../services/backup/createBackupFile';
+import { buildBackupFile } from '../../builders/backup';
 import { NOW, buildTimer } from '../../builders/records';
 import { renderApp, renderScreen } from '../../renderApp';
 import { pressControl } from '../../userActions';
@@ -15,7 +15,7 @@ import { findViolations } from './findViolations';
 const DEMO_DATA = createDemoData(NOW);
 const UNPLANNED_DATA = { ...DEMO_DATA, sessions: [], planSettings: {} };
 const TIMETABLE_FILE = createTextFile('exams.ics', createSampleTimetable(NOW));
-const BACKUP_FILE = createTextFile('backup.json', createBackupFile(DEMO_DATA, NOW).text);
+const BACKUP_FILE = createTextFile('backup.json', buildBackupFile(DEMO_DATA).text);
 
 // The app opens at `path`, and is checked again after each of `controls` is pressed.
 const VISITS = [

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTextFile } from '../../../dev/standIns/createFakeFiles';
-import { createBackupFile } from '../../../services/backup/createBackupFile';
+import { buildBackupFile } from '../../builders/backup';
 import { MAX_FILE_BYTES } from '../../../services/import/importLimits';
-import { NOW, buildAppData, buildExam, buildSubject } from '../../builders/records';
+import { buildExam, buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
 import { pressButton } from '../../userActions';
 import { queryPreviewRow, renderImport } from './importActions';
@@ -67,7 +67,7 @@ it('says so when the picker fails', async () => {
 
 it('offers a backup as a restore', async () => {
   const subjects = [buildSubject()];
-  const { fileName, text } = createBackupFile(buildAppData({ subjects }), NOW);
+  const { fileName, text } = buildBackupFile({ subjects });
   const { readCollection } = await renderImport(createTextFile(fileName, text));
 
   await pressButton('Restore this backup');

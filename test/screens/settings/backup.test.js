@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTextFile } from '../../../dev/standIns/createFakeFiles';
 import { createMemoryStorage } from '../../../dev/standIns/createMemoryStorage';
 import { MAX_BACKUP_BYTES } from '../../../services/backup/backupFormat';
-import { createBackupFile } from '../../../services/backup/createBackupFile';
+import { buildBackupFile } from '../../builders/backup';
 import { COLLECTION_NAMES } from '../../../services/storage/schemas';
 import * as builders from '../../builders/records';
 import { createStorageWith } from '../../createTestServices';
@@ -22,7 +22,7 @@ const BACKUP_DATA = builders.buildAppData({
   planSettings: { breakMin: 5 },
   appSettings: { remindersOn: true, theme: 'dark' },
 });
-const BACKUP_TEXT = createBackupFile(BACKUP_DATA, builders.NOW).text;
+const BACKUP_TEXT = buildBackupFile(BACKUP_DATA).text;
 const CURRENT_SUBJECTS = [builders.buildSubject({ name: 'Art' })];
 
 function renderBackupScreen() {
@@ -88,7 +88,7 @@ it.each([
   ['This backup is damaged', BACKUP_TEXT.slice(0, -20)],
   [
     'Update Runup to restore this backup',
-    BACKUP_TEXT.replace('"formatVersion":1', '"formatVersion":2'),
+    BACKUP_TEXT.replace('"formatVersion":2', '"formatVersion":3'),
   ],
 ])('says "%s" and changes nothing', async (expectedTitle, text) => {
   const { services, readCollection } = await renderBackupScreen();

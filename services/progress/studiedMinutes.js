@@ -1,0 +1,60 @@
+// The one definition of studied minutes. A session ticked by hand counts as its length or its
+// logs, whichever is more. Otherwise only logs count.
+import { groupBy } from '../../utils/collections';
+import { toDateString } from '../../utils/dates';
+import { isInSeason } from '../seasons/seasons';
+import {
+  getLoggedMinutes,
+  getRemainingMinutes,
+  isSessionComplete,
+} from '../timer/sessionCompletion';
+
+/**
+ * Returns 'manual' or 'logs' for a done `session`, else null. One with no log was ticked by hand.
+ * Without a stored `completionSource`, `logs` decide.
+ */
+export function getCompletionSource(session, logs) {
+  if (session.status !== 'done') return null;
+  if (getLoggedMinutes(session, logs) === 0) return 'manual';
+  return session.completionSource ?? (isSessionComplete(session, logs) ? 'logs' : 'manual');
+}
+
+function toLogEntry(log) {
+  const date = toDateString(new Date(log.startedAt));
+  return { subjectId: log.subjectId, date, minutes: log.minutes, log, session: null };
+}
+
+function listTickEntries(sessions, logs) {
+  const logsBySessionId = groupBy(logs, (log) => log.sessionId);
+  const getSessionLogs = (session) => logsBySessionId.get(session.id) ?? [];
+
+  return sessions
+    .filter((session) => getCompletionSource(session, getSessionLogs(session)) === 'manual')
+    .map((session) => ({
+      subjectId: session.subjectId,
+      date: session.date,
+      minutes: getRemainingMinutes(session, getSessionLogs(session)),
+      log: null,
+      session,
+    }));
+}
+
+/**
+ * Returns the studied time from `seasonStart` on, as `{ subjectId, date, minutes, log, session }`
+ * entries that count no minute twice: one for each `log`, and one for each `session` ticked by
+ * hand, whose `minutes` are those that its logs do not cover and may be 0.
+ */
+export function listStudyEntries({ sessions, logs, seasonStart = null }) {
+  return [...logs.map(toLogEntry), ...listTickEntries(sessions, logs)].filter((entry) =>
+    isInSeason(entry.date, seasonStart),
+  );
+}
+
+/** Returns a Map from a subject's id to its studied minutes. It lacks subjects with no entry. */
+export function getStudiedMinutesBySubjectId({ sessions, logs, seasonStart }) {
+  const minutesBySubjectId = new Map();
+  for (const { subjectId, minutes } of listStudyEntries({ sessions, logs, seasonStart })) {
+    minutesBySubjectId.set(subjectId, (minutesBySubjectId.get(subjectId) ?? 0) + minutes);
+  }
+  return minutesBySubjectId;
+}
