@@ -40,6 +40,12 @@ const BUILT_INS_MISSING_FROM_HERMES = [
   })),
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not provide it.' }));
 
+// react-hook-form mutates one form object, so React Compiler would keep their first values.
+const MUTABLE_FORM_PROPERTIES = [
+  { property: 'formState', message: 'Use `useFormState`.' },
+  { property: 'watch', message: 'Use `useWatch`.' },
+];
+
 module.exports = defineConfig([
   { ignores: ['**/build', 'android', 'ios', '**/.expo'] },
   expoConfig,
@@ -64,9 +70,20 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
       'no-console': 'error',
       'no-restricted-globals': ['error', 'document', 'window', 'fetch', 'XMLHttpRequest'],
-      'no-restricted-properties': ['error', ...BUILT_INS_MISSING_FROM_HERMES],
+      'no-restricted-properties': [
+        'error',
+        ...BUILT_INS_MISSING_FROM_HERMES,
+        ...MUTABLE_FORM_PROPERTIES,
+      ],
+      // Syntax that React Compiler cannot compile leaves the whole component unmemoised.
+      'react-hooks/todo': 'error',
       'no-restricted-imports': [
         'error',
+        {
+          name: 'react',
+          importNames: ['memo', 'useCallback', 'useMemo'],
+          message: 'React Compiler memoises.',
+        },
         ...['date-fns', 'lucide-react-native', '@expo-google-fonts/inter'].map((name) => ({
           name,
           message: 'Import by path; the barrel adds megabytes to the bundle.',

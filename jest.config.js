@@ -10,6 +10,13 @@ function createPlatformProject(platform, directories) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/{${directories}}/**/*.test.js`],
+    // As in Metro, React Compiler compiles the app. Libraries fall through to the preset's entry.
+    transform: {
+      '^(?!.*node_modules).*\\.js$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     setupFiles: ['<rootDir>/test/setup/mockNativeModules.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleErrors.js'],
     moduleNameMapper: {

@@ -12,26 +12,16 @@ export { CrashScreen as ErrorBoundary } from '../components/recovery/CrashScreen
 // Keeps the tabs beneath a screen opened by a link, so that Back has a destination.
 export const unstable_settings = { anchor: '(tabs)' };
 
-// A component of its own, so that a toast does not re-render the navigator.
-function ToastLifecycle() {
-  useToastLifecycle();
-  return null;
-}
-
 export default function RootLayout() {
   const { notifier } = useServices();
   const loadStatus = useAppStore((state) => state.loadStatus);
   const isDataReady = loadStatus === 'ready';
+  useToastLifecycle();
 
   useEffect(() => {
     if (!isDataReady) return undefined;
     return notifier.subscribeToPress(navigateToTab);
   }, [isDataReady, notifier]);
 
-  return (
-    <>
-      {isDataReady ? <AppStack /> : <RecoveryScreen loadStatus={loadStatus} />}
-      <ToastLifecycle />
-    </>
-  );
+  return isDataReady ? <AppStack /> : <RecoveryScreen loadStatus={loadStatus} />;
 }

@@ -46,7 +46,7 @@ export default function HistoryScreen() {
           message={t('history.empty.message')}
         />
       )}
-      {logSheet.isMounted && <LogSheet sheet={logSheet} />}
+      <LogSheet sheet={logSheet} />
     </Screen>
   );
 }

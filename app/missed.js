@@ -9,15 +9,13 @@ import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
-import { useAppStore } from '../hooks/useAppStore';
-import { useNow } from '../hooks/useNow';
+import { usePlanInput } from '../hooks/usePlanInput';
 import { findBlockerCode } from '../services/planner/planStatus';
 
 export default function MissedSessionsScreen() {
   const { t } = useTranslation();
   const missedSessions = useMissedSessions();
-  const now = useNow();
-  const canReplan = useAppStore((state) => findBlockerCode({ ...state, now }) === null);
+  const canReplan = findBlockerCode(usePlanInput()) === null;
   const header = <StackHeader title={t('missed.title')} />;
 
   if (missedSessions.length === 0) {

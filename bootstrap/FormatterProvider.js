@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
@@ -23,7 +23,7 @@ export function FormatterProvider({ children }) {
     [system],
   );
 
-  const formatter = useMemo(() => createFormatter({ t, locale, today }), [t, locale, today]);
+  const formatter = createFormatter({ t, locale, today });
 
   return <FormatterContext value={formatter}>{children}</FormatterContext>;
 }

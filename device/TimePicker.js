@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '../components/ui/BottomSheet';
 import { Button } from '../components/ui/Button';
+import { createSheetComponent } from '../components/ui/createSheetComponent';
 import { useFormatter } from '../hooks/useFormatter';
 import { useTheme } from '../hooks/useTheme';
 import { toInstant, toTimeString, toWallClock } from '../utils/times';
@@ -72,8 +73,10 @@ function AndroidTimePicker({ sheet, value, onSelect }) {
   return null;
 }
 
-/** The phone's own time picker. Mount it while `sheet.isMounted`; times are `HH:mm`. */
-export const TimePicker = Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker;
+/** The phone's own time picker. It opens with `sheet`; times are `HH:mm`. */
+export const TimePicker = createSheetComponent(
+  Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
+);
 
 const styles = StyleSheet.create({
   spinner: { alignSelf: 'center' },

@@ -42,4 +42,10 @@ export const system = {
   },
 
   openAppSettings: () => Linking.openSettings(),
+
+  /** Writes a caught `error` to the device log. A development build also shows it on screen. */
+  logError(error) {
+    // eslint-disable-next-line no-console
+    console.error(error);
+  },
 };

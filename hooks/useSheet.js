@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useLastPressedRef } from './useScreenReader';
@@ -10,9 +10,7 @@ import { useServices } from './useServices';
  * - `open(payload)` shows it; `payload` stays readable while it closes.
  * - `close(onClosed)` hides it, then calls `onClosed`. Navigate, print, share or open the next
  *   sheet only from there, because iOS presents nothing while a modal is closing.
- * - `isMounted` is true until it has closed. Render a sheet that holds state only while it is.
- *
- * `open` and `close` keep their identity across renders.
+ * - `isMounted` is true until it has closed.
  */
 export function useSheet() {
   const { screenReader } = useServices();
@@ -22,22 +20,19 @@ export function useSheet() {
   const openerRef = useRef(null);
   const onClosedRef = useRef(null);
 
-  const open = useCallback(
-    (nextPayload = null) => {
-      Keyboard.dismiss();
-      openerRef.current = lastPressedRef.current;
-      setPayload(nextPayload);
-      setPhase('open');
-    },
-    [lastPressedRef],
-  );
+  function open(nextPayload = null) {
+    Keyboard.dismiss();
+    openerRef.current = lastPressedRef.current;
+    setPayload(nextPayload);
+    setPhase('open');
+  }
 
-  const close = useCallback((onClosed) => {
+  function close(onClosed) {
     if (onClosed) onClosedRef.current = onClosed;
     setPhase('closing');
-  }, []);
+  }
 
-  const finishClosing = useCallback(() => setPhase('closed'), []);
+  const finishClosing = () => setPhase('closed');
 
   useEffect(() => {
     if (phase !== 'closed') return;
@@ -53,15 +48,12 @@ export function useSheet() {
     onClosed?.();
   }, [phase, lastPressedRef, screenReader]);
 
-  return useMemo(
-    () => ({
-      isOpen: phase === 'open',
-      isMounted: phase !== 'closed',
-      payload,
-      open,
-      close,
-      finishClosing,
-    }),
-    [phase, payload, open, close, finishClosing],
-  );
+  return {
+    isOpen: phase === 'open',
+    isMounted: phase !== 'closed',
+    payload,
+    open,
+    close,
+    finishClosing,
+  };
 }

@@ -4,6 +4,7 @@ import { generatePlan } from '../services/planner/generatePlan';
 import { hashPlanInput } from '../services/planner/hashPlanInput';
 import { findBlockerCode } from '../services/planner/planStatus';
 import { createId, findById } from '../utils/records';
+import { selectPlanInput } from './selectPlanInput';
 
 /** Returns the result of `generatePlan` as `plan`, and the `changes` that store it. */
 function createPlanChanges(input, strategy) {
@@ -21,7 +22,7 @@ function createPlanChanges(input, strategy) {
 
 export function createPlanSlice({ get }) {
   function getPlanInput(sessions) {
-    return { ...get(), sessions, timedSessionId: get().timer?.sessionId, now: new Date() };
+    return { ...selectPlanInput(get(), new Date()), sessions };
   }
 
   function describeReplan(skippedCount, unplannedSubjects, formatter) {

@@ -3,7 +3,14 @@ import { createTaskQueue } from '../utils/createTaskQueue';
 
 export function createSettingsSlice({ set, get, services }) {
   // A request that rejects gets the same guidance as a denial.
-  const requestPermission = () => services.notifier.requestPermission().catch(() => false);
+  async function requestPermission() {
+    try {
+      return await services.notifier.requestPermission();
+    } catch (error) {
+      services.system.logError(error);
+      return false;
+    }
+  }
 
   return {
     /** Why the app switched reminders off: 'permissionDenied', 'schedulingFailed' or null. */

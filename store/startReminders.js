@@ -41,7 +41,8 @@ export function startReminders(store, { notifier, system }) {
       if (signal.aborted) return;
       storeNotificationIds(reminders);
       applyNotificationPermissions(permissions);
-    } catch {
+    } catch (error) {
+      system.logError(error);
       if (!signal.aborted) reportReminderFailure('schedulingFailed');
     }
   }

@@ -1,6 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { renderRouteLayout } from '../../components/navigation/renderRouteLayout';
 import { TabBar } from '../../components/navigation/TabBar';
 import { OnboardingGate } from '../../components/onboarding/OnboardingGate';
 
@@ -9,7 +8,6 @@ export default function TabsLayout() {
     <Tabs
       layout={(layoutProps) => <OnboardingGate {...layoutProps} />}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
-      screenLayout={renderRouteLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="index" />

@@ -30,13 +30,9 @@ export default function PlanScreen() {
       ) : (
         <PlanSetup onGenerate={generateAndSummarize} />
       )}
-      {sessionSheet.isMounted && <SessionSheet sheet={sessionSheet} />}
-      {regenerateSheet.isMounted && (
-        <RegenerateSheet sheet={regenerateSheet} onGenerate={generateAndSummarize} />
-      )}
-      {summarySheet.isMounted && (
-        <PlanSummarySheet sheet={summarySheet} onChangeStrategy={regenerateSheet.open} />
-      )}
+      <SessionSheet sheet={sessionSheet} />
+      <RegenerateSheet sheet={regenerateSheet} onGenerate={generateAndSummarize} />
+      <PlanSummarySheet sheet={summarySheet} onChangeStrategy={regenerateSheet.open} />
     </>
   );
 }

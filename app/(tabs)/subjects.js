@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AddSubjectButton, ImportExamsButton } from '../../components/subjects/list/SubjectButtons';
 import { SubjectList } from '../../components/subjects/list/SubjectList';
-import { DeferredContent } from '../../components/ui/DeferredContent';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
@@ -17,9 +16,7 @@ export default function SubjectsScreen() {
   if (hasSubjects) {
     return (
       <Screen isTab isScrollable={false} header={header}>
-        <DeferredContent>
-          <SubjectList />
-        </DeferredContent>
+        <SubjectList />
       </Screen>
     );
   }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { ActiveTimerView } from '../../components/timer/ActiveTimerView';
 import { IdleTimerView } from '../../components/timer/IdleTimerView';
@@ -12,10 +12,10 @@ export default function TimerScreen() {
   const timer = useAppStore((state) => state.timer);
   const timedSubject = useSubject(timer?.subjectId);
   const [stopSummary, setStopSummary] = useState(null);
-  const clearStopSummary = useCallback(() => setStopSummary(null), []);
+  const clearStopSummary = () => setStopSummary(null);
 
   // Returned as the cleanup, so the summary is cleared when the learner leaves the tab.
-  useFocusEffect(useCallback(() => clearStopSummary, [clearStopSummary]));
+  useFocusEffect(() => clearStopSummary);
 
   if (!hasSubjects) return <NoSubjectsView />;
   if (timer && timedSubject) {

@@ -8,7 +8,6 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
-import { DeferredContent } from '../ui/DeferredContent';
 import { DiscardSheet } from '../ui/form/DiscardSheet';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/ScreenHeader';
@@ -24,7 +23,6 @@ import { WeeklyTotalBadge } from './week/WeeklyTotalBadge';
 // The header, the controls and the footer, plus enough to show the heading beneath the grid.
 const RESERVED_HEIGHT = 385;
 
-// A component of its own, so that the first change to the form does not re-render the screen.
 function SaveButton() {
   const { t } = useTranslation();
   const { getValues } = useFormContext();
@@ -75,13 +73,11 @@ export function AvailabilityEditor() {
           onPress={() => scrollToOffset(dateSectionsOffsetRef.current)}
         />
       </SectionHeader>
-      <DeferredContent>
-        <PlanSettingsCard />
-        <View onLayout={trackDateSectionsOffset} style={styles.dateSections}>
-          <ExceptionSection />
-          <OverrideSection />
-        </View>
-      </DeferredContent>
+      <PlanSettingsCard />
+      <View onLayout={trackDateSectionsOffset} style={styles.dateSections}>
+        <ExceptionSection />
+        <OverrideSection />
+      </View>
     </Screen>
   );
 }

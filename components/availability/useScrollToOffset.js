@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Returns a ref for a ScrollView, and `scrollToOffset`, which follows the reduce-motion setting. */
@@ -6,10 +6,7 @@ export function useScrollToOffset() {
   const scrollViewRef = useRef(null);
   const isMotionReduced = useReducedMotion();
 
-  const scrollToOffset = useCallback(
-    (y) => scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced }),
-    [isMotionReduced],
-  );
+  const scrollToOffset = (y) => scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
 
   return { scrollViewRef, scrollToOffset };
 }

@@ -32,20 +32,16 @@ export function ExportActions() {
         label={t('export.print')}
         onPress={() => exportSheet.open({ mainAction: 'print' })}
       />
-      {exportSheet.isMounted && (
-        <ExportSheet
-          sheet={exportSheet}
-          exporter={exporter}
-          options={options}
-          onOptionsChange={(changes) => setOptions((current) => ({ ...current, ...changes }))}
-        />
-      )}
-      {failureSheet.isMounted && (
-        <PrintFailureSheet
-          sheet={failureSheet}
-          onSharePdf={() => exporter.sharePdf(failureSheet.payload)}
-        />
-      )}
+      <ExportSheet
+        sheet={exportSheet}
+        exporter={exporter}
+        options={options}
+        onOptionsChange={(changes) => setOptions((current) => ({ ...current, ...changes }))}
+      />
+      <PrintFailureSheet
+        sheet={failureSheet}
+        onSharePdf={() => exporter.sharePdf(failureSheet.payload)}
+      />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { SPACING } from '../../theme/tokens';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
+import { createSheetComponent } from '../ui/createSheetComponent';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { FormatPicker } from './FormatPicker';
@@ -15,8 +16,7 @@ import { RangePicker } from './RangePicker';
 import { SelectionSummary } from './SelectionSummary';
 import { useExportSelection } from './useExportSelection';
 
-/** Open `sheet` with `{ mainAction }`, 'print' or 'sharePdf', to emphasise that button. */
-export function ExportSheet({ sheet, exporter, options, onOptionsChange }) {
+function ExportSheetContent({ sheet, exporter, options, onOptionsChange }) {
   const { t } = useTranslation();
   const selection = useExportSelection(options);
   const { format, rangeName } = options;
@@ -68,6 +68,9 @@ export function ExportSheet({ sheet, exporter, options, onOptionsChange }) {
     </BottomSheet>
   );
 }
+
+/** Open `sheet` with `{ mainAction }`, 'print' or 'sharePdf', to emphasise that button. */
+export const ExportSheet = createSheetComponent(ExportSheetContent);
 
 const styles = StyleSheet.create({
   // The buttons stack only when their labels need it, which leaves a small screen more to scroll.

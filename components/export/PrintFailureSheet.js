@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
+import { createSheetComponent } from '../ui/createSheetComponent';
 import { IconTile } from '../ui/IconTile';
 
-/** Offers a PDF after printing has failed. `onSharePdf` runs once the sheet has closed. */
-export function PrintFailureSheet({ sheet, onSharePdf }) {
+function PrintFailureSheetContent({ sheet, onSharePdf }) {
   const { t } = useTranslation();
 
   return (
@@ -31,3 +31,6 @@ export function PrintFailureSheet({ sheet, onSharePdf }) {
     </BottomSheet>
   );
 }
+
+/** Offers a PDF after printing has failed. `onSharePdf` runs once the sheet has closed. */
+export const PrintFailureSheet = createSheetComponent(PrintFailureSheetContent);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
@@ -14,10 +14,7 @@ function CalendarOverflowNotice({ selection }) {
   const { locale } = useFormatter();
   // Laying out a long plan must not delay the response to a tap.
   const deferredSelection = useDeferredValue(selection, null);
-  const pages = useMemo(
-    () => (deferredSelection ? layOutCalendar(deferredSelection, locale) : []),
-    [deferredSelection, locale],
-  );
+  const pages = deferredSelection ? layOutCalendar(deferredSelection, locale) : [];
   const message = pages.some((page) => page.hasOverflow) ? t('export.calendarOverflow') : null;
   useAnnouncement(message);
 

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
@@ -15,14 +13,12 @@ export function useExportSelection({ rangeName, customRange }) {
   const exams = useAppStore((state) => state.exams);
   const sessions = useAppStore((state) => state.sessions);
 
-  return useMemo(() => {
-    const plan = { subjects, exams, sessions };
-    const rangesByName = {
-      thisWeek: getWeekRange(today, firstWeekday),
-      thisMonth: getMonthRange(today),
-      wholePlan: getPlanRange(plan, today),
-      custom: customRange,
-    };
-    return selectPlanRange(plan, rangesByName[rangeName]);
-  }, [subjects, exams, sessions, today, firstWeekday, rangeName, customRange]);
+  const plan = { subjects, exams, sessions };
+  const rangesByName = {
+    thisWeek: getWeekRange(today, firstWeekday),
+    thisMonth: getMonthRange(today),
+    wholePlan: getPlanRange(plan, today),
+    custom: customRange,
+  };
+  return selectPlanRange(plan, rangesByName[rangeName]);
 }

@@ -13,7 +13,7 @@ import { createPrintDocument } from '../../services/export/createPrintDocument';
 export function usePlanExporter({ onPrintFailure }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { files, printer } = useServices();
+  const { files, printer, system } = useServices();
   const showToast = useAppStore((state) => state.showToast);
   const dismissToast = useAppStore((state) => state.dismissToast);
 
@@ -24,7 +24,8 @@ export function usePlanExporter({ onPrintFailure }) {
     try {
       await sendFile();
       dismissToast();
-    } catch {
+    } catch (error) {
+      system.logError(error);
       dismissToast();
       onFailure();
     }

@@ -4,6 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { usePlanInput } from '../../hooks/usePlanInput';
 import { findBlockerCode } from '../../services/planner/planStatus';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -11,7 +12,6 @@ import { TabHeader } from '../ui/ScreenHeader';
 import { GenerateButton } from './GenerateButton';
 import { RequirementList } from './RequirementList';
 import { StrategyPicker } from './StrategyPicker';
-import { usePlanInput } from './usePlanInput';
 import { useStrategyChoice } from './useStrategyChoice';
 
 /** The Plan tab until a plan exists. `onGenerate` receives the options of `replacePlan`. */

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -10,6 +9,7 @@ import { summarizePlan } from '../../services/planner/summarizePlan';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
+import { createSheetComponent } from '../ui/createSheetComponent';
 import { Notice } from '../ui/Notice';
 import { PlanTotals, SubjectTotals } from './PlanTotals';
 import { UnplannedNotices } from './UnplannedNotices';
@@ -36,17 +36,13 @@ function NoExamNotice({ subjects }) {
   );
 }
 
-/**
- * Reports on a generated plan. Open `sheet` with `{ plan, isRegeneration }`. The toast that undoes
- * a regeneration waits until the sheet has closed, because it would lie beneath it.
- */
-export function PlanSummarySheet({ sheet, onChangeStrategy }) {
+function PlanSummarySheetContent({ sheet, onChangeStrategy }) {
   const { t } = useTranslation();
   const subjects = useAppStore((state) => state.subjects);
   const showUndoToast = useAppStore((state) => state.showUndoToast);
   const now = useNow();
   const { plan, isRegeneration } = sheet.payload;
-  const summary = useMemo(() => summarizePlan(plan, subjects, now), [plan, subjects, now]);
+  const summary = summarizePlan(plan, subjects, now);
   const hasNewSessions = plan.newSessions.length > 0;
 
   function closeSheet(onClosed) {
@@ -85,3 +81,9 @@ export function PlanSummarySheet({ sheet, onChangeStrategy }) {
     </BottomSheet>
   );
 }
+
+/**
+ * Reports on a generated plan. Open `sheet` with `{ plan, isRegeneration }`. The toast that undoes
+ * a regeneration waits until the sheet has closed, because it would lie beneath it.
+ */
+export const PlanSummarySheet = createSheetComponent(PlanSummarySheetContent);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -8,7 +7,7 @@ import { findById } from '../../utils/records';
 const MAX_CELL_COUNT = 30;
 
 /** A plan's `sessions` from first to last in the colours of `subjects`; grey with none. */
-export const PreviewStrip = memo(function PreviewStrip({ sessions = [], subjects }) {
+export function PreviewStrip({ sessions = [], subjects }) {
   const { colors, getSubjectColor } = useTheme();
   const getCellColor = (subjectId) => getSubjectColor(findById(subjects, subjectId).colour);
   const cellColors =
@@ -23,7 +22,7 @@ export const PreviewStrip = memo(function PreviewStrip({ sessions = [], subjects
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 2 },

@@ -1,32 +1,31 @@
 import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePlanInput } from '../../hooks/usePlanInput';
 import { findBlockerCode } from '../../services/planner/planStatus';
 import {
   listObsoleteSessions,
   listRetainedSessions,
 } from '../../services/planner/retainedSessions';
 import { BottomSheet } from '../ui/BottomSheet';
+import { createSheetComponent } from '../ui/createSheetComponent';
 import { Notice } from '../ui/Notice';
 import { GenerateButton } from './GenerateButton';
 import { ObsoleteSessionsOption } from './ObsoleteSessionsOption';
 import { RequirementList } from './RequirementList';
 import { StrategyPicker } from './StrategyPicker';
-import { usePlanInput } from './usePlanInput';
 import { useStrategyChoice } from './useStrategyChoice';
 
 /** Returns the plan `input`, less the obsolete sessions when `isRemovingObsolete` is true. */
 function useRegenerationInput(isRemovingObsolete) {
   const storedInput = usePlanInput();
 
-  return useMemo(() => {
-    const obsoleteSessions = listObsoleteSessions(storedInput);
-    const removedSessionIds = isRemovingObsolete ? obsoleteSessions.map(({ id }) => id) : [];
-    const sessions = storedInput.sessions.filter(({ id }) => !removedSessionIds.includes(id));
-    return { input: { ...storedInput, sessions }, obsoleteSessions, removedSessionIds };
-  }, [storedInput, isRemovingObsolete]);
+  const obsoleteSessions = listObsoleteSessions(storedInput);
+  const removedSessionIds = isRemovingObsolete ? obsoleteSessions.map(({ id }) => id) : [];
+  const sessions = storedInput.sessions.filter(({ id }) => !removedSessionIds.includes(id));
+  return { input: { ...storedInput, sessions }, obsoleteSessions, removedSessionIds };
 }
 
 function ReplacementWarning({ input }) {
@@ -42,8 +41,7 @@ function ReplacementWarning({ input }) {
   );
 }
 
-/** Asks before a plan is replaced. `onGenerate` receives the options of `replacePlan`. */
-export function RegenerateSheet({ sheet, onGenerate }) {
+function RegenerateSheetContent({ sheet, onGenerate }) {
   const { t } = useTranslation();
   const [isRemovingObsolete, setIsRemovingObsolete] = useState(false);
   const { input, obsoleteSessions, removedSessionIds } = useRegenerationInput(isRemovingObsolete);
@@ -89,3 +87,6 @@ export function RegenerateSheet({ sheet, onGenerate }) {
     </BottomSheet>
   );
 }
+
+/** Asks before a plan is replaced. `onGenerate` receives the options of `replacePlan`. */
+export const RegenerateSheet = createSheetComponent(RegenerateSheetContent);

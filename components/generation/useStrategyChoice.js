@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { compareStrategies } from '../../services/planner/compareStrategies';
@@ -22,11 +22,10 @@ function useLastFocusedValue(value) {
 export function useStrategyChoice(input) {
   const pickedStrategy = useAppStore((state) => state.planSettings.strategy);
   const deferredInput = useDeferredValue(useLastFocusedValue(input), null);
-  const preview = useMemo(
-    () =>
-      deferredInput && { ...compareStrategies(deferredInput), subjects: deferredInput.subjects },
-    [deferredInput],
-  );
+  const preview = deferredInput && {
+    ...compareStrategies(deferredInput),
+    subjects: deferredInput.subjects,
+  };
 
   return { preview, selectedStrategy: pickedStrategy ?? preview?.defaultStrategy ?? null };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { tryParseExamFile } from '../../services/import/preview/importFile';
 import { ImportPreview } from './preview/ImportPreview';
@@ -9,10 +9,7 @@ import { ImportFailure } from './steps/ImportFailure';
 export function TimetableImport({ file, onEdit, onOpenPendingFile }) {
   const { fileName, text } = file;
   const [dateOrder, setDateOrder] = useState(undefined);
-  const { timetable, error } = useMemo(
-    () => tryParseExamFile(text, { now: new Date(), dateOrder }),
-    [text, dateOrder],
-  );
+  const { timetable, error } = tryParseExamFile(text, { now: new Date(), dateOrder });
 
   if (error?.code === 'ambiguousDateOrder') {
     return <DateOrderQuestion example={error.details} onAnswer={setDateOrder} />;

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
@@ -19,42 +19,37 @@ function getInitialFile() {
  *   `openPendingFile` is null while there is none.
  */
 export function useIncomingFile() {
-  const { files } = useServices();
+  const services = useServices();
   const dismissToast = useAppStore((state) => state.dismissToast);
   const [file, setFile] = useState(getInitialFile);
   const [pendingSource, setPendingSource] = useState(null);
   const isRetainedRef = useRef(false);
 
-  const openFile = useCallback(
-    async (fileSource) => {
-      const id = createId();
-      isRetainedRef.current = false;
-      setPendingSource(null);
-      setFile({ id, isLoading: true });
-      const result = await readImportFile(fileSource, files);
-      setFile((current) => (current.id === id ? { id, ...result } : current));
-    },
-    [files],
-  );
+  async function openFile(fileSource) {
+    const id = createId();
+    isRetainedRef.current = false;
+    setPendingSource(null);
+    setFile({ id, isLoading: true });
+    const result = await readImportFile(fileSource, services);
+    setFile((current) => (current.id === id ? { id, ...result } : current));
+  }
 
-  useFocusEffect(
-    useCallback(() => {
-      function handleIncomingFile() {
-        const fileSource = takeIncomingFile();
-        if (!fileSource) return;
-        // An Undo would change the saved data with which the file is about to be compared.
-        dismissToast();
-        if (isRetainedRef.current) setPendingSource(fileSource);
-        else openFile(fileSource);
-      }
-      handleIncomingFile();
-      return incomingFileStore.subscribe(handleIncomingFile);
-    }, [openFile, dismissToast]),
-  );
+  useFocusEffect(() => {
+    function handleIncomingFile() {
+      const fileSource = takeIncomingFile();
+      if (!fileSource) return;
+      // An Undo would change the saved data with which the file is about to be compared.
+      dismissToast();
+      if (isRetainedRef.current) setPendingSource(fileSource);
+      else openFile(fileSource);
+    }
+    handleIncomingFile();
+    return incomingFileStore.subscribe(handleIncomingFile);
+  });
 
-  const retainFile = useCallback(() => {
+  function retainFile() {
     isRetainedRef.current = true;
-  }, []);
+  }
 
   return { file, retainFile, openPendingFile: pendingSource && (() => openFile(pendingSource)) };
 }

@@ -8,7 +8,7 @@ import { setIncomingFile } from '../../store/incomingFileStore';
 /** Returns the function that opens the picker, then the import screen unless it was cancelled. */
 export function useTimetablePicker() {
   const { t } = useTranslation();
-  const { files } = useServices();
+  const { files, system } = useServices();
   const showToast = useAppStore((state) => state.showToast);
 
   return async function pickTimetable() {
@@ -17,7 +17,8 @@ export function useTimetablePicker() {
       if (!pickedFile) return;
       setIncomingFile({ pickedFile });
       router.navigate('/import');
-    } catch {
+    } catch (error) {
+      system.logError(error);
       showToast(t('import.pickerFailed'));
     }
   };

@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../../hooks/useTheme';
-import { renderRouteLayout } from './renderRouteLayout';
 
 /** A stack navigator whose screens draw their own headers. */
 export function AppStack() {
@@ -11,7 +10,6 @@ export function AppStack() {
 
   return (
     <Stack
-      screenLayout={renderRouteLayout}
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'none' : 'default',

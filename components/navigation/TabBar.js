@@ -2,7 +2,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +23,7 @@ const TABS_BY_ROUTE = {
 // Four labels must share the width. On iOS a long press shows the label in full size.
 const MAX_FONT_SCALE = 1.3;
 
-const TabButton = memo(function TabButton({ routeName, isSelected, onSelect }) {
+function TabButton({ routeName, isSelected, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { labelKey, icon } = TABS_BY_ROUTE[routeName];
@@ -49,7 +48,7 @@ const TabButton = memo(function TabButton({ routeName, isSelected, onSelect }) {
       </AppText>
     </Touchable>
   );
-});
+}
 
 /** The `tabBar` of the tab navigator, whose props it takes. */
 export function TabBar({ state, navigation, insets }) {

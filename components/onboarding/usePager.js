@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -13,14 +13,11 @@ export function usePager(pageWidth) {
   const targetIndexRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(0);
 
-  const showPage = useCallback(
-    (index, { isAnimated = !isMotionReduced } = {}) => {
-      setPageIndex(index);
-      targetIndexRef.current = isAnimated ? index : null;
-      scrollViewRef.current.scrollTo({ x: index * pageWidth, animated: isAnimated });
-    },
-    [pageWidth, isMotionReduced],
-  );
+  function showPage(index, { isAnimated = !isMotionReduced } = {}) {
+    setPageIndex(index);
+    targetIndexRef.current = isAnimated ? index : null;
+    scrollViewRef.current.scrollTo({ x: index * pageWidth, animated: isAnimated });
+  }
 
   function clearTarget() {
     targetIndexRef.current = null;
@@ -32,16 +29,14 @@ export function usePager(pageWidth) {
     if (targetIndexRef.current === null) setPageIndex(scrolledIndex);
   }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || pageIndex === 0) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        showPage(pageIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [pageIndex, showPage]),
-  );
+  useFocusEffect(() => {
+    if (Platform.OS !== 'android' || pageIndex === 0) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      showPage(pageIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  });
 
   const scrollViewProps = {
     ref: scrollViewRef,

@@ -1,12 +1,10 @@
-import { memo } from 'react';
-
 import { SessionRow } from '../sessions/SessionRow';
 import { CardSegment } from '../ui/Card';
 import { ExamMarkerRow } from './ExamMarkerRow';
 import { FreeDayRow } from './FreeDayRow';
 
-/** Draws one row of `buildAgendaItems`, whose fields it takes as props. */
-export const AgendaRow = memo(function AgendaRow({ onEditSession, ...item }) {
+/** Draws one `item` of `buildAgendaItems`. */
+export function AgendaRow({ item, onEditSession }) {
   return (
     <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
       {item.type === 'session' && <SessionRow session={item.record} onEdit={onEditSession} />}
@@ -14,4 +12,4 @@ export const AgendaRow = memo(function AgendaRow({ onEditSession, ...item }) {
       {item.type === 'freeDay' && <FreeDayRow date={item.date} hasExam={item.hasExam} />}
     </CardSegment>
   );
-});
+}

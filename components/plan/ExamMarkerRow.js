@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
@@ -10,7 +9,7 @@ import { ListRow } from '../ui/ListRow';
 import { ExamFlag } from './ExamFlag';
 
 /** An exam as a fixed marker among the day's sessions. */
-export const ExamMarkerRow = memo(function ExamMarkerRow({ exam }) {
+export function ExamMarkerRow({ exam }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getSubjectColor, getSubjectTint } = useTheme();
@@ -32,4 +31,4 @@ export const ExamMarkerRow = memo(function ExamMarkerRow({ exam }) {
       style={{ backgroundColor: getSubjectTint(subject.colour) }}
     />
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -18,7 +17,7 @@ import { PlanNotices } from './PlanNotices';
 import { SeasonFinishedCard } from './SeasonFinishedCard';
 
 /** The month view, with the chosen day beneath it. */
-export const PlanCalendar = memo(function PlanCalendar({
+export function PlanCalendar({
   onRegenerate,
   selectedDate,
   visibleDate,
@@ -33,14 +32,8 @@ export const PlanCalendar = memo(function PlanCalendar({
   const sessions = useAppStore((state) => state.sessions);
   const exams = useAppStore((state) => state.exams);
 
-  const markings = useMemo(
-    () => buildMonthMarkings({ visibleDate, subjects, sessions, exams }),
-    [visibleDate, subjects, sessions, exams],
-  );
-  const [dayHeader, ...dayRows] = useMemo(
-    () => buildAgendaItems({ dates: [selectedDate], sessions, exams }),
-    [selectedDate, sessions, exams],
-  );
+  const markings = buildMonthMarkings({ visibleDate, subjects, sessions, exams });
+  const [dayHeader, ...dayRows] = buildAgendaItems({ dates: [selectedDate], sessions, exams });
   const isShowingToday =
     selectedDate === today && getMonthStart(visibleDate) === getMonthStart(today);
 
@@ -64,16 +57,16 @@ export const PlanCalendar = memo(function PlanCalendar({
           )
         }
       />
-      <DayHeader date={selectedDate} {...dayHeader.summary} onAddSession={onAddSession} />
+      <DayHeader date={selectedDate} summary={dayHeader.summary} onAddSession={onAddSession} />
       <View>
-        {dayRows.map(({ key, ...item }) => (
-          <AgendaRow key={key} {...item} onEditSession={onEditSession} />
+        {dayRows.map((item) => (
+          <AgendaRow key={item.key} item={item} onEditSession={onEditSession} />
         ))}
       </View>
       <SeasonFinishedCard />
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, ...SCREEN_CONTENT_PADDING },

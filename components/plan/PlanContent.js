@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +13,6 @@ const VIEW_NAMES = ['calendar', 'list'];
 export function PlanContent(handlers) {
   const { t } = useTranslation();
   const { viewName, setViewName, ...dateSelection } = usePlanSelection();
-  // The switch moves at once, and the view follows.
-  const renderedViewName = useDeferredValue(viewName);
 
   return (
     <>
@@ -27,7 +24,7 @@ export function PlanContent(handlers) {
           onChange={setViewName}
         />
       </View>
-      {renderedViewName === 'calendar' ? (
+      {viewName === 'calendar' ? (
         <PlanCalendar {...handlers} {...dateSelection} />
       ) : (
         <PlanList {...handlers} />

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,26 +21,21 @@ import { SeasonFinishedCard } from './SeasonFinishedCard';
 import { UpNextCard } from './UpNextCard';
 
 /** Sessions and exams by date: from today onward, or the earlier days, most recent first. */
-export const PlanList = memo(function PlanList({ onRegenerate, onAddSession, onEditSession }) {
+export function PlanList({ onRegenerate, onAddSession, onEditSession }) {
   const { t } = useTranslation();
   const today = useToday();
   const sessions = useAppStore((state) => state.sessions);
   const exams = useAppStore((state) => state.exams);
   const [isShowingEarlier, setIsShowingEarlier] = useState(false);
 
-  const records = useMemo(() => [...sessions, ...exams], [sessions, exams]);
+  const records = [...sessions, ...exams];
   const hasEarlierDays = records.some((record) => record.date < today);
-  const items = useMemo(() => {
-    const dates = isShowingEarlier
-      ? listEarlierDates(records, today)
-      : listUpcomingDates(records, today);
-    return buildAgendaItems({ dates, sessions, exams });
-  }, [isShowingEarlier, records, sessions, exams, today]);
+  const dates = isShowingEarlier
+    ? listEarlierDates(records, today)
+    : listUpcomingDates(records, today);
+  const items = buildAgendaItems({ dates, sessions, exams });
 
-  const renderRow = useCallback(
-    ({ key, ...item }) => <AgendaRow {...item} onEditSession={onEditSession} />,
-    [onEditSession],
-  );
+  const renderRow = (item) => <AgendaRow item={item} onEditSession={onEditSession} />;
 
   const header = (
     <View style={styles.header}>
@@ -66,7 +61,7 @@ export const PlanList = memo(function PlanList({ onRegenerate, onAddSession, onE
   );
 
   return <AgendaList items={items} header={header} renderRow={renderRow} />;
-});
+}
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },

@@ -1,16 +1,14 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportActions } from '../export/ExportActions';
-import { DeferredContent } from '../ui/DeferredContent';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
 import { PlanContent } from './PlanContent';
 
-/** The Plan tab once a plan exists. Memoised, so that opening a sheet does not re-render it. */
-export const PlanView = memo(function PlanView({ onRegenerate, onAddSession, onEditSession }) {
+/** The Plan tab once a plan exists. */
+export function PlanView({ onRegenerate, onAddSession, onEditSession }) {
   const { t } = useTranslation();
 
   return (
@@ -24,13 +22,11 @@ export const PlanView = memo(function PlanView({ onRegenerate, onAddSession, onE
         </TabHeader>
       }
     >
-      <DeferredContent>
-        <PlanContent
-          onRegenerate={onRegenerate}
-          onAddSession={onAddSession}
-          onEditSession={onEditSession}
-        />
-      </DeferredContent>
+      <PlanContent
+        onRegenerate={onRegenerate}
+        onAddSession={onAddSession}
+        onEditSession={onEditSession}
+      />
     </Screen>
   );
-});
+}

@@ -15,6 +15,7 @@ import {
   findTargetExam,
   getSessionPosition,
 } from '../../services/sessions/sessionQueries';
+import { getSessionTitle } from '../../services/sessions/sessionText';
 import { findLinkedSession } from '../../services/timer/sessionCompletion';
 import { SPACING } from '../../theme/tokens';
 import { toWallClock } from '../../utils/times';
@@ -72,7 +73,7 @@ export function UpNextCard() {
         </AppText>
       </View>
       <AppText role="heading" variant="title">
-        {subject.name}
+        {getSessionTitle({ ...session, subject })}
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {reason}

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useToday } from '../../hooks/useNow';
 import { isValidDateString } from '../../utils/dates';
@@ -15,14 +15,11 @@ export function usePlanSelection() {
   const [visibleDate, setVisibleDate] = useState(null);
   const [handledLinkedDate, setHandledLinkedDate] = useState(undefined);
 
-  const selectDate = useCallback(
-    (date) => {
-      const storedDate = date === today ? null : date;
-      setSelectedDate(storedDate);
-      setVisibleDate(storedDate);
-    },
-    [today],
-  );
+  function selectDate(date) {
+    const storedDate = date === today ? null : date;
+    setSelectedDate(storedDate);
+    setVisibleDate(storedDate);
+  }
 
   if (linkedDate !== handledLinkedDate) {
     setHandledLinkedDate(linkedDate);

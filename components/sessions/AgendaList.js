@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
@@ -7,15 +6,12 @@ import { DayHeader } from './DayHeader';
 
 /** A virtualised list of `buildAgendaItems` results. `renderRow` draws all but the day headers. */
 export function AgendaList({ items, header, renderRow }) {
-  const renderItem = useCallback(
-    ({ item }) =>
-      item.type === 'header' ? (
-        <DayHeader date={item.date} {...item.summary} style={styles.dayHeader} />
-      ) : (
-        renderRow(item)
-      ),
-    [renderRow],
-  );
+  const renderItem = ({ item }) =>
+    item.type === 'header' ? (
+      <DayHeader date={item.date} summary={item.summary} style={styles.dayHeader} />
+    ) : (
+      renderRow(item)
+    );
 
   return <VirtualList data={items} renderItem={renderItem} ListHeaderComponent={header} />;
 }

@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
@@ -23,7 +22,7 @@ function describeDay(
 }
 
 /** A day's name and its `summarizeDay` totals. With `onAddSession` it also has an add button. */
-export const DayHeader = memo(function DayHeader({ date, onAddSession, style, ...summary }) {
+export function DayHeader({ date, summary, onAddSession, style }) {
   const { t } = useTranslation();
   const { formatRelativeDate, formatDuration } = useFormatter();
 
@@ -43,4 +42,4 @@ export const DayHeader = memo(function DayHeader({ date, onAddSession, style, ..
       )}
     </SectionHeader>
   );
-});
+}

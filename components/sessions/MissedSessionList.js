@@ -1,4 +1,3 @@
-import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,29 +17,21 @@ export function MissedSessionList({ missedSessions }) {
   const { t } = useTranslation();
   const markMissedSessions = useAppStore((state) => state.markMissedSessions);
 
-  const items = useMemo(() => {
-    const dates = listRecordDates(missedSessions).reverse();
-    return buildAgendaItems({ dates, sessions: missedSessions, exams: [] });
-  }, [missedSessions]);
+  const dates = listRecordDates(missedSessions).reverse();
+  const items = buildAgendaItems({ dates, sessions: missedSessions, exams: [] });
 
-  const markSessions = useCallback(
-    (sessions, status) => {
-      if (status === 'done') playSuccessHaptic();
-      markMissedSessions(
-        sessions.map(({ id }) => id),
-        status,
-      );
-    },
-    [markMissedSessions],
-  );
+  function markSessions(sessions, status) {
+    if (status === 'done') playSuccessHaptic();
+    markMissedSessions(
+      sessions.map(({ id }) => id),
+      status,
+    );
+  }
 
-  const renderRow = useCallback(
-    ({ record, isFirst, isLast }) => (
-      <CardSegment isFirst={isFirst} isLast={isLast}>
-        <MissedSessionRow session={record} onMark={markSessions} />
-      </CardSegment>
-    ),
-    [markSessions],
+  const renderRow = ({ record, isFirst, isLast }) => (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <MissedSessionRow session={record} onMark={markSessions} />
+    </CardSegment>
   );
 
   const header = (

@@ -1,16 +1,15 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubject } from '../../hooks/useSubject';
-import { describeSession } from '../../services/sessions/describeSession';
+import { describeSession, getSessionTitle } from '../../services/sessions/sessionText';
 import { Checkbox } from '../ui/Checkbox';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
 import { SubjectAvatar } from '../ui/SubjectAvatar';
 
 /** A missed session with buttons that call `onMark([session], status)`. */
-export const MissedSessionRow = memo(function MissedSessionRow({ session, onMark }) {
+export function MissedSessionRow({ session, onMark }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const subject = useSubject(session.subjectId);
@@ -20,7 +19,7 @@ export const MissedSessionRow = memo(function MissedSessionRow({ session, onMark
 
   return (
     <ListRow
-      title={subject.name}
+      title={getSessionTitle({ ...session, subject })}
       subtitle={formatter.formatTimeRange(session.startTime, session.minutes)}
       leading={<SubjectAvatar subject={subject} />}
       controls={
@@ -39,4 +38,4 @@ export const MissedSessionRow = memo(function MissedSessionRow({ session, onMark
       }
     />
   );
-});
+}

@@ -1,5 +1,4 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,8 +6,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useSubject } from '../../hooks/useSubject';
-import { describeSession } from '../../services/sessions/describeSession';
 import { getSessionStatus } from '../../services/sessions/sessionStatus';
+import { describeSession, getSessionTitle } from '../../services/sessions/sessionText';
 import { SPACING } from '../../theme/tokens';
 import { toWallClock } from '../../utils/times';
 import { Badge } from '../ui/Badge';
@@ -21,7 +20,7 @@ import { SubjectAvatar } from '../ui/SubjectAvatar';
 const STATUS_TONES = { planned: 'neutral', done: 'success', skipped: 'warning', missed: 'danger' };
 
 /** A session that opens its editor through `onEdit({ session })`, beside its done checkbox. */
-export const SessionRow = memo(function SessionRow({ session, onEdit }) {
+export function SessionRow({ session, onEdit }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const wallClock = toWallClock(useNow());
@@ -46,7 +45,7 @@ export const SessionRow = memo(function SessionRow({ session, onEdit }) {
 
   return (
     <ListRow
-      title={subject.name}
+      title={getSessionTitle({ ...session, subject })}
       subtitle={formatter.formatDetails([timeRange, duration])}
       label={labelParts.join(', ')}
       leading={<SubjectAvatar subject={subject} />}
@@ -66,7 +65,7 @@ export const SessionRow = memo(function SessionRow({ session, onEdit }) {
       onPress={() => onEdit({ session })}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

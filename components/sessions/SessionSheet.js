@@ -10,14 +10,14 @@ import {
   doesSessionPassMidnight,
 } from '../../services/sessions/sessionEditing';
 import { Button } from '../ui/Button';
+import { createSheetComponent } from '../ui/createSheetComponent';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormSheet } from '../ui/form/FormSheet';
 import { Notice } from '../ui/Notice';
 import { SessionFields } from './SessionFields';
 import { useConflictMessages } from './useConflictMessages';
 
-/** The session editor. Open `sheet` with `{ session, isNew }`. */
-export function SessionSheet({ sheet }) {
+function SessionSheetContent({ sheet }) {
   const { session, isNew } = sheet.payload;
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -67,3 +67,6 @@ export function SessionSheet({ sheet }) {
     </FormSheet>
   );
 }
+
+/** The session editor. Open `sheet` with `{ session, isNew }`. */
+export const SessionSheet = createSheetComponent(SessionSheetContent);

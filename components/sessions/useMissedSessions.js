@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
 import { listMissedSessions } from '../../services/sessions/sessionQueries';
@@ -10,8 +8,5 @@ export function useMissedSessions() {
   const sessions = useAppStore((state) => state.sessions);
   const timedSessionId = useAppStore((state) => state.timer?.sessionId);
 
-  return useMemo(
-    () => listMissedSessions(sessions, toWallClock(now), timedSessionId),
-    [sessions, now, timedSessionId],
-  );
+  return listMissedSessions(sessions, toWallClock(now), timedSessionId);
 }

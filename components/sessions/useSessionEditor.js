@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -11,16 +10,12 @@ export function useSessionEditor() {
   const createSessionDraft = useAppStore((state) => state.createSessionDraft);
   const showToast = useAppStore((state) => state.showToast);
   const sessionSheet = useSheet();
-  const openSheet = sessionSheet.open;
 
-  const addSession = useCallback(
-    (date) => {
-      const session = createSessionDraft(date);
-      if (session) openSheet({ session, isNew: true });
-      else showToast(t('plan.sessionLimit', { max: MAX_SESSION_COUNT }));
-    },
-    [createSessionDraft, openSheet, showToast, t],
-  );
+  function addSession(date) {
+    const session = createSessionDraft(date);
+    if (session) sessionSheet.open({ session, isNew: true });
+    else showToast(t('plan.sessionLimit', { max: MAX_SESSION_COUNT }));
+  }
 
   return { sessionSheet, addSession };
 }

@@ -14,7 +14,7 @@ import { SettingsSection } from './SettingsSection';
 
 export function DataSection() {
   const { t } = useTranslation();
-  const { screenReader } = useServices();
+  const { screenReader, system } = useServices();
   const deleteAllData = useAppStore((state) => state.deleteAllData);
   const showToast = useAppStore((state) => state.showToast);
   const deleteSheet = useSheet();
@@ -25,7 +25,8 @@ export function DataSection() {
       // Onboarding now covers the tabs. Android Back leaves the app only from the first tab.
       router.navigate('/');
       screenReader.announce(t('settings.deleteAll.deleted'));
-    } catch {
+    } catch (error) {
+      system.logError(error);
       showToast(t('settings.deleteAll.failed'));
     }
   }

@@ -65,14 +65,12 @@ export function ReminderModes() {
           text={t('reminders.beforeSessionMode', { minutes: REMINDER_LEAD_MINUTES })}
         />
       </View>
-      {timeSheet.isMounted && (
-        <TimePicker
-          sheet={timeSheet}
-          title={t('reminders.time')}
-          value={reminderTime}
-          onSelect={(time) => updateAppSettings({ reminderMode: 'daily', reminderTime: time })}
-        />
-      )}
+      <TimePicker
+        sheet={timeSheet}
+        title={t('reminders.time')}
+        value={reminderTime}
+        onSelect={(time) => updateAppSettings({ reminderMode: 'daily', reminderTime: time })}
+      />
     </View>
   );
 }

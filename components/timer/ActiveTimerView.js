@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,10 +29,7 @@ export function ActiveTimerView({ timer, subject, onStopped }) {
   const logs = useAppStore((state) => state.logs);
   const { session, earlierMinutes } = useTimedSession(timer);
   const { requestStop, forgottenSheet } = useTimerStop({ subject, onStopped });
-  const [progress] = useMemo(
-    () => listSubjectProgress({ subjects: [subject], sessions, logs }),
-    [subject, sessions, logs],
-  );
+  const [progress] = listSubjectProgress({ subjects: [subject], sessions, logs });
 
   return (
     <Screen isTab>
@@ -57,13 +53,11 @@ export function ActiveTimerView({ timer, subject, onStopped }) {
         <ProgressHeader />
         <SubjectProgressRow progress={progress} isFirst isLast />
       </View>
-      {forgottenSheet.isMounted && (
-        <ForgottenTimerSheet
-          sheet={forgottenSheet}
-          suggestedMinutes={getSuggestedMinutes({ subject, session, logs })}
-          onConfirm={requestStop}
-        />
-      )}
+      <ForgottenTimerSheet
+        sheet={forgottenSheet}
+        suggestedMinutes={getSuggestedMinutes({ subject, session, logs })}
+        onConfirm={requestStop}
+      />
     </Screen>
   );
 }

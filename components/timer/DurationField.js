@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import {
-  parseDurationInput,
-  toDurationInput,
-  validateDurationInput,
-} from '../../services/timer/logForm';
+import { parseDurationInput, toDurationInput } from '../../services/timer/logForm';
 import { SPACING } from '../../theme/tokens';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Field } from '../ui/form/Field';
@@ -16,17 +12,13 @@ import { TextField } from '../ui/form/TextField';
 const UNITS = ['hours', 'minutes'];
 
 /**
- * Edits and validates the `duration` value of a form, typed as hours and minutes or picked from
+ * Edits the `duration` field of the enclosing form, typed as hours and minutes or picked from
  * `presets`. A preset is `{ minutes }` with an optional `label`.
  */
-export function DurationField({ control, maxMinutes, presets }) {
+export function DurationField({ presets }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { field, fieldState } = useController({
-    control,
-    name: 'duration',
-    rules: { validate: (value) => validateDurationInput(value, { maxMinutes, t, formatter }) },
-  });
+  const { field, fieldState } = useController({ name: 'duration' });
   const { value, onChange } = field;
 
   return (
@@ -47,11 +39,11 @@ export function DurationField({ control, maxMinutes, presets }) {
         </View>
       </Field>
       <ChipGroup role="radiogroup" aria-label={t('timer.duration.presets')}>
-        {presets.map(({ minutes, label = formatter.formatDuration(minutes) }) => (
+        {presets.map(({ minutes, label }) => (
           <Chip
-            key={label}
+            key={label ?? minutes}
             role="radio"
-            label={label}
+            label={label ?? formatter.formatDuration(minutes)}
             isSelected={parseDurationInput(value) === minutes}
             onPress={() => onChange(toDurationInput(minutes))}
           />

@@ -1,4 +1,3 @@
-import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,12 +20,7 @@ export function IdleTimerView({ stopSummary, onDismissSummary }) {
   const subjects = useAppStore((state) => state.subjects);
   const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
-  const progressList = useMemo(
-    () => listSubjectProgress({ subjects, sessions, logs }),
-    [subjects, sessions, logs],
-  );
-  // The rows follow the first paint, so that Stop shows its summary at once.
-  const progressRows = useDeferredValue(progressList, []);
+  const progressRows = listSubjectProgress({ subjects, sessions, logs });
 
   const listHeader = (
     <View style={styles.listHeader}>

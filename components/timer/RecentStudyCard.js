@@ -1,4 +1,3 @@
-import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,11 +51,11 @@ function RecentTotals({ totalMinutes }) {
 }
 
 /** The time logged in the last seven days, as a total and as a chart. */
-export const RecentStudyCard = memo(function RecentStudyCard() {
+export function RecentStudyCard() {
   const subjects = useAppStore((state) => state.subjects);
   const logs = useAppStore((state) => state.logs);
   const today = useToday();
-  const days = useMemo(() => listRecentDays({ subjects, logs, today }), [subjects, logs, today]);
+  const days = listRecentDays({ subjects, logs, today });
 
   return (
     <Card style={styles.card}>
@@ -64,7 +63,7 @@ export const RecentStudyCard = memo(function RecentStudyCard() {
       <RecentStudyChart days={days} />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },

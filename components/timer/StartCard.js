@@ -56,20 +56,18 @@ export function StartCard({ onStarted }) {
         onPress={startSelectedTarget}
         style={styles.button}
       />
-      {sheet.isMounted && (
-        <OptionSheet
-          sheet={sheet}
-          title={t('timer.chooseTarget')}
-          options={targets.map((target) => ({
-            value: target.id,
-            label: target.subject.name,
-            description: describeTarget(target),
-            leading: <SubjectAvatar subject={target.subject} />,
-          }))}
-          value={selectedTarget.id}
-          onSelect={pickTarget}
-        />
-      )}
+      <OptionSheet
+        sheet={sheet}
+        title={t('timer.chooseTarget')}
+        options={targets.map((target) => ({
+          value: target.id,
+          label: target.subject.name,
+          description: describeTarget(target),
+          leading: <SubjectAvatar subject={target.subject} />,
+        }))}
+        value={selectedTarget.id}
+        onSelect={pickTarget}
+      />
     </Card>
   );
 }

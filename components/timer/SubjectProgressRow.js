@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +10,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { SubjectDot } from '../ui/SubjectDot';
 
 /** A subject's logged time against planned time. `progress` comes from `listSubjectProgress`. */
-export const SubjectProgressRow = memo(function SubjectProgressRow({ progress, isFirst, isLast }) {
+export function SubjectProgressRow({ progress, isFirst, isLast }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { getSubjectColor } = useTheme();
@@ -60,7 +59,7 @@ export const SubjectProgressRow = memo(function SubjectProgressRow({ progress, i
       )}
     </CardSegment>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.card, paddingVertical: SPACING.md },

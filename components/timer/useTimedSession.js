@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { findLinkedSession, getLoggedMinutes } from '../../services/timer/sessionCompletion';
 
@@ -8,8 +6,6 @@ export function useTimedSession(timer) {
   const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
 
-  return useMemo(() => {
-    const session = findLinkedSession(timer, sessions);
-    return { session, earlierMinutes: session ? getLoggedMinutes(session, logs) : 0 };
-  }, [timer, sessions, logs]);
+  const session = findLinkedSession(timer, sessions);
+  return { session, earlierMinutes: session ? getLoggedMinutes(session, logs) : 0 };
 }

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
@@ -19,10 +18,12 @@ export function useTimerTargets() {
   const { sessionId, subjectId } = useLocalSearchParams();
 
   const requestedId = sessionId ?? subjectId;
-  const targets = useMemo(
-    () => listTimerTargets({ subjects, sessions, wallClock: toWallClock(now), requestedId }),
-    [subjects, sessions, now, requestedId],
-  );
+  const targets = listTimerTargets({
+    subjects,
+    sessions,
+    wallClock: toWallClock(now),
+    requestedId,
+  });
 
   function pickTarget(targetId) {
     const { subject, session } = findById(targets, targetId);

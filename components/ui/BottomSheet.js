@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -22,25 +22,26 @@ export function BottomSheet({
   headerIcon,
   headerAction,
   footer,
-  onRequestClose = sheet.close,
+  onRequestClose,
   children,
 }) {
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const titleRef = useRef(null);
-  const focusTitle = useCallback(() => screenReader.focus(titleRef.current), [screenReader]);
+  const requestClose = onRequestClose ?? sheet.close;
+  const focusTitle = () => screenReader.focus(titleRef.current);
 
   if (!sheet.isMounted) return null;
 
   return (
-    <SheetModal sheet={sheet} label={title} onShow={focusTitle} onRequestClose={onRequestClose}>
+    <SheetModal sheet={sheet} label={title} onShow={focusTitle} onRequestClose={requestClose}>
       {headerIcon && <View style={styles.header}>{headerIcon}</View>}
       <View style={styles.header}>
         <AppText ref={titleRef} role="heading" variant="title" style={styles.title}>
           {title}
         </AppText>
         {headerAction}
-        {!headerIcon && <IconButton icon={X} label={t('common.close')} onPress={onRequestClose} />}
+        {!headerIcon && <IconButton icon={X} label={t('common.close')} onPress={requestClose} />}
       </View>
       <ScrollView
         alwaysBounceVertical={false}

@@ -1,11 +1,9 @@
-import { Children, Fragment, useDeferredValue } from 'react';
+import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Touchable } from './Touchable';
-
-const FIRST_FRAME_ROW_COUNT = 10;
 
 /** A padded, bordered surface. With `onPress` it is a control and takes Touchable's props. */
 export function Card({ style, ...containerProps }) {
@@ -15,16 +13,13 @@ export function Card({ style, ...containerProps }) {
   return <Container style={[styles.card, styles.padded, style]} {...containerProps} />;
 }
 
-/** A card whose children are divided rows. Those beyond one screen follow the first frame. */
+/** A card whose children are divided rows. */
 export function CardList({ children, style, ...viewProps }) {
   const styles = useStyles();
-  const rows = Children.toArray(children);
-  const isComplete = useDeferredValue(true, rows.length <= FIRST_FRAME_ROW_COUNT);
-  const renderedRows = isComplete ? rows : rows.slice(0, FIRST_FRAME_ROW_COUNT);
 
   return (
     <View style={[styles.card, styles.clipped, style]} {...viewProps}>
-      {renderedRows.map((row, index) => (
+      {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <View style={styles.divider} />}
           {row}

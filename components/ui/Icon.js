@@ -1,15 +1,9 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 
 /** Draws a Lucide `icon`, hidden from screen readers. `color` is a theme colour's name or a hex. */
-export const Icon = memo(function Icon({
-  icon: LucideIcon,
-  color = 'text',
-  size = 20,
-  strokeWidth = 2,
-}) {
+export function Icon({ icon: LucideIcon, color = 'text', size = 20, strokeWidth = 2 }) {
   const { colors } = useTheme();
 
   return (
@@ -17,4 +11,4 @@ export const Icon = memo(function Icon({
       <LucideIcon color={colors[color] ?? color} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-});
+}

@@ -20,7 +20,7 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
-  label = [title, subtitle].filter(Boolean).join(', '),
+  label,
   leading,
   status,
   trailing,
@@ -54,7 +54,11 @@ export function ListRow({
   return (
     <View style={[styles.row, style]}>
       {touchableProps.onPress ? (
-        <Touchable label={label} style={contentStyle} {...touchableProps}>
+        <Touchable
+          label={label ?? [title, subtitle].filter(Boolean).join(', ')}
+          style={contentStyle}
+          {...touchableProps}
+        >
           {content}
         </Touchable>
       ) : (

@@ -1,6 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -55,7 +54,7 @@ export function MonthCalendar({
   const { locale, formatMonthAndYear } = useFormatter();
   const { screenReader } = useServices();
   const monthStart = getMonthStart(visibleDate);
-  const handleDayPress = useCallback((day) => onSelect(day.dateString), [onSelect]);
+  const handleDayPress = (day) => onSelect(day.dateString);
 
   function changeMonth(delta) {
     const nextMonthStart = addMonthsToDate(monthStart, delta);
@@ -70,23 +69,6 @@ export function MonthCalendar({
     .onEnd((event, isCompleted) => {
       if (isCompleted) changeMonth(event.translationX < 0 ? 1 : -1);
     });
-
-  // The month's name changes at once, and its days follow.
-  const dayGrid = useDeferredValue(
-    <Calendar
-      // Changing `initialDate` instead would render each month twice.
-      key={monthStart}
-      current={monthStart}
-      // The library counts Sunday as 0.
-      firstDay={locale.firstWeekday % WEEKDAYS.length}
-      theme={LIBRARY_THEME}
-      customHeader={EmptyHeader}
-      hideExtraDays
-      disableMonthChange
-      onDayPress={handleDayPress}
-      {...calendarProps}
-    />,
-  );
 
   return (
     <Card style={[styles.card, style]}>
@@ -109,8 +91,22 @@ export function MonthCalendar({
         />
       </View>
       <WeekdayNames />
-      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View collapsable={false}>{dayGrid}</View>
+      <GestureDetector gesture={swipeGesture}>
+        <View collapsable={false}>
+          <Calendar
+            // Changing `initialDate` instead would render each month twice.
+            key={monthStart}
+            current={monthStart}
+            // The library counts Sunday as 0.
+            firstDay={locale.firstWeekday % WEEKDAYS.length}
+            theme={LIBRARY_THEME}
+            customHeader={EmptyHeader}
+            hideExtraDays
+            disableMonthChange
+            onDayPress={handleDayPress}
+            {...calendarProps}
+          />
+        </View>
       </GestureDetector>
     </Card>
   );

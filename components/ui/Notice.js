@@ -32,11 +32,12 @@ export function Notice({
   title,
   message,
   actionLabel,
-  label = [title, message, actionLabel].filter(Boolean).join(', '),
+  label: customLabel,
   onPress,
   style,
 }) {
   const { foreground, background } = useTheme().tones[tone];
+  const label = customLabel ?? [title, message, actionLabel].filter(Boolean).join(', ');
   const textColor = { color: foreground };
   const Container = onPress ? Touchable : View;
   const containerProps = onPress ? { label, onPress } : { accessible: true };

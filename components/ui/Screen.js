@@ -3,7 +3,6 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { useIsRouteOpening } from '../../hooks/useIsRouteOpening';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { Toast } from './Toast';
@@ -40,9 +39,6 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
-  // The footer waits with the content, so that a form cannot be submitted before its fields mount.
-  const isRouteOpening = useIsRouteOpening();
-  const content = isRouteOpening ? null : children;
 
   return (
     // Edge-to-edge Android does not resize for the keyboard either. The keyboard covers the inset.
@@ -62,17 +58,17 @@ export function Screen({
             contentContainerStyle={styles.content}
             {...scrollViewProps}
           >
-            {content}
+            {children}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{content}</View>
+          <View style={styles.fill}>{children}</View>
         )}
         <FocusedContent>
           <Toast />
         </FocusedContent>
       </View>
       <View style={[hasFooterBar && styles.footerBar, { paddingBottom: bottomInset }]}>
-        {footer && !isRouteOpening && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

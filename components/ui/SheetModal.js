@@ -4,16 +4,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { useIsAfterFirstFrame } from '../../hooks/useIsAfterFirstFrame';
 import { MOTION_DURATION_MS } from '../../theme/tokens';
 import { SheetPanel } from './SheetPanel';
 
-// Visible in the first frame, which answers the tap while the panel renders.
-const INITIAL_BACKDROP_OPACITY = 0.3;
-
 function Backdrop({ isOpen, onPress }) {
   const styles = useStyles();
-  const opacity = useSharedValue(INITIAL_BACKDROP_OPACITY);
+  const opacity = useSharedValue(0);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
@@ -22,7 +18,12 @@ function Backdrop({ isOpen, onPress }) {
 
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, opacityStyle]}>
-      <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.dismissArea} />
+      <Pressable
+        accessible={false}
+        focusable={false}
+        onPress={onPress}
+        style={styles.dismissArea}
+      />
     </Animated.View>
   );
 }
@@ -45,14 +46,8 @@ function useIsModalVisible({ isOpen, finishClosing }) {
 /** The modal, backdrop and panel of a `BottomSheet`. */
 export function SheetModal({ sheet, label, onShow, onRequestClose, children }) {
   const isModalVisible = useIsModalVisible(sheet);
-  const isPanelMounted = useIsAfterFirstFrame();
-  const [isPresented, setIsPresented] = useState(false);
   // `onRequestClose` must not receive the event.
   const requestClose = () => onRequestClose();
-
-  useEffect(() => {
-    if (isPresented && isPanelMounted) onShow();
-  }, [isPresented, isPanelMounted, onShow]);
 
   return (
     <Modal
@@ -61,18 +56,16 @@ export function SheetModal({ sheet, label, onShow, onRequestClose, children }) {
       navigationBarTranslucent
       aria-label={label}
       visible={isModalVisible}
-      onShow={() => setIsPresented(true)}
+      onShow={onShow}
       onDismiss={sheet.isOpen ? undefined : sheet.finishClosing}
       onRequestClose={requestClose}
     >
       {/* A modal is a separate native window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Backdrop isOpen={sheet.isOpen} onPress={requestClose} />
-        {isPanelMounted && (
-          <SheetPanel isOpen={sheet.isOpen} onRequestClose={requestClose}>
-            {children}
-          </SheetPanel>
-        )}
+        <SheetPanel isOpen={sheet.isOpen} onRequestClose={requestClose}>
+          {children}
+        </SheetPanel>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -80,5 +73,5 @@ export function SheetModal({ sheet, label, onShow, onRequestClose, children }) {
 
 const useStyles = createStylesHook((colors) => ({
   backdrop: { backgroundColor: colors.scrim },
-  dismissArea: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  dismissArea: { flex: 1 },
 }));

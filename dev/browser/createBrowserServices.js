@@ -6,10 +6,12 @@ import { createBrowserNotifier } from './browserNotifier';
 import { browserPrinter } from './browserPrinter';
 import { createBrowserScreenReader } from './browserScreenReader';
 import { browserSystem } from './browserSystem';
+import { installPreviewStyles } from './installPreviewStyles';
 import { installScrollLock } from './installScrollLock';
 
 /** Returns stand-ins for what a browser lacks. AsyncStorage itself uses `localStorage` there. */
 export function createBrowserServices() {
+  installPreviewStyles();
   installScrollLock();
 
   return {

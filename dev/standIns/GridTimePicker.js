@@ -5,6 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
+import { createSheetComponent } from '../../components/ui/createSheetComponent';
 import { Field } from '../../components/ui/form/Field';
 import { useFormatter } from '../../hooks/useFormatter';
 import { padTwoDigits } from '../../utils/text';
@@ -33,8 +34,7 @@ function DigitGrid({ label, options, value, onChange }) {
   );
 }
 
-/** Stands in for the phone's time picker, in a browser and in tests. */
-export function GridTimePicker({ sheet, title, value, onSelect }) {
+function GridTimePickerContent({ sheet, title, value, onSelect }) {
   const { formatTime } = useFormatter();
   const [hour, setHour] = useState(value.slice(0, 2));
   const [minute, setMinute] = useState(value.slice(3));
@@ -55,6 +55,9 @@ export function GridTimePicker({ sheet, title, value, onSelect }) {
     </BottomSheet>
   );
 }
+
+/** Stands in for the phone's time picker, in a browser and in tests. */
+export const GridTimePicker = createSheetComponent(GridTimePickerContent);
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },

@@ -18,6 +18,7 @@ export function createFakeSystem({ locale = BRITISH_LOCALE } = {}) {
   const system = {
     appliedTheme: null,
     settingsOpenCount: 0,
+    loggedErrors: [],
     emitForeground: () => foregroundListeners.forEach((listener) => listener()),
 
     getLocale: () => locale,
@@ -30,6 +31,9 @@ export function createFakeSystem({ locale = BRITISH_LOCALE } = {}) {
     },
     async openAppSettings() {
       system.settingsOpenCount += 1;
+    },
+    logError(error) {
+      system.loggedErrors.push(error);
     },
   };
   return system;

@@ -137,13 +137,14 @@ test.describe('with a mouse', () => {
     expect(await saveAndReadSlots(page)).toEqual([[6, '12:00', '12:30']]);
   });
 
-  test('a plain drag down a column paints', async ({ page }) => {
+  test('a hold and a drag down a column paints', async ({ page }) => {
     await openGrid(page);
 
     await dragMouse(
       page,
       await getCellPoint(page, 4, '16:00'),
       await getCellPoint(page, 4, '18:30'),
+      { holdMs: HOLD_MS },
     );
 
     expect(await saveAndReadSlots(page)).toEqual([[4, '16:00', '19:00']]);
@@ -156,6 +157,7 @@ test.describe('with a mouse', () => {
       page,
       await getCellPoint(page, 1, '14:00'),
       await getCellPoint(page, 3, '15:30'),
+      { holdMs: HOLD_MS },
     );
 
     expect(await saveAndReadSlots(page)).toEqual([[1, '16:00', '18:00']]);

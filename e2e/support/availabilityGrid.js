@@ -39,9 +39,10 @@ export async function dragTouch(page, path, { holdMs = 0 } = {}) {
   await dispatchTouch('touchEnd', []);
 }
 
-export async function dragMouse(page, start, end) {
+export async function dragMouse(page, start, end, { holdMs }) {
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
+  await page.waitForTimeout(holdMs);
   await page.mouse.move(end.x, end.y, { steps: DRAG_STEP_COUNT });
   await page.mouse.up();
 }

@@ -1,10 +1,9 @@
 /**
  * Runs in the page. `window.response` resolves to the milliseconds from `startTime`, a touch or a
- * file read to the first frame that changes the page, and to the first that matches `xpath`.
+ * file read to the first frame that matches `xpath`.
  */
 export function observeResponse({ xpath, startTime = null }) {
   const TIMEOUT_MS = 20_000;
-  // A pressed state or an animation changes only styles, so neither counts as a response.
   const OBSERVED_CHANGES = {
     subtree: true,
     childList: true,
@@ -12,19 +11,19 @@ export function observeResponse({ xpath, startTime = null }) {
     attributeFilter: ['aria-checked', 'aria-selected'],
   };
 
-  function waitForChange(isExpected) {
+  function waitForMatch() {
     return new Promise((resolve, reject) => {
       setTimeout(() => reject(new Error(`Timed out waiting for xpath ${xpath}`)), TIMEOUT_MS);
       new MutationObserver((_records, observer) => {
-        if (!isExpected()) return;
+        if (!document.evaluate(`boolean(${xpath})`, document).booleanValue) return;
         observer.disconnect();
         resolve();
       }).observe(document, OBSERVED_CHANGES);
     });
   }
 
-  async function measureUntilPainted(isExpected) {
-    await waitForChange(isExpected);
+  async function measureUntilPainted() {
+    await waitForMatch();
     await new Promise(requestAnimationFrame);
     // A task posted from a frame's callback runs once that frame has been painted.
     const getElapsedMs = () => performance.now() - window.inputTime;
@@ -36,8 +35,5 @@ export function observeResponse({ xpath, startTime = null }) {
     capture: true,
     once: true,
   });
-  window.response = Promise.all([
-    measureUntilPainted(() => window.inputTime !== null),
-    measureUntilPainted(() => document.evaluate(`boolean(${xpath})`, document).booleanValue),
-  ]);
+  window.response = measureUntilPainted();
 }

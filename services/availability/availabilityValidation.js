@@ -4,7 +4,7 @@ import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT } from '../limits';
 import { removeDateRange } from './dateRanges';
 import { CELL_MINUTES, GRID_TIMES } from './gridCells';
 
-// Each function returns the learner's error message, or undefined when the value is valid.
+// A rule returns the learner's error message, or undefined when the value is valid.
 
 /** Requires `time` to lie within the hours that the grid shows. */
 export function validateGridTime(time, { t, formatter }) {
@@ -48,4 +48,23 @@ export function validateOverrideDates(override, overrides, { t, formatter }) {
     overlappingOverride.endDate,
   );
   return t('availability.errors.overlap', { dates });
+}
+
+/** Returns the error messages of the form for a range of `times`, by field name. */
+export function validateTimeRangeForm(times, textContext) {
+  return {
+    startTime: validateGridTime(times.startTime, textContext),
+    endTime:
+      validateGridTime(times.endTime, textContext) ?? validateRangeLength(times, textContext),
+  };
+}
+
+/** Returns the error messages of the form for `override`, by field name. */
+export function validateOverrideForm(override, overrides, { t, formatter }) {
+  return {
+    startDate: override.startDate ? undefined : t('availability.errors.startDateRequired'),
+    endDate: override.endDate
+      ? validateOverrideDates(override, overrides, { t, formatter })
+      : t('availability.errors.endDateRequired'),
+  };
 }

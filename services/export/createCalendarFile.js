@@ -6,6 +6,7 @@ import { memoize } from '../../utils/memoize';
 import { getRangeMinutes } from '../../utils/timeRanges';
 import { MS_PER_MINUTE, toInstant } from '../../utils/times';
 import { getExamRange } from '../exams/examSchedule';
+import { getSessionTitle } from '../sessions/sessionText';
 import { describeExam } from './descriptions';
 
 const PRODUCT_ID = '//Runup//Study plan//EN';
@@ -49,7 +50,7 @@ function createSessionEvents(sessions, getSummaries) {
     .sort((first, second) => Number(isSkipped(first)) - Number(isSkipped(second)))
     .map((session, index) => ({
       id: `session-${session.date}-${session.startTime.replace(':', '')}-${index + 1}${UID_SUFFIX}`,
-      summary: getSummaries(session.subject.name)[session.status],
+      summary: getSummaries(getSessionTitle(session))[session.status],
       ...getEventTimes(session, session.minutes),
       ...(isSkipped(session) && SKIPPED_EVENT_FIELDS),
     }));

@@ -1,14 +1,18 @@
 import { sumMinutes } from '../../utils/records';
 import { describeExamCountdown } from '../exams/examText';
 import { findTargetExam } from '../sessions/sessionQueries';
+import { getSessionTitle } from '../sessions/sessionText';
 
-// Each function returns a notification's `{ title, body, url }`, where a press opens `url`.
+function getTitle(session, subjectsById) {
+  return getSessionTitle({ ...session, subject: subjectsById.get(session.subjectId) });
+}
+
+// Each export returns a notification's `{ title, body, url }`, where a press opens `url`.
 
 /** Lists the sessions of `date`: "Today: Biology 16:55, Maths 17:50". */
 export function createDailyContent(date, daySessions, { subjectsById, t, formatter }) {
   const sessionTexts = daySessions.map(
-    ({ subjectId, startTime }) =>
-      `${subjectsById.get(subjectId).name} ${formatter.formatTime(startTime)}`,
+    (session) => `${getTitle(session, subjectsById)} ${formatter.formatTime(session.startTime)}`,
   );
   return {
     title: t('reminders.daily.title', {
@@ -25,7 +29,7 @@ export function createSessionContent(session, { subjectsById, exams, t, formatte
   const nextExam = findTargetExam(session, exams);
   return {
     title: t('reminders.sessionTitle', {
-      subject: subjectsById.get(session.subjectId).name,
+      subject: getTitle(session, subjectsById),
       time: formatter.formatTime(session.startTime),
     }),
     body: formatter.formatDetails([
@@ -39,7 +43,7 @@ export function createSessionContent(session, { subjectsById, exams, t, formatte
 /** Says that the timer has reached the planned length of `session`. */
 export function createTimerContent(session, { subjectsById, t, formatter }) {
   return {
-    title: t('reminders.timer.title', { subject: subjectsById.get(session.subjectId).name }),
+    title: t('reminders.timer.title', { subject: getTitle(session, subjectsById) }),
     body: t('reminders.timer.body', { duration: formatter.formatDuration(session.minutes) }),
     url: '/timer',
   };

@@ -21,11 +21,11 @@ export function parseDurationInput({ hours, minutes }) {
   return Number(hours) * MINUTES_PER_HOUR + Number(minutes);
 }
 
-/** Returns true when `durationInput` is a log length up to `maxMinutes`, else the error text. */
+/** Returns the error text unless `durationInput` is a log length up to `maxMinutes`. */
 export function validateDurationInput(durationInput, { maxMinutes, t, formatter }) {
   const minutes = parseDurationInput(durationInput);
   if (minutes === null) return t('timer.duration.notWholeNumber');
-  if (minutes >= LOG_MINUTES_RANGE.min && minutes <= maxMinutes) return true;
+  if (minutes >= LOG_MINUTES_RANGE.min && minutes <= maxMinutes) return undefined;
   return t('timer.duration.outOfRange', {
     min: formatter.formatDuration(LOG_MINUTES_RANGE.min),
     max: formatter.formatDuration(maxMinutes),
@@ -80,7 +80,10 @@ export function toLog(values, { log, session }) {
   };
 }
 
-/** Returns true when `values` start at or before `now`, else the error text. */
-export function validateLogStart({ date, startTime }, { now, t }) {
-  return toInstant(date, startTime) <= now || t('history.form.futureStart');
+/** Returns the error messages by field name. A log must start at or before `now`. */
+export function validateLogForm({ date, startTime, duration }, { now, t, formatter }) {
+  return {
+    startTime: toInstant(date, startTime) > now ? t('history.form.futureStart') : undefined,
+    duration: validateDurationInput(duration, { maxMinutes: LOG_MINUTES_RANGE.max, t, formatter }),
+  };
 }

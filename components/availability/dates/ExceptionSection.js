@@ -1,5 +1,4 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +17,7 @@ export function ExceptionSection() {
   const sheet = useSheet();
   const { field } = useController({ name: 'exceptionDates' });
   const dates = field.value;
-  const dateRanges = useMemo(() => groupConsecutiveDates(dates), [dates]);
+  const dateRanges = groupConsecutiveDates(dates);
 
   function removeDays(dateRange) {
     field.onChange(removeDateRange(dates, dateRange));
@@ -49,7 +48,7 @@ export function ExceptionSection() {
         addHint={t('availability.exceptions.addHint')}
         onAdd={() => sheet.open({ editedRange: null, otherDates: dates })}
       />
-      {sheet.isMounted && <ExceptionSheet sheet={sheet} onChange={field.onChange} />}
+      <ExceptionSheet sheet={sheet} onChange={field.onChange} />
     </>
   );
 }

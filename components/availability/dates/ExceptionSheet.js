@@ -9,15 +9,12 @@ import { selectRangeDate, addDateRange } from '../../../services/availability/da
 import { countDays } from '../../../utils/dateRanges';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 import { FieldError } from '../../ui/form/Field';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { PickerCalendar } from '../../ui/PickerCalendar';
 
-/**
- * Picks one day off or a range. Open `sheet` with `{ editedRange, otherDates }`; `editedRange` is
- * null for a new one. `onChange` receives `otherDates` with the picked days.
- */
-export function ExceptionSheet({ sheet, onChange }) {
+function ExceptionSheetContent({ sheet, onChange }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
@@ -58,3 +55,9 @@ export function ExceptionSheet({ sheet, onChange }) {
     </FormSheet>
   );
 }
+
+/**
+ * Picks one day off or a range. Open `sheet` with `{ editedRange, otherDates }`; `editedRange` is
+ * null for a new one. `onChange` receives `otherDates` with the picked days.
+ */
+export const ExceptionSheet = createSheetComponent(ExceptionSheetContent);

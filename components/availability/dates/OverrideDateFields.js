@@ -1,4 +1,4 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -7,9 +7,27 @@ import { validateOverrideDates } from '../../../services/availability/availabili
 import { Columns } from '../../ui/Columns';
 import { DateField } from '../../ui/form/DateField';
 import { Field } from '../../ui/form/Field';
+import { FormField } from '../../ui/form/FormField';
 
-function getRequiredError({ error }) {
-  return error?.type === 'required' ? error.message : undefined;
+function OverrideDateField({ name, ...dateFieldProps }) {
+  const { t } = useTranslation();
+
+  return (
+    <FormField
+      name={name}
+      render={({ value, onChange, error }) => (
+        <DateField
+          label={t(`availability.overrides.${name}`)}
+          placeholder={t('availability.overrides.datePlaceholder')}
+          value={value}
+          // The error of a date that is set is `rangeError`.
+          error={value ? undefined : error}
+          onChange={onChange}
+          {...dateFieldProps}
+        />
+      )}
+    />
+  );
 }
 
 /** Edits the first and last day in the enclosing form. They may overlap none of `overrides`. */
@@ -17,41 +35,15 @@ export function OverrideDateFields({ overrides }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
-  const validateDates = (override) => validateOverrideDates(override, overrides, { t, formatter });
-  const start = useController({
-    name: 'startDate',
-    rules: { required: t('availability.errors.startDateRequired') },
-  });
-  const end = useController({
-    name: 'endDate',
-    rules: {
-      required: t('availability.errors.endDateRequired'),
-      validate: (_endDate, override) => validateDates(override),
-    },
-  });
+  const [id, startDate, endDate] = useWatch({ name: ['id', 'startDate', 'endDate'] });
   // This error concerns both fields, so it spans them and shows as soon as either causes it.
-  const rangeError = useWatch({ compute: validateDates });
+  const rangeError = validateOverrideDates({ id, startDate, endDate }, overrides, { t, formatter });
 
   return (
     <Field error={rangeError}>
       <Columns>
-        <DateField
-          label={t('availability.overrides.startDate')}
-          placeholder={t('availability.overrides.datePlaceholder')}
-          value={start.field.value}
-          minDate={today}
-          error={getRequiredError(start.fieldState)}
-          onChange={start.field.onChange}
-        />
-        <DateField
-          label={t('availability.overrides.endDate')}
-          placeholder={t('availability.overrides.datePlaceholder')}
-          value={end.field.value}
-          initialDate={start.field.value}
-          minDate={start.field.value ?? today}
-          error={getRequiredError(end.fieldState)}
-          onChange={end.field.onChange}
-        />
+        <OverrideDateField name="startDate" minDate={today} />
+        <OverrideDateField name="endDate" initialDate={startDate} minDate={startDate ?? today} />
       </Columns>
     </Field>
   );

@@ -1,19 +1,23 @@
 import { useState } from 'react';
-import { FormProvider, useForm, useFormContext } from 'react-hook-form';
+import { FormProvider, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { createOverrideDraft } from '../../../services/availability/availabilityDraft';
-import { validateOverrideCount } from '../../../services/availability/availabilityValidation';
+import {
+  validateOverrideCount,
+  validateOverrideForm,
+} from '../../../services/availability/availabilityValidation';
 import { findById, upsertRecord } from '../../../utils/records';
 import { Button } from '../../ui/Button';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
-import { Screen } from '../../ui/Screen';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { useValidatedForm } from '../../ui/form/useValidatedForm';
 import { StackHeader } from '../../ui/ScreenHeader';
 import { DailyMaximumStepper } from '../DailyMaximumStepper';
 import { useEdgeOnlyBackSwipe } from '../useEdgeOnlyBackSwipe';
-import { useScrollToOffset } from '../useScrollToOffset';
 import { WeekField } from '../week/WeekField';
 import { WeeklyTotalBadge } from '../week/WeeklyTotalBadge';
 import { OverrideDateFields } from './OverrideDateFields';
@@ -27,53 +31,52 @@ const RESERVED_HEIGHT = 484;
  */
 export function OverrideEditor({ overrideId }) {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const showToast = useAppStore((state) => state.showToast);
   const availabilityForm = useFormContext();
-  const draft = availabilityForm.getValues();
+  const overrides = useWatch({ name: 'overrides' });
   const [defaultValues] = useState(
-    () => findById(draft.overrides, overrideId) ?? createOverrideDraft(draft),
+    () => findById(overrides, overrideId) ?? createOverrideDraft(availabilityForm.getValues()),
   );
-  const overrideForm = useForm({ defaultValues });
-  const { discardSheet, commitAndLeave } = useDiscardGuard(overrideForm.formState.isDirty);
-  const { scrollViewRef, scrollToOffset } = useScrollToOffset();
+  const overrideForm = useValidatedForm({
+    defaultValues,
+    validate: (override) => validateOverrideForm(override, overrides, { t, formatter }),
+  });
+  const { isDirty } = useFormState({ control: overrideForm.control });
+  const { discardSheet, commitAndLeave } = useDiscardGuard(isDirty);
   useEdgeOnlyBackSwipe();
 
   function submitOverride(override) {
     // A link can open this screen when the list is already full.
-    const otherOverrides = draft.overrides.filter(({ id }) => id !== override.id);
+    const otherOverrides = overrides.filter(({ id }) => id !== override.id);
     const error = validateOverrideCount(otherOverrides, { t });
     if (error) {
       showToast(error);
       return;
     }
-    const overrides = upsertRecord(draft.overrides, override);
-    commitAndLeave(() => availabilityForm.setValue('overrides', overrides, { shouldDirty: true }));
+    const nextOverrides = upsertRecord(overrides, override);
+    commitAndLeave(() =>
+      availabilityForm.setValue('overrides', nextOverrides, { shouldDirty: true }),
+    );
   }
-
-  const revealDateErrors = () => scrollToOffset(0);
 
   return (
     <FormProvider {...overrideForm}>
-      <Screen
-        hasFooterBar
-        scrollViewProps={{ ref: scrollViewRef }}
+      <FormScreen
         header={
           <StackHeader title={t('availability.overrides.title')}>
             <WeeklyTotalBadge />
           </StackHeader>
         }
         footer={
-          <Button
-            label={t('common.done')}
-            onPress={overrideForm.handleSubmit(submitOverride, revealDateErrors)}
-          />
+          <Button label={t('common.done')} onPress={overrideForm.handleSubmit(submitOverride)} />
         }
       >
-        <OverrideDateFields overrides={draft.overrides} />
+        <OverrideDateFields overrides={overrides} />
         <DailyMaximumStepper />
         <WeekField reservedHeight={RESERVED_HEIGHT} />
         <DiscardSheet sheet={discardSheet} />
-      </Screen>
+      </FormScreen>
     </FormProvider>
   );
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -30,7 +29,7 @@ function buildGridPath(gridWidth) {
 }
 
 /** The background of the grid: all 238 cells as one path, so that they cost one view. */
-export const EmptyCells = memo(function EmptyCells({ gridWidth }) {
+export function EmptyCells({ gridWidth }) {
   const { colors } = useTheme();
 
   return (
@@ -44,4 +43,4 @@ export const EmptyCells = memo(function EmptyCells({ gridWidth }) {
       />
     </Svg>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -22,7 +21,7 @@ const LABEL_PROPS = {
   maxFontSizeMultiplier: MAX_LABEL_SCALE,
 };
 
-export const WeekdayLabels = memo(function WeekdayLabels() {
+export function WeekdayLabels() {
   const { formatWeekday } = useFormatter();
 
   return (
@@ -34,9 +33,9 @@ export const WeekdayLabels = memo(function WeekdayLabels() {
       ))}
     </View>
   );
-});
+}
 
-export const HourLabels = memo(function HourLabels() {
+export function HourLabels() {
   const { locale, formatTime } = useFormatter();
 
   // "16:00" or "4 pm"
@@ -58,7 +57,7 @@ export const HourLabels = memo(function HourLabels() {
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   weekdays: {

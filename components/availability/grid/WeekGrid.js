@@ -1,4 +1,4 @@
-import { useCallback, useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -24,16 +24,14 @@ export function WeekGrid({ ref, week, reservedHeight, onStroke }) {
   const { t } = useTranslation();
   const [gridWidth, setGridWidth] = useState(0);
   const { scrollViewProps, revealRange } = useGridViewport(week, reservedHeight);
-  useImperativeHandle(ref, () => ({ revealRange }), [revealRange]);
+  useImperativeHandle(ref, () => ({ revealRange }));
 
-  const completeStroke = useCallback(
-    (stroke) => {
-      onStroke(stroke);
-      // A drag can end beyond the visible hours.
-      revealRange(selectCells(stroke.endCell, stroke.endCell).range);
-    },
-    [onStroke, revealRange],
-  );
+  function completeStroke(stroke) {
+    onStroke(stroke);
+    // A drag can end beyond the visible hours.
+    revealRange(selectCells(stroke.endCell, stroke.endCell).range);
+  }
+
   const { activeStroke, gesture } = useGridPainting(gridWidth, completeStroke);
   const displayedWeek = activeStroke ? applyStroke(week, activeStroke) : week;
 
@@ -51,7 +49,7 @@ export function WeekGrid({ ref, week, reservedHeight, onStroke }) {
           {...scrollViewProps}
         >
           <HourLabels />
-          <GestureDetector gesture={gesture} touchAction="pan-y">
+          <GestureDetector gesture={gesture}>
             <View
               accessible
               role="img"

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { isJsonEqual } from '../../../utils/isJsonEqual';
 import { getCellAtPoint } from './gridGeometry';
@@ -11,27 +11,25 @@ import { useStrokeGesture } from './useStrokeGesture';
 export function useGridPainting(gridWidth, onStroke) {
   const [activeStroke, setActiveStroke] = useState(null);
 
-  const handlers = useMemo(() => {
-    const toStroke = (startPoint, endPoint) => ({
-      startCell: getCellAtPoint(startPoint, gridWidth),
-      endCell: getCellAtPoint(endPoint, gridWidth),
-    });
+  const toStroke = (startPoint, endPoint) => ({
+    startCell: getCellAtPoint(startPoint, gridWidth),
+    endCell: getCellAtPoint(endPoint, gridWidth),
+  });
 
-    return {
-      onMove(startPoint, endPoint) {
-        const stroke = toStroke(startPoint, endPoint);
-        // A move within one cell renders nothing.
-        setActiveStroke((current) => (isJsonEqual(current, stroke) ? current : stroke));
-      },
-      onComplete(startPoint, endPoint) {
-        setActiveStroke(null);
-        onStroke(toStroke(startPoint, endPoint));
-      },
-      onCancel() {
-        setActiveStroke(null);
-      },
-    };
-  }, [gridWidth, onStroke]);
+  const handlers = {
+    onMove(startPoint, endPoint) {
+      const stroke = toStroke(startPoint, endPoint);
+      // A move within one cell renders nothing.
+      setActiveStroke((current) => (isJsonEqual(current, stroke) ? current : stroke));
+    },
+    onComplete(startPoint, endPoint) {
+      setActiveStroke(null);
+      onStroke(toStroke(startPoint, endPoint));
+    },
+    onCancel() {
+      setActiveStroke(null);
+    },
+  };
 
   return { activeStroke, gesture: useStrokeGesture(handlers) };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,12 +22,9 @@ export function useGridViewport(week, reservedHeight) {
     windowHeight - insets.top - insets.bottom - reservedHeight,
   );
 
-  const revealRange = useCallback(
-    (range) => {
-      scrollToOffset(getRevealingScrollOffset(range, scrollOffsetRef.current, viewportHeight));
-    },
-    [viewportHeight, scrollToOffset],
-  );
+  function revealRange(range) {
+    scrollToOffset(getRevealingScrollOffset(range, scrollOffsetRef.current, viewportHeight));
+  }
 
   function scrollToInitialOffset() {
     scrollOffsetRef.current = getInitialScrollOffset(week, viewportHeight);

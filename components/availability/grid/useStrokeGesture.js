@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { Gesture, PointerType } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -8,13 +7,8 @@ import { playSelectionHaptic } from '../../ui/haptics';
 const LONG_PRESS_MS = 250;
 // The distance at which a scroll view claims a vertical swipe.
 const TOUCH_SLOP = 8;
-// With the default distance, a swipe of exactly that length would start a drag without the hold.
+// With the default distance, a swipe of exactly that length would start a drag with no long press.
 const UNREACHABLE_DISTANCE = 10_000;
-
-function activateForMouse(event, stateManager) {
-  'worklet';
-  if (event.pointerType === PointerType.MOUSE) stateManager.activate();
-}
 
 function createDragGesture(startPoint, { onMove, onComplete, onCancel }) {
   return Gesture.Pan()
@@ -44,28 +38,23 @@ function createTapGesture({ onComplete }) {
 }
 
 /**
- * Recognises a tap, a sideways drag, a drag after a short hold and any mouse drag. A plain vertical
- * swipe is none of these, so it scrolls.
+ * Recognises a tap, a horizontal drag and a drag after a long press. A plain vertical swipe is none
+ * of these, so it scrolls.
  *
- * `handlers` is a memoised `{ onMove, onComplete, onCancel }`. The first two receive the start
- * point and the current point.
+ * `handlers` is `{ onMove, onComplete, onCancel }`. The first two receive the start point and the
+ * current point.
  */
 export function useStrokeGesture(handlers) {
   const startPoint = useSharedValue(null);
 
-  return useMemo(() => {
-    const horizontalDrag = createDragGesture(startPoint, handlers)
-      .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
-      .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP]);
-    const longPressDrag = createDragGesture(startPoint, handlers)
-      .activateAfterLongPress(LONG_PRESS_MS)
-      .minDistance(UNREACHABLE_DISTANCE)
-      .withTestId('grid-drag');
-    const mouseDrag = createDragGesture(startPoint, handlers)
-      .manualActivation(true)
-      .onTouchesMove(activateForMouse);
-    const tap = createTapGesture(handlers).withTestId('grid-tap');
+  const horizontalDrag = createDragGesture(startPoint, handlers)
+    .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
+    .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP]);
+  const longPressDrag = createDragGesture(startPoint, handlers)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .minDistance(UNREACHABLE_DISTANCE)
+    .withTestId('grid-drag');
+  const tap = createTapGesture(handlers).withTestId('grid-tap');
 
-    return Gesture.Race(horizontalDrag, longPressDrag, mouseDrag, tap);
-  }, [startPoint, handlers]);
+  return Gesture.Race(horizontalDrag, longPressDrag, tap);
 }

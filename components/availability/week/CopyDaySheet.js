@@ -8,11 +8,11 @@ import { AppText } from '../../ui/AppText';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 import { ListRow } from '../../ui/ListRow';
 import { CheckboxMark } from '../../ui/SelectionMarks';
 
-/** Copies one day's ranges over other days. Open `sheet` with `{ weekday, ranges }`. */
-export function CopyDaySheet({ sheet, onChangeDays }) {
+function CopyDaySheetContent({ sheet, onChangeDays }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [targetWeekdays, setTargetWeekdays] = useState([]);
@@ -64,3 +64,6 @@ export function CopyDaySheet({ sheet, onChangeDays }) {
     </BottomSheet>
   );
 }
+
+/** Copies one day's ranges over other days. Open `sheet` with `{ weekday, ranges }`. */
+export const CopyDaySheet = createSheetComponent(CopyDaySheetContent);

@@ -1,48 +1,30 @@
-import { useController, useForm } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
-import {
-  validateGridTime,
-  validateRangeLength,
-} from '../../../services/availability/availabilityValidation';
+import { validateTimeRangeForm } from '../../../services/availability/availabilityValidation';
 import { suggestRange } from '../../../services/availability/suggestRange';
 import { addRange, subtractRange, toRange, toTimes } from '../../../utils/timeRanges';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Columns';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 import { DeleteButton } from '../../ui/DeleteButton';
+import { FormField } from '../../ui/form/FormField';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TimeField } from '../../ui/form/TimeField';
+import { useValidatedForm } from '../../ui/form/useValidatedForm';
 
-function RangeTimeField({ label, ...controllerProps }) {
-  const { field, fieldState } = useController(controllerProps);
-
-  return (
-    <TimeField
-      label={label}
-      value={field.value}
-      error={fieldState.error?.message}
-      onChange={field.onChange}
-    />
-  );
-}
-
-/**
- * Adds, changes or removes one range of a day. Open `sheet` with `{ weekday, ranges, editedRange }`;
- * `editedRange` is null for a new range.
- */
-export function TimeRangeSheet({ sheet, onChangeDays }) {
+function TimeRangeSheetContent({ sheet, onChangeDays }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { weekday, ranges, editedRange } = sheet.payload;
-  const { control, formState, handleSubmit } = useForm({
+  const form = useValidatedForm({
     defaultValues: toTimes(editedRange ?? suggestRange(ranges)),
+    validate: (times) => validateTimeRangeForm(times, { t, formatter }),
   });
+  const { isDirty } = useFormState({ control: form.control });
   const day = formatter.formatWeekday(weekday);
   const otherRanges = editedRange ? subtractRange(ranges, editedRange) : ranges;
-
-  const validateTime = (time) => validateGridTime(time, { t, formatter });
-  const validateEndTime = (time, times) => validateTime(time) ?? validateRangeLength(times, { t });
 
   function submitRanges(nextRanges) {
     onChangeDays([weekday], nextRanges);
@@ -50,39 +32,49 @@ export function TimeRangeSheet({ sheet, onChangeDays }) {
   }
 
   return (
-    <FormSheet
-      sheet={sheet}
-      hasChanges={formState.isDirty}
-      title={editedRange ? day : t('availability.list.add', { day })}
-      headerAction={
-        editedRange && (
-          <DeleteButton
-            label={t('availability.list.remove')}
-            onPress={() => submitRanges(otherRanges)}
+    <FormProvider {...form}>
+      {' '}
+      <FormSheet
+        sheet={sheet}
+        hasChanges={isDirty}
+        title={editedRange ? day : t('availability.list.add', { day })}
+        headerAction={
+          editedRange && (
+            <DeleteButton
+              label={t('availability.list.remove')}
+              onPress={() => submitRanges(otherRanges)}
+            />
+          )
+        }
+        footer={
+          <Button
+            label={editedRange ? t('common.done') : t('availability.list.confirmAdd')}
+            onPress={form.handleSubmit((times) =>
+              submitRanges(addRange(otherRanges, toRange(times))),
+            )}
           />
-        )
-      }
-      footer={
-        <Button
-          label={editedRange ? t('common.done') : t('availability.list.confirmAdd')}
-          onPress={handleSubmit((times) => submitRanges(addRange(otherRanges, toRange(times))))}
-        />
-      }
-    >
-      <Columns>
-        <RangeTimeField
-          control={control}
-          name="startTime"
-          label={t('availability.list.from')}
-          rules={{ validate: validateTime, deps: formState.isSubmitted ? ['endTime'] : undefined }}
-        />
-        <RangeTimeField
-          control={control}
-          name="endTime"
-          label={t('availability.list.to')}
-          rules={{ validate: validateEndTime }}
-        />
-      </Columns>
-    </FormSheet>
+        }
+      >
+        <Columns>
+          <FormField
+            name="startTime"
+            dependentNames={['endTime']}
+            render={(fieldProps) => (
+              <TimeField label={t('availability.list.from')} {...fieldProps} />
+            )}
+          />
+          <FormField
+            name="endTime"
+            render={(fieldProps) => <TimeField label={t('availability.list.to')} {...fieldProps} />}
+          />
+        </Columns>
+      </FormSheet>
+    </FormProvider>
   );
 }
+
+/**
+ * Adds, changes or removes one range of a day. Open `sheet` with `{ weekday, ranges, editedRange }`;
+ * `editedRange` is null for a new range.
+ */
+export const TimeRangeSheet = createSheetComponent(TimeRangeSheetContent);

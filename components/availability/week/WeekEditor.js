@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,7 @@ const VIEW_NAMES = ['grid', 'list'];
  * Edits `week` with presets, a grid or a list. `onStroke` receives the grid's strokes and `onChange`
  * every other edit. The grid's hours take the height of the screen less `reservedHeight`.
  */
-export const WeekEditor = memo(function WeekEditor({ week, reservedHeight, onChange, onStroke }) {
+export function WeekEditor({ week, reservedHeight, onChange, onStroke }) {
   const { t } = useTranslation();
   const gridRef = useRef(null);
   const [selectedView, setSelectedView] = useState(null);
@@ -53,7 +53,7 @@ export const WeekEditor = memo(function WeekEditor({ week, reservedHeight, onCha
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   controls: { alignItems: 'center', rowGap: SPACING.md },

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,19 +15,13 @@ export function WeekField({ reservedHeight }) {
   const { getValues } = useFormContext();
   const { value: week, onChange } = useController({ name: 'week' }).field;
 
-  const changeWeek = useCallback(
-    (nextWeek) => {
-      onChange(nextWeek);
-      screenReader.announce(describeWeeklyTotal(nextWeek, { t, formatter }));
-    },
-    [onChange, screenReader, t, formatter],
-  );
+  function changeWeek(nextWeek) {
+    onChange(nextWeek);
+    screenReader.announce(describeWeeklyTotal(nextWeek, { t, formatter }));
+  }
 
   // Reads the form, not `week`, because a second tap can arrive before the first has rendered.
-  const commitStroke = useCallback(
-    (stroke) => changeWeek(applyStroke(getValues('week'), stroke)),
-    [changeWeek, getValues],
-  );
+  const commitStroke = (stroke) => changeWeek(applyStroke(getValues('week'), stroke));
 
   return (
     <WeekEditor

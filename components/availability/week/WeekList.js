@@ -32,8 +32,8 @@ export function WeekList({ week, onChange }) {
           );
         })}
       </CardList>
-      {rangeSheet.isMounted && <TimeRangeSheet sheet={rangeSheet} onChangeDays={changeDays} />}
-      {copySheet.isMounted && <CopyDaySheet sheet={copySheet} onChangeDays={changeDays} />}
+      <TimeRangeSheet sheet={rangeSheet} onChangeDays={changeDays} />
+      <CopyDaySheet sheet={copySheet} onChangeDays={changeDays} />
     </>
   );
 }

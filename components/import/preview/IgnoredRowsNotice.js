@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -10,12 +9,13 @@ import {
 import { AppText } from '../../ui/AppText';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { CardList } from '../../ui/Card';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 
 const MAX_LISTED_ROW_COUNT = 50;
 
-function IgnoredRowsSheet({ sheet, title, ignoredRows }) {
+function IgnoredRowsSheetContent({ sheet, title, ignoredRows }) {
   const { t } = useTranslation();
   const unlistedCount = ignoredRows.length - MAX_LISTED_ROW_COUNT;
 
@@ -42,8 +42,10 @@ function IgnoredRowsSheet({ sheet, title, ignoredRows }) {
   );
 }
 
+const IgnoredRowsSheet = createSheetComponent(IgnoredRowsSheetContent);
+
 /** Counts the rows that the parser left out, by reason, and lists them in a sheet. */
-export const IgnoredRowsNotice = memo(function IgnoredRowsNotice({ ignoredRows }) {
+export function IgnoredRowsNotice({ ignoredRows }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const sheet = useSheet();
@@ -58,9 +60,7 @@ export const IgnoredRowsNotice = memo(function IgnoredRowsNotice({ ignoredRows }
         actionLabel={t('import.ignored.action')}
         onPress={sheet.open}
       />
-      {sheet.isMounted && (
-        <IgnoredRowsSheet sheet={sheet} title={title} ignoredRows={ignoredRows} />
-      )}
+      <IgnoredRowsSheet sheet={sheet} title={title} ignoredRows={ignoredRows} />
     </>
   );
-});
+}

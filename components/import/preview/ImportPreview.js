@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { useSheet } from '../../../hooks/useSheet';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
@@ -24,17 +24,14 @@ export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendi
   );
   const { discardSheet, finishImport } = useFinishImport({ hasChanges, onOpenPendingFile });
   const subjectSheet = useSheet();
-  const openSubjectSheet = subjectSheet.open;
   const [filter, setFilter] = useState(null);
+  // Searching thousands of rows must not delay typing.
   const deferredFilter = useDeferredValue(filter);
 
-  const chooseSubject = useCallback(
-    (row) => {
-      onEdit();
-      openSubjectSheet(row);
-    },
-    [onEdit, openSubjectSheet],
-  );
+  function chooseSubject(row) {
+    onEdit();
+    subjectSheet.open(row);
+  }
 
   function resetDateOrder() {
     if (hasChanges) discardSheet.open({ onDiscard: onResetDateOrder });
@@ -76,14 +73,12 @@ export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendi
         onSetAction={setAction}
         onChooseSubject={chooseSubject}
       />
-      {subjectSheet.isMounted && (
-        <SubjectSheet
-          sheet={subjectSheet}
-          rows={rows}
-          subjects={selection.subjects}
-          onAssign={setSubject}
-        />
-      )}
+      <SubjectSheet
+        sheet={subjectSheet}
+        rows={rows}
+        subjects={selection.subjects}
+        onAssign={setSubject}
+      />
       <DiscardSheet sheet={discardSheet} />
     </ImportFrame>
   );

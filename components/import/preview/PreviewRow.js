@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,7 +33,7 @@ function ChangeOptions({ row, onSetAction }) {
 }
 
 /** An upcoming exam of the file. An exam that will be updated keeps its subject. */
-export const PreviewRow = memo(function PreviewRow({
+export function PreviewRow({
   row,
   subjectColour,
   isSubjectSaved,
@@ -62,7 +61,7 @@ export const PreviewRow = memo(function PreviewRow({
       )}
     </CardSegment>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.xs },

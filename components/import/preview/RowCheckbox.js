@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +15,7 @@ const CHECKBOX_WIDTH = 24;
 export const ROW_TEXT_INSET = SPACING.card + CHECKBOX_WIDTH + SPACING.md;
 
 /** The checkbox and all the text of a preview row, as one control. */
-export const RowCheckbox = memo(function RowCheckbox({ row, onSetAction }) {
+export function RowCheckbox({ row, onSetAction }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { details, changes, warnings, label } = describeRow(row, { t, formatter });
@@ -50,7 +49,7 @@ export const RowCheckbox = memo(function RowCheckbox({ row, onSetAction }) {
       </View>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   checkbox: {

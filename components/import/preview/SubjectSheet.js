@@ -7,6 +7,7 @@ import { countCharacters } from '../../../utils/text';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
 import { ListRow } from '../../ui/ListRow';
@@ -23,8 +24,7 @@ function toOption(subject, t) {
   };
 }
 
-/** Picks or names the subject of a row, then calls `onAssign(rowIds, name)`. Open with the row. */
-export function SubjectSheet({ sheet, rows, subjects, onAssign }) {
+function SubjectSheetContent({ sheet, rows, subjects, onAssign }) {
   const { t } = useTranslation();
   const row = sheet.payload;
   const sameSubjectRows = listRowsOfSameSubject(rows, row);
@@ -96,3 +96,6 @@ export function SubjectSheet({ sheet, rows, subjects, onAssign }) {
     </FormSheet>
   );
 }
+
+/** Picks or names the subject of a row, then calls `onAssign(rowIds, name)`. Open with the row. */
+export const SubjectSheet = createSheetComponent(SubjectSheetContent);

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import {
   createSearchIndex,
   findMatchingIndices,
@@ -37,16 +35,14 @@ function createPastSection(pastRows, isExpanded) {
  * ticking a row does not rebuild them.
  */
 export function usePreviewItems({ rows, pastRows }, { filter, isPastExpanded }) {
-  const searchIndex = useMemo(() => createSearchIndex(rows), [rows]);
+  const searchIndex = createSearchIndex(rows);
 
-  return useMemo(() => {
-    const rowIndices = filter?.rowIndices ?? findMatchingIndices(searchIndex, filter?.query ?? '');
-    const isChanged = (rowIndex) => rows[rowIndex].status === 'changed';
-    const items = [
-      ...createChangedSection(rowIndices.filter(isChanged)),
-      ...createExamSection(rowIndices.filter((rowIndex) => !isChanged(rowIndex))),
-      ...(filter ? [] : createPastSection(pastRows, isPastExpanded)),
-    ];
-    return { items, matchCount: rowIndices.length };
-  }, [rows, pastRows, searchIndex, filter, isPastExpanded]);
+  const rowIndices = filter?.rowIndices ?? findMatchingIndices(searchIndex, filter?.query ?? '');
+  const isChanged = (rowIndex) => rows[rowIndex].status === 'changed';
+  const items = [
+    ...createChangedSection(rowIndices.filter(isChanged)),
+    ...createExamSection(rowIndices.filter((rowIndex) => !isChanged(rowIndex))),
+    ...(filter ? [] : createPastSection(pastRows, isPastExpanded)),
+  ];
+  return { items, matchCount: rowIndices.length };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useNow';
@@ -19,15 +19,12 @@ export function usePreviewRows(parsedExams, onEdit) {
   const [preview] = useState(() => createPreview({ parsedExams, subjects, exams, today }));
   const [initialRows] = useState(() => selectInitialRows(preview));
   const [rows, setRows] = useState(initialRows);
-  const selection = useMemo(() => summarizeSelection(rows, preview), [rows, preview]);
+  const selection = summarizeSelection(rows, preview);
 
-  const setAction = useCallback(
-    (rowIds, action) => {
-      setRows((current) => setRowActions(current, rowIds, action));
-      onEdit();
-    },
-    [onEdit],
-  );
+  function setAction(rowIds, action) {
+    setRows((current) => setRowActions(current, rowIds, action));
+    onEdit();
+  }
 
   function setSubject(rowIds, name) {
     setRows(assignSubject(rows, { rowIds, name, savedSubjects: preview.savedSubjects }));

@@ -4,8 +4,9 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { describeSubjectDeletion } from '../../../services/subjects/describeSubjectDeletion';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 
-export function DeleteSubjectSheet({ sheet, subject, onConfirm }) {
+function DeleteSubjectSheetContent({ sheet, subject, onConfirm }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const message = useAppStore(({ exams, sessions, logs, timer }) =>
@@ -23,3 +24,5 @@ export function DeleteSubjectSheet({ sheet, subject, onConfirm }) {
     />
   );
 }
+
+export const DeleteSubjectSheet = createSheetComponent(DeleteSubjectSheetContent);

@@ -61,13 +61,7 @@ export function SubjectEditor() {
         <SubjectFormFields isNew={defaultValues.isNew} />
       </FormScreen>
       <DiscardSheet sheet={discardSheet} />
-      {deleteSheet.isMounted && (
-        <DeleteSubjectSheet
-          sheet={deleteSheet}
-          subject={defaultValues}
-          onConfirm={deleteAndLeave}
-        />
-      )}
+      <DeleteSubjectSheet sheet={deleteSheet} subject={defaultValues} onConfirm={deleteAndLeave} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SESSION_MINUTES_RANGE } from '../../../services/limits';
@@ -43,7 +42,7 @@ function SessionLengthField({ value, onChange }) {
   );
 }
 
-export const SubjectFormFields = memo(function SubjectFormFields({ isNew }) {
+export function SubjectFormFields({ isNew }) {
   const { t } = useTranslation();
 
   return (
@@ -65,4 +64,4 @@ export const SubjectFormFields = memo(function SubjectFormFields({ isNew }) {
       <StudyWindowFields />
     </>
   );
-});
+}

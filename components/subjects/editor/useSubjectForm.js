@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -8,7 +7,7 @@ import { getSubjectExams } from '../../../services/exams/examSchedule';
 import { createSubject } from '../../../services/subjects/createSubject';
 import { validateSubject } from '../../../services/subjects/validateSubject';
 import { findById } from '../../../utils/records';
-import { createResolver } from '../../ui/form/createResolver';
+import { useValidatedForm } from '../../ui/form/useValidatedForm';
 import { NEW_SUBJECT_PARAM } from '../subjectRoutes';
 
 function createDefaultValues(subjectId, subjects) {
@@ -33,12 +32,12 @@ export function useSubjectForm(subjectId) {
   const exams = useAppStore((state) => state.exams);
   const [defaultValues] = useState(() => createDefaultValues(subjectId, subjects));
 
-  const form = useForm({
+  const form = useValidatedForm({
     defaultValues,
-    resolver: createResolver(({ isNew, draftExams, ...subject }) => {
+    validate: ({ isNew, draftExams, ...subject }) => {
       const subjectExams = isNew ? draftExams : getSubjectExams(exams, subject.id);
       return validateSubject(subject, { subjects, subjectExams, t, formatter });
-    }),
+    },
   });
 
   return defaultValues ? form : null;

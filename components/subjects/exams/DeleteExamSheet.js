@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 
-export function DeleteExamSheet({ sheet, exam, onConfirm }) {
+function DeleteExamSheetContent({ sheet, exam, onConfirm }) {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatter();
 
@@ -18,3 +19,5 @@ export function DeleteExamSheet({ sheet, exam, onConfirm }) {
     />
   );
 }
+
+export const DeleteExamSheet = createSheetComponent(DeleteExamSheetContent);

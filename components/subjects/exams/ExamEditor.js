@@ -1,4 +1,4 @@
-import { FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -26,7 +26,8 @@ export function ExamEditor({ exam, isNew, onAddAnother }) {
   const { subjectExams, otherExams } = useSubjectExams();
   const { saveExam, deleteExam } = useExamActions();
   const form = useExamForm(exam);
-  const { discardSheet, commitAndLeave } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty } = useFormState({ control: form.control });
+  const { discardSheet, commitAndLeave } = useDiscardGuard(isDirty);
   const checkLimits = useLimitCheck();
   const deleteSheet = useSheet();
 
@@ -77,13 +78,11 @@ export function ExamEditor({ exam, isNew, onAddAnother }) {
         <ExamFormFields subjectExams={subjectExams} otherExams={otherExams} />
       </FormScreen>
       <DiscardSheet sheet={discardSheet} />
-      {deleteSheet.isMounted && (
-        <DeleteExamSheet
-          sheet={deleteSheet}
-          exam={exam}
-          onConfirm={() => commitAndLeave(() => deleteExam(exam))}
-        />
-      )}
+      <DeleteExamSheet
+        sheet={deleteSheet}
+        exam={exam}
+        onConfirm={() => commitAndLeave(() => deleteExam(exam))}
+      />
     </FormProvider>
   );
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -34,10 +33,7 @@ export function ExamList() {
   const formatter = useFormatter();
   const now = useNow();
   const exams = useAppStore((state) => state.exams);
-  const items = useMemo(
-    () => buildExamListItems(exams, { wallClock: toWallClock(now), t, formatter }),
-    [exams, now, t, formatter],
-  );
+  const items = buildExamListItems(exams, { wallClock: toWallClock(now), t, formatter });
   const overlapCount = items.filter((item) => item.overlappingExams?.length > 0).length;
 
   const overlapNotice = (

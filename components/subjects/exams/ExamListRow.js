@@ -1,5 +1,4 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +16,7 @@ import { ExamRow } from './ExamRow';
 import { SubjectCaption } from './SubjectCaption';
 
 /** Draws an 'exam' `item` of `buildExamListItems`. */
-export const ExamListRow = memo(function ExamListRow({ item }) {
+export function ExamListRow({ item }) {
   const { exam, overlappingExams, isFinished, isFirst, isLast } = item;
   const { t } = useTranslation();
   const { formatDetails, formatWeekday } = useFormatter();
@@ -52,7 +51,7 @@ export const ExamListRow = memo(function ExamListRow({ item }) {
       </ExamRow>
     </CardSegment>
   );
-});
+}
 
 const styles = StyleSheet.create({
   lastSegment: { marginBottom: SPACING.md },

@@ -1,19 +1,16 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../hooks/useNow';
 import { toExamFormValues } from '../../../services/exams/examForm';
 import { validateExamForm } from '../../../services/exams/validateExamForm';
-import { createResolver } from '../../ui/form/createResolver';
+import { useValidatedForm } from '../../ui/form/useValidatedForm';
 
 export function useExamForm(exam) {
   const { t } = useTranslation();
   const today = useToday();
 
-  return useForm({
+  return useValidatedForm({
     defaultValues: toExamFormValues(exam),
-    resolver: createResolver((values) =>
-      validateExamForm(values, { savedDate: exam.date, today, t }),
-    ),
+    validate: (values) => validateExamForm(values, { savedDate: exam.date, today, t }),
   });
 }

@@ -10,6 +10,7 @@ import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
 import { Columns } from '../../ui/Columns';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 import { ListRow } from '../../ui/ListRow';
 import { SubjectDot } from '../../ui/SubjectDot';
 import { useSubjectMove } from './useSubjectMove';
@@ -22,8 +23,7 @@ function listPreviewSubjects(subjects, sortIndex) {
   return subjects.slice(startIndex, startIndex + PREVIEW_ROW_COUNT);
 }
 
-/** Reorders without a drag; its buttons stay still as the subject moves. Open it with the id. */
-export function MoveSubjectSheet({ sheet }) {
+function MoveSubjectSheetContent({ sheet }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const subjects = useAppStore((state) => state.subjects);
@@ -72,6 +72,9 @@ export function MoveSubjectSheet({ sheet }) {
     </BottomSheet>
   );
 }
+
+/** Reorders without a drag; its buttons stay still as the subject moves. Open it with the id. */
+export const MoveSubjectSheet = createSheetComponent(MoveSubjectSheetContent);
 
 const useStyles = createStylesHook((colors) => ({
   movedRow: { backgroundColor: colors.accentMuted },

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useSubject } from '../../../hooks/useSubject';
 import { PRIORITIES } from '../../../services/subjects/subjectOrder';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 import { OptionSheet } from '../../ui/OptionSheet';
 
-/** Changes a subject's priority at once. Open `sheet` with the subject's id. */
-export function PrioritySheet({ sheet }) {
+function PrioritySheetContent({ sheet }) {
   const { t } = useTranslation();
   const subject = useSubject(sheet.payload);
   const setSubjectPriority = useAppStore((state) => state.setSubjectPriority);
@@ -29,3 +29,6 @@ export function PrioritySheet({ sheet }) {
     />
   );
 }
+
+/** Changes a subject's priority at once. Open `sheet` with the subject's id. */
+export const PrioritySheet = createSheetComponent(PrioritySheetContent);

@@ -1,4 +1,3 @@
-import { memo, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -10,7 +9,6 @@ import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
 import { SubjectListHeader } from './SubjectListHeader';
 import { SubjectRow } from './SubjectRow';
 import { useDropHandlers } from './useDropHandlers';
-import { useExamSummaries } from './useExamSummaries';
 import { useSubjectMove } from './useSubjectMove';
 
 // One screen of rows first, then the rest in batches short enough not to delay a tap.
@@ -25,13 +23,9 @@ function handleIndexChange() {
   scheduleOnRN(playSelectionHaptic);
 }
 
-export const ReorderableSubjectList = memo(function ReorderableSubjectList({
-  onHandlePress,
-  onPriorityPress,
-}) {
+export function ReorderableSubjectList({ onHandlePress, onPriorityPress }) {
   const subjects = useAppStore((state) => state.subjects);
-  const getExamSummary = useExamSummaries();
-  const listPanGesture = useMemo(() => Gesture.Pan(), []);
+  const listPanGesture = Gesture.Pan();
   const moveSubject = useSubjectMove();
   const dropHandlers = useDropHandlers(subjects, moveSubject);
 
@@ -40,7 +34,6 @@ export const ReorderableSubjectList = memo(function ReorderableSubjectList({
       <SubjectRow
         subject={subject}
         subjectCount={subjects.length}
-        examSummary={getExamSummary(subject.id)}
         listPanGesture={listPanGesture}
         onMove={moveSubject}
         onHandlePress={onHandlePress}
@@ -64,4 +57,4 @@ export const ReorderableSubjectList = memo(function ReorderableSubjectList({
       {...dropHandlers}
     />
   );
-});
+}

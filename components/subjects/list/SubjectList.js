@@ -11,8 +11,8 @@ export function SubjectList() {
   return (
     <>
       <ReorderableSubjectList onHandlePress={moveSheet.open} onPriorityPress={prioritySheet.open} />
-      {prioritySheet.isMounted && <PrioritySheet sheet={prioritySheet} />}
-      {moveSheet.isMounted && <MoveSubjectSheet sheet={moveSheet} />}
+      <PrioritySheet sheet={prioritySheet} />
+      <MoveSubjectSheet sheet={moveSheet} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { NextExamCard } from './NextExamCard';
 import { AddSubjectButton, ImportExamsButton } from './SubjectButtons';
 
-export const SubjectListHeader = memo(function SubjectListHeader({ canReorder }) {
+export function SubjectListHeader({ canReorder }) {
   const { t } = useTranslation();
 
   return (
@@ -24,7 +23,7 @@ export const SubjectListHeader = memo(function SubjectListHeader({ canReorder })
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },

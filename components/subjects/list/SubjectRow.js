@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { CardSegment } from '../../ui/Card';
@@ -8,10 +6,9 @@ import { SubjectRowContent } from './SubjectRowContent';
 import { useRowDrag } from './useRowDrag';
 
 /** `onHandlePress` and `onPriorityPress` receive the subject's id. */
-export const SubjectRow = memo(function SubjectRow({
+export function SubjectRow({
   subject,
   subjectCount,
-  examSummary,
   listPanGesture,
   onMove,
   onHandlePress,
@@ -31,14 +28,7 @@ export const SubjectRow = memo(function SubjectRow({
         drag.isActive && styles.draggedRow,
       ]}
     >
-      <SubjectRowContent
-        subjectId={subject.id}
-        name={subject.name}
-        colour={subject.colour}
-        priority={subject.priority}
-        examSummary={examSummary}
-        onPriorityPress={onPriorityPress}
-      />
+      <SubjectRowContent subject={subject} onPriorityPress={onPriorityPress} />
       {canReorder && (
         <DragHandle
           subject={subject}
@@ -50,7 +40,7 @@ export const SubjectRow = memo(function SubjectRow({
       )}
     </CardSegment>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row' },

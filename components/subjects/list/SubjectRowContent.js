@@ -1,26 +1,32 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useNow } from '../../../hooks/useNow';
+import { getSubjectExams } from '../../../services/exams/examSchedule';
+import { describeSubjectExams } from '../../../services/subjects/describeSubjectExams';
 import { MIN_TOUCH_TARGET, SPACING } from '../../../theme/tokens';
+import { toWallClock } from '../../../utils/times';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
 import { AVATAR_SIZE, SubjectAvatar } from '../../ui/SubjectAvatar';
 import { Touchable } from '../../ui/Touchable';
 import { openSubjectEditor } from '../subjectRoutes';
 
-/** Takes a subject's fields one by one, so that a change of `sortIndex` does not re-render it. */
-export const SubjectRowContent = memo(function SubjectRowContent({
-  subjectId,
-  name,
-  colour,
-  priority,
-  examSummary,
-  onPriorityPress,
-}) {
+export function SubjectRowContent({ subject, onPriorityPress }) {
+  const { id: subjectId, name, priority } = subject;
   const { t } = useTranslation();
+  const formatter = useFormatter();
+  const now = useNow();
+  const exams = useAppStore((state) => state.exams);
   const isCompactLayout = useIsCompactLayout();
+  const examSummary = describeSubjectExams(getSubjectExams(exams, subjectId), {
+    wallClock: toWallClock(now),
+    t,
+    formatter,
+  });
   const priorityName = t(`subjects.priority.names.${priority}`);
 
   const priorityButton = (
@@ -38,14 +44,14 @@ export const SubjectRowContent = memo(function SubjectRowContent({
       <ListRow
         title={name}
         subtitle={examSummary}
-        leading={<SubjectAvatar subject={{ name, colour }} />}
+        leading={<SubjectAvatar subject={subject} />}
         controls={!isCompactLayout && priorityButton}
         onPress={() => openSubjectEditor(subjectId)}
       />
       {isCompactLayout && <View style={styles.stackedPriority}>{priorityButton}</View>}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { flex: 1 },

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -12,14 +11,11 @@ export function useSubjectMove() {
   const subjectCount = useAppStore((state) => state.subjects.length);
   const moveSubject = useAppStore((state) => state.moveSubject);
 
-  return useCallback(
-    ({ id, name }, toIndex) => {
-      moveSubject(id, toIndex);
-      playSelectionHaptic();
-      screenReader.announce(
-        t('subjects.order.moved', { name, position: toIndex + 1, total: subjectCount }),
-      );
-    },
-    [moveSubject, screenReader, subjectCount, t],
-  );
+  return ({ id, name }, toIndex) => {
+    moveSubject(id, toIndex);
+    playSelectionHaptic();
+    screenReader.announce(
+      t('subjects.order.moved', { name, position: toIndex + 1, total: subjectCount }),
+    );
+  };
 }

@@ -1,4 +1,3 @@
-import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -10,9 +9,9 @@ import { VirtualList } from '../../ui/VirtualList';
 import { LogRow } from './LogRow';
 
 /** `logs` grouped by day, newest first. `onOpenLog` receives the log that was pressed. */
-export const HistoryList = memo(function HistoryList({ logs, onOpenLog }) {
+export function HistoryList({ logs, onOpenLog }) {
   const { formatDuration, formatRelativeDate } = useFormatter();
-  const rows = useMemo(() => listHistoryRows(logs), [logs]);
+  const rows = listHistoryRows(logs);
 
   function renderRow({ item: row }) {
     return row.type === 'heading' ? (
@@ -27,7 +26,7 @@ export const HistoryList = memo(function HistoryList({ logs, onOpenLog }) {
   }
 
   return <VirtualList data={rows} renderItem={renderRow} contentContainerStyle={styles.content} />;
-});
+}
 
 const styles = StyleSheet.create({
   content: { ...SCREEN_CONTENT_PADDING, paddingTop: 0 },

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -8,7 +7,7 @@ import { CardSegment } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { SubjectAvatar } from '../../ui/SubjectAvatar';
 
-export const LogRow = memo(function LogRow({ log, isFirst, isLast, onPress }) {
+export function LogRow({ log, isFirst, isLast, onPress }) {
   const { t } = useTranslation();
   const { formatDuration, formatRelativeDate, formatTime } = useFormatter();
   const subject = useSubject(log.subjectId);
@@ -33,4 +32,4 @@ export const LogRow = memo(function LogRow({ log, isFirst, isLast, onPress }) {
       />
     </CardSegment>
   );
-});
+}

@@ -1,20 +1,26 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
-import { findSessionForValues, toLog, toLogFormValues } from '../../../services/timer/logForm';
+import {
+  findSessionForValues,
+  toLog,
+  toLogFormValues,
+  validateLogForm,
+} from '../../../services/timer/logForm';
 import { Button } from '../../ui/Button';
+import { createSheetComponent } from '../../ui/createSheetComponent';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { FormSheet } from '../../ui/form/FormSheet';
+import { useValidatedForm } from '../../ui/form/useValidatedForm';
 import { Notice } from '../../ui/Notice';
 import { LogFields } from './LogFields';
 
-/** Adds a log, or corrects or deletes the one that `sheet` was opened with. */
-export function LogSheet({ sheet }) {
+function LogSheetContent({ sheet }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
+  const formatter = useFormatter();
   const now = useNow();
   const defaultSubject = useAppStore((state) => state.subjects[0]);
   const sessions = useAppStore((state) => state.sessions);
@@ -23,9 +29,12 @@ export function LogSheet({ sheet }) {
   const deleteLog = useAppStore((state) => state.deleteLog);
 
   const log = sheet.payload;
-  const { control, formState, handleSubmit } = useForm({
+  const form = useValidatedForm({
     defaultValues: toLogFormValues({ log, defaultSubject, now }),
+    validate: (values) => validateLogForm(values, { now: new Date(), t, formatter }),
   });
+  const { control, handleSubmit } = form;
+  const { isDirty } = useFormState({ control });
   const session = findSessionForValues(useWatch({ control }), { log, sessions, logs });
 
   // `sheet.close` runs its callback once, so a double tap adds one log.
@@ -34,26 +43,34 @@ export function LogSheet({ sheet }) {
   );
 
   return (
-    <FormSheet
-      sheet={sheet}
-      title={t(log ? 'history.form.editTitle' : 'history.add')}
-      hasChanges={formState.isDirty}
-      headerAction={
-        log && (
-          <DeleteButton
-            label={t('history.form.delete')}
-            onPress={() => sheet.close(() => deleteLog(log))}
+    <FormProvider {...form}>
+      {' '}
+      <FormSheet
+        sheet={sheet}
+        title={t(log ? 'history.form.editTitle' : 'history.add')}
+        hasChanges={isDirty}
+        headerAction={
+          log && (
+            <DeleteButton
+              label={t('history.form.delete')}
+              onPress={() => sheet.close(() => deleteLog(log))}
+            />
+          )
+        }
+        footer={<Button label={t('history.form.save')} onPress={submitForm} />}
+      >
+        <LogFields />
+        {session && (
+          <Notice
+            message={t('history.form.linkedSession', {
+              time: formatter.formatTime(session.startTime),
+            })}
           />
-        )
-      }
-      footer={<Button label={t('history.form.save')} onPress={submitForm} />}
-    >
-      <LogFields control={control} />
-      {session && (
-        <Notice
-          message={t('history.form.linkedSession', { time: formatTime(session.startTime) })}
-        />
-      )}
-    </FormSheet>
+        )}
+      </FormSheet>
+    </FormProvider>
   );
 }
+
+/** Adds a log, or corrects or deletes the one that `sheet` was opened with. */
+export const LogSheet = createSheetComponent(LogSheetContent);

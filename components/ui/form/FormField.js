@@ -7,10 +7,11 @@ import { TextField } from './TextField';
 
 /**
  * Binds `render({ value, onChange, error })` to the field `name` of the enclosing form. It scrolls
- * into view when a save fails on it, and when the keyboard opens for its `inputRef`.
+ * into view when a save fails on it, and when the keyboard opens for its `inputRef`. After a failed
+ * save, a change also revalidates the fields in `dependentNames`.
  */
-export function FormField({ name, inputRef, render }) {
-  const { field, fieldState } = useController({ name });
+export function FormField({ name, dependentNames, inputRef, render }) {
+  const { field, fieldState } = useController({ name, rules: { deps: dependentNames } });
   const { ref: focusHandleRef, value, onChange } = field;
   const containerRef = useRef(null);
   const scrollToView = useScrollToView();

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useRef } from 'react';
+import { createContext, useContext, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MIN_TOUCH_TARGET } from '../../../theme/tokens';
@@ -7,7 +7,8 @@ import { Screen } from '../Screen';
 // Part of the preceding control stays visible, which shows that the form has scrolled.
 const SCROLL_MARGIN = MIN_TOUCH_TARGET;
 
-const ScrollToViewContext = createContext(null);
+// The default serves a `FormField` in a sheet, which has no `FormScreen` to scroll.
+const ScrollToViewContext = createContext(() => {});
 
 /** Returns the function that scrolls the enclosing `FormScreen` to one of its views. */
 export function useScrollToView() {
@@ -19,15 +20,12 @@ export function FormScreen(screenProps) {
   const scrollViewRef = useRef(null);
   const isMotionReduced = useReducedMotion();
 
-  const scrollToView = useCallback(
-    (view) => {
-      const scrollView = scrollViewRef.current;
-      view?.measureLayout(scrollView.getInnerViewRef(), (_left, top) => {
-        scrollView.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN), animated: !isMotionReduced });
-      });
-    },
-    [isMotionReduced],
-  );
+  function scrollToView(view) {
+    const scrollView = scrollViewRef.current;
+    view?.measureLayout(scrollView.getInnerViewRef(), (_left, top) => {
+      scrollView.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN), animated: !isMotionReduced });
+    });
+  }
 
   return (
     <ScrollToViewContext value={scrollToView}>

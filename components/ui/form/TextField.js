@@ -53,9 +53,6 @@ const useStyles = createStylesHook((colors) => ({
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
-    // FieldBox shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   icon: { paddingRight: SPACING.card },
 }));

@@ -34,9 +34,7 @@ export function TimeField({
         onPress={sheet.open}
         onClear={isClearable ? () => onChange(null) : undefined}
       />
-      {sheet.isMounted && (
-        <TimePicker sheet={sheet} title={label} value={value ?? initialTime} onSelect={onChange} />
-      )}
+      <TimePicker sheet={sheet} title={label} value={value ?? initialTime} onSelect={onChange} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { sumBy } from '../../../utils/collections';
+import { getSessionTitle } from '../../sessions/sessionText';
 import { describeExam } from '../descriptions';
 import * as dimensions from './dimensions';
 import { estimateLineCount } from './textMetrics';
@@ -41,8 +42,8 @@ function getCellHeight({ exams, sessions, sessionRowCount }, context) {
     return dimensions.DATE_ROW_HEIGHT + examsHeight + sessionRowCount * getEntryHeight(1, density);
   }
 
-  const sessionsHeight = sumBy(sessions, ({ subject }) =>
-    getEntryHeight(1 + countWrappedLines(subject.name, context), density),
+  const sessionsHeight = sumBy(sessions, (session) =>
+    getEntryHeight(1 + countWrappedLines(getSessionTitle(session), context), density),
   );
   return dimensions.CARD_DATE_ROW_HEIGHT + examsHeight + sessionsHeight;
 }

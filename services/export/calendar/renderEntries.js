@@ -1,4 +1,5 @@
 import { describeExamTime } from '../../exams/examText';
+import { getSessionTitle } from '../../sessions/sessionText';
 import { describeExam } from '../descriptions';
 import { html } from '../html';
 import { FLAG_ICON, TICK_ICON, getSubjectStyle, renderCheckbox } from '../pageElements';
@@ -42,13 +43,13 @@ function renderSessionCard(session, { formatter }) {
       <span class="time">${formatter.formatTimeRange(session.startTime, session.minutes)}</span>
       ${renderCheckbox(session)}
     </p>
-    <p class="name">${session.subject.name}</p>`;
+    <p class="name">${getSessionTitle(session)}</p>`;
 }
 
 function renderSessionRow(session, { formatter, subjectNumbers }) {
   return html`<p class="line">
     ${renderStartTime(session, formatter)} ${renderSubjectNumber(session.subject, subjectNumbers)}
-    <span class="name">${session.subject.name}</span>
+    <span class="name">${getSessionTitle(session)}</span>
     ${session.status === 'done' && TICK_ICON}
   </p>`;
 }

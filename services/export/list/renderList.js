@@ -1,6 +1,7 @@
 import { memoize } from '../../../utils/memoize';
 import { sortByStart } from '../../../utils/records';
 import { describeExamTime } from '../../exams/examText';
+import { getSessionTitle } from '../../sessions/sessionText';
 import { describeExam, describeSelection, describeStudyTime } from '../descriptions';
 import { html } from '../html';
 import { FLAG_ICON, getSubjectStyle, renderCheckbox, renderPageHeader } from '../pageElements';
@@ -28,7 +29,7 @@ function renderSession(session, { formatter, formatLength, skippedLabel }) {
   return html`<li class="session ${status}" style="${getSubjectStyle(subject)}">
     ${renderCheckbox(session)}
     <span class="time">${formatter.formatTimeRange(startTime, minutes)}</span>
-    <span class="description name">${subject.name}</span>
+    <span class="description name">${getSessionTitle(session)}</span>
     <span class="length">${status === 'skipped' ? skippedLabel : formatLength(minutes)}</span>
   </li>`;
 }

@@ -9,14 +9,15 @@ const READ_ERROR = { code: 'inaccessible', causeCode: 'readFailed' };
  * Reads `fileSource`, which is `{ pickedFile }` or `{ url }`, through the `files` adapter. Resolves
  * to `{ fileName, text }`, or to `{ fileName, error }` with the codes of an ImportError.
  */
-export async function readImportFile({ pickedFile, url }, files) {
+export async function readImportFile({ pickedFile, url }, { files, system }) {
   let fileName = null;
   try {
     const file = pickedFile ?? (await files.openHandOver(url));
     fileName = file.name;
     if (file.size > MAX_FILE_BYTES) return { fileName, error: TOO_LARGE_ERROR };
     return { fileName, text: await file.readText() };
-  } catch {
+  } catch (error) {
+    system.logError(error);
     return { fileName, error: READ_ERROR };
   }
 }

@@ -1,0 +1,20 @@
+// Gesture Handler sets `touch-action: none` inline, so a browser would not scroll from the week grid
+// or a month, as a phone does. A phone also draws no focus ring on an input or a sheet's backdrop.
+const PREVIEW_CSS = `
+  [style*='touch-action']:is([role='img'], :has([aria-selected])) {
+    touch-action: pan-y !important;
+  }
+
+  input:focus,
+  textarea:focus,
+  [aria-hidden='true'] :focus {
+    outline: none;
+  }
+`;
+
+/** Overrides the browser defaults that differ from a phone's. */
+export function installPreviewStyles() {
+  const styleElement = document.createElement('style');
+  styleElement.textContent = PREVIEW_CSS;
+  document.head.append(styleElement);
+}

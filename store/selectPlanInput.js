@@ -1,0 +1,27 @@
+import { pickKeys } from '../utils/collections';
+
+const PLAN_COLLECTION_NAMES = [
+  'subjects',
+  'exams',
+  'sessions',
+  'logs',
+  'availabilitySlots',
+  'availabilityExceptions',
+  'availabilityOverrides',
+];
+
+/** Returns the collections that the planner reads, and the id of the session being timed. */
+export function selectPlanRecords(state) {
+  return { ...pickKeys(state, PLAN_COLLECTION_NAMES), timedSessionId: state.timer?.sessionId };
+}
+
+/** Returns `planSettings` without `strategy`, which the planner takes as its own parameter. */
+export function selectPlanSettings(state) {
+  const { strategy, ...planSettings } = state.planSettings;
+  return planSettings;
+}
+
+/** Returns the input of `generatePlan` at `now`, without a strategy. */
+export function selectPlanInput(state, now) {
+  return { ...selectPlanRecords(state), planSettings: selectPlanSettings(state), now };
+}
