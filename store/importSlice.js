@@ -1,6 +1,6 @@
 import { i18n } from '../i18n/i18n';
 import { applyImport } from '../services/import/preview/applyImport';
-import { describeOutcome } from '../services/import/preview/describeOutcome';
+import { describeOutcome } from '../services/import/preview/importText';
 
 export function createImportSlice({ get }) {
   return {

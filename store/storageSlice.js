@@ -74,7 +74,8 @@ export function createStorageSlice({ set, get, store, services }) {
       try {
         await waitForWrite(write);
         if (write === latestWrite && get().hasSaveFailed) set({ hasSaveFailed: false });
-      } catch {
+      } catch (error) {
+        services.system.logError(error);
         set({ hasSaveFailed: true });
       }
     },

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { TabBar } from '../../components/navigation/TabBar';
 import { OnboardingGate } from '../../components/onboarding/OnboardingGate';
+import { TabBar } from '../../components/tabs/TabBar';
 
 export default function TabsLayout() {
   return (

@@ -17,7 +17,7 @@ export function RestoreBackupCard() {
       message={t('backup.restore.message')}
     >
       <Button variant="secondary" label={t('backup.restore.action')} onPress={pickBackup} />
-      {restoreSheet.isMounted && <RestoreSheet sheet={restoreSheet} />}
+      <RestoreSheet sheet={restoreSheet} />
     </BackupCard>
   );
 }

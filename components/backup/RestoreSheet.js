@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useFormatter } from '../../hooks/useFormatter';
 import { parseBackup } from '../../services/backup/parseBackup';
 import { SPACING } from '../../theme/tokens';
@@ -12,6 +13,7 @@ import { navigateToTab } from '../navigation/navigateToTab';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { createSheetComponent } from '../ui/createSheetComponent';
 import { BackupContents } from './BackupContents';
 import { DamageNotices } from './DamageNotices';
 import { RestoreErrorSheet } from './RestoreErrorSheet';
@@ -43,12 +45,11 @@ function BackupSummary({ fileName, backup }) {
   );
 }
 
-/** Validates a backup, shows its contents and asks to restore. Open with `{ fileName, text }`. */
-export function RestoreSheet({ sheet }) {
+function RestoreSheetContent({ sheet }) {
   const { t } = useTranslation();
   const restoreBackup = useAppStore((state) => state.restoreBackup);
   const showToast = useAppStore((state) => state.showToast);
-  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportError = useErrorReporter();
   const { fileName, text } = sheet.payload;
   const [backup] = useState(() => parseBackup(text, { now: new Date(), t }));
 
@@ -57,8 +58,8 @@ export function RestoreSheet({ sheet }) {
   async function confirmRestore() {
     try {
       await restoreBackup(backup.data, backup.damage);
-    } catch {
-      showErrorToast(t('backup.restoreFailed'));
+    } catch (error) {
+      reportError(error, t('backup.restoreFailed'));
       return;
     }
     navigateToTab('/');
@@ -79,6 +80,9 @@ export function RestoreSheet({ sheet }) {
     </ConfirmSheet>
   );
 }
+
+/** Validates a backup, shows its contents and asks to restore. Open with `{ fileName, text }`. */
+export const RestoreSheet = createSheetComponent(RestoreSheetContent);
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.md },

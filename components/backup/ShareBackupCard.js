@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { createBackupFile } from '../../services/backup/createBackupFile';
 import { COLLECTION_NAMES } from '../../services/storage/schemas';
@@ -17,12 +18,12 @@ export function ShareBackupCard() {
   const { t } = useTranslation();
   const { files } = useServices();
   const data = useAppStore(useShallow((state) => pickKeys(state, COLLECTION_NAMES)));
-  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportError = useErrorReporter();
   const [isSharing, startSharing] = useTransition();
 
   async function shareBackup() {
     const file = createBackupFile(data, { now: new Date(), t });
-    await files.shareText(file).catch(() => showErrorToast(t('backup.create.failed')));
+    await files.shareText(file).catch((error) => reportError(error, t('backup.create.failed')));
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '../../hooks/useAppStore';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
 import { MAX_BACKUP_BYTES } from '../../services/backup/backupFormat';
@@ -10,25 +10,24 @@ import { MAX_BACKUP_BYTES } from '../../services/backup/backupFormat';
 export function useBackupPicker() {
   const { t } = useTranslation();
   const { files } = useServices();
-  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportError = useErrorReporter();
   const restoreSheet = useSheet();
   const isPickingRef = useRef(false);
+
+  async function openPickedFile() {
+    const file = await files.pickFile();
+    if (!file) return;
+    // A larger file cannot be a backup, so it is not read into memory.
+    const text = file.size > MAX_BACKUP_BYTES ? '' : await file.readText();
+    restoreSheet.open({ fileName: file.name, text });
+  }
 
   async function pickBackup() {
     // The system picker rejects a second request while it is open.
     if (isPickingRef.current) return;
     isPickingRef.current = true;
-    try {
-      const file = await files.pickFile();
-      if (!file) return;
-      // A larger file cannot be a backup, so it is not read into memory.
-      const text = file.size > MAX_BACKUP_BYTES ? '' : await file.readText();
-      restoreSheet.open({ fileName: file.name, text });
-    } catch {
-      showErrorToast(t('backup.readFailed'));
-    } finally {
-      isPickingRef.current = false;
-    }
+    await openPickedFile().catch((error) => reportError(error, t('backup.readFailed')));
+    isPickingRef.current = false;
   }
 
   return { restoreSheet, pickBackup };

@@ -14,11 +14,12 @@ export function usePlanExporter({ onPrintFailure }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { files, printer, system } = useServices();
-  const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
   const dismissToast = useAppStore((state) => state.dismissToast);
 
   async function runExport(sendFile, onFailure) {
-    showToast(t('export.preparing'));
+    // `showToast` would hide this while a change is unsaved.
+    showErrorToast(t('export.preparing'));
     // Building a large plan's file blocks the thread, so the toast is drawn first.
     await new Promise((resolve) => setTimeout(resolve, 0));
     try {
@@ -44,12 +45,12 @@ export function usePlanExporter({ onPrintFailure }) {
     sharePdf: (request) =>
       runExport(
         () => printer.sharePdf(createDocument(request)),
-        () => showToast(t('export.sharePdfFailed')),
+        () => showErrorToast(t('export.sharePdfFailed')),
       ),
     sendCalendarFile: ({ selection }) =>
       runExport(
         () => files.shareText(createCalendarFile(selection, { now: new Date(), t })),
-        () => showToast(t('export.sendCalendarFileFailed')),
+        () => showErrorToast(t('export.sendCalendarFileFailed')),
       ),
   };
 }

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '../../hooks/useAppStore';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { setIncomingFile } from '../../store/incomingFileStore';
 
 /** Returns the function that opens the picker, then the import screen unless it was cancelled. */
 export function useTimetablePicker() {
   const { t } = useTranslation();
-  const { files, system } = useServices();
-  const showToast = useAppStore((state) => state.showToast);
+  const { files } = useServices();
+  const reportError = useErrorReporter();
 
   return async function pickTimetable() {
     try {
@@ -18,8 +18,7 @@ export function useTimetablePicker() {
       setIncomingFile({ pickedFile });
       router.navigate('/import');
     } catch (error) {
-      system.logError(error);
-      showToast(t('import.pickerFailed'));
+      reportError(error, t('import.pickerFailed'));
     }
   };
 }

@@ -60,7 +60,7 @@ export function Onboarding({ onComplete }) {
           />
         ))}
       </ScrollView>
-      {restoreSheet.isMounted && <RestoreSheet sheet={restoreSheet} />}
+      <RestoreSheet sheet={restoreSheet} />
     </Screen>
   );
 }

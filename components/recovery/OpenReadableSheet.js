@@ -1,22 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { BackupContents } from '../backup/BackupContents';
 import { DamageNotices } from '../backup/DamageNotices';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { createSheetComponent } from '../ui/createSheetComponent';
 
-/** Shows what will open and what will be left out. Open with the store's `recovery`. */
-export function OpenReadableSheet({ sheet }) {
+function OpenReadableSheetContent({ sheet }) {
   const { t } = useTranslation();
   const restoreData = useAppStore((state) => state.restoreData);
-  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportError = useErrorReporter();
   const { data, damage } = sheet.payload;
 
   function openReadableData() {
-    restoreData(data, damage).catch(() => showErrorToast(t('recovery.openFailed')));
+    restoreData(data, damage).catch((error) => reportError(error, t('recovery.openFailed')));
   }
 
   return (
@@ -35,3 +36,6 @@ export function OpenReadableSheet({ sheet }) {
     </BottomSheet>
   );
 }
+
+/** Shows what will open and what will be left out. Open with the store's `recovery`. */
+export const OpenReadableSheet = createSheetComponent(OpenReadableSheetContent);

@@ -5,6 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
 import { createRawDataFile } from '../../services/backup/createBackupFile';
@@ -28,6 +29,7 @@ export function RecoveryScreen({ loadStatus }) {
   const recovery = useAppStore((state) => state.recovery);
   const deleteAllData = useAppStore((state) => state.deleteAllData);
   const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportError = useErrorReporter();
   const openReadableSheet = useSheet();
   const deleteSheet = useSheet();
   const { restoreSheet, pickBackup } = useBackupPicker();
@@ -38,7 +40,7 @@ export function RecoveryScreen({ loadStatus }) {
 
   async function shareRawData() {
     const file = createRawDataFile(await readRawValues(), { now: new Date(), t });
-    await files.shareText(file).catch(() => showErrorToast(t('recovery.shareFailed')));
+    await files.shareText(file).catch((error) => reportError(error, t('recovery.shareFailed')));
   }
 
   const footer = (
@@ -86,15 +88,15 @@ export function RecoveryScreen({ loadStatus }) {
           onPress={deleteSheet.open}
         />
       </CardList>
-      {openReadableSheet.isMounted && <OpenReadableSheet sheet={openReadableSheet} />}
-      {restoreSheet.isMounted && <RestoreSheet sheet={restoreSheet} />}
+      <OpenReadableSheet sheet={openReadableSheet} />
+      <RestoreSheet sheet={restoreSheet} />
       <ConfirmSheet
         sheet={deleteSheet}
         title={t('recovery.startAfreshTitle')}
         message={t('recovery.startAfreshMessage')}
         confirmLabel={t('recovery.startAfreshConfirm')}
         onConfirm={() =>
-          deleteAllData().catch(() => showErrorToast(t('recovery.startAfreshFailed')))
+          deleteAllData().catch((error) => reportError(error, t('recovery.startAfreshFailed')))
         }
       />
     </Screen>

@@ -8,13 +8,13 @@ import { MAX_SESSION_COUNT } from '../../services/limits';
 export function useSessionEditor() {
   const { t } = useTranslation();
   const createSessionDraft = useAppStore((state) => state.createSessionDraft);
-  const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
   const sessionSheet = useSheet();
 
   function addSession(date) {
     const session = createSessionDraft(date);
     if (session) sessionSheet.open({ session, isNew: true });
-    else showToast(t('plan.sessionLimit', { max: MAX_SESSION_COUNT }));
+    else showErrorToast(t('plan.sessionLimit', { max: MAX_SESSION_COUNT }));
   }
 
   return { sessionSheet, addSession };

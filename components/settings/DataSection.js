@@ -4,6 +4,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
 import { CardList } from '../ui/Card';
@@ -14,9 +15,9 @@ import { SettingsSection } from './SettingsSection';
 
 export function DataSection() {
   const { t } = useTranslation();
-  const { screenReader, system } = useServices();
+  const { screenReader } = useServices();
   const deleteAllData = useAppStore((state) => state.deleteAllData);
-  const showToast = useAppStore((state) => state.showToast);
+  const reportError = useErrorReporter();
   const deleteSheet = useSheet();
 
   async function confirmDeletion() {
@@ -26,8 +27,7 @@ export function DataSection() {
       router.navigate('/');
       screenReader.announce(t('settings.deleteAll.deleted'));
     } catch (error) {
-      system.logError(error);
-      showToast(t('settings.deleteAll.failed'));
+      reportError(error, t('settings.deleteAll.failed'));
     }
   }
 

@@ -9,11 +9,11 @@ import { describeExceededLimit } from '../../services/subjects/describeExceededL
  */
 export function useLimitCheck() {
   const { t } = useTranslation();
-  const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
 
   return function checkLimits(totals) {
     const message = describeExceededLimit(totals, t);
-    if (message) showToast(message);
+    if (message) showErrorToast(message);
     return message === null;
   };
 }

@@ -14,7 +14,7 @@ export function useTimerStop({ subject, onStopped }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const stopTimer = useAppStore((state) => state.stopTimer);
-  const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
   const forgottenSheet = useSheet();
 
   function requestStop(confirmedMinutes) {
@@ -26,7 +26,7 @@ export function useTimerStop({ subject, onStopped }) {
     else playImpactHaptic();
 
     if (result.outcome === 'forgotten') forgottenSheet.open(result);
-    else if (result.outcome === 'historyFull') showToast(t('timer.result.historyFull'));
+    else if (result.outcome === 'historyFull') showErrorToast(t('timer.result.historyFull'));
     else onStopped(describeStopResult(result, { subject, t, formatter }));
   }
 

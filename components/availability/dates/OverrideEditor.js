@@ -32,7 +32,7 @@ const RESERVED_HEIGHT = 484;
 export function OverrideEditor({ overrideId }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
   const availabilityForm = useFormContext();
   const overrides = useWatch({ name: 'overrides' });
   const [defaultValues] = useState(
@@ -51,7 +51,7 @@ export function OverrideEditor({ overrideId }) {
     const otherOverrides = overrides.filter(({ id }) => id !== override.id);
     const error = validateOverrideCount(otherOverrides, { t });
     if (error) {
-      showToast(error);
+      showErrorToast(error);
       return;
     }
     const nextOverrides = upsertRecord(overrides, override);

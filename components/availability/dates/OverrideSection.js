@@ -20,14 +20,14 @@ export function OverrideSection() {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { screenReader } = useServices();
-  const showToast = useAppStore((state) => state.showToast);
+  const showErrorToast = useAppStore((state) => state.showErrorToast);
   const removeSheet = useSheet();
   const { field } = useController({ name: 'overrides' });
   const overrides = field.value;
 
   function addOverride() {
     const error = validateOverrideCount(overrides, { t });
-    if (error) showToast(error);
+    if (error) showErrorToast(error);
     else router.navigate(OVERRIDE_PATH);
   }
 

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import {
   createSearchIndex,
   findMatchingIndices,
@@ -35,7 +37,7 @@ function createPastSection(pastRows, isExpanded) {
  * ticking a row does not rebuild them.
  */
 export function usePreviewItems({ rows, pastRows }, { filter, isPastExpanded }) {
-  const searchIndex = createSearchIndex(rows);
+  const [searchIndex] = useState(() => createSearchIndex(rows));
 
   const rowIndices = filter?.rowIndices ?? findMatchingIndices(searchIndex, filter?.query ?? '');
   const isChanged = (rowIndex) => rows[rowIndex].status === 'changed';

@@ -34,7 +34,7 @@ export function BackupOffer({ file }) {
         title={t('import.backup.title')}
         message={t('import.backup.message')}
       />
-      {sheet.isMounted && <RestoreSheet sheet={sheet} />}
+      <RestoreSheet sheet={sheet} />
     </ImportFrame>
   );
 }

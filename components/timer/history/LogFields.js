@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../hooks/useNow';
-import { SubjectField } from '../../subjects/SubjectField';
 import { Columns } from '../../ui/Columns';
 import { DateField } from '../../ui/form/DateField';
 import { FormField } from '../../ui/form/FormField';
+import { SubjectField } from '../../ui/form/SubjectField';
 import { TimeField } from '../../ui/form/TimeField';
 import { DurationField } from '../DurationField';
 

@@ -3,7 +3,7 @@ import { createId } from '../../../utils/records';
 import { createSubject } from '../../subjects/createSubject';
 import { resetLateWindowDates } from '../../subjects/studyWindow';
 import { insertByPriority } from '../../subjects/subjectOrder';
-import { listChangedFields } from './listChangedFields';
+import { listChangedFields } from './matchSavedExams';
 import { listNewSubjectNames } from './rowSelection';
 
 const IMPORTED_FIELDS = ['title', 'date', 'startTime', 'durationMin', 'location', 'externalRef'];

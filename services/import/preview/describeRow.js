@@ -1,6 +1,6 @@
 import { splitDateString } from '../../../utils/dates';
 import { truncateQuotedText } from './importText';
-import { listChangedFields } from './listChangedFields';
+import { listChangedFields } from './matchSavedExams';
 
 function formatFields({ date, startTime, durationMin, location }, formatter) {
   return {

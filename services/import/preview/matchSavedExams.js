@@ -1,5 +1,7 @@
 import { groupBy } from '../../../utils/collections';
-import { listChangedFields } from './listChangedFields';
+import { normalizeText } from './textMatching';
+
+const UPDATABLE_FIELDS = ['date', 'startTime', 'durationMin', 'location'];
 
 const TITLE_AND_SUBJECT = ['titleKey', 'subjectName'];
 const TITLE_AND_REF = ['titleKey', 'externalRef'];
@@ -16,6 +18,19 @@ const DUPLICATE_FIELD_LISTS = [
   ['titleKey', 'date'],
   ['externalRef'],
 ];
+
+function getComparableValue(exam, field) {
+  return field === 'location' ? normalizeText(exam.location ?? '') : exam[field];
+}
+
+/** Returns the fields in which `row` has a new value. A value that `row` lacks is no change. */
+export function listChangedFields(row, savedExam) {
+  return UPDATABLE_FIELDS.filter(
+    (field) =>
+      row[field] !== null &&
+      getComparableValue(row, field) !== getComparableValue(savedExam, field),
+  );
+}
 
 function groupByFields(records, fields) {
   return groupBy(

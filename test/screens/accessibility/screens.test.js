@@ -18,7 +18,7 @@ const TIMETABLE_FILE = createTextFile('exams.ics', createSampleTimetable(NOW));
 const BACKUP_FILE = createTextFile('backup.json', buildBackupFile(DEMO_DATA).text);
 
 // The app opens at `path`, and is checked again after each of `controls` is pressed.
-const VISITS = [
+const SCREEN_CASES = [
   { path: '/', data: { appSettings: { onboardingCompleted: false } }, controls: ['Next', 'Next'] },
   { path: '/', data: { subjects: 'corrupt' }, controls: [/^Start afresh/] },
   { path: '/', data: {}, controls: ['Subjects', 'Timer', 'Settings'] },
@@ -68,20 +68,23 @@ function listRoutePaths() {
     .map((fileName) => `/${fileName.replace('(tabs)/', '').replace(/(\/?index)?\.js$/, '')}`);
 }
 
-it.each(VISITS)('$path is accessible through $controls', async ({ path, data, file, controls }) => {
-  const { services } = await renderApp({ path, data });
-  services.files.fileToPick = file;
-  expect(screen.getAllByRole('heading')).not.toEqual([]);
-  expect(findViolations()).toEqual([]);
-
-  for (const name of controls) {
-    await pressControl(/^(button|radio|switch|tab)$/, name);
+it.each(SCREEN_CASES)(
+  '$path is accessible through $controls',
+  async ({ path, data, file, controls }) => {
+    const { services } = await renderApp({ path, data });
+    services.files.fileToPick = file;
+    expect(screen.getAllByRole('heading')).not.toEqual([]);
     expect(findViolations()).toEqual([]);
-  }
-});
+
+    for (const name of controls) {
+      await pressControl(/^(button|radio|switch|tab)$/, name);
+      expect(findViolations()).toEqual([]);
+    }
+  },
+);
 
 it('visits every route', () => {
-  expect(VISITS.map(({ path }) => path)).toEqual(expect.arrayContaining(listRoutePaths()));
+  expect(SCREEN_CASES.map(({ path }) => path)).toEqual(expect.arrayContaining(listRoutePaths()));
 });
 
 it('reports each kind of violation', async () => {

@@ -1,13 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '../../hooks/useAppStore';
-import { useSheet } from '../../hooks/useSheet';
-import { findById } from '../../utils/records';
-import { PickerField } from '../ui/form/PickerField';
-import { OptionSheet } from '../ui/OptionSheet';
-import { SubjectAvatar } from '../ui/SubjectAvatar';
-import { SubjectDot } from '../ui/SubjectDot';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useSheet } from '../../../hooks/useSheet';
+import { findById } from '../../../utils/records';
+import { OptionSheet } from '../OptionSheet';
+import { SubjectAvatar } from '../SubjectAvatar';
+import { SubjectDot } from '../SubjectDot';
+import { PickerField } from './PickerField';
 
 /** Picks one of the saved subjects. `value` is its id. */
 export function SubjectField({ value, onChange }) {
