@@ -6,23 +6,23 @@ import { findBlockerCode } from '../services/planner/planStatus';
 import { createId, findById } from '../utils/records';
 import { selectPlanInput } from './selectPlanInput';
 
-/** Returns the result of `generatePlan` as `plan`, and the `changes` that store it. */
-function createPlanChanges(input, strategy) {
-  const plan = generatePlan({ ...input, strategy });
-  const newSessions = plan.newSessions.map((session) => ({ id: createId(), ...session }));
-  const sessions = [...plan.retainedSessions, ...newSessions];
-  // With no session there is no plan, so the Plan tab stays on its setup screen.
-  const generation =
-    sessions.length > 0
-      ? { generatedAt: input.now.toISOString(), inputHash: hashPlanInput(input) }
-      : { generatedAt: null, inputHash: null };
-
-  return { plan, changes: { sessions, planSettings: { ...input.planSettings, ...generation } } };
-}
-
 export function createPlanSlice({ get }) {
   function getPlanInput(sessions) {
     return { ...selectPlanInput(get(), new Date()), sessions };
+  }
+
+  /** Returns the result of `generatePlan` as `plan`, and the `changes` that store it. */
+  function createPlanChanges(input, strategy) {
+    const plan = generatePlan({ ...input, strategy });
+    const newSessions = plan.newSessions.map((session) => ({ id: createId(), ...session }));
+    const sessions = [...plan.retainedSessions, ...newSessions];
+    // With no session there is no plan, so the Plan tab stays on its setup screen.
+    const generation =
+      sessions.length > 0
+        ? { generatedAt: input.now.toISOString(), inputHash: hashPlanInput(input) }
+        : { generatedAt: null, inputHash: null };
+
+    return { plan, changes: { sessions, planSettings: { ...get().planSettings, ...generation } } };
   }
 
   function describeReplan(skippedCount, unplannedSubjects, formatter) {

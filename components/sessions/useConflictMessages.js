@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { usePlanInput } from '../../hooks/usePlanInput';
 import { findSessionConflicts } from '../../services/sessions/sessionEditing';
 import { findById } from '../../utils/records';
 
@@ -9,25 +9,16 @@ import { findById } from '../../utils/records';
 export function useConflictMessages(session) {
   const { t } = useTranslation();
   const { formatDuration, formatTime, formatTimeRange } = useFormatter();
-  const subjects = useAppStore((state) => state.subjects);
-  const sessions = useAppStore((state) => state.sessions);
-  const exams = useAppStore((state) => state.exams);
-  const planSettings = useAppStore((state) => state.planSettings);
-  const availabilityOverrides = useAppStore((state) => state.availabilityOverrides);
+  const input = usePlanInput();
 
-  const conflicts = findSessionConflicts(session, {
-    sessions,
-    exams,
-    planSettings,
-    availabilityOverrides,
-  });
+  const conflicts = findSessionConflicts(session, input);
   const messages = [
     ...conflicts.exams.map(({ title, startTime }) =>
       t('sessionEditor.overlapsExam', { title, time: formatTime(startTime) }),
     ),
     ...conflicts.sessions.map(({ subjectId, startTime, minutes }) =>
       t('sessionEditor.overlapsSession', {
-        name: findById(subjects, subjectId).name,
+        name: findById(input.subjects, subjectId).name,
         timeRange: formatTimeRange(startTime, minutes),
       }),
     ),

@@ -65,6 +65,16 @@ it('says so when the picker fails', async () => {
   expect(screen.getByText('Couldn’t open that file, try again')).toBeOnTheScreen();
 });
 
+it('logs the error of a failed picker', async () => {
+  const { services } = await renderApp({ path: '/import' });
+  const error = new Error('Provider unavailable');
+  jest.spyOn(services.files, 'pickFile').mockRejectedValue(error);
+
+  await pressButton('Choose a file');
+
+  expect(services.system.loggedErrors).toEqual([error]);
+});
+
 it('offers a backup as a restore', async () => {
   const subjects = [buildSubject()];
   const { fileName, text } = buildBackupFile({ subjects });
