@@ -1,5 +1,6 @@
 import { generatePlan } from '../services/planner/generatePlan';
-import { sumMinutes } from '../utils/records';
+import { createId, sumMinutes } from '../utils/records';
+import { toInstant } from '../utils/times';
 import { buildPlanInput } from './builders/planner';
 
 /** Generates the plan of `buildPlanInput(overrides)` and adds queries on its new sessions. */
@@ -17,4 +18,14 @@ export function generateTestPlan(overrides) {
     ],
     getMinutes: (subjectId) => sumMinutes(filterSessions('subjectId', subjectId)),
   };
+}
+
+/** Returns `{ sessions, now }` on the morning of `date`, with the earlier sessions of `plan` done. */
+export function followPlan({ newSessions }, date) {
+  const sessions = newSessions.map((session) => ({
+    ...session,
+    id: createId(),
+    status: session.date < date ? 'done' : 'planned',
+  }));
+  return { sessions, now: toInstant(date, '08:00') };
 }

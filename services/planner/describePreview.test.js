@@ -23,7 +23,7 @@ it.each([
 
 it('says why Balanced is the default', () => {
   expect(listMessages(buildPreview(['Maths', 'Art']), 'balanced')).toContain(
-    'Art Paper 1 gets 6 h 45 min instead of none',
+    'Art Paper 1 gets 7 h 30 min instead of none',
   );
 });
 

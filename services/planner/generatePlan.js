@@ -1,22 +1,24 @@
+import { groupBy } from '../../utils/collections';
 import { addDaysToDate, addMonthsToDate } from '../../utils/dates';
+import { toTimeString } from '../../utils/times';
 import { MAX_SESSION_COUNT } from '../limits';
-import { createBalancedSelector } from './balancedSelector';
-import { createExamFocusSelector } from './examFocusSelector';
+import { planBalanced } from './balanced/planBalanced';
 import { listUnplannedSubjects } from './listUnplannedSubjects';
 import { listPlanDays } from './planDays';
+import { planExamFocus } from './planExamFocus';
 import { listPlanSubjects } from './planSubjects';
-import { listCreditedSessions, listRetainedSessions } from './retainedSessions';
-import { scheduleSessions } from './scheduleSessions';
+import { partitionSessions } from './retainedSessions';
 import { createTimeline } from './timeline';
 
 const HORIZON_MONTHS = 24;
 
-const SELECTOR_FACTORIES = {
-  examFocus: createExamFocusSelector,
-  balanced: createBalancedSelector,
+// `listBookings(context)` returns "bookings", `{ subject, date, startMinute }`, in start order.
+const STRATEGY_DEFINITIONS = {
+  examFocus: { listBookings: planExamFocus, examMargin: { minutesBefore: 30, minutesAfter: 30 } },
+  balanced: { listBookings: planBalanced, examMargin: { minutesBefore: 180, minutesAfter: 90 } },
 };
 
-export const STRATEGIES = Object.keys(SELECTOR_FACTORIES);
+export const STRATEGIES = Object.keys(STRATEGY_DEFINITIONS);
 
 function getPlanRange(subjects, planStart, { wallClock, getDayIndex }) {
   const today = wallClock.date;
@@ -33,41 +35,75 @@ function getPlanRange(subjects, planStart, { wallClock, getDayIndex }) {
   };
 }
 
-function getLimit(range, firstDroppedSession) {
-  if (firstDroppedSession) return { code: 'sessionCount', date: firstDroppedSession.date };
+/** Returns the subjects and days that `input.strategy` plans with, and the split of its sessions. */
+export function createPlanContext(input) {
+  const { planStart, breakMin } = input.planSettings;
+  const { examMargin } = STRATEGY_DEFINITIONS[input.strategy];
+  const timeline = createTimeline(input.now);
+  const { retainedSessions, replacedSessions } = partitionSessions(input);
+  const subjects = listPlanSubjects(input, retainedSessions, timeline);
+  const range = getPlanRange(subjects, planStart, timeline);
+  const days = listPlanDays(input, { ...range, timeline, retainedSessions, examMargin });
+  return { subjects, days, range, breakMin, retainedSessions, replacedSessions };
+}
+
+/** Converts `bookings` to sessions, reusing each of `replacedSessions` that is booked again. */
+function toSessions(bookings, replacedSessions) {
+  const sessionsByDate = groupBy(replacedSessions, (session) => session.date);
+
+  return bookings.map(({ subject, date, startMinute }) => {
+    const { id: subjectId, sessionMinutes: minutes } = subject;
+    const startTime = toTimeString(startMinute);
+    const isUnchanged = (session) =>
+      session.startTime === startTime &&
+      session.subjectId === subjectId &&
+      session.minutes === minutes;
+
+    return (
+      sessionsByDate.get(date)?.find(isUnchanged) ?? {
+        subjectId,
+        date,
+        startTime,
+        minutes,
+        status: 'planned',
+        locked: false,
+        notificationId: null,
+        topicIds: null,
+        note: null,
+        completionSource: null,
+      }
+    );
+  });
+}
+
+function getLimit(range, firstDroppedBooking) {
+  if (firstDroppedBooking) return { code: 'sessionCount', date: firstDroppedBooking.date };
   return range.exceedsHorizon ? { code: 'horizon', date: range.endDate } : null;
 }
 
 /**
  * Plans study sessions from `input.now`. `input` holds the stored `subjects`, `exams`, `sessions`,
- * `planSettings` and availability collections, a `strategy`, and optionally a `timedSessionId`.
- * It is not mutated. Returns:
+ * `logs`, `planSettings` and availability collections, a `strategy`, and optionally a
+ * `timedSessionId`. It is not mutated. Returns:
  *
- * - `retainedSessions`: the input sessions that are kept.
- * - `newSessions`: in start order, without ids.
- * - `unplannedSubjects`: see `listUnplannedSubjects`.
+ * - `retainedSessions`: the input sessions that regeneration never replaces.
+ * - `newSessions`: the rest of the plan, in start order. One that is unchanged is the input's own
+ *   record, with its id. The others have no id.
  * - `limit`: `{ code: 'horizon' | 'sessionCount', date }` when the plan stops early, else null.
  */
 export function generatePlan(input) {
   if (!STRATEGIES.includes(input.strategy)) {
     throw new RangeError(`strategy must be ${STRATEGIES.join(' or ')}, received ${input.strategy}`);
   }
-  const { planStart, breakMin } = input.planSettings;
-  const timeline = createTimeline(input.now);
-  const retainedSessions = listRetainedSessions(input);
-  const creditedSessions = listCreditedSessions(retainedSessions, input);
-  const subjects = listPlanSubjects(input, timeline);
-  const range = getPlanRange(subjects, planStart, timeline);
-  const days = listPlanDays(input, { ...range, timeline, retainedSessions });
-
-  const createSelector = SELECTOR_FACTORIES[input.strategy];
-  const selector = createSelector({ subjects, days, creditedSessions, timeline, breakMin });
+  const context = createPlanContext(input);
+  const { retainedSessions, replacedSessions, range } = context;
+  const bookings = STRATEGY_DEFINITIONS[input.strategy].listBookings(context);
   const maxCount = Math.max(0, MAX_SESSION_COUNT - retainedSessions.length);
-  const scheduledSessions = scheduleSessions({ days, subjects, selector, breakMin, maxCount });
-  const newSessions = scheduledSessions.slice(0, maxCount);
-  const limit = getLimit(range, scheduledSessions[maxCount]);
+  const newSessions = toSessions(bookings.slice(0, maxCount), replacedSessions);
+  const limit = getLimit(range, bookings[maxCount]);
 
-  const sessions = [...creditedSessions, ...newSessions];
+  const { subjects, days } = context;
+  const sessions = [...subjects.flatMap((subject) => subject.creditedSessions), ...newSessions];
   const unplannedSubjects = listUnplannedSubjects(subjects, sessions, { ...range, days, limit });
   return { retainedSessions, newSessions, unplannedSubjects, limit };
 }

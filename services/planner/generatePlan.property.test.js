@@ -4,23 +4,36 @@ import { planInputArbitrary } from '../../test/builders/plannerArbitraries';
 import { containsDate } from '../../utils/dateRanges';
 import { getWeekday, toDateString } from '../../utils/dates';
 import { findById, sumMinutes } from '../../utils/records';
-import { MS_PER_MINUTE, addMinutesToTime, toInstant } from '../../utils/times';
+import { MS_PER_MINUTE, addMinutesToTime, toInstant, toWallClock } from '../../utils/times';
+import { getDayAvailability } from '../availability/dayAvailability';
 import { getSubjectExams } from '../exams/examSchedule';
+import { hasSessionEnded } from '../sessions/sessionStatus';
 import { STRATEGIES, generatePlan } from './generatePlan';
 
 const RUN_OPTIONS = { seed: 20270413, numRuns: 200 };
 
+const EXAM_MARGINS = { examFocus: [30, 30], balanced: [180, 90] };
+
 function getAvailability(input, date) {
-  const defaultAvailability = { ...input.planSettings, slots: input.availabilitySlots };
-  return (
-    input.availabilityOverrides.find((override) => containsDate(override, date)) ??
-    defaultAvailability
-  );
+  const { override, maxDailyMin } = getDayAvailability(input, date);
+  return { slots: override?.slots ?? input.availabilitySlots, maxDailyMin };
+}
+
+/** Returns the wall-clock minutes from 1970 to the start of a session or exam. */
+function getStart({ date, startTime }) {
+  return Date.parse(`${date}T${startTime}Z`) / MS_PER_MINUTE;
+}
+
+function listTimes({ startTime, minutes }) {
+  return Array.from({ length: minutes }, (_, index) => addMinutesToTime(startTime, index));
+}
+
+function containsTime({ startTime, endTime }, time) {
+  return startTime <= time && time < endTime;
 }
 
 /** Returns wall-clock minutes between two `{ date, startTime, minutes }`; negative on overlap. */
 function getGapMinutes(first, second) {
-  const getStart = ({ date, startTime }) => Date.parse(`${date}T${startTime}Z`) / MS_PER_MINUTE;
   const offset = getStart(second) - getStart(first);
   return Math.max(offset - first.minutes, -offset - second.minutes);
 }
@@ -41,23 +54,27 @@ describe.each(STRATEGIES)('any %s plan', (strategy) => {
   }
 
   it('uses only available minutes', () => {
-    assertEveryNewSession(({ date, startTime, minutes }, input) => {
-      const slots = getAvailability(input, date).slots.filter(
-        (slot) => slot.weekday === getWeekday(date),
+    assertEveryNewSession((session, input) => {
+      const weekday = getWeekday(session.date);
+      const slots = getAvailability(input, session.date).slots.filter(
+        (slot) => slot.weekday === weekday,
       );
-      const times = Array.from({ length: minutes }, (_, index) =>
-        addMinutesToTime(startTime, index),
-      );
-      return times.every((time) =>
-        slots.some((slot) => slot.startTime <= time && time < slot.endTime),
-      );
+      return listTimes(session).every((time) => slots.some((slot) => containsTime(slot, time)));
     });
   });
 
-  it('skips exception dates', () => {
+  it('skips days off and busy time', () => {
+    const blocksSession = (exception, session) =>
+      exception.date === session.date &&
+      (!exception.startTime || listTimes(session).some((time) => containsTime(exception, time)));
+
     assertEveryNewSession((session, { availabilityExceptions }) =>
-      availabilityExceptions.every(({ date }) => date !== session.date),
+      availabilityExceptions.every((exception) => !blocksSession(exception, session)),
     );
+  });
+
+  it('has no session that crosses midnight', () => {
+    assertEveryNewSession((session) => listTimes(session).at(-1) > session.startTime);
   });
 
   it('starts nothing before now', () => {
@@ -96,7 +113,12 @@ describe.each(STRATEGIES)('any %s plan', (strategy) => {
 
   it('stays within the daily maximum', () => {
     assertEveryNewSession(({ date }, input, sessions) => {
-      const daySessions = sessions.filter((session) => session.date === date);
+      const daySessions = sessions
+        .filter((session) => session.date === date)
+        .filter(
+          (session) =>
+            session.status === 'done' || !hasSessionEnded(session, toWallClock(input.now)),
+        );
       return sumMinutes(daySessions) <= getAvailability(input, date).maxDailyMin;
     });
   });
@@ -109,21 +131,33 @@ describe.each(STRATEGIES)('any %s plan', (strategy) => {
     );
   });
 
-  it('stays 30 minutes clear of every timed exam', () => {
+  it('stays clear of every timed exam by the margins of its style', () => {
+    const [minutesBefore, minutesAfter] = EXAM_MARGINS[strategy];
+    const isClear = (session, exam) =>
+      getGapMinutes(session, { ...exam, minutes: exam.durationMin ?? 60 }) >=
+      (getStart(session) < getStart(exam) ? minutesBefore : minutesAfter);
+
     assertEveryNewSession((session, { exams }) =>
-      exams
-        .filter((exam) => exam.startTime)
-        .every(
-          (exam) => getGapMinutes(session, { ...exam, minutes: exam.durationMin ?? 60 }) >= 30,
-        ),
+      exams.every((exam) => !exam.startTime || isClear(session, exam)),
     );
   });
 
-  it('replaces exactly the unlocked, planned sessions that have not started', () => {
-    assertEveryPlan(({ retainedSessions }, { sessions, now }) => {
+  it('starts an exam day at 05:00, or at 16:00 when the exam has no time', () => {
+    assertEveryNewSession(({ date, startTime }, { exams }) =>
+      exams.every(
+        (exam) => exam.date !== date || startTime >= (exam.startTime ? '05:00' : '16:00'),
+      ),
+    );
+  });
+
+  it('replaces exactly the unlocked, planned sessions that have neither started nor been timed', () => {
+    assertEveryPlan(({ retainedSessions }, { sessions, logs, now }) => {
       const expectedSessions = sessions.filter(
-        ({ locked, status, date, startTime }) =>
-          locked || status !== 'planned' || toInstant(date, startTime) < now,
+        ({ id, subjectId, locked, status, date, startTime }) =>
+          locked ||
+          status !== 'planned' ||
+          toInstant(date, startTime) < now ||
+          logs.some((log) => log.sessionId === id && log.subjectId === subjectId),
       );
       expect(retainedSessions).toEqual(expectedSessions);
     });
@@ -149,11 +183,19 @@ describe.each(STRATEGIES)('any %s plan', (strategy) => {
     });
   });
 
-  it('is unchanged by regenerating at once', () => {
-    assertEveryPlan((plan, input) => {
+  // A target that cannot be met may still trade a session with another subject.
+  it('is unchanged by regenerating at once, when it has no targets', () => {
+    const property = fc.property(planInputArbitrary, (arbitraryInput) => {
+      const subjects = arbitraryInput.subjects.map((subject) => ({
+        ...subject,
+        targetMinutes: null,
+      }));
+      const input = { ...arbitraryInput, subjects, strategy };
+      const plan = generatePlan(input);
       const sessions = [...plan.retainedSessions, ...plan.newSessions];
-      expect(generatePlan({ ...input, strategy, sessions })).toEqual(plan);
+      expect(generatePlan({ ...input, sessions })).toEqual(plan);
     });
+    fc.assert(property, RUN_OPTIONS);
   });
 
   it('leaves its input unchanged', () => {

@@ -18,6 +18,32 @@ function buildTuesdaySlots(...timeRanges) {
   return timeRanges.map(([startTime, endTime]) => buildSlot({ weekday: 2, startTime, endTime }));
 }
 
+/** Returns the start times of Maths on a day that is wholly free but for an Art exam. */
+function listStartTimesAroundExam(strategy, examFields) {
+  const date = '2027-04-20';
+  return generateTestPlan({
+    strategy,
+    subjects: [buildSubject({ sessionMinutes: 60 }), buildSubject({ name: 'Art', sortIndex: 1 })],
+    exams: [
+      buildExam({ date: '2027-05-04' }),
+      buildExam({ subjectId: 'art', date, ...examFields }),
+    ],
+    availabilitySlots: buildTuesdaySlots(['00:00', '24:00']),
+    planSettings: { maxDailyMin: 300, breakMin: 0 },
+  }).getStartTimes(date);
+}
+
+it.each([
+  ['examFocus', '30 minutes on each side', ['05:00', '06:00', '07:00', '10:30', '11:30']],
+  [
+    'balanced',
+    '3 hours before and 90 minutes after',
+    ['05:00', '11:30', '12:30', '13:30', '14:30'],
+  ],
+])('%s leaves %s of an exam free, taking it as 60 minutes long', (strategy, _, expectedTimes) => {
+  expect(listStartTimesAroundExam(strategy, { startTime: '09:00' })).toEqual(expectedTimes);
+});
+
 it('rejects an unknown strategy', () => {
   expect(() => generateTestPlan({ strategy: 'random' })).toThrow(
     'strategy must be examFocus or balanced, received random',
@@ -87,13 +113,40 @@ describe.each(STRATEGIES)('%s', (strategy) => {
     expect(generateWith({ exams }).getStartTimes(TODAY)).toEqual([]);
   });
 
-  it('takes a timed exam with no duration as 60 minutes long', () => {
+  it('blocks the day of an exam without a start time until 16:00', () => {
+    expect(listStartTimesAroundExam(strategy, { startTime: null })[0]).toBe('16:00');
+  });
+
+  it('plans nothing before 05:00 on an exam day', () => {
+    expect(listStartTimesAroundExam(strategy, { startTime: '13:00' })[0]).toBe('05:00');
+  });
+
+  it('plans on both sides of midnight', () => {
     const plan = generateWith({
-      subjects: [buildSubject(), buildSubject({ name: 'Art', sortIndex: 1 })],
-      exams: [buildExam(), buildExam({ subjectId: 'art', date: TODAY, startTime: '16:00' })],
+      availabilitySlots: [
+        buildSlot({ weekday: 2, startTime: '23:15', endTime: '24:00' }),
+        buildSlot({ weekday: 3, startTime: '00:10', endTime: '01:00' }),
+      ],
     });
 
-    expect(plan.getStartTimes(TODAY)).toEqual(['17:30']);
+    expect(plan.newSessions.slice(0, 2)).toMatchObject([
+      { startTime: '23:15' },
+      { startTime: '00:10' },
+    ]);
+  });
+
+  it('plans around an exception that has times', () => {
+    const busyTime = { ...buildException(TODAY), startTime: '16:00', endTime: '18:00' };
+
+    expect(generateWith({ availabilityExceptions: [busyTime] }).getStartTimes(TODAY)).toEqual([
+      '18:00',
+    ]);
+  });
+
+  it('keeps the id of an unchanged session', () => {
+    const session = buildSession();
+
+    expect(generateWith({ sessions: [session] }).newSessions[0]).toBe(session);
   });
 
   it('uses the slots and daily maximum of an override', () => {
@@ -113,7 +166,11 @@ describe.each(STRATEGIES)('%s', (strategy) => {
 
   it('treats absent optional fields as null', () => {
     const plan = generateWith({
-      subjects: [buildSubject({ windowStart: undefined, windowEnd: undefined })],
+      subjects: [
+        buildSubject({ windowStart: undefined, windowEnd: undefined, targetMinutes: undefined }),
+      ],
+      logs: undefined,
+      planSettings: { seasonStart: undefined },
       exams: [buildExam({ startTime: undefined, durationMin: undefined })],
     });
 

@@ -7,9 +7,15 @@ function serializeUnordered(records, getFields) {
   return records.map((record) => JSON.stringify(getFields(record))).sort();
 }
 
+// A hash is stored with each plan. Fields added since format version 1 enter it only when they are
+// set, so that a version 1 plan keeps its hash.
+function listIfSet(value) {
+  return value ? [value] : [];
+}
+
 /** Hashes the stored values that affect planning. Names, colours and record order do not. */
 export function hashPlanInput(input) {
-  const { planStart, maxDailyMin, breakMin } = input.planSettings;
+  const { planStart, maxDailyMin, breakMin, seasonStart } = input.planSettings;
   const subjects = serializeUnordered(input.subjects, (subject) => [
     subject.id,
     subject.priority,
@@ -17,6 +23,7 @@ export function hashPlanInput(input) {
     subject.sessionMinutes,
     subject.windowStart,
     subject.windowEnd,
+    ...listIfSet(subject.targetMinutes),
   ]);
   const exams = serializeUnordered(input.exams, (exam) => [
     exam.subjectId,
@@ -24,7 +31,10 @@ export function hashPlanInput(input) {
     getExamRange(exam),
   ]);
   const week = toWeek(input.availabilitySlots);
-  const exceptions = serializeUnordered(input.availabilityExceptions, ({ date }) => date);
+  const exceptions = serializeUnordered(
+    input.availabilityExceptions,
+    ({ date, startTime, endTime }) => (startTime ? [date, startTime, endTime] : date),
+  );
   const overrides = serializeUnordered(input.availabilityOverrides, (override) => [
     override.startDate,
     override.endDate,
@@ -42,6 +52,7 @@ export function hashPlanInput(input) {
       week,
       exceptions,
       overrides,
+      ...listIfSet(seasonStart),
     ]),
   );
 }

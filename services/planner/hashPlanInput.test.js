@@ -24,6 +24,8 @@ it.each([
   ['overrides', { availabilityOverrides: [buildOverride()] }],
   ['plan start', { planSettings: { planStart: '2027-04-20' } }],
   ['daily maximum', { planSettings: { maxDailyMin: 60 } }],
+  ['target', { subjects: [buildSubject({ targetMinutes: 600 })] }],
+  ['season start', { planSettings: { seasonStart: '2027-04-01' } }],
   ['break', { planSettings: { breakMin: 0 } }],
 ])('changes with the %s', (_, overrides) => {
   expect(getHash(overrides)).not.toBe(getHash());
@@ -38,6 +40,13 @@ it.each([
   ['the picked strategy', { planSettings: { strategy: 'balanced' } }],
 ])('ignores %s', (_, overrides) => {
   expect(getHash(overrides)).toBe(getHash());
+});
+
+it('changes with the times of an exception', () => {
+  const getBusyHash = (startTime, endTime) =>
+    getHash({ availabilityExceptions: [{ ...buildException('2027-04-20'), startTime, endTime }] });
+
+  expect(getBusyHash('17:00', '18:00')).not.toBe(getBusyHash('17:00', '19:00'));
 });
 
 it('ignores the order of exams', () => {

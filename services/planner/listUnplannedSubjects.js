@@ -1,6 +1,5 @@
 import { getRangeMinutes } from '../../utils/timeRanges';
 import { SESSION_MINUTES_RANGE } from '../limits';
-import { findFreeRange } from './daySchedule';
 import { canStudyOnDay } from './planSubjects';
 
 const REASON_CODES_BY_CAUSE = {
@@ -45,7 +44,11 @@ function findCause(subject, planContext) {
   if (longSlotDays.every((day) => day.maxDailyMin < sessionMinutes))
     return 'longerThanDailyMaximum';
 
-  const lastFreeDay = longSlotDays.findLast((day) => findFreeRange(day, sessionMinutes));
+  const lastFreeDay = longSlotDays.findLast(
+    (day) =>
+      day.remainingMinutes >= sessionMinutes &&
+      day.freeRanges.some((range) => getRangeMinutes(range) >= sessionMinutes),
+  );
   if (!lastFreeDay) return 'takenByRetainedSessions';
 
   const { limit } = planContext;

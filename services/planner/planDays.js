@@ -1,24 +1,41 @@
 import { groupBy } from '../../utils/collections';
-import { getWeekday, listDates, listWeekdaysFrom } from '../../utils/dates';
+import { addDaysToDate, getWeekday, listDates, listWeekdaysFrom } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
-import { subtractRange } from '../../utils/timeRanges';
+import { subtractRange, toRange } from '../../utils/timeRanges';
 import { MINUTES_PER_DAY, roundUpStartMinute } from '../../utils/times';
 import { createAvailabilityLookup } from '../availability/dayAvailability';
 import { getExamRange } from '../exams/examSchedule';
-import { getSessionRange } from '../sessions/sessionStatus';
+import { getSessionRange, getSessionStatus, hasSessionEnded } from '../sessions/sessionStatus';
 import { padRange, toTimelineRange } from './timeline';
 
-const EXAM_MARGIN_MINUTES = 30;
+const EXAM_DAY_NIGHT = toRange({ startTime: '00:00', endTime: '05:00' });
+const UNTIMED_EXAM_RANGE = toRange({ startTime: '00:00', endTime: '16:00' });
 
 function getElapsedRange({ nowMinute }) {
   return { startMinute: 0, endMinute: roundUpStartMinute(nowMinute) };
 }
 
-function listExamRanges(exams, { getDayIndex }) {
-  return exams
-    .filter((exam) => exam.startTime)
-    .map((exam) => toTimelineRange(getExamRange(exam), getDayIndex(exam.date)))
-    .map((range) => padRange(range, EXAM_MARGIN_MINUTES));
+function getBlockedRange(exam, { minutesBefore, minutesAfter }) {
+  const range = getExamRange(exam);
+  if (!range) return UNTIMED_EXAM_RANGE;
+  return {
+    startMinute: range.startMinute - minutesBefore,
+    endMinute: range.endMinute + minutesAfter,
+  };
+}
+
+function listExamRanges(exams, examMargin, { getDayIndex }) {
+  return exams.flatMap((exam) =>
+    [EXAM_DAY_NIGHT, getBlockedRange(exam, examMargin)].map((range) =>
+      toTimelineRange(range, getDayIndex(exam.date)),
+    ),
+  );
+}
+
+/** A missed or skipped session stops counting toward the daily maximum once it has passed. */
+function usesDailyMaximum(session, wallClock, timedSessionId) {
+  const status = getSessionStatus(session, wallClock, timedSessionId);
+  return status === 'skipped' ? !hasSessionEnded(session, wallClock) : status !== 'missed';
 }
 
 function listSessionRanges(sessions, breakMin, { getDayIndex }) {
@@ -50,16 +67,27 @@ function createSubtractor(busyRanges) {
  * - `availableRanges`: its slots, less elapsed time and exams.
  * - `freeRanges`, `remainingMinutes`: what `retainedSessions` leave of those and `maxDailyMin`.
  */
-export function listPlanDays(input, { timeline, retainedSessions, startDate, endDate }) {
+export function listPlanDays(
+  input,
+  { timeline, retainedSessions, examMargin, startDate, endDate },
+) {
   const getAvailability = createAvailabilityLookup(input);
   const subtractUnavailableTime = createSubtractor([
     getElapsedRange(timeline),
-    ...listExamRanges(input.exams, timeline),
+    ...listExamRanges(input.exams, examMargin, timeline),
   ]);
+  // A session or its break may run past midnight, so the day before the plan also matters.
+  const previousDate = addDaysToDate(startDate, -1);
+  const sessions = retainedSessions.filter((session) => session.date >= previousDate);
   const subtractRetainedTime = createSubtractor(
-    listSessionRanges(retainedSessions, input.planSettings.breakMin, timeline),
+    listSessionRanges(sessions, input.planSettings.breakMin, timeline),
   );
-  const sessionsByDate = groupBy(retainedSessions, (session) => session.date);
+  const sessionsByDate = groupBy(
+    sessions.filter((session) =>
+      usesDailyMaximum(session, timeline.wallClock, input.timedSessionId),
+    ),
+    (session) => session.date,
+  );
   const firstDayIndex = timeline.getDayIndex(startDate);
   const weekdays = listWeekdaysFrom(getWeekday(startDate));
 

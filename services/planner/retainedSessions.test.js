@@ -1,7 +1,14 @@
 import { buildPlanInput } from '../../test/builders/planner';
-import { TODAY, buildExam, buildSession, buildWeekdaySlots } from '../../test/builders/records';
+import {
+  TODAY,
+  buildExam,
+  buildException,
+  buildLog,
+  buildSession,
+  buildWeekdaySlots,
+} from '../../test/builders/records';
 import { generateTestPlan } from '../../test/planQueries';
-import { listObsoleteSessions } from './retainedSessions';
+import { listObsoleteSessions, listUnavailableSessions } from './retainedSessions';
 
 describe('regeneration', () => {
   it.each([
@@ -24,6 +31,13 @@ describe('regeneration', () => {
     expect(plan.retainedSessions).toEqual([session]);
   });
 
+  it('retains a future session that has logged time', () => {
+    const session = buildSession();
+    const logs = [buildLog({ sessionId: session.id, minutes: 10 })];
+
+    expect(generateTestPlan({ sessions: [session], logs }).retainedSessions).toEqual([session]);
+  });
+
   it('replaces an unlocked, planned session that has not started', () => {
     expect(generateTestPlan({ sessions: [buildSession()] }).retainedSessions).toEqual([]);
   });
@@ -41,6 +55,15 @@ describe('regeneration', () => {
     const sessions = [buildSession({ startTime: '08:00', minutes: 120, status: 'done' })];
 
     expect(generateTestPlan({ sessions }).getStartTimes(TODAY)).toEqual(['17:00']);
+  });
+
+  it.each([
+    ['missed', 'planned'],
+    ['skipped', 'skipped'],
+  ])('does not count a %s session that has passed towards the daily maximum', (_, status) => {
+    const sessions = [buildSession({ startTime: '08:00', minutes: 180, status })];
+
+    expect(generateTestPlan({ sessions }).getStartTimes(TODAY)).toEqual(['17:00', '17:55']);
   });
 });
 
@@ -69,5 +92,28 @@ describe('listObsoleteSessions', () => {
     const sessions = [buildSession({ date: '2027-04-21', locked: true, ...fields })];
 
     expect(listObsoleteSessions(buildPlanInput({ exams, sessions }))).toEqual([]);
+  });
+});
+
+describe('listUnavailableSessions', () => {
+  const sessions = [buildSession({ locked: true })];
+  const listWithException = (times) =>
+    listUnavailableSessions(
+      buildPlanInput({
+        sessions,
+        availabilityExceptions: [{ ...buildException(TODAY), ...times }],
+      }),
+    );
+
+  it('includes a locked session on a day off', () => {
+    expect(listWithException()).toEqual(sessions);
+  });
+
+  it('includes a locked session that overlaps busy time', () => {
+    expect(listWithException({ startTime: '17:30', endTime: '20:00' })).toEqual(sessions);
+  });
+
+  it('excludes a locked session that ends as busy time starts', () => {
+    expect(listWithException({ startTime: '17:45', endTime: '20:00' })).toEqual([]);
   });
 });

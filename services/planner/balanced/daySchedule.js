@@ -1,0 +1,93 @@
+import { sumBy } from '../../../utils/collections';
+import { getRangeMinutes } from '../../../utils/timeRanges';
+
+// A "schedule" holds the subjects booked on one day, in one "bin" for each free range. Sessions
+// get their order and start times only once every day is filled.
+
+function createBin(range, previousBookings) {
+  const binBookings = previousBookings.filter(
+    ({ startMinute }) => startMinute >= range.startMinute && startMinute < range.endMinute,
+  );
+  const previousSubjects = binBookings.map((booking) => booking.subject);
+
+  return {
+    startMinute: range.startMinute,
+    freeMinutes: getRangeMinutes(range),
+    subjects: [],
+    previousSubjects,
+    // The `previousSubjects` that have not been booked again.
+    unmatchedSubjects: [...previousSubjects],
+  };
+}
+
+/** Returns an empty schedule for a plan day. `previousBookings` are the sessions being replaced. */
+export function createDaySchedule(day, previousBookings, breakMin) {
+  return {
+    date: day.date,
+    dayIndex: day.dayIndex,
+    remainingMinutes: day.remainingMinutes,
+    breakMin,
+    bins: day.freeRanges.map((range) => createBin(range, previousBookings)),
+    previousSubjects: new Set(previousBookings.map((booking) => booking.subject)),
+    // The subjects for which this is the last study day before an exam, earliest exam first.
+    eveSubjects: [],
+  };
+}
+
+/** Returns a copy of `schedule` on which bookings can be tried. */
+export function copySchedule(schedule) {
+  const bins = schedule.bins.map((bin) => ({
+    ...bin,
+    subjects: [...bin.subjects],
+    unmatchedSubjects: [...bin.unmatchedSubjects],
+  }));
+  return { ...schedule, bins };
+}
+
+/** Returns the length of the longest session that `schedule` can still take. */
+export function getMaxSessionMinutes({ bins, remainingMinutes }) {
+  const maxFreeMinutes = bins.reduce((max, bin) => Math.max(max, bin.freeMinutes), 0);
+  return Math.min(remainingMinutes, maxFreeMinutes);
+}
+
+/** Returns how many more sessions of `minutes` fit in `schedule`. */
+export function countFittingSessions({ bins, remainingMinutes, breakMin }, minutes) {
+  const count = sumBy(bins, (bin) =>
+    Math.floor((bin.freeMinutes + breakMin) / (minutes + breakMin)),
+  );
+  return Math.min(count, Math.floor(remainingMinutes / minutes));
+}
+
+/** Returns the subject of each session in `schedule`. */
+export function listBookedSubjects(schedule) {
+  return schedule.bins.flatMap((bin) => bin.subjects);
+}
+
+/** Returns a bin in which a session of `subject` would repeat one of the previous plan, if any. */
+export function findPreviousBin(schedule, subject) {
+  return schedule.bins.find(
+    (bin) => bin.freeMinutes >= subject.sessionMinutes && bin.unmatchedSubjects.includes(subject),
+  );
+}
+
+function addToBin(schedule, bin, subject) {
+  const previousIndex = bin.unmatchedSubjects.indexOf(subject);
+  if (previousIndex >= 0) bin.unmatchedSubjects.splice(previousIndex, 1);
+  bin.subjects.push(subject);
+  bin.freeMinutes -= subject.sessionMinutes + schedule.breakMin;
+  schedule.remainingMinutes -= subject.sessionMinutes;
+}
+
+/** Books a session, which must fit, where the previous plan had it or else as early as possible. */
+export function bookSession(schedule, subject) {
+  const bin =
+    findPreviousBin(schedule, subject) ??
+    schedule.bins.find(({ freeMinutes }) => freeMinutes >= subject.sessionMinutes);
+  addToBin(schedule, bin, subject);
+}
+
+/** Books a session, which must fit, as late in the day as possible. */
+export function bookLateSession(schedule, subject) {
+  const bin = schedule.bins.findLast(({ freeMinutes }) => freeMinutes >= subject.sessionMinutes);
+  addToBin(schedule, bin, subject);
+}

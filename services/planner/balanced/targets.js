@@ -1,0 +1,150 @@
+import { sumBy } from '../../../utils/collections';
+import { canStudyOnDay } from '../planSubjects';
+import { bookSession, copySchedule, countFittingSessions, findPreviousBin } from './daySchedule';
+import { createCapacityLookup, shareCapacity } from './shareCapacity';
+
+// At most this part of a target goes to the eves of the subject's exams before it is spread.
+const EVE_RATIO = 0.2;
+// A day keeps its previous sessions while the subject stays this close to an even pace.
+const PACE_TOLERANCE_SESSIONS = 1.5;
+// A target that cannot be met shares the time with other subjects, at this multiple of its weight.
+const UNREACHABLE_WEIGHT_FACTOR = 3;
+
+// A "demand" is `{ subject, bookedCount, count, phase }`: a target needs `count` more sessions.
+// `phase`, between 0 and 1, differs by subject so that their sessions fall on different days.
+
+function countInBins({ bins }, field, subject) {
+  return sumBy(bins, (bin) => bin[field].filter((other) => other === subject).length);
+}
+
+function countVacancies(schedule, subject) {
+  if (!canStudyOnDay(subject, schedule.dayIndex)) return 0;
+  return countFittingSessions(schedule, subject.sessionMinutes);
+}
+
+function countEveVacancies(schedule, subject) {
+  if (!schedule.eveSubjects.includes(subject)) return 0;
+  return Math.ceil(countVacancies(schedule, subject) / schedule.eveSubjects.length);
+}
+
+function countOrdinaryVacancies(schedule, subject) {
+  return schedule.eveSubjects.length === 0 ? countVacancies(schedule, subject) : 0;
+}
+
+/** Books up to `count` sessions evenly over the vacancies of each day, and returns how many. */
+function spreadSessions(schedules, { subject, phase }, count, countDayVacancies) {
+  if (count === 0) return 0;
+  const vacancyCounts = schedules.map((schedule) => countDayVacancies(schedule, subject));
+  const vacancyTotal = sumBy(vacancyCounts, Number);
+  const totalCount = Math.min(count, vacancyTotal);
+  const hasPreviousPlan = schedules.some((schedule) => findPreviousBin(schedule, subject));
+  let remainingCount = totalCount;
+  let remainingVacancies = vacancyTotal;
+
+  for (let index = schedules.length - 1; remainingCount > 0; index -= 1) {
+    if (vacancyCounts[index] === 0) continue;
+    remainingVacancies -= vacancyCounts[index];
+    const dueCount = remainingCount - (totalCount * remainingVacancies) / vacancyTotal;
+    const previousCount = countInBins(schedules[index], 'unmatchedSubjects', subject);
+    const keepsPrevious =
+      hasPreviousPlan && Math.abs(dueCount - previousCount) <= PACE_TOLERANCE_SESSIONS;
+    const preferredCount = keepsPrevious ? previousCount : Math.floor(dueCount + phase);
+    const dayCount = Math.min(
+      Math.max(preferredCount, remainingCount - remainingVacancies, 0),
+      vacancyCounts[index],
+      remainingCount,
+    );
+    for (let booked = 0; booked < dayCount; booked += 1) bookSession(schedules[index], subject);
+    remainingCount -= dayCount;
+  }
+  return totalCount;
+}
+
+/** Books the subject's own eves, then ordinary days, then any day. Returns true if all fit. */
+function bookDemand(schedules, demand) {
+  const { targetMinutes, sessionMinutes } = demand.subject;
+  const maxEveCount = Math.floor((targetMinutes * EVE_RATIO) / sessionMinutes);
+  let { count } = demand;
+  count -= spreadSessions(schedules, demand, Math.min(count, maxEveCount), countEveVacancies);
+  count -= spreadSessions(schedules, demand, count, countOrdinaryVacancies);
+  count -= spreadSessions(schedules, demand, count, countVacancies);
+  return count === 0;
+}
+
+/** Returns the demands in deadline order, so that a later one only takes what is left. */
+function listDemands(schedules, subjects) {
+  return subjects
+    .filter((subject) => subject.targetMinutes !== null)
+    .map((subject, index, targetSubjects) => {
+      const { targetMinutes, creditedMinutes, sessionMinutes } = subject;
+      const neededCount = Math.ceil((targetMinutes - creditedMinutes) / sessionMinutes);
+      const bookedCount = sumBy(schedules, (schedule) =>
+        countInBins(schedule, 'subjects', subject),
+      );
+      const phase = (index + 0.5) / targetSubjects.length;
+      return { subject, bookedCount, count: neededCount - bookedCount, phase };
+    })
+    .filter((demand) => demand.count > 0)
+    .sort(
+      ({ subject: first }, { subject: second }) =>
+        first.lastDayIndex - second.lastDayIndex || second.sessionMinutes - first.sessionMinutes,
+    );
+}
+
+function countAllVacancies(schedules, subject) {
+  return sumBy(schedules, (schedule) => countVacancies(schedule, subject));
+}
+
+/** Returns the `demands` that can be met without making another one fail. */
+function listReachableDemands(schedules, demands) {
+  const trialSchedules = schedules.map(copySchedule);
+  const candidates = demands.filter(
+    ({ subject, count }) => count <= countAllVacancies(schedules, subject),
+  );
+  const results = candidates.map((demand) => bookDemand(trialSchedules, demand));
+  return candidates.slice(results.lastIndexOf(false) + 1);
+}
+
+/** Reduces each demand that is not reachable to its share, so that it starves no other subject. */
+function limitDemands(schedules, subjects, demands) {
+  const reachableDemands = listReachableDemands(schedules, demands);
+  if (reachableDemands.length === demands.length) return demands;
+
+  const getCapacity = createCapacityLookup(schedules, subjects);
+  const createClaim = (subject, getMinutes) => ({
+    capacity: getCapacity(subject.lastDayIndex),
+    getMinutes,
+  });
+  const demandClaims = demands.map((demand) => {
+    const { subject, bookedCount, count } = demand;
+    const maxCount = bookedCount + Math.min(count, countAllVacancies(schedules, subject));
+    const minutes = maxCount * subject.sessionMinutes;
+    const weight = reachableDemands.includes(demand)
+      ? Infinity
+      : subject.weight * UNREACHABLE_WEIGHT_FACTOR;
+    return createClaim(subject, (level) => Math.min(minutes, level * weight));
+  });
+  const otherClaims = subjects
+    .filter((subject) => subject.targetMinutes === null)
+    .map((subject) => createClaim(subject, (level) => level * subject.weight));
+  const levelByClaim = shareCapacity([...demandClaims, ...otherClaims]);
+
+  return demands.map((demand, index) => {
+    const claim = demandClaims[index];
+    const minutes = claim.getMinutes(levelByClaim.get(claim));
+    const totalCount = Math.round(minutes / demand.subject.sessionMinutes);
+    return { ...demand, count: Math.max(0, totalCount - demand.bookedCount) };
+  });
+}
+
+/** Books the sessions that those of `subjects` with a target need, spread over their periods. */
+export function bookTargets(schedules, subjects) {
+  const demands = listDemands(schedules, subjects);
+  if (demands.length === 0) return;
+  limitDemands(schedules, subjects, demands).forEach((demand) => bookDemand(schedules, demand));
+}
+
+/** Gives the time that is still free in `schedules` to the targets that fall short. */
+export function bookTargetShortfalls(schedules, subjects) {
+  listDemands(schedules, subjects).forEach((demand) => bookDemand(schedules, demand));
+}
