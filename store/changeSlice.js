@@ -27,7 +27,7 @@ export function createChangeSlice({ set, get }) {
     undoSnapshot: null,
     /** The collection whose limit refused the latest change, or null. */
     oversizedCollectionName: null,
-    /** `{ message, hasUndo, isError }` or null. Screens read it through `selectVisibleToast`. */
+    /** `{ message, hasUndo, action, isError }` or null. Screens read it through `selectVisibleToast`. */
     toast: null,
 
     /**
@@ -36,9 +36,12 @@ export function createChangeSlice({ set, get }) {
      */
     commitChanges: (changes) => applyChanges(changes),
 
-    /** Like `commitChanges`, and shows `message` with an Undo button in the same update. */
-    commitWithUndo: (changes, message) =>
-      applyChanges(changes, { toast: { message, hasUndo: true } }),
+    /**
+     * Like `commitChanges`, and shows `message` with an Undo button in the same update. `action`,
+     * a `{ label, onPress }`, adds a second button.
+     */
+    commitWithUndo: (changes, message, action) =>
+      applyChanges(changes, { toast: { message, hasUndo: true, action } }),
 
     /** Reverts the latest change. A second call does nothing. */
     undoLastChange() {

@@ -31,6 +31,7 @@ export function Toast() {
       <AppText variant="note" color="background" style={styles.message}>
         {toast.message}
       </AppText>
+      {toast.action && <TextButton color="accentInverse" {...toast.action} />}
       {toast.hasUndo && (
         <TextButton label={t('common.undo')} color="accentInverse" onPress={undoChange} />
       )}
