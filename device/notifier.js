@@ -12,6 +12,7 @@ import { Platform } from 'react-native';
 
 import { i18n } from '../i18n/i18n';
 import { LIGHT_COLORS } from '../theme/colors';
+import { createId } from '../utils/records';
 
 const IS_ANDROID = Platform.OS === 'android';
 
@@ -21,12 +22,7 @@ const MAX_PENDING_COUNT = IS_ANDROID ? 50 : 60;
 // Notifee throws on a timestamp that is not in the future, and iOS truncates it to whole seconds.
 const MIN_DELAY_MS = 1000;
 
-const CHANNEL = {
-  id: 'reminders',
-  name: i18n.t('reminders.name'),
-  importance: AndroidImportance.HIGH,
-  sound: 'default',
-};
+const CHANNEL = { id: 'reminders', importance: AndroidImportance.HIGH, sound: 'default' };
 
 async function toPermissions({ authorizationStatus, android }) {
   const isAuthorized = authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -50,12 +46,12 @@ function escapeText(text) {
   return IS_ANDROID ? escapeHtml(text) : text;
 }
 
-function toNotification({ id, title, body, url }) {
+function toNotification({ id, title, body, fireAt, url }, alarmKey) {
   return {
     id,
     title: escapeText(title),
     body: escapeText(body),
-    data: { url },
+    data: { url, title, body, fireAt: fireAt.toISOString(), alarmKey },
     ios: { sound: 'default' },
     android: {
       channelId: CHANNEL.id,
@@ -68,18 +64,37 @@ function toNotification({ id, title, body, url }) {
   };
 }
 
-async function scheduleReminder(reminder) {
-  await notifee.createChannel(CHANNEL);
+/**
+ * Android drops alarms on a force stop or a withdrawn exact-alarm grant, while Notifee still lists
+ * them. A pending notification is therefore trusted only under the current `key`.
+ */
+async function getAlarmSettings(launchId) {
   // Android silently drops an exact alarm that lacks the grant.
-  const alarmType = (await getPermissions()).canScheduleExactly
+  const type = (await getPermissions()).canScheduleExactly
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  return { type, key: IS_ANDROID ? `${launchId}-${type}` : 'ios' };
+}
+
+async function scheduleReminder(reminder, launchId) {
+  await notifee.createChannel({ ...CHANNEL, name: i18n.t('reminders.name') });
+  const alarm = await getAlarmSettings(launchId);
 
   const timestamp = Math.max(reminder.fireAt.getTime(), Date.now() + MIN_DELAY_MS);
-  await notifee.createTriggerNotification(toNotification(reminder), {
+  await notifee.createTriggerNotification(toNotification(reminder, alarm.key), {
     type: TriggerType.TIMESTAMP,
     timestamp,
-    alarmManager: { type: alarmType },
+    alarmManager: { type: alarm.type },
+  });
+}
+
+async function listPendingReminders(launchId) {
+  const alarm = await getAlarmSettings(launchId);
+  const triggerNotifications = await notifee.getTriggerNotifications();
+
+  return triggerNotifications.map(({ notification: { id, data } }) => {
+    const { alarmKey, fireAt, ...content } = data;
+    return alarmKey === alarm.key ? { id, fireAt: new Date(fireAt), ...content } : { id };
   });
 }
 
@@ -119,14 +134,21 @@ function createPressSubscription() {
 
 /** Returns the adapter for local notifications. Call it once, before the app is registered. */
 export function createNotifier() {
+  const launchId = createId();
+
   return {
     maxPendingCount: MAX_PENDING_COUNT,
     /** Shows the system prompt if it has not been answered. Resolves to true when granted. */
     requestPermission,
     /** Resolves to `{ canNotify, canScheduleExactly }` without prompting. */
     getPermissions,
-    /** Takes `{ id, title, body, fireAt, url }`. A `fireAt` that has just passed fires at once. */
-    schedule: scheduleReminder,
+    /**
+     * Takes `{ id, title, body, fireAt, url }` and replaces a pending notification with that `id`.
+     * A `fireAt` that has just passed fires at once.
+     */
+    schedule: (reminder) => scheduleReminder(reminder, launchId),
+    /** Resolves to what was scheduled; only the `id` of one that must be scheduled again. */
+    listPending: () => listPendingReminders(launchId),
     /** This and `cancelAll` cancel pending notifications; delivered ones stay. */
     cancel: (id) => notifee.cancelTriggerNotification(id),
     cancelAll: () => notifee.cancelTriggerNotifications(),

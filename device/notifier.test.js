@@ -87,6 +87,20 @@ describe('scheduling', () => {
     expect(trigger.timestamp).toBe(NOW.getTime() + 1000);
   });
 
+  it('lists a pending reminder as it was scheduled', async () => {
+    await scheduleReminder({ title: 'R&D' });
+
+    expect(await notifier.listPending()).toEqual([{ ...REMINDER, title: 'R&D' }]);
+  });
+
+  it('trusts a reminder of an earlier launch only on iOS', async () => {
+    await scheduleReminder();
+
+    expect(await createNotifier().listPending()).toEqual([
+      Platform.select({ ios: REMINDER, android: { id: REMINDER.id } }),
+    ]);
+  });
+
   it('cancels one reminder', async () => {
     await scheduleReminder({ id: 'first' });
     await scheduleReminder({ id: 'second' });

@@ -1,9 +1,11 @@
 import { i18n } from '../i18n/i18n';
 import { assignNotificationIds } from '../services/reminders/assignNotificationIds';
-import { rescheduleReminders } from '../services/reminders/rescheduleReminders';
+import { listReminders } from '../services/reminders/listReminders';
+import { synchronizeReminders } from '../services/reminders/synchronizeReminders';
 
-const INPUT_COLLECTION_NAMES = ['subjects', 'exams', 'sessions', 'logs', 'timer'];
+const INPUT_COLLECTION_NAMES = ['subjects', 'exams', 'topics', 'sessions', 'logs', 'timer'];
 const INPUT_SETTING_NAMES = ['remindersOn', 'reminderMode', 'reminderTime'];
+export const RETRY_DELAYS_MS = [500, 2000];
 
 function haveInputsChanged(state, previousState) {
   return (
@@ -13,51 +15,72 @@ function haveInputsChanged(state, previousState) {
 }
 
 /**
- * Reschedules the reminders now, after each change to their inputs and on each return to the
- * foreground. A new run aborts the previous one, so only a run on the current data writes to
- * `store`. Returns the function that unsubscribes and aborts the latest run.
+ * Synchronizes reminders, exam eves and timer alerts now, after each change to their inputs and on
+ * each return to the foreground. A new run aborts the previous one, so only a run on the current
+ * data writes to `store`. Returns the function that unsubscribes and aborts the latest run.
  */
 export function startReminders(store, { notifier, system }) {
   const { enqueueReminderRun, applyNotificationPermissions, reportReminderFailure } =
     store.getState();
   let abortController = null;
+  let retryTimeoutId = null;
   let isStoringIds = false;
 
-  // Not through `commitChanges`, which would end the undo of the change that caused this run.
-  function storeNotificationIds(reminders) {
-    isStoringIds = true;
-    store.setState((state) => {
-      const sessions = assignNotificationIds(state.sessions, reminders);
-      return sessions === state.sessions ? state : { sessions };
+  // Synchronous, so that the ids share the write of the change that caused them. It bypasses
+  // `commitChanges`, which would end the undo of that change.
+  function storeNotificationIds() {
+    const state = store.getState();
+    const { upcoming } = listReminders(state, {
+      now: new Date(),
+      maxCount: notifier.maxPendingCount,
     });
+    const sessions = assignNotificationIds(state.sessions, upcoming);
+    if (sessions === state.sessions) return;
+    isStoringIds = true;
+    store.setState({ sessions });
     isStoringIds = false;
   }
 
-  async function executeRun(signal) {
+  function handleFailure(retryCount) {
+    if (retryCount === RETRY_DELAYS_MS.length) reportReminderFailure('schedulingFailed');
+    else retryTimeoutId = setTimeout(() => requestRun(retryCount + 1), RETRY_DELAYS_MS[retryCount]);
+  }
+
+  async function executeRun(signal, retryCount) {
     if (signal.aborted) return;
     try {
-      const options = { notifier, signal, now: new Date(), locale: system.getLocale(), t: i18n.t };
-      const { permissions, reminders } = await rescheduleReminders(store.getState(), options);
-      if (signal.aborted) return;
-      storeNotificationIds(reminders);
-      applyNotificationPermissions(permissions);
+      const permissions = await synchronizeReminders(store.getState(), {
+        notifier,
+        signal,
+        onLateChange: () => requestRun(),
+        now: new Date(),
+        locale: system.getLocale(),
+        t: i18n.t,
+      });
+      if (!signal.aborted) applyNotificationPermissions(permissions);
     } catch (error) {
       system.logError(error);
-      if (!signal.aborted) reportReminderFailure('schedulingFailed');
+      if (!signal.aborted) handleFailure(retryCount);
     }
   }
 
-  function requestRun() {
+  function abortRun() {
     abortController?.abort();
+    clearTimeout(retryTimeoutId);
+  }
+
+  function requestRun(retryCount = 0) {
+    abortRun();
     abortController = new AbortController();
     const { signal } = abortController;
-    enqueueReminderRun(() => executeRun(signal));
+    storeNotificationIds();
+    enqueueReminderRun(() => executeRun(signal, retryCount));
   }
 
   // A failure from before a restore or a deletion does not apply to the new data.
   store.setState({ reminderFailure: null });
   requestRun();
-  const unsubscribeFromForeground = system.subscribeToForeground(requestRun);
+  const unsubscribeFromForeground = system.subscribeToForeground(() => requestRun());
   const unsubscribeFromStore = store.subscribe((state, previousState) => {
     if (!isStoringIds && haveInputsChanged(state, previousState)) requestRun();
   });
@@ -65,6 +88,6 @@ export function startReminders(store, { notifier, system }) {
   return function stopReminders() {
     unsubscribeFromForeground();
     unsubscribeFromStore();
-    abortController.abort();
+    abortRun();
   };
 }

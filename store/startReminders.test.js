@@ -30,7 +30,7 @@ describe('scheduling', () => {
       notifier: createFakeNotifier({ maxPendingCount: 1 }),
       data: { sessions: buildDailySessions('2027-04-14', '2027-04-15') },
     });
-    jest.setSystemTime(new Date(2027, 3, 14, 9, 0));
+    jest.setSystemTime(new Date(2027, 3, 14, 12, 0));
 
     system.emitForeground();
     await flushPromises();
@@ -72,6 +72,70 @@ describe('scheduling', () => {
   });
 });
 
+describe('ticking a session', () => {
+  async function tickFirstSession() {
+    const { store, notifier, storage } = await createReminderStore({
+      data: { sessions: buildDailySessions('2027-04-14', '2027-07-14') },
+    });
+    jest.spyOn(notifier, 'schedule');
+    jest.spyOn(notifier, 'cancel');
+    jest.spyOn(storage, 'multiSet');
+    const [firstSession, ...otherSessions] = store.getState().sessions;
+    await commitAndFlush(store, {
+      sessions: [{ ...firstSession, status: 'done' }, ...otherSessions],
+    });
+    return { notifier, storage };
+  }
+
+  it('changes only its reminder and the one that now fits the limit', async () => {
+    const { notifier } = await tickFirstSession();
+
+    expect(notifier.cancel.mock.calls).toEqual([['day-2027-04-14']]);
+    expect(notifier.schedule.mock.calls).toMatchObject([[{ id: 'day-2027-06-13' }]]);
+  });
+
+  it('writes once', async () => {
+    const { storage } = await tickFirstSession();
+
+    expect(storage.multiSet).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a late alarm', () => {
+  async function createStoreWithLateAlarm() {
+    const reminderStore = await createReminderStore();
+    jest.setSystemTime(new Date(2027, 3, 14, 8, 40));
+    return reminderStore;
+  }
+
+  it('stays pending when the app opens', async () => {
+    const { notifier, system } = await createStoreWithLateAlarm();
+
+    system.emitForeground();
+    await flushPromises();
+
+    expect(listPendingIds(notifier)).toEqual(['day-2027-04-14']);
+  });
+
+  it('is not scheduled again after its delivery', async () => {
+    const { notifier, system } = await createStoreWithLateAlarm();
+    notifier.pendingReminders = [];
+
+    system.emitForeground();
+    await flushPromises();
+
+    expect(notifier.pendingReminders).toEqual([]);
+  });
+
+  it('is cancelled with its session', async () => {
+    const { store, notifier } = await createStoreWithLateAlarm();
+
+    await commitAndFlush(store, { sessions: [] });
+
+    expect(notifier.pendingReminders).toEqual([]);
+  });
+});
+
 describe('the timer reminder', () => {
   const runningTimer = buildTimer({ sessionId: 'algebra' });
   const pausedTimer = { ...runningTimer, resumedAt: null };
@@ -89,12 +153,12 @@ describe('the timer reminder', () => {
     expect(listPendingIds(notifier).includes('timer')).toBe(isExpected);
   });
 
-  it('is not scheduled while reminders are off', async () => {
+  it('is scheduled while reminders are off', async () => {
     const { notifier } = await createReminderStore({
       data: { timer: runningTimer, appSettings: { remindersOn: false } },
     });
 
-    expect(notifier.pendingReminders).toEqual([]);
+    expect(listPendingIds(notifier)).toEqual(['timer']);
   });
 });
 
@@ -115,11 +179,11 @@ describe('notificationId', () => {
   });
 
   it('starts no further run', async () => {
-    const notifier = createFakeNotifier({ cancelAll: jest.fn() });
+    const notifier = createFakeNotifier({ listPending: jest.fn(async () => []) });
 
     await createReminderStore({ notifier });
 
-    expect(notifier.cancelAll).toHaveBeenCalledTimes(1);
+    expect(notifier.listPending).toHaveBeenCalledTimes(1);
   });
 
   it('keeps the identity of a session whose id is unchanged', async () => {

@@ -62,6 +62,7 @@ NativeModules.NotifeeApiModule = {
   async createTriggerNotification(notification, trigger) {
     nativeState.triggers.set(notification.id, { notification, trigger });
   },
+  getTriggerNotifications: async () => [...nativeState.triggers.values()],
   cancelTriggerNotifications: async () => nativeState.triggers.clear(),
   getInitialNotification: async () => nativeState.initialNotification,
 };

@@ -1,5 +1,7 @@
+import { upsertRecord } from '../../utils/records';
+
 /**
- * Records `pendingReminders` in the order of scheduling, duplicates included. Set `canNotify` to
+ * Records `pendingReminders` in the order of scheduling, one for each id. Set `canNotify` to
  * false for a denied permission. `emitPress` simulates a press, and `launchUrl` one that launched
  * the app.
  */
@@ -22,8 +24,9 @@ export function createFakeNotifier({ launchUrl = null, ...overrides } = {}) {
     async getPermissions() {
       return { canNotify: notifier.canNotify, canScheduleExactly: notifier.canScheduleExactly };
     },
+    listPending: async () => notifier.pendingReminders,
     async schedule(reminder) {
-      notifier.pendingReminders.push(reminder);
+      notifier.pendingReminders = upsertRecord(notifier.pendingReminders, reminder);
     },
     async cancel(id) {
       notifier.pendingReminders = notifier.pendingReminders.filter((pending) => pending.id !== id);

@@ -1,67 +1,84 @@
-import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import { groupBy } from '../../utils/collections';
-import { findById, indexById, sortByStart } from '../../utils/records';
-import { toInstant, toMinuteOfDay, toWallClock } from '../../utils/times';
-import { getPlannedEndInstant } from '../timer/timerStop';
-import { createDailyContent, createSessionContent, createTimerContent } from './reminderContent';
+import { addDaysToDate, toDateString } from '../../utils/dates';
+import { sortByStart } from '../../utils/records';
+import { toInstant } from '../../utils/times';
+import { createDailyContent, createExamEveContent, createSessionContent } from './reminderContent';
+import { listTimerAlerts } from './timerAlerts';
 
 export const REMINDER_LEAD_MINUTES = 15;
+const EXAM_EVE_TIME = '19:00';
+// Android can delay an inexact alarm by an hour, and by more while the phone is idle.
+const MAX_DELIVERY_DELAY_MINUTES = 120;
 
-function isAfterWallClock(date, time, wallClock) {
-  if (date !== wallClock.date) return date > wallClock.date;
-  return toMinuteOfDay(time) > wallClock.minuteOfDay;
+/** Returns `[date, records]` pairs from the date of `since`, enough for `maxCount` reminders. */
+function groupByNextDates(records, { since, now, maxCount }) {
+  const firstDate = toDateString(since);
+  const tomorrow = addDaysToDate(toDateString(now), 1);
+  const groups = [
+    ...groupBy(sortByStart(records.filter(({ date }) => date >= firstDate)), ({ date }) => date),
+  ];
+  // Until tomorrow, a date's reminders may be past already.
+  return groups.slice(0, maxCount + groups.filter(([date]) => date <= tomorrow).length);
 }
 
-function listDailyReminders(plannedSessions, reminderTime, context) {
-  const wallClock = toWallClock(context.now);
-  return [...groupBy(plannedSessions, (session) => session.date)]
-    .filter(([date]) => isAfterWallClock(date, reminderTime, wallClock))
-    .slice(0, context.maxCount)
-    .map(([date, daySessions]) => ({
-      id: `day-${date}`,
-      fireAt: toInstant(date, reminderTime),
-      sessionIds: daySessions.map((session) => session.id),
-      ...createDailyContent(date, daySessions, context),
-    }));
+function listDailyReminders(sessionGroups, reminderTime) {
+  return sessionGroups.map(([date, sessions]) => ({
+    id: `day-${date}`,
+    fireAt: toInstant(date, reminderTime),
+    sessionIds: sessions.map((session) => session.id),
+    createContent: (context) => createDailyContent(date, sessions, context),
+  }));
 }
 
-function listSessionReminders(plannedSessions, timer, context) {
-  const earliestStart = toWallClock(addMinutes(context.now, REMINDER_LEAD_MINUTES));
-  return plannedSessions
+function listSessionReminders(sessionGroups, timer) {
+  return sessionGroups
+    .flatMap(([, sessions]) => sessions)
     .filter((session) => session.id !== timer?.sessionId)
-    .filter((session) => isAfterWallClock(session.date, session.startTime, earliestStart))
-    .slice(0, context.maxCount)
     .map((session) => ({
       id: `session-${session.id}`,
-      fireAt: addMinutes(toInstant(session.date, session.startTime), -REMINDER_LEAD_MINUTES),
+      fireAt: subMinutes(toInstant(session.date, session.startTime), REMINDER_LEAD_MINUTES),
       sessionIds: [session.id],
-      ...createSessionContent(session, context),
+      createContent: (context) => createSessionContent(session, context),
     }));
 }
 
-function listTimerReminders({ timer, sessions, logs }, context) {
-  const fireAt = getPlannedEndInstant({ timer, sessions, logs });
-  if (fireAt === null) return [];
-  const session = findById(sessions, timer.sessionId);
-  return [{ id: 'timer', fireAt, sessionIds: [], ...createTimerContent(session, context) }];
+function listExamEveReminders(examGroups) {
+  return examGroups.map(([date, exams]) => ({
+    id: `exam-eve-${date}`,
+    fireAt: toInstant(addDaysToDate(date, -1), EXAM_EVE_TIME),
+    sessionIds: [],
+    createContent: (context) => createExamEveContent(date, exams, context),
+  }));
+}
+
+function listPlanReminders({ sessions, exams, timer, appSettings }, options) {
+  if (!appSettings.remindersOn) return [];
+  const sessionGroups = groupByNextDates(
+    sessions.filter(({ status }) => status === 'planned'),
+    options,
+  );
+  const studyReminders =
+    appSettings.reminderMode === 'daily'
+      ? listDailyReminders(sessionGroups, appSettings.reminderTime)
+      : listSessionReminders(sessionGroups, timer);
+  return [...studyReminders, ...listExamEveReminders(groupByNextDates(exams, options))];
 }
 
 /**
- * Returns the next `maxCount` reminders for the collections in `data`, soonest first. Each is
- * `{ id, fireAt, title, body, url, sessionIds }`, and its `id` is the same in every call.
+ * Returns the notifications that the collections in `data` call for: the next `maxCount` as
+ * `upcoming`, soonest first, and as `overdue` those that a late alarm may still deliver. Each is
+ * `{ id, fireAt, sessionIds, createContent }`, and its `id` is the same in every call.
  */
-export function listReminders(data, { now, maxCount, t, formatter }) {
-  const { subjects, exams, sessions, timer, appSettings } = data;
-  const context = { subjectsById: indexById(subjects), exams, now, maxCount, t, formatter };
-  const plannedSessions = sortByStart(sessions.filter(({ status }) => status === 'planned'));
-  const planReminders =
-    appSettings.reminderMode === 'daily'
-      ? listDailyReminders(plannedSessions, appSettings.reminderTime, context)
-      : listSessionReminders(plannedSessions, timer, context);
+export function listReminders(data, { now, maxCount }) {
+  const options = { since: subMinutes(now, MAX_DELIVERY_DELAY_MINUTES), now, maxCount };
+  const reminders = [...listPlanReminders(data, options), ...listTimerAlerts(data, options)].sort(
+    (first, second) => first.fireAt - second.fireAt,
+  );
 
-  return [...planReminders, ...listTimerReminders(data, context)]
-    .filter((reminder) => reminder.fireAt > now)
-    .sort((first, second) => first.fireAt - second.fireAt)
-    .slice(0, maxCount);
+  return {
+    upcoming: reminders.filter(({ fireAt }) => fireAt > now).slice(0, maxCount),
+    overdue: reminders.filter(({ fireAt }) => fireAt > options.since && fireAt <= now),
+  };
 }

@@ -1,3 +1,4 @@
+import { BRITISH_LOCALE } from '../../dev/standIns/createFakeSystem';
 import {
   NOW,
   TODAY,
@@ -7,15 +8,24 @@ import {
   buildSubject,
   buildTimer,
 } from '../../test/builders/records';
-import { formatter, t } from '../../test/textContext';
+import { t } from '../../test/textContext';
 import { listReminders } from './listReminders';
+import { createContentContext } from './reminderContent';
 
 const TOMORROW = '2027-04-14';
 const SUBJECTS = [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 })];
 
 function listRemindersInMode(reminderMode, { now = NOW, maxCount = 60, ...collections }) {
-  const data = buildAppData({ subjects: SUBJECTS, appSettings: { reminderMode }, ...collections });
-  return listReminders(data, { now, maxCount, t, formatter });
+  const data = buildAppData({
+    subjects: SUBJECTS,
+    appSettings: { remindersOn: true, reminderMode },
+    ...collections,
+  });
+  const context = createContentContext(data, { now, locale: BRITISH_LOCALE, t });
+  return listReminders(data, { now, maxCount }).upcoming.map(({ createContent, ...reminder }) => ({
+    ...reminder,
+    ...createContent(context),
+  }));
 }
 
 describe.each(['daily', 'beforeSession'])('in %s mode', (reminderMode) => {
@@ -95,7 +105,9 @@ describe('a session reminder', () => {
       buildExam({ title: 'Paper 2', date: '2027-04-27' }),
     ];
 
-    const [{ body }] = listRemindersInMode('beforeSession', { sessions, exams });
+    const { body } = listRemindersInMode('beforeSession', { sessions, exams }).find(({ id }) =>
+      id.startsWith('session-'),
+    );
 
     expect(body).toBe('45 min · Paper 2 in 3 days');
   });
@@ -122,6 +134,21 @@ describe('a session reminder', () => {
 
     expect(reminders.map(({ id }) => id)).toEqual(['timer']);
   });
+});
+
+it('gives the time and room of each exam on the evening before', () => {
+  const exams = [
+    buildExam({ subjectId: 'biology', title: 'Practical', startTime: '13:30' }),
+    buildExam({ startTime: '09:00', location: 'Main hall' }),
+  ];
+
+  expect(listRemindersInMode('daily', { exams })).toMatchObject([
+    {
+      fireAt: new Date(2027, 3, 26, 19, 0),
+      title: '2 exams tomorrow',
+      body: 'Maths Paper 1 · 09:00 · Main hall\nBiology · Practical · 13:30',
+    },
+  ]);
 });
 
 describe('the timer reminder', () => {

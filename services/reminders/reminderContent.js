@@ -1,5 +1,7 @@
-import { sumMinutes } from '../../utils/records';
-import { describeExamCountdown } from '../exams/examText';
+import { toDateString } from '../../utils/dates';
+import { indexById, sumMinutes } from '../../utils/records';
+import { describeExamCountdown, doesTitleNameSubject } from '../exams/examText';
+import { createFormatter } from '../formatting/createFormatter';
 import { findTargetExam } from '../sessions/sessionQueries';
 import { getSessionTitle } from '../sessions/sessionText';
 
@@ -7,7 +9,13 @@ function getTitle(session, subjectsById) {
   return getSessionTitle({ ...session, subject: subjectsById.get(session.subjectId) });
 }
 
-// Each export returns a notification's `{ title, body, url }`, where a press opens `url`.
+/** Returns the `context` that a reminder's `createContent` takes. */
+export function createContentContext({ subjects, exams }, { now, locale, t }) {
+  const formatter = createFormatter({ t, locale, today: toDateString(now) });
+  return { subjectsById: indexById(subjects), exams, t, formatter };
+}
+
+// Each function below returns a notification's `{ title, body, url }`, where a press opens `url`.
 
 /** Lists the sessions of `date`: "Today: Biology 16:55, Maths 17:50". */
 export function createDailyContent(date, daySessions, { subjectsById, t, formatter }) {
@@ -40,11 +48,20 @@ export function createSessionContent(session, { subjectsById, exams, t, formatte
   };
 }
 
-/** Says that the timer has reached the planned length of `session`. */
-export function createTimerContent(session, { subjectsById, t, formatter }) {
+/** Gives each of the `exams` on `date` a line with its time and room. */
+export function createExamEveContent(date, exams, { subjectsById, t, formatter }) {
+  const examTexts = exams.map((exam) => {
+    const subject = subjectsById.get(exam.subjectId);
+    return formatter.formatDetails([
+      !doesTitleNameSubject(exam, subject) && subject.name,
+      exam.title,
+      exam.startTime && formatter.formatTime(exam.startTime),
+      exam.location,
+    ]);
+  });
   return {
-    title: t('reminders.timer.title', { subject: getTitle(session, subjectsById) }),
-    body: t('reminders.timer.body', { duration: formatter.formatDuration(session.minutes) }),
-    url: '/timer',
+    title: t('reminders.examEveTitle', { count: exams.length }),
+    body: examTexts.join('\n'),
+    url: `/?date=${date}`,
   };
 }

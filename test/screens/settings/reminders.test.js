@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeNotifier } from '../../../dev/standIns/createFakeNotifier';
+import { RETRY_DELAYS_MS } from '../../../store/startReminders';
 import { REMINDER_DATA } from '../../createReminderStore';
-import { renderApp } from '../../renderApp';
+import { advanceTime, renderApp } from '../../renderApp';
 import { openTab, pickTime, pressButton, pressControl, flushUiUpdates } from '../../userActions';
 
 const GUIDANCE = 'Allow notifications in system settings';
@@ -84,17 +85,22 @@ it('opens the system settings from the guidance', async () => {
 });
 
 describe('a scheduling error', () => {
-  const schedule = () => Promise.reject(new Error('Simulated scheduling failure'));
+  async function renderFailedRetries() {
+    const schedule = () => Promise.reject(new Error('Simulated scheduling failure'));
+    const app = await renderReminders({ path: '/', schedule });
+    for (const delayMs of RETRY_DELAYS_MS) await advanceTime(delayMs);
+    return app;
+  }
 
   it('keeps the plan and shows the guidance on the open screen', async () => {
-    const { readCollection } = await renderReminders({ path: '/', schedule });
+    const { readCollection } = await renderFailedRetries();
 
     expect(screen.getByText(GUIDANCE, { exact: false })).toBeOnTheScreen();
     expect(readCollection('sessions')).toEqual(REMINDER_DATA.sessions);
   });
 
   it('leaves the guidance beside the switch', async () => {
-    await renderReminders({ path: '/', schedule });
+    await renderFailedRetries();
 
     await openTab('Settings');
 
