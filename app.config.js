@@ -1,5 +1,11 @@
 // Extends app.json. Only APP_VARIANT=development relaxes it, so the default is the release config.
 
+const {
+  DOCUMENT_INFO_PLIST,
+  SEND_MIME_TYPES,
+  VIEW_INTENT_FILTER,
+} = require('./plugins/handOverTypes');
+
 // Declared by Expo's project template or by a library, and never used by the app.
 const UNUSED_PERMISSIONS = [
   'android.permission.ACCESS_NOTIFICATION_POLICY',
@@ -21,8 +27,10 @@ const NOTIFEE_MAVEN_REPOSITORY = '../../node_modules/@notifee/react-native/andro
 
 module.exports = ({ config }) => ({
   ...config,
+  ios: { ...config.ios, infoPlist: { ...config.ios.infoPlist, ...DOCUMENT_INFO_PLIST } },
   android: {
     ...config.android,
+    intentFilters: [VIEW_INTENT_FILTER],
     allowBackup: false,
     blockedPermissions:
       process.env.APP_VARIANT === 'development'
@@ -31,7 +39,15 @@ module.exports = ({ config }) => ({
   },
   plugins: [
     ...config.plugins,
-    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
+    [
+      'expo-build-properties',
+      {
+        android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] },
+        // The iOS 27 SDK requires the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: SEND_MIME_TYPES } }],
     ['./plugins/withNotificationIcon', { iconPath: './assets/notification-icon.png' }],
     // A staged restore stores up to 3 MB twice, and the default limit is 6 MB.
     ['./plugins/withAsyncStorageSize', { megabytes: 20 }],

@@ -12,6 +12,9 @@ const PICKER_OPTIONS = {
   copyToCacheDirectory: Platform.OS === 'ios',
 };
 
+// A content URI may end in an id, such as 42 or 0.1, instead of a file name.
+const FILE_EXTENSION_PATTERN = /^\.[a-z][a-z\d]*$/i;
+
 /** Every directory in which the app or a library leaves a copy of the learner's data. */
 function listCacheDirectories() {
   return [
@@ -24,11 +27,11 @@ function listCacheDirectories() {
 }
 
 function toReadableFile(file, name) {
-  return { name, size: file.size, readText: () => file.text() };
+  return { name, size: file.size, readBytes: () => file.bytes(), readText: () => file.text() };
 }
 
 export const files = {
-  /** Resolves to `{ name, size, readText }`, or to null when the learner cancels. */
+  /** Resolves to `{ name, size, readBytes, readText }`, or to null when the learner cancels. */
   async pickFile() {
     try {
       const { canceled, assets } = await DocumentPicker.getDocumentAsync(PICKER_OPTIONS);
@@ -40,14 +43,13 @@ export const files = {
     }
   },
 
-  /** Resolves to the `{ name, size, readText }` of a hand-over. `name` is null when unknown. */
+  /** Resolves to a handed-over file, shaped as in `pickFile`. `name` is null when unknown. */
   async openHandOver(url) {
     const fileUri = isShareUrl(url) ? Sharing.getSharedPayloads()[0]?.value : url;
     if (!fileUri) throw new Error(`No shared payload for url ${url}`);
 
-    // A content URI may end in a row id instead of a file name.
     const file = new File(fileUri);
-    return toReadableFile(file, file.extension ? file.name : null);
+    return toReadableFile(file, FILE_EXTENSION_PATTERN.test(file.extension) ? file.name : null);
   },
 
   /** Shares `text` as a file. `fileName` ends in .ics or .json. */

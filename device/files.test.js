@@ -44,6 +44,12 @@ describe('pickFile', () => {
     expect(await file.readText()).toBe('Café');
   });
 
+  it('reads its bytes', async () => {
+    const file = await pickDocument(Uint8Array.of(0x25, 0x00, 0xff));
+
+    expect([...(await file.readBytes())]).toEqual([0x25, 0x00, 0xff]);
+  });
+
   it('offers every type of file, and copies it only on iOS', async () => {
     await pickDocument();
 
@@ -78,6 +84,7 @@ describe('openHandOver', () => {
     ['file:///app/Documents/Inbox/Summer%20exams.csv', 'Summer exams.csv'],
     ['content://documents/document/primary%3ADownload%2Fexams.csv', 'exams.csv'],
     ['content://media/external/downloads/42', null],
+    ['content://mail/message_attachment_external/17/0.1', null],
   ])('reads %s under the name %s', async (url, expectedName) => {
     createFile([url]);
 

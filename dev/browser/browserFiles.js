@@ -16,6 +16,15 @@ function createSampleFile() {
   return new File([createSampleTimetable(new Date())], 'sample-timetable.ics');
 }
 
+function toReadableFile(file) {
+  return {
+    name: file.name,
+    size: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readText: () => file.text(),
+  };
+}
+
 // A browser receives no hand-over, so there is no `openHandOver`.
 export const browserFiles = {
   async pickFile() {
@@ -26,7 +35,7 @@ export const browserFiles = {
         { label: 'Use a sample timetable', getResult: createSampleFile },
       ],
     });
-    return file && { name: file.name, size: file.size, readText: () => file.text() };
+    return file && toReadableFile(file);
   },
 
   async shareText({ fileName, text }) {

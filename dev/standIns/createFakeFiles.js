@@ -1,6 +1,15 @@
-/** Returns the `{ name, size, readText }` that the file adapter gives for a file of `text`. */
+/** Returns what the file adapter gives for a file that holds the Uint8Array `bytes`. */
+export function createBinaryFile(name, bytes) {
+  return {
+    name,
+    size: bytes.length,
+    readBytes: async () => bytes,
+    readText: async () => new TextDecoder().decode(bytes),
+  };
+}
+
 export function createTextFile(name, text) {
-  return { name, size: text.length, readText: async () => text };
+  return createBinaryFile(name, new TextEncoder().encode(text));
 }
 
 /**

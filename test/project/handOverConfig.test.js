@@ -6,6 +6,12 @@ const TIMETABLE_MIME_TYPES = [
   'application/json',
   'text/csv',
   'text/comma-separated-values',
+  'text/html',
+  'application/pdf',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.oasis.opendocument.spreadsheet',
+  'application/vnd.ms-excel',
+  'application/octet-stream',
 ];
 
 const { android, ios } = introspectConfig()._internal.modResults;
@@ -18,7 +24,7 @@ function listIntentData(actionName) {
 }
 
 describe('the Android manifest', () => {
-  it.each(TIMETABLE_MIME_TYPES)('opens a content URI of type %s', (mimeType) => {
+  it.each([...TIMETABLE_MIME_TYPES, 'text/plain'])('opens a content URI of type %s', (mimeType) => {
     expect(listIntentData('VIEW')).toContainEqual({
       'android:scheme': 'content',
       'android:mimeType': mimeType,
@@ -39,12 +45,19 @@ describe('the Android manifest', () => {
 });
 
 describe('Info.plist', () => {
-  it.each(['com.apple.ical.ics', 'public.json', 'public.comma-separated-values-text'])(
-    'opens documents of type %s',
-    (typeIdentifier) => {
-      expect(ios.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(typeIdentifier);
-    },
-  );
+  it.each([
+    'com.apple.ical.ics',
+    'public.json',
+    'public.comma-separated-values-text',
+    'public.plain-text',
+    'public.html',
+    'com.adobe.pdf',
+    'org.openxmlformats.spreadsheetml.sheet',
+    'com.microsoft.excel.xls',
+    'org.oasis-open.opendocument.spreadsheet',
+  ])('opens documents of type %s', (typeIdentifier) => {
+    expect(ios.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(typeIdentifier);
+  });
 
   it('has each document copied into the app', () => {
     expect(ios.infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
