@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useSubjectInitials } from '../../hooks/useSubjectInitials';
 import { useTheme } from '../../hooks/useTheme';
-import { getSubjectInitials } from '../../services/subjects/getSubjectInitials';
 import { AppText } from './AppText';
 
 export const AVATAR_SIZE = 40;
@@ -9,11 +9,12 @@ export const AVATAR_SIZE = 40;
 /** A subject's initials on its colour. Decorative: the name always stands beside it. */
 export function SubjectAvatar({ subject }) {
   const { getSubjectColor } = useTheme();
+  const initials = useSubjectInitials(subject);
 
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: getSubjectColor(subject.colour) }]}>
       <AppText variant="bodyStrong" color="onFill" allowFontScaling={false}>
-        {getSubjectInitials(subject.name)}
+        {initials}
       </AppText>
     </View>
   );

@@ -1,5 +1,9 @@
 import { countDaysBetween } from '../../utils/dates';
 
+const WORD_SEPARATOR_PATTERN = /[\s\p{P}]+/gu;
+// A capital starts a name of its own; the "exam" of "Biology exam" and the "2" of "Physics 2" do not.
+const TITLE_REMAINDER_PATTERN = /^[\s:,–—-]+(\p{Lu}.+)$/u;
+
 /** Returns "09:00–10:45", "09:00" for an exam with no duration, or null with no start time. */
 export function describeExamTime({ startTime, durationMin }, formatter) {
   if (!startTime) return null;
@@ -8,13 +12,31 @@ export function describeExamTime({ startTime, durationMin }, formatter) {
     : formatter.formatTime(startTime);
 }
 
-/** Returns false when the subject must be named beside the title, as for "Listening". */
-export function doesTitleNameSubject(exam, subject) {
-  return exam.title.toLowerCase().includes(subject.name.toLowerCase());
+function toSpacedWords(text) {
+  return ` ${text} `.toLowerCase().replace(WORD_SEPARATOR_PATTERN, ' ');
 }
 
-/** Returns "Biology Paper 1 in 9 days", "… tomorrow" or "… today". */
-export function describeExamCountdown(exam, today, t) {
-  const count = countDaysBetween(today, exam.date);
-  return t('common.examCountdown', { title: exam.title, count });
+/** Returns true when the title holds the subject's name as whole words: "Paper 1" lacks "PE". */
+export function doesTitleNameSubject(exam, subject) {
+  return toSpacedWords(exam.title).includes(toSpacedWords(subject.name));
+}
+
+/** Returns the name of `exam` among those of other subjects: "PE Paper 1" for "Paper 1". */
+export function getExamName(exam, subject) {
+  return doesTitleNameSubject(exam, subject) ? exam.title : `${subject.name} ${exam.title}`;
+}
+
+/** Returns the name of `exam` within its subject: "Paper 1" for "Biology Paper 1". */
+export function getShortExamTitle({ title }, { name }) {
+  if (!title.toLowerCase().startsWith(name.toLowerCase())) return title;
+  return TITLE_REMAINDER_PATTERN.exec(title.slice(name.length))?.[1] ?? title;
+}
+
+/**
+ * Returns "Biology Paper 1 in 9 days", "… tomorrow" or "… today". Omit `subject` only where its
+ * name already stands beside the text.
+ */
+export function describeExamCountdown(exam, today, t, subject) {
+  const title = subject ? getExamName(exam, subject) : exam.title;
+  return t('common.examCountdown', { title, count: countDaysBetween(today, exam.date) });
 }

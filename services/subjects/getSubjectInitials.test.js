@@ -13,5 +13,5 @@ it.each([
   ['👩‍🔬 Chemistry', '👩‍🔬'],
   ['🇫🇷 French', '🇫🇷'],
 ])('abbreviates %s to %s', (name, expected) => {
-  expect(getSubjectInitials(name)).toBe(expected);
+  expect(getSubjectInitials(name, [{ name }])).toBe(expected);
 });

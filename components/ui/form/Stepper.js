@@ -8,9 +8,13 @@ import { useServices } from '../../../hooks/useServices';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { DurationPresets } from './DurationPresets';
 
-/** Adjusts a duration, `value` minutes, by `step` within the inclusive `range`. */
-export function Stepper({ label, hint, value, range, step, onChange, style }) {
+/**
+ * Adjusts a duration, `value` minutes, by `step` within the inclusive `range`. Each of `presets`
+ * is set in one tap.
+ */
+export function Stepper({ label, hint, value, range, step, presets, onChange, style }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { screenReader } = useServices();
@@ -48,6 +52,15 @@ export function Stepper({ label, hint, value, range, step, onChange, style }) {
           onPress={() => changeValue(step)}
         />
       </View>
+      {presets && (
+        <DurationPresets
+          label={label}
+          presets={presets}
+          value={value}
+          onChange={onChange}
+          style={styles.presets}
+        />
+      )}
     </View>
   );
 }
@@ -59,4 +72,5 @@ const styles = StyleSheet.create({
   controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   // Wide enough for "2 h 45 min", so the buttons stay under the finger as the value changes.
   value: { flexGrow: 1, minWidth: 82 },
+  presets: { width: '100%' },
 });

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CONFIDENCE_LEVELS } from '../../services/topics/confidence';
+import { describeConfidence } from '../../services/topics/topicText';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { RadioCard } from '../ui/RadioCard';
+import { ConfidenceMeter } from './ConfidenceMeter';
+
+/** Shaky, OK or Confident, for the topic named `title`. With large text the cards wrap. */
+export function ConfidencePicker({ title, value, onChange }) {
+  const { t } = useTranslation();
+
+  return (
+    <View role="radiogroup" aria-label={t('topics.rating.label', { title })} style={styles.row}>
+      {CONFIDENCE_LEVELS.map((confidence) => (
+        <RadioCard
+          key={confidence}
+          label={describeConfidence(confidence, t)}
+          isSelected={confidence === value}
+          onPress={() => onChange(confidence)}
+          style={styles.card}
+        >
+          <ConfidenceMeter confidence={confidence} />
+          <AppText variant="bodyStrong" style={styles.label}>
+            {describeConfidence(confidence, t)}
+          </AppText>
+        </RadioCard>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  card: { flexGrow: 1, minWidth: '30%', alignItems: 'center', gap: 6 },
+  // Takes the card's padding, so that three cards fit at 320 pt.
+  label: { marginHorizontal: -SPACING.md },
+});

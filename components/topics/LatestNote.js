@@ -1,0 +1,19 @@
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../ui/Notice';
+
+/** The note from an earlier session on the same topic. Renders nothing for null. */
+export function LatestNote({ note, style }) {
+  const { t } = useTranslation();
+  if (!note) return null;
+
+  return (
+    <Notice
+      tone="neutral"
+      icon={StickyNote}
+      message={t('topics.note.latest', { note })}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { CheckboxMark } from '../ui/SelectionMarks';
+import { ConfidencePicker } from './ConfidencePicker';
+
+/** One topic's part of "How did it go?". `onChange` receives the changed fields of `topic`. */
+export function TopicReviewFields({ topic, onChange }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        {topic.title}
+      </AppText>
+      <ConfidencePicker
+        title={topic.title}
+        value={topic.confidence}
+        onChange={(confidence) => onChange({ confidence })}
+      />
+      <Card
+        role="checkbox"
+        label={t('topics.review.carryOn')}
+        accessibilityHint={topic.title}
+        aria-checked={topic.isInProgress}
+        onPress={() => onChange({ isInProgress: !topic.isInProgress })}
+        style={styles.carryOn}
+      >
+        <CheckboxMark isChecked={topic.isInProgress} />
+        <AppText style={styles.carryOnLabel}>{t('topics.review.carryOn')}</AppText>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  carryOn: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.md,
+  },
+  carryOnLabel: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { Chip, ChipGroup } from '../Chip';
+
+/** One chip for each of `presets`, in minutes, for the duration field named `label`. */
+export function DurationPresets({ label, presets, value, onChange, style }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+
+  return (
+    <ChipGroup role="radiogroup" aria-label={t('common.presets', { label })} style={style}>
+      {presets.map((minutes) => (
+        <Chip
+          key={minutes}
+          role="radio"
+          label={formatDuration(minutes)}
+          isSelected={minutes === value}
+          onPress={() => onChange(minutes)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,55 @@
+import { groupBy } from '../../../utils/collections';
+import { createCarryOnQueue } from './carryOnQueue';
+import { createCoverageQueue } from './coverageQueue';
+import { createReviewQueue } from './reviewQueue';
+import { buildTimeline } from './timeline';
+
+/**
+ * Assigns the `topics` of one subject, given in list order, to its `sessions`. Returns
+ * `{ session, topics, reason }` for each planned session from `today` on, in time order. `reason`
+ * is 'stored', 'carryOn', 'finalReview', 'coverage' or 'spacing'.
+ *
+ * A choice depends on what the earlier sessions hold, and not on whether that was stored or
+ * assigned. Storing a session's topics therefore changes no later session.
+ */
+export function assignSubjectTopics({ topics, exams, sessions, loggedSessionIds, today }) {
+  const timeline = buildTimeline({ topics, exams, sessions, today });
+  const deadlinesByLastIndex = groupBy(timeline.deadlines, ({ endIndex }) => endIndex - 1);
+  const coverageQueue = createCoverageQueue(timeline);
+  const carryOnQueue = createCarryOnQueue(timeline, loggedSessionIds);
+  const reviewQueue = createReviewQueue();
+
+  function chooseTopics(index, deadlines) {
+    const carriedStates = carryOnQueue.takeDue(index);
+    if (carriedStates.length > 0) {
+      const newStates = coverageQueue.hasSpareSlot(index) ? [] : coverageQueue.takeShare(index);
+      return { reason: 'carryOn', states: [...carriedStates, ...newStates] };
+    }
+    if (deadlines && !coverageQueue.isDueAt(index)) {
+      const states = reviewQueue.listWeakest(deadlines.map(({ exam }) => exam));
+      if (states.length > 0) return { reason: 'finalReview', states };
+    }
+    if (!coverageQueue.isEmpty()) {
+      return { reason: 'coverage', states: coverageQueue.takeShare(index) };
+    }
+    // The review queue is empty when every open topic was picked for a later session.
+    const state =
+      reviewQueue.findNext(index) ?? timeline.topicStates.find(({ endIndex }) => index < endIndex);
+    return { reason: 'spacing', states: state ? [state] : [] };
+  }
+
+  const assignments = [];
+  timeline.slots.forEach(({ session, storedStates }, index) => {
+    const deadlines = deadlinesByLastIndex.get(index);
+    const { reason, states } = storedStates
+      ? { reason: 'stored', states: storedStates }
+      : chooseTopics(index, deadlines);
+
+    for (const state of states) reviewQueue.recordVisit(state, index);
+    if (deadlines) reviewQueue.removeExpired(index + 1);
+    if (session.status === 'planned') {
+      assignments.push({ session, topics: states.map((state) => state.topic), reason });
+    }
+  });
+  return assignments;
+}

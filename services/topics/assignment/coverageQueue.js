@@ -1,0 +1,74 @@
+import { groupBy } from '../../../utils/collections';
+
+/** Returns, for each index and for the length of `slots`, the number of free slots before it. */
+function listFreeSlotCounts(slots) {
+  const counts = [0];
+  slots.forEach((slot, index) => counts.push(counts[index] + (slot.storedStates ? 0 : 1)));
+  return counts;
+}
+
+/** Returns `{ dueIndex, states }` for the topics that no session holds in time, earliest first. */
+function listUncoveredGroups({ slots, deadlines, topicStates }) {
+  const firstFreeIndex = slots.findIndex((slot) => !slot.storedStates);
+  const nextDeadline = deadlines.find(({ endIndex }) => endIndex > firstFreeIndex);
+  const getDueIndex = (state) =>
+    !state.topic.examId && nextDeadline ? nextDeadline.endIndex : state.endIndex;
+
+  const coveredStates = new Set();
+  slots.forEach(({ storedStates }, index) => {
+    storedStates?.forEach((state) => {
+      if (index < getDueIndex(state)) coveredStates.add(state);
+    });
+  });
+  // A topic in progress comes up by being carried on.
+  const uncoveredStates = topicStates.filter(
+    (state) =>
+      !coveredStates.has(state) && !state.topic.isInProgress && state.endIndex > firstFreeIndex,
+  );
+  return [...groupBy(uncoveredStates, getDueIndex)]
+    .map(([dueIndex, states]) => ({ dueIndex, states }))
+    .sort((first, second) => first.dueIndex - second.dueIndex);
+}
+
+/** Queues the topics of `timeline` that have yet to come up: by exam, then in list order. */
+export function createCoverageQueue(timeline) {
+  const groups = listUncoveredGroups(timeline);
+  const freeSlotCounts = listFreeSlotCounts(timeline.slots);
+
+  function countFreeSlots(startIndex, dueIndex) {
+    if (dueIndex === Infinity) return Infinity;
+    return freeSlotCounts[dueIndex] - freeSlotCounts[startIndex];
+  }
+
+  /** Returns the topics per free slot, from `index` on, that the tightest deadline requires. */
+  function getLoad(index) {
+    let dueCount = 0;
+    let load = 0;
+    for (const { dueIndex, states } of groups) {
+      dueCount += states.length;
+      load = Math.max(load, dueCount / countFreeSlots(index, dueIndex));
+    }
+    return load;
+  }
+
+  return {
+    isEmpty: () => groups.length === 0,
+
+    /** Returns true when the slots after `index` suffice at one topic each. */
+    hasSpareSlot: (index) => getLoad(index) < 1,
+
+    /** Returns true when `index` is the last free slot for a queued topic. */
+    isDueAt: (index) => groups.length > 0 && countFreeSlots(index, groups[0].dueIndex) === 1,
+
+    /** Removes and returns the share of the free slot `index`. */
+    takeShare(index) {
+      const count = Math.max(1, Math.ceil(getLoad(index)));
+      const share = [];
+      while (share.length < count && groups.length > 0) {
+        share.push(groups[0].states.shift());
+        if (groups[0].states.length === 0) groups.shift();
+      }
+      return share;
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { groupBy } from '../../../utils/collections';
+import { isInSeason } from '../../seasons/seasons';
+import { getSubjectTopics } from '../topicQueries';
+
+const getSubjectId = (record) => record.subjectId;
+
+/**
+ * Returns a function from a subject's id to its input for `assignSubjectTopics`. Sessions of
+ * earlier seasons are omitted, so that a new season covers every topic again.
+ */
+export function createInputGetter({ topics, exams, sessions, logs = [], planSettings }, today) {
+  const topicsBySubjectId = groupBy(topics, getSubjectId);
+  const examsBySubjectId = groupBy(exams, getSubjectId);
+  const sessionsBySubjectId = groupBy(sessions, getSubjectId);
+  const loggedSessionIds = new Set(logs.map((log) => log.sessionId));
+  const isCounted = ({ date }) => date >= today || isInSeason(date, planSettings?.seasonStart);
+
+  return (subjectId) => ({
+    topics: getSubjectTopics(topicsBySubjectId.get(subjectId) ?? [], subjectId),
+    exams: examsBySubjectId.get(subjectId) ?? [],
+    sessions: sessionsBySubjectId.get(subjectId)?.filter(isCounted) ?? [],
+    loggedSessionIds,
+    today,
+  });
+}

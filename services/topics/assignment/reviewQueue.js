@@ -1,0 +1,74 @@
+import { getConfidenceKey } from '../confidence';
+import { isTopicForExam } from '../topicQueries';
+
+// How often a topic returns, relative to a Confident one. Weakest first.
+const REVIEW_WEIGHTS = { low: 4, unrated: 2, medium: 2, high: 1 };
+
+// Twice the two visits that a Confident topic has on its first return. The weights alone reach
+// that ratio only in a long plan.
+const MIN_SHAKY_VISIT_COUNT = 4;
+
+/** Returns the head of `queues` with the highest weighted wait; the longer wait wins a tie. */
+function findMostOverdue(queues, index) {
+  let bestState = null;
+  let bestScore = 0;
+  for (const { states, weight } of queues) {
+    if (states.length === 0) continue;
+    const state = states[0];
+    const score = (index - state.lastIndex) * weight;
+    if (score > bestScore || (score === bestScore && state.lastIndex < bestState.lastIndex)) {
+      bestState = state;
+      bestScore = score;
+    }
+  }
+  return bestState;
+}
+
+/** Holds the topics that have come up, in one queue for each confidence, least recent first. */
+export function createReviewQueue() {
+  const queuesByKey = Object.fromEntries(
+    Object.entries(REVIEW_WEIGHTS).map(([key, weight]) => [key, { weight, states: [] }]),
+  );
+  const queues = Object.values(queuesByKey);
+  const weakerQueues = queues.filter((queue) => queue !== queuesByKey.high);
+  const isShakyTopicBehind = () =>
+    queuesByKey.low.states.some((state) => state.visitCount < MIN_SHAKY_VISIT_COUNT);
+
+  return {
+    /** Records that the topic of `state` comes up in the slot `index`. */
+    recordVisit(state, index) {
+      if (index >= state.endIndex) return;
+      const { states } = queuesByKey[getConfidenceKey(state.topic.confidence)];
+      if (state.visitCount > 0) states.splice(states.indexOf(state), 1);
+      states.push(state);
+      state.lastIndex = index;
+      state.visitCount += 1;
+    },
+
+    /** Removes the topics whose exam precedes the slot `index`. */
+    removeExpired(index) {
+      for (const queue of queues) {
+        queue.states = queue.states.filter((state) => index < state.endIndex);
+      }
+    },
+
+    /** Returns the weakest topic of each of `exams`; among equals, the least recent. */
+    listWeakest(exams) {
+      const states = queues.flatMap((queue) => queue.states);
+      const weakestStates = exams.map((exam) =>
+        states.find((state) => isTopicForExam(state.topic, exam)),
+      );
+      return [...new Set(weakestStates.filter(Boolean))];
+    },
+
+    /** Returns the topic that returns in the slot `index`, or null when none has come up. */
+    findNext(index) {
+      const state = findMostOverdue(queues, index);
+      if (state?.topic.confidence !== 'high' || !isShakyTopicBehind()) return state;
+
+      const weakerState = findMostOverdue(weakerQueues, index);
+      const isImmediateRepeat = weakerState.lastIndex === index - 1;
+      return isImmediateRepeat ? state : weakerState;
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { memoize } from '../../utils/memoize';
+import { indexById, sortByStart } from '../../utils/records';
+import { assignSubjectTopics } from './assignment/assignSubjectTopics';
+import { createInputGetter } from './assignment/createInputGetter';
+
+/** The result of `getSessionTopics` for a session without topics. */
+export const NO_SESSION_TOPICS = {
+  topics: [],
+  reason: null,
+  lastStudiedDate: null,
+  latestNote: null,
+};
+
+/** Returns `{ session, topics, reason }` for each session of `input` with topics, in time order. */
+function listVisits(input) {
+  if (input.topics.length === 0) return [];
+  const topicsById = indexById(input.topics);
+  const assignmentsBySessionId = new Map(
+    assignSubjectTopics(input).map((assignment) => [assignment.session.id, assignment]),
+  );
+  const toStoredVisit = (session) => ({
+    session,
+    topics: (session.topicIds ?? []).map((id) => topicsById.get(id)).filter(Boolean),
+    reason: 'stored',
+  });
+
+  return sortByStart(input.sessions)
+    .map((session) => assignmentsBySessionId.get(session.id) ?? toStoredVisit(session))
+    .filter(({ topics }) => topics.length > 0);
+}
+
+function indexSubject(input) {
+  const visits = listVisits(input);
+  const entriesBySessionId = new Map();
+  const noteIndexesByTopicId = new Map();
+  const progressByTopicId = new Map(
+    input.topics.map(({ id }) => [id, { doneCount: 0, lastStudiedDate: null, nextDate: null }]),
+  );
+
+  visits.forEach(({ session, topics, reason }, index) => {
+    const noteIndex = Math.max(...topics.map(({ id }) => noteIndexesByTopicId.get(id) ?? -1));
+    entriesBySessionId.set(session.id, {
+      topics,
+      reason,
+      lastStudiedDate: progressByTopicId.get(topics[0].id).lastStudiedDate,
+      latestNote: noteIndex === -1 ? null : visits[noteIndex].session.note,
+    });
+
+    for (const { id } of topics) {
+      const progress = progressByTopicId.get(id);
+      if (session.note) noteIndexesByTopicId.set(id, index);
+      if (session.status === 'done') {
+        progress.doneCount += 1;
+        progress.lastStudiedDate = session.date;
+      } else if (session.status === 'planned' && session.date >= input.today) {
+        progress.nextDate ??= session.date;
+      }
+    }
+  });
+  return { entriesBySessionId, progressByTopicId };
+}
+
+/** Answers questions about the topics in `data`. Each subject is assigned on first use. */
+export function createTopicLookup(data, today) {
+  const getInput = createInputGetter(data, today);
+  const getSubjectIndex = memoize((subjectId) => indexSubject(getInput(subjectId)));
+
+  return {
+    /**
+     * Returns `{ topics, reason, lastStudiedDate, latestNote }`. `topics` are stored or assigned.
+     * The date is that of the first topic, and the note is from an earlier session of any of them.
+     */
+    getSessionTopics: (session) =>
+      getSubjectIndex(session.subjectId).entriesBySessionId.get(session.id) ?? NO_SESSION_TOPICS,
+
+    /** Returns `{ doneCount, lastStudiedDate, nextDate }` for the current season. */
+    getTopicProgress: (topic) => getSubjectIndex(topic.subjectId).progressByTopicId.get(topic.id),
+  };
+}

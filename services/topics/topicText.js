@@ -1,0 +1,32 @@
+import { countDaysBetween } from '../../utils/dates';
+import { getConfidenceKey } from './confidence';
+
+const MAX_NAMED_TOPIC_COUNT = 2;
+
+/** Returns "Shaky", "OK", "Confident" or "Not rated". */
+export function describeConfidence(confidence, t) {
+  return t(`topics.confidence.${getConfidenceKey(confidence)}`);
+}
+
+/** Returns "Enzymes", "Enzymes, Hormones" or "Enzymes, Hormones and 3 more"; null for none. */
+export function describeTopics(topics, t) {
+  if (topics.length === 0) return null;
+  const namedTopics = topics.slice(0, MAX_NAMED_TOPIC_COUNT);
+  const titles = namedTopics.map((topic) => topic.title).join(', ');
+  const count = topics.length - namedTopics.length;
+  return count === 0 ? titles : t('topics.titlesAndMore', { titles, count });
+}
+
+/** Returns why a session has its topics, for a result of `getSessionTopics`; null for none. */
+export function describeTopicReason({ topics, reason, lastStudiedDate }, { today, t }) {
+  if (topics.length === 0) return null;
+  if (reason === 'carryOn' || reason === 'finalReview') return t(`topics.reason.${reason}`);
+  if (lastStudiedDate === null) return t('topics.reason.new', { count: topics.length });
+
+  // A session can be ticked before its day.
+  const count = Math.max(0, countDaysBetween(lastStudiedDate, today));
+  const { confidence } = topics[0];
+  return confidence
+    ? t('topics.reason.rated', { confidence: describeConfidence(confidence, t), count })
+    : t('topics.reason.studied', { count });
+}
