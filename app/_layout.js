@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppStack } from '../components/navigation/AppStack';
 import { navigateToTab } from '../components/navigation/navigateToTab';
 import { RecoveryScreen } from '../components/recovery/RecoveryScreen';
+import { SessionReviewHost } from '../components/topics/SessionReviewHost';
 import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
 import { useToastLifecycle } from '../hooks/useToastLifecycle';
@@ -23,5 +24,12 @@ export default function RootLayout() {
     return notifier.subscribeToPress(navigateToTab);
   }, [isDataReady, notifier]);
 
-  return isDataReady ? <AppStack /> : <RecoveryScreen loadStatus={loadStatus} />;
+  if (!isDataReady) return <RecoveryScreen loadStatus={loadStatus} />;
+
+  return (
+    <>
+      <AppStack />
+      <SessionReviewHost />
+    </>
+  );
 }
