@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
+import { PlanSummarySheet } from '../components/generation/PlanSummarySheet';
 import { MissedSessionList } from '../components/sessions/MissedSessionList';
 import { ReplanAction } from '../components/sessions/ReplanAction';
 import { useMissedSessions } from '../components/sessions/useMissedSessions';
@@ -10,9 +11,10 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
 import { usePlanInput } from '../hooks/usePlanInput';
+import { useSheet } from '../hooks/useSheet';
 import { findBlockerCode } from '../services/planner/planStatus';
 
-export default function MissedSessionsScreen() {
+function MissedSessions({ onReplan }) {
   const { t } = useTranslation();
   const missedSessions = useMissedSessions();
   const canReplan = findBlockerCode(usePlanInput()) === null;
@@ -39,9 +41,20 @@ export default function MissedSessionsScreen() {
       header={header}
       isScrollable={false}
       hasFooterBar={canReplan}
-      footer={canReplan && <ReplanAction missedSessions={missedSessions} />}
+      footer={canReplan && <ReplanAction missedSessions={missedSessions} onReplan={onReplan} />}
     >
       <MissedSessionList missedSessions={missedSessions} />
     </Screen>
+  );
+}
+
+export default function MissedSessionsScreen() {
+  const summarySheet = useSheet();
+
+  return (
+    <>
+      <MissedSessions onReplan={summarySheet.open} />
+      <PlanSummarySheet sheet={summarySheet} onSeePlan={router.back} />
+    </>
   );
 }

@@ -1,14 +1,13 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { selectPlanRecords, selectPlanSettings } from '../store/selectPlanInput';
+import { selectPlanRecords } from '../store/selectPlanInput';
 import { useAppStore } from './useAppStore';
 import { useNow } from './useNow';
 
 /** Returns what `selectPlanInput` does. The result keeps its identity until a part changes. */
 export function usePlanInput() {
   const records = useAppStore(useShallow(selectPlanRecords));
-  const planSettings = useAppStore(useShallow(selectPlanSettings));
   const now = useNow();
 
-  return { ...records, planSettings, now };
+  return { ...records, now };
 }

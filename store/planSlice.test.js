@@ -1,8 +1,9 @@
 import { hasPlan } from '../services/planner/planStatus';
 import { buildPlannableData, buildSubjectsWithExams } from '../test/builders/planner';
-import { buildSession, buildTimer } from '../test/builders/records';
+import { buildException, buildSession, buildTimer } from '../test/builders/records';
 import { createLoadedStore } from '../test/createLoadedStore';
-import { formatter } from '../test/textContext';
+
+const PAST_LAST_EXAM = { id: 'deleted', date: '2027-01-15' };
 
 const missedSession = buildSession({ date: '2027-04-12' });
 
@@ -36,6 +37,35 @@ describe('replacePlan', () => {
     expect(store.getState().planSettings.strategy).toBeNull();
   });
 
+  it('remembers a picked strategy', async () => {
+    const store = await createPlannableStore();
+
+    store.getState().replacePlan({ strategy: 'examFocus', isStrategyPicked: true });
+
+    expect(store.getState().planSettings.strategy).toBe('examFocus');
+  });
+
+  it('stores the last exam, which ends an offer of a new season', async () => {
+    const store = await createPlannableStore({ planSettings: { lastExam: PAST_LAST_EXAM } });
+
+    store.getState().replacePlan({});
+
+    expect(store.getState().planSettings).toMatchObject({
+      seasonStart: null,
+      lastExam: { date: '2027-04-27' },
+    });
+  });
+
+  it('keeps every record when nothing has changed', async () => {
+    const store = await createPlannableStore();
+    store.getState().replacePlan({});
+    const { sessions } = store.getState();
+
+    store.getState().replacePlan({});
+
+    expect(store.getState().sessions).toEqual(sessions);
+  });
+
   it('retains the session that is being timed', async () => {
     const session = buildSession();
     const timer = buildTimer({ sessionId: session.id });
@@ -55,10 +85,47 @@ describe('replacePlan', () => {
   });
 });
 
+describe('replan', () => {
+  const availabilityExceptions = [buildException('2027-04-14')];
+
+  it('reports the time lost and the locked sessions left on a new day off', async () => {
+    const lockedSession = buildSession({ date: '2027-04-14', locked: true });
+    const store = await createPlannableStore({ sessions: [lockedSession] });
+    store.getState().replacePlan({});
+
+    const report = store.getState().replan({ availabilityExceptions });
+
+    expect(report).toMatchObject({
+      summary: { changeMinutes: -45 },
+      unavailableSessions: [lockedSession],
+    });
+  });
+
+  it('is undone together with its changes', async () => {
+    const store = await createPlannableStore({ sessions: [missedSession] });
+    store.getState().replan({ availabilityExceptions });
+
+    store.getState().undoLastChange();
+
+    expect(store.getState()).toMatchObject({
+      sessions: [missedSession],
+      availabilityExceptions: [],
+    });
+  });
+
+  it('leaves a new season to be offered later', async () => {
+    const store = await createPlannableStore({ planSettings: { lastExam: PAST_LAST_EXAM } });
+
+    store.getState().replan({ availabilityExceptions });
+
+    expect(store.getState().planSettings.lastExam).toEqual(PAST_LAST_EXAM);
+  });
+});
+
 describe('skipAndReplan', () => {
   async function skipMissedSession(overrides) {
     const store = await createPlannableStore({ sessions: [missedSession], ...overrides });
-    store.getState().skipAndReplan([missedSession.id], formatter);
+    store.getState().skipAndReplan([missedSession.id]);
     return store;
   }
 
@@ -68,11 +135,10 @@ describe('skipAndReplan', () => {
     expect(store.getState().sessions).toContainEqual({ ...missedSession, status: 'skipped' });
   });
 
-  it('replans with balanced without changing the pick', async () => {
+  it('replans with the picked strategy', async () => {
     const store = await skipMissedSession({ planSettings: { strategy: 'examFocus' } });
 
-    expect(hasArtSession(store)).toBe(true);
-    expect(store.getState().planSettings.strategy).toBe('examFocus');
+    expect(hasArtSession(store)).toBe(false);
   });
 
   it('is undone in one step', async () => {

@@ -8,6 +8,7 @@ const PLAN_COLLECTION_NAMES = [
   'availabilitySlots',
   'availabilityExceptions',
   'availabilityOverrides',
+  'planSettings',
 ];
 
 /** Returns the collections that the planner reads, and the id of the session being timed. */
@@ -15,13 +16,7 @@ export function selectPlanRecords(state) {
   return { ...pickKeys(state, PLAN_COLLECTION_NAMES), timedSessionId: state.timer?.sessionId };
 }
 
-/** Returns `planSettings` without `strategy`, which the planner takes as its own parameter. */
-export function selectPlanSettings(state) {
-  const { strategy, ...planSettings } = state.planSettings;
-  return planSettings;
-}
-
 /** Returns the input of `generatePlan` at `now`, without a strategy. */
 export function selectPlanInput(state, now) {
-  return { ...selectPlanRecords(state), planSettings: selectPlanSettings(state), now };
+  return { ...selectPlanRecords(state), now };
 }

@@ -29,3 +29,17 @@ export function followPlan({ newSessions }, date) {
   }));
   return { sessions, now: toInstant(date, '08:00') };
 }
+
+/** Returns `buildPlanInput(overrides)` as it is once its plan has been generated and stored. */
+export function buildPlannedInput(overrides) {
+  const input = buildPlanInput(overrides);
+  const { retainedSessions, newSessions } = generatePlan(input);
+  return {
+    ...input,
+    sessions: [
+      ...retainedSessions,
+      ...newSessions.map((session) => ({ id: createId(), ...session })),
+    ],
+    planSettings: { ...input.planSettings, generatedAt: input.now.toISOString() },
+  };
+}

@@ -16,7 +16,8 @@ export default function PlanScreen() {
   const { sessionSheet, addSession } = useSessionEditor();
 
   function generateAndSummarize(options) {
-    summarySheet.open({ plan: replacePlan(options), isRegeneration: isPlanned });
+    const report = replacePlan(options);
+    if (report) summarySheet.open(report);
   }
 
   return (
@@ -32,7 +33,7 @@ export default function PlanScreen() {
       )}
       <SessionSheet sheet={sessionSheet} />
       <RegenerateSheet sheet={regenerateSheet} onGenerate={generateAndSummarize} />
-      <PlanSummarySheet sheet={summarySheet} onChangeStrategy={regenerateSheet.open} />
+      <PlanSummarySheet sheet={summarySheet} />
     </>
   );
 }

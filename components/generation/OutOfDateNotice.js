@@ -1,20 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAppStore } from '../../hooks/useAppStore';
 import { usePlanInput } from '../../hooks/usePlanInput';
-import { hashPlanInput } from '../../services/planner/hashPlanInput';
+import { isPlanOutOfDate } from '../../services/planner/hashPlanInput';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 /** Offers to regenerate once anything that affects planning differs from when the plan was made. */
 export function OutOfDateNotice({ onRegenerate }) {
   const { t } = useTranslation();
-  const storedHash = useAppStore((state) => state.planSettings.inputHash);
   const input = usePlanInput();
-  const currentHash = hashPlanInput(input);
 
-  if (storedHash === null || storedHash === currentHash) return null;
+  if (!isPlanOutOfDate(input)) return null;
 
   const leadingText = `${t('generation.outOfDate.message')} – `;
   const actionText = t('generation.outOfDate.action');

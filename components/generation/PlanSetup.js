@@ -4,23 +4,23 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { usePlanInput } from '../../hooks/usePlanInput';
-import { findBlockerCode } from '../../services/planner/planStatus';
+import { openExamEditor } from '../subjects/subjectRoutes';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
 import { GenerateButton } from './GenerateButton';
+import { GenerationOptions } from './GenerationOptions';
 import { RequirementList } from './RequirementList';
 import { StrategyPicker } from './StrategyPicker';
-import { useStrategyChoice } from './useStrategyChoice';
+import { UntimedExamsCard } from './UntimedExamsCard';
+import { useGenerationForm } from './useGenerationForm';
 
 /** The Plan tab until a plan exists. `onGenerate` receives the options of `replacePlan`. */
 export function PlanSetup({ onGenerate }) {
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
-  const input = usePlanInput();
-  const blockerCode = findBlockerCode(input);
-  const choice = useStrategyChoice(blockerCode ? null : input);
+  const form = useGenerationForm();
+  const { input, blockerCode } = form;
   const missingCount = blockerCode === 'noExamsOrAvailability' ? 2 : 1;
 
   return (
@@ -32,7 +32,7 @@ export function PlanSetup({ onGenerate }) {
           icon={Sparkles}
           label={t('generation.generate')}
           blockerCode={blockerCode}
-          onPress={() => onGenerate({ strategy: choice.selectedStrategy })}
+          onPress={() => onGenerate(form.values)}
         />
       }
     >
@@ -45,7 +45,16 @@ export function PlanSetup({ onGenerate }) {
         />
       )}
       <RequirementList input={input} onNavigate={router.navigate} />
-      {!blockerCode && <StrategyPicker {...choice} />}
+      {!blockerCode && (
+        <>
+          <UntimedExamsCard
+            input={input}
+            onEditExam={(exam) => openExamEditor(exam.subjectId, exam.id)}
+          />
+          <GenerationOptions form={form} />
+          <StrategyPicker form={form} />
+        </>
+      )}
     </Screen>
   );
 }

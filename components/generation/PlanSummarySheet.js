@@ -1,18 +1,21 @@
 import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
 import { MAX_SESSION_COUNT } from '../../services/limits';
-import { summarizePlan } from '../../services/planner/summarizePlan';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { createSheetComponent } from '../ui/createSheetComponent';
 import { Notice } from '../ui/Notice';
-import { PlanTotals, SubjectTotals } from './PlanTotals';
-import { UnplannedNotices } from './UnplannedNotices';
+import { PlanAdvice } from './PlanAdvice';
+import { PlanTotals } from './PlanTotals';
+import { SubjectTotals } from './SubjectTotals';
+import { useSessionNames } from './useSessionNames';
 
 function LimitNotice({ limit }) {
   const { t } = useTranslation();
@@ -22,10 +25,9 @@ function LimitNotice({ limit }) {
   return <Notice message={t(`generation.summary.limits.${limit.code}`, values)} />;
 }
 
-function NoExamNotice({ subjects }) {
+function NoExamNotice({ input: { subjects, exams } }) {
   const { t } = useTranslation();
   const { formatList } = useFormatter();
-  const exams = useAppStore((state) => state.exams);
   const examSubjectIds = new Set(exams.map((exam) => exam.subjectId));
   const names = subjects.filter(({ id }) => !examSubjectIds.has(id)).map(({ name }) => name);
 
@@ -36,54 +38,94 @@ function NoExamNotice({ subjects }) {
   );
 }
 
-function PlanSummarySheetContent({ sheet, onChangeStrategy }) {
+function UnavailableSessionsNotice({ sessions }) {
   const { t } = useTranslation();
-  const subjects = useAppStore((state) => state.subjects);
-  const showUndoToast = useAppStore((state) => state.showUndoToast);
-  const now = useNow();
-  const { plan, isRegeneration } = sheet.payload;
-  const summary = summarizePlan(plan, subjects, now);
-  const hasNewSessions = plan.newSessions.length > 0;
+  const values = { count: sessions.length, sessions: useSessionNames(sessions) };
 
-  function closeSheet(onClosed) {
-    sheet.close(() => {
-      if (isRegeneration) showUndoToast(t('generation.regenerate.done'));
-      onClosed?.();
-    });
+  return (
+    <Notice
+      tone="neutral"
+      icon={Lock}
+      title={t('generation.locked.kept', values)}
+      message={t('generation.locked.unavailable', values)}
+    />
+  );
+}
+
+function describeChanges({ changedCount, keptCount }, t) {
+  if (changedCount === 0) return t('generation.summary.unchanged');
+  const stayed = t('generation.summary.stayed', { count: keptCount });
+  return t('generation.summary.changed', { count: changedCount, stayed });
+}
+
+function PlanSummarySheetContent({ sheet, onSeePlan }) {
+  const { t } = useTranslation();
+  const { screenReader } = useServices();
+  const applyPlanFix = useAppStore((state) => state.applyPlanFix);
+  const undoLastChange = useAppStore((state) => state.undoLastChange);
+  const showToast = useAppStore((state) => state.showToast);
+  const [report, setReport] = useState(sheet.payload);
+  const { kind, input, summary, limit, unavailableSessions, message } = report;
+  const isEmpty = kind === 'first' && summary.sessionCount === 0;
+  const isUpdate = kind === 'update';
+
+  function applyFix(fix) {
+    const nextReport = applyPlanFix(fix);
+    if (!nextReport) {
+      sheet.close();
+      return;
+    }
+    setReport(nextReport);
+    screenReader.announce(describeChanges(nextReport.summary, t));
+  }
+
+  function undoAndClose() {
+    undoLastChange();
+    sheet.close(() => showToast(t('generation.summary.undone')));
   }
 
   return (
     <BottomSheet
       sheet={sheet}
-      title={t(hasNewSessions ? 'generation.summary.title' : 'generation.summary.emptyTitle')}
-      onRequestClose={closeSheet}
+      title={t(`generation.summary.titles.${isEmpty ? 'empty' : kind}`)}
       footer={
-        <Button
-          variant={hasNewSessions ? 'primary' : 'secondary'}
-          label={t(hasNewSessions ? 'generation.summary.seePlan' : 'generation.summary.notNow')}
-          onPress={closeSheet}
-        />
+        <>
+          <Button
+            variant={isEmpty ? 'secondary' : 'primary'}
+            label={t(isEmpty ? 'generation.summary.backToSetup' : 'generation.summary.seePlan')}
+            onPress={() => sheet.close(onSeePlan)}
+          />
+          {isUpdate && (
+            <Button variant="secondary" label={t('common.undo')} onPress={undoAndClose} />
+          )}
+        </>
       }
     >
-      {hasNewSessions ? (
-        <PlanTotals summary={summary} />
-      ) : (
-        <AppText color="textSecondary">{t('generation.summary.emptyMessage')}</AppText>
+      {isEmpty && <AppText color="textSecondary">{t('generation.summary.emptyMessage')}</AppText>}
+      {kind === 'first' && !isEmpty && <PlanTotals summary={summary} />}
+      {isUpdate && (
+        <AppText variant="note" color="textSecondary">
+          {describeChanges(summary, t)}
+        </AppText>
       )}
-      <UnplannedNotices
-        unplannedSubjects={plan.unplannedSubjects}
-        onNavigate={(route) => closeSheet(() => router.navigate(route))}
-        onChangeStrategy={() => closeSheet(onChangeStrategy)}
+      {message && <Notice message={message} />}
+      {unavailableSessions.length > 0 && (
+        <UnavailableSessionsNotice sessions={unavailableSessions} />
+      )}
+      <PlanAdvice
+        input={input}
+        onFix={applyFix}
+        onNavigate={(route) => sheet.close(() => router.navigate(route))}
       />
-      {plan.limit && <LimitNotice limit={plan.limit} />}
-      {hasNewSessions && <SubjectTotals summary={summary} />}
-      <NoExamNotice subjects={subjects} />
+      {limit && <LimitNotice limit={limit} />}
+      <SubjectTotals subjectTotals={summary.subjectTotals} hasChanges={isUpdate} />
+      <NoExamNotice input={input} />
     </BottomSheet>
   );
 }
 
 /**
- * Reports on a generated plan. Open `sheet` with `{ plan, isRegeneration }`. The toast that undoes
- * a regeneration waits until the sheet has closed, because it would lie beneath it.
+ * Open `sheet` with the report that a plan action returns, and optionally a `message` in it.
+ * `onSeePlan` runs after "See my plan" has closed the sheet.
  */
 export const PlanSummarySheet = createSheetComponent(PlanSummarySheetContent);

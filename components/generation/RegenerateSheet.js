@@ -1,55 +1,39 @@
 import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlanInput } from '../../hooks/usePlanInput';
-import { findBlockerCode } from '../../services/planner/planStatus';
-import {
-  listObsoleteSessions,
-  listRetainedSessions,
-} from '../../services/planner/retainedSessions';
+import { partitionSessions } from '../../services/planner/retainedSessions';
+import { openExamEditor } from '../subjects/subjectRoutes';
 import { BottomSheet } from '../ui/BottomSheet';
 import { createSheetComponent } from '../ui/createSheetComponent';
 import { Notice } from '../ui/Notice';
 import { GenerateButton } from './GenerateButton';
-import { ObsoleteSessionsOption } from './ObsoleteSessionsOption';
+import { GenerationOptions } from './GenerationOptions';
 import { RequirementList } from './RequirementList';
 import { StrategyPicker } from './StrategyPicker';
-import { useStrategyChoice } from './useStrategyChoice';
-
-/** Returns the plan `input`, less the obsolete sessions when `isRemovingObsolete` is true. */
-function useRegenerationInput(isRemovingObsolete) {
-  const storedInput = usePlanInput();
-
-  const obsoleteSessions = listObsoleteSessions(storedInput);
-  const removedSessionIds = isRemovingObsolete ? obsoleteSessions.map(({ id }) => id) : [];
-  const sessions = storedInput.sessions.filter(({ id }) => !removedSessionIds.includes(id));
-  return { input: { ...storedInput, sessions }, obsoleteSessions, removedSessionIds };
-}
+import { UntimedExamsCard } from './UntimedExamsCard';
+import { useGenerationForm } from './useGenerationForm';
 
 function ReplacementWarning({ input }) {
   const { t } = useTranslation();
-  const retainedCount = listRetainedSessions(input).length;
+  const { retainedSessions, replacedSessions } = partitionSessions(input);
 
   return (
     <Notice
       tone="warning"
-      title={t('generation.regenerate.replaced', { count: input.sessions.length - retainedCount })}
-      message={t('generation.regenerate.kept', { count: retainedCount })}
+      title={t('generation.regenerate.replaced', { count: replacedSessions.length })}
+      message={t('generation.regenerate.kept', { count: retainedSessions.length })}
     />
   );
 }
 
 function RegenerateSheetContent({ sheet, onGenerate }) {
   const { t } = useTranslation();
-  const [isRemovingObsolete, setIsRemovingObsolete] = useState(false);
-  const { input, obsoleteSessions, removedSessionIds } = useRegenerationInput(isRemovingObsolete);
-  const blockerCode = findBlockerCode(input);
-  const choice = useStrategyChoice(blockerCode ? null : input);
+  const form = useGenerationForm();
+  const { input, blockerCode } = form;
 
   function confirmRegeneration() {
-    sheet.close(() => onGenerate({ strategy: choice.selectedStrategy, removedSessionIds }));
+    sheet.close(() => onGenerate(form.values));
   }
 
   function closeAndNavigate(route) {
@@ -74,14 +58,12 @@ function RegenerateSheetContent({ sheet, onGenerate }) {
       ) : (
         <>
           <ReplacementWarning input={input} />
-          {obsoleteSessions.length > 0 && (
-            <ObsoleteSessionsOption
-              sessions={obsoleteSessions}
-              isChecked={isRemovingObsolete}
-              onChange={setIsRemovingObsolete}
-            />
-          )}
-          <StrategyPicker {...choice} />
+          <GenerationOptions form={form} />
+          <StrategyPicker form={form} />
+          <UntimedExamsCard
+            input={input}
+            onEditExam={(exam) => sheet.close(() => openExamEditor(exam.subjectId, exam.id))}
+          />
         </>
       )}
     </BottomSheet>

@@ -30,14 +30,14 @@ function Outcome({ tone, message }) {
   );
 }
 
-/** One plan style as a radio button. `preview` comes from `useStrategyChoice` and may be null. */
+/** One plan style as a radio button. `preview` comes from `useGenerationForm` and may be null. */
 export function StrategyCard({ strategy, preview, isSelected, onPress }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
 
   const name = t(`generation.strategies.${strategy}.name`);
   const description = t(`generation.strategies.${strategy}.description`);
-  const isSuggested = Boolean(preview?.shortfall) && strategy === preview.defaultStrategy;
+  const isSuggested = Boolean(preview?.isSuggested) && strategy === preview.defaultStrategy;
   const badgeLabel = isSuggested ? t('generation.suggested') : null;
   const outcomes = preview
     ? listOutcomes(preview, strategy, { t, formatter })

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppStore } from '../../hooks/useAppStore';
 import { STRATEGIES } from '../../services/planner/generatePlan';
 import { SPACING } from '../../theme/tokens';
 import { SectionHeader } from '../ui/SectionHeader';
 import { PreviewLegend } from './PreviewLegend';
 import { StrategyCard } from './StrategyCard';
 
-/** Both plan styles. It takes the result of `useStrategyChoice`, and remembers a pick. */
-export function StrategyPicker({ preview, selectedStrategy }) {
+/** Both plan styles. `form` comes from `useGenerationForm`. Equal plans need no choice. */
+export function StrategyPicker({ form: { preview, values, pickStrategy } }) {
   const { t } = useTranslation();
-  const pickStrategy = useAppStore((state) => state.pickStrategy);
   const title = t('generation.planStyle');
+
+  if (preview?.arePlansEqual) return null;
 
   return (
     <>
@@ -23,7 +23,7 @@ export function StrategyPicker({ preview, selectedStrategy }) {
             key={strategy}
             strategy={strategy}
             preview={preview}
-            isSelected={strategy === selectedStrategy}
+            isSelected={strategy === values.strategy}
             onPress={() => pickStrategy(strategy)}
           />
         ))}

@@ -1,6 +1,8 @@
 import { groupBy } from '../../utils/collections';
+import { toDateString } from '../../utils/dates';
+import { isJsonEqual } from '../../utils/isJsonEqual';
 import { sortByStart } from '../../utils/records';
-import { generatePlan } from './generatePlan';
+import { previewPlan } from './warnings/planWarnings';
 
 /** Returns a Map from each exam to the minutes of `sessions` since its subject's previous exam. */
 function sumMinutesByExam(sessions, exams) {
@@ -33,12 +35,41 @@ export function findWorstShortfall(plans, exams) {
   return shortfalls[0] ?? null;
 }
 
-/** Generates both `plans` for `input`. `defaultStrategy` is 'balanced' only with a `shortfall`. */
+function hasActiveTarget({ subjects, exams, now }) {
+  const today = toDateString(now);
+  return subjects.some(
+    ({ id, targetMinutes }) =>
+      targetMinutes && exams.some((exam) => exam.subjectId === id && exam.date > today),
+  );
+}
+
+function countUnchangedSessions(plan) {
+  return plan.newSessions.filter((session) => session.id).length;
+}
+
+/**
+ * Previews both `plans` for `input`. `defaultStrategy` is 'balanced' when a subject has a target,
+ * when there is a `shortfall`, or when it changes less of the current plan. `isSuggested` is true
+ * for the first two reasons.
+ */
 export function compareStrategies(input) {
-  const plans = {
-    examFocus: generatePlan({ ...input, strategy: 'examFocus' }),
-    balanced: generatePlan({ ...input, strategy: 'balanced' }),
-  };
+  const examFocus = previewPlan({ ...input, strategy: 'examFocus' });
+  const balanced = previewPlan({ ...input, strategy: 'balanced' });
+  const plans = { examFocus, balanced };
   const shortfall = findWorstShortfall(plans, input.exams);
-  return { plans, shortfall, defaultStrategy: shortfall ? 'balanced' : 'examFocus' };
+  const isSuggested = shortfall !== null || hasActiveTarget(input);
+  const changesLess = countUnchangedSessions(balanced) > countUnchangedSessions(examFocus);
+
+  return {
+    plans,
+    shortfall,
+    isSuggested,
+    arePlansEqual: isJsonEqual(examFocus.newSessions, balanced.newSessions),
+    defaultStrategy: isSuggested || changesLess ? 'balanced' : 'examFocus',
+  };
+}
+
+/** Returns the learner's `pickedStrategy`, or else the default one for `input`. */
+export function selectStrategy(input, pickedStrategy) {
+  return pickedStrategy ?? compareStrategies(input).defaultStrategy;
 }

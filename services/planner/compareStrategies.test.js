@@ -4,6 +4,7 @@ import {
   buildSubjectsWithExams,
 } from '../../test/builders/planner';
 import { buildExam, buildSession } from '../../test/builders/records';
+import { followPlan } from '../../test/planQueries';
 import { listDates } from '../../utils/dates';
 import { compareStrategies, findWorstShortfall } from './compareStrategies';
 
@@ -16,7 +17,21 @@ it('defaults to examFocus when both plans are alike', () => {
   expect(compareSeason([{ name: 'Maths' }])).toMatchObject({
     defaultStrategy: 'examFocus',
     shortfall: null,
+    arePlansEqual: true,
   });
+});
+
+it('defaults to balanced when a subject has a target', () => {
+  expect(compareSeason([{ targetMinutes: 300 }]).defaultStrategy).toBe('balanced');
+});
+
+it('stays with balanced while that changes less of the current plan', () => {
+  const subjectDefinitions = [{ name: 'Maths' }, { name: 'Art', examDates: ['2027-05-25'] }];
+  const { plans, defaultStrategy } = compareSeason(subjectDefinitions);
+
+  const comparison = compareSeason(subjectDefinitions, followPlan(plans.balanced, '2027-04-14'));
+
+  expect([defaultStrategy, comparison.defaultStrategy]).toEqual(['examFocus', 'balanced']);
 });
 
 it('defaults to balanced when examFocus leaves a subject out', () => {

@@ -2,22 +2,27 @@ import { findById } from '../../utils/records';
 
 // A "preview" is a result of `compareStrategies` with the `subjects` that it was computed for.
 
-const MAX_NAMED_SUBJECTS = 2;
+const MAX_NAMED_EXAMS = 2;
 const NAMED_SESSION_COUNT = 5;
 
 function listSubjectNames(records, subjects) {
   return records.map(({ subjectId }) => findById(subjects, subjectId).name);
 }
 
-function describeCoverage(unplannedNames, { t, formatter }) {
-  if (unplannedNames.length === 0) {
-    return { tone: 'success', message: t('generation.outcome.everySubject') };
-  }
+function describeCoverage(warnings, { t, formatter }) {
+  const titles = warnings.flatMap((warning) => warning.exams ?? []).map((exam) => exam.title);
+  if (titles.length === 0) return { tone: 'success', message: t('generation.outcome.everyExam') };
+
   const message =
-    unplannedNames.length > MAX_NAMED_SUBJECTS
-      ? t('generation.outcome.manyUnplanned', { subjectCount: unplannedNames.length })
-      : t('generation.outcome.unplanned', { names: formatter.formatList(unplannedNames) });
+    titles.length > MAX_NAMED_EXAMS
+      ? t('generation.outcome.manyUnplanned', { count: titles.length })
+      : t('generation.outcome.unplanned', { titles: formatter.formatList(titles) });
   return { tone: 'warning', message };
+}
+
+function describeShortTargets(warnings, { t }) {
+  const count = warnings.filter((warning) => warning.code === 'shortTarget').length;
+  return count > 0 && { tone: 'warning', message: t('generation.outcome.shortTargets', { count }) };
 }
 
 function describeShortfall({ exam, examFocusMinutes, balancedMinutes }, { t, formatter }) {
@@ -31,15 +36,16 @@ function describeShortfall({ exam, examFocusMinutes, balancedMinutes }, { t, for
 
 /** Returns what the plan of `strategy` would do, each `{ tone, message }`. */
 export function listOutcomes({ plans, shortfall, subjects }, strategy, textContext) {
-  const { newSessions, unplannedSubjects } = plans[strategy];
+  const { newSessions, warnings } = plans[strategy];
   if (newSessions.length === 0) {
     return [{ tone: 'warning', message: textContext.t('generation.outcome.noSessions') }];
   }
 
-  const coverage = describeCoverage(listSubjectNames(unplannedSubjects, subjects), textContext);
-  return strategy === 'balanced' && shortfall
-    ? [coverage, describeShortfall(shortfall, textContext)]
-    : [coverage];
+  return [
+    describeCoverage(warnings, textContext),
+    describeShortTargets(warnings, textContext),
+    strategy === 'balanced' && shortfall && describeShortfall(shortfall, textContext),
+  ].filter(Boolean);
 }
 
 /** Returns the text equivalent of the coloured strip that shows the plan of `strategy`. */

@@ -14,9 +14,9 @@ function listMessages(preview, strategy) {
 }
 
 it.each([
-  [['Maths'], 'Every subject gets time'],
-  [['Maths', 'Art', 'French'], 'Art and French would get no sessions'],
-  [['Maths', 'Art', 'French', 'Music'], '3 subjects would get no sessions'],
+  [['Maths'], 'Every exam gets time'],
+  [['Maths', 'Art', 'French'], 'Art Paper 1 and French Paper 1 would get no sessions'],
+  [['Maths', 'Art', 'French', 'Music'], '3 exams would get no sessions'],
 ])('describes Exam focus for %j as "%s"', (subjectNames, expectedMessage) => {
   expect(listMessages(buildPreview(subjectNames), 'examFocus')).toEqual([expectedMessage]);
 });
@@ -25,6 +25,12 @@ it('says why Balanced is the default', () => {
   expect(listMessages(buildPreview(['Maths', 'Art']), 'balanced')).toContain(
     'Art Paper 1 gets 7 h 30 min instead of none',
   );
+});
+
+it('counts the targets that would fall short', () => {
+  const preview = buildPreview(['Maths'], buildSubjectsWithExams({ targetMinutes: 6000 }));
+
+  expect(listMessages(preview, 'balanced')).toContain('1 target would fall short');
 });
 
 it('says when no session would fit', () => {

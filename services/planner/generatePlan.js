@@ -3,7 +3,6 @@ import { addDaysToDate, addMonthsToDate } from '../../utils/dates';
 import { toTimeString } from '../../utils/times';
 import { MAX_SESSION_COUNT } from '../limits';
 import { planBalanced } from './balanced/planBalanced';
-import { listUnplannedSubjects } from './listUnplannedSubjects';
 import { listPlanDays } from './planDays';
 import { planExamFocus } from './planExamFocus';
 import { listPlanSubjects } from './planSubjects';
@@ -99,11 +98,10 @@ export function generatePlan(input) {
   const { retainedSessions, replacedSessions, range } = context;
   const bookings = STRATEGY_DEFINITIONS[input.strategy].listBookings(context);
   const maxCount = Math.max(0, MAX_SESSION_COUNT - retainedSessions.length);
-  const newSessions = toSessions(bookings.slice(0, maxCount), replacedSessions);
-  const limit = getLimit(range, bookings[maxCount]);
 
-  const { subjects, days } = context;
-  const sessions = [...subjects.flatMap((subject) => subject.creditedSessions), ...newSessions];
-  const unplannedSubjects = listUnplannedSubjects(subjects, sessions, { ...range, days, limit });
-  return { retainedSessions, newSessions, unplannedSubjects, limit };
+  return {
+    retainedSessions,
+    newSessions: toSessions(bookings.slice(0, maxCount), replacedSessions),
+    limit: getLimit(range, bookings[maxCount]),
+  };
 }

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { planInputArbitrary } from '../../test/builders/plannerArbitraries';
-import { containsDate } from '../../utils/dateRanges';
 import { getWeekday, toDateString } from '../../utils/dates';
 import { findById, sumMinutes } from '../../utils/records';
 import { MS_PER_MINUTE, addMinutesToTime, toInstant, toWallClock } from '../../utils/times';
@@ -9,6 +8,7 @@ import { getDayAvailability } from '../availability/dayAvailability';
 import { getSubjectExams } from '../exams/examSchedule';
 import { hasSessionEnded } from '../sessions/sessionStatus';
 import { STRATEGIES, generatePlan } from './generatePlan';
+import { previewPlan } from './warnings/planWarnings';
 
 const RUN_OPTIONS = { seed: 20270413, numRuns: 200 };
 
@@ -163,14 +163,21 @@ describe.each(STRATEGIES)('any %s plan', (strategy) => {
     });
   });
 
-  it('plans or reports every subject that has an exam ahead', () => {
-    assertEveryPlan(({ retainedSessions, newSessions, unplannedSubjects }, { exams, now }) => {
-      const records = [...retainedSessions, ...newSessions, ...unplannedSubjects];
-      const futureExams = exams.filter((exam) => exam.date > toDateString(now));
-      expect(records.map((record) => record.subjectId)).toEqual(
-        expect.arrayContaining(futureExams.map((exam) => exam.subjectId)),
+  it('has a session before every future exam, or a warning for it', () => {
+    const property = fc.property(planInputArbitrary, (input) => {
+      const { retainedSessions, newSessions, warnings } = previewPlan({ ...input, strategy });
+      const hasSession = (exam) =>
+        [...retainedSessions, ...newSessions].some(
+          ({ subjectId, date }) => subjectId === exam.subjectId && date <= exam.date,
+        );
+      const unplannedExams = input.exams.filter(
+        (exam) => exam.date > toDateString(input.now) && !hasSession(exam),
+      );
+      expect(warnings.flatMap((warning) => warning.exams)).toEqual(
+        expect.arrayContaining(unplannedExams),
       );
     });
+    fc.assert(property, RUN_OPTIONS);
   });
 
   it('does not depend on the order of records', () => {

@@ -56,3 +56,9 @@ export function hashPlanInput(input) {
     ]),
   );
 }
+
+/** Returns true when a plan was generated from other values than those in `input`. */
+export function isPlanOutOfDate(input) {
+  const { inputHash } = input.planSettings;
+  return inputHash !== null && inputHash !== hashPlanInput(input);
+}

@@ -8,8 +8,11 @@ import { getExamRange } from '../exams/examSchedule';
 import { getSessionRange, getSessionStatus, hasSessionEnded } from '../sessions/sessionStatus';
 import { padRange, toTimelineRange } from './timeline';
 
+/** An exam with no start time blocks its day until this time. */
+export const UNTIMED_EXAM_END_TIME = '16:00';
+
 const EXAM_DAY_NIGHT = toRange({ startTime: '00:00', endTime: '05:00' });
-const UNTIMED_EXAM_RANGE = toRange({ startTime: '00:00', endTime: '16:00' });
+const UNTIMED_EXAM_RANGE = toRange({ startTime: '00:00', endTime: UNTIMED_EXAM_END_TIME });
 
 function getElapsedRange({ nowMinute }) {
   return { startMinute: 0, endMinute: roundUpStartMinute(nowMinute) };
@@ -64,7 +67,8 @@ function createSubtractor(busyRanges) {
 /**
  * Returns every day from `startDate` to `endDate`, with ranges in timeline minutes.
  *
- * - `availableRanges`: its slots, less elapsed time and exams.
+ * - `slotRanges`: its slots, less exceptions.
+ * - `availableRanges`: those, less elapsed time and exams.
  * - `freeRanges`, `remainingMinutes`: what `retainedSessions` leave of those and `maxDailyMin`.
  */
 export function listPlanDays(
@@ -93,7 +97,10 @@ export function listPlanDays(
 
   return listDates(startDate, endDate).map((date, offset) => {
     const dayIndex = firstDayIndex + offset;
-    const { freeRanges, maxDailyMin } = getAvailability(date, weekdays[offset % weekdays.length]);
+    const { freeRanges, maxDailyMin, override } = getAvailability(
+      date,
+      weekdays[offset % weekdays.length],
+    );
     const slotRanges = freeRanges.map((range) => toTimelineRange(range, dayIndex));
     const availableRanges = subtractUnavailableTime(slotRanges, dayIndex);
 
@@ -101,6 +108,8 @@ export function listPlanDays(
       date,
       dayIndex,
       maxDailyMin,
+      override,
+      slotRanges,
       availableRanges,
       freeRanges: subtractRetainedTime(availableRanges, dayIndex),
       remainingMinutes: maxDailyMin - sumMinutes(sessionsByDate.get(date) ?? []),

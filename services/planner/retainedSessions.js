@@ -29,11 +29,6 @@ export function partitionSessions(input) {
   return { retainedSessions: groups.get(false) ?? [], replacedSessions: groups.get(true) ?? [] };
 }
 
-/** Returns the sessions of a plan input that regeneration keeps. */
-export function listRetainedSessions(input) {
-  return partitionSessions(input).retainedSessions;
-}
-
 /** Returns true when `session` starts too late to prepare for `exam`. */
 export function isAfterExam(session, exam) {
   if (session.date !== exam.date) return session.date > exam.date;

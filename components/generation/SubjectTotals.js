@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { CardList } from '../ui/Card';
+import { ProgressBar } from '../ui/ProgressBar';
+import { SubjectDot } from '../ui/SubjectDot';
+
+/** Returns the `figures` and `change` that a row shows, and its spoken `label`. */
+function describeTotal({ subject, studiedMinutes, plannedMinutes, changeMinutes }, t, formatter) {
+  const { formatDuration, formatRoundedDuration } = formatter;
+  const hasStudy = studiedMinutes > 0;
+  const format = hasStudy || subject.targetMinutes ? formatRoundedDuration : formatDuration;
+  const values = {
+    studied: format(studiedMinutes),
+    planned: format(plannedMinutes),
+    target: subject.targetMinutes && format(subject.targetMinutes),
+    change: formatDuration(Math.abs(changeMinutes)),
+  };
+  const getText = (key, extraValues) =>
+    t(`generation.totals.${key}`, { ...values, ...extraValues });
+  const addTarget = (time) => (values.target ? getText('ofTarget', { time }) : time);
+  const changeKey = changeMinutes > 0 ? 'gain' : 'loss';
+  const labelParts = [
+    subject.name,
+    addTarget(hasStudy ? getText('studiedAndPlannedLabel') : values.planned),
+    changeMinutes !== 0 && getText(`${changeKey}Label`),
+  ];
+
+  return {
+    figures: addTarget(hasStudy ? getText('studiedAndPlanned') : values.planned),
+    change: changeMinutes !== 0 && getText(changeKey),
+    label: labelParts.filter(Boolean).join(', '),
+  };
+}
+
+function SubjectTotalRow({ total, scaleMinutes, hasStudy }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { getSubjectColor } = useTheme();
+  const { subject, studiedMinutes, plannedMinutes } = total;
+  const { figures, change, label } = describeTotal(total, t, formatter);
+  const barMinutes = Math.max(
+    subject.targetMinutes ?? scaleMinutes,
+    studiedMinutes + plannedMinutes,
+    1,
+  );
+
+  return (
+    <View accessible aria-label={label} style={styles.row}>
+      <View style={styles.line}>
+        <View style={styles.name}>
+          <SubjectDot colour={subject.colour} />
+          <AppText variant="bodyStrong" style={styles.shrink}>
+            {subject.name}
+          </AppText>
+        </View>
+        {change && <Badge tone="accent" label={change} />}
+        <AppText variant="caption" color="textSecondary" style={styles.figures}>
+          {figures}
+        </AppText>
+      </View>
+      <ProgressBar
+        color={getSubjectColor(subject.colour)}
+        fraction={(hasStudy ? studiedMinutes : plannedMinutes) / barMinutes}
+        secondaryFraction={hasStudy ? plannedMinutes / barMinutes : 0}
+      />
+    </View>
+  );
+}
+
+/**
+ * The `subjectTotals` of `summarizePlan`, with their gains and losses when `hasChanges`. Until
+ * something has been studied, the bars compare the subjects; then each shows its own progress.
+ */
+export function SubjectTotals({ subjectTotals, hasChanges }) {
+  const { t } = useTranslation();
+  const hasStudy = subjectTotals.some((total) => total.studiedMinutes > 0);
+  const maxMinutes = Math.max(...subjectTotals.map((total) => total.plannedMinutes));
+
+  if (subjectTotals.length === 0) return null;
+
+  return (
+    <>
+      <CardList>
+        {subjectTotals.map((total) => (
+          <SubjectTotalRow
+            key={total.subject.id}
+            total={hasChanges ? total : { ...total, changeMinutes: 0 }}
+            scaleMinutes={hasStudy ? 0 : maxMinutes}
+            hasStudy={hasStudy}
+          />
+        ))}
+      </CardList>
+      {hasStudy && (
+        <AppText aria-hidden variant="caption" color="textSecondary" isCentered>
+          {t('generation.totals.legend')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.card, paddingVertical: SPACING.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  name: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  shrink: { flexShrink: 1 },
+  figures: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,102 @@
+// "Advice" is the text of one warning, `{ key, tone, title, message, actionLabel }`, with either
+// the `fix` that its action applies or the `route` that it opens.
+import { findById } from '../../../utils/records';
+import { findCauseCode } from './findCauseCode';
+import { createFixFinder, findUnusedSlotFix } from './planFixes';
+
+// Every other cause leads to the Availability screen.
+const SUBJECT_CAUSE_CODES = ['longerThanSlots', 'noTimeInWindow', 'examToday', 'beyondHorizon'];
+
+/** Returns the headline of one of the results of `listPlanWarnings`. */
+export function getWarningTitle({ code, subjectId, minutes }, subjects, { t, formatter }) {
+  const { name } = findById(subjects, subjectId);
+  return code === 'noSession'
+    ? t('generation.warnings.noSession', { name })
+    : t('generation.warnings.shortTarget', { name, duration: formatter.formatDuration(minutes) });
+}
+
+/** Returns the locale `key` and `values` that name the change made by `fix`. */
+function getFixWording(fix, { t, formatter }) {
+  const { code, override } = fix;
+  if (code === 'dailyMaximum') {
+    const duration = formatter.formatDuration(fix.maxDailyMin);
+    if (!override) return { key: code, values: { duration } };
+    const name = override.name ?? formatter.formatDateRange(override.startDate, override.endDate);
+    return { key: 'overrideMaximum', values: { duration, name } };
+  }
+  if (code === 'sessionLength') {
+    const duration = formatter.formatDuration(fix.sessionMinutes);
+    return { key: fix.subjectId ? code : 'allSessionLengths', values: { duration } };
+  }
+  return { key: code, values: { name: t(`generation.strategies.${fix.strategy}.name`) } };
+}
+
+function describeFix(fix, warning, { t, formatter }) {
+  const { key, values } = getFixWording(fix, { t, formatter });
+  const gain = warning.code === 'shortTarget' ? formatter.formatDuration(fix.gain) : fix.gain;
+  const effectKey = `${warning.code}${fix.isComplete ? '' : 'Partly'}`;
+  return {
+    fix,
+    message: t(`generation.fixes.${key}.${effectKey}`, { ...values, gain }),
+    actionLabel: t(`generation.fixes.actions.${fix.code}`),
+  };
+}
+
+function getDestination(causeCode, subjectId) {
+  if (causeCode === 'sessionLimit') return { name: 'subjects', route: '/subjects' };
+  return SUBJECT_CAUSE_CODES.includes(causeCode)
+    ? { name: 'subject', route: `/subject/${subjectId}` }
+    : { name: 'availability', route: '/availability' };
+}
+
+function describeCause(input, { code, subjectId, exams }, t) {
+  const causeCode = code === 'noSession' ? findCauseCode(input, exams[0]) : 'noTimeForTarget';
+  const { name, route } = getDestination(causeCode, subjectId);
+  return {
+    route,
+    message: t(`generation.warnings.causes.${causeCode}`),
+    actionLabel: t(`generation.warnings.destinations.${name}`),
+  };
+}
+
+function describeUnusedSlots(fix, { t, formatter: { formatDuration } }) {
+  const values = { duration: formatDuration(fix.sessionMinutes), gain: formatDuration(fix.gain) };
+  return {
+    key: 'unusedSlots',
+    tone: 'accent',
+    title: t('generation.unusedSlots.title'),
+    message: t('generation.unusedSlots.message', values),
+    actionLabel: t(`generation.fixes.actions.${fix.code}`),
+    fix,
+  };
+}
+
+/**
+ * Returns advice for the first `maxCount` of the `warnings` of the plan in `input`, which has a
+ * `strategy`, and for slots that go unused. It runs the planner several times.
+ */
+export function listAdvice({ input, warnings, maxCount = warnings.length }, textContext) {
+  const { t, formatter } = textContext;
+  const findFix = createFixFinder(input, warnings);
+
+  const adviceList = warnings.slice(0, maxCount).map((warning) => {
+    const fix = findFix(warning);
+    const remedy = fix ? describeFix(fix, warning, textContext) : describeCause(input, warning, t);
+    const titles = warning.exams && formatter.formatList(warning.exams.map((exam) => exam.title));
+    return {
+      ...remedy,
+      key: `${warning.code}-${warning.subjectId}`,
+      tone: 'warning',
+      title: getWarningTitle(warning, input.subjects, textContext),
+      message: titles
+        ? `${t('generation.warnings.exams', { titles })} ${remedy.message}`
+        : remedy.message,
+    };
+  });
+
+  const offersShorterSessions = adviceList.some(({ fix }) => fix?.code === 'sessionLength');
+  const unusedSlotFix = offersShorterSessions ? null : findUnusedSlotFix(input);
+  return unusedSlotFix
+    ? [...adviceList, describeUnusedSlots(unusedSlotFix, textContext)]
+    : adviceList;
+}

@@ -1,0 +1,143 @@
+import fc from 'fast-check';
+
+import { buildSubjectsWithExams } from '../../../test/builders/planner';
+import { planInputArbitrary } from '../../../test/builders/plannerArbitraries';
+import {
+  TODAY,
+  buildException,
+  buildOverride,
+  buildSlot,
+  buildSubject,
+  buildWeekdaySlots,
+} from '../../../test/builders/records';
+import { buildPlannedInput } from '../../../test/planQueries';
+import { formatter, t } from '../../../test/textContext';
+import { listAdvice } from './listAdvice';
+import { createFixFinder, getFixChanges } from './planFixes';
+import { listPlanWarnings } from './planWarnings';
+
+const TOMORROW = '2027-04-14';
+
+function listInputAdvice(input) {
+  return listAdvice({ input, warnings: listPlanWarnings(input) }, { t, formatter });
+}
+
+function listPlanAdvice(overrides) {
+  return listInputAdvice(buildPlannedInput({ strategy: 'balanced', ...overrides }));
+}
+
+function buildExamsTomorrow(...names) {
+  return buildSubjectsWithExams(...names.map((name) => ({ name, examDates: [TOMORROW] })));
+}
+
+it('has none for a sound plan', () => {
+  expect(listPlanAdvice()).toEqual([]);
+});
+
+it('offers Balanced when that gives the exam a session', () => {
+  const season = buildSubjectsWithExams({ name: 'Maths' }, { name: 'Art' });
+
+  expect(listPlanAdvice({ ...season, strategy: 'examFocus' })).toMatchObject([
+    {
+      title: 'Not enough study time for Art',
+      message: 'No session is planned before Art Paper 1. Balanced would make room.',
+      fix: { code: 'strategy', strategy: 'balanced' },
+    },
+  ]);
+});
+
+it('offers the lowest daily maximum that helps when the maximum is used up', () => {
+  const [advice] = listPlanAdvice({
+    ...buildExamsTomorrow('Maths', 'Art'),
+    planSettings: { maxDailyMin: 45 },
+  });
+
+  expect(advice.fix).toMatchObject({ code: 'dailyMaximum', maxDailyMin: 90, override: null });
+});
+
+it('names the different hours whose maximum is the cause', () => {
+  const [advice] = listPlanAdvice({
+    subjects: [buildSubject({ targetMinutes: 900 })],
+    availabilityOverrides: [buildOverride({ name: 'Half-term', maxDailyMin: 60 })],
+  });
+
+  expect(advice).toMatchObject({
+    title: 'Maths is 3 h 45 min short of its target',
+    message: 'Raising the daily maximum for Half-term to 1 h 30 min would cover it.',
+  });
+});
+
+it('offers the longest session length that fits', () => {
+  const [advice] = listPlanAdvice({ subjects: [buildSubject({ sessionMinutes: 180 })] });
+
+  expect(advice.fix).toMatchObject({
+    code: 'sessionLength',
+    subjectId: 'maths',
+    sessionMinutes: 120,
+  });
+});
+
+it('offers to shorten every subject when shortening one is not enough', () => {
+  const [advice] = listPlanAdvice(buildExamsTomorrow('Maths', 'Art', 'French'));
+
+  expect(advice.fix).toMatchObject({ code: 'sessionLength', subjectId: null, sessionMinutes: 30 });
+});
+
+it('says how much a fix adds when it cannot cover a target', () => {
+  const [advice] = listPlanAdvice({
+    subjects: [buildSubject({ targetMinutes: 6000 })],
+    planSettings: { maxDailyMin: 45 },
+  });
+
+  expect(advice.message).toBe('Raising your daily maximum to 1 h 30 min would add 7 h 30 min.');
+});
+
+it('gives the cause, and no fix, when none helps', () => {
+  const [advice] = listPlanAdvice({
+    ...buildExamsTomorrow('Maths'),
+    strategy: 'examFocus',
+    availabilityExceptions: [buildException(TODAY)],
+  });
+
+  expect(advice).toMatchObject({ route: '/availability' });
+  expect(advice).not.toHaveProperty('fix');
+});
+
+it('offers to regenerate when the sessions were deleted by hand', () => {
+  const [advice] = listInputAdvice({ ...buildPlannedInput(), sessions: [] });
+
+  expect(advice.fix.code).toBe('regenerate');
+});
+
+describe('a slot that no session fits', () => {
+  const lunchSlot = buildSlot({ weekday: 3, startTime: '13:00', endTime: '13:30' });
+  const availabilitySlots = [...buildWeekdaySlots(), lunchSlot];
+
+  it('brings an offer of shorter sessions', () => {
+    expect(listPlanAdvice({ availabilitySlots })).toMatchObject([
+      { key: 'unusedSlots', fix: { sessionMinutes: 30, gain: 60 } },
+    ]);
+  });
+
+  it('brings no offer when the daily maximum would leave it unused', () => {
+    expect(listPlanAdvice({ availabilitySlots, planSettings: { maxDailyMin: 90 } })).toEqual([]);
+  });
+});
+
+it('removes its warning with every fix that is offered as complete', () => {
+  const property = fc.property(planInputArbitrary, (arbitraryInput) => {
+    const input = buildPlannedInput({ ...arbitraryInput, strategy: 'examFocus' });
+    const warnings = listPlanWarnings(input);
+    const fix = warnings.length > 0 && createFixFinder(input, warnings)(warnings[0]);
+    fc.pre(Boolean(fix?.isComplete));
+
+    const changes = getFixChanges(input, fix);
+    const fixedInput = buildPlannedInput({ ...input, ...changes, strategy: fix.strategy });
+
+    const { code, subjectId } = warnings[0];
+    expect(listPlanWarnings(fixedInput)).not.toContainEqual(
+      expect.objectContaining({ code, subjectId }),
+    );
+  });
+  fc.assert(property, { seed: 20270413, numRuns: 30 });
+});

@@ -1,0 +1,61 @@
+import { addDaysToDate } from '../../../utils/dates';
+import { toTimeString, toWallClock } from '../../../utils/times';
+import { isExamUpcoming } from '../../exams/examSchedule';
+import { generatePlan } from '../generatePlan';
+import { listPlanSubjects } from '../planSubjects';
+import { isAfterExam } from '../retainedSessions';
+import { createTimeline } from '../timeline';
+
+// A done session this close to an exam was its final review. It reaches from Friday to Monday.
+const FINAL_REVIEW_DAYS = 3;
+
+/** Returns a predicate for the sessions that started at or after the instant `generatedAt`. */
+function createPlanMembershipPredicate(generatedAt) {
+  const { date, minuteOfDay } = toWallClock(new Date(generatedAt));
+  const time = toTimeString(minuteOfDay);
+  return (session) => session.date > date || (session.date === date && session.startTime >= time);
+}
+
+/**
+ * Returns the faults of the plan in `input.sessions`, without running the planner:
+ *
+ * - `{ code: 'noSession', subjectId, exams }`: the plan has no session before these exams. Study
+ *   done before it was generated counts only as a final review.
+ * - `{ code: 'shortTarget', subjectId, minutes }`: a target falls short by a session or more.
+ */
+export function listPlanWarnings(input) {
+  const timeline = createTimeline(input.now);
+  const subjects = listPlanSubjects(input, input.sessions, timeline);
+  const isInPlan = createPlanMembershipPredicate(input.planSettings.generatedAt ?? input.now);
+
+  function hasSessionBefore(exam, creditedSessions) {
+    const sessions = creditedSessions.filter((session) => !isAfterExam(session, exam));
+    if (sessions.some((session) => session.status === 'planned' || isInPlan(session))) return true;
+    const reviewDate = addDaysToDate(exam.date, -FINAL_REVIEW_DAYS);
+    return sessions.some((session) => session.date >= reviewDate);
+  }
+
+  const examWarnings = subjects.flatMap((subject) => {
+    const exams = subject.exams.filter(
+      (exam) =>
+        isExamUpcoming(exam, timeline.wallClock) &&
+        !hasSessionBefore(exam, subject.creditedSessions),
+    );
+    return exams.length > 0 ? { code: 'noSession', subjectId: subject.id, exams } : [];
+  });
+  const targetWarnings = subjects.flatMap(
+    ({ id, targetMinutes, creditedMinutes, sessionMinutes }) => {
+      const minutes = (targetMinutes ?? 0) - creditedMinutes;
+      return minutes >= sessionMinutes ? { code: 'shortTarget', subjectId: id, minutes } : [];
+    },
+  );
+  return [...examWarnings, ...targetWarnings];
+}
+
+/** Returns the result of `generatePlan` with the `warnings` that the plan would have. */
+export function previewPlan(input) {
+  const plan = generatePlan(input);
+  const sessions = [...plan.retainedSessions, ...plan.newSessions];
+  const planSettings = { ...input.planSettings, generatedAt: input.now.toISOString() };
+  return { ...plan, warnings: listPlanWarnings({ ...input, sessions, planSettings }) };
+}

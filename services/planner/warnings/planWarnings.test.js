@@ -1,0 +1,64 @@
+import { buildPlanInput } from '../../../test/builders/planner';
+import { buildExam, buildLog, buildSession, buildSubject } from '../../../test/builders/records';
+import { listPlanWarnings } from './planWarnings';
+
+const exam = buildExam({ date: '2027-04-20' });
+const listWarnings = (overrides) =>
+  listPlanWarnings(buildPlanInput({ exams: [exam], ...overrides }));
+
+describe('an exam', () => {
+  it.each([
+    ['an earlier done session', { date: '2027-04-12', status: 'done' }],
+    ['a locked session after it', { date: '2027-04-21', locked: true }],
+    ['a skipped session', { status: 'skipped' }],
+    ['a missed session', { startTime: '08:00' }],
+  ])('is reported when it has only %s', (_, fields) => {
+    expect(listWarnings({ sessions: [buildSession(fields)] })).toEqual([
+      { code: 'noSession', subjectId: 'maths', exams: [exam] },
+    ]);
+  });
+
+  it('is reported although a later paper of its subject has a session', () => {
+    const sessions = [buildSession({ date: '2027-04-22' })];
+
+    expect(listWarnings({ exams: [exam, buildExam()], sessions })).toMatchObject([
+      { exams: [exam] },
+    ]);
+  });
+
+  const doneSessions = [buildSession({ date: '2027-04-12', status: 'done' })];
+
+  it.each([
+    ['it has an upcoming session', { sessions: [buildSession()] }],
+    ['it has passed', { exams: [buildExam({ date: '2027-04-01' })] }],
+    [
+      'its final review is done',
+      { exams: [buildExam({ date: '2027-04-14' })], sessions: doneSessions },
+    ],
+    [
+      'the sessions that the plan gave it are done',
+      { sessions: doneSessions, planSettings: { generatedAt: '2027-04-01T09:00:00.000Z' } },
+    ],
+  ])('is not reported when %s', (_, overrides) => {
+    expect(listWarnings(overrides)).toEqual([]);
+  });
+});
+
+describe('a target', () => {
+  const listTargetWarnings = (targetMinutes) =>
+    listWarnings({
+      subjects: [buildSubject({ targetMinutes })],
+      sessions: [buildSession({ minutes: 60 })],
+      logs: [buildLog({ minutes: 60 })],
+    });
+
+  it('is reported with the minutes that study and plan leave short', () => {
+    expect(listTargetWarnings(300)).toEqual([
+      { code: 'shortTarget', subjectId: 'maths', minutes: 180 },
+    ]);
+  });
+
+  it('is met when less than one session is missing', () => {
+    expect(listTargetWarnings(150)).toEqual([]);
+  });
+});
