@@ -81,7 +81,7 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
 
   function undoAndClose() {
     undoLastChange();
-    sheet.close(() => showToast(t('generation.summary.undone')));
+    sheet.close(() => showToast(t('common.undone')));
   }
 
   return (
