@@ -43,7 +43,9 @@ test('a student catches up after a missed week and a moved exam', async ({ page 
     await page.reload();
     await tapButton(page, '10 missed sessions, Catch up');
     await tapButton(page, 'Skip all and replan');
-    await expect(page.getByText('10 sessions skipped and your plan rebalanced')).toBeVisible();
+    await expect(page.getByText('Your plan is updated')).toBeVisible();
+    await tapButton(page, 'See my plan');
+    await waitForSheetsToClose(page);
     await expect(getControl(page, 'button', /Catch up$/)).toBeHidden();
   });
 

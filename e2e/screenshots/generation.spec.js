@@ -6,7 +6,7 @@ import { NOW, buildExam, buildSession, buildSubject } from '../../test/builders/
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { captureWhenVisible } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
-import { tapButton, tapControl } from '../support/userActions';
+import { tapButton, tapControl, waitForSheetsToClose } from '../support/userActions';
 
 const LONG_NAME = 'Comparative Politics and International Relations since 1945';
 
@@ -69,7 +69,11 @@ test('a crowded season', async ({ page }) => {
   await tapButton(page, 'Regenerate');
   await tapControl(page, 'radio', /^Exam focus/);
   await tapButton(page, 'Regenerate plan');
-  await captureWhenVisible(page, 'Try Balanced', 'generation-summary-many-unplanned');
+  await captureWhenVisible(page, 'Balanced would make room', 'generation-summary-many-unplanned');
+
+  await tapButton(page, 'See my plan');
+  await waitForSheetsToClose(page);
+  await captureWhenVisible(page, 'more warnings', 'generation-warning-notice');
 });
 
 test('an out-of-date plan', async ({ page }) => {
@@ -80,11 +84,37 @@ test('an out-of-date plan', async ({ page }) => {
   await captureWhenVisible(page, 'Plan may be out of date', 'generation-out-of-date');
 
   await tapButton(page, 'Plan may be out of date – Regenerate');
-  await captureWhenVisible(page, 'Every subject gets time', 'generation-regenerate');
+  await captureWhenVisible(page, 'Every exam gets time', 'generation-regenerate');
 
   await tapButton(page, 'Regenerate plan');
-  await tapButton(page, 'See my plan');
-  await captureWhenVisible(page, 'Plan regenerated', 'generation-undo');
+  await captureWhenVisible(page, 'Your plan is updated', 'generation-updated');
+});
+
+test('a target that falls short', async ({ page }) => {
+  const targetHours = [null, 24, null, 60];
+  const data = {
+    ...demoData,
+    subjects: subjects.map((subject, index) => ({
+      ...subject,
+      targetMinutes: targetHours[index] ? targetHours[index] * 60 : null,
+    })),
+    planSettings: { ...demoData.planSettings, maxDailyMin: 120 },
+  };
+  await openApp(page, { data });
+  await tapButton(page, 'Plan may be out of date – Regenerate');
+  await tapButton(page, 'Regenerate plan');
+  await captureWhenVisible(page, 'Raising your daily maximum', 'generation-short-target');
+});
+
+test('a second season', async ({ page }) => {
+  const data = buildPlannableData({
+    sessions: [buildSession({ date: '2027-01-12', status: 'done' })],
+    planSettings: { lastExam: { id: 'mock', date: '2027-01-15' } },
+  });
+  await openApp(page, { data });
+  await tapButton(page, 'Regenerate');
+  await tapButton(page, /^1 exam has no start time/);
+  await captureWhenVisible(page, 'Start a new season', 'generation-new-season');
 });
 
 test('regeneration without availability', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPlannableData, buildSubjectsWithExams } from '../../builders/planner';
-import { buildExam, buildSubject } from '../../builders/records';
+import { buildExam } from '../../builders/records';
 import { renderApp } from '../../renderApp';
 import { getTopLayer, pressButton } from '../../userActions';
 
@@ -42,36 +42,38 @@ it('says when the plan stops two years ahead', async () => {
   ).toBeOnTheScreen();
 });
 
-it('leads to the subject when its sessions are longer than any slot', async () => {
-  const { getPathname } = await renderSummary({
-    subjects: [buildSubject({ sessionMinutes: 180 })],
-  });
+it('applies a fix in one tap', async () => {
+  const { readCollection } = await renderSummary({ planSettings: { maxDailyMin: 30 } });
 
-  await pressButton(/^Not enough study time for Maths, Its 3 h sessions are longer than any free/);
+  await pressButton(/Raising your daily maximum to 1 h would make room/);
 
-  expect(getPathname()).toBe('/subject/maths');
+  expect(readCollection('planSettings').maxDailyMin).toBe(60);
+  expect(screen.getByRole('heading', { name: 'Your plan is ready' })).toBeOnTheScreen();
 });
 
-it('leads to Availability when sessions are longer than the daily maximum', async () => {
-  const { getPathname } = await renderSummary({ planSettings: { maxDailyMin: 30 } });
+it('leads to Availability when no fix helps', async () => {
+  const { getPathname } = await renderSummary({ planSettings: { planStart: '2027-04-27' } });
 
-  await pressButton(/longer than your daily maximum/);
+  await pressButton(/Your plan’s start date is too late/);
 
   expect(getPathname()).toBe('/availability');
 });
 
-it('leads to the plan styles when Exam focus left a subject out', async () => {
+it('keeps a warning on the Plan tab until it is fixed', async () => {
   await renderExamFocusSummary(['Maths', 'Art']);
+  await pressButton('See my plan');
 
-  await pressButton(/^Not enough study time for Art.*Try Balanced/);
+  await pressButton('Not enough study time for Art, Review');
+  await pressButton(/Balanced would make room/);
 
-  expect(getTopLayer().getByRole('radio', { name: /^Balanced, Suggested/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Art, 7 h 30 min, 7 h 30 min more than before')).toBeOnTheScreen();
+  expect(screen.queryByText(UNPLANNED_NAME, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 it('expands a long list of subjects without time', async () => {
   await renderExamFocusSummary(['Maths', 'Art', 'French', 'Music', 'Drama', 'Latin']);
 
-  await pressButton('Show 2 more without time');
+  await pressButton('Show 2 more warnings');
 
   expect(screen.getAllByRole('button', { name: UNPLANNED_NAME })).toHaveLength(5);
 });
@@ -80,7 +82,7 @@ it('returns to the setup when no session fits', async () => {
   await renderSummary({ planSettings: { maxDailyMin: 30 } });
   expect(screen.getByRole('heading', { name: 'No sessions fit yet' })).toBeOnTheScreen();
 
-  await pressButton('Not now');
+  await pressButton('Back to setup');
 
   expect(screen.getByRole('button', { name: 'Generate plan' })).toBeEnabled();
 });
