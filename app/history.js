@@ -11,7 +11,7 @@ import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
 import { useSheet } from '../hooks/useSheet';
-import { isHistoryFull } from '../services/timer/logChanges';
+import { isHistoryFull } from '../services/completion/logChanges';
 
 export default function HistoryScreen() {
   const { t } = useTranslation();

@@ -1,11 +1,14 @@
 import { i18n } from '../i18n/i18n';
-import { removeLog, upsertLog } from '../services/timer/logChanges';
+import { applyStudyChange } from '../services/completion/applyStudyChange';
+import { getSessionEffect } from '../services/completion/logChanges';
 import { createTimer, toPausedTimer, toRunningTimer } from '../services/timer/timerRecord';
 import { resolveTimerStop } from '../services/timer/timerStop';
 
 export function createTimerSlice({ get }) {
-  function commitLogChange({ logs, sessions, newStatus }, messageKey) {
-    get().commitWithUndo({ logs, sessions }, i18n.t(messageKey, { context: newStatus }));
+  function commitLogChange(change, messageKey) {
+    const changes = applyStudyChange(get(), change, new Date());
+    const context = getSessionEffect(get().sessions, changes.sessions);
+    get().commitWithUndo(changes, i18n.t(messageKey, { context }));
   }
 
   return {
@@ -27,10 +30,10 @@ export function createTimerSlice({ get }) {
 
     /** Returns the result of `resolveTimerStop`, or null when there is no timer. */
     stopTimer({ confirmedMinutes } = {}) {
-      const { timer, sessions, logs, commitChanges } = get();
+      const { timer, commitChanges } = get();
       if (!timer) return null;
 
-      const result = resolveTimerStop({ timer, sessions, logs, now: new Date(), confirmedMinutes });
+      const result = resolveTimerStop({ ...get(), now: new Date(), confirmedMinutes });
       if (result.changes) commitChanges(result.changes);
       return result;
     },
@@ -41,8 +44,8 @@ export function createTimerSlice({ get }) {
     },
 
     /** Adds or replaces `log`. */
-    saveLog: (log) => commitLogChange(upsertLog(get(), log), 'history.saved'),
+    saveLog: (log) => commitLogChange({ savedLogs: [log] }, 'history.saved'),
 
-    deleteLog: (log) => commitLogChange(removeLog(get(), log), 'history.deleted'),
+    deleteLog: (log) => commitLogChange({ removedLog: log }, 'history.deleted'),
   };
 }

@@ -23,6 +23,18 @@ export function upsertRecord(records, record) {
   return records.map((current) => (current.id === record.id ? record : current));
 }
 
+/** Like `upsertRecord`, for each of `savedRecords`. With none it returns `records` itself. */
+export function upsertRecords(records, savedRecords) {
+  if (savedRecords.length === 0) return records;
+  const pendingById = indexById(savedRecords);
+  const replacedRecords = records.map((record) => {
+    const replacement = pendingById.get(record.id);
+    if (replacement) pendingById.delete(record.id);
+    return replacement ?? record;
+  });
+  return replacedRecords.concat([...pendingById.values()]);
+}
+
 /** Totals the `minutes` of sessions or logs. */
 export function sumMinutes(records) {
   return sumBy(records, (record) => record.minutes);

@@ -17,7 +17,7 @@ const [, GREEN] = SUBJECT_COLORS.map(({ light }) => light);
 
 const RING_SIZE = 176;
 const SESSION = { startTime: '17:00', minutes: 45, elapsedText: '27:00', elapsedFraction: 0.6 };
-const PROGRESS = { loggedMinutes: 540, plannedMinutes: 840, unloggedDoneMinutes: 0 };
+const PROGRESS = { plannedMinutes: 840, studiedMinutes: 540, loggedMinutes: 540 };
 
 export function TimerIllustration() {
   const { t } = useTranslation();

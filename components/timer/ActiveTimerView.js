@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { listSubjectProgress } from '../../services/timer/listSubjectProgress';
+import { listSubjectProgress } from '../../services/progress/listSubjectProgress';
 import { isTimerRunning } from '../../services/timer/timerRecord';
 import { getSuggestedMinutes } from '../../services/timer/timerStop';
 import { SPACING } from '../../theme/tokens';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { listSubjectProgress } from '../../services/timer/listSubjectProgress';
+import { listSubjectProgress } from '../../services/progress/listSubjectProgress';
 import { SPACING } from '../../theme/tokens';
 import { Screen } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';

@@ -9,29 +9,32 @@ import { CardSegment } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { SubjectDot } from '../ui/SubjectDot';
 
-/** A subject's logged time against planned time. `progress` comes from `listSubjectProgress`. */
+/** A row of `listSubjectProgress`: studied against planned time, with logged time in a stronger tone. */
 export function SubjectProgressRow({ progress, isFirst, isLast }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { getSubjectColor } = useTheme();
-  const { subject, plannedMinutes, loggedMinutes, unloggedDoneMinutes } = progress;
+  const { subject, plannedMinutes, studiedMinutes, loggedMinutes } = progress;
+  const tickedMinutes = studiedMinutes - loggedMinutes;
 
   // The scale grows with time studied beyond the plan, so that both parts of the bar stay visible.
-  const scaleMinutes = Math.max(plannedMinutes, loggedMinutes + unloggedDoneMinutes, 1);
-  const logged = formatDuration(loggedMinutes);
-  const loggedText =
-    plannedMinutes > 0
-      ? t('timer.progress.loggedOfPlanned', { logged, planned: formatDuration(plannedMinutes) })
-      : t('timer.progress.loggedOnly', { logged });
-  const unloggedDoneText =
-    unloggedDoneMinutes > 0
-      ? t('timer.progress.unloggedDone', { duration: formatDuration(unloggedDoneMinutes) })
-      : null;
+  const scaleMinutes = Math.max(plannedMinutes, studiedMinutes, 1);
+  const durations = {
+    planned: formatDuration(plannedMinutes),
+    studied: formatDuration(studiedMinutes),
+    logged: formatDuration(loggedMinutes),
+    ticked: formatDuration(tickedMinutes),
+  };
+  const studiedText = t(
+    plannedMinutes > 0 ? 'progress.studiedOfPlanned' : 'progress.studiedOnly',
+    durations,
+  );
+  const loggedText = tickedMinutes > 0 ? t('progress.loggedAndTicked', durations) : null;
 
   return (
     <CardSegment
       accessible
-      aria-label={[subject.name, loggedText, unloggedDoneText].filter(Boolean).join(', ')}
+      aria-label={[subject.name, studiedText, loggedText].filter(Boolean).join(', ')}
       isFirst={isFirst}
       isLast={isLast}
       style={styles.row}
@@ -44,17 +47,17 @@ export function SubjectProgressRow({ progress, isFirst, isLast }) {
           </AppText>
         </View>
         <AppText variant="caption" color="textSecondary">
-          {loggedText}
+          {studiedText}
         </AppText>
       </View>
       <ProgressBar
         fraction={loggedMinutes / scaleMinutes}
-        secondaryFraction={unloggedDoneMinutes / scaleMinutes}
+        secondaryFraction={tickedMinutes / scaleMinutes}
         color={getSubjectColor(subject.colour)}
       />
-      {unloggedDoneText && (
+      {loggedText && (
         <AppText variant="caption" color="textSecondary">
-          {unloggedDoneText}
+          {loggedText}
         </AppText>
       )}
     </CardSegment>

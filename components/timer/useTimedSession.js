@@ -1,5 +1,5 @@
 import { useAppStore } from '../../hooks/useAppStore';
-import { findLinkedSession, getLoggedMinutes } from '../../services/timer/sessionCompletion';
+import { findLinkedSession, getLoggedMinutes } from '../../services/progress/sessionCompletion';
 
 /** Returns the `session` that `timer` counts toward, or null, and its logged `earlierMinutes`. */
 export function useTimedSession(timer) {

@@ -5,7 +5,7 @@ import { isExamUpcoming } from '../exams/examSchedule';
 import { listStudyEntries } from '../progress/studiedMinutes';
 import { isInSeason } from '../seasons/seasons';
 import { getSessionStatus } from '../sessions/sessionStatus';
-import { getRemainingMinutes } from '../timer/sessionCompletion';
+import { getRemainingMinutes } from '../progress/sessionCompletion';
 import { isAfterExam } from './retainedSessions';
 
 const PRIORITY_WEIGHTS = { high: 3, medium: 2, low: 1 };

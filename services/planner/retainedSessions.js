@@ -4,7 +4,7 @@ import { doRangesOverlap } from '../../utils/timeRanges';
 import { toMinuteOfDay } from '../../utils/times';
 import { createAvailabilityLookup } from '../availability/dayAvailability';
 import { getSessionRange } from '../sessions/sessionStatus';
-import { getLoggedMinutes } from '../timer/sessionCompletion';
+import { getLoggedMinutes } from '../progress/sessionCompletion';
 import { createTimeline } from './timeline';
 
 /** Returns a predicate for sessions that are planned, in the future and have not been timed. */

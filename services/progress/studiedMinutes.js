@@ -1,27 +1,13 @@
 // The one definition of studied minutes. A session ticked by hand counts as its length or its
 // logs, whichever is more. Otherwise only logs count.
 import { groupBy } from '../../utils/collections';
-import { toDateString } from '../../utils/dates';
 import { isInSeason } from '../seasons/seasons';
-import {
-  getLoggedMinutes,
-  getRemainingMinutes,
-  isSessionComplete,
-} from '../timer/sessionCompletion';
-
-/**
- * Returns 'manual' or 'logs' for a done `session`, else null. One with no log was ticked by hand.
- * Without a stored `completionSource`, `logs` decide.
- */
-export function getCompletionSource(session, logs) {
-  if (session.status !== 'done') return null;
-  if (getLoggedMinutes(session, logs) === 0) return 'manual';
-  return session.completionSource ?? (isSessionComplete(session, logs) ? 'logs' : 'manual');
-}
+import { getLogDate } from './logTimes';
+import { getCompletionSource, getRemainingMinutes } from './sessionCompletion';
 
 function toLogEntry(log) {
-  const date = toDateString(new Date(log.startedAt));
-  return { subjectId: log.subjectId, date, minutes: log.minutes, log, session: null };
+  const { subjectId, minutes } = log;
+  return { subjectId, date: getLogDate(log), minutes, log, session: null };
 }
 
 function listTickEntries(sessions, logs) {

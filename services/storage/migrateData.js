@@ -1,7 +1,7 @@
 // Migration precedes validation, so it passes a value of an unexpected shape through unchanged.
 import { groupBy } from '../../utils/collections';
 import { sortByStart } from '../../utils/records';
-import { getCompletionSource } from '../progress/studiedMinutes';
+import { getCompletionSource } from '../progress/sessionCompletion';
 import { getLastExamReference } from '../seasons/seasons';
 
 export const VERSION_1_COLLECTION_NAMES = [

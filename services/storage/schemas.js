@@ -98,6 +98,8 @@ const sessionSchema = v.object({
   topicIds: v.nullable(v.array(idSchema)),
   note: v.nullable(createTextSchema(limits.MAX_NOTE_LENGTH)),
   completionSource: v.nullable(v.picklist(['manual', 'logs'])),
+  // Present only on a done session that was skipped before, so that unticking restores that.
+  wasSkipped: v.optional(v.literal(true)),
 });
 
 const logSchema = v.object({

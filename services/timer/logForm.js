@@ -4,7 +4,7 @@ import { createId } from '../../utils/records';
 import { MINUTES_PER_HOUR, splitMinutes, toInstant, toMinuteOfDay } from '../../utils/times';
 import { LOG_MINUTES_RANGE } from '../limits';
 import { getLocalStart } from './logHistory';
-import { findLinkedSession, isSessionComplete } from './sessionCompletion';
+import { findLinkedSession, isSessionComplete } from '../progress/sessionCompletion';
 
 // A "duration input" is the text of two fields, `{ hours, minutes }`. An empty field counts as 0.
 const WHOLE_NUMBER_PATTERN = /^\s*\d*\s*$/;

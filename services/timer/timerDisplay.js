@@ -1,6 +1,6 @@
 import { padTwoDigits } from '../../utils/text';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND, splitMinutes } from '../../utils/times';
-import { getCompletionMinutes } from './sessionCompletion';
+import { getCompletionMinutes } from '../progress/sessionCompletion';
 
 /** Returns "07:24", or "1:07:24" from one hour on. */
 export function formatElapsedTime(elapsedMs) {

@@ -1,8 +1,13 @@
 import { createId } from '../../utils/records';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../utils/times';
+import { applyStudyChange } from '../completion/applyStudyChange';
+import { isHistoryFull } from '../completion/logChanges';
 import { LOG_MINUTES_RANGE } from '../limits';
-import { isHistoryFull, upsertLog } from './logChanges';
-import { findLinkedSession, getLoggedMinutes, getRemainingMinutes } from './sessionCompletion';
+import {
+  findLinkedSession,
+  getLoggedMinutes,
+  getRemainingMinutes,
+} from '../progress/sessionCompletion';
 import { getElapsedMinutes, isTimerRunning, toPausedTimer } from './timerRecord';
 
 const MAX_OVERRUN_MINUTES = MINUTES_PER_HOUR;
@@ -48,12 +53,12 @@ function createSavedResult(data, minutes) {
     startedAt: data.timer.startedAt,
     minutes,
   };
-  const { logs, sessions } = upsertLog(data, log);
+  const { logs, sessions, topics } = applyStudyChange(data, { savedLogs: [log] }, data.now);
   const session = findLinkedSession(log, sessions);
 
   return {
     outcome: 'saved',
-    changes: { logs, sessions, timer: null },
+    changes: { logs, sessions, topics, timer: null },
     log,
     session,
     sessionLoggedMinutes: session && getLoggedMinutes(session, logs),
@@ -68,7 +73,8 @@ function createSavedResult(data, minutes) {
  * - 'forgotten': the result has `elapsedMinutes`; nothing changes without `confirmedMinutes`.
  * - 'saved': the result also has the `log`, its `session` or null, and `sessionLoggedMinutes`.
  */
-export function resolveTimerStop({ timer, sessions, logs, now, confirmedMinutes = null }) {
+export function resolveTimerStop(data) {
+  const { timer, sessions, logs, now, confirmedMinutes = null } = data;
   const minutes = confirmedMinutes ?? getElapsedMinutes(timer, now);
 
   if (minutes < LOG_MINUTES_RANGE.min) return { outcome: 'tooShort', changes: { timer: null } };
@@ -78,5 +84,5 @@ export function resolveTimerStop({ timer, sessions, logs, now, confirmedMinutes 
   if (confirmedMinutes === null && isTimerForgotten({ timer, sessions, logs, now })) {
     return { outcome: 'forgotten', changes: null, elapsedMinutes: minutes };
   }
-  return createSavedResult({ timer, sessions, logs }, minutes);
+  return createSavedResult(data, minutes);
 }

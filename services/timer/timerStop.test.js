@@ -43,7 +43,14 @@ describe('resolveTimerStop', () => {
 
   function stopAfter(minutes, overrides) {
     const timer = buildRunningTimer(minutes, link);
-    return resolveTimerStop({ timer, sessions: [session], logs: [], now: NOW, ...overrides });
+    return resolveTimerStop({
+      timer,
+      sessions: [session],
+      logs: [],
+      topics: [],
+      now: NOW,
+      ...overrides,
+    });
   }
 
   it('ends the timer and logs its whole minutes', () => {

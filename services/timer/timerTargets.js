@@ -1,6 +1,6 @@
 import { findById, indexById, sortByStart } from '../../utils/records';
 import { findNextSession } from '../sessions/sessionQueries';
-import { getRemainingMinutes } from './sessionCompletion';
+import { getRemainingMinutes } from '../progress/sessionCompletion';
 
 /**
  * Lists what the timer can start on, each `{ id, subject, session, isNextSession }`: today's

@@ -1,6 +1,6 @@
 import { groupBy } from '../../utils/collections';
 import { toDateString } from '../../utils/dates';
-import { indexById, sortByStart } from '../../utils/records';
+import { sortByStart, upsertRecords } from '../../utils/records';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
 import { createInputGetter } from './assignment/createInputGetter';
 
@@ -37,12 +37,6 @@ function listCarriedTopics(session, { topics, sessions, loggedSessionIds }) {
   );
 }
 
-function replaceRecords(records, replacements) {
-  if (replacements.length === 0) return records;
-  const replacementsById = indexById(replacements);
-  return records.map((record) => replacementsById.get(record.id) ?? record);
-}
-
 /** Returns the changed `{ session, topics }` for `sessions` of one subject, studied in order. */
 function listSubjectChanges(sessions, initialInput) {
   if (initialInput.topics.length === 0) return [];
@@ -60,8 +54,8 @@ function listSubjectChanges(sessions, initialInput) {
     changes.push({ session, topics });
     input = {
       ...input,
-      sessions: replaceRecords(input.sessions, [{ ...session, status: 'done' }]),
-      topics: replaceRecords(input.topics, topics),
+      sessions: upsertRecords(input.sessions, [{ ...session, status: 'done' }]),
+      topics: upsertRecords(input.topics, topics),
     };
   }
   return changes;
@@ -85,7 +79,7 @@ export function storeSessionTopics(data, sessionIds, now) {
   const changedTopics = changes.flatMap((change) => change.topics);
 
   return {
-    sessions: replaceRecords(data.sessions, changedSessions),
-    topics: replaceRecords(data.topics, changedTopics),
+    sessions: upsertRecords(data.sessions, changedSessions),
+    topics: upsertRecords(data.topics, changedTopics),
   };
 }

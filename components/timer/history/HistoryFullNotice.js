@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { MAX_LOG_COUNT } from '../../../services/limits';
-import { isHistoryFull } from '../../../services/timer/logChanges';
+import { isHistoryFull } from '../../../services/completion/logChanges';
 import { Notice } from '../../ui/Notice';
 
 /** Renders only while no further log can be saved. With `hasLink` it opens the history. */

@@ -1,0 +1,53 @@
+import { sumBy } from '../../utils/collections';
+import { isInSeason } from '../seasons/seasons';
+import { listStudyEntries } from './studiedMinutes';
+
+/** Returns the sessions that count as planned time: those of the season that are not skipped. */
+export function listCountedSessions({ sessions, seasonStart }) {
+  return sessions.filter(
+    ({ status, date }) => status !== 'skipped' && isInSeason(date, seasonStart),
+  );
+}
+
+/**
+ * Returns `{ subject, plannedMinutes, studiedMinutes, loggedMinutes }` for each of `subjects`, from
+ * the results of `listCountedSessions` and `listStudyEntries`, or from a part of them.
+ */
+export function sumProgressBySubject({ subjects, countedSessions, entries }) {
+  const rows = subjects.map((subject) => ({
+    subject,
+    plannedMinutes: 0,
+    studiedMinutes: 0,
+    loggedMinutes: 0,
+  }));
+  const rowsBySubjectId = new Map(rows.map((row) => [row.subject.id, row]));
+
+  for (const { subjectId, minutes } of countedSessions) {
+    const row = rowsBySubjectId.get(subjectId);
+    if (row) row.plannedMinutes += minutes;
+  }
+  for (const { subjectId, minutes, log } of entries) {
+    const row = rowsBySubjectId.get(subjectId);
+    if (!row) continue;
+    row.studiedMinutes += minutes;
+    if (log) row.loggedMinutes += minutes;
+  }
+  return rows;
+}
+
+/** Returns the result of `sumProgressBySubject` for everything from `seasonStart` on. */
+export function listSubjectProgress({ subjects, sessions, logs, seasonStart }) {
+  return sumProgressBySubject({
+    subjects,
+    countedSessions: listCountedSessions({ sessions, seasonStart }),
+    entries: listStudyEntries({ sessions, logs, seasonStart }),
+  });
+}
+
+/** Totals the `plannedMinutes` and `studiedMinutes` of `rows`. */
+export function sumProgress(rows) {
+  return {
+    plannedMinutes: sumBy(rows, (row) => row.plannedMinutes),
+    studiedMinutes: sumBy(rows, (row) => row.studiedMinutes),
+  };
+}
