@@ -1,9 +1,19 @@
 import { parseExamFile } from '../services/import/parseExamFile';
+import { parseTimetable } from '../services/import/parseTimetable';
 import { NOW } from './builders/records';
 
 /** Parses the file whose lines are `lines`. */
-export function parseLines(lines, { dateOrder } = {}) {
-  return parseExamFile(lines.join('\n'), { now: NOW, dateOrder });
+export function parseLines(lines, options) {
+  return parseExamFile(lines.join('\n'), { now: NOW, ...options });
+}
+
+export function parseBytes(bytes, options) {
+  return parseTimetable(bytes, { now: NOW, ...options });
+}
+
+/** Returns "Maths 2027-05-13 09:00" for each exam of a parse result. */
+export function listSittings({ exams }) {
+  return exams.map(({ title, date, startTime }) => `${title} ${date} ${startTime ?? ''}`.trim());
 }
 
 export function parseJsonValue(value) {
@@ -21,9 +31,9 @@ export function parseEvents(...events) {
 }
 
 /** Returns the error that parsing `lines` throws, or null. */
-export function getParseError(lines) {
+export function getParseError(lines, options) {
   try {
-    parseLines(lines);
+    parseLines(lines, options);
     return null;
   } catch (error) {
     return error;

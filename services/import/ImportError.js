@@ -2,23 +2,33 @@
  * A file that gives no exams. `code` selects the message, and `causeCode` the explanation.
  *
  * 'unreadable'
- * - 'unknownFormat': not iCalendar, JSON rows or a table with a header row
- * - 'binaryFile': a PDF, a workbook, an image or other non-text data
+ * - 'unknownFormat': no calendar, table or line with an exam date
+ * - 'scannedFile': an image, or a PDF whose pages are images
+ * - 'passwordProtected'
+ * - 'wordDocument'
+ * - 'damagedFile': a PDF or workbook that its library rejects
+ * - 'binaryFile': any other non-text data
+ * - 'invalidEncoding': text that is not UTF-8
  * - 'invalidJson'
  * - 'incompleteCalendar': the text ends inside VCALENDAR or VEVENT
  * - 'unclosedQuote': a quoted CSV cell does not end
- * - 'noDateColumn'
- * - 'noTitleColumn'
  * - 'mixedDateOrder': `details` is `{ dayFirstText, monthFirstText }`
  *
  * 'empty'
  * - 'blankFile'
  * - 'noRows'
- * - 'allRowsIgnored': `details` is `{ ignoredRows }`
+ * - 'allRowsIgnored': `details` is `{ ignoredRows, cancelledExams, tables }`
  *
  * 'tooLarge'
  * - 'tooManyBytes'
+ * - 'tooManyUnpackedBytes'
+ * - 'tooManyPages'
  * - 'tooManyRows'
+ *
+ * 'unknownColumns': `details` is `{ tables }`
+ * - 'noDateColumn'
+ * - 'noTitleColumn'
+ * - 'unknownHeaders': the roles in `tables` are a guess that the learner has to confirm
  *
  * 'ambiguousDateOrder': `causeCode` is null; `details` is `{ text, dayFirstDate, monthFirstDate }`
  */

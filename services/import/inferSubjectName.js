@@ -1,4 +1,5 @@
 import { findCourseCode } from './titles/courseCodes';
+import { stripNotice } from './titles/notices';
 import { stripExamTerms } from './titles/stripExamTerms';
 import { collapseWhitespace } from './values/cleanText';
 
@@ -31,8 +32,7 @@ function findName(text) {
  * "[Physics]", then to null.
  */
 export function inferSubjectName(title) {
-  const text = title
-    .slice(0, MAX_SCANNED_LENGTH)
+  const text = stripNotice(title.slice(0, MAX_SCANNED_LENGTH))
     .replace(DECORATION_PATTERN, ' ')
     .replace(LEADING_TAG_PATTERN, '$1 | ')
     .replace(VARIANT_PATTERN, ' $1');

@@ -1,12 +1,16 @@
-// Each event or table row gives one row result: `{ exam }` or `{ ignoredRow }`.
+// Each event or record gives one row result: `{ exam }`, `{ ignoredRow }`, or for a cancellation
+// `{ ignoredRow, cancelledExam }`.
 
 /** `schedule` has `date`, and those of the exam's other date and time fields that apply. */
 export function createExamResult({
   title,
   subjectName,
+  code,
   location,
   externalRef,
   schedule,
+  notice,
+  source,
   isRepeating = false,
   isYearAssumed = false,
   isDateInherited = false,
@@ -15,11 +19,15 @@ export function createExamResult({
     exam: {
       title,
       subjectName,
+      code: code || null,
       date: schedule.date,
       startTime: schedule.startTime ?? null,
       durationMin: schedule.durationMin ?? null,
       location: location || null,
       externalRef: externalRef || null,
+      period: schedule.period ?? null,
+      notice,
+      source,
       isRepeating,
       isYearAssumed,
       isDateInherited,
@@ -29,7 +37,15 @@ export function createExamResult({
   };
 }
 
-/** `reasonCode` is 'cancelled', 'noDate', 'invalidDate' or 'noTitle'. */
+/** `reasonCode` is 'cancelled', 'noDate', 'invalidDate', 'otherDate' or 'noTitle'. */
 export function createIgnoredResult(reasonCode, title, dateText) {
   return { ignoredRow: { reasonCode, title: title || null, text: dateText || null } };
+}
+
+/** `date` is null when `dateText` is absent or unclear. */
+export function createCancelledResult({ dateText, code, externalRef, ...exam }) {
+  return {
+    ...createIgnoredResult('cancelled', exam.title, dateText),
+    cancelledExam: { ...exam, code: code || null, externalRef: externalRef || null },
+  };
 }

@@ -1,20 +1,21 @@
 import { toTimeString } from '../../../utils/times';
-import { createExamResult, createIgnoredResult } from '../rowResults';
-import { isCancellationText } from '../titles/isCancellationText';
+import { mapInSteps } from '../mapInSteps';
+import { createCancelledResult, createExamResult, createIgnoredResult } from '../rowResults';
+import { createSource } from '../sheets';
+import { findCourseCode } from '../titles/courseCodes';
+import { findNotice, stripNotice } from '../titles/notices';
 import { createTimeConverter } from '../values/createTimeConverter';
 import { spansWholeDay } from '../values/dateTimes';
 import { parseIsoDuration, toExamDuration } from '../values/parseDuration';
+import { createDefinedZone } from './createDefinedZone';
+import { dropEarlierRevisions } from './dropEarlierRevisions';
 import { hasValue, readDateTime, readText } from './propertyValues';
-import { readEvents } from './readEvents';
 import { readSubjectName } from './readSubjectName';
 import { applyOverrides, isRepeatingEvent } from './recurrence';
 
-function isCancelled(event, title) {
-  return (
-    hasValue(event.METHOD, 'CANCEL') ||
-    isCancellationText(event.STATUS?.value ?? '') ||
-    isCancellationText(title ?? '')
-  );
+function readNotice(event, title) {
+  if (hasValue(event.METHOD, 'CANCEL')) return 'cancelled';
+  return findNotice([event.STATUS?.value ?? '', title ?? '']);
 }
 
 function readElapsedMinutes(event, start, timeConverter) {
@@ -43,25 +44,46 @@ function readSchedule(event, start, timeConverter) {
 
 function parseEvent(event, timeConverter) {
   const title = readText(event.SUMMARY);
+  const location = readText(event.LOCATION);
   const dateText = event.DTSTART?.value;
   const start = readDateTime(event.DTSTART);
-  if (isCancelled(event, title)) return createIgnoredResult('cancelled', title, dateText);
+  const notice = readNotice(event, title);
+  const subjectName = title && readSubjectName(event, title);
+  const code = title && findCourseCode(title);
+  const externalRef = event.UID?.value;
+  const source = createSource([title ?? '', dateText ?? '', location ?? '']);
+  if (notice === 'cancelled') {
+    return createCancelledResult({
+      title: title && stripNotice(title),
+      subjectName,
+      code,
+      externalRef,
+      source,
+      date: start && readSchedule(event, start, timeConverter).date,
+      dateText,
+    });
+  }
   if (!start) return createIgnoredResult(dateText ? 'invalidDate' : 'noDate', title, dateText);
   if (!title) return createIgnoredResult('noTitle', title, dateText);
 
   return createExamResult({
     title,
-    subjectName: readSubjectName(event, title),
-    location: readText(event.LOCATION),
-    externalRef: event.UID?.value,
+    subjectName,
+    code,
+    location,
+    externalRef,
+    notice,
+    source,
     isRepeating: isRepeatingEvent(event),
     schedule: readSchedule(event, start, timeConverter),
   });
 }
 
-/** Returns a row result for each event of iCalendar `text`, whose lines end in "\n". */
-export function parseCalendar(text) {
-  const timeConverter = createTimeConverter();
-  const events = applyOverrides(readEvents(text), timeConverter);
-  return events.map((event) => parseEvent(event, timeConverter));
+/** A generator that returns a row result for each event that `readCalendar` has read. */
+export function* parseCalendar({ events, observancesByZoneName }) {
+  const timeConverter = createTimeConverter((zoneName) =>
+    createDefinedZone(observancesByZoneName.get(zoneName) ?? []),
+  );
+  const currentEvents = applyOverrides(dropEarlierRevisions(events), timeConverter);
+  return yield* mapInSteps(currentEvents, (event) => parseEvent(event, timeConverter));
 }

@@ -9,9 +9,12 @@ const OTHER_QUALIFIER_RANK_OFFSET = 100;
 const EXAM_QUALIFIER_PATTERN =
   /^(?:(?:final|main|written|theory|scheduled)?exam(?:ination)?|final|prufungs|klausur)|(?:of(?:the)?|del?)?exam(?:ination|en)?$/;
 const OTHER_QUALIFIER_PATTERN =
-  /^(?:(?:paper|exam|midterm)\d|test|assessment|paper|event|sitting|session|scheduled?|midterm|written|local)|(?:local|iso)$/;
-// A format hint or a second name: "Date (dd/mm/yyyy)", "Hall / Room".
-const HEADER_SUFFIX_PATTERN = /[([/].*/;
+  /^(?:nameof(?:the)?|test|assessment|paper|event|sitting|session|scheduled?|local)|(?:local|iso|of|(?<=date|time)\d)$/;
+// A format hint or a second name: "Date (dd/mm/yyyy)", "Hall / Room", "Date & session".
+const HEADER_SUFFIX_PATTERN = /(?:[([/&,\n]| and | with )[^]*/i;
+// Names one of several sittings in a row: "Paper 2", "Oral date", "Final exam room".
+const SITTING_PATTERN =
+  /\b(?:(?:paper|exam|test|sitting|attempt|part)[ _]?\d|(?:first|second|third|1st|2nd|3rd) (?:sitting|attempt)|mid[ -]?term(?:[ _]?\d)?|final|mock|written|theory|oral|speaking|listening|practical|re-?sit|retake|supplementary|make-?up)/i;
 
 /** Returns the form in which header names are compared. */
 export function toColumnKey(header) {
@@ -38,11 +41,30 @@ function matchName(name) {
   );
 }
 
+function matchWithout(header, pattern) {
+  return pattern.test(header) ? matchName(header.replace(pattern, '')) : null;
+}
+
 /**
  * Returns the `{ field, rank }` that `header` names, or null. The lowest rank is best. Only known
  * qualifiers are accepted, so "Results date" and "Date of birth" name no field.
  */
 export function matchColumn(header) {
   if (header === '' || header.length > MAX_HEADER_LENGTH) return null;
-  return matchName(header) ?? matchName(header.replace(HEADER_SUFFIX_PATTERN, '')) ?? null;
+  return (
+    matchName(header) ??
+    matchWithout(header, SITTING_PATTERN) ??
+    matchWithout(header, HEADER_SUFFIX_PATTERN) ??
+    null
+  );
+}
+
+/** Returns the name of the sitting to which `header` belongs, or ''. */
+export function findSitting(header) {
+  return SITTING_PATTERN.exec(header)?.[0] ?? '';
+}
+
+/** Returns the field of each of `headers` that names one. */
+export function listHeaderFields(headers) {
+  return headers.map((header) => matchColumn(header)?.field).filter(Boolean);
 }

@@ -1,6 +1,7 @@
 const CODE_FORMS = [
-  // CSE210, MATH-101, cs101, H432
+  // CSE210, MATH-101, GEOL1A02, cs101, H432
   '[A-Z]{2,8}-?\\d{3,6}[A-Z]{0,2}\\d?',
+  '[A-Z]{3,6}\\d[A-Z]\\d\\d',
   '[a-zA-Z]{1,4}\\d{3,6}[A-Z]?',
   // GEOL 20100, Chem 101, COMPSCI 101, CS 61A
   '(?!GCSE|EXAM)[A-Z]{2,4} (?:\\d{3,5}[A-Z]{0,2}|\\d\\d[A-Z]|\\d[A-Z][A-Z\\d]\\d)',
@@ -35,4 +36,8 @@ export function stripCourseCodes(text) {
 /** Returns true when `text` is one course code or a number. */
 export function isCourseCode(text) {
   return WHOLE_CODE_PATTERN.test(text);
+}
+
+export function startsWithCourseCode(text) {
+  return LEADING_CODES_PATTERN.test(text);
 }

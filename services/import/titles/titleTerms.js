@@ -92,6 +92,7 @@ export const GENERIC_PHRASE = joinAlternatives(
   EXAM_PART,
   SEASON,
   'theory|lab|lecture|tutorial|seminar|morning|afternoon|[ap]m|tb[acd]',
+  'main|regular|annual|first|second|third|end|special|external|internal|public|formal',
   'reminder|important|draft|provisional|updated|new',
   '(?:room|hall|seat|group|part|chapters?|raum|aula|salle) [a-z]?\\d.*',
 );

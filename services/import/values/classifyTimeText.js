@@ -20,3 +20,7 @@ export function findDayPeriod(text) {
 export function hasExplicitTime(text) {
   return EXPLICIT_TIME_PATTERN.test(text);
 }
+
+export function isEveningText(text) {
+  return /\bevening\b|^ev\b/i.test(text);
+}

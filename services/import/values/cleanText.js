@@ -12,5 +12,9 @@ export function collapseWhitespace(text) {
 /** Returns `text` in lower case, without accents and with full-width characters as ASCII. */
 export function foldText(text) {
   if (PRINTABLE_ASCII_PATTERN.test(text)) return text.toLowerCase();
-  return text.normalize('NFKD').replace(COMBINING_MARK_PATTERN, '').toLowerCase();
+  return text
+    .normalize('NFKD')
+    .replace(COMBINING_MARK_PATTERN, '')
+    .replaceAll('ı', 'i')
+    .toLowerCase();
 }

@@ -6,7 +6,7 @@ import { findTimeZone } from './findTimeZone';
 const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 /** Returns the instant of a date-time in `zone`. With no `zone`, it is read as UTC. */
-function toEpochMs({ date, minuteOfDay }, zone) {
+export function toEpochMs({ date, minuteOfDay }, zone) {
   const { year, month, day } = splitDateString(date);
   const dayStartMs = Date.UTC(year, month - 1, day);
   const wallClockMs = dayStartMs + minuteOfDay * MS_PER_MINUTE;
@@ -23,9 +23,14 @@ function toEpochMs({ date, minuteOfDay }, zone) {
   return wallClockMs - (matchingOffsetMs ?? earlierOffsetMs);
 }
 
-/** Returns conversions of date-times that have a time. One converter caches the zones of a file. */
-export function createTimeConverter() {
-  const getZone = memoize((zoneName) => (zoneName ? findTimeZone(zoneName) : null));
+/**
+ * Returns conversions of date-times that have a time. One converter caches the zones of a file.
+ * `findDefinedZone` returns a zone that only the file defines, or null.
+ */
+export function createTimeConverter(findDefinedZone = () => null) {
+  const getZone = memoize((zoneName) =>
+    zoneName ? (findTimeZone(zoneName) ?? findDefinedZone(zoneName)) : null,
+  );
 
   /** Returns the local `{ date, minuteOfDay, unresolvedTimeZone }`; as written without a zone. */
   function toLocalTime(dateTime) {

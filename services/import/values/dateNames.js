@@ -1,18 +1,18 @@
-// Folded names in English, French, German, Spanish, Italian, Portuguese and Dutch.
+// Folded names in English, French, German, Spanish, Italian, Portuguese, Dutch, Turkish and Indonesian.
 
 const MONTH_NAMES = [
-  'january jan janvier janv januar enero ene gennaio gen janeiro januari',
-  'february feb fevrier fevr fev februar febrero febbraio fevereiro februari',
-  'march mar mars marz mrz marzo marco maart mrt',
-  'april apr avril avr abril abr aprile',
-  'may mai mayo maggio mag maio mei',
-  'june jun juin juni junio giugno giu junho',
-  'july jul juillet juil juli julio luglio lug julho',
-  'august aug aout agosto ago augustus',
-  'september sep sept septembre septiembre settembre setembro',
-  'october oct octobre oktober okt octubre ottobre ott outubro',
-  'november nov novembre noviembre novembro',
-  'december dec decembre dezember dez diciembre dic dicembre dezembro',
+  'january jan janvier janv januar enero ene gennaio gen janeiro januari ocak',
+  'february feb fevrier fevr fev februar febrero febbraio fevereiro februari subat',
+  'march mar mars marz mrz marzo marco maart mrt mart maret',
+  'april apr avril avr abril abr aprile nisan',
+  'may mai mayo maggio mag maio mei mayis',
+  'june jun juin juni junio giugno giu junho haziran',
+  'july jul juillet juil juli julio luglio lug julho temmuz',
+  'august aug aout agosto ago augustus agustos agustus',
+  'september sep sept septembre septiembre settembre setembro eylul',
+  'october oct octobre oktober okt octubre ottobre ott outubro ekim',
+  'november nov novembre noviembre novembro kasim',
+  'december dec decembre dezember dez diciembre dic dicembre dezembro aralik desember',
 ];
 
 const WEEKDAY_NAMES = [

@@ -15,7 +15,8 @@ const WINDOWS_NAMES_BY_LOWER_CASE = new Map(
   WINDOWS_TO_IANA_MAP.map(({ windowsName }) => [windowsName.toLowerCase(), windowsName]),
 );
 
-function parseFixedOffsetMs(zoneName) {
+/** Parses "UTC", "+0100" or "GMT-5" to milliseconds, or returns null. */
+export function parseFixedOffsetMs(zoneName) {
   if (UTC_PATTERN.test(zoneName)) return 0;
   const match = FIXED_OFFSET_PATTERN.exec(zoneName);
   if (!match) return null;

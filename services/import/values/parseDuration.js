@@ -6,6 +6,8 @@ const SECONDS_PER_MINUTE = 60;
 const DAYS_PER_WEEK = 7;
 // A number with no unit is hours up to this value, and minutes above it.
 const MAX_UNITLESS_HOURS = 8;
+// Below this value it is a spreadsheet's fraction of a day: 0.0625 is 1:30.
+const MAX_DAY_FRACTION = 0.25;
 
 const HOUR_UNIT = '(?:h|hrs?|hours?|heures?|horas?|or[ae]|std|stunden?|uur)\\.?';
 const MINUTE_UNIT = "(?:m|mn|mins?|minut(?:e|es|en|os|i)|')\\.?";
@@ -28,6 +30,9 @@ function normalizeDurationText(text, defaultUnit) {
       .replace(/,(?=\d)/, '.'),
   );
   if (!NUMBER_PATTERN.test(decimalText)) return decimalText;
+  if (!defaultUnit && Number(decimalText) < MAX_DAY_FRACTION) {
+    return `${Math.round(Number(decimalText) * MINUTES_PER_DAY)} minutes`;
+  }
   const impliedUnit = Number(decimalText) <= MAX_UNITLESS_HOURS ? 'hours' : 'minutes';
   return `${decimalText} ${defaultUnit ?? impliedUnit}`;
 }

@@ -6,7 +6,13 @@ import { parseTimeRange } from './parseTimeRange';
 const CENTURY_START_YEAR = 2000;
 
 const WORD_PATTERN = /[a-z]+/g;
-const FILLER_PATTERN = /(?<=\d)(?:st|nd|rd|th|er)\b|\b(?:the|of|de|del)\b|-feira\b/g;
+const FILLER_PATTERN =
+  /(?<=\d) ?(?:st|nd|rd|th|er)\b|\b(?:the|of|de|del|date|time)\b|-feira\b|(?<=[ap]\.?m\.?|:\d\d) onwards/g;
+// "Mar" is Tuesday in Spanish, French and Italian when a whole date follows or precedes it.
+const MONTH_NAME = `(?:${[...MONTHS_BY_NAME.keys()].join('|')})\\b`;
+const TUESDAY_PATTERN = new RegExp(
+  `\\bmar(?=[ .,]+(?:\\d+/\\d|\\d+([-.])\\d+\\1\\d|\\d\\d?[ ./-]*${MONTH_NAME}))|(?<=\\d[-/.]\\d+[-/.]\\d+[ ,(]+)mar\\b`,
+);
 // Includes a second month name, and the start of the range "12.05.-14.05.2027".
 const INEXACT_DATE_PATTERN =
   /\b(?:week|w\/?[cb]|before|after|between|onwards|or)\b|[<>]|^\d+\.\d+\.? ?[-–]$/;
@@ -63,7 +69,8 @@ export function findWeekday(text) {
  * first number and `month` the second. Returns null for no date, several dates or an inexact one.
  */
 export function parseWrittenDate(text) {
-  const markedText = markNames(foldText(text).replace(FILLER_PATTERN, ''));
+  const foldedText = foldText(text).replace(FILLER_PATTERN, '').replace(TUESDAY_PATTERN, 'tue');
+  const markedText = markNames(foldedText);
   const match = DATE_PATTERNS.find((pattern) => pattern.test(markedText))?.exec(markedText);
   if (!match) return null;
 
@@ -79,8 +86,12 @@ export function parseWrittenDate(text) {
     year: parseYear(year),
     month: Number(month),
     day: Number(day),
-    weekday: findWeekday(text),
+    weekday: findWeekday(foldedText),
     isOrderUnknown: separator !== undefined,
     timeRange,
   };
+}
+
+export function isWeekdayName(text) {
+  return WEEKDAYS_BY_NAME.has(foldText(text));
 }

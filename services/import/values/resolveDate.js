@@ -1,40 +1,40 @@
-import { getWeekday, splitDateString } from '../../../utils/dates';
+import { addDaysToDate, getWeekday, splitDateString } from '../../../utils/dates';
 import { toValidDate } from './dateTimes';
 
-// A day of the year falls on a given weekday at least once in 12 years.
-const MAX_YEAR_DISTANCE = 6;
+// A date this recent has just passed. An earlier one is next year's.
+const MAX_PAST_DAY_COUNT = 60;
+const LEAP_YEAR_INTERVAL = 4;
 
-function toMatchingDate(year, { month, day, weekday }) {
-  const date = toValidDate(year, month, day);
-  return date && (weekday === null || getWeekday(date) === weekday) ? date : null;
+function findNextDate({ month, day }, earliestDate) {
+  const firstYear = splitDateString(earliestDate).year;
+  for (let year = firstYear; year <= firstYear + LEAP_YEAR_INTERVAL; year += 1) {
+    const date = toValidDate(year, month, day);
+    if (date && date >= earliestDate) return date;
+  }
+  return null;
 }
 
-function findNearestDate(dateParts, today) {
-  const { year: currentYear, month, day } = splitDateString(today);
-  const todayMs = Date.UTC(currentYear, month - 1, day);
-  const candidates = Array.from({ length: 2 * MAX_YEAR_DISTANCE + 1 }, (_, yearIndex) => {
-    const year = currentYear - MAX_YEAR_DISTANCE + yearIndex;
-    return {
-      year,
-      distanceMs: Math.abs(Date.UTC(year, dateParts.month - 1, dateParts.day) - todayMs),
-    };
-  });
-  const nearest = candidates
-    .sort((first, second) => first.distanceMs - second.distanceMs)
-    .find(({ year }) => toMatchingDate(year, dateParts));
-  return nearest ? toMatchingDate(nearest.year, dateParts) : null;
+/** Returns the dates that `dateParts` may mean, most likely first. */
+function listCandidates(dateParts, today) {
+  const { year, month, day, seasonStart } = dateParts;
+  if (year !== null) return [toValidDate(year, month, day)];
+
+  const nextDate = findNextDate(dateParts, addDaysToDate(today, -MAX_PAST_DAY_COUNT));
+  if (!nextDate) return [];
+  if (seasonStart) return [findNextDate(dateParts, seasonStart), nextDate];
+  return [nextDate, toValidDate(splitDateString(nextDate).year - 1, month, day)];
 }
 
 /**
- * Returns the date string for `dateParts`; without a year, the one nearest to `today`. Returns null
- * when the day does not exist or does not fall on `dateParts.weekday`.
+ * Returns the date string for `dateParts`, or null when the day does not exist or does not fall on
+ * `dateParts.weekday`. With no year it is the first such day from `dateParts.seasonStart`, else
+ * the next one; a weekday may select the one before.
  */
 export function resolveDate(dateParts, dateOrder, today) {
   const isSwapped = dateParts.isOrderUnknown && dateOrder === 'monthFirst';
   const orderedParts = isSwapped
     ? { ...dateParts, month: dateParts.day, day: dateParts.month }
     : dateParts;
-  return dateParts.year === null
-    ? findNearestDate(orderedParts, today)
-    : toMatchingDate(dateParts.year, orderedParts);
+  const matchesWeekday = (date) => !dateParts.weekday || getWeekday(date) === dateParts.weekday;
+  return listCandidates(orderedParts, today).find((date) => date && matchesWeekday(date)) ?? null;
 }

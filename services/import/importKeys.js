@@ -1,0 +1,40 @@
+import { groupBy } from '../../utils/collections';
+import { stripNotice } from './titles/notices';
+import { foldText } from './values/cleanText';
+
+// Row numbers start at 0 or 1, or a little above when rows have been deleted.
+const MAX_FIRST_ROW_NUMBER = 99;
+const ROW_NUMBER_PATTERN = /^\d+\.?$/;
+const PUNCTUATION_PATTERN = /[ ,.:;()[\]'’"_|–—-]+/g;
+
+function toKeyPart(text) {
+  return text ? foldText(stripNotice(text)).replace(PUNCTUATION_PATTERN, ' ').trim() : '';
+}
+
+function getNameKey({ code, subjectName, title }) {
+  return `name:${toKeyPart(code)}|${toKeyPart(subjectName)}|${toKeyPart(title)}`;
+}
+
+function areRowNumbers(externalRefs) {
+  return (
+    externalRefs.every((externalRef) => ROW_NUMBER_PATTERN.test(externalRef)) &&
+    externalRefs.some((externalRef) => Number(externalRef) <= MAX_FIRST_ROW_NUMBER)
+  );
+}
+
+/**
+ * Returns a function that adds `importKey` to one of a file's `exams` or `cancelledExams`. The key
+ * is the exam's identity in later versions of the file: its own identifier, else its names.
+ */
+export function createKeyAssigner(exams, cancelledExams) {
+  const examsByRef = groupBy(exams, (exam) => exam.externalRef);
+  const hasRowNumbers = areRowNumbers(
+    [...exams, ...cancelledExams].map((exam) => exam.externalRef).filter(Boolean),
+  );
+  return (exam) => {
+    const externalRef = hasRowNumbers ? null : exam.externalRef;
+    const isShared = examsByRef.get(externalRef)?.length > 1;
+    const importKey = externalRef && !isShared ? `id:${externalRef}` : getNameKey(exam);
+    return { ...exam, externalRef, importKey };
+  };
+}

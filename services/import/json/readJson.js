@@ -1,0 +1,53 @@
+import { groupBy } from '../../../utils/collections';
+import { ImportError } from '../ImportError';
+import { assertLineCount, assertRowCount, MAX_COLUMN_COUNT } from '../importLimits';
+import { createSheet } from '../sheets';
+import { matchColumn, toColumnKey } from '../table/matchColumn';
+import { findJsonRows } from './findJsonRows';
+import { toCellText } from './flattenObject';
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    // Hermes throws a RangeError for deep nesting.
+    if (error.name !== 'SyntaxError' && error.name !== 'RangeError') throw error;
+    throw new ImportError('unreadable', 'invalidJson');
+  }
+}
+
+function isArrayOfArrays(value) {
+  return Array.isArray(value) && value.every(Array.isArray);
+}
+
+function isFilledText(value) {
+  return typeof value === 'string' && value !== '';
+}
+
+/** "startTime" in one row and "Start time" in another are one column. */
+function groupKeys(objects) {
+  const keys = [...new Set(objects.flatMap(Object.keys))];
+  const usedKeys = keys.length > MAX_COLUMN_COUNT ? keys.filter(matchColumn) : keys;
+  return [...groupBy(usedKeys, toColumnKey).values()].slice(0, MAX_COLUMN_COUNT);
+}
+
+/**
+ * Returns the sheet of JSON `text`, whose rows are arrays or objects. A sheet of objects is a
+ * single table, and has their keys as `headers`.
+ */
+export function readJson(text) {
+  const root = parseJson(text);
+  const list = root.exams ?? root.events ?? root.items ?? root.rows ?? root.data ?? root;
+  if (isArrayOfArrays(list)) {
+    assertLineCount(list.length);
+    return createSheet(list.map((values) => ({ cells: values.map(toCellText) })));
+  }
+
+  const objects = findJsonRows(root);
+  assertRowCount(objects.length);
+  const keyGroups = groupKeys(objects);
+  const rows = objects.map((object) => ({
+    cells: keyGroups.map((keys) => keys.map((key) => object[key]).find(isFilledText) ?? ''),
+  }));
+  return { ...createSheet(rows), headers: keyGroups.map((keys) => keys[0]) };
+}

@@ -1,0 +1,68 @@
+import { groupBy } from '../../../utils/collections';
+import { findSchedule } from '../values/findSchedule';
+import { RULING_TOLERANCE } from './rulings';
+
+/** Two footers have the same key when they differ only in their page numbers. */
+function getFooterKey(row) {
+  const text = row.cells.filter(Boolean).join(' ');
+  return `${findSchedule(text).dateText}\n${text.replace(/\b\d{1,3}\b/g, '')}`;
+}
+
+/** Removes the line that ends every page, since its print date could pass for a date heading. */
+function removeFooters(pages) {
+  const lastRows = pages.map((rows) => rows.at(-1)).filter((row) => row?.isUnruled);
+  const hasFooters =
+    pages.length > 1 &&
+    lastRows.length === pages.length &&
+    groupBy(lastRows, getFooterKey).size === 1;
+  // A row with a time may be an exam that every page lists.
+  if (!hasFooters || findSchedule(lastRows[0].cells.join(' ')).timeText) return pages;
+  return pages.map((rows) => rows.slice(0, -1));
+}
+
+function listMissingEdges(edges, knownEdges) {
+  return edges.filter((x) => !knownEdges.some((known) => Math.abs(known - x) <= RULING_TOLERANCE));
+}
+
+function continuesLayout(row, layout) {
+  const previousRow = layout.rows.at(-1);
+  return (
+    (row.page === previousRow.page && row.y - previousRow.bottom <= RULING_TOLERANCE) ||
+    listMissingEdges(row.edges, layout.edges).length === 0 ||
+    listMissingEdges(layout.edges, row.edges).length === 0
+  );
+}
+
+/** Groups consecutive ruled `rows` into layouts `{ edges, rows }` that share their columns. */
+function groupLayouts(rows) {
+  const layouts = [];
+  for (const row of rows) {
+    const layout = layouts.at(-1);
+    if (layout && continuesLayout(row, layout)) {
+      layout.rows.push(row);
+      layout.edges.push(...listMissingEdges(row.edges, layout.edges));
+    } else {
+      layouts.push({ edges: [...row.edges], rows: [row] });
+    }
+  }
+  return layouts;
+}
+
+/** Gives every row of `layout` the same columns. A cell that covers several repeats its text. */
+function alignColumns(layout) {
+  const leftEdges = [-Infinity, ...layout.edges.sort((first, second) => first - second)];
+  for (const row of layout.rows) {
+    row.cells = leftEdges.map(
+      (left) => row.cells[row.edges.findLastIndex((x) => x <= left + RULING_TOLERANCE) + 1],
+    );
+  }
+}
+
+/** Returns the rows of all `pages` as the rows of one sheet. */
+export function joinPages(pages) {
+  const rows = removeFooters(pages).flatMap((pageRows, index) =>
+    pageRows.map((row) => ({ ...row, page: index + 1 })),
+  );
+  groupLayouts(rows.filter((row) => !row.isUnruled)).forEach(alignColumns);
+  return rows.map(({ cells, page, isUnruled = false }) => ({ cells, page, isUnruled }));
+}

@@ -1,0 +1,104 @@
+import { groupBy } from '../../../utils/collections';
+import { isListHeader } from '../table/headerRows';
+import { isCourseCode } from '../titles/courseCodes';
+import { hasExplicitTime } from '../values/classifyTimeText';
+import { isPlainDate } from '../values/findSchedule';
+import { findColumnEdges } from './findColumnEdges';
+import { findColumnIndex, getLineText } from './textLines';
+
+// The greatest distance between the lines of a wrapped cell, as a fraction of the font size.
+const MAX_LINE_SPACING = 1.6;
+const MAX_SIZE_DIFFERENCE = 0.5;
+
+function isRowValue(text) {
+  return isPlainDate(text) || hasExplicitTime(text) || isCourseCode(text);
+}
+
+/** An "anchor" is a line that is a row by itself. Other lines may continue its wrapped cells. */
+function isAnchor(line) {
+  const texts = line.phrases.map((phrase) => phrase.text);
+  return texts.length > 1 && (texts.some(isRowValue) || isListHeader(texts));
+}
+
+/** Leaves out a footer or a signature, which has fewer phrases than the rows of the table. */
+function selectTableLines(anchors) {
+  const counts = anchors.map((line) => line.phrases.length).sort((first, second) => first - second);
+  const medianCount = counts[Math.floor(counts.length / 2)];
+  return anchors.filter((line) => line.phrases.length >= medianCount);
+}
+
+/** Groups the lines that neither space, a ruling nor another font size sets apart. */
+function groupParagraphs(lines, rulingPositions) {
+  const paragraphs = [];
+  lines.forEach((line, index) => {
+    const previous = lines[index - 1];
+    const isContinuation =
+      previous &&
+      line.y - previous.y <= line.size * MAX_LINE_SPACING &&
+      Math.abs(line.size - previous.size) <= MAX_SIZE_DIFFERENCE &&
+      !rulingPositions.some((y) => previous.y < y && y < line.y);
+    if (isContinuation) paragraphs.at(-1).push(line);
+    else paragraphs.push([line]);
+  });
+  return paragraphs;
+}
+
+/** A header may start a little to the left of its column, and a long text may overflow it. */
+function findPhraseColumn(edges, { left, right }, size) {
+  return findColumnIndex(edges, { left, right: Math.min(right, left + 4 * size) });
+}
+
+/** Returns the texts of `lines` in the columns that `edges` separate. */
+export function splitIntoCells(lines, edges) {
+  const cells = Array(edges.length + 1).fill('');
+  for (const { phrases, size } of lines) {
+    for (const phrase of phrases) cells[findPhraseColumn(edges, phrase, size)] += ` ${phrase.text}`;
+  }
+  return cells.map((text) => text.trim());
+}
+
+function isWrappedText(line, edges) {
+  const crossesEdge = ({ left, right }) =>
+    edges.some((edge) => left + line.size < edge && edge < right - line.size);
+  return !line.phrases.some(crossesEdge) && !isPlainDate(getLineText(line));
+}
+
+/** Returns the lines of each row of `paragraph`. */
+function groupRowLines(paragraph, edges) {
+  const anchors = paragraph.filter((line) => line.isAnchor);
+  // A date that wraps is in no single line.
+  const isOneRow = !paragraph.some((line) => line.phrases.some(({ text }) => isPlainDate(text)));
+  if (isOneRow && splitIntoCells(paragraph, edges).some(isPlainDate)) return [paragraph];
+
+  function findOwner(line) {
+    if (line.isAnchor || !isWrappedText(line, edges)) return line;
+    const above = anchors.findLast((anchor) => anchor.y < line.y);
+    const below = anchors.find((anchor) => anchor.y > line.y);
+    if (!above || !below) return above ?? below ?? line;
+    // Only a cell that is centred vertically starts less than a line above its anchor.
+    return below.y - line.y < line.size ? below : above;
+  }
+  return [...groupBy(paragraph, findOwner).values()];
+}
+
+/**
+ * Returns rows `{ y, cells, isUnruled }` for the `lines` of a page that are in no ruled cell. Lines
+ * that form a table are split into its columns; any other line is a single cell.
+ */
+export function readUnruledRows(lines, segments) {
+  const markedLines = lines.map((line) => ({ ...line, isAnchor: isAnchor(line) }));
+  const edges = findColumnEdges(selectTableLines(markedLines.filter((line) => line.isAnchor)));
+  // A ruling that crosses no column edge underlines a word.
+  const rulingPositions = segments
+    .filter(({ isVertical, start, end }) => !isVertical && edges.some((x) => start < x && x < end))
+    .map((segment) => segment.position);
+
+  return groupParagraphs(markedLines, rulingPositions)
+    .flatMap((paragraph) => groupRowLines(paragraph, edges))
+    .map((rowLines) => {
+      const [line] = rowLines;
+      const isSingleText = rowLines.length === 1 && line.phrases.length === 1;
+      const cells = isSingleText ? [getLineText(line)] : splitIntoCells(rowLines, edges);
+      return { y: line.y, cells, isUnruled: true };
+    });
+}

@@ -1,0 +1,61 @@
+import { inferSubjectName } from '../inferSubjectName';
+import { findNotice } from '../titles/notices';
+import { hasPaperLabel } from '../titles/stripExamTerms';
+
+const MAX_TEXT_LENGTH = 200;
+
+const VERBS =
+  'is|are|will|has|have|takes? place|starts?|begins?|sit|bring|remember|forget|please|see you';
+const VERB_PATTERN = new RegExp(`\\b(?:${VERBS})\\b`, 'i');
+// A name ends at a verb, a comma or a room.
+const PHRASE_SEPARATOR_PATTERN = new RegExp(
+  `\\b(?:${VERBS})\\b|[,;!|](?: |$)| (?=(?:in|at) (?:the |room |hall ))`,
+  'i',
+);
+const LINK_WORDS =
+  "on|at|from|for|the|an?(?![ -]level)|your|our|my|you|we|i|that|and|then|also|now|be|been|held|scheduled|moved|to|date|time|don['’]t|reminder|note|lasting|duration";
+const EDGE_CHARACTERS = '[ .,:;@*_–—-]';
+const LEADING_PATTERN = new RegExp(
+  `^(?:${EDGE_CHARACTERS}|[)\\]]|(?:${LINK_WORDS})(?![^ :,]))+`,
+  'i',
+);
+// In lower case only, so that "Physics I" and "Maths A" keep their last word.
+const TRAILING_PATTERN = new RegExp(
+  `(?:${EDGE_CHARACTERS}|[([]|\\b(?:${LINK_WORDS}|in|Date|Time))$`,
+);
+const LOCATION_PREFIX_PATTERN = /^(?:in (?:the )?|(?:venue|location|room): ?)/i;
+const LOCATION_PATTERN = /^room\b|\b(?:hall|gym|lab|library|studio|room)(?: [A-Z]?\d*)?$/i;
+
+function trimPhrase(text) {
+  const trimmedText = text
+    .replace(LEADING_PATTERN, '')
+    .replace(TRAILING_PATTERN, '')
+    .replace(/^\((.*)\)$/, '$1');
+  return trimmedText === text ? text : trimPhrase(trimmedText);
+}
+
+function isLocation(phrase) {
+  return LOCATION_PREFIX_PATTERN.test(phrase) || LOCATION_PATTERN.test(phrase);
+}
+
+/**
+ * Returns `{ title, location, status, isSentence }` from `texts`, the parts of a line around its
+ * date and time. The first three are '' when absent.
+ */
+export function readSentenceNames(texts) {
+  const phrases = texts
+    .flatMap((text) => text.slice(0, MAX_TEXT_LENGTH).split(PHRASE_SEPARATOR_PATTERN))
+    .map(trimPhrase)
+    .filter((phrase) => /\p{L}{2}/u.test(phrase));
+  const location = phrases.length > 1 ? (phrases.findLast(isLocation) ?? '') : '';
+  const names = phrases.filter((phrase) => phrase !== location);
+  const subjects = names.filter(inferSubjectName);
+  const name = subjects.find(hasPaperLabel) ?? subjects[0] ?? '';
+  const paper = names.find((phrase) => hasPaperLabel(phrase) && !subjects.includes(phrase));
+  return {
+    title: name && paper && !hasPaperLabel(name) ? `${name} ${paper}` : name,
+    location: location.replace(LOCATION_PREFIX_PATTERN, ''),
+    status: phrases.find((phrase) => findNotice([phrase])) ?? '',
+    isSentence: texts.some((text) => VERB_PATTERN.test(text)),
+  };
+}

@@ -1,0 +1,79 @@
+import { hasPaperLabel } from '../titles/stripExamTerms';
+import { isAdministrativeText } from '../values/isAdministrativeText';
+import { isDateText } from '../values/parseDateCell';
+import { DATE_FIELDS, filterByField } from './columnRoles';
+
+const EXAM_HEADER_PATTERN = /exam|final/i;
+// Beside an exam's date, these are the dates of the course.
+const COURSE_DATE_PATTERN = /start|begin|from/i;
+
+/** A known header makes a bare number a date too. */
+function holdsDates({ field, kind, samples }) {
+  if (field === 'date') return kind === 'empty' || samples.some((text) => /\d/.test(text));
+  if (!DATE_FIELDS.includes(field)) return kind === 'date' && [null, 'title'].includes(field);
+  return kind === 'date' || samples.filter(isDateText).length > samples.length / 2;
+}
+
+function isExamColumn(column) {
+  return EXAM_HEADER_PATTERN.test(column.header);
+}
+
+function compareColumns(first, second) {
+  const getScore = (column) =>
+    4 * Number(isExamColumn(column)) + 2 * Number(column.field === 'date') + Number(!!column.field);
+  return (
+    getScore(second) - getScore(first) ||
+    Number(first.rank > second.rank) - Number(first.rank < second.rank)
+  );
+}
+
+/** Returns the best of `columns` and its repetitions. Of several unknown headers, none is best. */
+function selectMainColumns(columns) {
+  const [best] = [...columns].sort(compareColumns);
+  if (!best) return [];
+  const selected = columns.filter((column) =>
+    best.field
+      ? column.field === best.field && column.rank === best.rank
+      : column === best || (column.header !== '' && column.header === best.header),
+  );
+  return best.field || isExamColumn(best) || selected.length === columns.length ? selected : [];
+}
+
+/**
+ * Gives the field 'date' to the column of each sitting, and 'otherDate' to any other column of
+ * dates that may be an exam's.
+ */
+export function assignDateColumns(columns) {
+  const dateColumns = columns
+    .filter(holdsDates)
+    .filter(({ header, label }) => !isAdministrativeText(`${label} ${header}`));
+  const originalColumns = dateColumns.filter((column) => column.field !== 'revisedDate');
+  const candidates = originalColumns.length > 0 ? originalColumns : dateColumns;
+
+  for (const column of candidates) {
+    if (!column.field && hasPaperLabel(column.header)) column.sitting ||= column.header;
+  }
+  const sittingColumns = candidates.filter((column) => column.sitting);
+  const mainColumns = selectMainColumns(candidates.filter((column) => !column.sitting)).filter(
+    (column) =>
+      sittingColumns.length === 0 ||
+      isExamColumn(column) ||
+      !(COURSE_DATE_PATTERN.test(column.header) || sittingColumns.some(isFinalColumn)),
+  );
+
+  for (const column of filterByField(columns, 'date')) {
+    if (!candidates.includes(column)) column.field = column.kind === 'weekday' ? 'day' : null;
+  }
+  for (const column of candidates) {
+    if (sittingColumns.includes(column) || mainColumns.includes(column)) {
+      column.isGuessed = !column.field && !column.sitting;
+      column.field = 'date';
+    } else if (column.field === null || column.field === 'date') {
+      column.field = COURSE_DATE_PATTERN.test(column.header) ? null : 'otherDate';
+    }
+  }
+}
+
+function isFinalColumn(column) {
+  return /final/i.test(column.sitting);
+}

@@ -1,0 +1,83 @@
+import { joinLines, listTexts } from '../sheets';
+import { findDayPeriod } from '../values/classifyTimeText';
+import { hasField, NAME_FIELDS } from './columnRoles';
+import { readCell } from './createColumns';
+
+const NO_DATE = { date: '', day: '', isDateInherited: false };
+const TIME_FIELDS = ['startTime', 'session', 'duration', 'durationMinutes', 'durationHours'];
+
+/** A row with no time, session or duration may be an exam that has no date yet. */
+function isScheduled(row, { anchor, columnsByField }) {
+  if (anchor.field === 'gridCell' || anchor.time || row.heading.time) return true;
+  const text = TIME_FIELDS.map((field) => readCell(row, columnsByField[field])).join(' ');
+  return /\d/.test(text) || findDayPeriod(text.trim()) !== null;
+}
+
+/**
+ * A CSV file has a merged date in its first row only. A table that starts with a blank date has
+ * its dates in the middle of their rows, where the row above says nothing.
+ */
+function isGroupedByDate({ rows, hasOwnDates }, group) {
+  const { date, ...columnsByField } = group.columnsByField;
+  const firstRow = rows.find((row) => readCell(row, group.anchor) && isScheduled(row, group));
+  const firstDatedRow = rows.find((row) => readCell(row, date));
+  return (
+    !hasOwnDates &&
+    NAME_FIELDS.every((field) => !(columnsByField[field]?.index < date.index)) &&
+    rows.indexOf(firstDatedRow) <= rows.indexOf(firstRow)
+  );
+}
+
+/** A PDF that draws its merged cells leaves a date blank only where a page break splits one. */
+function hasDrawnMerges(rows, dateColumn) {
+  return rows.some((row, index) => {
+    const text = readCell(row, dateColumn);
+    return (
+      row.page &&
+      text &&
+      row.page === rows[index - 1]?.page &&
+      text === readCell(rows[index - 1], dateColumn)
+    );
+  });
+}
+
+function readColumnDates(table, group) {
+  const { date, revisedDate, day } = group.columnsByField;
+  const canInherit = isGroupedByDate(table, group);
+  const inheritsAcrossPagesOnly = hasDrawnMerges(table.rows, date);
+  let dated = null;
+
+  return table.rows.map((row) => {
+    const revisedText = readCell(row, revisedDate);
+    const dateText = joinLines(revisedText || readCell(row, date));
+    const dayText = revisedText ? '' : joinLines(readCell(row, day));
+    if (dateText) {
+      dated = { row, date: dateText, day: dayText };
+      return { date: dateText, day: dayText, isDateInherited: false };
+    }
+    if (!isScheduled(row, group)) return NO_DATE;
+    if (row.isHeadingInTable && row.heading.date && row.heading.date !== dated?.row.heading.date) {
+      return { ...NO_DATE, date: row.heading.date };
+    }
+    const isSameGroup =
+      canInherit &&
+      dated?.row.sheetName === row.sheetName &&
+      (dayText === '' || dayText === dated.day) &&
+      !(inheritsAcrossPagesOnly && dated.row.page === row.page);
+    return isSameGroup ? { date: dated.date, day: dated.day, isDateInherited: true } : NO_DATE;
+  });
+}
+
+/**
+ * Returns `{ date, day, isDateInherited }` for each row of `table`: from the date column of
+ * `group`, else from its header, else from the heading above the row.
+ */
+export function readRowDates(table, group) {
+  if (group.columnsByField.date) return readColumnDates(table, group);
+  return table.rows.map((row) => {
+    if (table.hasHeaderDates) return { ...NO_DATE, date: group.anchor.date };
+    if (hasField(table.columns, 'date')) return NO_DATE;
+    // A single text below a heading may be a note.
+    return listTexts(row.cells).length > 1 ? { ...NO_DATE, date: row.heading.date } : NO_DATE;
+  });
+}

@@ -1,0 +1,53 @@
+import { collapseWhitespace } from '../values/cleanText';
+
+const WORDS_BY_NOTICE = {
+  cancelled: 'cancell?ed',
+  postponed: 'postponed',
+  withdrawn: 'withdrawn',
+};
+const CHANGE_WORDS =
+  'rescheduled|moved|updated|revised|amended|changed|(?:new|changed) (?:date|time|room|venue)|(?:date|time|room|venue) changed?|provisional|confirmed|tbc';
+const ALL_WORDS = [...Object.values(WORDS_BY_NOTICE), CHANGE_WORDS].join('|');
+
+/** Matches `words` alone, in brackets, or as a label at either end of a text. */
+function createLabelPattern(words) {
+  const label = `(?:(?:this )?(?:exam(?:ination)?|paper|sitting|entry) (?:is |has been )?)?(?:${words})\\b`;
+  const forms = [
+    `[[(]${label}[^\\])]*[\\])]`,
+    `^\\**${label}(?:[.!]?$| ?[-–—:*,]+| (?:due|by|until|to|from|on|\\d+)\\b.*)`,
+    `[-–—:*,] ?${label}(?:[*.!]*| (?:due|by|until|to|from)\\b.*)$`,
+  ];
+  return new RegExp(forms.join('|'), 'i');
+}
+
+const ANY_WORD_PATTERN = new RegExp(ALL_WORDS, 'i');
+const ANY_LABEL_PATTERN = createLabelPattern(ALL_WORDS);
+// A notice, unlike a word such as "revised", ends a text without punctuation too.
+const TRAILING_NOTICE_PATTERN = new RegExp(
+  `(?<!\\bnot|[-–—:*,]) (?:is |has been )?(${Object.values(WORDS_BY_NOTICE).join('|')})[.!]?$`,
+  'i',
+);
+const LABEL_PATTERNS = Object.entries(WORDS_BY_NOTICE).map(([notice, words]) => ({
+  notice,
+  pattern: createLabelPattern(words),
+}));
+
+function bracketTrailingNotice(text) {
+  return text.replace(TRAILING_NOTICE_PATTERN, ' ($1)');
+}
+
+/** Returns 'cancelled', 'postponed' or 'withdrawn' when one of `texts` says so, else null. */
+export function findNotice(texts) {
+  if (!/cancel|postpon|withdr/i.test(texts.join())) return null;
+  const labelledTexts = texts.map(bracketTrailingNotice);
+  const match = LABEL_PATTERNS.find(({ pattern }) =>
+    labelledTexts.some((text) => pattern.test(text)),
+  );
+  return match?.notice ?? null;
+}
+
+/** Returns `title` without a label such as "(rescheduled)" or "Cancelled:". */
+export function stripNotice(title) {
+  if (!ANY_WORD_PATTERN.test(title)) return title;
+  return collapseWhitespace(bracketTrailingNotice(title).replace(ANY_LABEL_PATTERN, '')) || title;
+}
