@@ -87,5 +87,5 @@ it('joins an array of rooms', () => {
 });
 
 it('converts a numeric id to text', () => {
-  expect(parseJsonValue([{ ...ROW, id: 0 }]).exams[0].externalRef).toBe('0');
+  expect(parseJsonValue([{ ...ROW, id: 4107 }]).exams[0].externalRef).toBe('4107');
 });

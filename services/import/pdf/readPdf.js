@@ -1,9 +1,9 @@
 import { sumBy } from '../../../utils/collections';
 import { ImportError } from '../ImportError';
 import { assertLineCount, MAX_PAGE_COUNT } from '../importLimits';
+import { loadPdfLibrary } from '../lazyLibraries';
 import { createSheet } from '../sheets';
 import { joinPages } from './joinPages';
-import { loadPdfLibrary } from './loadPdfLibrary';
 import { readPageContent } from './readPageContent';
 import { readPageRows } from './readPageRows';
 

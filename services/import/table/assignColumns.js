@@ -11,8 +11,9 @@ import { createColumns, readCell } from './createColumns';
 
 const ROOM_WORD_PATTERN = /\b(?:room|venue|hall|space|gym|aula|salle|raum)s?\b/i;
 
-/** Whole hours may be written as bare numbers among the other times. */
+/** Whole hours may be bare numbers among other times. Decimals alone may be amounts. */
 function holdsTimes({ kind, samples }) {
+  if (samples.every((text) => /^-?[\d.]+$/.test(text))) return false;
   return (
     kind === 'time' ||
     (kind === 'number' && samples.some(hasExplicitTime) && samples.every(parseTimeCell))

@@ -25,14 +25,14 @@ const WEEKDAY_NAMES = [
   'sunday sun su dimanche dim sonntag so domingo dom domenica zondag',
 ];
 
-function numberNames(nameLists) {
+function mapNamesToNumbers(nameLists) {
   return new Map(
     nameLists.flatMap((names, index) => names.split(' ').map((name) => [name, index + 1])),
   );
 }
 
 /** January is 1. */
-export const MONTHS_BY_NAME = numberNames(MONTH_NAMES);
+export const MONTHS_BY_NAME = mapNamesToNumbers(MONTH_NAMES);
 
 /** Monday is 1. */
-export const WEEKDAYS_BY_NAME = numberNames(WEEKDAY_NAMES);
+export const WEEKDAYS_BY_NAME = mapNamesToNumbers(WEEKDAY_NAMES);

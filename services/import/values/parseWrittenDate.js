@@ -23,7 +23,7 @@ const LONG_YEAR = '(?:19|20)\\d\\d(?!\\d)';
 const SHORT_YEAR = `\\d\\d${NOT_A_TIME}(?! ?(?:[-–]|to) ?\\d)`;
 const YEAR = `(?<year>${LONG_YEAR}|${SHORT_YEAR})`;
 const DAY = '(?<day>\\d{1,2})';
-// `markNames` writes a month name as its number in angle brackets.
+// `tokenizeDateNames` writes a month name as its number in angle brackets.
 const NAMED_MONTH = '<(?<month>\\d+)>';
 const GAP = "[ ,./'-]*";
 
@@ -45,7 +45,7 @@ const DATE_PATTERNS = [
 ].map((source) => new RegExp(`(?<!\\d|\\d[:.])${source}`));
 
 /** Removes weekday names and replaces each month name with "<number>". */
-function markNames(text) {
+function tokenizeDateNames(text) {
   return text.replace(WORD_PATTERN, (word) => {
     if (WEEKDAYS_BY_NAME.has(word)) return '';
     return MONTHS_BY_NAME.has(word) ? `<${MONTHS_BY_NAME.get(word)}>` : word;
@@ -70,12 +70,12 @@ export function findWeekday(text) {
  */
 export function parseWrittenDate(text) {
   const foldedText = foldText(text).replace(FILLER_PATTERN, '').replace(TUESDAY_PATTERN, 'tue');
-  const markedText = markNames(foldedText);
-  const match = DATE_PATTERNS.find((pattern) => pattern.test(markedText))?.exec(markedText);
+  const tokenizedText = tokenizeDateNames(foldedText);
+  const match = DATE_PATTERNS.find((pattern) => pattern.test(tokenizedText))?.exec(tokenizedText);
   if (!match) return null;
 
   // A range may repeat its date: "12/05/2027 09:00 - 12/05/2027 11:00".
-  const timeText = collapseWhitespace(markedText.replaceAll(match[0], ' '));
+  const timeText = collapseWhitespace(tokenizedText.replaceAll(match[0], ' '));
   if (INEXACT_DATE_PATTERN.test(timeText)) return null;
   const timeRange = hasExplicitTime(timeText) ? parseTimeRange(timeText) : null;
   // Any other number may be a second day, as in "12-14 May", or a mistyped year.

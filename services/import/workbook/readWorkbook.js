@@ -1,6 +1,7 @@
 import { sumBy } from '../../../utils/collections';
 import { ImportError } from '../ImportError';
 import { assertLineCount, MAX_COLUMN_COUNT, MAX_UNPACKED_BYTES } from '../importLimits';
+import { loadWorkbookLibrary, loadZipLibrary } from '../lazyLibraries';
 import { createSheet } from '../sheets';
 import { formatCell } from './formatCell';
 
@@ -52,7 +53,7 @@ function readSheet(workbook, name, SSF) {
 }
 
 async function readSheets(bytes, batchCount, reportProgress) {
-  const { read, SSF } = await import('@e965/xlsx');
+  const { read, SSF } = await loadWorkbookLibrary();
   const readBatch = (sheets) => callLibrary(() => read(bytes, { ...READ_OPTIONS, sheets }));
 
   let workbook = readBatch(batchCount > 1 ? 0 : undefined);
@@ -73,7 +74,7 @@ async function readSheets(bytes, batchCount, reportProgress) {
 
 /** Resolves to the sheets of a ZIP archive: an .xlsx or .ods file. */
 export async function readZippedWorkbook(bytes, reportProgress) {
-  const { strFromU8, unzipSync } = await import('fflate');
+  const { strFromU8, unzipSync } = await loadZipLibrary();
   const entries = [];
   function recordEntry(entry) {
     entries.push(entry);
@@ -97,7 +98,7 @@ export async function readZippedWorkbook(bytes, reportProgress) {
 
 /** Resolves to the sheets of a compound file: an .xls file. An encrypted .xlsx file is one too. */
 export async function readCompoundWorkbook(bytes, reportProgress) {
-  const { CFB } = await import('@e965/xlsx');
+  const { CFB } = await loadWorkbookLibrary();
   const container = callLibrary(() => CFB.read(bytes, { type: 'array' }));
   if (CFB.find(container, '/WordDocument')) throw new ImportError('unreadable', 'wordDocument');
   if (CFB.find(container, '/EncryptedPackage')) {

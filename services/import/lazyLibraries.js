@@ -29,3 +29,13 @@ export function loadPdfLibrary() {
   }
   return import('unpdf/pdfjs');
 }
+
+/** Resolves to SheetJS, which is evaluated on the first call. */
+export function loadWorkbookLibrary() {
+  return import('@e965/xlsx');
+}
+
+/** Resolves to fflate, which is evaluated on the first call. */
+export function loadZipLibrary() {
+  return import('fflate');
+}

@@ -1,0 +1,75 @@
+import { listTexts } from '../sheets';
+import { countOtherWords, findSchedule, isPlainDate, isPlainTime } from '../values/findSchedule';
+import { DATE_FIELDS } from './columnRoles';
+import { isDateHeader, isListHeader, isTimeHeader, isUnknownHeader } from './headerRows';
+import { fitsHeader } from './headers';
+import { listHeaderFields, matchColumn } from './matchColumn';
+
+// In each function, `header` is the header above `row`. Only `isExamRow` requires one.
+
+const MAX_HEADING_CELL_COUNT = 4;
+
+function isName(text) {
+  return Boolean(text) && (/\d\d/.test(text) || !matchColumn(text));
+}
+
+/** Returns true when `row` has a name and a date or time where `header` expects them. */
+export function isExamRow(row, header) {
+  return (
+    !header.hasDates &&
+    fitsHeader(row, header) &&
+    header.dateIndices.some((index) => /\d/.test(row.cells[index] ?? '')) &&
+    header.nameIndices.some((index) => isName(row.cells[index])) &&
+    listTexts(row.cells).length > 1
+  );
+}
+
+/** Returns true when the first date of `row` is below a date of `previousRow`. */
+function continuesDateColumn(row, previousRow) {
+  const index = row.cells.findIndex(isPlainDate);
+  return index >= 0 && isPlainDate(previousRow.cells[index] ?? '');
+}
+
+/** Returns true when `row` starts a table. `previousRow` is the last row below `header`, if any. */
+export function isHeaderRow(row, header, { previousRow, nextRow }) {
+  const { cells } = row;
+  if (isListHeader(cells)) {
+    // An undated row such as "Art, Exam, Hall" does not end its table.
+    const isInsideTable = header && nextRow && isExamRow(nextRow, header);
+    return !isInsideTable || listHeaderFields(cells).some((field) => DATE_FIELDS.includes(field));
+  }
+  // In a grid, any date starts new columns, so that no exam below it keeps an earlier date.
+  if (header?.hasDates && cells.some(isPlainDate)) return true;
+  if (header?.cells.every((text, index) => text === cells[index])) return true;
+  if (previousRow && continuesDateColumn(row, previousRow)) return false;
+
+  const nextCells = nextRow?.cells ?? [];
+  if (isDateHeader(cells, nextCells) || isTimeHeader(cells, nextCells)) return true;
+  const isInDatedTable = header?.dateIndices.length > 0 || previousRow?.cells.some(isPlainDate);
+  return !isInDatedTable && isUnknownHeader(cells, nextCells);
+}
+
+/** Returns true when `row` is a title, a heading or a note, and not part of a table. */
+export function isTextLine(row, header, changesHeading) {
+  const texts = listTexts(row.cells);
+  const index = row.cells.indexOf(texts[0]);
+  const isMerged = texts.length === 1 && row.cells[index + 1] === texts[0];
+  const dateIndex = header?.fields.indexOf('date');
+  // Only a date that precedes the names can head the rows below it.
+  const hasOwnDate = row.cells[dateIndex] && !isMerged && !(header.nameIndices[0] > dateIndex);
+
+  if (texts.length > 1) {
+    if (hasOwnDate || texts.length > MAX_HEADING_CELL_COUNT) return false;
+    const schedule = findSchedule(texts.join(' '));
+    return schedule.dateCount === 1 && countOtherWords(schedule) === 0;
+  }
+  if (!header || row.isUnruled) return true;
+  const isGridCell =
+    header.hasDates || header.nameIndices.length === 0 || isPlainTime(header.cells[index] ?? '');
+  const firstHeaderIndex = header.cells.findIndex(Boolean);
+  if (isGridCell && (index > firstHeaderIndex || (header.hasDates && !isMerged))) return false;
+  if (hasOwnDate && !isGridCell) return false;
+  // In a PDF, a name with nothing beside it is that of a department.
+  const isSectionTitle = Boolean(row.page) && index === firstHeaderIndex;
+  return isMerged || changesHeading || isSectionTitle;
+}
