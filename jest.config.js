@@ -5,6 +5,10 @@ const PURE_DIRECTORIES = '{services,store,utils,theme,i18n,dev,test/project}';
 const BOTH_PLATFORM_DIRECTORIES = ['device', 'test/acceptance', 'test/integration'];
 const SINGLE_PLATFORM_DIRECTORIES = ['components', 'hooks', 'test/screens'];
 
+const LAZY_MODULE_TRANSFORM = {
+  '(lazyLibraries\\.js|pdfjs\\.mjs)$': '<rootDir>/test/setup/transformLazyModules.js',
+};
+
 function createPlatformProject(platform, directories) {
   return {
     displayName: platform,
@@ -12,6 +16,7 @@ function createPlatformProject(platform, directories) {
     testMatch: [`<rootDir>/{${directories}}/**/*.test.js`],
     // As in Metro, React Compiler compiles the app. Libraries fall through to the preset's entry.
     transform: {
+      ...LAZY_MODULE_TRANSFORM,
       '^(?!.*node_modules).*\\.js$': [
         'babel-jest',
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
@@ -35,6 +40,10 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { ...LAZY_MODULE_TRANSFORM, '\\.js$': 'babel-jest' },
+      transformIgnorePatterns: ['/node_modules/(?!unpdf/)'],
+      // The package exports this path to `import` only.
+      moduleNameMapper: { '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs' },
       testMatch: [`<rootDir>/${PURE_DIRECTORIES}/**/*.test.js`],
     },
     createPlatformProject('ios', [...BOTH_PLATFORM_DIRECTORIES, ...SINGLE_PLATFORM_DIRECTORIES]),

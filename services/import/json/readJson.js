@@ -1,20 +1,11 @@
 import { groupBy } from '../../../utils/collections';
+import { parseJson } from '../../../utils/parseJson';
 import { ImportError } from '../ImportError';
 import { assertLineCount, assertRowCount, MAX_COLUMN_COUNT } from '../importLimits';
 import { createSheet } from '../sheets';
 import { matchColumn, toColumnKey } from '../table/matchColumn';
 import { findJsonRows } from './findJsonRows';
 import { toCellText } from './flattenObject';
-
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    // Hermes throws a RangeError for deep nesting.
-    if (error.name !== 'SyntaxError' && error.name !== 'RangeError') throw error;
-    throw new ImportError('unreadable', 'invalidJson');
-  }
-}
 
 function isArrayOfArrays(value) {
   return Array.isArray(value) && value.every(Array.isArray);
@@ -37,6 +28,7 @@ function groupKeys(objects) {
  */
 export function readJson(text) {
   const root = parseJson(text);
+  if (root === undefined) throw new ImportError('unreadable', 'invalidJson');
   const list = root.exams ?? root.events ?? root.items ?? root.rows ?? root.data ?? root;
   if (isArrayOfArrays(list)) {
     assertLineCount(list.length);

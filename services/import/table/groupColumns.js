@@ -4,14 +4,15 @@ import { filterByField, NAME_FIELDS } from './columnRoles';
 // A "group" is the columns of one exam in a row: `{ anchor, sitting, columnsByField }`. A row has
 // several when its names or its dates are repeated; `anchor` is the repeated column.
 
-const ANCHOR_FIELDS = ['gridCell', 'title', 'subject', 'code', 'date'];
+const ANCHOR_FIELDS = ['gridCell', 'title', 'subject', 'code', 'paper'];
 
 function findAnchors(columns) {
-  const candidates = ANCHOR_FIELDS.map((field) => filterByField(columns, field));
-  const names = candidates.slice(0, -1).filter((anchors) => anchors.length > 0);
+  const names = ANCHOR_FIELDS.map((field) => filterByField(columns, field)).filter(
+    (anchors) => anchors.length > 0,
+  );
   const nameAnchors =
     names.find((anchors) => anchors.length > 1 && anchors[0].field !== 'code') ?? names[0];
-  const dateAnchors = candidates.at(-1);
+  const dateAnchors = filterByField(columns, 'date');
   return dateAnchors.length > nameAnchors.length ? dateAnchors : nameAnchors;
 }
 

@@ -89,7 +89,9 @@ function isAssignable({ columns, headers, rows, obstacle }) {
     obstacle !== 'unruledGrid' &&
     filledColumns.length > 1 &&
     (headers.length > 0 || rows.length > 1) &&
-    filledColumns.some((column) => column.kind === 'date' || column.field === 'date')
+    filledColumns.some(
+      (column) => column.kind === 'date' || ['date', 'title', 'subject'].includes(column.field),
+    )
   );
 }
 

@@ -26,12 +26,12 @@ it('finds no exams in an empty file', async () => {
   expect(screen.getByText('No exams found')).toBeOnTheScreen();
 });
 
-it('refuses a file above 5 MB without reading it', async () => {
+it('refuses a file above 10 MB without reading it', async () => {
   const file = { name: 'lecture.mp4', size: MAX_FILE_BYTES + 1, readText: jest.fn() };
 
   await renderImport(file);
 
-  expect(screen.getByText(/^“lecture.mp4” is over 5 MB/)).toBeOnTheScreen();
+  expect(screen.getByText(/^“lecture.mp4” is over 10 MB/)).toBeOnTheScreen();
   expect(file.readText).not.toHaveBeenCalled();
 });
 
