@@ -74,7 +74,7 @@ it.each([
 });
 
 it.each([
-  ['a list of birthdays', 'noDateColumn', ['Name,Date of birth', 'Sam,2011-05-12']],
+  ['a list of birthdays', 'noDateColumn', ['Name,Date of birth', 'Alex,2011-05-12']],
   ['a list of payments', 'noTitleColumn', ['Date,Amount', '2027-05-12,4.50']],
   ['a bank statement', 'unknownHeaders', ['Date,Payee,Amount', '2027-05-12,Bakery,-4.50']],
 ])('asks for the columns of %s', (_, causeCode, lines) => {

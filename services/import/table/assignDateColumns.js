@@ -18,18 +18,24 @@ function isExamColumn(column) {
   return EXAM_HEADER_PATTERN.test(column.header);
 }
 
-function compareColumns(first, second) {
-  const getScore = (column) =>
-    4 * Number(isExamColumn(column)) + 2 * Number(column.field === 'date') + Number(!!column.field);
+function isFinalColumn(column) {
+  return /final/i.test(column.sitting);
+}
+
+/** A known header that mentions the exam is preferred: "Exam start" to "Start date". */
+function findBestColumn(columns) {
+  const knownColumns = columns
+    .filter((column) => column.field)
+    .sort((first, second) => first.rank - second.rank);
+  const rankedColumns = [...filterByField(knownColumns, 'date'), ...knownColumns];
   return (
-    getScore(second) - getScore(first) ||
-    Number(first.rank > second.rank) - Number(first.rank < second.rank)
+    rankedColumns.find(isExamColumn) ?? rankedColumns[0] ?? columns.find(isExamColumn) ?? columns[0]
   );
 }
 
 /** Returns the best of `columns` and its repetitions. Of several unknown headers, none is best. */
 function selectMainColumns(columns) {
-  const [best] = [...columns].sort(compareColumns);
+  const best = findBestColumn(columns);
   if (!best) return [];
   const selected = columns.filter((column) =>
     best.field
@@ -51,7 +57,8 @@ export function assignDateColumns(columns) {
   const candidates = originalColumns.length > 0 ? originalColumns : dateColumns;
 
   for (const column of candidates) {
-    if (!column.field && hasPaperLabel(column.header)) column.sitting ||= column.header;
+    const isNumberedExam = hasPaperLabel(column.header) && /\d/.test(column.header);
+    if (!column.field && isNumberedExam) column.sitting ||= column.header;
   }
   const sittingColumns = candidates.filter((column) => column.sitting);
   const mainColumns = selectMainColumns(candidates.filter((column) => !column.sitting)).filter(
@@ -72,8 +79,4 @@ export function assignDateColumns(columns) {
       column.field = COURSE_DATE_PATTERN.test(column.header) ? null : 'otherDate';
     }
   }
-}
-
-function isFinalColumn(column) {
-  return /final/i.test(column.sitting);
 }

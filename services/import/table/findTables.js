@@ -4,7 +4,8 @@ import { createHeader, fitsHeader } from './headers';
 import { EMPTY_HEADING, updateHeading } from './headings';
 
 // A "table" is `{ id, headers, labels, rows }`. `headers` and `labels` are empty when absent. Each
-// row gains its `sheetName`, its `heading`, and `isHeadingInTable` when that is below the headers.
+// row gains its `sheetName`, its `heading`, `isHeadingInTable` when that is below the headers, and
+// `textLineCount`, the number of titles and notes above it.
 
 const YEAR_PATTERN = /^20\d\d$/;
 
@@ -38,13 +39,18 @@ function startTable(state, rowIndex) {
   findOrCreateTable(tablesById, header);
 }
 
-function addRow({ tablesById, sheet, heading, dateAboveHeader, bodyRows }, row, header) {
+function addRow(
+  { tablesById, sheet, heading, dateAboveHeader, textLineCount, bodyRows },
+  row,
+  header,
+) {
   const tableRow = {
     ...row,
     cells: header ? rejoinSplitDate(row.cells, header) : row.cells,
     sheetName: sheet.name,
     heading,
     isHeadingInTable: heading.date !== dateAboveHeader,
+    textLineCount,
   };
   const headerlessId = `${sheet.name ?? ''}#${row.page ? row.cells.length : ''}`;
   findOrCreateTable(tablesById, header ?? { id: headerlessId }).rows.push(tableRow);
@@ -64,6 +70,7 @@ function readRow(state, row, rowIndex) {
   const heading = updateHeading(state.heading, joinLines(listTexts(row.cells).join(' ')));
   const isBesideTable = row.isUnruled && state.header && !state.header.isUnruled;
   if (isBesideTable || isTextLine(row, header, heading !== state.heading)) {
+    if (heading.time === state.heading.time) state.textLineCount += 1;
     state.heading = heading;
     return;
   }
@@ -74,7 +81,15 @@ function readRow(state, row, rowIndex) {
 
 function addSheet(tablesById, sheet) {
   const heading = updateHeading(EMPTY_HEADING, sheet.name ?? '');
-  const state = { tablesById, sheet, heading, header: null, bodyRows: [], dateAboveHeader: '' };
+  const state = {
+    tablesById,
+    sheet,
+    heading,
+    header: null,
+    bodyRows: [],
+    dateAboveHeader: '',
+    textLineCount: 0,
+  };
   sheet.rows.forEach((row, rowIndex) => readRow(state, row, rowIndex));
 }
 

@@ -63,7 +63,8 @@ function readColumnDates(table, group) {
       canInherit &&
       dated?.row.sheetName === row.sheetName &&
       (dayText === '' || dayText === dated.day) &&
-      !(inheritsAcrossPagesOnly && dated.row.page === row.page);
+      (dated.row.page !== row.page ||
+        (!inheritsAcrossPagesOnly && dated.row.textLineCount === row.textLineCount));
     return isSameGroup ? { date: dated.date, day: dated.day, isDateInherited: true } : NO_DATE;
   });
 }

@@ -102,13 +102,13 @@ function selectReadableTables(tables) {
   return readableTables.filter(
     (table) =>
       table.headers.length > 0 ||
-      !needsCheck(table) ||
+      !hasGuessedColumn(table) ||
       hasField(table.columns, 'startTime', 'gridCell'),
   );
 }
 
-function needsCheck({ columns }) {
-  return columns.some((column) => column.isGuessed || column.field === 'otherDate');
+function hasGuessedColumn({ columns }) {
+  return columns.some((column) => column.isGuessed);
 }
 
 function countRows(tablesOrSheets) {
@@ -165,7 +165,7 @@ export function* readSheets(sheets, columnRoles) {
   const shownTables = [...sortBySize(readableTables), ...otherTables].map(describeTable);
   if (readableTables.length > 0) {
     const guessedTables = readableTables.filter(
-      (table) => needsCheck(table) && !hasField(table.columns, 'gridCell'),
+      (table) => hasGuessedColumn(table) && !hasField(table.columns, 'gridCell'),
     );
     const needsColumnCheck =
       countRows([...guessedTables, ...otherTables]) >

@@ -11,11 +11,12 @@ const SHORT_CODE_PATTERN = /^[A-Z]{2,8}[ -]?\d{1,6}[A-Z]{0,2}$/;
 // "Maths P1 (3hrs) Art P1 (2hrs)" is two exams.
 const DURATION_END_PATTERN = /((?:hrs?|hours?|mins?|minutes)\)) (?=\p{L})/gu;
 const NO_EXAM_PATTERN =
-  /^(?:x+|off|free|gap|lunch|break|recess|study (?:day|leave)|prep\w* (?:day|leave))$|\bno[n -]+(?:exam|paper)|\b(?:holiday|will|should|must|please|are \w+ed)\b|^n\.?b\b|^notes?\b/i;
+  /^(?:x+|off|free|gap|lunch|break|recess|study (?:day|leave)|prep\w* (?:day|leave))$|\bno[n -]+(?:exam|paper)|\b(?:holiday|will|should|must|please|this is|are \w+ed)\b|^n\.?b\b|^notes?\b/i;
 const STAFF_PATTERN = /^(?:prof|dr|doç|mr|mrs|ms|öğr)[. ]/i;
 const ROOM_PATTERN =
   /^(?:room|hall|venue|lab|gym|aula|salle|raum)\b|\b(?:hall|gym)$|^[A-Z]-?\d{2,3}(?:[-,/ ]+[A-Z]?\d+)*$/i;
 const CONTINUATION_PATTERN = /^(?:[(&]|\p{Ll}+\b)/u;
+const WORD_PATTERN = /\p{Ll}{3}/u;
 const OPEN_END_PATTERN = /(?:[,&:–-]|\b(?:and|of|to|in|for))$/;
 const EDGE_PUNCTUATION_PATTERN = /^[ ,;:/@•*–-]+|[ ,;:/@–-]+$/g;
 
@@ -47,6 +48,19 @@ function continuesEntry(entry, name) {
   );
 }
 
+/** Below "CS101 Databases", a line with no word lists the classes that sit the exam. */
+function isCohortLine({ title }, name) {
+  const isNamed = startsWithCourseCode(title) && WORD_PATTERN.test(title);
+  return (
+    isNamed &&
+    name !== '' &&
+    !WORD_PATTERN.test(name) &&
+    !startsWithCourseCode(name) &&
+    !ROOM_PATTERN.test(name) &&
+    /[(,]/.test(name)
+  );
+}
+
 function listEntries(lines) {
   const entries = [];
   // A time on the first line heads the exams below it. Otherwise a time follows its exam.
@@ -59,6 +73,7 @@ function listEntries(lines) {
       heading = { date: date || heading.date, startTime: startTime || heading.startTime };
       continue;
     }
+    if (entry && isCohortLine(entry, name)) continue;
     if (entry && ROOM_PATTERN.test(name)) entry.location ||= name;
     else if (entry && (!name || (!(startTime && entry.startTime) && continuesEntry(entry, name))))
       entry.title += ` ${name}`;

@@ -17,7 +17,9 @@ const LONG_YEAR = `[ ,./-]*(?:de )?20\\d\\d`;
 const DATE_FORMS = [
   '20\\d\\d[-/.年]\\d\\d?[-/.月]\\d\\d?(?:日|t[\\d:.+z-]+)?',
   `${DAY}[ ,./-]*(?:of |de )?${MONTH}(?:${LONG_YEAR}|(?:[-/]| ?['’])\\d\\d${NOT_A_TIME}| \\d\\d$)?`,
-  `${MONTH}[ -]?${DAY}${NOT_A_TIME}(?:(?:[-–]|, | (?:&|and|or|to) )${DAY}${NOT_A_TIME}(?![-–]| to| ?h| ?min))*(?:${LONG_YEAR})?`,
+  `${MONTH}-\\d\\d?-(?:20)?\\d\\d`,
+  // With a hyphen, "Jun-27" is a month.
+  `${MONTH} ?${DAY}${NOT_A_TIME}(?:(?:[-–]|, | (?:&|and|or|to) )${DAY}${NOT_A_TIME}(?![-–]| to| ?h| ?min))*(?:${LONG_YEAR})?`,
   '\\d\\d?(?:/\\d\\d?/|-\\d\\d?-|\\. ?\\d\\d?\\. ?)(?:20)?\\d\\d(?![:.]\\d)',
   '\\d\\d?(?:/\\d\\d?(?!/)|\\.(?:0?[1-9]|1[0-2])\\.)',
 ];
