@@ -90,7 +90,9 @@ function isAssignable({ columns, headers, rows, obstacle }) {
     filledColumns.length > 1 &&
     (headers.length > 0 || rows.length > 1) &&
     filledColumns.some(
-      (column) => column.kind === 'date' || ['date', 'title', 'subject'].includes(column.field),
+      (column) =>
+        column.kind === 'date' ||
+        (hasField([column], 'date', 'title', 'subject') && !column.isGuessed),
     )
   );
 }
