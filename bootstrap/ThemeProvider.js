@@ -1,3 +1,4 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
@@ -7,6 +8,13 @@ import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
 import { ThemeContext } from '../hooks/useTheme';
 import { THEMES } from '../theme/themes';
+
+/** The navigators paint their containers, which show during a transition, in this theme. */
+function toNavigationTheme(theme) {
+  const baseTheme = theme === THEMES.dark ? DarkTheme : DefaultTheme;
+  const { background } = theme.colors;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background, card: background } };
+}
 
 export function ThemeProvider({ children }) {
   const { system } = useServices();
@@ -25,7 +33,7 @@ export function ThemeProvider({ children }) {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme === THEMES.dark ? 'light' : 'dark'} />
-      {children}
+      <NavigationThemeProvider value={toNavigationTheme(theme)}>{children}</NavigationThemeProvider>
     </ThemeContext>
   );
 }

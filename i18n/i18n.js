@@ -1,3 +1,6 @@
+// Hermes has no `Intl.PluralRules`, by which i18next selects a plural form.
+import 'intl-pluralrules';
+
 import { createInstance } from 'i18next';
 
 import en from './locales/en';
@@ -5,7 +8,6 @@ import en from './locales/en';
 export const i18n = createInstance();
 
 i18n.init({
-  // Hermes has no `Intl.PluralRules`; for a code with no region, i18next falls back to one/other.
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,

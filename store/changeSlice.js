@@ -64,6 +64,10 @@ export function createChangeSlice({ set, get }) {
       set({ toast: { message, hasUndo: true } });
     },
 
+    dismissUndoToast() {
+      if (get().toast?.hasUndo) set({ toast: null });
+    },
+
     dismissToast() {
       set({ toast: null });
     },

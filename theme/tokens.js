@@ -6,6 +6,10 @@ export const MIN_TOUCH_TARGET = 48;
 
 export const MOTION_DURATION_MS = 180;
 
+/** A tap within this time and distance of the previous one completes a double tap. */
+export const DOUBLE_TAP_TIMEOUT_MS = 400;
+export const DOUBLE_TAP_DISTANCE = MIN_TOUCH_TARGET / 2;
+
 /** Content is centred at this width on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 560;
 

@@ -79,12 +79,14 @@ export function MonthCalendar({
         {headerAction}
         <IconButton
           icon={ChevronLeft}
+          isRepeatable
           variant="plain"
           label={t('common.previousMonth')}
           onPress={() => changeMonth(-1)}
         />
         <IconButton
           icon={ChevronRight}
+          isRepeatable
           variant="plain"
           label={t('common.nextMonth')}
           onPress={() => changeMonth(1)}

@@ -4,11 +4,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { MOTION_DURATION_MS } from '../../theme/tokens';
 import { SheetPanel } from './SheetPanel';
 
 function Backdrop({ isOpen, onPress }) {
   const styles = useStyles();
+  const acceptTap = useTapGuard();
   const opacity = useSharedValue(0);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -16,12 +18,16 @@ function Backdrop({ isOpen, onPress }) {
     opacity.set(withTiming(isOpen ? 1 : 0, { duration: MOTION_DURATION_MS }));
   }, [isOpen, opacity]);
 
+  function handlePress({ nativeEvent }) {
+    if (acceptTap({ x: nativeEvent.pageX, y: nativeEvent.pageY })) onPress();
+  }
+
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, opacityStyle]}>
       <Pressable
         accessible={false}
         focusable={false}
-        onPress={onPress}
+        onPress={handlePress}
         style={styles.dismissArea}
       />
     </Animated.View>

@@ -10,7 +10,10 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { TextButton } from './TextButton';
 
-/** Shows the store's toast, in inverted colours. `useToastLifecycle` announces and dismisses it. */
+/**
+ * Shows the store's toast, in inverted colours. It takes space in the layout, so it covers no
+ * control. `useToastLifecycle` announces and dismisses it.
+ */
 export function Toast() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -28,13 +31,17 @@ export function Toast() {
 
   return (
     <View style={styles.toast}>
-      <AppText variant="note" color="background" style={styles.message}>
-        {toast.message}
-      </AppText>
-      {toast.action && <TextButton color="accentInverse" {...toast.action} />}
-      {toast.hasUndo && (
-        <TextButton label={t('common.undo')} color="accentInverse" onPress={undoChange} />
-      )}
+      <View style={styles.content}>
+        <AppText variant="note" color="background" style={styles.message}>
+          {toast.message}
+        </AppText>
+        <View style={styles.actions}>
+          {toast.action && <TextButton color="accentInverse" {...toast.action} />}
+          {toast.hasUndo && (
+            <TextButton label={t('common.undo')} color="accentInverse" onPress={undoChange} />
+          )}
+        </View>
+      </View>
       <IconButton
         icon={X}
         variant="plain"
@@ -48,10 +55,8 @@ export function Toast() {
 
 const useStyles = createStylesHook((colors) => ({
   toast: {
-    position: 'absolute',
-    left: SPACING.gutter,
-    right: SPACING.gutter,
-    bottom: SPACING.md,
+    marginHorizontal: SPACING.gutter,
+    marginVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -60,5 +65,15 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.text,
   },
-  message: { flex: 1, paddingVertical: 10, paddingRight: SPACING.xs },
+  // The actions move beneath the message when they would leave it less than its `minWidth`.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  message: { flex: 1, minWidth: 130, paddingVertical: 6 },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gutter },
 }));

@@ -1,12 +1,28 @@
 import { expect } from '@playwright/test';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../theme/tokens';
+
 /** Returns the visible control with `role` and the accessible `name`, a whole string or a RegExp. */
 export function getControl(scope, role, name) {
   return scope.getByRole(role, { name, exact: true });
 }
 
+/** Waits, on the page's own clock, until a tap no longer doubles the previous one. */
+export function waitForDoubleTapTimeout(page) {
+  return page.evaluate(
+    (timeoutMs) =>
+      new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, timeoutMs))),
+    DOUBLE_TAP_TIMEOUT_MS,
+  );
+}
+
+export async function tapLocator(locator) {
+  await waitForDoubleTapTimeout(locator.page());
+  await locator.tap();
+}
+
 export function tapControl(scope, role, name) {
-  return getControl(scope, role, name).tap();
+  return tapLocator(getControl(scope, role, name));
 }
 
 export function tapButton(scope, name) {

@@ -2,13 +2,12 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useTapGuard } from '../../../hooks/useTapGuard';
 import { playSelectionHaptic } from '../../ui/haptics';
 
 const LONG_PRESS_MS = 250;
 // The distance at which a scroll view claims a vertical swipe.
 const TOUCH_SLOP = 8;
-// With the default distance, a swipe of exactly that length would start a drag with no long press.
-const UNREACHABLE_DISTANCE = 10_000;
 
 function createDragGesture(startPoint, { onMove, onComplete, onCancel }) {
   return Gesture.Pan()
@@ -29,11 +28,11 @@ function createDragGesture(startPoint, { onMove, onComplete, onCancel }) {
     });
 }
 
-function createTapGesture({ onComplete }) {
+function createTapGesture(onTap) {
   return Gesture.Tap()
     .maxDistance(TOUCH_SLOP)
-    .onEnd(({ x, y }, isCompleted) => {
-      if (isCompleted) scheduleOnRN(onComplete, { x, y }, { x, y });
+    .onEnd(({ x, y, absoluteX, absoluteY }, isCompleted) => {
+      if (isCompleted) scheduleOnRN(onTap, { x, y }, { x: absoluteX, y: absoluteY });
     });
 }
 
@@ -46,15 +45,21 @@ function createTapGesture({ onComplete }) {
  */
 export function useStrokeGesture(handlers) {
   const startPoint = useSharedValue(null);
+  const acceptTap = useTapGuard();
+
+  function handleTap(point, windowPoint) {
+    if (acceptTap({ ...windowPoint, repeatKey: 'weekGrid' })) handlers.onComplete(point, point);
+  }
 
   const horizontalDrag = createDragGesture(startPoint, handlers)
     .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
     .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP]);
+  // No `minDistance` or `activeOffset`: with one, iOS keeps requiring 20 touches after the hold.
   const longPressDrag = createDragGesture(startPoint, handlers)
     .activateAfterLongPress(LONG_PRESS_MS)
-    .minDistance(UNREACHABLE_DISTANCE)
+    .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
     .withTestId('grid-drag');
-  const tap = createTapGesture(handlers).withTestId('grid-tap');
+  const tap = createTapGesture(handleTap).withTestId('grid-tap');
 
   return Gesture.Race(horizontalDrag, longPressDrag, tap);
 }

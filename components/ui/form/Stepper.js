@@ -38,6 +38,7 @@ export function Stepper({ label, hint, value, range, step, presets, onChange, st
       <View style={styles.controls}>
         <IconButton
           icon={Minus}
+          isRepeatable
           label={t('common.decrease', { label })}
           disabled={value <= range.min}
           onPress={() => changeValue(-step)}
@@ -47,6 +48,7 @@ export function Stepper({ label, hint, value, range, step, presets, onChange, st
         </AppText>
         <IconButton
           icon={Plus}
+          isRepeatable
           label={t('common.increase', { label })}
           disabled={value >= range.max}
           onPress={() => changeValue(step)}
