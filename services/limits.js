@@ -7,7 +7,8 @@ export const MAX_SUBJECT_COUNT = 50;
 export const MAX_EXAM_COUNT = 500;
 export const MAX_TOPIC_COUNT = 3000;
 export const MAX_SUBJECT_TOPIC_COUNT = 300;
-export const MAX_EXCEPTION_COUNT = 365;
+// A year of night shifts fits, at two records each.
+export const MAX_EXCEPTION_COUNT = 750;
 export const MAX_OVERRIDE_COUNT = 20;
 // 8,000 sessions without topics or notes take 1.8 MB.
 export const MAX_SESSION_COUNT = 8000;

@@ -5,7 +5,7 @@ import { createLoadedStore, flushPromises } from '../test/createLoadedStore';
 
 const OVERRIDE_DRAFT = {
   id: 'holiday',
-  name: null,
+  name: 'Study leave',
   startDate: '2027-05-10',
   endDate: '2027-05-16',
   maxDailyMin: 300,
@@ -16,7 +16,7 @@ const EDITS_TO_EVERY_FIELD = {
   maxDailyMin: 120,
   breakMin: 0,
   week: toWeek([buildSlot({ weekday: 3 })]),
-  exceptionDates: ['2027-04-20'],
+  exceptions: [buildException('2027-04-20')],
   overrides: [OVERRIDE_DRAFT],
 };
 
@@ -89,6 +89,17 @@ it('keeps the identity of an override that was not edited', async () => {
   });
 
   expect(nextState.availabilityOverrides[0]).toBe(previousState.availabilityOverrides[0]);
+});
+
+it('keeps the identity of a busy time when a day off is added', async () => {
+  const busyTime = buildException('2027-04-20', { startTime: '09:00', endTime: '17:00' });
+  const { store } = await createLoadedStore({ data: { availabilityExceptions: [busyTime] } });
+
+  const { previousState, nextState } = saveEdits(store, {
+    exceptions: [busyTime, buildException('2027-04-21')],
+  });
+
+  expect(nextState.availabilityExceptions[0]).toBe(previousState.availabilityExceptions[0]);
 });
 
 it('keeps the plan settings that the draft does not hold', async () => {

@@ -1,4 +1,4 @@
-import { toMinuteOfDay, toTimeString } from './times';
+import { MINUTES_PER_DAY, toEndTimeString, toMinuteOfDay, toTimeString } from './times';
 
 // A "range" is `{ startMinute, endMinute }`, in minutes since midnight. A day's ranges are sorted,
 // and no two of them overlap or touch.
@@ -61,5 +61,32 @@ export function toRange({ startTime, endTime }) {
 
 /** Converts a range to `HH:mm` times. */
 export function toTimes({ startMinute, endMinute }) {
-  return { startTime: toTimeString(startMinute), endTime: toTimeString(endMinute) };
+  return { startTime: toTimeString(startMinute), endTime: toEndTimeString(endMinute) };
+}
+
+// In the `times` of a form, `{ startTime, endTime }`, an earlier `endTime` is on the next day.
+
+export function isOvernight({ startTime, endTime }) {
+  return endTime < startTime;
+}
+
+export function getDurationMinutes(times) {
+  return getRangeMinutes(toRange(times)) + (isOvernight(times) ? MINUTES_PER_DAY : 0);
+}
+
+/** Returns the range of `times` on its first day, followed by that on the next day, if any. */
+export function splitAtMidnight(times) {
+  const { startMinute, endMinute } = toRange(times);
+  if (!isOvernight(times)) return [{ startMinute, endMinute }];
+  return [
+    { startMinute, endMinute: MINUTES_PER_DAY },
+    { startMinute: 0, endMinute },
+  ].filter((range) => getRangeMinutes(range) > 0);
+}
+
+/** Returns `times` with `startTime`. A start that passes the end moves it, keeping the duration. */
+export function moveStartTime(times, startTime) {
+  if (isOvernight(times) || startTime < times.endTime) return { ...times, startTime };
+  const endMinute = toMinuteOfDay(startTime) + getDurationMinutes(times);
+  return { startTime, endTime: toEndTimeString(endMinute) };
 }

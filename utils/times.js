@@ -6,6 +6,10 @@ export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 
+export const DAY_START_TIME = '00:00';
+/** Valid only as an end time. */
+export const DAY_END_TIME = '24:00';
+
 const START_STEP_MINUTES = 5;
 
 /** Converts the wall-clock string `HH:mm` to minutes since midnight. */
@@ -17,6 +21,11 @@ export function toMinuteOfDay(timeString) {
 export function toTimeString(minuteOfDay) {
   const { hours, minutes } = splitMinutes(minuteOfDay % MINUTES_PER_DAY);
   return `${padTwoDigits(hours)}:${padTwoDigits(minutes)}`;
+}
+
+/** Like `toTimeString`, but the midnight that ends the day is DAY_END_TIME. */
+export function toEndTimeString(minuteOfDay) {
+  return minuteOfDay === MINUTES_PER_DAY ? DAY_END_TIME : toTimeString(minuteOfDay);
 }
 
 export function splitMinutes(totalMinutes) {

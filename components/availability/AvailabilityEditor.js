@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { PRESETS } from '../../services/availability/presets';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { DiscardSheet } from '../ui/form/DiscardSheet';
@@ -13,15 +14,12 @@ import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextButton } from '../ui/TextButton';
-import { ExceptionSection } from './dates/ExceptionSection';
+import { ExceptionSections } from './dates/ExceptionSections';
 import { OverrideSection } from './dates/OverrideSection';
 import { PlanSettingsCard } from './PlanSettingsCard';
 import { useScrollToOffset } from './useScrollToOffset';
 import { WeekField } from './week/WeekField';
 import { WeeklyTotalBadge } from './week/WeeklyTotalBadge';
-
-// The header, the controls and the footer, plus enough to show the heading beneath the grid.
-const RESERVED_HEIGHT = 385;
 
 function SaveButton() {
   const { t } = useTranslation();
@@ -65,7 +63,7 @@ export function AvailabilityEditor() {
       }
       footer={<SaveButton />}
     >
-      <WeekField reservedHeight={RESERVED_HEIGHT} />
+      <WeekField presets={PRESETS} />
       <SectionHeader title={t('availability.settings.title')}>
         <TextButton
           icon={ArrowDown}
@@ -75,7 +73,7 @@ export function AvailabilityEditor() {
       </SectionHeader>
       <PlanSettingsCard />
       <View onLayout={trackDateSectionsOffset} style={styles.dateSections}>
-        <ExceptionSection />
+        <ExceptionSections />
         <OverrideSection />
       </View>
     </Screen>

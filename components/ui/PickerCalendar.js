@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -8,45 +10,66 @@ import { listDates } from '../../utils/dates';
 import { CalendarDay } from './CalendarDay';
 import { MonthCalendar } from './MonthCalendar';
 
-function markVisibleDates(selectedRange, visibleDate) {
-  const month = getMonthRange(visibleDate);
-  const { startDate, endDate } = selectedRange;
+function getMarking(date, { selectedRange, selectedDates = [], daysOff = [] }) {
+  const isInRange = Boolean(selectedRange) && containsDate(selectedRange, date);
+  return {
+    selected: isInRange || selectedDates.includes(date),
+    isInterior: isInRange && selectedRange.startDate < date && date < selectedRange.endDate,
+    isDayOff: daysOff.includes(date),
+  };
+}
+
+function markVisibleDates(visibleDate, marks) {
+  const { startDate, endDate } = getMonthRange(visibleDate);
   return Object.fromEntries(
-    listDates(month.startDate, month.endDate)
-      .filter((date) => containsDate(selectedRange, date))
-      .map((date) => [date, { selected: true, isInterior: startDate < date && date < endDate }]),
+    listDates(startDate, endDate).map((date) => [date, getMarking(date, marks)]),
   );
 }
 
 function PickerDay({ date, state, marking = {}, onPress }) {
+  const { t } = useTranslation();
   const { formatLongDate } = useFormatter();
   const styles = useStyles();
-  const { selected = false, isInterior = false } = marking;
+  const { selected = false, isInterior = false, isDayOff = false } = marking;
+  const dateText = formatLongDate(date.dateString);
 
   return (
     <CalendarDay
       date={date.dateString}
-      label={formatLongDate(date.dateString)}
+      label={isDayOff ? t('availability.daysOff.alreadyOff', { date: dateText }) : dateText}
       isSelected={selected && !isInterior}
       aria-selected={selected}
       disabled={state === 'disabled'}
       onPress={() => onPress(date)}
-      style={isInterior && styles.interiorDay}
-    />
+      style={[isDayOff && styles.dayOff, isInterior && styles.interiorDay]}
+    >
+      {isDayOff && <View style={styles.strikeLine} />}
+    </CalendarDay>
   );
 }
 
-/** A `MonthCalendar` that shows `selectedRange`. While that is null it opens at `initialDate`. */
-export function PickerCalendar({ selectedRange, initialDate, ...calendarProps }) {
+/**
+ * A `MonthCalendar` that shows `selectedRange` or the separate `selectedDates`, and strikes out
+ * `daysOff`. With no selection it opens at `initialDate`.
+ */
+export function PickerCalendar({
+  selectedRange,
+  selectedDates,
+  daysOff,
+  initialDate,
+  ...calendarProps
+}) {
   const styles = useStyles();
   const today = useToday();
-  const [visibleDate, setVisibleDate] = useState(selectedRange?.startDate ?? initialDate ?? today);
+  const [visibleDate, setVisibleDate] = useState(
+    selectedRange?.startDate ?? selectedDates?.[0] ?? initialDate ?? today,
+  );
 
   return (
     <MonthCalendar
       visibleDate={visibleDate}
       onVisibleDateChange={setVisibleDate}
-      markedDates={selectedRange ? markVisibleDates(selectedRange, visibleDate) : undefined}
+      markedDates={markVisibleDates(visibleDate, { selectedRange, selectedDates, daysOff })}
       dayComponent={PickerDay}
       style={styles.calendar}
       {...calendarProps}
@@ -58,4 +81,11 @@ const useStyles = createStylesHook((colors) => ({
   // The height of a six-week month, so that the arrows do not move between months.
   calendar: { minHeight: 344 },
   interiorDay: { backgroundColor: colors.accentMuted },
+  dayOff: { backgroundColor: colors.surfaceMuted },
+  strikeLine: {
+    position: 'absolute',
+    width: 26,
+    height: 1.5,
+    backgroundColor: colors.textSecondary,
+  },
 }));

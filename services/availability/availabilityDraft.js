@@ -1,13 +1,12 @@
 import { pickKeys } from '../../utils/collections';
-import { sortUniqueDates } from '../../utils/dates';
 import { isJsonEqual } from '../../utils/isJsonEqual';
-import { createId, findById } from '../../utils/records';
+import { createId, findById, indexById } from '../../utils/records';
 import { toSlots, toWeek } from './week';
 
 const SETTING_NAMES = ['planStart', 'maxDailyMin', 'breakMin'];
 
 function toOverrideDraft({ id, name, startDate, endDate, maxDailyMin, slots }) {
-  return { id, name, startDate, endDate, maxDailyMin, week: toWeek(slots) };
+  return { id, name: name ?? '', startDate, endDate, maxDailyMin, week: toWeek(slots) };
 }
 
 /** Returns the form values that edit the availability in the stored `data`. */
@@ -15,14 +14,14 @@ export function toAvailabilityDraft(data) {
   return {
     ...pickKeys(data.planSettings, SETTING_NAMES),
     week: toWeek(data.availabilitySlots),
-    exceptionDates: sortUniqueDates(data.availabilityExceptions.map(({ date }) => date)),
+    exceptions: data.availabilityExceptions,
     overrides: data.availabilityOverrides.map(toOverrideDraft),
   };
 }
 
 /** Returns an override without dates that starts from the draft's usual hours. */
 export function createOverrideDraft({ maxDailyMin, week }) {
-  return { id: createId(), name: null, startDate: null, endDate: null, maxDailyMin, week };
+  return { id: createId(), name: '', startDate: null, endDate: null, maxDailyMin, week };
 }
 
 function getSlotKey({ weekday, startTime, endTime }) {
@@ -36,12 +35,10 @@ function toSlotRecords(week, storedSlots) {
   );
 }
 
-function toExceptionRecords(dates, storedExceptions) {
-  const exceptionsByDate = new Map(storedExceptions.map((record) => [record.date, record]));
-  return dates.map(
-    (date) =>
-      exceptionsByDate.get(date) ?? { id: createId(), date, startTime: null, endTime: null },
-  );
+// The form holds copies. An edit gives an exception a new id, so equal ids mean equal records.
+function toExceptionRecords(exceptions, storedExceptions) {
+  const storedById = indexById(storedExceptions);
+  return exceptions.map((exception) => storedById.get(exception.id) ?? exception);
 }
 
 function toOverrideRecord(overrideDraft, storedOverrides) {
@@ -49,8 +46,8 @@ function toOverrideRecord(overrideDraft, storedOverrides) {
   if (storedOverride && isJsonEqual(toOverrideDraft(storedOverride), overrideDraft)) {
     return storedOverride;
   }
-  const { week, ...fields } = overrideDraft;
-  return { ...fields, slots: toSlotRecords(week, storedOverride?.slots ?? []) };
+  const { name, week, ...fields } = overrideDraft;
+  return { ...fields, name: name || null, slots: toSlotRecords(week, storedOverride?.slots ?? []) };
 }
 
 /** Returns only the collections of `data` that `draft` changes. Equal records keep their identity. */
@@ -62,9 +59,9 @@ export function getAvailabilityChanges(data, draft) {
   if (isFieldChanged('week')) {
     changes.availabilitySlots = toSlotRecords(draft.week, data.availabilitySlots);
   }
-  if (isFieldChanged('exceptionDates')) {
+  if (isFieldChanged('exceptions')) {
     changes.availabilityExceptions = toExceptionRecords(
-      draft.exceptionDates,
+      draft.exceptions,
       data.availabilityExceptions,
     );
   }

@@ -1,5 +1,6 @@
 import { getRangeMinutes } from '../../utils/timeRanges';
 import { toTimeString } from '../../utils/times';
+import { isNestedRange } from './dateRanges';
 import { getWeeklyMinutes } from './getWeeklyMinutes';
 import { isWeekEmpty, toSlots } from './week';
 
@@ -19,4 +20,20 @@ export function describeRange(range, formatter) {
 export function describeSelection({ weekdays, range }, formatter) {
   const dayNames = weekdays.map((weekday) => formatter.formatWeekday(weekday));
   return `${formatter.formatList(dayNames)}, ${describeRange(range, formatter)}`;
+}
+
+/** Says which hours apply where `override` nests with others of `overrides`, or returns null. */
+export function describeNesting(override, overrides, { t, formatter }) {
+  const others = overrides.filter(({ id }) => id !== override.id);
+  const innerOverrides = others.filter((other) => isNestedRange(other, override));
+  const outerOverrides = others.filter((other) => isNestedRange(override, other));
+  const getName = ({ name, startDate, endDate }) =>
+    name || formatter.formatDateRange(startDate, endDate);
+  const listNames = (nestedOverrides) => formatter.formatList(nestedOverrides.map(getName));
+
+  if (innerOverrides.length > 0) {
+    return t('availability.overrides.containsOthers', { names: listNames(innerOverrides) });
+  }
+  if (outerOverrides.length === 0) return null;
+  return t('availability.overrides.replacesOthers', { names: listNames(outerOverrides) });
 }

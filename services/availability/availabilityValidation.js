@@ -1,31 +1,33 @@
-import { doDateRangesOverlap, countDays } from '../../utils/dateRanges';
-import { getRangeMinutes, toRange } from '../../utils/timeRanges';
-import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT } from '../limits';
-import { removeDateRange } from './dateRanges';
-import { CELL_MINUTES, GRID_TIMES } from './gridCells';
+import { doDateRangesOverlap } from '../../utils/dateRanges';
+import { countCharacters } from '../../utils/text';
+import { getDurationMinutes } from '../../utils/timeRanges';
+import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT, MAX_OVERRIDE_NAME_LENGTH } from '../limits';
+import { isNestedRange } from './dateRanges';
+import { addExceptions } from './exceptions';
+import { CELL_MINUTES } from './gridCells';
 
 // A rule returns the learner's error message, or undefined when the value is valid.
 
-/** Requires `time` to lie within the hours that the grid shows. */
-export function validateGridTime(time, { t, formatter }) {
-  if (time >= GRID_TIMES.startTime && time <= GRID_TIMES.endTime) return undefined;
-  return t('availability.errors.outsideGrid', {
-    startTime: formatter.formatTime(GRID_TIMES.startTime),
-    endTime: formatter.formatTime(GRID_TIMES.endTime),
-  });
-}
-
-/** Requires `times.endTime` to be at least CELL_MINUTES after `times.startTime`. */
-export function validateRangeLength(times, { t }) {
-  if (getRangeMinutes(toRange(times)) >= CELL_MINUTES) return undefined;
+/** Requires `times` to last at least CELL_MINUTES. */
+function validateRangeLength(times, { t }) {
+  if (getDurationMinutes(times) >= CELL_MINUTES) return undefined;
   return t('availability.errors.rangeTooShort', { minutes: CELL_MINUTES });
 }
 
-/** Requires `exceptionDates` and `dateRange` to hold at most MAX_EXCEPTION_COUNT days together. */
-export function validateExceptionCount(exceptionDates, dateRange, { t }) {
-  const dayCount = removeDateRange(exceptionDates, dateRange).length + countDays(dateRange);
-  if (dayCount <= MAX_EXCEPTION_COUNT) return undefined;
+/** Requires `exceptions`, a result of `addExceptions`, to be within MAX_EXCEPTION_COUNT. */
+export function validateExceptionCount(exceptions, { t }) {
+  if (exceptions.length <= MAX_EXCEPTION_COUNT) return undefined;
   return t('availability.errors.tooManyExceptions', { maxCount: MAX_EXCEPTION_COUNT });
+}
+
+function validateOverrideName(name, { t }) {
+  if (countCharacters(name.trim()) <= MAX_OVERRIDE_NAME_LENGTH) return undefined;
+  return t('availability.errors.nameTooLong', { maxLength: MAX_OVERRIDE_NAME_LENGTH });
+}
+
+function doOverridesConflict(first, second) {
+  const isNested = isNestedRange(first, second) || isNestedRange(second, first);
+  return first.id !== second.id && doDateRangesOverlap(first, second) && !isNested;
 }
 
 /** Requires room for one more override beside `overrides`. */
@@ -34,14 +36,12 @@ export function validateOverrideCount(overrides, { t }) {
   return t('availability.errors.tooManyOverrides', { maxCount: MAX_OVERRIDE_COUNT });
 }
 
-/** Requires the dates of `override` to be in order and to overlap no other of `overrides`. */
+/** Requires the dates of `override` to be in order and to nest with any `overrides` they overlap. */
 export function validateOverrideDates(override, overrides, { t, formatter }) {
   if (override.startDate === null || override.endDate === null) return undefined;
   if (override.endDate < override.startDate) return t('availability.errors.endBeforeStart');
 
-  const overlappingOverride = overrides.find(
-    (other) => other.id !== override.id && doDateRangesOverlap(other, override),
-  );
+  const overlappingOverride = overrides.find((other) => doOverridesConflict(other, override));
   if (!overlappingOverride) return undefined;
   const dates = formatter.formatDateRange(
     overlappingOverride.startDate,
@@ -51,17 +51,22 @@ export function validateOverrideDates(override, overrides, { t, formatter }) {
 }
 
 /** Returns the error messages of the form for a range of `times`, by field name. */
-export function validateTimeRangeForm(times, textContext) {
+export function validateTimeRangeForm(times, { t }) {
+  return { endTime: validateRangeLength(times, { t }) };
+}
+
+/** Returns the error messages of the form that adds a busy time to `exceptions`, by field name. */
+export function validateBusyTimeForm({ dates, ...times }, exceptions, { t, today }) {
   return {
-    startTime: validateGridTime(times.startTime, textContext),
-    endTime:
-      validateGridTime(times.endTime, textContext) ?? validateRangeLength(times, textContext),
+    ...validateTimeRangeForm(times, { t }),
+    dates: validateExceptionCount(addExceptions(exceptions, { dates, times }, today), { t }),
   };
 }
 
 /** Returns the error messages of the form for `override`, by field name. */
 export function validateOverrideForm(override, overrides, { t, formatter }) {
   return {
+    name: validateOverrideName(override.name, { t }),
     startDate: override.startDate ? undefined : t('availability.errors.startDateRequired'),
     endDate: override.endDate
       ? validateOverrideDates(override, overrides, { t, formatter })

@@ -1,56 +1,51 @@
-import { TODAY, buildOverride } from '../../test/builders/records';
+import { TODAY, buildException, buildOverride } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { addDaysToDate, listDates } from '../../utils/dates';
-import { MAX_EXCEPTION_COUNT } from '../limits';
+import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_NAME_LENGTH } from '../limits';
 import {
-  validateExceptionCount,
-  validateGridTime,
+  validateBusyTimeForm,
   validateOverrideDates,
-  validateRangeLength,
+  validateOverrideForm,
+  validateTimeRangeForm,
 } from './availabilityValidation';
 
 const textContext = { t, formatter };
 
-describe('validateGridTime', () => {
-  it.each(['06:00', '16:45', '23:00'])('accepts %s', (time) => {
-    expect(validateGridTime(time, textContext)).toBeUndefined();
+describe('validateTimeRangeForm', () => {
+  it.each([
+    ['05:00', '05:30'],
+    ['23:30', '24:00'],
+    ['23:45', '00:15'],
+    ['00:00', '24:00'],
+  ])('accepts %s to %s', (startTime, endTime) => {
+    expect(validateTimeRangeForm({ startTime, endTime }, textContext)).toEqual({});
   });
 
-  it.each(['05:59', '23:01'])('rejects %s', (time) => {
-    expect(validateGridTime(time, textContext)).toBe('Choose a time between 06:00 and 23:00');
-  });
-});
-
-describe('validateRangeLength', () => {
-  it('accepts one cell', () => {
-    expect(
-      validateRangeLength({ startTime: '17:00', endTime: '17:30' }, textContext),
-    ).toBeUndefined();
-  });
-
-  it.each(['16:00', '17:00', '17:29'])('rejects 17:00 to %s', (endTime) => {
-    expect(validateRangeLength({ startTime: '17:00', endTime }, textContext)).toBe(
-      'End at least 30 minutes after you start',
-    );
+  it.each([
+    ['17:00', '17:00'],
+    ['17:00', '17:29'],
+    ['23:50', '00:10'],
+  ])('rejects %s to %s', (startTime, endTime) => {
+    expect(validateTimeRangeForm({ startTime, endTime }, textContext)).toEqual({
+      endTime: 'End at least 30 minutes after you start',
+    });
   });
 });
 
-describe('validateExceptionCount', () => {
-  const lastDate = addDaysToDate(TODAY, MAX_EXCEPTION_COUNT - 1);
-  const datesAtLimit = listDates(TODAY, lastDate);
+it('rejects a busy time beyond the limit when none has passed', () => {
+  const dates = listDates(TODAY, addDaysToDate(TODAY, MAX_EXCEPTION_COUNT - 1));
+  const busyTime = { dates: [TODAY], startTime: '09:00', endTime: '17:00' };
 
-  it('counts a day that is already off once', () => {
-    const dateRange = { startDate: lastDate, endDate: lastDate };
+  const errors = validateBusyTimeForm(busyTime, dates.map(buildException), { t, today: TODAY });
 
-    expect(validateExceptionCount(datesAtLimit, dateRange, textContext)).toBeUndefined();
-  });
+  expect(errors.dates).toMatch(/up to 750 days off and busy times/);
+});
 
-  it('rejects one day over the limit', () => {
-    const dateRange = { startDate: lastDate, endDate: addDaysToDate(lastDate, 1) };
+it('rejects an override name above the limit', () => {
+  const override = buildOverride({ name: 'a'.repeat(MAX_OVERRIDE_NAME_LENGTH + 1) });
 
-    expect(validateExceptionCount(datesAtLimit, dateRange, textContext)).toMatch(
-      /up to 365 days off/,
-    );
+  expect(validateOverrideForm(override, [], textContext)).toEqual({
+    name: 'Use up to 40 characters',
   });
 });
 
@@ -68,10 +63,17 @@ describe('validateOverrideDates', () => {
   it.each([
     ['2027-04-15', '2027-04-19'],
     ['2027-04-25', '2027-04-30'],
-    ['2027-04-20', '2027-04-21'],
-    ['2027-04-15', '2027-04-30'],
-  ])('names the override that %s to %s overlaps', (startDate, endDate) => {
+    ['2027-04-19', '2027-04-25'],
+  ])('names the override that %s to %s overlaps without nesting', (startDate, endDate) => {
     expect(validateNewOverride(startDate, endDate)).toContain('19 Apr – 25 Apr');
+  });
+
+  it.each([
+    ['2027-04-20', '2027-04-21'],
+    ['2027-04-19', '2027-04-24'],
+    ['2027-04-15', '2027-04-30'],
+  ])('accepts %s to %s, which nests', (startDate, endDate) => {
+    expect(validateNewOverride(startDate, endDate)).toBeUndefined();
   });
 
   it('accepts an override that starts the day after another ends', () => {

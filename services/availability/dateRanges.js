@@ -1,5 +1,5 @@
 import { containsDate, countDays } from '../../utils/dateRanges';
-import { addDaysToDate, listDates, sortUniqueDates } from '../../utils/dates';
+import { addDaysToDate, sortUniqueDates } from '../../utils/dates';
 
 /** Returns one date range for each run of consecutive days in `sortedDates`. */
 export function groupConsecutiveDates(sortedDates) {
@@ -15,19 +15,18 @@ export function groupConsecutiveDates(sortedDates) {
   return dateRanges;
 }
 
-/** Returns `dates` with every day of the date range, in order, each once. */
-export function addDateRange(dates, { startDate, endDate }) {
-  return sortUniqueDates([...dates, ...listDates(startDate, endDate)]);
-}
-
-export function removeDateRange(dates, dateRange) {
-  return dates.filter((date) => !containsDate(dateRange, date));
+/** Returns `dates` in order, without `date` if it was among them and otherwise with it. */
+export function toggleDate(dates, date) {
+  return dates.includes(date)
+    ? dates.filter((other) => other !== date)
+    : sortUniqueDates([...dates, date]);
 }
 
 /** Returns `dateRanges` in date order, except that those that ended before `today` come last. */
 export function sortUpcomingFirst(dateRanges, today) {
-  const sortedRanges = [...dateRanges].sort((first, second) =>
-    first.startDate < second.startDate ? -1 : 1,
+  const sortedRanges = [...dateRanges].sort(
+    (first, second) =>
+      Number(first.startDate > second.startDate) - Number(first.startDate < second.startDate),
   );
   return [
     ...sortedRanges.filter(({ endDate }) => endDate >= today),
@@ -36,10 +35,20 @@ export function sortUpcomingFirst(dateRanges, today) {
 }
 
 /**
- * Returns what a calendar selects when `date` is tapped. A date after a single selected day ends
- * the range; any other starts a new one. `dateRange` is null while nothing is selected.
+ * Returns `dateRange`, which may be null, with the end named `endName` moved to `date`. An
+ * 'endDate' before the start extends the range back; a 'startDate' after the end starts a new one.
  */
-export function selectRangeDate(dateRange, date) {
-  const isEndDate = dateRange !== null && countDays(dateRange) === 1 && date > dateRange.startDate;
-  return { startDate: isEndDate ? dateRange.startDate : date, endDate: date };
+export function moveRangeEnd(dateRange, endName, date) {
+  const { startDate, endDate } = dateRange ?? { startDate: date, endDate: date };
+  if (endName === 'endDate' && date >= startDate) return { startDate, endDate: date };
+  return { startDate: date, endDate: endDate < date ? date : endDate };
+}
+
+/** Returns true when `innerRange` lies within `outerRange` and is shorter. */
+export function isNestedRange(innerRange, outerRange) {
+  return (
+    containsDate(outerRange, innerRange.startDate) &&
+    containsDate(outerRange, innerRange.endDate) &&
+    countDays(innerRange) < countDays(outerRange)
+  );
 }

@@ -1,12 +1,17 @@
 import { WEEKDAYS } from '../../utils/dates';
-import { toRange } from '../../utils/timeRanges';
+import { containsRange, toRange } from '../../utils/timeRanges';
 import { addSelection, containsSelection, removeSelection } from './week';
 
 // A "cell" is `{ weekday, startMinute }`.
 
 export const CELL_MINUTES = 30;
-export const GRID_TIMES = { startTime: '06:00', endTime: '23:00' };
-export const GRID_RANGE = toRange(GRID_TIMES);
+export const GRID_RANGE = toRange({ startTime: '06:00', endTime: '23:00' });
+export const NIGHT_GRID_RANGE = toRange({ startTime: '00:00', endTime: '24:00' });
+
+/** Returns true when `week` has time outside GRID_RANGE. */
+export function hasNightHours(week) {
+  return week.flat().some((range) => !containsRange(GRID_RANGE, range));
+}
 
 /** Returns the selection whose opposite corners are the two cells. */
 export function selectCells(firstCell, secondCell) {

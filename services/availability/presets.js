@@ -1,5 +1,5 @@
 import { toRange } from '../../utils/timeRanges';
-import { addSelection, containsSelection, removeSelection } from './week';
+import { addSelection, containsSelection, removeSelection, subtractWeek } from './week';
 
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 const SATURDAY_AND_SUNDAY = [6, 7];
@@ -15,9 +15,20 @@ export const PRESETS = [
   createPreset('weekends', SATURDAY_AND_SUNDAY, '10:00', '13:00'),
 ];
 
-/** Adds the hours of `preset` to `week`, or removes them when `week` has them all. */
-export function togglePreset(week, preset) {
-  return containsSelection(week, preset)
-    ? removeSelection(week, preset)
-    : addSelection(week, preset);
+export const OVERRIDE_PRESETS = [
+  createPreset('daytime', MONDAY_TO_FRIDAY, '09:00', '16:00'),
+  ...PRESETS,
+];
+
+/**
+ * Adds the hours of `preset` to `week`, or removes them when `week` has them all. Returns
+ * `{ week, addedWeek }`. Given the `addedWeek` of the previous call, it removes only those hours.
+ */
+export function togglePreset(week, preset, addedWeek) {
+  if (containsSelection(week, preset)) {
+    const nextWeek = addedWeek ? subtractWeek(week, addedWeek) : removeSelection(week, preset);
+    return { week: nextWeek, addedWeek: null };
+  }
+  const nextWeek = addSelection(week, preset);
+  return { week: nextWeek, addedWeek: subtractWeek(nextWeek, week) };
 }

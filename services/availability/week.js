@@ -1,8 +1,9 @@
-import { WEEKDAYS } from '../../utils/dates';
+import { WEEKDAYS, listWeekdaysFrom } from '../../utils/dates';
 import {
   addRange,
   containsRange,
   mergeRanges,
+  splitAtMidnight,
   subtractRange,
   toRange,
   toTimes,
@@ -57,4 +58,17 @@ export function containsSelection(week, { weekdays, range }) {
 /** Replaces the ranges of each of `weekdays` with `ranges`. */
 export function setDayRanges(week, weekdays, ranges) {
   return updateDays(week, weekdays, () => ranges);
+}
+
+/** Adds `times` on `weekday`. The part after midnight goes to the next day, from Sunday to Monday. */
+export function addTimes(week, weekday, times) {
+  const weekdays = listWeekdaysFrom(weekday);
+  return splitAtMidnight(times)
+    .map((range, dayOffset) => ({ weekdays: [weekdays[dayOffset]], range }))
+    .reduce(addSelection, week);
+}
+
+/** Returns the minutes that are in `week` and not in `removedWeek`. */
+export function subtractWeek(week, removedWeek) {
+  return week.map((ranges, index) => removedWeek[index].reduce(subtractRange, ranges));
 }

@@ -4,8 +4,8 @@ import { buildSlot } from '../../test/builders/records';
 import { toMinuteOfDay } from '../../utils/times';
 import { getWeeklyMinutes } from './getWeeklyMinutes';
 import { CELL_MINUTES, GRID_RANGE, applyStroke } from './gridCells';
-import { PRESETS, togglePreset } from './presets';
-import { getDayRanges, setDayRanges, toSlots, toWeek } from './week';
+import { OVERRIDE_PRESETS, PRESETS, togglePreset } from './presets';
+import { addSelection, addTimes, getDayRanges, setDayRanges, toSlots, toWeek } from './week';
 
 const EMPTY_WEEK = toWeek([]);
 
@@ -102,7 +102,7 @@ describe('togglePreset', () => {
   it('adds its hours to those already marked', () => {
     const week = buildWeek([6, '09:00', '13:00']);
 
-    expect(listRows(togglePreset(week, weekends))).toEqual([
+    expect(listRows(togglePreset(week, weekends).week)).toEqual([
       [6, '09:00', '13:00'],
       [7, '10:00', '13:00'],
     ]);
@@ -111,15 +111,33 @@ describe('togglePreset', () => {
   it('removes only its own hours when all are marked', () => {
     const week = buildWeek([6, '09:00', '13:00'], [7, '10:00', '13:00']);
 
-    expect(listRows(togglePreset(week, weekends))).toEqual([[6, '09:00', '10:00']]);
+    expect(listRows(togglePreset(week, weekends).week)).toEqual([[6, '09:00', '10:00']]);
   });
 
-  it.each(PRESETS)('removes $name without affecting another preset', (preset) => {
-    const otherPresets = PRESETS.filter((other) => other !== preset);
+  it('keeps the hours marked by hand when it is turned on and off', () => {
+    const week = buildWeek([6, '09:00', '11:00'], [7, '12:00', '12:30']);
+    const result = togglePreset(week, weekends);
 
-    const week = togglePreset(PRESETS.reduce(togglePreset, EMPTY_WEEK), preset);
+    expect(togglePreset(result.week, weekends, result.addedWeek).week).toEqual(week);
+  });
 
-    expect(week).toEqual(otherPresets.reduce(togglePreset, EMPTY_WEEK));
+  it.each(OVERRIDE_PRESETS)('removes $name without affecting another preset', (preset) => {
+    const otherPresets = OVERRIDE_PRESETS.filter((other) => other !== preset);
+
+    const { week } = togglePreset(OVERRIDE_PRESETS.reduce(addSelection, EMPTY_WEEK), preset);
+
+    expect(week).toEqual(otherPresets.reduce(addSelection, EMPTY_WEEK));
+  });
+});
+
+describe('addTimes', () => {
+  it('splits Sunday night between Sunday and Monday', () => {
+    const week = addTimes(EMPTY_WEEK, 7, { startTime: '23:30', endTime: '01:00' });
+
+    expect(listRows(week)).toEqual([
+      [1, '00:00', '01:00'],
+      [7, '23:30', '24:00'],
+    ]);
   });
 });
 

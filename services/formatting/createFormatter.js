@@ -1,8 +1,9 @@
 import { addDaysToDate, getWeekday, splitDateString } from '../../utils/dates';
 import { memoize } from '../../utils/memoize';
-import { MINUTES_PER_HOUR, addMinutesToTime, splitMinutes, toMinuteOfDay } from '../../utils/times';
+import { MINUTES_PER_HOUR, splitMinutes, toEndTimeString, toMinuteOfDay } from '../../utils/times';
 
 const HOURS_PER_PERIOD = 12;
+const HOURS_PER_DAY = 24;
 const MAX_EXACT_MINUTES = 10 * MINUTES_PER_HOUR;
 
 function roundLongDuration(minutes) {
@@ -67,16 +68,18 @@ function createTimeFormatter(t, locale) {
   function formatTime(time) {
     if (locale.uses24HourClock) return time;
     const { hours } = splitMinutes(toMinuteOfDay(time));
-    const periodName = hours < HOURS_PER_PERIOD ? periodNames.am : periodNames.pm;
+    const periodName = hours % HOURS_PER_DAY < HOURS_PER_PERIOD ? periodNames.am : periodNames.pm;
     return `${hours % HOURS_PER_PERIOD || HOURS_PER_PERIOD}:${time.slice(3)} ${periodName}`;
   }
 
   function formatTimeRange(startTime, minutes) {
     const start = formatTime(startTime);
-    const end = formatTime(addMinutesToTime(startTime, minutes));
+    const end = formatTime(toEndTimeString(toMinuteOfDay(startTime) + minutes));
     const [startDigits, startPeriod] = start.split(' ');
     const [, endPeriod] = end.split(' ');
-    return `${startPeriod === endPeriod ? startDigits : start}–${end}`;
+    const isWithinPeriod =
+      startPeriod === endPeriod && minutes < HOURS_PER_PERIOD * MINUTES_PER_HOUR;
+    return `${isWithinPeriod ? startDigits : start}–${end}`;
   }
 
   function formatDuration(totalMinutes) {

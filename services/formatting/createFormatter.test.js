@@ -30,6 +30,7 @@ it.each([
   ['00:05', '12:05 am'],
   ['12:00', '12:00 pm'],
   ['16:55', '4:55 pm'],
+  ['24:00', '12:00 am'],
 ])('shows %s on a 12-hour clock as %s', (time, expected) => {
   expect(americanFormatter.formatTime(time)).toBe(expected);
 });
@@ -39,6 +40,14 @@ it.each([
   ['11:30', '11:30 am–12:15 pm'],
 ])('names each day period once in the range from %s', (startTime, expected) => {
   expect(americanFormatter.formatTimeRange(startTime, 45)).toBe(expected);
+});
+
+it('ends a range at 24:00', () => {
+  expect(formatter.formatTimeRange('23:00', 60)).toBe('23:00–24:00');
+});
+
+it('names both day periods of a range that ends in the same one on the next day', () => {
+  expect(americanFormatter.formatTimeRange('22:00', 15 * 60)).toBe('10:00 pm–1:00 pm');
 });
 
 it.each([

@@ -9,16 +9,15 @@ import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 
-/** A row of a `DateRangeSection`. Its remove button is named "`removeLabel`, dates". */
-export function DateRangeRow({ dateRange, icon, details, removeLabel, onEdit, onRemove }) {
+/** A row of a `DateRangeSection`. Its remove button is named "`removeLabel`, `title`". */
+export function DateRangeRow({ title, endDate, icon, details, removeLabel, onEdit, onRemove }) {
   const { t } = useTranslation();
-  const { formatDateRange, formatDetails } = useFormatter();
-  const isPast = dateRange.endDate < useToday();
-  const dates = formatDateRange(dateRange.startDate, dateRange.endDate);
+  const { formatDetails } = useFormatter();
+  const isPast = endDate < useToday();
 
   return (
     <ListRow
-      title={dates}
+      title={title}
       titleColor={isPast ? 'textSecondary' : 'text'}
       subtitle={formatDetails([isPast && t('availability.dateRanges.past'), ...details])}
       leading={<IconTile icon={icon} tone="neutral" />}
@@ -27,7 +26,7 @@ export function DateRangeRow({ dateRange, icon, details, removeLabel, onEdit, on
         <IconButton
           icon={Trash2}
           variant="plain"
-          label={`${removeLabel}, ${dates}`}
+          label={`${removeLabel}, ${title}`}
           onPress={onRemove}
         />
       }

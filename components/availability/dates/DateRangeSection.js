@@ -13,20 +13,21 @@ import { SectionHeader } from '../../ui/SectionHeader';
 const INITIAL_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 12;
 
-function getStartDates(dateRanges) {
-  return new Set(dateRanges.map(({ startDate }) => startDate));
+function getIds(dateRanges) {
+  return new Set(dateRanges.map(({ id }) => id));
 }
 
-/** A titled card of `dateRanges`, upcoming ones first and a page at a time, with a row to add one. */
+/**
+ * A titled card of `dateRanges`, which have ids: upcoming ones first and a page at a time, with a
+ * row to add one.
+ */
 export function DateRangeSection({ title, dateRanges, renderRow, addLabel, addHint, onAdd }) {
   const { t } = useTranslation();
   const today = useToday();
   const sortedRanges = sortUpcomingFirst(dateRanges, today);
   // Only rows that exist on opening are collapsed, so a row that is added later always shows.
-  const [hiddenStartDates, setHiddenStartDates] = useState(() =>
-    getStartDates(sortedRanges.slice(INITIAL_ROW_COUNT)),
-  );
-  const isHidden = ({ startDate }) => hiddenStartDates.has(startDate);
+  const [hiddenIds, setHiddenIds] = useState(() => getIds(sortedRanges.slice(INITIAL_ROW_COUNT)));
+  const isHidden = ({ id }) => hiddenIds.has(id);
   const hiddenRanges = sortedRanges.filter(isHidden);
 
   return (
@@ -39,7 +40,7 @@ export function DateRangeSection({ title, dateRanges, renderRow, addLabel, addHi
             title={t('availability.dateRanges.showMore')}
             subtitle={t('availability.dateRanges.hiddenCount', { count: hiddenRanges.length })}
             leading={<IconTile icon={Ellipsis} tone="neutral" />}
-            onPress={() => setHiddenStartDates(getStartDates(hiddenRanges.slice(PAGE_ROW_COUNT)))}
+            onPress={() => setHiddenIds(getIds(hiddenRanges.slice(PAGE_ROW_COUNT)))}
           />
         )}
         <ListRow

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
+import { describeNesting } from '../../../services/availability/availabilityText';
 import { validateOverrideDates } from '../../../services/availability/availabilityValidation';
+import { AppText } from '../../ui/AppText';
 import { Columns } from '../../ui/Columns';
 import { DateField } from '../../ui/form/DateField';
 import { Field } from '../../ui/form/Field';
@@ -17,8 +19,8 @@ function OverrideDateField({ name, ...dateFieldProps }) {
       name={name}
       render={({ value, onChange, error }) => (
         <DateField
-          label={t(`availability.overrides.${name}`)}
-          placeholder={t('availability.overrides.datePlaceholder')}
+          label={t(`availability.dateRanges.${name}`)}
+          placeholder={t('availability.dateRanges.placeholder')}
           value={value}
           // The error of a date that is set is `rangeError`.
           error={value ? undefined : error}
@@ -30,14 +32,17 @@ function OverrideDateField({ name, ...dateFieldProps }) {
   );
 }
 
-/** Edits the first and last day in the enclosing form. They may overlap none of `overrides`. */
+/** Edits the first and last day in the enclosing form. They may nest with `overrides`. */
 export function OverrideDateFields({ overrides }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   const [id, startDate, endDate] = useWatch({ name: ['id', 'startDate', 'endDate'] });
+  const override = { id, startDate, endDate };
   // This error concerns both fields, so it spans them and shows as soon as either causes it.
-  const rangeError = validateOverrideDates({ id, startDate, endDate }, overrides, { t, formatter });
+  const rangeError = validateOverrideDates(override, overrides, { t, formatter });
+  const isValid = Boolean(startDate && endDate && !rangeError);
+  const nestingNote = isValid && describeNesting(override, overrides, { t, formatter });
 
   return (
     <Field error={rangeError}>
@@ -45,6 +50,11 @@ export function OverrideDateFields({ overrides }) {
         <OverrideDateField name="startDate" minDate={today} />
         <OverrideDateField name="endDate" initialDate={startDate} minDate={startDate ?? today} />
       </Columns>
+      {nestingNote && (
+        <AppText variant="caption" color="textSecondary">
+          {nestingNote}
+        </AppText>
+      )}
     </Field>
   );
 }

@@ -10,9 +10,11 @@ import {
   validateOverrideCount,
   validateOverrideForm,
 } from '../../../services/availability/availabilityValidation';
+import { OVERRIDE_PRESETS } from '../../../services/availability/presets';
 import { findById, upsertRecord } from '../../../utils/records';
 import { Button } from '../../ui/Button';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
+import { FormTextField } from '../../ui/form/FormField';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { useValidatedForm } from '../../ui/form/useValidatedForm';
 import { StackHeader } from '../../ui/ScreenHeader';
@@ -21,9 +23,6 @@ import { useEdgeOnlyBackSwipe } from '../useEdgeOnlyBackSwipe';
 import { WeekField } from '../week/WeekField';
 import { WeeklyTotalBadge } from '../week/WeeklyTotalBadge';
 import { OverrideDateFields } from './OverrideDateFields';
-
-// The header, the dates, the daily maximum, the controls and the footer.
-const RESERVED_HEIGHT = 484;
 
 /**
  * Edits the override with `overrideId`, or a new one, in a form of its own. Done copies it into the
@@ -54,7 +53,7 @@ export function OverrideEditor({ overrideId }) {
       showErrorToast(error);
       return;
     }
-    const nextOverrides = upsertRecord(overrides, override);
+    const nextOverrides = upsertRecord(overrides, { ...override, name: override.name.trim() });
     commitAndLeave(() =>
       availabilityForm.setValue('overrides', nextOverrides, { shouldDirty: true }),
     );
@@ -72,9 +71,14 @@ export function OverrideEditor({ overrideId }) {
           <Button label={t('common.done')} onPress={overrideForm.handleSubmit(submitOverride)} />
         }
       >
+        <FormTextField
+          name="name"
+          label={t('availability.overrides.name')}
+          placeholder={t('availability.overrides.namePlaceholder')}
+        />
         <OverrideDateFields overrides={overrides} />
         <DailyMaximumStepper />
-        <WeekField reservedHeight={RESERVED_HEIGHT} />
+        <WeekField presets={OVERRIDE_PRESETS} />
         <DiscardSheet sheet={discardSheet} />
       </FormScreen>
     </FormProvider>

@@ -36,12 +36,16 @@ export function OverrideSection() {
     screenReader.announce(t('availability.dateRanges.removed'));
   }
 
+  const formatDates = ({ startDate, endDate }) => formatter.formatDateRange(startDate, endDate);
+
   const renderRow = (override) => (
     <DateRangeRow
       key={override.id}
-      dateRange={override}
+      title={override.name || formatDates(override)}
+      endDate={override.endDate}
       icon={CalendarClock}
       details={[
+        override.name && formatDates(override),
         describeWeeklyTotal(override.week, { t, formatter }),
         t('availability.dailyMaximum', {
           duration: formatter.formatDuration(override.maxDailyMin),

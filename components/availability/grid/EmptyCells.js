@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../../hooks/useTheme';
 import { WEEKDAYS } from '../../../utils/dates';
-import { CELL_INSET, GRID_HEIGHT, ROW_COUNT, ROW_HEIGHT } from './gridGeometry';
+import { CELL_INSET, ROW_HEIGHT } from './gridGeometry';
 
 const CORNER_RADIUS = 3;
 // The two cells of an hour stand closer together than two hours do.
@@ -19,23 +19,23 @@ function buildCellPath(columnIndex, rowIndex, columnWidth) {
   return `M${left} ${top}h${width}v${height}h${-width}z`;
 }
 
-function buildGridPath(gridWidth) {
+function buildGridPath(gridWidth, gridHeight) {
   const columnWidth = gridWidth / WEEKDAYS.length;
   return WEEKDAYS.flatMap((_weekday, columnIndex) =>
-    Array.from({ length: ROW_COUNT }, (_, rowIndex) =>
+    Array.from({ length: gridHeight / ROW_HEIGHT }, (_, rowIndex) =>
       buildCellPath(columnIndex, rowIndex, columnWidth),
     ),
   ).join('');
 }
 
-/** The background of the grid: all 238 cells as one path, so that they cost one view. */
-export function EmptyCells({ gridWidth }) {
+/** The background of the grid: all its cells as one path, so that they cost one view. */
+export function EmptyCells({ gridWidth, gridHeight }) {
   const { colors } = useTheme();
 
   return (
-    <Svg width={gridWidth} height={GRID_HEIGHT} style={StyleSheet.absoluteFill}>
+    <Svg width={gridWidth} height={gridHeight} style={StyleSheet.absoluteFill}>
       <Path
-        d={buildGridPath(gridWidth)}
+        d={buildGridPath(gridWidth, gridHeight)}
         fill={colors.surfaceMuted}
         stroke={colors.surfaceMuted}
         strokeWidth={2 * CORNER_RADIUS}

@@ -1,18 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
-import { GRID_RANGE } from '../../../services/availability/gridCells';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../../theme/tokens';
 import { WEEKDAYS } from '../../../utils/dates';
 import { getRangeMinutes } from '../../../utils/timeRanges';
-import { MINUTES_PER_HOUR, toTimeString } from '../../../utils/times';
+import { MINUTES_PER_HOUR, toEndTimeString } from '../../../utils/times';
 import { AppText } from '../../ui/AppText';
 import { HOUR_LABEL_WIDTH, MAX_LABEL_SCALE, getMinuteOffset } from './gridGeometry';
-
-const LABELLED_MINUTES = Array.from(
-  { length: getRangeMinutes(GRID_RANGE) / MINUTES_PER_HOUR + 1 },
-  (_, index) => GRID_RANGE.startMinute + index * MINUTES_PER_HOUR,
-);
 
 const LABEL_PROPS = {
   variant: 'label',
@@ -20,6 +14,13 @@ const LABEL_PROPS = {
   isCentered: true,
   maxFontSizeMultiplier: MAX_LABEL_SCALE,
 };
+
+function listHourMinutes(gridRange) {
+  return Array.from(
+    { length: getRangeMinutes(gridRange) / MINUTES_PER_HOUR + 1 },
+    (_, index) => gridRange.startMinute + index * MINUTES_PER_HOUR,
+  );
+}
 
 export function WeekdayLabels() {
   const { formatWeekday } = useFormatter();
@@ -35,22 +36,22 @@ export function WeekdayLabels() {
   );
 }
 
-export function HourLabels() {
+export function HourLabels({ gridRange }) {
   const { locale, formatTime } = useFormatter();
 
   // "16:00" or "4 pm"
   function formatHour(minuteOfDay) {
-    const timeText = formatTime(toTimeString(minuteOfDay));
+    const timeText = formatTime(toEndTimeString(minuteOfDay));
     return locale.uses24HourClock ? timeText : timeText.replace(':00', '');
   }
 
   return (
     <View aria-hidden style={styles.hours}>
-      {LABELLED_MINUTES.map((minuteOfDay) => (
+      {listHourMinutes(gridRange).map((minuteOfDay) => (
         <AppText
           key={minuteOfDay}
           {...LABEL_PROPS}
-          style={[styles.hour, { top: getMinuteOffset(minuteOfDay) }]}
+          style={[styles.hour, { top: getMinuteOffset(minuteOfDay, gridRange) }]}
         >
           {formatHour(minuteOfDay)}
         </AppText>
@@ -64,7 +65,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingLeft: HOUR_LABEL_WIDTH,
     paddingTop: SPACING.md,
-    paddingBottom: 6,
   },
   weekday: { flex: 1 },
   hours: { width: HOUR_LABEL_WIDTH },

@@ -4,10 +4,10 @@ import { createStylesHook } from '../../../hooks/createStylesHook';
 import { CELL_INSET, getMinuteOffset } from './gridGeometry';
 
 /** The adjacent available cells of `range`, drawn as one rounded block. */
-export function RangeBlock({ range }) {
+export function RangeBlock({ range, gridRange }) {
   const styles = useStyles();
-  const top = getMinuteOffset(range.startMinute) + CELL_INSET;
-  const bottom = getMinuteOffset(range.endMinute) - CELL_INSET;
+  const top = getMinuteOffset(range.startMinute, gridRange) + CELL_INSET;
+  const bottom = getMinuteOffset(range.endMinute, gridRange) - CELL_INSET;
 
   return <View style={[styles.block, { top, height: Math.max(0, bottom - top) }]} />;
 }

@@ -1,12 +1,12 @@
 import { CELL_MINUTES, GRID_RANGE } from '../../../services/availability/gridCells';
-import { isWeekEmpty } from '../../../services/availability/week';
+import { getDayRanges, isWeekEmpty } from '../../../services/availability/week';
 import { WEEKDAYS } from '../../../utils/dates';
-import { getRangeMinutes } from '../../../utils/timeRanges';
+import { getRangeMinutes, toRange } from '../../../utils/timeRanges';
 import { toMinuteOfDay } from '../../../utils/times';
 
-export const ROW_COUNT = getRangeMinutes(GRID_RANGE) / CELL_MINUTES;
+// `gridRange` is the hours that the grid has, and `visibleRange` those that are scrolled into view.
+
 export const ROW_HEIGHT = 24;
-export const GRID_HEIGHT = ROW_COUNT * ROW_HEIGHT;
 
 /** The space between a drawn cell or block and the edges of its rows and column. */
 export const CELL_INSET = 1.5;
@@ -18,50 +18,78 @@ export const MAX_LABEL_SCALE = 1.2;
 /** Room above and beneath the cells, for the first and last hour labels. */
 export const GRID_PADDING = 12;
 
-const CONTENT_HEIGHT = GRID_HEIGHT + 2 * GRID_PADDING;
-const MIN_VIEWPORT_HEIGHT = 10 * ROW_HEIGHT;
+const MIN_VISIBLE_MINUTES = 9 * CELL_MINUTES;
 const EMPTY_WEEK_LAST_MINUTE = toMinuteOfDay('20:00');
+const EARLY_NIGHT_RANGE = toRange({ startTime: '04:00', endTime: '06:00' });
+const LATE_NIGHT_RANGE = toRange({ startTime: '23:00', endTime: '24:00' });
 
 function clampValue(value, min, max) {
   return Math.min(max, Math.max(min, value));
 }
 
-/** Returns the distance of `minuteOfDay` from the top of the grid, kept within the grid. */
-export function getMinuteOffset(minuteOfDay) {
-  const rowCount = (minuteOfDay - GRID_RANGE.startMinute) / CELL_MINUTES;
-  return clampValue(rowCount * ROW_HEIGHT, 0, GRID_HEIGHT);
+export function getRangeHeight(range) {
+  return (getRangeMinutes(range) / CELL_MINUTES) * ROW_HEIGHT;
+}
+
+/** Returns the distance of `minuteOfDay` from the top of the grid. */
+export function getMinuteOffset(minuteOfDay, gridRange) {
+  return getRangeHeight({ startMinute: gridRange.startMinute, endMinute: minuteOfDay });
+}
+
+/** Returns the start of the row whose top is nearest to `offset`. */
+export function getMinuteAtOffset(offset, gridRange) {
+  return gridRange.startMinute + Math.round(offset / ROW_HEIGHT) * CELL_MINUTES;
 }
 
 /** Returns the cell nearest to a point, which is measured from the top left of the cells. */
-export function getCellAtPoint({ x, y }, gridWidth) {
+export function getCellAtPoint({ x, y }, gridWidth, { startMinute, endMinute }) {
   const columnIndex = Math.floor((x / gridWidth) * WEEKDAYS.length);
-  const rowIndex = Math.floor(y / ROW_HEIGHT);
+  const cellMinute = startMinute + Math.floor(y / ROW_HEIGHT) * CELL_MINUTES;
   return {
     weekday: WEEKDAYS[clampValue(columnIndex, 0, WEEKDAYS.length - 1)],
-    startMinute: GRID_RANGE.startMinute + clampValue(rowIndex, 0, ROW_COUNT - 1) * CELL_MINUTES,
+    startMinute: clampValue(cellMinute, startMinute, endMinute - CELL_MINUTES),
   };
 }
 
-/** Returns the height, in whole rows, at which the scrolling hours fit `availableHeight`. */
-export function getViewportHeight(availableHeight) {
-  const rowCount = Math.floor(availableHeight / ROW_HEIGHT);
-  return clampValue(rowCount * ROW_HEIGHT, MIN_VIEWPORT_HEIGHT, CONTENT_HEIGHT);
+/** Returns the minutes, in whole rows, that fit a viewport of at most `availableHeight`. */
+export function getVisibleMinutes(availableHeight) {
+  const rowCount = Math.floor((availableHeight - 2 * GRID_PADDING) / ROW_HEIGHT);
+  return clampValue(rowCount * CELL_MINUTES, MIN_VISIBLE_MINUTES, getRangeMinutes(GRID_RANGE));
 }
 
-function getScrollOffsetEndingAt(minuteOfDay, viewportHeight) {
-  return Math.max(0, getMinuteOffset(minuteOfDay) + 2 * GRID_PADDING - viewportHeight);
+/** Returns the `visibleMinutes` from `topMinute`, moved to lie within `gridRange`. */
+export function getVisibleRange(topMinute, visibleMinutes, gridRange) {
+  const maxMinute = gridRange.endMinute - visibleMinutes;
+  const startMinute = clampValue(topMinute, gridRange.startMinute, maxMinute);
+  return { startMinute, endMinute: startMinute + visibleMinutes };
 }
 
-/** Returns the scroll offset that shows the latest hours of `week` and all that fit before them. */
-export function getInitialScrollOffset(week, viewportHeight) {
+/** Returns the top minute that shows the latest hours of `week` and all that fit before them. */
+export function getInitialTopMinute(week, visibleMinutes) {
   const lastMinute = isWeekEmpty(week)
     ? EMPTY_WEEK_LAST_MINUTE
     : Math.max(...week.flat().map((range) => range.endMinute));
-  return getScrollOffsetEndingAt(lastMinute, viewportHeight);
+  return lastMinute - visibleMinutes;
 }
 
-/** Returns the scroll offset nearest to `scrollOffset` that shows `range`. */
-export function getRevealingScrollOffset(range, scrollOffset, viewportHeight) {
-  const minOffset = getScrollOffsetEndingAt(range.endMinute, viewportHeight);
-  return clampValue(scrollOffset, minOffset, getMinuteOffset(range.startMinute));
+/** Returns the top minute nearest to that of `visibleRange` that shows `range`, or its start. */
+export function getRevealingTopMinute(range, visibleRange) {
+  const minMinute = range.endMinute - getRangeMinutes(visibleRange);
+  return clampValue(visibleRange.startMinute, minMinute, range.startMinute);
+}
+
+/** Returns the night hours beyond the end of GRID_RANGE that `visibleRange` is nearer to. */
+export function getNearestNightRange({ startMinute, endMinute }) {
+  const isNearTop = startMinute - GRID_RANGE.startMinute < GRID_RANGE.endMinute - endMinute;
+  return isNearTop ? EARLY_NIGHT_RANGE : LATE_NIGHT_RANGE;
+}
+
+/** Returns the weekdays of `week` with a range wholly `earlier` or `later` than `visibleRange`. */
+export function findHiddenWeekdays(week, visibleRange) {
+  const listWeekdays = (isHidden) =>
+    WEEKDAYS.filter((weekday) => getDayRanges(week, weekday).some(isHidden));
+  return {
+    earlier: listWeekdays((range) => range.endMinute <= visibleRange.startMinute),
+    later: listWeekdays((range) => range.startMinute >= visibleRange.endMinute),
+  };
 }

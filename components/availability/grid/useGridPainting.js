@@ -8,12 +8,12 @@ import { useStrokeGesture } from './useStrokeGesture';
  * Turns gestures on the cells into strokes, each `{ startCell, endCell }`. `activeStroke` is the
  * one under the finger, or null; `onStroke` receives it when the finger lifts.
  */
-export function useGridPainting(gridWidth, onStroke) {
+export function useGridPainting({ gridWidth, gridRange }, onStroke) {
   const [activeStroke, setActiveStroke] = useState(null);
 
   const toStroke = (startPoint, endPoint) => ({
-    startCell: getCellAtPoint(startPoint, gridWidth),
-    endCell: getCellAtPoint(endPoint, gridWidth),
+    startCell: getCellAtPoint(startPoint, gridWidth, gridRange),
+    endCell: getCellAtPoint(endPoint, gridWidth, gridRange),
   });
 
   const handlers = {

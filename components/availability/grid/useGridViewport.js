@@ -1,48 +1,75 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useScrollToOffset } from '../useScrollToOffset';
 import {
-  getInitialScrollOffset,
-  getRevealingScrollOffset,
-  getViewportHeight,
-} from './gridGeometry';
+  GRID_RANGE,
+  NIGHT_GRID_RANGE,
+  hasNightHours,
+} from '../../../services/availability/gridCells';
+import { useScrollToOffset } from '../useScrollToOffset';
+import * as geometry from './gridGeometry';
+
+// The header, the controls around the hours and the footer.
+const RESERVED_HEIGHT = 385;
 
 /**
- * Sizes and scrolls the visible hours of the grid, which open at those of `week`. `reservedHeight`
- * is the part of the screen left to everything else. `revealRange(range)` scrolls a range into view.
+ * Chooses, sizes and scrolls the hours of the grid, which open at those of `week`. Night hours are
+ * shown on request, and whenever `week` has some. `revealRange(range)` scrolls a range into view.
  */
-export function useGridViewport(week, reservedHeight) {
+export function useGridViewport(week) {
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { scrollViewRef, scrollToOffset } = useScrollToOffset();
-  const scrollOffsetRef = useRef(0);
-  const viewportHeight = getViewportHeight(
-    windowHeight - insets.top - insets.bottom - reservedHeight,
+  const visibleMinutes = geometry.getVisibleMinutes(
+    windowHeight - insets.top - insets.bottom - RESERVED_HEIGHT,
   );
+  // `topMinute` follows the scroll position. `targetTopMinute` is restored when the hours change.
+  const [topMinute, setTopMinute] = useState(() =>
+    geometry.getInitialTopMinute(week, visibleMinutes),
+  );
+  const [targetTopMinute, setTargetTopMinute] = useState(topMinute);
+  const [isNightRequested, setIsNightRequested] = useState(() => hasNightHours(week));
+
+  const isNightShown = isNightRequested || hasNightHours(week);
+  const gridRange = isNightShown ? NIGHT_GRID_RANGE : GRID_RANGE;
+  const visibleRange = geometry.getVisibleRange(topMinute, visibleMinutes, gridRange);
 
   function revealRange(range) {
-    scrollToOffset(getRevealingScrollOffset(range, scrollOffsetRef.current, viewportHeight));
+    const revealingMinute = geometry.getRevealingTopMinute(range, visibleRange);
+    scrollToOffset(geometry.getMinuteOffset(revealingMinute, gridRange));
   }
 
-  function scrollToInitialOffset() {
-    scrollOffsetRef.current = getInitialScrollOffset(week, viewportHeight);
-    scrollViewRef.current?.scrollTo({ y: scrollOffsetRef.current, animated: false });
+  function toggleNight() {
+    const revealedRange = isNightShown ? visibleRange : geometry.getNearestNightRange(visibleRange);
+    setTargetTopMinute(geometry.getRevealingTopMinute(revealedRange, visibleRange));
+    setIsNightRequested(!isNightShown);
   }
 
-  function trackScrollOffset(event) {
-    scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+  function scrollToTarget() {
+    const { startMinute } = geometry.getVisibleRange(targetTopMinute, visibleMinutes, gridRange);
+    const y = geometry.getMinuteOffset(startMinute, gridRange);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+    // An unchanged offset sends no scroll event, although it now shows other hours.
+    setTopMinute(startMinute);
+  }
+
+  function trackTopMinute(event) {
+    setTopMinute(geometry.getMinuteAtOffset(event.nativeEvent.contentOffset.y, gridRange));
   }
 
   return {
+    gridRange,
+    visibleRange,
+    isNightShown,
+    toggleNight,
     revealRange,
     scrollViewProps: {
       ref: scrollViewRef,
-      style: { height: viewportHeight },
+      style: { height: geometry.getRangeHeight(visibleRange) + 2 * geometry.GRID_PADDING },
       scrollEventThrottle: 16,
-      onContentSizeChange: scrollToInitialOffset,
-      onScroll: trackScrollOffset,
+      onContentSizeChange: scrollToTarget,
+      onScroll: trackTopMinute,
     },
   };
 }

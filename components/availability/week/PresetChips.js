@@ -4,24 +4,34 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { describeSelection } from '../../../services/availability/availabilityText';
-import { PRESETS } from '../../../services/availability/presets';
+import { togglePreset } from '../../../services/availability/presets';
 import { containsSelection, isWeekEmpty, toWeek } from '../../../services/availability/week';
 import { SPACING } from '../../../theme/tokens';
 import { Chip } from '../../ui/Chip';
 
-/** One chip for each preset, ticked while `week` has all of its hours. */
-export function PresetChips({ week, onToggle }) {
+/**
+ * One chip for each of `presets`, ticked while `week` has all of its hours. `onToggle` receives the
+ * new week and the preset.
+ */
+export function PresetChips({ week, presets, onToggle }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const [addedWeekByName, setAddedWeekByName] = useState({});
 
-  return PRESETS.map((preset) => (
+  function applyPreset(preset) {
+    const result = togglePreset(week, preset, addedWeekByName[preset.name]);
+    setAddedWeekByName({ ...addedWeekByName, [preset.name]: result.addedWeek });
+    onToggle(result.week, preset);
+  }
+
+  return presets.map((preset) => (
     <Chip
       key={preset.name}
       role="checkbox"
       label={t(`availability.presets.${preset.name}`)}
       accessibilityHint={describeSelection(preset, formatter)}
       isSelected={containsSelection(week, preset)}
-      onPress={() => onToggle(preset)}
+      onPress={() => applyPreset(preset)}
       style={styles.chip}
     />
   ));

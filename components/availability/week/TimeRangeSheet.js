@@ -4,36 +4,36 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { validateTimeRangeForm } from '../../../services/availability/availabilityValidation';
 import { suggestRange } from '../../../services/availability/suggestRange';
-import { addRange, subtractRange, toRange, toTimes } from '../../../utils/timeRanges';
+import { addTimes, getDayRanges, removeSelection } from '../../../services/availability/week';
+import { toTimes } from '../../../utils/timeRanges';
 import { Button } from '../../ui/Button';
-import { Columns } from '../../ui/Columns';
 import { createSheetComponent } from '../../ui/createSheetComponent';
 import { DeleteButton } from '../../ui/DeleteButton';
-import { FormField } from '../../ui/form/FormField';
 import { FormSheet } from '../../ui/form/FormSheet';
-import { TimeField } from '../../ui/form/TimeField';
+import { TimeRangeFields } from '../../ui/form/TimeRangeFields';
 import { useValidatedForm } from '../../ui/form/useValidatedForm';
 
-function TimeRangeSheetContent({ sheet, onChangeDays }) {
+function TimeRangeSheetContent({ sheet, onChange }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { weekday, ranges, editedRange } = sheet.payload;
+  const { week, weekday, editedRange } = sheet.payload;
   const form = useValidatedForm({
-    defaultValues: toTimes(editedRange ?? suggestRange(ranges)),
-    validate: (times) => validateTimeRangeForm(times, { t, formatter }),
+    defaultValues: toTimes(editedRange ?? suggestRange(getDayRanges(week, weekday))),
+    validate: (times) => validateTimeRangeForm(times, { t }),
   });
   const { isDirty } = useFormState({ control: form.control });
   const day = formatter.formatWeekday(weekday);
-  const otherRanges = editedRange ? subtractRange(ranges, editedRange) : ranges;
+  const remainingWeek = editedRange
+    ? removeSelection(week, { weekdays: [weekday], range: editedRange })
+    : week;
 
-  function submitRanges(nextRanges) {
-    onChangeDays([weekday], nextRanges);
+  function submitWeek(nextWeek) {
+    onChange(nextWeek);
     sheet.close();
   }
 
   return (
     <FormProvider {...form}>
-      {' '}
       <FormSheet
         sheet={sheet}
         hasChanges={isDirty}
@@ -42,7 +42,7 @@ function TimeRangeSheetContent({ sheet, onChangeDays }) {
           editedRange && (
             <DeleteButton
               label={t('availability.list.remove')}
-              onPress={() => submitRanges(otherRanges)}
+              onPress={() => submitWeek(remainingWeek)}
             />
           )
         }
@@ -50,31 +50,19 @@ function TimeRangeSheetContent({ sheet, onChangeDays }) {
           <Button
             label={editedRange ? t('common.done') : t('availability.list.confirmAdd')}
             onPress={form.handleSubmit((times) =>
-              submitRanges(addRange(otherRanges, toRange(times))),
+              submitWeek(addTimes(remainingWeek, weekday, times)),
             )}
           />
         }
       >
-        <Columns>
-          <FormField
-            name="startTime"
-            dependentNames={['endTime']}
-            render={(fieldProps) => (
-              <TimeField label={t('availability.list.from')} {...fieldProps} />
-            )}
-          />
-          <FormField
-            name="endTime"
-            render={(fieldProps) => <TimeField label={t('availability.list.to')} {...fieldProps} />}
-          />
-        </Columns>
+        <TimeRangeFields />
       </FormSheet>
     </FormProvider>
   );
 }
 
 /**
- * Adds, changes or removes one range of a day. Open `sheet` with `{ weekday, ranges, editedRange }`;
- * `editedRange` is null for a new range.
+ * Adds, changes or removes one range of a day. Open `sheet` with `{ week, weekday, editedRange }`;
+ * `editedRange` is null for a new range. `onChange` receives the new week.
  */
 export const TimeRangeSheet = createSheetComponent(TimeRangeSheetContent);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsScreenReaderEnabled } from '../../../hooks/useScreenReader';
-import { togglePreset } from '../../../services/availability/presets';
 import { SPACING } from '../../../theme/tokens';
 import { ChipGroup } from '../../ui/Chip';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -14,25 +13,25 @@ import { WeekList } from './WeekList';
 const VIEW_NAMES = ['grid', 'list'];
 
 /**
- * Edits `week` with presets, a grid or a list. `onStroke` receives the grid's strokes and `onChange`
- * every other edit. The grid's hours take the height of the screen less `reservedHeight`.
+ * Edits `week` with `presets`, a grid or a list. `onStroke` receives the grid's strokes and
+ * `onChange` every other edit.
  */
-export function WeekEditor({ week, reservedHeight, onChange, onStroke }) {
+export function WeekEditor({ week, presets, onChange, onStroke }) {
   const { t } = useTranslation();
   const gridRef = useRef(null);
   const [selectedView, setSelectedView] = useState(null);
   const defaultView = useIsScreenReaderEnabled() ? 'list' : 'grid';
   const view = selectedView ?? defaultView;
 
-  function applyPreset(preset) {
-    onChange(togglePreset(week, preset));
+  function applyPreset(nextWeek, preset) {
+    onChange(nextWeek);
     gridRef.current?.revealRange(preset.range);
   }
 
   return (
     <>
       <ChipGroup style={styles.controls}>
-        <PresetChips week={week} onToggle={applyPreset} />
+        <PresetChips week={week} presets={presets} onToggle={applyPreset} />
         <ClearChip week={week} onChange={onChange} />
         <View style={styles.viewSwitch}>
           <SegmentedControl
@@ -47,7 +46,7 @@ export function WeekEditor({ week, reservedHeight, onChange, onStroke }) {
         </View>
       </ChipGroup>
       {view === 'grid' ? (
-        <WeekGrid ref={gridRef} week={week} reservedHeight={reservedHeight} onStroke={onStroke} />
+        <WeekGrid ref={gridRef} week={week} onStroke={onStroke} />
       ) : (
         <WeekList week={week} onChange={onChange} />
       )}

@@ -8,7 +8,7 @@ import { applyStroke } from '../../../services/availability/gridCells';
 import { WeekEditor } from './WeekEditor';
 
 /** A `WeekEditor` for the `week` field of the enclosing form. Each change announces the total. */
-export function WeekField({ reservedHeight }) {
+export function WeekField({ presets }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { screenReader } = useServices();
@@ -23,12 +23,5 @@ export function WeekField({ reservedHeight }) {
   // Reads the form, not `week`, because a second tap can arrive before the first has rendered.
   const commitStroke = (stroke) => changeWeek(applyStroke(getValues('week'), stroke));
 
-  return (
-    <WeekEditor
-      week={week}
-      reservedHeight={reservedHeight}
-      onChange={changeWeek}
-      onStroke={commitStroke}
-    />
-  );
+  return <WeekEditor week={week} presets={presets} onChange={changeWeek} onStroke={commitStroke} />;
 }

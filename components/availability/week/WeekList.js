@@ -25,14 +25,14 @@ export function WeekList({ week, onChange }) {
               key={weekday}
               weekday={weekday}
               ranges={ranges}
-              onAdd={() => rangeSheet.open({ weekday, ranges, editedRange: null })}
-              onEdit={(editedRange) => rangeSheet.open({ weekday, ranges, editedRange })}
+              onAdd={() => rangeSheet.open({ week, weekday, editedRange: null })}
+              onEdit={(editedRange) => rangeSheet.open({ week, weekday, editedRange })}
               onCopy={() => copySheet.open({ weekday, ranges })}
             />
           );
         })}
       </CardList>
-      <TimeRangeSheet sheet={rangeSheet} onChangeDays={changeDays} />
+      <TimeRangeSheet sheet={rangeSheet} onChange={onChange} />
       <CopyDaySheet sheet={copySheet} onChangeDays={changeDays} />
     </>
   );

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
+import { DAY_END_TIME, DAY_START_TIME } from '../../../utils/times';
 import { PickerField } from './PickerField';
 
 /**
  * Picks an `HH:mm` time with the phone's own picker, which opens at `initialTime` when there is no
- * `value`. `isClearable` lets `onChange` receive null.
+ * `value`. `isClearable` lets `onChange` receive null. With `isEndTime`, midnight is 24:00.
  */
 export function TimeField({
   label,
@@ -17,11 +18,14 @@ export function TimeField({
   error,
   initialTime = '09:00',
   isClearable = false,
+  isEndTime = false,
 }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { TimePicker } = useServices();
   const sheet = useSheet();
+  const pickerTime = value === DAY_END_TIME ? DAY_START_TIME : (value ?? initialTime);
+  const selectTime = (time) => onChange(isEndTime && time === DAY_START_TIME ? DAY_END_TIME : time);
 
   return (
     <>
@@ -34,7 +38,7 @@ export function TimeField({
         onPress={sheet.open}
         onClear={isClearable ? () => onChange(null) : undefined}
       />
-      <TimePicker sheet={sheet} title={label} value={value ?? initialTime} onSelect={onChange} />
+      <TimePicker sheet={sheet} title={label} value={pickerTime} onSelect={selectTime} />
     </>
   );
 }

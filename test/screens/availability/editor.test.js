@@ -15,6 +15,15 @@ describe('presets', () => {
     expect(screen.getByText('21 h a week')).toBeOnTheScreen();
   });
 
+  it('leave the hours marked by hand when turned on and off', async () => {
+    await renderAvailability({ availabilitySlots: buildWeekdaySlots() });
+
+    await pressControl('checkbox', 'After school');
+    await pressControl('checkbox', 'After school');
+
+    expect(screen.getByText('10 h a week')).toBeOnTheScreen();
+  });
+
   it('announce the new total', async () => {
     const { services } = await renderAvailability();
 

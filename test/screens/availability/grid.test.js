@@ -3,15 +3,17 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getMinuteOffset } from '../../../components/availability/grid/gridGeometry';
+import { GRID_RANGE, NIGHT_GRID_RANGE } from '../../../services/availability/gridCells';
 import { WEEKDAYS } from '../../../utils/dates';
 import { toMinuteOfDay } from '../../../utils/times';
-import { flushUiUpdates } from '../../userActions';
+import { buildSlot } from '../../builders/records';
+import { flushUiUpdates, pressButton } from '../../userActions';
 import { renderAvailability, saveAndReadCollection } from './availabilityActions';
 
 const COLUMN_WIDTH = 40;
 
-async function renderGrid() {
-  const app = await renderAvailability({ availabilitySlots: [] });
+async function renderGrid(availabilitySlots = []) {
+  const app = await renderAvailability({ availabilitySlots });
   fireEvent(screen.getByRole('img', { name: /^Week grid/ }), 'layout', {
     nativeEvent: { layout: { width: WEEKDAYS.length * COLUMN_WIDTH } },
   });
@@ -19,8 +21,8 @@ async function renderGrid() {
   return app;
 }
 
-function getCellPoint(weekday, time) {
-  return { x: (weekday - 0.5) * COLUMN_WIDTH, y: getMinuteOffset(toMinuteOfDay(time)) };
+function getCellPoint(weekday, time, gridRange = GRID_RANGE) {
+  return { x: (weekday - 0.5) * COLUMN_WIDTH, y: getMinuteOffset(toMinuteOfDay(time), gridRange) };
 }
 
 async function fireGesture(testId, startPoint, endPoint = startPoint, finalState = State.END) {
@@ -64,4 +66,30 @@ it('paints nothing when the system cancels a drag', async () => {
   );
 
   expect(screen.getByText('No study times')).toBeOnTheScreen();
+});
+
+it('stores the last cell of the night hours up to 24:00', async () => {
+  const app = await renderGrid();
+  await pressButton('Show night hours');
+
+  await fireGesture('grid-tap', getCellPoint(1, '23:30', NIGHT_GRID_RANGE));
+
+  expect(await saveAndReadCollection(app, 'availabilitySlots')).toMatchObject([
+    { weekday: 1, startTime: '23:30', endTime: '24:00' },
+  ]);
+});
+
+it('opens with the night hours when some are saved', async () => {
+  await renderGrid([buildSlot({ startTime: '05:00', endTime: '07:00' })]);
+
+  expect(screen.getByText('05:00', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('marks a day whose times are scrolled out of view', async () => {
+  await renderGrid([
+    buildSlot({ weekday: 1, startTime: '22:00', endTime: '24:00' }),
+    buildSlot({ weekday: 6, startTime: '06:00', endTime: '07:00' }),
+  ]);
+
+  expect(screen.getByRole('img', { name: 'Earlier times on Saturday' })).toBeOnTheScreen();
 });

@@ -68,11 +68,36 @@ it('copies a day to other days', async () => {
   );
 });
 
-describe('a range that starts after its end', () => {
+it('stores an end at midnight as 24:00', async () => {
+  const app = await renderList();
+
+  await pressButton('Monday, 17:00–19:00');
+  await pickTime('To', '00:00');
+  await pressButton('Done');
+
+  expect(await saveAndReadCollection(app, 'availabilitySlots')).toMatchObject([
+    { ...MONDAY_SLOT, endTime: '24:00' },
+  ]);
+});
+
+it('splits a range that passes midnight', async () => {
+  const app = await renderList();
+
+  await pressButton('Monday, 17:00–19:00');
+  await pickTime('From', '23:30');
+  await pressButton('Done');
+
+  expect(await saveAndReadCollection(app, 'availabilitySlots')).toMatchObject([
+    { weekday: 1, startTime: '23:30', endTime: '24:00' },
+    { weekday: 2, startTime: '00:00', endTime: '01:30' },
+  ]);
+});
+
+describe('a range that is too short', () => {
   async function submitLateStart() {
     await renderList();
     await pressButton('Monday, 17:00–19:00');
-    await pickTime('From', '20:00');
+    await pickTime('From', '18:45');
     await pressButton('Done');
   }
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { MAX_OVERRIDE_COUNT } from '../../../services/limits';
 import { addDaysToDate, listDates } from '../../../utils/dates';
 import { TODAY, buildOverride, buildSlot } from '../../builders/records';
-import { pickDate, pressButton, pressControl } from '../../userActions';
+import { enterText, pickDate, pressButton, pressControl } from '../../userActions';
 import { renderAvailability, saveAndReadCollection } from './availabilityActions';
 
 const ADD_LABEL = /^Add different hours/;
@@ -58,7 +58,30 @@ describe('a new override', () => {
     expect(screen.getByText('Choose the last day')).toBeOnTheScreen();
   });
 
-  it('cannot overlap another', async () => {
+  it('takes a name and the Daytime preset, inside another', async () => {
+    const app = await renderAvailability({ availabilityOverrides: [SAVED_OVERRIDE] });
+
+    await startOverride('Tuesday 20 April', 'Thursday 22 April');
+    await enterText('Name (optional)', ' Half-term ');
+    await pressControl('checkbox', 'Daytime');
+    await pressButton('Done');
+
+    const [, override] = await saveAndReadCollection(app, 'availabilityOverrides');
+    expect(override.name).toBe('Half-term');
+    expect(override.slots[0]).toMatchObject({ startTime: '09:00', endTime: '16:00' });
+  });
+
+  it('says whose hours it replaces', async () => {
+    await renderAvailability({
+      availabilityOverrides: [{ ...SAVED_OVERRIDE, name: 'Study leave' }],
+    });
+
+    await startOverride('Tuesday 20 April', 'Thursday 22 April');
+
+    expect(screen.getByText(/replace those of Study leave/)).toBeOnTheScreen();
+  });
+
+  it('cannot overlap part of another', async () => {
     const { getPathname } = await renderAvailability({ availabilityOverrides: [SAVED_OVERRIDE] });
 
     await startOverride('Sunday 25 April', 'Friday 30 April');

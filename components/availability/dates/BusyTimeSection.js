@@ -1,0 +1,52 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useSheet } from '../../../hooks/useSheet';
+import { listBusyTimes, removeBusyTime } from '../../../services/availability/exceptions';
+import { getDurationMinutes } from '../../../utils/timeRanges';
+import { BusyTimeSheet } from './BusyTimeSheet';
+import { DateRangeRow } from './DateRangeRow';
+import { DateRangeSection } from './DateRangeSection';
+
+/** Lists the busy times in `exceptions`, with an overnight one as one row. */
+export function BusyTimeSection({ exceptions, onChange, onRemove }) {
+  const { t } = useTranslation();
+  const { formatDate, formatTimeRange } = useFormatter();
+  const sheet = useSheet();
+
+  function renderRow(busyTime) {
+    const times = formatTimeRange(busyTime.times.startTime, getDurationMinutes(busyTime.times));
+    return (
+      <DateRangeRow
+        key={busyTime.id}
+        title={formatDate(busyTime.startDate)}
+        endDate={busyTime.endDate}
+        icon={Briefcase}
+        details={[t('availability.busyTimes.row', { times })]}
+        removeLabel={t('availability.busyTimes.remove', { times })}
+        onEdit={() =>
+          sheet.open({
+            editedBusyTime: busyTime,
+            otherExceptions: removeBusyTime(exceptions, busyTime),
+          })
+        }
+        onRemove={() => onRemove(removeBusyTime(exceptions, busyTime))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <DateRangeSection
+        title={t('availability.busyTimes.title')}
+        dateRanges={listBusyTimes(exceptions)}
+        renderRow={renderRow}
+        addLabel={t('availability.busyTimes.add')}
+        addHint={t('availability.busyTimes.addHint')}
+        onAdd={() => sheet.open({ editedBusyTime: null, otherExceptions: exceptions })}
+      />
+      <BusyTimeSheet sheet={sheet} onChange={onChange} />
+    </>
+  );
+}

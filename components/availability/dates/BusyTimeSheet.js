@@ -1,0 +1,72 @@
+import { FormProvider, useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '../../../hooks/useNow';
+import { validateBusyTimeForm } from '../../../services/availability/availabilityValidation';
+import { toggleDate } from '../../../services/availability/dateRanges';
+import { addExceptions, listDaysOff } from '../../../services/availability/exceptions';
+import { Button } from '../../ui/Button';
+import { createSheetComponent } from '../../ui/createSheetComponent';
+import { Field, FieldError } from '../../ui/form/Field';
+import { FormSheet } from '../../ui/form/FormSheet';
+import { TimeRangeFields } from '../../ui/form/TimeRangeFields';
+import { useValidatedForm } from '../../ui/form/useValidatedForm';
+import { PickerCalendar } from '../../ui/PickerCalendar';
+
+const NEW_BUSY_TIME_VALUES = { dates: [], startTime: '09:00', endTime: '17:00' };
+
+function BusyTimeSheetContent({ sheet, onChange }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { editedBusyTime, otherExceptions } = sheet.payload;
+  const form = useValidatedForm({
+    defaultValues: editedBusyTime
+      ? { dates: [editedBusyTime.startDate], ...editedBusyTime.times }
+      : NEW_BUSY_TIME_VALUES,
+    validate: (values) => validateBusyTimeForm(values, otherExceptions, { t, today }),
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const { field, fieldState } = useController({ control: form.control, name: 'dates' });
+  const minDate = editedBusyTime?.startDate < today ? editedBusyTime.startDate : today;
+
+  function submitBusyTime({ dates, ...times }) {
+    if (isDirty) onChange(addExceptions(otherExceptions, { dates, times }, today));
+    sheet.close();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormSheet
+        sheet={sheet}
+        hasChanges={isDirty}
+        title={editedBusyTime ? t('availability.busyTimes.edit') : t('availability.busyTimes.add')}
+        footer={
+          <>
+            {fieldState.error && <FieldError message={fieldState.error.message} />}
+            <Button
+              label={t('availability.busyTimes.confirm', { count: field.value.length })}
+              disabled={field.value.length === 0}
+              onPress={form.handleSubmit(submitBusyTime)}
+            />
+          </>
+        }
+      >
+        <TimeRangeFields />
+        <Field label={t('availability.busyTimes.pickHint')}>
+          <PickerCalendar
+            selectedDates={field.value}
+            daysOff={listDaysOff(otherExceptions)}
+            minDate={minDate}
+            onSelect={(date) => field.onChange(toggleDate(field.value, date))}
+          />
+        </Field>
+      </FormSheet>
+    </FormProvider>
+  );
+}
+
+/**
+ * Picks the times and days of a busy time. Open `sheet` with `{ editedBusyTime, otherExceptions }`;
+ * `editedBusyTime` is null for a new one. `onChange` receives `otherExceptions` with the result.
+ */
+export const BusyTimeSheet = createSheetComponent(BusyTimeSheetContent);

@@ -1,0 +1,54 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useSheet } from '../../../hooks/useSheet';
+import { groupConsecutiveDates } from '../../../services/availability/dateRanges';
+import { listDaysOff, removeDaysOff } from '../../../services/availability/exceptions';
+import { countDays } from '../../../utils/dateRanges';
+import { DateRangeRow } from './DateRangeRow';
+import { DateRangeSection } from './DateRangeSection';
+import { DaysOffSheet } from './DaysOffSheet';
+
+/** Lists the days off in `exceptions`, with consecutive days as one row. */
+export function DaysOffSection({ exceptions, onChange, onRemove }) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
+  const sheet = useSheet();
+  const dateRanges = groupConsecutiveDates(listDaysOff(exceptions)).map((dateRange) => ({
+    id: `${dateRange.startDate}/${dateRange.endDate}`,
+    ...dateRange,
+  }));
+
+  const renderRow = (dateRange) => (
+    <DateRangeRow
+      key={dateRange.id}
+      title={formatDateRange(dateRange.startDate, dateRange.endDate)}
+      endDate={dateRange.endDate}
+      icon={CalendarOff}
+      details={[t('availability.daysOff.row', { count: countDays(dateRange) })]}
+      removeLabel={t('availability.daysOff.remove')}
+      onEdit={() =>
+        sheet.open({
+          editedRange: dateRange,
+          otherExceptions: removeDaysOff(exceptions, dateRange),
+        })
+      }
+      onRemove={() => onRemove(removeDaysOff(exceptions, dateRange))}
+    />
+  );
+
+  return (
+    <>
+      <DateRangeSection
+        title={t('availability.daysOff.title')}
+        dateRanges={dateRanges}
+        renderRow={renderRow}
+        addLabel={t('availability.daysOff.add')}
+        addHint={t('availability.daysOff.addHint')}
+        onAdd={() => sheet.open({ editedRange: null, otherExceptions: exceptions })}
+      />
+      <DaysOffSheet sheet={sheet} onChange={onChange} />
+    </>
+  );
+}

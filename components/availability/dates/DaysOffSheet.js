@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useToday } from '../../../hooks/useNow';
+import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { validateExceptionCount } from '../../../services/availability/availabilityValidation';
+import { moveRangeEnd } from '../../../services/availability/dateRanges';
+import { addExceptions, listDaysOff } from '../../../services/availability/exceptions';
+import { listDates } from '../../../utils/dates';
+import { Button } from '../../ui/Button';
+import { createSheetComponent } from '../../ui/createSheetComponent';
+import { FieldError } from '../../ui/form/Field';
+import { FormSheet } from '../../ui/form/FormSheet';
+import { PickerCalendar } from '../../ui/PickerCalendar';
+import { RangeEndPicker } from './RangeEndPicker';
+
+function DaysOffSheetContent({ sheet, onChange }) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
+  const today = useToday();
+  const { editedRange, otherExceptions } = sheet.payload;
+  const [dateRange, setDateRange] = useState(editedRange);
+  const [activeEnd, setActiveEnd] = useState(editedRange ? 'endDate' : 'startDate');
+  const dates = dateRange ? listDates(dateRange.startDate, dateRange.endDate) : [];
+  const datesText = dateRange && formatDateRange(dateRange.startDate, dateRange.endDate);
+  const hasChanges =
+    dateRange?.startDate !== editedRange?.startDate || dateRange?.endDate !== editedRange?.endDate;
+  const exceptions = addExceptions(otherExceptions, { dates, times: null }, today);
+  const error = validateExceptionCount(exceptions, { t });
+  useAnnouncement(datesText);
+
+  function selectDate(date) {
+    setDateRange(moveRangeEnd(dateRange, activeEnd, date));
+    setActiveEnd('endDate');
+  }
+
+  function submitDates() {
+    if (hasChanges) onChange(exceptions);
+    sheet.close();
+  }
+
+  return (
+    <FormSheet
+      sheet={sheet}
+      hasChanges={hasChanges}
+      title={t('availability.daysOff.add')}
+      footer={
+        <>
+          {Boolean(error) && <FieldError message={error} />}
+          <Button
+            label={t('availability.daysOff.confirm', { count: dates.length, dates: datesText })}
+            disabled={dates.length === 0 || Boolean(error)}
+            onPress={submitDates}
+          />
+        </>
+      }
+    >
+      <RangeEndPicker dateRange={dateRange} activeEnd={activeEnd} onChange={setActiveEnd} />
+      <PickerCalendar
+        selectedRange={dateRange}
+        daysOff={listDaysOff(otherExceptions)}
+        minDate={today}
+        onSelect={selectDate}
+      />
+    </FormSheet>
+  );
+}
+
+/**
+ * Picks one day off or a run of them. Open `sheet` with `{ editedRange, otherExceptions }`;
+ * `editedRange` is null for a new one. `onChange` receives `otherExceptions` with the picked days.
+ */
+export const DaysOffSheet = createSheetComponent(DaysOffSheetContent);
