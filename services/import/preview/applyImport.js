@@ -1,12 +1,22 @@
 import { pickKeys } from '../../../utils/collections';
 import { createId } from '../../../utils/records';
+import { removeExams } from '../../exams/removeExams';
 import { createSubject } from '../../subjects/createSubject';
 import { resetLateWindowDates } from '../../subjects/studyWindow';
 import { insertByPriority } from '../../subjects/subjectOrder';
-import { listChangedFields } from './matchSavedExams';
+import { listChangedFields } from './changedFields';
 import { listNewSubjectNames } from './rowSelection';
 
-const IMPORTED_FIELDS = ['title', 'date', 'startTime', 'durationMin', 'location', 'externalRef'];
+const IMPORTED_FIELDS = [
+  'title',
+  'code',
+  'date',
+  'startTime',
+  'durationMin',
+  'location',
+  'externalRef',
+  'importKey',
+];
 
 function addSubjects(savedSubjects, names, now) {
   return names.reduce(
@@ -21,8 +31,6 @@ function createExam(row, subjects) {
     subjectId: subjects.find(({ name }) => name === row.subjectName).id,
     ...pickKeys(row, IMPORTED_FIELDS),
     source: 'imported',
-    code: null,
-    importKey: null,
   };
 }
 
@@ -31,22 +39,31 @@ function updateExams(exams, rows) {
   return exams.map((exam) => {
     const row = rowsByExamId.get(exam.id);
     if (!row) return exam;
-    const externalRef = row.externalRef ?? exam.externalRef;
-    return { ...exam, ...pickKeys(row, listChangedFields(row, exam)), externalRef };
+    return {
+      ...exam,
+      ...pickKeys(row, listChangedFields(row, exam)),
+      code: row.code ?? exam.code,
+      externalRef: row.externalRef ?? exam.externalRef,
+      importKey: row.importKey,
+    };
   });
 }
 
 /**
- * Applies the `action` of each of `rows`. Returns the next `subjects` and `exams`, and `outcome`:
- * `{ addedExamCount, addedSubjectCount, updatedExamCount, resetSubjects }`.
+ * Applies the `action` of each of `rows` to `savedData`. Returns the next `subjects`, `exams` and
+ * `topics`, and the `outcome` for `describeOutcome`.
  */
-export function applyImport({ rows, subjects: savedSubjects, exams: savedExams, now }) {
+export function applyImport(rows, savedData, now) {
   const addedRows = rows.filter((row) => row.action === 'add');
   const updatedRows = rows.filter((row) => row.action === 'update');
-  const newSubjectNames = listNewSubjectNames(addedRows, savedSubjects);
-  const allSubjects = addSubjects(savedSubjects, newSubjectNames, now);
+  const removedExamIds = rows
+    .filter((row) => row.action === 'remove')
+    .map((row) => row.savedExam.id);
+  const { exams: remainingExams, topics } = removeExams(savedData, removedExamIds);
+  const newSubjectNames = listNewSubjectNames(addedRows, savedData.subjects);
+  const allSubjects = addSubjects(savedData.subjects, newSubjectNames, now);
   const exams = [
-    ...updateExams(savedExams, updatedRows),
+    ...updateExams(remainingExams, updatedRows),
     ...addedRows.map((row) => createExam(row, allSubjects)),
   ];
   const { subjects, resetSubjects } = resetLateWindowDates(allSubjects, exams);
@@ -54,10 +71,12 @@ export function applyImport({ rows, subjects: savedSubjects, exams: savedExams, 
   return {
     subjects,
     exams,
+    topics,
     outcome: {
       addedExamCount: addedRows.length,
       addedSubjectCount: newSubjectNames.length,
       updatedExamCount: updatedRows.length,
+      removedExamCount: removedExamIds.length,
       resetSubjects,
     },
   };

@@ -1,65 +1,61 @@
-import hashText from '@emotion/hash';
-
 import { groupBy } from '../../../utils/collections';
 import { indexById, sortByStart } from '../../../utils/records';
-import { truncateText } from '../../../utils/truncateText';
-import {
-  EXAM_MINUTES_RANGE,
-  MAX_EXAM_TITLE_LENGTH,
-  MAX_LOCATION_LENGTH,
-  MAX_SUBJECT_NAME_LENGTH,
-} from '../../limits';
+import { toWallClock } from '../../../utils/times';
+import { isExamUpcoming } from '../../exams/examSchedule';
+import { applyExamLimits } from './applyExamLimits';
+import { filterCandidateRows } from './examPairs';
+import { findRemovals } from './findRemovals';
 import { matchSavedExams } from './matchSavedExams';
-import { createSubjectNameResolver, normalizeText } from './textMatching';
-
-const MAX_EXTERNAL_REF_LENGTH = 255;
+import { listSharedWarnings } from './rowWarnings';
+import { createSubjectNameResolver, getCodeKey, normalizeText } from './textMatching';
 
 const MAX_PERSONAL_ROW_COUNT = 40;
 const MIN_LESSON_DATE_COUNT = 4;
 
-// Long UIDs of one calendar often differ only at the end, so a hash keeps them distinct.
-function limitExternalRef(externalRef) {
-  if (externalRef.length <= MAX_EXTERNAL_REF_LENGTH) return externalRef;
-  const hash = hashText(externalRef);
-  return truncateText(externalRef, MAX_EXTERNAL_REF_LENGTH - hash.length) + hash;
-}
-
-function isValidDuration(durationMin) {
-  return durationMin >= EXAM_MINUTES_RANGE.min && durationMin <= EXAM_MINUTES_RANGE.max;
-}
-
-/** Returns `parsedExam` with every value within the limits of the stored format. */
-export function applyExamLimits(parsedExam) {
-  const { title, subjectName, durationMin, location, externalRef } = parsedExam;
-  return {
-    ...parsedExam,
-    title: truncateText(title, MAX_EXAM_TITLE_LENGTH),
-    subjectName: subjectName ? truncateText(subjectName, MAX_SUBJECT_NAME_LENGTH) : null,
-    durationMin: isValidDuration(durationMin) ? durationMin : null,
-    location: location ? truncateText(location, MAX_LOCATION_LENGTH) : null,
-    externalRef: externalRef ? limitExternalRef(externalRef) : null,
-  };
-}
-
-function createRows(parsedExams, subjects) {
-  const resolveSubjectName = createSubjectNameResolver(subjects);
+function createRows(parsedExams, resolveSubjectName, today) {
   return parsedExams.map(applyExamLimits).map((exam, index) => ({
     ...exam,
     id: index,
     titleKey: normalizeText(exam.title),
+    codeKey: getCodeKey(exam.code),
     subjectName: resolveSubjectName(exam.subjectName),
+    isPast: exam.date < today,
     status: 'new',
     savedExam: null,
   }));
 }
 
-function addMatchFields(exams, subjects) {
+function addMatchFields(exams, subjects, wallClock) {
   const subjectsById = indexById(subjects);
   return exams.map((exam) => ({
     ...exam,
     titleKey: normalizeText(exam.title),
+    codeKey: getCodeKey(exam.code),
     subjectName: subjectsById.get(exam.subjectId).name,
+    isPast: !isExamUpcoming(exam, wallClock),
   }));
+}
+
+/** Returns a Map from each subject of the file that is saved under one other name to that name. */
+function findRenamedSubjects(rows, matches, subjects) {
+  const getSavedName = (row) => matches.get(row.id)?.subjectName;
+  const rowsByName = groupBy(rows.filter(getSavedName), (row) => row.subjectName);
+  rowsByName.delete(null);
+  subjects.forEach(({ name }) => rowsByName.delete(name));
+  return new Map(
+    [...rowsByName]
+      .filter(([, group]) => new Set(group.map(getSavedName)).size === 1)
+      .map(([name, group]) => [name, getSavedName(group[0])]),
+  );
+}
+
+function applyMatches(rows, matches, subjects) {
+  const savedNames = findRenamedSubjects(rows, matches, subjects);
+  return rows.map((row) => {
+    if (matches.has(row.id)) return { ...row, ...matches.get(row.id) };
+    const subjectName = savedNames.get(row.subjectName);
+    return subjectName ? { ...row, subjectName } : row;
+  });
 }
 
 // "Paper 1" in four different subjects is four titles.
@@ -71,22 +67,37 @@ function hasRecurringTitle(rows) {
 }
 
 /**
- * Prepares `parsedExams` for review against the saved `subjects` and `exams`.
+ * Prepares `timetable`, a result of `readTimetable`, for review against the saved `subjects` and
+ * `exams`.
  *
- * A row is a parsed exam within the stored limits, plus `id`, `status` ('new', 'duplicate' or
- * 'changed') and `savedExam`. Its `subjectName` is spelt as the matching saved subject is.
+ * Each of `rows` has an `id`, a `status` and a `savedExam`. The first `upcomingCount` are the
+ * file's exams, within the stored limits: 'new', 'duplicate' or 'changed'. The others are saved
+ * exams: 'cancelled' or 'missing'. A `subjectName` is spelt as the matching saved subject is.
  * `isBulkFile` is true when the file seems to hold lessons or other people's exams.
  */
-export function createPreview({ parsedExams, subjects, exams, today }) {
-  const allRows = sortByStart(createRows(parsedExams, subjects));
-  const rows = allRows.filter((row) => row.date >= today);
-  const matches = matchSavedExams({ rows, savedExams: addMatchFields(exams, subjects), today });
+export function createPreview({ timetable, subjects, exams, now }) {
+  const wallClock = toWallClock(now);
+  const resolveSubjectName = createSubjectNameResolver(subjects);
+  const fileRows = sortByStart(createRows(timetable.exams, resolveSubjectName, wallClock.date));
+  const savedExams = addMatchFields(sortByStart(exams), subjects, wallClock);
+  const candidateRows = filterCandidateRows(fileRows, savedExams);
+  const matches = matchSavedExams(candidateRows, savedExams);
+  const removals = findRemovals({
+    rows: candidateRows,
+    cancelledRows: createRows(timetable.cancelledExams, resolveSubjectName, wallClock.date),
+    ignoredRows: timetable.ignoredRows,
+    savedExams,
+    matches,
+  });
+  const upcomingRows = applyMatches(fileRows, matches, subjects).filter((row) => !row.isPast);
 
   return {
-    rows: rows.map((row) => (matches.has(row.id) ? { ...row, ...matches.get(row.id) } : row)),
-    pastRows: allRows.filter((row) => row.date < today),
-    isBulkFile: rows.length > MAX_PERSONAL_ROW_COUNT || hasRecurringTitle(allRows),
-    duplicateCount: [...matches.values()].filter(({ status }) => status === 'duplicate').length,
+    rows: [...upcomingRows, ...removals.map((removal) => ({ ...removal.savedExam, ...removal }))],
+    pastRows: fileRows.filter((row) => row.isPast),
+    upcomingCount: upcomingRows.length,
+    duplicateCount: upcomingRows.filter(({ status }) => status === 'duplicate').length,
+    sharedWarnings: listSharedWarnings(upcomingRows),
+    isBulkFile: upcomingRows.length > MAX_PERSONAL_ROW_COUNT || hasRecurringTitle(fileRows),
     savedSubjects: subjects,
     savedExamCount: exams.length,
   };

@@ -1,6 +1,12 @@
-import { splitDateString } from '../../../utils/dates';
-import { truncateQuotedText } from './importText';
-import { listChangedFields } from './matchSavedExams';
+import { listChangedFields } from './changedFields';
+import { isRemovalRow } from './rowSelection';
+import { listRowWarnings } from './rowWarnings';
+import { getCodeKey } from './textMatching';
+
+/** Returns the code of `exam`, or null when it has none or its title already shows it. */
+export function getDisplayedCode({ code, title }) {
+  return code && !getCodeKey(title).includes(getCodeKey(code)) ? code : null;
+}
 
 function formatFields({ date, startTime, durationMin, location }, formatter) {
   return {
@@ -27,7 +33,11 @@ function describeUnchangedValues(row, formatter) {
   const unchangedValues = Object.keys(values)
     .filter((field) => !changedFields.includes(field))
     .map((field) => values[field]);
-  return formatter.formatDetails([row.savedExam.subjectName, ...unchangedValues]);
+  return formatter.formatDetails([
+    getDisplayedCode(row),
+    row.savedExam.subjectName,
+    ...unchangedValues,
+  ]);
 }
 
 function describeDuplicate(row, { t, formatter }) {
@@ -38,37 +48,42 @@ function describeDuplicate(row, { t, formatter }) {
     : t('import.row.matchesInSubject', values);
 }
 
-function describeWarnings(row, { t, formatter }) {
+function describeWarnings(row, sharedWarnings, { t, formatter }) {
+  if (isRemovalRow(row)) return [t(`import.row.${row.status}`)];
+  const parserWarnings = listRowWarnings(row)
+    .filter(({ code }) => !sharedWarnings.some((warning) => warning.code === code))
+    .map(({ code, value }) => t(`import.warnings.row.${code}`, { value }));
   return [
+    row.notice && t(`import.row.${row.notice}`),
     row.status === 'duplicate' && describeDuplicate(row, { t, formatter }),
-    row.isRepeating && t('import.row.oneDateOnly'),
-    row.isYearAssumed && t('import.row.yearAssumed', { year: splitDateString(row.date).year }),
-    row.isDateInherited && t('import.row.dateInherited'),
-    row.unresolvedTimeZone &&
-      t('import.row.unknownTimeZone', { name: truncateQuotedText(row.unresolvedTimeZone) }),
-    ...row.unreadValues.map(({ field, text }) =>
-      t(`import.row.unread.${field}`, { text: truncateQuotedText(text) }),
-    ),
+    row.status === 'changed' &&
+      row.titleKey !== row.savedExam.titleKey &&
+      t('import.row.savedAs', { title: row.savedExam.title }),
+    ...parserWarnings,
   ].filter(Boolean);
 }
 
-/** Returns "Thu 22 Apr · 09:00 · 1 h 45 min · Main hall". */
+/** Returns "BI101 · Thu 22 Apr · 09:00 · 1 h 45 min · Main hall". */
 export function describeSchedule(row, formatter) {
-  return formatter.formatDetails(Object.values(formatFields(row, formatter)));
+  return formatter.formatDetails([
+    getDisplayedCode(row),
+    ...Object.values(formatFields(row, formatter)),
+  ]);
 }
 
 /**
  * Returns the texts of a preview row: `details`, `changes` (each `{ fieldName, oldValue,
- * newValue }`), `warnings`, and `label`, which joins them all for a screen reader.
+ * newValue }`), `warnings`, and `label`, which joins them all for a screen reader. It leaves out
+ * `sharedWarnings`, which the preview shows once.
  */
-export function describeRow(row, textContext) {
+export function describeRow(row, sharedWarnings, textContext) {
   const { t, formatter } = textContext;
   const isChanged = row.status === 'changed';
   const details = isChanged
     ? describeUnchangedValues(row, formatter)
     : describeSchedule(row, formatter);
   const changes = isChanged ? describeChanges(row, textContext) : [];
-  const warnings = describeWarnings(row, textContext);
+  const warnings = describeWarnings(row, sharedWarnings, textContext);
   const changeLabels = changes.map((change) => t('import.changed.changeLabel', change));
   const label = [row.title, details, ...changeLabels, ...warnings].join(', ');
   return { details, changes, warnings, label };

@@ -1,33 +1,69 @@
+import { isBackupText } from '../../backup/isBackupText';
+import { decodeFile } from '../decodeFile';
+import { decodeText } from '../decodeText';
 import { ImportError } from '../ImportError';
-import { MAX_FILE_BYTES } from '../importLimits';
-import { parseExamFile } from '../parseExamFile';
+import { assertByteCount } from '../importLimits';
+import { readTimetableAsync } from '../readTimetable';
 
-const TOO_LARGE_ERROR = { code: 'tooLarge', causeCode: 'tooManyBytes' };
 const READ_ERROR = { code: 'inaccessible', causeCode: 'readFailed' };
+const PARSER_ERROR = { code: 'unreadable', causeCode: 'unknownFormat' };
+const JSON_PREFIX_BYTE_COUNT = 64;
+
+/** Returns an ImportError as it is. Any other `error` is logged, unless the task was aborted. */
+function toDisplayedError(error, fallbackError, { system, signal }) {
+  if (error instanceof ImportError) return error;
+  if (!signal?.aborted) system.logError(error);
+  return fallbackError;
+}
+
+// The test of the first bytes saves decoding a whole PDF or workbook as text.
+function findBackupText(bytes) {
+  const decoder = new TextDecoder();
+  const prefix = decoder.decode(bytes.subarray(0, JSON_PREFIX_BYTE_COUNT));
+  if (!prefix.trimStart().startsWith('{')) return null;
+  const text = decoder.decode(bytes);
+  return isBackupText(text) ? text : null;
+}
+
+function decodePastedText(text) {
+  return isBackupText(text) ? { backupText: text } : { content: decodeText(text) };
+}
+
+async function readAndDecode(file, options) {
+  assertByteCount(file.size);
+  const bytes = await file.readBytes();
+  const backupText = findBackupText(bytes);
+  return backupText ? { backupText } : { content: await decodeFile(bytes, options) };
+}
 
 /**
- * Reads `fileSource`, which is `{ pickedFile }` or `{ url }`, through the `files` adapter. Resolves
- * to `{ fileName, text }`, or to `{ fileName, error }` with the codes of an ImportError.
+ * Opens `fileSource`, which is `{ pickedFile }`, `{ url }` or `{ pastedText }`. Resolves to
+ * `{ fileName, isPasted }` with one of `content` for `tryReadTimetable`, `backupText`, or `error`,
+ * which has the codes of an ImportError. `options` is `{ files, system, onProgress, signal }`.
  */
-export async function readImportFile({ pickedFile, url }, { files, system }) {
+export async function openImportFile({ pickedFile, url, pastedText }, options) {
+  const isPasted = pastedText !== undefined;
   let fileName = null;
   try {
-    const file = pickedFile ?? (await files.openHandOver(url));
+    if (isPasted) return { fileName, isPasted, ...decodePastedText(pastedText) };
+    const file = pickedFile ?? (await options.files.openHandOver(url));
     fileName = file.name;
-    if (file.size > MAX_FILE_BYTES) return { fileName, error: TOO_LARGE_ERROR };
-    return { fileName, text: await file.readText() };
+    return { fileName, isPasted, ...(await readAndDecode(file, options)) };
   } catch (error) {
-    system.logError(error);
-    return { fileName, error: READ_ERROR };
+    return { fileName, isPasted, error: toDisplayedError(error, READ_ERROR, options) };
   }
 }
 
-/** Returns `{ timetable }`, the result of `parseExamFile`, or `{ error }`, its ImportError. */
-export function tryParseExamFile(text, options) {
+/**
+ * Resolves to `{ timetable }`, the result of `readTimetableAsync`, or to `{ error }`. A file that
+ * only cancels exams gives a `timetable` with no `exams`. `options` also has `system`.
+ */
+export async function tryReadTimetable(content, options) {
   try {
-    return { timetable: parseExamFile(text, options) };
+    return { timetable: await readTimetableAsync(content, options) };
   } catch (error) {
-    if (error instanceof ImportError) return { error };
-    throw error;
+    if (error.details?.cancelledExams?.length > 0)
+      return { timetable: { ...error.details, exams: [] } };
+    return { error: toDisplayedError(error, PARSER_ERROR, options) };
   }
 }

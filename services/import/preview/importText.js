@@ -32,24 +32,40 @@ function getCauseValues({ causeCode, details }, textContext) {
   }
 }
 
-/** Returns the `{ title, message }` for an ImportError. `fileName` is null when unknown. */
-export function describeImportError({ error, fileName }, textContext) {
+function describeFile({ fileName, isPasted }, t) {
+  if (isPasted) return t('import.error.pastedText');
+  if (!fileName) return t('import.error.unnamedFile');
+  return t('import.error.namedFile', { fileName: truncateQuotedText(fileName) });
+}
+
+/** Returns the name to show for `file`, a result of `openImportFile`. */
+export function getFileLabel({ fileName, isPasted }, t) {
+  return isPasted ? t('import.paste.label') : (fileName ?? t('import.unnamedFile'));
+}
+
+/** Returns "Page 2" or "Sheet “June”" for a row's `source` or a table, or null. */
+export function describePosition({ page, sheet }, t) {
+  if (page) return t('import.source.page', { page });
+  return sheet ? t('import.source.sheet', { name: truncateQuotedText(sheet) }) : null;
+}
+
+/** Returns the `{ title, message }` for the ImportError of `file`, a result of `openImportFile`. */
+export function describeImportError({ error, file }, textContext) {
   const { t } = textContext;
-  const file = fileName
-    ? t('import.error.namedFile', { fileName: truncateQuotedText(fileName) })
-    : t('import.error.unnamedFile');
-  const values = { file, ...getCauseValues(error, textContext) };
+  const context = file.isPasted ? 'pasted' : undefined;
+  const values = { context, file: describeFile(file, t), ...getCauseValues(error, textContext) };
   const cause = t(`import.error.causes.${error.causeCode}`, values);
 
   return {
-    title: t(`import.error.titles.${error.code}`),
+    title: t(`import.error.titles.${error.code}`, { context }),
     message: `${cause} ${t('import.error.nothingChanged')}`,
   };
 }
 
 /** Returns the message for the `outcome` of `applyImport`: "3 exams and 2 subjects added". */
 export function describeOutcome(outcome, { t, formatter }) {
-  const { addedExamCount, addedSubjectCount, updatedExamCount, resetSubjects } = outcome;
+  const { addedExamCount, addedSubjectCount, updatedExamCount, removedExamCount, resetSubjects } =
+    outcome;
   const addedItems = [
     addedExamCount > 0 && t('common.examCount', { count: addedExamCount }),
     addedSubjectCount > 0 && t('common.subjectCount', { count: addedSubjectCount }),
@@ -58,6 +74,7 @@ export function describeOutcome(outcome, { t, formatter }) {
   return [
     addedItems.length > 0 && t('import.outcome.added', { items: formatter.formatList(addedItems) }),
     updatedExamCount > 0 && t('import.outcome.updated', { count: updatedExamCount }),
+    removedExamCount > 0 && t('import.outcome.removed', { count: removedExamCount }),
     resetSubjects.length > 0 &&
       t('import.outcome.windowReset', {
         count: resetSubjects.length,

@@ -2,30 +2,65 @@ import { MAX_EXAM_COUNT, MAX_SUBJECT_COUNT } from '../../limits';
 import { getNextSubjectColour } from '../../subjects/createSubject';
 import { createSubjectNameResolver, getSubjectKey } from './textMatching';
 
-// A row's `action` is 'add', 'update', or null while it is unticked. These functions return new
-// rows in which the untouched ones keep their identity.
+// A row's `action` is 'add', 'update', 'remove', or null while it is unticked. These functions
+// return new rows in which the untouched ones keep their identity.
+
+const DEFAULT_ACTIONS = {
+  new: 'add',
+  duplicate: 'add',
+  changed: 'update',
+  cancelled: 'remove',
+  missing: 'remove',
+};
+
+// An exam that has already been sat is more often held again than moved.
+const BULK_ACTIONS = { changes: 'update', pastChanges: 'add', removals: 'remove', exams: 'add' };
+
+/** The sections of the preview, from the top. */
+export const SECTION_NAMES = Object.keys(BULK_ACTIONS);
 
 function updateRows(rows, shouldUpdate, changes) {
   return rows.map((row) => (shouldUpdate(row) ? { ...row, ...changes } : row));
 }
 
+/** Returns true for a row that stands for a saved exam which the file cancels or lacks. */
+export function isRemovalRow({ status }) {
+  return DEFAULT_ACTIONS[status] === 'remove';
+}
+
 /** Returns the rows of `preview`, each with the `action` that it starts with. */
 export function selectInitialRows({ rows, isBulkFile }) {
-  const isSelected = (row) => !isBulkFile && row.status === 'new' && !row.isRepeating;
-  return rows.map((row) => ({ ...row, action: isSelected(row) ? 'add' : null }));
+  const isSelected = (row) =>
+    row.status === 'cancelled' ||
+    (row.status === 'new' && !isBulkFile && !row.isRepeating && !row.notice);
+  return rows.map((row) => ({
+    ...row,
+    action: isSelected(row) ? DEFAULT_ACTIONS[row.status] : null,
+  }));
 }
 
 /** Returns the `action` that a press on the checkbox of `row` gives it. */
 export function getToggledAction(row) {
-  if (row.action) return null;
-  return row.status === 'changed' ? 'update' : 'add';
+  return row.action ? null : DEFAULT_ACTIONS[row.status];
 }
 
-/** Returns the `{ rowIds, action }` that ticks all new `rows`, or, once they are, unticks all. */
-export function getBulkSelection(rows) {
+/** Returns the name of the section of the preview that lists `row`. */
+export function getSectionName(row) {
+  if (isRemovalRow(row)) return 'removals';
+  if (row.status !== 'changed') return 'exams';
+  return row.savedExam.isPast ? 'pastChanges' : 'changes';
+}
+
+/**
+ * Returns the `{ rowIds, action }` that gives all `rows` of one section its bulk action or, once
+ * they have it, unticks them. It leaves out duplicates and postponed or withdrawn exams.
+ */
+export function getBulkSelection(rows, sectionName) {
   const listIds = (predicate) => rows.filter(predicate).map((row) => row.id);
-  const unselectedIds = listIds((row) => row.status === 'new' && row.action === null);
-  if (unselectedIds.length > 0) return { rowIds: unselectedIds, action: 'add' };
+  const unselectedIds = listIds(
+    (row) => row.action === null && row.status !== 'duplicate' && !row.notice,
+  );
+  if (unselectedIds.length > 0) return { rowIds: unselectedIds, action: BULK_ACTIONS[sectionName] };
   return { rowIds: listIds((row) => row.action !== null), action: null };
 }
 
@@ -86,16 +121,18 @@ function findExceededLimit(subjectCount, examCount) {
 export function summarizeSelection(rows, { savedSubjects, savedExamCount }) {
   const selectedRows = rows.filter((row) => row.action !== null);
   const addedRows = selectedRows.filter((row) => row.action === 'add');
+  const removedCount = selectedRows.filter((row) => row.action === 'remove').length;
   const newSubjectNames = listNewSubjectNames(addedRows, savedSubjects);
 
   return {
     selectedRows,
+    removedCount,
     subjects: appendNewSubjects(savedSubjects, newSubjectNames),
     newSubjectCount: newSubjectNames.length,
     rowsWithoutSubject: addedRows.filter((row) => row.subjectName === null),
     exceededLimit: findExceededLimit(
       savedSubjects.length + newSubjectNames.length,
-      savedExamCount + addedRows.length,
+      savedExamCount + addedRows.length - removedCount,
     ),
   };
 }

@@ -43,6 +43,11 @@ export function normalizeText(text) {
   return foldText(text).replaceAll('&', ' and ').replace(SEPARATOR_PATTERN, ' ').trim();
 }
 
+/** Returns a key that is equal for "MA-101", "MA 101" and "ma101". Null stays null. */
+export function getCodeKey(code) {
+  return code && foldText(code).replace(SEPARATOR_PATTERN, '');
+}
+
 /** Returns a key that is equal for all spellings of one subject, such as Maths and MATHEMATICS. */
 export function getSubjectKey(name) {
   const normalizedName = normalizeText(name);
@@ -73,8 +78,8 @@ export function createSubjectNameResolver(subjects) {
 /** Returns the searchable text of each of `rows`, in the same order. */
 export function createSearchIndex(rows) {
   return rows.map(
-    ({ titleKey, subjectName, location }) =>
-      `${titleKey} ${normalizeText(`${subjectName ?? ''} ${location ?? ''}`)}`,
+    ({ titleKey, codeKey, subjectName, location }) =>
+      `${titleKey} ${codeKey ?? ''} ${normalizeText(`${subjectName ?? ''} ${location ?? ''}`)}`,
   );
 }
 

@@ -1,0 +1,64 @@
+import { IDENTITY_FIELD_LISTS, canBeSameExam, filterOneToOne, joinOnFields } from './examPairs';
+import { normalizeText } from './textMatching';
+
+// Without the same UID, a cancellation on another date is for another sitting.
+function isSameSitting({ row, savedExam }) {
+  const hasSameRef = row.externalRef !== null && row.externalRef === savedExam.externalRef;
+  return hasSameRef || row.date === null || row.date === savedExam.date;
+}
+
+/** Returns a Map from each of `savedExams` that is cancelled to the row that cancels it. */
+function findCancellations(cancelledRows, savedExams) {
+  const pairs = IDENTITY_FIELD_LISTS.flatMap((fields) =>
+    filterOneToOne(
+      joinOnFields(cancelledRows, savedExams, fields).filter(canBeSameExam).filter(isSameSitting),
+    ),
+  );
+  return new Map(pairs.map(({ row, savedExam }) => [savedExam, row]));
+}
+
+/** Returns the `savedExams` that the file does not name, even ambiguously or without a date. */
+function filterUnlistedExams(savedExams, rows, ignoredRows) {
+  const pairs = IDENTITY_FIELD_LISTS.flatMap((fields) => joinOnFields(rows, savedExams, fields));
+  const listedExams = new Set(pairs.filter(canBeSameExam).map(({ savedExam }) => savedExam));
+  const ignoredTitleKeys = new Set(ignoredRows.map(({ title }) => normalizeText(title ?? '')));
+  return savedExams.filter(
+    (exam) => !listedExams.has(exam) && !ignoredTitleKeys.has(exam.titleKey),
+  );
+}
+
+/**
+ * Returns `{ status, savedExam, source }` for each upcoming saved exam that the learner may want to
+ * remove. `status` is 'cancelled', or 'missing' for an imported exam that is absent from a file
+ * that matches most imported exams. `matches` is the result of `matchSavedExams` for `rows`.
+ */
+export function findRemovals({ rows, cancelledRows, ignoredRows, savedExams, matches }) {
+  const matchedExams = new Set([...matches.values()].map(({ savedExam }) => savedExam));
+  const upcomingExams = savedExams.filter((exam) => !exam.isPast);
+  const cancellations = findCancellations(
+    cancelledRows,
+    upcomingExams.filter((exam) => !matchedExams.has(exam)),
+  );
+
+  const importedExams = upcomingExams.filter((exam) => exam.source === 'imported');
+  const unmatchedExams = importedExams.filter(
+    (exam) => !matchedExams.has(exam) && !cancellations.has(exam),
+  );
+  const isSameTimetable = unmatchedExams.length < importedExams.length / 2;
+  const missingExams = isSameTimetable
+    ? filterUnlistedExams(
+        unmatchedExams,
+        rows.filter((row) => !matches.has(row.id)),
+        ignoredRows,
+      )
+    : [];
+
+  return [
+    ...[...cancellations].map(([savedExam, { source }]) => ({
+      status: 'cancelled',
+      savedExam,
+      source,
+    })),
+    ...missingExams.map((savedExam) => ({ status: 'missing', savedExam, source: null })),
+  ];
+}
