@@ -6,8 +6,8 @@ export function createImportSlice({ get }) {
   return {
     /** Saves the ticked preview `rows`, ends onboarding and reports the outcome. */
     importExams(rows, { formatter, hasPendingFile = false }) {
-      const { subjects, exams, appSettings, commitChanges, commitWithUndo, showToast } = get();
-      const { outcome, ...changes } = applyImport({ rows, subjects, exams, now: new Date() });
+      const { appSettings, commitChanges, commitWithUndo, showToast } = get();
+      const { outcome, ...changes } = applyImport(rows, get(), new Date());
       const message = describeOutcome(outcome, { t: i18n.t, formatter });
 
       // An undo would reopen onboarding, or remove the exams that a pending file is compared with.

@@ -1,24 +1,39 @@
-import { isBackupText } from '../../services/backup/isBackupText';
 import { BackupOffer } from './steps/BackupOffer';
 import { ImportFailure } from './steps/ImportFailure';
 import { ImportLoading } from './steps/ImportLoading';
 import { ImportStart } from './steps/ImportStart';
+import { PasteText } from './steps/PasteText';
 import { TimetableImport } from './TimetableImport';
 import { useIncomingFile } from './useIncomingFile';
 
 export function ImportScreen() {
-  const { file, retainFile, openPendingFile } = useIncomingFile();
+  const { file, retainFile, closeFile, editText, openText, openPendingFile } = useIncomingFile();
 
-  if (!file) return <ImportStart />;
-  if (file.isLoading) return <ImportLoading />;
-  if (file.error) return <ImportFailure fileName={file.fileName} error={file.error} />;
-  if (isBackupText(file.text)) return <BackupOffer key={file.id} file={file} />;
+  if (!file) return <ImportStart onEditText={editText} />;
+  if (file.isEditing) {
+    return (
+      <PasteText
+        initialText={file.pastedText}
+        onEdit={retainFile}
+        onSubmit={openText}
+        onClose={openPendingFile ?? closeFile}
+        onOpenPendingFile={openPendingFile}
+      />
+    );
+  }
+
+  const cancelReading = file.pastedText ? editText : closeFile;
+  if (file.isLoading) return <ImportLoading progress={file.progress} onCancel={cancelReading} />;
+  if (file.error) return <ImportFailure file={file} error={file.error} onEditText={editText} />;
+  if (file.backupText) return <BackupOffer key={file.id} file={file} />;
 
   return (
     <TimetableImport
       key={file.id}
       file={file}
       onEdit={retainFile}
+      onEditText={editText}
+      onCancel={cancelReading}
       onOpenPendingFile={openPendingFile}
     />
   );

@@ -1,26 +1,77 @@
 import { useState } from 'react';
 
-import { tryParseExamFile } from '../../services/import/preview/importFile';
+import { useToday } from '../../hooks/useNow';
+import { findOpenQuestion, listTables } from '../../services/import/preview/questions';
+import { ColumnsQuestion } from './columns/ColumnsQuestion';
 import { ImportPreview } from './preview/ImportPreview';
 import { DateOrderQuestion } from './steps/DateOrderQuestion';
 import { ImportFailure } from './steps/ImportFailure';
+import { ImportLoading } from './steps/ImportLoading';
+import { PeriodQuestion } from './steps/PeriodQuestion';
+import { useTimetable } from './useTimetable';
 
-/** Parses `file` and shows its preview, its error, or the question that parsing it raises. */
-export function TimetableImport({ file, onEdit, onOpenPendingFile }) {
-  const { fileName, text } = file;
-  const [dateOrder, setDateOrder] = useState(undefined);
-  const { timetable, error } = tryParseExamFile(text, { now: new Date(), dateOrder });
+/** Reads the content of `file` and shows its preview, its error, or a question that it raises. */
+export function TimetableImport({ file, onEdit, onEditText, onCancel, onOpenPendingFile }) {
+  const today = useToday();
+  const [answers, setAnswers] = useState({});
+  const [reopenedQuestion, setReopenedQuestion] = useState(null);
+  const { result, progress, isPending } = useTimetable(file.content, answers);
+  if (isPending) return <ImportLoading progress={progress} onCancel={onCancel} />;
 
-  if (error?.code === 'ambiguousDateOrder') {
-    return <DateOrderQuestion example={error.details} onAnswer={setDateOrder} />;
+  const question = reopenedQuestion ?? findOpenQuestion(result, answers, today);
+  const closeQuestion = () => setReopenedQuestion(null);
+  const leaveQuestions = file.isPasted ? onEditText : null;
+  const questionProps = {
+    onBack: reopenedQuestion ? closeQuestion : leaveQuestions,
+    onAnswer(answer) {
+      setAnswers({ ...answers, [question]: answer });
+      closeQuestion();
+      onEdit();
+    },
+  };
+
+  function reopenQuestion(name) {
+    // The parser gives the example for this question only while it has no answer.
+    if (name === 'dateOrder') setAnswers({ ...answers, dateOrder: undefined });
+    else setReopenedQuestion(name);
   }
-  if (error) return <ImportFailure fileName={fileName} error={error} />;
+
+  if (question === 'dateOrder') {
+    return <DateOrderQuestion example={result.error.details} {...questionProps} />;
+  }
+  if (question === 'periodStartTimes') {
+    return <PeriodQuestion initialTimes={answers.periodStartTimes} {...questionProps} />;
+  }
+  const tables = listTables(result);
+  if (question === 'columnRoles') {
+    return (
+      <ColumnsQuestion
+        content={file.content}
+        tables={tables}
+        answers={answers}
+        {...questionProps}
+      />
+    );
+  }
+  if (result.error) {
+    return (
+      <ImportFailure
+        file={file}
+        error={result.error}
+        onEditText={onEditText}
+        onCheckColumns={tables.length > 0 ? () => reopenQuestion('columnRoles') : null}
+      />
+    );
+  }
 
   return (
     <ImportPreview
-      timetable={{ ...timetable, fileName, dateOrder }}
-      onResetDateOrder={() => setDateOrder(undefined)}
+      file={file}
+      timetable={result.timetable}
+      answers={answers}
+      onReopenQuestion={reopenQuestion}
       onEdit={onEdit}
+      onEditText={onEditText}
       onOpenPendingFile={onOpenPendingFile}
     />
   );

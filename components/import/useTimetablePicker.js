@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { setIncomingFile } from '../../store/incomingFileStore';
 
-/** Returns the function that opens the picker, then the import screen unless it was cancelled. */
+/** Returns the function that opens the picker and passes its file to the import screen. */
 export function useTimetablePicker() {
   const { t } = useTranslation();
   const { files } = useServices();
@@ -14,9 +13,7 @@ export function useTimetablePicker() {
   return async function pickTimetable() {
     try {
       const pickedFile = await files.pickFile();
-      if (!pickedFile) return;
-      setIncomingFile({ pickedFile });
-      router.navigate('/import');
+      if (pickedFile) setIncomingFile({ pickedFile });
     } catch (error) {
       reportError(error, t('import.pickerFailed'));
     }

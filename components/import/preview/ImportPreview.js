@@ -4,26 +4,39 @@ import { useSheet } from '../../../hooks/useSheet';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { FileActions } from '../FileActions';
 import { ImportFrame } from '../ImportFrame';
-import { PendingFileNotice } from './PendingFileNotice';
+import { PendingFileNotice } from '../PendingFileNotice';
 import { PreviewFilter } from './PreviewFilter';
 import { PreviewFooter } from './PreviewFooter';
 import { PreviewList } from './PreviewList';
 import { PreviewSummary } from './PreviewSummary';
+import { SourceSheet } from './SourceSheet';
 import { SubjectSheet } from './SubjectSheet';
 import { useFinishImport } from './useFinishImport';
 import { usePreviewRows } from './usePreviewRows';
 
 /**
- * `timetable` is the result of `parseExamFile`, plus `fileName` and the chosen `dateOrder`.
+ * `timetable` is the result of reading `file` with `answers`.
  * `onEdit` reports input that must not be lost. `onOpenPendingFile` is null unless a file waits.
  */
-export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendingFile }) {
+export function ImportPreview({
+  file,
+  timetable,
+  answers,
+  onReopenQuestion,
+  onEdit,
+  onEditText,
+  onOpenPendingFile,
+}) {
   const { preview, rows, selection, hasChanges, setAction, setSubject } = usePreviewRows(
-    timetable.exams,
+    timetable,
     onEdit,
   );
-  const { discardSheet, finishImport } = useFinishImport({ hasChanges, onOpenPendingFile });
+  const { discardSheet, finishImport } = useFinishImport({
+    hasChanges: hasChanges || file.isPasted,
+    onOpenPendingFile,
+  });
   const subjectSheet = useSheet();
+  const sourceSheet = useSheet();
   const [filter, setFilter] = useState(null);
   // Searching thousands of rows must not delay typing.
   const deferredFilter = useDeferredValue(filter);
@@ -33,9 +46,9 @@ export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendi
     subjectSheet.open(row);
   }
 
-  function resetDateOrder() {
-    if (hasChanges) discardSheet.open({ onDiscard: onResetDateOrder });
-    else onResetDateOrder();
+  function leavePreview(onDiscard) {
+    if (hasChanges) discardSheet.open({ onDiscard });
+    else onDiscard();
   }
 
   const selectionFooter = (
@@ -51,7 +64,9 @@ export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendi
     <ImportFrame
       isScrollable={false}
       hasFooterBar
-      footer={rows.length > 0 ? selectionFooter : <FileActions />}
+      footer={
+        rows.length > 0 ? selectionFooter : <FileActions file={file} onEditText={onEditText} />
+      }
     >
       {onOpenPendingFile && <PendingFileNotice onOpen={onOpenPendingFile} />}
       {preview.isBulkFile && rows.length > 0 && (
@@ -64,15 +79,20 @@ export function ImportPreview({ timetable, onResetDateOrder, onEdit, onOpenPendi
         filter={deferredFilter}
         summary={
           <PreviewSummary
+            file={file}
             timetable={timetable}
+            answers={answers}
             preview={preview}
             newSubjectCount={selection.newSubjectCount}
-            onResetDateOrder={resetDateOrder}
+            onReopenQuestion={(name) => leavePreview(() => onReopenQuestion(name))}
+            onEditText={() => leavePreview(onEditText)}
           />
         }
         onSetAction={setAction}
         onChooseSubject={chooseSubject}
+        onShowSource={sourceSheet.open}
       />
+      <SourceSheet sheet={sourceSheet} file={file} />
       <SubjectSheet
         sheet={subjectSheet}
         rows={rows}

@@ -10,7 +10,7 @@ import { Notice } from '../../ui/Notice';
 /** "Import selected", under the reason why it is disabled. `selection` is `summarizeSelection`'s. */
 export function PreviewFooter({ selection, rowCount, onChooseSubject, onImport }) {
   const { t } = useTranslation();
-  const { selectedRows, rowsWithoutSubject, exceededLimit } = selection;
+  const { selectedRows, removedCount, rowsWithoutSubject, exceededLimit } = selection;
   const isSubjectMissing = rowsWithoutSubject.length > 0;
 
   return (
@@ -30,6 +30,11 @@ export function PreviewFooter({ selection, rowCount, onChooseSubject, onImport }
           actionLabel={t('import.subject.choose')}
           onPress={() => onChooseSubject(rowsWithoutSubject[0])}
         />
+      )}
+      {removedCount > 0 && (
+        <AppText variant="caption" color="warning">
+          {t('import.removedCount', { count: removedCount })}
+        </AppText>
       )}
       <View style={styles.actions}>
         <AppText variant="caption" color="textSecondary" style={styles.count}>

@@ -1,21 +1,18 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
-import { SPACING } from '../../../theme/tokens';
 import { EmptyState } from '../../ui/EmptyState';
-import { Notice } from '../../ui/Notice';
 import { VirtualList } from '../../ui/VirtualList';
-import { ExamsHeader } from './ExamsHeader';
 import { PastExamRow, PastExamsToggle } from './PastExams';
 import { PreviewRow } from './PreviewRow';
+import { RowsHeader } from './RowsHeader';
 import { usePreviewItems } from './usePreviewItems';
 
-const getItemKey = (item) => `${item.type}-${item.rowIndex ?? 0}`;
+const getItemKey = (item) => `${item.type}-${item.rowIndex ?? item.sectionName}`;
 
-/** Changed exams, then the other upcoming ones, then past ones. `summary` leads unless filtered. */
+/** The sections of `rows`, then the past exams. `summary` leads unless filtered. */
 export function PreviewList({
   preview,
   rows,
@@ -24,6 +21,7 @@ export function PreviewList({
   summary,
   onSetAction,
   onChooseSubject,
+  onShowSource,
 }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
@@ -42,24 +40,24 @@ export function PreviewList({
     return (
       <PreviewRow
         row={row}
+        sharedWarnings={preview.sharedWarnings}
         subjectColour={subject?.colour}
         isSubjectSaved={subject !== undefined && !subject.isNew}
         isFirst={isFirst}
         isLast={isLast}
         onSetAction={onSetAction}
         onChooseSubject={onChooseSubject}
+        onShowSource={onShowSource}
       />
     );
   }
 
   const itemRenderers = {
     row: renderRow,
-    changedNotice: ({ count }) => (
-      <Notice tone="warning" title={t('import.changed.title', { count })} style={styles.notice} />
-    ),
-    examsHeader: ({ rowIndices }) => (
-      <ExamsHeader
-        title={matchesText ?? t('import.exams')}
+    header: ({ sectionName, rowIndices }) => (
+      <RowsHeader
+        sectionName={sectionName}
+        isFiltered={filter !== null}
         rows={rowIndices.map((rowIndex) => rows[rowIndex])}
         onSetAction={onSetAction}
       />
@@ -89,7 +87,3 @@ export function PreviewList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginBottom: SPACING.sm },
-});

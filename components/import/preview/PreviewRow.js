@@ -1,25 +1,31 @@
+import TextSearch from 'lucide-react-native/icons/text-search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isRemovalRow } from '../../../services/import/preview/rowSelection';
 import { SPACING } from '../../../theme/tokens';
 import { Badge } from '../../ui/Badge';
 import { CardSegment } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
+import { IconButton } from '../../ui/IconButton';
 import { ROW_TEXT_INSET, RowCheckbox } from './RowCheckbox';
 import { SubjectChip } from './SubjectChip';
 
-const CHANGE_ACTIONS = ['update', 'add'];
+function listActionOptions(row) {
+  if (isRemovalRow(row)) return ['remove', null];
+  return row.status === 'changed' ? ['update', 'add'] : [];
+}
 
-function ChangeOptions({ row, onSetAction }) {
+function ActionOptions({ row, actions, onSetAction }) {
   const { t } = useTranslation();
 
   return (
     <View role="radiogroup" aria-label={row.title} style={styles.controls}>
-      {CHANGE_ACTIONS.map((action) => {
-        const label = t(`import.changed.actions.${action}`);
+      {actions.map((action) => {
+        const label = t(`import.actions.${action ?? 'keep'}`);
         return (
           <Chip
-            key={action}
+            key={label}
             role="radio"
             label={label}
             accessibilityLabel={`${label}, ${row.title}`}
@@ -32,24 +38,39 @@ function ChangeOptions({ row, onSetAction }) {
   );
 }
 
-/** An upcoming exam of the file. An exam that will be updated keeps its subject. */
+/** One of the preview's `rows`. Only an exam that can be added has a subject to choose. */
 export function PreviewRow({
   row,
+  sharedWarnings,
   subjectColour,
   isSubjectSaved,
   isFirst,
   isLast,
   onSetAction,
   onChooseSubject,
+  onShowSource,
 }) {
   const { t } = useTranslation();
-  const isChanged = row.status === 'changed';
+  const actions = listActionOptions(row);
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} style={[styles.row, isLast && styles.lastRow]}>
-      <RowCheckbox row={row} onSetAction={onSetAction} />
-      {isChanged && <ChangeOptions row={row} onSetAction={onSetAction} />}
-      {(!isChanged || row.action === 'add') && (
+      <View style={styles.heading}>
+        <RowCheckbox row={row} sharedWarnings={sharedWarnings} onSetAction={onSetAction} />
+        {row.source && (
+          <IconButton
+            icon={TextSearch}
+            variant="plain"
+            label={t('import.source.label', { title: row.title })}
+            onPress={() => onShowSource(row)}
+            style={styles.sourceButton}
+          />
+        )}
+      </View>
+      {actions.length > 0 && (
+        <ActionOptions row={row} actions={actions} onSetAction={onSetAction} />
+      )}
+      {(actions.length === 0 || row.action === 'add') && (
         <View style={styles.controls}>
           <SubjectChip row={row} colour={subjectColour} onPress={() => onChooseSubject(row)} />
           {row.subjectName !== null && !isSubjectSaved && (
@@ -66,6 +87,8 @@ export function PreviewRow({
 const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.xs },
   lastRow: { marginBottom: SPACING.md },
+  heading: { flexDirection: 'row' },
+  sourceButton: { margin: 2 },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

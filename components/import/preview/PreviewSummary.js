@@ -1,30 +1,30 @@
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { getFileLabel } from '../../../services/import/preview/importText';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Notice } from '../../ui/Notice';
 import { StatRow } from '../../ui/StatRow';
-import { IgnoredRowsNotice } from './IgnoredRowsNotice';
-
-const HINT_TONES = { allPast: 'warning', allDuplicates: 'success', bulkFile: 'accent' };
-
-/** Returns why no row starts ticked, or null. */
-function getHintCode({ rows, duplicateCount, isBulkFile }) {
-  if (rows.length === 0) return 'allPast';
-  if (rows.length === duplicateCount) return 'allDuplicates';
-  return isBulkFile ? 'bulkFile' : null;
-}
+import { TextButton } from '../../ui/TextButton';
+import { PreviewNotices } from './PreviewNotices';
 
 /** The file's name and counts, and the notices that apply to the whole file. */
-export function PreviewSummary({ timetable, preview, newSubjectCount, onResetDateOrder }) {
+export function PreviewSummary({
+  file,
+  timetable,
+  answers,
+  preview,
+  newSubjectCount,
+  onReopenQuestion,
+  onEditText,
+}) {
   const { t } = useTranslation();
-  const { fileName, dateOrder, exams, ignoredRows } = timetable;
-  const hintCode = getHintCode(preview);
+  const { exams, ignoredRows, tables } = timetable;
   const createStat = (name, count) => ({
     value: count,
     label: t(`import.summary.${name}`, { count }),
@@ -38,8 +38,9 @@ export function PreviewSummary({ timetable, preview, newSubjectCount, onResetDat
         <View style={styles.file}>
           <Icon icon={FileCheck} color="accent" size={24} />
           <AppText variant="bodyStrong" style={styles.fileName}>
-            {fileName ?? t('import.unnamedFile')}
+            {getFileLabel(file, t)}
           </AppText>
+          {file.isPasted && <TextButton label={t('import.paste.edit')} onPress={onEditText} />}
         </View>
         <StatRow
           stats={[
@@ -48,17 +49,20 @@ export function PreviewSummary({ timetable, preview, newSubjectCount, onResetDat
             createStat('duplicates', preview.duplicateCount),
           ]}
         />
+        {tables.length > 0 && (
+          <TextButton
+            icon={Columns3}
+            label={t('import.columns.title')}
+            onPress={() => onReopenQuestion('columnRoles')}
+          />
+        )}
       </Card>
-      {hintCode && <Notice tone={HINT_TONES[hintCode]} message={t(`import.hints.${hintCode}`)} />}
-      {dateOrder && (
-        <Notice
-          tone="neutral"
-          message={t(`import.dateOrder.applied.${dateOrder}`)}
-          actionLabel={t('import.dateOrder.change')}
-          onPress={onResetDateOrder}
-        />
-      )}
-      {ignoredRows.length > 0 && <IgnoredRowsNotice ignoredRows={ignoredRows} />}
+      <PreviewNotices
+        preview={preview}
+        answers={answers}
+        ignoredRows={ignoredRows}
+        onReopenQuestion={onReopenQuestion}
+      />
     </View>
   );
 }

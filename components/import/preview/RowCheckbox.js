@@ -15,10 +15,10 @@ const CHECKBOX_WIDTH = 24;
 export const ROW_TEXT_INSET = SPACING.card + CHECKBOX_WIDTH + SPACING.md;
 
 /** The checkbox and all the text of a preview row, as one control. */
-export function RowCheckbox({ row, onSetAction }) {
+export function RowCheckbox({ row, sharedWarnings, onSetAction }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { details, changes, warnings, label } = describeRow(row, { t, formatter });
+  const { details, changes, warnings, label } = describeRow(row, sharedWarnings, { t, formatter });
   const isChecked = row.action !== null;
 
   return (
@@ -53,9 +53,11 @@ export function RowCheckbox({ row, onSetAction }) {
 
 const styles = StyleSheet.create({
   checkbox: {
+    flex: 1,
     flexDirection: 'row',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.card,
+    paddingLeft: SPACING.card,
+    paddingRight: SPACING.xs,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },

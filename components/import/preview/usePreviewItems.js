@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
+import { SECTION_NAMES, getSectionName } from '../../../services/import/preview/rowSelection';
 import {
   createSearchIndex,
   findMatchingIndices,
 } from '../../../services/import/preview/textMatching';
+import { groupBy } from '../../../utils/collections';
 
 function createRowItems(type, rowIndices, { startsCard }) {
   return rowIndices.map((rowIndex, index) => ({
@@ -14,16 +16,13 @@ function createRowItems(type, rowIndices, { startsCard }) {
   }));
 }
 
-function createChangedSection(rowIndices) {
-  if (rowIndices.length === 0) return [];
-  const rowItems = createRowItems('row', rowIndices, { startsCard: true });
-  return [{ type: 'changedNotice', count: rowIndices.length }, ...rowItems];
-}
-
-function createExamSection(rowIndices) {
-  if (rowIndices.length === 0) return [];
-  const rowItems = createRowItems('row', rowIndices, { startsCard: true });
-  return [{ type: 'examsHeader', rowIndices }, ...rowItems];
+function createSections(rows, shownIndices) {
+  const indicesBySection = groupBy(shownIndices, (rowIndex) => getSectionName(rows[rowIndex]));
+  return SECTION_NAMES.filter((name) => indicesBySection.has(name)).flatMap((sectionName) => {
+    const rowIndices = indicesBySection.get(sectionName);
+    const rowItems = createRowItems('row', rowIndices, { startsCard: true });
+    return [{ type: 'header', sectionName, rowIndices }, ...rowItems];
+  });
 }
 
 function createPastSection(pastRows, isExpanded) {
@@ -40,10 +39,8 @@ export function usePreviewItems({ rows, pastRows }, { filter, isPastExpanded }) 
   const [searchIndex] = useState(() => createSearchIndex(rows));
 
   const rowIndices = filter?.rowIndices ?? findMatchingIndices(searchIndex, filter?.query ?? '');
-  const isChanged = (rowIndex) => rows[rowIndex].status === 'changed';
   const items = [
-    ...createChangedSection(rowIndices.filter(isChanged)),
-    ...createExamSection(rowIndices.filter((rowIndex) => !isChanged(rowIndex))),
+    ...createSections(rows, rowIndices),
     ...(filter ? [] : createPastSection(pastRows, isPastExpanded)),
   ];
   return { items, matchCount: rowIndices.length };

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useToday } from '../../../hooks/useNow';
 import { createPreview } from '../../../services/import/preview/createPreview';
 import {
   assignSubject,
@@ -10,13 +9,12 @@ import {
   summarizeSelection,
 } from '../../../services/import/preview/rowSelection';
 
-/** Holds the `preview` of `parsedExams` and its `rows` as edited. `setAction` calls `onEdit`. */
-export function usePreviewRows(parsedExams, onEdit) {
+/** Holds the `preview` of `timetable` and its `rows` as edited. `setAction` calls `onEdit`. */
+export function usePreviewRows(timetable, onEdit) {
   const subjects = useAppStore((state) => state.subjects);
   const exams = useAppStore((state) => state.exams);
-  const today = useToday();
   // Computed once, so that imported rows do not turn into duplicates while the screen closes.
-  const [preview] = useState(() => createPreview({ parsedExams, subjects, exams, today }));
+  const [preview] = useState(() => createPreview({ timetable, subjects, exams, now: new Date() }));
   const [initialRows] = useState(() => selectInitialRows(preview));
   const [rows, setRows] = useState(initialRows);
   const selection = summarizeSelection(rows, preview);

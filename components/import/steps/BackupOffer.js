@@ -3,25 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useSheet } from '../../../hooks/useSheet';
+import { getFileLabel } from '../../../services/import/preview/importText';
 import { RestoreSheet } from '../../backup/RestoreSheet';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ImportFrame } from '../ImportFrame';
 import { useTimetablePicker } from '../useTimetablePicker';
 
-/** Offers to restore a backup that was opened as a timetable. */
+/** Offers to restore a backup or raw-data file that was opened as a timetable. */
 export function BackupOffer({ file }) {
   const { t } = useTranslation();
   const pickTimetable = useTimetablePicker();
   const sheet = useSheet();
-  const fileName = file.fileName ?? t('import.unnamedFile');
+  const fileName = getFileLabel(file, t);
   useAnnouncement(t('import.backup.title'));
 
   const footer = (
     <>
       <Button
         label={t('import.backup.action')}
-        onPress={() => sheet.open({ fileName, text: file.text })}
+        onPress={() => sheet.open({ fileName, text: file.backupText })}
       />
       <Button variant="secondary" label={t('import.chooseAnotherFile')} onPress={pickTimetable} />
     </>

@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/ListRow';
 import { ImportFrame } from '../ImportFrame';
 
 /** Shows both readings of `example`, which is `{ text, dayFirstDate, monthFirstDate }`. */
-export function DateOrderQuestion({ example, onAnswer }) {
+export function DateOrderQuestion({ example, onAnswer, onBack }) {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatter();
   const title = t('import.dateOrder.title', { text: truncateQuotedText(example.text) });
@@ -18,7 +18,7 @@ export function DateOrderQuestion({ example, onAnswer }) {
   useAnnouncement(title);
 
   return (
-    <ImportFrame>
+    <ImportFrame onBack={onBack}>
       <EmptyState icon={CalendarSearch} title={title} message={t('import.dateOrder.message')} />
       <CardList>
         {Object.entries(datesByOrder).map(([dateOrder, date]) => (

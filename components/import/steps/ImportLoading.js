@@ -4,19 +4,40 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { ImportFrame } from '../ImportFrame';
 
-export function ImportLoading() {
+function ReadingProgress({ unit, completedCount, totalCount }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
-    <ImportFrame>
+    <View style={styles.progress}>
+      <ProgressBar fraction={completedCount / totalCount} color={colors.accent} />
+      <AppText variant="caption" color="textSecondary" isCentered style={styles.count}>
+        {t(`import.progress.${unit}`, { completedCount, totalCount })}
+      </AppText>
+    </View>
+  );
+}
+
+/** `progress` is the parser's `{ unit, completedCount, totalCount }`; a short read has none. */
+export function ImportLoading({ progress, onCancel }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <ImportFrame
+      onBack={onCancel}
+      footer={<Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />}
+    >
       <View style={styles.content}>
         <ActivityIndicator aria-hidden size="large" color={colors.accent} />
         <AppText color="textSecondary" isCentered>
           {t('import.loading')}
         </AppText>
+        {progress && <ReadingProgress {...progress} />}
       </View>
     </ImportFrame>
   );
@@ -24,4 +45,6 @@ export function ImportLoading() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  progress: { width: '100%', maxWidth: 240, gap: SPACING.sm },
+  count: { fontVariant: ['tabular-nums'] },
 });

@@ -70,9 +70,9 @@ function hasRecurringTitle(rows) {
  * Prepares `timetable`, a result of `readTimetable`, for review against the saved `subjects` and
  * `exams`.
  *
- * Each of `rows` has an `id`, a `status` and a `savedExam`. The first `upcomingCount` are the
- * file's exams, within the stored limits: 'new', 'duplicate' or 'changed'. The others are saved
- * exams: 'cancelled' or 'missing'. A `subjectName` is spelt as the matching saved subject is.
+ * Each of `rows` has an `id`, a `status` and a `savedExam`. The file's upcoming exams,
+ * within the stored limits, are 'new', 'duplicate' or 'changed'. Saved exams that could be removed
+ * are 'cancelled' or 'missing'. A `subjectName` is spelt as the matching saved subject is.
  * `isBulkFile` is true when the file seems to hold lessons or other people's exams.
  */
 export function createPreview({ timetable, subjects, exams, now }) {
@@ -82,9 +82,14 @@ export function createPreview({ timetable, subjects, exams, now }) {
   const savedExams = addMatchFields(sortByStart(exams), subjects, wallClock);
   const candidateRows = filterCandidateRows(fileRows, savedExams);
   const matches = matchSavedExams(candidateRows, savedExams);
+  // A calendar may cancel an event by its UID alone.
+  const cancelledExams = timetable.cancelledExams.map((exam) => ({
+    ...exam,
+    title: exam.title ?? '',
+  }));
   const removals = findRemovals({
     rows: candidateRows,
-    cancelledRows: createRows(timetable.cancelledExams, resolveSubjectName, wallClock.date),
+    cancelledRows: createRows(cancelledExams, resolveSubjectName, wallClock.date),
     ignoredRows: timetable.ignoredRows,
     savedExams,
     matches,
@@ -94,7 +99,6 @@ export function createPreview({ timetable, subjects, exams, now }) {
   return {
     rows: [...upcomingRows, ...removals.map((removal) => ({ ...removal.savedExam, ...removal }))],
     pastRows: fileRows.filter((row) => row.isPast),
-    upcomingCount: upcomingRows.length,
     duplicateCount: upcomingRows.filter(({ status }) => status === 'duplicate').length,
     sharedWarnings: listSharedWarnings(upcomingRows),
     isBulkFile: upcomingRows.length > MAX_PERSONAL_ROW_COUNT || hasRecurringTitle(fileRows),

@@ -18,17 +18,25 @@ export function listTables({ timetable, error }) {
   return timetable?.tables ?? error.details?.tables ?? [];
 }
 
-/** Returns the role of `column` of `table`: the learner's choice, else the parser's. */
-export function getColumnRole(columnRoles, table, column) {
-  const chosenRole = columnRoles[table.id]?.[column.index];
+/** Returns the first of `exams` that may come from `table`: on its sheet, and not before its page. */
+export function findFirstExam(exams, { page, sheet }) {
+  return exams.find(
+    ({ source }) => source.sheet === sheet && (page === null || source.page >= page),
+  );
+}
+
+/** Returns the role of `column` of `table`: the one in `answers`, else the parser's. */
+export function getColumnRole(answers, table, column) {
+  const chosenRole = answers.columnRoles?.[table.id]?.[column.index];
   return chosenRole === undefined ? column.role : chosenRole;
 }
 
-/** Returns `columnRoles` with every role of `table` fixed as it is shown, apart from `changes`. */
-export function confirmTableRoles(columnRoles, table, changes) {
-  const roles = table.columns.map((column) => [
+/** Returns `answers` with every role of `table` fixed: as in `changes`, by index, or as it is. */
+export function confirmTableRoles(answers, table, changes) {
+  const entries = table.columns.map((column) => [
     column.index,
-    getColumnRole(columnRoles, table, column),
+    getColumnRole(answers, table, column),
   ]);
-  return { ...columnRoles, [table.id]: { ...Object.fromEntries(roles), ...changes } };
+  const roles = { ...Object.fromEntries(entries), ...changes };
+  return { ...answers, columnRoles: { ...answers.columnRoles, [table.id]: roles } };
 }

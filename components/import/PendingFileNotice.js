@@ -2,11 +2,11 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAnnouncement } from '../../../hooks/useScreenReader';
-import { SPACING } from '../../../theme/tokens';
-import { Notice } from '../../ui/Notice';
+import { useAnnouncement } from '../../hooks/useScreenReader';
+import { SPACING } from '../../theme/tokens';
+import { Notice } from '../ui/Notice';
 
-/** Reports a file that was handed over while the preview had edits. */
+/** Reports a file that was handed over while the screen had unsaved input. */
 export function PendingFileNotice({ onOpen }) {
   const { t } = useTranslation();
   useAnnouncement(t('import.pendingFile.title'));

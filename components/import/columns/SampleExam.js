@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { applyExamLimits } from '../../../services/import/preview/applyExamLimits';
+import { describeSampleExam } from '../../../services/import/preview/columnText';
+import { SPACING } from '../../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { CardList } from '../../ui/Card';
+import { DateTile } from '../../ui/DateTile';
+import { ListRow } from '../../ui/ListRow';
+
+/** The first exam that the chosen columns give. */
+export function SampleExam({ parsedExam }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const exam = applyExamLimits(parsedExam);
+
+  return (
+    <View style={styles.sample}>
+      <AppText role="heading" variant="overline" color="textSecondary">
+        {t('import.columns.sample')}
+      </AppText>
+      <CardList>
+        <ListRow
+          leading={<DateTile date={exam.date} />}
+          title={exam.title}
+          subtitle={describeSampleExam(exam, formatter)}
+        />
+      </CardList>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sample: { gap: SPACING.md, marginTop: SPACING.lg },
+});

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { Notice } from '../../ui/Notice';
+import { IgnoredRowsNotice } from './IgnoredRowsNotice';
+
+const HINT_TONES = { allPast: 'warning', allDuplicates: 'success', bulkFile: 'accent' };
+
+/** Returns why no row starts ticked, or null. */
+function getHintCode({ rows, isBulkFile }) {
+  if (rows.length === 0) return 'allPast';
+  if (rows.every((row) => row.status === 'duplicate' && !row.notice)) return 'allDuplicates';
+  return isBulkFile ? 'bulkFile' : null;
+}
+
+/** What applies to the whole file: its warnings, the learner's `answers` and its `ignoredRows`. */
+export function PreviewNotices({ preview, answers, ignoredRows, onReopenQuestion }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const { dateOrder, periodStartTimes } = answers;
+  const hintCode = getHintCode(preview);
+
+  return (
+    <>
+      {hintCode && <Notice tone={HINT_TONES[hintCode]} message={t(`import.hints.${hintCode}`)} />}
+      {preview.sharedWarnings.map(({ code, value }) => (
+        <Notice key={code} tone="warning" message={t(`import.warnings.file.${code}`, { value })} />
+      ))}
+      {dateOrder && (
+        <Notice
+          tone="neutral"
+          message={t(`import.dateOrder.applied.${dateOrder}`)}
+          actionLabel={t('import.change')}
+          onPress={() => onReopenQuestion('dateOrder')}
+        />
+      )}
+      {periodStartTimes && (
+        <Notice
+          tone="neutral"
+          message={t('import.periods.applied', {
+            am: formatTime(periodStartTimes.am),
+            pm: formatTime(periodStartTimes.pm),
+          })}
+          actionLabel={t('import.change')}
+          onPress={() => onReopenQuestion('periodStartTimes')}
+        />
+      )}
+      {ignoredRows.length > 0 && <IgnoredRowsNotice ignoredRows={ignoredRows} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { DEFAULT_PERIOD_START_TIMES } from '../../../services/import/periods';
+import { Button } from '../../ui/Button';
+import { Columns } from '../../ui/Columns';
+import { EmptyState } from '../../ui/EmptyState';
+import { FieldError } from '../../ui/form/Field';
+import { TimeField } from '../../ui/form/TimeField';
+import { ImportFrame } from '../ImportFrame';
+
+/** Asks for the `{ am, pm }` start times of exams whose file gives only a half of the day. */
+export function PeriodQuestion({ initialTimes = DEFAULT_PERIOD_START_TIMES, onAnswer, onBack }) {
+  const { t } = useTranslation();
+  const [times, setTimes] = useState(initialTimes);
+  const isInOrder = times.am < times.pm;
+  useAnnouncement(t('import.periods.title'));
+
+  return (
+    <ImportFrame
+      onBack={onBack}
+      footer={
+        <Button
+          label={t('import.periods.submit')}
+          disabled={!isInOrder}
+          onPress={() => onAnswer(times)}
+        />
+      }
+    >
+      <EmptyState
+        icon={Clock}
+        title={t('import.periods.title')}
+        message={t('import.periods.message')}
+      />
+      <Columns>
+        {Object.entries(times).map(([period, time]) => (
+          <TimeField
+            key={period}
+            label={t(`import.periods.labels.${period}`)}
+            value={time}
+            onChange={(nextTime) => setTimes({ ...times, [period]: nextTime })}
+          />
+        ))}
+      </Columns>
+      {!isInOrder && <FieldError message={t('import.periods.orderError')} />}
+    </ImportFrame>
+  );
+}
