@@ -57,7 +57,9 @@ it('keeps the values of an updated exam that the file lacks', async () => {
 
   const { exams } = await updateSavedExam({ date: '2027-04-29', externalRef: 'b1' }, savedExam);
 
-  expect(exams).toEqual([{ ...savedExam, date: '2027-04-29', externalRef: 'b1' }]);
+  expect(exams).toEqual([
+    { ...savedExam, date: '2027-04-29', externalRef: 'b1', importKey: 'id:b1' },
+  ]);
 });
 
 it('unsets a study window end that an updated exam leaves too late', async () => {
@@ -73,6 +75,7 @@ it('saves only records that pass the stored format, for any text and duration', 
   const fileExam = fc.record({
     title: text,
     subjectName: text,
+    code: text,
     location: text,
     durationMin: fc.integer({ min: -60, max: 3000 }),
   });

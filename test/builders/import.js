@@ -1,30 +1,40 @@
 import { createTextFile } from '../../dev/standIns/createFakeFiles';
+import { createKeyAssigner } from '../../services/import/importKeys';
 import { createPreview } from '../../services/import/preview/createPreview';
 import { selectInitialRows } from '../../services/import/preview/rowSelection';
-import { TODAY, buildSubject } from './records';
+import { NOW, buildSubject } from './records';
 
 /** An exam as `parseExamFile` returns it. The defaults equal those of `buildExam`. */
 export function buildParsedExam(overrides) {
-  return {
+  const exam = {
     title: 'Maths Paper 1',
     subjectName: 'Maths',
+    code: null,
     date: '2027-04-27',
     startTime: null,
     durationMin: null,
     location: null,
     externalRef: null,
+    period: null,
+    notice: null,
+    source: { text: 'Maths Paper 1 · 27 April', page: null, sheet: null },
     isRepeating: false,
     isYearAssumed: false,
     unresolvedTimeZone: null,
     unreadValues: [],
     ...overrides,
   };
+  return createKeyAssigner([exam], [])(exam);
 }
 
 /** The preview of one parsed exam for each of `examOverrides`, for a learner who has Maths. */
 export function buildPreview(examOverrides, { subjects = [buildSubject()], exams = [] } = {}) {
-  const parsedExams = examOverrides.map(buildParsedExam);
-  return createPreview({ parsedExams, subjects, exams, today: TODAY });
+  const timetable = {
+    exams: examOverrides.map(buildParsedExam),
+    cancelledExams: [],
+    ignoredRows: [],
+  };
+  return createPreview({ timetable, subjects, exams, now: NOW });
 }
 
 /** The rows of `buildPreview`, with their initial actions. */

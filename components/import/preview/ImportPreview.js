@@ -1,10 +1,12 @@
 import { useDeferredValue, useState } from 'react';
 
 import { useSheet } from '../../../hooks/useSheet';
+import { ImportError } from '../../../services/import/ImportError';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { FileActions } from '../FileActions';
 import { ImportFrame } from '../ImportFrame';
 import { PendingFileNotice } from '../PendingFileNotice';
+import { ImportFailure } from '../steps/ImportFailure';
 import { PreviewFilter } from './PreviewFilter';
 import { PreviewFooter } from './PreviewFooter';
 import { PreviewList } from './PreviewList';
@@ -49,6 +51,12 @@ export function ImportPreview({
   function leavePreview(onDiscard) {
     if (hasChanges) discardSheet.open({ onDiscard });
     else onDiscard();
+  }
+
+  // The file only cancels exams, and none of them is saved.
+  if (timetable.exams.length === 0 && rows.length === 0) {
+    const error = new ImportError('empty', 'allRowsIgnored', timetable);
+    return <ImportFailure file={file} error={error} onEditText={onEditText} />;
   }
 
   const selectionFooter = (

@@ -16,6 +16,7 @@ it('sets aside exams before today', () => {
 it.each([
   ['title', 80],
   ['subjectName', 60],
+  ['code', 40],
   ['location', 120],
   ['externalRef', 255],
 ])('cuts %s to %i characters', (field, maxLength) => {
@@ -30,6 +31,22 @@ it('keeps long externalRefs distinct when they differ only at the end', () => {
   const { rows } = buildPreview([{ externalRef: `${prefix}1` }, { externalRef: `${prefix}2` }]);
 
   expect(rows[0].externalRef).not.toBe(rows[1].externalRef);
+});
+
+it('cuts the importKey of a long title to 255 characters', () => {
+  expect(buildPreview([{ title: 'x'.repeat(1000) }]).rows[0].importKey).toHaveLength(255);
+});
+
+describe('sharedWarnings', () => {
+  it('has a warning that applies to every row', () => {
+    const { sharedWarnings } = buildPreview([{ isYearAssumed: true }, { isYearAssumed: true }]);
+
+    expect(sharedWarnings).toEqual([{ code: 'yearAssumed', value: 2027 }]);
+  });
+
+  it('lacks a warning that applies to some rows', () => {
+    expect(buildPreview([{ isYearAssumed: true }, {}]).sharedWarnings).toEqual([]);
+  });
 });
 
 describe('isBulkFile', () => {

@@ -1,10 +1,10 @@
-import { buildPreviewRows } from '../../../test/builders/import';
+import { buildPreview, buildPreviewRows } from '../../../test/builders/import';
 import { buildExam } from '../../../test/builders/records';
 import { formatter, t } from '../../../test/textContext';
 import { describeRow } from './describeRow';
 
 function describeFileExam(fileExam, exams = []) {
-  return describeRow(buildPreviewRows([fileExam], { exams })[0], { t, formatter });
+  return describeRow(buildPreviewRows([fileExam], { exams })[0], [], { t, formatter });
 }
 
 it('names the saved exam that a duplicate matches', () => {
@@ -30,6 +30,8 @@ it('lists the old and new values of a changed exam', () => {
 
 it.each([
   [{ isYearAssumed: true }, '2027 is assumed'],
+  [{ notice: 'postponed' }, 'postponed'],
+  [{ notice: 'withdrawn' }, 'withdrawn'],
   [{ isDateInherited: true }, 'the row above'],
   [{ isRepeating: true }, 'Only this date'],
   [{ unresolvedTimeZone: 'Campus Time' }, 'time zone “Campus Time”'],
@@ -37,4 +39,17 @@ it.each([
   [{ unreadValues: [{ field: 'durationMin', text: 'varies' }] }, 'the length “varies”'],
 ])('warns about %j', (fileExam, expectedText) => {
   expect(describeFileExam(fileExam).warnings).toEqual([expect.stringContaining(expectedText)]);
+});
+
+it('leaves out a warning that the preview shows once', () => {
+  const { rows, sharedWarnings } = buildPreview([{ isYearAssumed: true }, { isYearAssumed: true }]);
+
+  expect(describeRow(rows[0], sharedWarnings, { t, formatter }).warnings).toEqual([]);
+});
+
+it.each([
+  ['Algebra', 'MA101 · Tue 27 Apr'],
+  ['MA 101 Algebra', 'Tue 27 Apr'],
+])('shows the code of "%s" once', (title, expectedDetails) => {
+  expect(describeFileExam({ title, code: 'MA101' }).details).toBe(expectedDetails);
 });

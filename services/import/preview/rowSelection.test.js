@@ -12,6 +12,8 @@ it.each([
   ['new', { title: 'Maths Paper 2' }, 'add'],
   ['duplicate', {}, null],
   ['changed', { date: '2027-04-29' }, null],
+  ['postponed', { title: 'Maths Paper 2', notice: 'postponed' }, null],
+  ['withdrawn', { title: 'Maths Paper 2', notice: 'withdrawn' }, null],
   ['repeating', { title: 'Maths club', isRepeating: true }, null],
 ])('sets the initial action of a %s row', (_, fileExam, expectedAction) => {
   expect(buildPreviewRows([fileExam], SAVED_DATA)[0].action).toBe(expectedAction);
@@ -35,13 +37,19 @@ describe('getBulkSelection', () => {
   it('ticks every row but the duplicates', () => {
     const unselectedRows = setRowActions(rows, [0, 1], null);
 
-    expect(getBulkSelection(unselectedRows)).toEqual({ rowIds: [1], action: 'add' });
+    expect(getBulkSelection(unselectedRows, 'exams')).toEqual({ rowIds: [1], action: 'add' });
+  });
+
+  it('leaves out a postponed exam', () => {
+    const postponedRows = buildPreviewRows([{ notice: 'postponed' }]);
+
+    expect(getBulkSelection(postponedRows, 'exams').rowIds).toEqual([]);
   });
 
   it('unticks every row once the new ones are ticked', () => {
     const selectedRows = setRowActions(rows, [0, 1], 'add');
 
-    expect(getBulkSelection(selectedRows)).toEqual({ rowIds: [0, 1], action: null });
+    expect(getBulkSelection(selectedRows, 'exams')).toEqual({ rowIds: [0, 1], action: null });
   });
 });
 

@@ -61,6 +61,12 @@ describe('rowSearch', () => {
     expect(findMatchingIndices(createSearchIndex(ROWS), query)).toEqual(expectedIndices);
   });
 
+  it.each(['PSY2010', 'psy 2010', 'PSY-2010', '2010'])('finds a code typed as %s', (query) => {
+    const rows = buildPreviewRows([{ code: 'SOC 1001' }, { code: 'PSY 2010' }]);
+
+    expect(findMatchingIndices(createSearchIndex(rows), query)).toEqual([1]);
+  });
+
   it('finds a subject by its short form', () => {
     const rows = buildPreviewRows([{ title: 'Pure', subjectName: 'Further Mathematics' }]);
 

@@ -5,7 +5,7 @@ import { buildBackupFile } from '../../builders/backup';
 import { MAX_FILE_BYTES } from '../../../services/import/importLimits';
 import { buildExam, buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
-import { pressButton } from '../../userActions';
+import { enterText, flushUiUpdates, pickTime, pressButton, pressControl } from '../../userActions';
 import { queryPreviewRow, renderImport } from './importActions';
 
 const NOTES_FILE = createTextFile('notes.txt', 'Remember to buy pens');
@@ -27,16 +27,16 @@ it('finds no exams in an empty file', async () => {
 });
 
 it('refuses a file above 10 MB without reading it', async () => {
-  const file = { name: 'lecture.mp4', size: MAX_FILE_BYTES + 1, readText: jest.fn() };
+  const file = { name: 'lecture.mp4', size: MAX_FILE_BYTES + 1, readBytes: jest.fn() };
 
   await renderImport(file);
 
   expect(screen.getByText(/^“lecture.mp4” is over 10 MB/)).toBeOnTheScreen();
-  expect(file.readText).not.toHaveBeenCalled();
+  expect(file.readBytes).not.toHaveBeenCalled();
 });
 
 it('shows progress while the file is read', async () => {
-  await renderImport({ ...NOTES_FILE, readText: () => new Promise(() => {}) });
+  await renderImport({ ...NOTES_FILE, readBytes: () => new Promise(() => {}) });
 
   expect(screen.getByText('Reading your timetable…')).toBeOnTheScreen();
 });
@@ -50,17 +50,29 @@ it('opens another file after a bad one', async () => {
   expect(queryPreviewRow('Art')).toBeChecked();
 });
 
-it('stays on Subjects when the picker is cancelled', async () => {
-  const { getPathname } = await renderImport(null);
+it('stays on the start screen when the picker is cancelled', async () => {
+  await renderImport(null);
 
-  expect(getPathname()).toBe('/subjects');
+  expect(screen.getByText('Bring in your timetable')).toBeOnTheScreen();
+});
+
+it('ignores a file whose read ends after Cancel', async () => {
+  let finishRead;
+  const readBytes = () => new Promise((resolve) => (finishRead = resolve));
+  await renderImport({ ...AMBIGUOUS_FILE, readBytes });
+
+  await pressButton('Cancel');
+  finishRead(await AMBIGUOUS_FILE.readBytes());
+  await flushUiUpdates();
+
+  expect(screen.getByText('Bring in your timetable')).toBeOnTheScreen();
 });
 
 it('says so when the picker fails', async () => {
   const { services } = await renderApp({ path: '/import' });
   jest.spyOn(services.files, 'pickFile').mockRejectedValue(new Error('Provider unavailable'));
 
-  await pressButton('Choose a file');
+  await pressButton(/^Choose a file/);
 
   expect(screen.getByText('Couldn’t open that file, try again')).toBeOnTheScreen();
 });
@@ -70,7 +82,7 @@ it('logs the error of a failed picker', async () => {
   const error = new Error('Provider unavailable');
   jest.spyOn(services.files, 'pickFile').mockRejectedValue(error);
 
-  await pressButton('Choose a file');
+  await pressButton(/^Choose a file/);
 
   expect(services.system.loggedErrors).toEqual([error]);
 });
@@ -108,4 +120,109 @@ describe('dates that can be read two ways', () => {
 
     expect(queryPreviewRow('Art')).toHaveAccessibleName('Art, Thu 6 May');
   });
+});
+
+describe('pasted text', () => {
+  const EMAIL_TEXT = 'Your Biology exam is on 14 May 2027 at 9:00.';
+
+  async function pasteText(text) {
+    await renderApp({ path: '/import' });
+    await pressButton(/^Paste text/);
+    await enterText('A copied table, or one exam a line', text);
+  }
+
+  it('opens in the preview', async () => {
+    await pasteText(EMAIL_TEXT);
+
+    await pressButton('Find exams');
+
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName(/^Biology.*Fri 14 May · 09:00/);
+  });
+
+  it.each([
+    ['an exam', EMAIL_TEXT],
+    ['no exams', 'Remember to buy pens'],
+  ])('can be edited after it gave %s', async (_, text) => {
+    await pasteText(text);
+    await pressButton('Find exams');
+
+    await pressButton('Edit the text');
+
+    expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
+  });
+
+  it('is not left without a question', async () => {
+    await pasteText(EMAIL_TEXT);
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('goes back to the start screen while it is empty', async () => {
+    await pasteText('');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Bring in your timetable')).toBeOnTheScreen();
+  });
+});
+
+describe('"Check the columns"', () => {
+  const KNOWN_FILE = createTextFile('exams.csv', 'Title,Date,Where to go\nArt,2027-05-04,Studio');
+
+  it('comes before the preview when the headers are unknown', async () => {
+    const text = 'Kurssi,Milloin\nAlgebra,2027-05-14\nOptiikka,2027-05-17';
+    await renderImport(createTextFile('exams.csv', text));
+
+    await pressButton('Show 2 exams');
+
+    expect(queryPreviewRow('Optiikka')).toBeChecked();
+  });
+
+  it('applies a role that is chosen from the preview', async () => {
+    await renderImport(KNOWN_FILE);
+    await pressButton('Check the columns');
+
+    await pressButton(/^Where to go/);
+    await pressControl('radio', 'Code');
+    await pressButton('Show 1 exam');
+
+    expect(queryPreviewRow('Art')).toHaveAccessibleName('Art, Studio · Tue 4 May');
+  });
+
+  it('needs a date column', async () => {
+    await renderImport(KNOWN_FILE);
+    await pressButton('Check the columns');
+
+    await pressButton(/^Date, Date/);
+    await pressControl('radio', 'Not used');
+
+    expect(screen.getByText('Choose the column that holds the date')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  it('goes back to the preview that opened it', async () => {
+    await renderImport(KNOWN_FILE);
+    await pressButton('Check the columns');
+
+    await pressButton('Back');
+
+    expect(queryPreviewRow('Art')).toBeChecked();
+  });
+});
+
+it('asks once for the start times of morning and afternoon exams', async () => {
+  const text = 'Title,Date,Time\nArt,2027-05-04,AM\nLaw,2027-05-05,Afternoon\nPE,2027-05-06,AM';
+  const { readCollection } = await renderImport(createTextFile('exams.csv', text));
+
+  await pickTime('Morning exams', '08:45');
+  await pressButton('Use these times');
+  await pressButton('Import selected');
+
+  expect(readCollection('exams').map((exam) => exam.startTime)).toEqual([
+    '08:45',
+    '13:30',
+    '08:45',
+  ]);
 });

@@ -3,10 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../renderApp';
 import { pressButton, pressControl } from '../../userActions';
 
-/** Presses "Import exams" and answers the picker with `file`. */
-export function pickImportFile(app, file) {
+/** Opens the picker from Subjects and answers it with `file`. */
+export async function pickImportFile(app, file) {
   app.services.files.fileToPick = file;
-  return pressButton('Import exams');
+  await pressButton('Import exams');
+  await pressButton(/^Choose a file/);
 }
 
 /** Launches the app on Subjects with `data` in storage, then picks `file` for import. */

@@ -77,6 +77,14 @@ it('says which rows were ignored and why', async () => {
   expect(screen.getByText('Couldn’t read the date “2027-02-31”')).toBeOnTheScreen();
 });
 
+it('shows the text from which a row was read', async () => {
+  await renderImport(buildTimetableFile([MATHS_1]));
+
+  await pressButton('Original text of Maths Paper 1');
+
+  expect(screen.getByText('Maths Paper 1 · 2027-04-27')).toBeOnTheScreen();
+});
+
 describe('the subject of a row', () => {
   it('can be changed together with the other rows of that subject', async () => {
     const app = await renderImport(buildTimetableFile([MATHS_1, MATHS_2]), {
@@ -131,6 +139,15 @@ describe('a changed exam', () => {
     expect(listStoredValues(app, 'exams', 'date')).toEqual(expectedDates);
   });
 
+  it('is saved by "Update all"', async () => {
+    const app = await renderImport(REISSUED_FILE, SAVED_MATHS);
+
+    await pressButton('Update all');
+    await pressButton('Import selected');
+
+    expect(listStoredValues(app, 'exams', 'date')).toEqual(['2027-04-20', '2027-04-15']);
+  });
+
   it('reports a study window that its update shortens', async () => {
     const subjects = [buildSubject({ windowEnd: '2027-04-26' })];
     await renderImport(REISSUED_FILE, { ...SAVED_MATHS, subjects });
@@ -139,6 +156,25 @@ describe('a changed exam', () => {
     await pressButton('Import selected');
 
     expect(screen.getByText(/1 exam updated\. The study window for Maths/)).toBeOnTheScreen();
+  });
+});
+
+describe('a file that only cancels an exam', () => {
+  const CANCELLATION_FILE = buildTimetableFile([{ ...MATHS_1, status: 'Cancelled' }]);
+
+  it('removes the saved exam', async () => {
+    const app = await renderImport(CANCELLATION_FILE, SAVED_MATHS);
+
+    await pressButton('Import selected');
+
+    expect(screen.getByText('1 exam removed')).toBeOnTheScreen();
+    expect(app.readCollection('exams')).toEqual([]);
+  });
+
+  it('has no exams for a learner who has not saved it', async () => {
+    await renderImport(CANCELLATION_FILE);
+
+    expect(screen.getByText('No exams found')).toBeOnTheScreen();
   });
 });
 
