@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useTimetablePicker } from '../../import/useTimetablePicker';
 import { Button } from '../../ui/Button';
 import { NEW_SUBJECT_PARAM, openSubjectEditor } from '../subjectRoutes';
 import { useLimitCheck } from '../useLimitCheck';
@@ -22,14 +22,13 @@ export function AddSubjectButton() {
 
 export function ImportExamsButton() {
   const { t } = useTranslation();
-  const pickTimetable = useTimetablePicker();
 
   return (
     <Button
       variant="secondary"
       icon={FileDown}
       label={t('subjects.import')}
-      onPress={pickTimetable}
+      onPress={() => router.navigate('/import')}
     />
   );
 }
