@@ -17,6 +17,7 @@ async function expectSessionsByDate(page) {
 test('an imported timetable becomes a plan that survives a reload', async ({ page }) => {
   await startFreshInstall(page);
   await tapButton(page, 'Import exams');
+  await tapButton(page, /^Choose a file/);
   await tapButton(page, 'Use a sample timetable');
   await tapButton(page, 'Import selected');
   await openAvailabilityFromSetup(page);

@@ -4,7 +4,7 @@ import { buildTablePdf } from '../../test/builders/pdfFiles';
 import { buildWorkbook } from '../../test/builders/workbookFiles';
 import { importFile } from '../support/importFile';
 import { openApp, readCollection } from '../support/openApp';
-import { getControl, tapButton, waitForSheetsToClose } from '../support/userActions';
+import { getControl, tapButton, tapControl, waitForSheetsToClose } from '../support/userActions';
 
 const HEADERS = ['Code', 'Title', 'Date', 'Time', 'Room'];
 const ALGEBRA = ['MA101', 'Algebra', '10 May 2027', '09:30', 'Main hall'];
@@ -47,7 +47,7 @@ test('a workbook with unknown headers and half days is imported after two questi
   await importFile(page, 'summer.xlsx', buildWorkbook({ May: rows }));
 
   await tapButton(page, /^Vuoro/);
-  await getControl(page, 'radio', 'Start time').tap();
+  await tapControl(page, 'radio', 'Start time');
   await waitForSheetsToClose(page);
   await tapButton(page, 'Show 2 exams');
   await tapButton(page, 'Use these times');

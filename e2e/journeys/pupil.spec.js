@@ -66,6 +66,7 @@ test('a pupil plans 22 papers around a two-week holiday, offline', async ({
 
   await test.step('imports the timetable into ten subjects', async () => {
     await tapButton(page, 'Import exams');
+    await tapButton(page, /^Choose a file/);
     await chooseFile(page, 'year-11.ics', buildTimetable());
     await tapButton(page, 'Import selected');
     await expect(page.getByText('22 exams and 10 subjects added')).toBeVisible();

@@ -33,9 +33,9 @@ export async function measureLaunch(page, xpath) {
 /** Returns the milliseconds from reading the file that `chooseFile` picks until `xpath` is drawn. */
 export async function measureFileRead(page, chooseFile, xpath) {
   await page.evaluate(() => {
-    File.prototype.text = function readText() {
+    File.prototype.arrayBuffer = function readBytes() {
       window.inputTime = performance.now();
-      return Blob.prototype.text.call(this);
+      return Blob.prototype.arrayBuffer.call(this);
     };
   });
   await page.evaluate(observeResponse, { xpath });

@@ -108,6 +108,7 @@ async function measureGeneration(page, { unplannedData }) {
 async function measureImport(page, { timetableText }) {
   await openApp(page, { path: '/subjects', now: null });
   await tapButton(page, 'Import exams');
+  await tapButton(page, /^Choose a file/);
   const chooseTimetable = () => chooseFile(page, 'exams.ics', timetableText);
   const readMs = await measureFileRead(page, chooseTimetable, '//*[@role="checkbox"]');
   // A long timetable starts with nothing ticked.

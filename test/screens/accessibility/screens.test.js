@@ -33,9 +33,22 @@ const SCREEN_CASES = [
   {
     path: '/import',
     file: TIMETABLE_FILE,
-    controls: ['Choose a file', /^Subject of Biology Paper 1/],
+    controls: [/^Choose a file/, /^Subject of Biology Paper 1/],
   },
-  { path: '/import', file: createTextFile('notes.txt', 'Pens'), controls: ['Choose a file'] },
+  { path: '/import', file: createTextFile('notes.txt', 'Pens'), controls: [/^Choose a file/] },
+  { path: '/import', controls: [/^Paste text/] },
+  {
+    path: '/import',
+    file: createTextFile('exams.csv', 'Title,Date,Time\nArt,2027-05-04,AM'),
+    controls: [
+      /^Choose a file/,
+      'Use these times',
+      /^Original text/,
+      'Close',
+      'Check the columns',
+      /^Title, /,
+    ],
+  },
   {
     path: '/availability',
     controls: [
