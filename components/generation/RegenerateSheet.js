@@ -20,7 +20,7 @@ function ReplacementWarning({ input }) {
 
   return (
     <Notice
-      tone="warning"
+      tone={replacedSessions.length > 0 ? 'warning' : 'neutral'}
       title={t('generation.regenerate.replaced', { count: replacedSessions.length })}
       message={t('generation.regenerate.kept', { count: retainedSessions.length })}
     />

@@ -8,11 +8,12 @@ import { PreviewLegend } from './PreviewLegend';
 import { StrategyCard } from './StrategyCard';
 
 /** Both plan styles. `form` comes from `useGenerationForm`. Equal plans need no choice. */
-export function StrategyPicker({ form: { preview, values, pickStrategy } }) {
+export function StrategyPicker({ form: { input, preview, values, pickStrategy } }) {
   const { t } = useTranslation();
   const title = t('generation.planStyle');
 
-  if (preview?.arePlansEqual) return null;
+  // A single subject usually has equal plans, so its cards wait for the preview.
+  if (preview ? preview.arePlansEqual : input.subjects.length === 1) return null;
 
   return (
     <>

@@ -19,7 +19,7 @@ function describeTotal({ subject, studiedMinutes, plannedMinutes, changeMinutes 
     studied: format(studiedMinutes),
     planned: format(plannedMinutes),
     target: subject.targetMinutes && format(subject.targetMinutes),
-    change: formatDuration(Math.abs(changeMinutes)),
+    change: formatRoundedDuration(Math.abs(changeMinutes)),
   };
   const getText = (key, extraValues) =>
     t(`generation.totals.${key}`, { ...values, ...extraValues });

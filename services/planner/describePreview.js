@@ -1,4 +1,5 @@
 import { findById } from '../../utils/records';
+import { getExamName } from '../exams/examText';
 
 // A "preview" is a result of `compareStrategies` with the `subjects` that it was computed for.
 
@@ -9,8 +10,10 @@ function listSubjectNames(records, subjects) {
   return records.map(({ subjectId }) => findById(subjects, subjectId).name);
 }
 
-function describeCoverage(warnings, { t, formatter }) {
-  const titles = warnings.flatMap((warning) => warning.exams ?? []).map((exam) => exam.title);
+function describeCoverage(warnings, subjects, { t, formatter }) {
+  const titles = warnings
+    .flatMap((warning) => warning.exams ?? [])
+    .map((exam) => getExamName(exam, findById(subjects, exam.subjectId)));
   if (titles.length === 0) return { tone: 'success', message: t('generation.outcome.everyExam') };
 
   const message =
@@ -25,9 +28,13 @@ function describeShortTargets(warnings, { t }) {
   return count > 0 && { tone: 'warning', message: t('generation.outcome.shortTargets', { count }) };
 }
 
-function describeShortfall({ exam, examFocusMinutes, balancedMinutes }, { t, formatter }) {
+function describeShortfall(
+  { exam, examFocusMinutes, balancedMinutes },
+  subjects,
+  { t, formatter },
+) {
   const message = t(`generation.outcome.${examFocusMinutes > 0 ? 'moreTime' : 'someTime'}`, {
-    title: exam.title,
+    title: getExamName(exam, findById(subjects, exam.subjectId)),
     examFocusTime: formatter.formatDuration(examFocusMinutes),
     balancedTime: formatter.formatDuration(balancedMinutes),
   });
@@ -42,9 +49,9 @@ export function listOutcomes({ plans, shortfall, subjects }, strategy, textConte
   }
 
   return [
-    describeCoverage(warnings, textContext),
+    describeCoverage(warnings, subjects, textContext),
     describeShortTargets(warnings, textContext),
-    strategy === 'balanced' && shortfall && describeShortfall(shortfall, textContext),
+    strategy === 'balanced' && shortfall && describeShortfall(shortfall, subjects, textContext),
   ].filter(Boolean);
 }
 

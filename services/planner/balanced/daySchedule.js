@@ -1,5 +1,6 @@
 import { sumBy } from '../../../utils/collections';
 import { getRangeMinutes } from '../../../utils/timeRanges';
+import { canStudyOnDay } from '../planSubjects';
 
 // A "schedule" holds the subjects booked on one day, in one "bin" for each free range. Sessions
 // get their order and start times only once every day is filled.
@@ -14,6 +15,8 @@ function createBin(range, previousBookings) {
     startMinute: range.startMinute,
     freeMinutes: getRangeMinutes(range),
     subjects: [],
+    // How many of the first `subjects` are final reviews, which never move.
+    reviewCount: 0,
     previousSubjects,
     // The `previousSubjects` that have not been booked again.
     unmatchedSubjects: [...previousSubjects],
@@ -48,6 +51,13 @@ export function copySchedule(schedule) {
 export function getMaxSessionMinutes({ bins, remainingMinutes }) {
   const maxFreeMinutes = bins.reduce((max, bin) => Math.max(max, bin.freeMinutes), 0);
   return Math.min(remainingMinutes, maxFreeMinutes);
+}
+
+export function canBookSession(schedule, subject) {
+  return (
+    getMaxSessionMinutes(schedule) >= subject.sessionMinutes &&
+    canStudyOnDay(subject, schedule.dayIndex)
+  );
 }
 
 /** Returns how many more sessions of `minutes` fit in `schedule`. */
@@ -90,4 +100,11 @@ export function bookSession(schedule, subject) {
 export function bookLateSession(schedule, subject) {
   const bin = schedule.bins.findLast(({ freeMinutes }) => freeMinutes >= subject.sessionMinutes);
   addToBin(schedule, bin, subject);
+}
+
+/** Removes the last session of `subject` from `bin`. */
+export function removeSession(schedule, bin, subject) {
+  bin.subjects.splice(bin.subjects.lastIndexOf(subject), 1);
+  bin.freeMinutes += subject.sessionMinutes + schedule.breakMin;
+  schedule.remainingMinutes += subject.sessionMinutes;
 }

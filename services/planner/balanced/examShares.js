@@ -3,7 +3,7 @@ import { sumMinutes } from '../../../utils/records';
 import { shareCapacity } from './shareCapacity';
 
 // Catching up leaves every exam at least half of its share. The rest is a margin for rounding.
-const MIN_SHARE_RATIO = 0.65;
+const MIN_SHARE_RATIO = 0.7;
 
 /**
  * Returns a Map from each subject to the minutes that it is taken to have had. A subject that

@@ -60,5 +60,6 @@ export function bookFinalReviews(schedules, subjects) {
 
   for (const [day, dayRequests] of requestsByDay) {
     dayRequests.forEach(({ subject }) => bookLateSession(day, subject));
+    for (const bin of day.bins) bin.reviewCount = bin.subjects.length;
   }
 }

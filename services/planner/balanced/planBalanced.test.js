@@ -375,6 +375,15 @@ describe('a target', () => {
     expect([plan.getMinutes('maths'), plan.getMinutes('art')]).toEqual([50 * 45, 20 * 45]);
   });
 
+  it('with long sessions moves shorter ones to make room', () => {
+    const plan = generateBalancedPlan([
+      { name: 'Maths', sessionMinutes: 30, targetMinutes: 270, examDates: ['2027-04-26'] },
+      { name: 'Art', sessionMinutes: 120, targetMinutes: 600 },
+    ]);
+
+    expect([plan.getMinutes('maths'), plan.getMinutes('art')]).toEqual([270, 600]);
+  });
+
   it('that cannot be met does not starve a subject without one', () => {
     const plan = generateBalancedPlan([{ name: 'Maths', targetMinutes: 6000 }, { name: 'Art' }]);
 

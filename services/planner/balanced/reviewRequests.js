@@ -1,5 +1,4 @@
-import { canStudyOnDay } from '../planSubjects';
-import { getMaxSessionMinutes } from './daySchedule';
+import { canBookSession } from './daySchedule';
 
 // An exam's "final days" are the last days before it on which a session of its subject fits.
 const FINAL_DAY_COUNT = 2;
@@ -12,10 +11,7 @@ export function findLatestDays(schedules, { subject, examDayIndex }, count, isMa
   const latestDays = [];
   for (let index = schedules.length - 1; index >= 0 && latestDays.length < count; index -= 1) {
     const schedule = schedules[index];
-    const isAvailable =
-      schedule.dayIndex < examDayIndex &&
-      canStudyOnDay(subject, schedule.dayIndex) &&
-      getMaxSessionMinutes(schedule) >= subject.sessionMinutes;
+    const isAvailable = schedule.dayIndex < examDayIndex && canBookSession(schedule, subject);
     if (isAvailable && isMatch(schedule)) latestDays.push(schedule);
   }
   return latestDays;

@@ -1,6 +1,13 @@
 import { sumBy } from '../../../utils/collections';
 import { canStudyOnDay } from '../planSubjects';
-import { bookSession, copySchedule, countFittingSessions, findPreviousBin } from './daySchedule';
+import { bookByRelocating } from './bookByRelocating';
+import {
+  bookSession,
+  canBookSession,
+  copySchedule,
+  countFittingSessions,
+  findPreviousBin,
+} from './daySchedule';
 import { createCapacityLookup, shareCapacity } from './shareCapacity';
 
 // At most this part of a target goes to the eves of the subject's exams before it is spread.
@@ -64,10 +71,12 @@ function spreadSessions(schedules, { subject, phase }, count, countDayVacancies)
 function bookDemand(schedules, demand) {
   const { targetMinutes, sessionMinutes } = demand.subject;
   const maxEveCount = Math.floor((targetMinutes * EVE_RATIO) / sessionMinutes);
+  const openSchedules = schedules.filter((schedule) => canBookSession(schedule, demand.subject));
   let { count } = demand;
-  count -= spreadSessions(schedules, demand, Math.min(count, maxEveCount), countEveVacancies);
-  count -= spreadSessions(schedules, demand, count, countOrdinaryVacancies);
-  count -= spreadSessions(schedules, demand, count, countVacancies);
+  count -= spreadSessions(openSchedules, demand, Math.min(count, maxEveCount), countEveVacancies);
+  count -= spreadSessions(openSchedules, demand, count, countOrdinaryVacancies);
+  count -= spreadSessions(openSchedules, demand, count, countVacancies);
+  count -= bookByRelocating(schedules, demand.subject, count);
   return count === 0;
 }
 

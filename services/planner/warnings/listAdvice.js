@@ -2,7 +2,8 @@
 // the `fix` that its action applies or the `route` that it opens.
 import { findById } from '../../../utils/records';
 import { findCauseCode } from './findCauseCode';
-import { createFixFinder, findUnusedSlotFix } from './planFixes';
+import { findUnusedSlotFix } from './findUnusedSlotFix';
+import { createFixFinder } from './planFixes';
 
 // Every other cause leads to the Availability screen.
 const SUBJECT_CAUSE_CODES = ['longerThanSlots', 'noTimeInWindow', 'examToday', 'beyondHorizon'];

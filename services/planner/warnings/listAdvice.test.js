@@ -55,6 +55,16 @@ it('offers the lowest daily maximum that helps when the maximum is used up', () 
   expect(advice.fix).toMatchObject({ code: 'dailyMaximum', maxDailyMin: 90, override: null });
 });
 
+it('offers a maximum that covers a target without taking time from other subjects', () => {
+  const [advice] = listPlanAdvice({
+    ...buildSubjectsWithExams({ name: 'Maths', targetMinutes: 19 * 45 }, { name: 'Art' }),
+    availabilitySlots: buildWeekdaySlots({ endTime: '22:00' }),
+    planSettings: { maxDailyMin: 45 },
+  });
+
+  expect(advice.fix.maxDailyMin).toBe(150);
+});
+
 it('names the different hours whose maximum is the cause', () => {
   const [advice] = listPlanAdvice({
     subjects: [buildSubject({ targetMinutes: 900 })],

@@ -9,14 +9,14 @@ import { memoize } from '../../../utils/memoize';
 import { findById, sumMinutes, upsertRecord } from '../../../utils/records';
 import { getRangeMinutes } from '../../../utils/timeRanges';
 import { DAILY_MINUTES_RANGE } from '../../limits';
-import { STRATEGIES, createPlanContext, generatePlan } from '../generatePlan';
-import { canStudyOnDay } from '../planSubjects';
+import { STRATEGIES, createPlanContext } from '../generatePlan';
 import { previewPlan } from './planWarnings';
 
 const DAILY_MAXIMUM_STEP_MINUTES = 30;
-// Longest first, so that the smallest change is tried first.
-const SESSION_LENGTHS = [120, 90, 60, 45, 30, 20, 15];
-const MIN_UNUSED_MINUTES = 60;
+/** Longest first, so that the smallest change is tried first. */
+export const SESSION_LENGTHS = [120, 90, 60, 45, 30, 20, 15];
+// A target tries only this many lengths, because still shorter sessions lose more time to breaks.
+const TARGET_LENGTH_COUNT = 2;
 
 /** Returns the collections of `data` that `fix` changes. */
 export function getFixChanges(data, fix) {
@@ -41,7 +41,8 @@ export function getFixChanges(data, fix) {
   return {};
 }
 
-function applyFix(input, fix) {
+/** Returns the plan `input` as it would be with `fix`. */
+export function applyFix(input, fix) {
   return { ...input, ...getFixChanges(input, fix), strategy: fix.strategy };
 }
 
@@ -61,18 +62,29 @@ function getGain({ code, subjectId }, warnings, nextWarnings) {
   return isImprovement ? getReduction(code, subjectId) : 0;
 }
 
-/** Returns the overrides, or null for the week, whose maximum is below some day's free time. */
-function listLimitingOverrides(days) {
-  const limitedDays = days.filter(
-    (day) => sumBy(day.freeRanges, getRangeMinutes) > Math.max(0, day.remainingMinutes),
-  );
-  return [...new Set(limitedDays.map((day) => day.override))];
+/**
+ * Returns a Map from each override, or null for the week, whose maximum is below some day's free
+ * time, to the highest maximum that would make a difference.
+ */
+function getHighestMaximumByOverride(days) {
+  const highestByOverride = new Map();
+  for (const { override, maxDailyMin, remainingMinutes, freeRanges } of days) {
+    const freeMinutes = sumBy(freeRanges, getRangeMinutes);
+    if (freeMinutes <= Math.max(0, remainingMinutes)) continue;
+
+    const stepCount = Math.ceil(
+      (maxDailyMin - remainingMinutes + freeMinutes) / DAILY_MAXIMUM_STEP_MINUTES,
+    );
+    const minutes = Math.min(stepCount * DAILY_MAXIMUM_STEP_MINUTES, DAILY_MINUTES_RANGE.max);
+    highestByOverride.set(override, Math.max(highestByOverride.get(override) ?? 0, minutes));
+  }
+  return highestByOverride;
 }
 
-/** Returns the lowest step above `currentMinutes` that `isEnough`, which the highest must be. */
-function findLowestMaximum(currentMinutes, isEnough) {
+/** Returns the lowest step above `currentMinutes` that `isEnough`, as `highestMinutes` must be. */
+function findLowestMaximum(currentMinutes, highestMinutes, isEnough) {
   let lowStep = Math.floor(currentMinutes / DAILY_MAXIMUM_STEP_MINUTES);
-  let highStep = DAILY_MINUTES_RANGE.max / DAILY_MAXIMUM_STEP_MINUTES;
+  let highStep = highestMinutes / DAILY_MAXIMUM_STEP_MINUTES;
   while (highStep - lowStep > 1) {
     const middleStep = Math.floor((lowStep + highStep) / 2);
     if (isEnough(middleStep * DAILY_MAXIMUM_STEP_MINUTES)) highStep = middleStep;
@@ -89,43 +101,58 @@ function findLowestMaximum(currentMinutes, isEnough) {
 export function createFixFinder(input, warnings) {
   const { strategy } = input;
   const { days, subjects } = createPlanContext(input);
+  const regenerateFix = { code: 'regenerate', strategy };
   // Several warnings try the same fixes.
-  const listWarningsAfter = memoize(
-    (json) => previewPlan(applyFix(input, JSON.parse(json))).warnings,
-  );
-  const measureGain = (warning, fix) =>
-    getGain(warning, warnings, listWarningsAfter(JSON.stringify(fix)));
+  const previewJsonFix = memoize((json) => previewPlan(applyFix(input, JSON.parse(json))));
+  const previewFix = (fix) => previewJsonFix(JSON.stringify(fix));
+  const measureGain = (warning, fix) => getGain(warning, warnings, previewFix(fix).warnings);
+  const sumOtherMinutes = ({ subjectId }, fix) =>
+    sumMinutes(previewFix(fix).newSessions.filter((session) => session.subjectId !== subjectId));
 
   function* generateDailyMaximumFixes(warning) {
-    for (const override of listLimitingOverrides(days)) {
+    for (const [override, highestMinutes] of getHighestMaximumByOverride(days)) {
       const createFix = (maxDailyMin) => ({
         code: 'dailyMaximum',
         strategy,
         override,
         maxDailyMin,
       });
-      const maxGain = measureGain(warning, createFix(DAILY_MINUTES_RANGE.max));
+      const highestFix = createFix(highestMinutes);
+      const maxGain = measureGain(warning, highestFix);
       if (maxGain <= 0) continue;
 
-      const isEnough = (minutes) => measureGain(warning, createFix(minutes)) >= maxGain;
-      yield createFix(findLowestMaximum((override ?? input.planSettings).maxDailyMin, isEnough));
+      // A target that only just fits would take the time of the other subjects.
+      const otherMinutes = Math.min(
+        sumOtherMinutes(warning, regenerateFix),
+        sumOtherMinutes(warning, highestFix),
+      );
+      const isEnough = (minutes) =>
+        measureGain(warning, createFix(minutes)) >= maxGain &&
+        sumOtherMinutes(warning, createFix(minutes)) >= otherMinutes;
+      const { maxDailyMin } = override ?? input.planSettings;
+      yield createFix(findLowestMaximum(maxDailyMin, highestMinutes, isEnough));
     }
   }
 
-  function* generateSessionLengthFixes({ subjectId }) {
-    for (const sessionMinutes of SESSION_LENGTHS) {
+  function listSessionLengthFixes({ code, subjectId }) {
+    const fixes = SESSION_LENGTHS.flatMap((sessionMinutes) => {
       const fix = { code: 'sessionLength', strategy, sessionMinutes };
       const longerSubjects = subjects.filter((subject) => subject.sessionMinutes > sessionMinutes);
-      if (findById(longerSubjects, subjectId)) yield { ...fix, subjectId };
-      if (longerSubjects.some(({ id }) => id !== subjectId)) yield { ...fix, subjectId: null };
-    }
+      return [
+        findById(longerSubjects, subjectId) && { ...fix, subjectId },
+        longerSubjects.some(({ id }) => id !== subjectId) && { ...fix, subjectId: null },
+      ].filter(Boolean);
+    });
+    return code === 'noSession'
+      ? fixes
+      : fixes.filter((fix) => fix.subjectId).slice(0, TARGET_LENGTH_COUNT);
   }
 
   function* generateFixes(warning) {
-    yield { code: 'regenerate', strategy };
+    yield regenerateFix;
     yield { code: 'strategy', strategy: STRATEGIES.find((other) => other !== strategy) };
     yield* generateDailyMaximumFixes(warning);
-    yield* generateSessionLengthFixes(warning);
+    yield* listSessionLengthFixes(warning);
   }
 
   return function findFix(warning) {
@@ -138,39 +165,4 @@ export function createFixFinder(input, warnings) {
     }
     return bestFix;
   };
-}
-
-/** Returns the longest of SESSION_LENGTHS for each slot of `day` that no subject's session fits. */
-function listUnusedLengths(day, subjects) {
-  const daySubjects = subjects.filter((subject) => canStudyOnDay(subject, day.dayIndex));
-  if (daySubjects.length === 0) return [];
-  return day.slotRanges
-    .map(getRangeMinutes)
-    .filter((minutes) => daySubjects.every((subject) => subject.sessionMinutes > minutes))
-    .flatMap((minutes) => SESSION_LENGTHS.find((length) => length <= minutes) ?? []);
-}
-
-/**
- * Returns a 'sessionLength' fix that puts slots too short for any session to use, with the minutes
- * that the plan would `gain`, or null. `input` has a `strategy`.
- */
-export function findUnusedSlotFix(input) {
-  const { days, subjects } = createPlanContext(input);
-  const lengths = days.flatMap((day) => listUnusedLengths(day, subjects));
-  if (lengths.length === 0) return null;
-
-  const sumNewMinutes = (planInput) => sumMinutes(generatePlan(planInput).newSessions);
-  const plannedMinutes = sumNewMinutes(input);
-  const [bestFix] = [...new Set(lengths)]
-    .map((sessionMinutes) => {
-      const fix = {
-        code: 'sessionLength',
-        strategy: input.strategy,
-        sessionMinutes,
-        subjectId: null,
-      };
-      return { ...fix, gain: sumNewMinutes(applyFix(input, fix)) - plannedMinutes };
-    })
-    .sort((first, second) => second.gain - first.gain);
-  return bestFix.gain >= MIN_UNUSED_MINUTES ? bestFix : null;
 }
