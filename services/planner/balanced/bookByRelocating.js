@@ -1,14 +1,18 @@
 import { memoize } from '../../../utils/memoize';
+import { SESSION_MINUTES_RANGE } from '../../limits';
 import { canStudyOnDay } from '../planSubjects';
-import { bookSession, canBookSession, removeSession } from './daySchedule';
+import { bookSession, canBookSession, getMaxSessionMinutes, removeSession } from './daySchedule';
 
 /**
  * Books up to `count` sessions of `subject`, each in place of a session that fits on another day,
  * and returns how many. Short sessions on every day can otherwise leave no room for long ones.
  */
 export function bookByRelocating(schedules, subject, count) {
+  const unfilledSchedules = schedules.filter(
+    (schedule) => getMaxSessionMinutes(schedule) >= SESSION_MINUTES_RANGE.min,
+  );
   const listOpenSchedules = memoize((other) =>
-    schedules.filter((schedule) => canBookSession(schedule, other)),
+    unfilledSchedules.filter((schedule) => canBookSession(schedule, other)),
   );
 
   function replaceSession(schedule, bin, other) {
