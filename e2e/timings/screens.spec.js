@@ -58,7 +58,7 @@ const PLANNED_STEPS = [
     `//body[.${matchText('Earlier days')}][.${matchText('Tomorrow')}]`,
   ],
   ['Open Regenerate', 'button', 'Regenerate', matchText('Regenerate plan?')],
-  ['Regenerate, to the summary', 'button', 'Regenerate plan', matchText('Your plan is ready')],
+  ['Regenerate, to the summary', 'button', 'Regenerate plan', matchText('Your plan is updated')],
   CLOSE_SHEET_STEP,
   ['Open Share or print', 'button', 'Share', matchText('Share or print')],
   [
