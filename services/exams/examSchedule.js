@@ -2,10 +2,21 @@ import { sortByStart } from '../../utils/records';
 import { toMinuteOfDay } from '../../utils/times';
 
 const ASSUMED_EXAM_MINUTES = 60;
+const END_OF_DAY = '24:00';
+
+/** Returns `exams` in date order. One with no time ends its day, so that it hides no timed one. */
+export function sortExams(exams) {
+  const entries = exams.map((exam) => ({
+    exam,
+    date: exam.date,
+    startTime: exam.startTime ?? END_OF_DAY,
+  }));
+  return sortByStart(entries).map((entry) => entry.exam);
+}
 
 /** Returns the exams of one subject in date order. */
 export function getSubjectExams(exams, subjectId) {
-  return sortByStart(exams.filter((exam) => exam.subjectId === subjectId));
+  return sortExams(exams.filter((exam) => exam.subjectId === subjectId));
 }
 
 /** Returns the latest date in `exams`, or null when there are none. */
@@ -29,5 +40,5 @@ export function isExamUpcoming(exam, wallClock) {
 
 /** Returns the earliest of `exams` that has not ended at `wallClock`, or null. */
 export function findNextExam(exams, wallClock) {
-  return sortByStart(exams).find((exam) => isExamUpcoming(exam, wallClock)) ?? null;
+  return sortExams(exams).find((exam) => isExamUpcoming(exam, wallClock)) ?? null;
 }

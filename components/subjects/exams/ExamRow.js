@@ -3,34 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
-import { useToday } from '../../../hooks/useNow';
 import { SPACING } from '../../../theme/tokens';
-import { splitDateString } from '../../../utils/dates';
 import { AppText } from '../../ui/AppText';
+import { DateTile } from '../../ui/DateTile';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
-
-function DateTile({ date }) {
-  const { formatMonthName } = useFormatter();
-  const today = useToday();
-  const { year, day } = splitDateString(date);
-
-  return (
-    <View style={styles.dateTile}>
-      <AppText variant="numeral" color={date < today ? 'textSecondary' : 'text'} style={styles.day}>
-        {day}
-      </AppText>
-      <AppText variant="overline" color="textSecondary">
-        {formatMonthName(date, 'short')}
-      </AppText>
-      {year !== splitDateString(today).year && (
-        <AppText variant="label" color="textSecondary">
-          {year}
-        </AppText>
-      )}
-    </View>
-  );
-}
 
 /**
  * An exam's date, title, time, duration and location, as one button. `children` are further lines,
@@ -71,7 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: 10,
   },
-  dateTile: { minWidth: 40, alignItems: 'center' },
-  day: { fontSize: 26, lineHeight: 28 },
   text: { flex: 1, gap: 2 },
 });
