@@ -1,29 +1,51 @@
 import { i18n } from '../i18n/i18n';
 import { getSubjectExams } from '../services/exams/examSchedule';
+import { removeExams } from '../services/exams/removeExams';
 import { dropOrphanedRecords } from '../services/storage/orphanedRecords';
-import { fitWindowToExams } from '../services/subjects/studyWindow';
+import { partitionSubjects } from '../services/subjects/partitionSubjects';
+import { describeWindowReset, fitWindowToExams } from '../services/subjects/studyWindow';
 import { reindexSubjects, reorderSubjects, upsertSubject } from '../services/subjects/subjectOrder';
 import { findById, upsertRecord } from '../utils/records';
+import { toWallClock } from '../utils/times';
+
+/** Returns the changes to `state` that add or replace `subject`. */
+function getSubjectChanges({ subjects, appSettings, planSettings }, subject) {
+  const storedSubject = findById(subjects, subject.id);
+  if (subject === storedSubject) return {};
+
+  const changes = { subjects: upsertSubject(subjects, subject) };
+  if (subject.sessionMinutes !== storedSubject?.sessionMinutes) {
+    changes.appSettings = { ...appSettings, lastSessionMinutes: subject.sessionMinutes };
+  }
+  // Only Balanced follows targets, so a new one must not stay under an earlier choice of style.
+  if (subject.targetMinutes && !storedSubject?.targetMinutes) {
+    changes.planSettings = { ...planSettings, strategy: null };
+  }
+  return changes;
+}
 
 /** Changes subjects, their order and their exams. */
-export function createSubjectSlice({ get }) {
-  /** Commits `exams`, and unsets the window dates of `subjectId` that they leave too late. */
-  function commitExams(exams, subjectId) {
-    const { subjects, commitChanges } = get();
-    const subject = findById(subjects, subjectId);
-    const fittedSubject = fitWindowToExams(subject, getSubjectExams(exams, subjectId));
-    commitChanges({
-      exams,
-      subjects: fittedSubject === subject ? subjects : upsertRecord(subjects, fittedSubject),
-    });
+export function createSubjectSlice({ set, get }) {
+  /** Commits `changes` to the exams of `subject`, and unsets window dates that they leave too late. */
+  function commitExamChanges(changes, subject, result) {
+    const subjectExams = getSubjectExams(changes.exams, subject.id);
+    const subjectChanges = getSubjectChanges(get(), fitWindowToExams(subject, subjectExams));
+    const note = describeWindowReset(subject, subjectExams, i18n.t);
+    get().commitChanges({ ...changes, ...subjectChanges });
+    get().showToast(note ? i18n.t('exams.editor.resultWithNote', { result, note }) : result);
   }
 
   return {
-    /** Adds or replaces `subject`, and adds `newExams` in the same change. */
-    saveSubject(subject, newExams = []) {
-      const subjects = upsertSubject(get().subjects, { ...subject, name: subject.name.trim() });
-      const exams = newExams.reduce(upsertRecord, get().exams);
-      get().commitChanges({ subjects, exams });
+    /** A valid new subject that the exam editor stores with its first exam, or null. */
+    unsavedSubject: null,
+
+    setUnsavedSubject(unsavedSubject) {
+      set({ unsavedSubject });
+    },
+
+    /** Adds or replaces `subject`. */
+    saveSubject(subject) {
+      get().commitChanges(getSubjectChanges(get(), subject));
     },
 
     /** Also removes the subject's exams, topics, sessions, logs and timer. */
@@ -39,24 +61,35 @@ export function createSubjectSlice({ get }) {
     setSubjectPriority(subjectId, priority) {
       const subject = { ...findById(get().subjects, subjectId), priority };
       const subjects = upsertSubject(get().subjects, subject);
+      const { activeSubjects } = partitionSubjects({ ...get(), subjects }, toWallClock(new Date()));
       const message = i18n.t('subjects.priority.changed', {
         name: subject.name,
         priority: i18n.t(`subjects.priority.names.${priority}`),
-        position: findById(subjects, subjectId).sortIndex + 1,
-        total: subjects.length,
+        position: activeSubjects.findIndex(({ id }) => id === subjectId) + 1,
+        total: activeSubjects.length,
       });
       get().commitWithUndo({ subjects }, message);
     },
 
-    /** Adds or replaces an exam of a stored subject. */
+    /** Adds or replaces `exam`. Its subject is a stored one, or `unsavedSubject`. */
     saveExam(exam) {
-      commitExams(upsertRecord(get().exams, exam), exam.subjectId);
+      const { exams, subjects, unsavedSubject } = get();
+      const resultKey = findById(exams, exam.id) ? 'exams.editor.saved' : 'exams.editor.added';
+      commitExamChanges(
+        { exams: upsertRecord(exams, exam) },
+        findById(subjects, exam.subjectId) ?? unsavedSubject,
+        i18n.t(resultKey, { title: exam.title }),
+      );
     },
 
+    /** The exam's topics stay, for all exams. */
     deleteExam(examId) {
-      const { exams } = get();
-      const remainingExams = exams.filter(({ id }) => id !== examId);
-      commitExams(remainingExams, findById(exams, examId).subjectId);
+      const { subjectId, title } = findById(get().exams, examId);
+      commitExamChanges(
+        removeExams(get(), [examId]),
+        findById(get().subjects, subjectId),
+        i18n.t('exams.deletion.done', { title }),
+      );
     },
   };
 }

@@ -1,10 +1,52 @@
+import { i18n } from '../i18n/i18n';
+import { storeEndedSessionTopics } from '../services/topics/storeSessionTopics';
+import { appendTopics, removeTopic, swapTopic } from '../services/topics/topicEditing';
 import { toDateString } from '../utils/dates';
 import { findById, upsertRecord } from '../utils/records';
 import { selectTopicLookup } from './selectTopicLookup';
 
 /** Changes topics, and opens and saves "How did it go?". */
 export function createTopicSlice({ set, get }) {
+  /** Returns the sessions to commit with a change to the topics of `subjectId`. */
+  const getSettledSessions = (subjectId) => storeEndedSessionTopics(get(), subjectId, new Date());
+
   return {
+    /** Adds a topic for each of `titles`, which have passed `checkTopicList`. */
+    addTopics({ subjectId, examId, titles }) {
+      const topics = appendTopics(get().topics, { subjectId, examId, titles });
+      return get().commitWithUndo(
+        { topics, sessions: getSettledSessions(subjectId) },
+        i18n.t('topics.add.done', { count: titles.length }),
+      );
+    },
+
+    /** Applies `changes` to a topic's `title`, `examId` or `confidence`. */
+    updateTopic(topicId, changes) {
+      const topic = { ...findById(get().topics, topicId), ...changes };
+      get().commitChanges({
+        topics: upsertRecord(get().topics, topic),
+        sessions: getSettledSessions(topic.subjectId),
+      });
+    },
+
+    /** Moves a topic up (`offset` -1) or down (1) among those of its exam. */
+    moveTopic(topicId, offset) {
+      const topic = findById(get().topics, topicId);
+      get().commitChanges({
+        topics: swapTopic(get().topics, topic, offset),
+        sessions: getSettledSessions(topic.subjectId),
+      });
+    },
+
+    deleteTopic(topicId) {
+      const { topics, commitWithUndo } = get();
+      const { subjectId, title } = findById(topics, topicId);
+      commitWithUndo(
+        removeTopic({ topics, sessions: getSettledSessions(subjectId) }, topicId),
+        i18n.t('topics.editor.deleted', { title }),
+      );
+    },
+
     /** `{ session, subject, topics, savedMinutes }` until the sheet has opened, otherwise null. */
     sessionReviewRequest: null,
 
@@ -24,10 +66,11 @@ export function createTopicSlice({ set, get }) {
 
     /** Stores the rated `topics` and the text of the session's `note`. */
     saveSessionReview(sessionId, { topics, note }) {
-      const session = { ...findById(get().sessions, sessionId), note: note.trim() || null };
+      const sessions = getSettledSessions(findById(get().sessions, sessionId).subjectId);
+      const session = { ...findById(sessions, sessionId), note: note.trim() || null };
       get().commitChanges({
         topics: topics.reduce(upsertRecord, get().topics),
-        sessions: upsertRecord(get().sessions, session),
+        sessions: upsertRecord(sessions, session),
       });
     },
   };

@@ -1,19 +1,12 @@
 import { groupBy } from '../../utils/collections';
 import { getMonthStart } from '../../utils/dates';
-import { sortByStart } from '../../utils/records';
 import { findExamOverlaps } from './examOverlaps';
-import { isExamUpcoming } from './examSchedule';
+import { isExamUpcoming, sortExams } from './examSchedule';
 
 function buildSectionItems(title, rows) {
   return [
     { type: 'heading', key: title, title, examCount: rows.length },
-    ...rows.map((row, index) => ({
-      ...row,
-      type: 'exam',
-      key: row.exam.id,
-      isFirst: index === 0,
-      isLast: index === rows.length - 1,
-    })),
+    ...rows.map((row) => ({ ...row, type: 'exam', key: row.exam.id })),
   ];
 }
 
@@ -22,7 +15,7 @@ function buildSectionItems(title, rows) {
  * each month, then the finished ones. Only upcoming exams have `overlappingExams`.
  */
 export function buildExamListItems(exams, { wallClock, t, formatter }) {
-  const sortedExams = sortByStart(exams);
+  const sortedExams = sortExams(exams);
   const upcomingExams = sortedExams.filter((exam) => isExamUpcoming(exam, wallClock));
   const overlapsById = findExamOverlaps(upcomingExams);
 

@@ -3,11 +3,6 @@ import { createId } from '../../utils/records';
 // One digit only, so that a module code or a year is not taken for a paper number.
 const PAPER_NUMBER_PATTERN = /^(.+ )(\d)$/;
 
-function getDefaultTitle(subject, t) {
-  const name = subject.name.trim();
-  return name ? t('exams.editor.defaultTitle', { name }) : t('exams.editor.unnamedTitle');
-}
-
 function incrementPaperNumber(title) {
   const match = PAPER_NUMBER_PATTERN.exec(title);
   if (!match) return null;
@@ -20,7 +15,7 @@ export function createExamDraft(subject, t) {
   return {
     id: createId(),
     subjectId: subject.id,
-    title: getDefaultTitle(subject, t),
+    title: t('exams.editor.defaultTitle', { name: subject.name }),
     date: null,
     startTime: null,
     durationMin: null,

@@ -1,7 +1,8 @@
 import { countDaysBetween } from '../../utils/dates';
-import { sortByStart } from '../../utils/records';
+import { findById, sortByStart } from '../../utils/records';
 import { MINUTES_PER_DAY } from '../../utils/times';
 import { getExamRange } from './examSchedule';
+import { getExamName } from './examText';
 
 // An exam lasts at most a day, so it can reach only the following date.
 function isRunningAtStartOf(exam, laterExam) {
@@ -33,10 +34,11 @@ export function findExamOverlaps(exams) {
 }
 
 /** Returns "Overlaps Maths Paper 1 and 2 other exams", or null when `overlappingExams` is empty. */
-export function describeExamOverlap(overlappingExams, t) {
+export function describeExamOverlap(overlappingExams, subjects, t) {
   if (overlappingExams.length === 0) return null;
+  const [exam] = overlappingExams;
   return t('exams.overlap', {
-    title: overlappingExams[0].title,
+    title: getExamName(exam, findById(subjects, exam.subjectId)),
     count: overlappingExams.length - 1,
   });
 }

@@ -40,3 +40,31 @@ export function describeExamCountdown(exam, today, t, subject) {
   const title = subject ? getExamName(exam, subject) : exam.title;
   return t('common.examCountdown', { title, count: countDaysBetween(today, exam.date) });
 }
+
+/** Returns the short title of each of `subjectExams`, with its date when another exam shares it. */
+export function listExamLabels(subjectExams, subject, formatter) {
+  const titles = subjectExams.map((exam) => getShortExamTitle(exam, subject));
+  return titles.map((title, index) => {
+    const isShared = titles.indexOf(title) !== titles.lastIndexOf(title);
+    return formatter.formatDetails([
+      title,
+      isShared && formatter.formatDayAndMonth(subjectExams[index].date),
+    ]);
+  });
+}
+
+/** Returns the code of `exam`, or null when it has none or its title already holds it. */
+export function getVisibleExamCode({ code, title }) {
+  return code && !title.toLowerCase().includes(code.toLowerCase()) ? code : null;
+}
+
+/** Returns "11 h of 17 h studied", "11 h studied" or "6 h planned"; null when both are zero. */
+export function describeExamHours({ studiedMinutes, plannedMinutes }, { t, formatter }) {
+  const studied = formatter.formatRoundedDuration(studiedMinutes);
+  const total = formatter.formatRoundedDuration(studiedMinutes + plannedMinutes);
+  if (studiedMinutes === 0) return plannedMinutes > 0 ? t('exams.list.planned', { total }) : null;
+  return t(plannedMinutes > 0 ? 'exams.list.studiedOfTotal' : 'exams.list.studied', {
+    studied,
+    total,
+  });
+}

@@ -11,15 +11,18 @@ export function getNextSubjectColour(subjects) {
   return SUBJECT_COLORS[usageCounts.indexOf(Math.min(...usageCounts))].light;
 }
 
-/** Returns an unsaved subject with the defaults for a learner who already has `subjects`. */
-export function createSubject({ name, subjects, now }) {
+/**
+ * Returns an unsaved subject with the defaults for a learner who already has `subjects`.
+ * `lastSessionMinutes` is the session length that they chose last, if any.
+ */
+export function createSubject({ name, subjects, lastSessionMinutes, now }) {
   return {
     id: createId(),
     name,
     colour: getNextSubjectColour(subjects),
     priority: 'medium',
     sortIndex: subjects.length,
-    sessionMinutes: DEFAULT_SESSION_MINUTES,
+    sessionMinutes: lastSessionMinutes ?? DEFAULT_SESSION_MINUTES,
     targetMinutes: null,
     windowStart: null,
     windowEnd: null,

@@ -1,14 +1,25 @@
 import { sumMinutes } from '../../utils/records';
 
 /** Returns the learner's text for what is removed together with the subject `subjectId`. */
-export function describeSubjectDeletion({ subjectId, exams, sessions, logs, timer, t, formatter }) {
+export function describeSubjectDeletion({
+  subjectId,
+  exams,
+  topics,
+  sessions,
+  logs,
+  timer,
+  t,
+  formatter,
+}) {
   const belongsToSubject = (record) => record.subjectId === subjectId;
   const examCount = exams.filter(belongsToSubject).length;
+  const topicCount = topics.filter(belongsToSubject).length;
   const sessionCount = sessions.filter(belongsToSubject).length;
   const loggedMinutes = sumMinutes(logs.filter(belongsToSubject));
 
   const recordTexts = [
     examCount > 0 && t('common.examCount', { count: examCount }),
+    topicCount > 0 && t('topics.count', { count: topicCount }),
     sessionCount > 0 && t('common.sessionCount', { count: sessionCount }),
     loggedMinutes > 0 &&
       t('subjects.deletion.loggedTime', { duration: formatter.formatDuration(loggedMinutes) }),

@@ -3,18 +3,20 @@ import { getLastExamDate, getSubjectExams } from '../exams/examSchedule';
 /** The subject's fields for the two ends of its study window. */
 export const WINDOW_FIELDS = ['windowStart', 'windowEnd'];
 
-/** Returns true when `windowDate`, either end of a window, falls after the last of `subjectExams`. */
-export function isWindowDateTooLate(windowDate, subjectExams) {
+/**
+ * Returns the names of the window fields of `subject` that are too late: an end after its last
+ * exam, and a start that leaves no day before it.
+ */
+export function listLateWindowFields({ windowStart, windowEnd }, subjectExams) {
   const lastExamDate = getLastExamDate(subjectExams);
-  return windowDate !== null && lastExamDate !== null && windowDate > lastExamDate;
+  if (lastExamDate === null) return [];
+  return [
+    windowStart !== null && windowStart >= lastExamDate && 'windowStart',
+    windowEnd !== null && windowEnd > lastExamDate && 'windowEnd',
+  ].filter(Boolean);
 }
 
-/** Returns the names of the window fields of `subject` that fall after its last exam. */
-export function listLateWindowFields(subject, subjectExams) {
-  return WINDOW_FIELDS.filter((field) => isWindowDateTooLate(subject[field], subjectExams));
-}
-
-/** Unsets each window date that falls after the last exam. With none, returns `subject` itself. */
+/** Unsets each window date that is too late. With none, returns `subject` itself. */
 export function fitWindowToExams(subject, subjectExams) {
   const lateFields = listLateWindowFields(subject, subjectExams);
   if (lateFields.length === 0) return subject;

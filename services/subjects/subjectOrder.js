@@ -31,10 +31,18 @@ export function reorderSubjects(subjects, subjectId, toIndex) {
   return reindexSubjects(orderedSubjects);
 }
 
-/** Adds or replaces `subject`. It keeps its index unless it is new or its priority has changed. */
+/**
+ * Adds or replaces `subject`. A change of priority moves it toward the others of that priority,
+ * but a promotion never moves it down, nor a demotion up.
+ */
 export function upsertSubject(subjects, subject) {
-  const hasSamePriority = findById(subjects, subject.id)?.priority === subject.priority;
-  return hasSamePriority
-    ? reindexSubjects(upsertRecord(subjects, subject))
-    : insertByPriority(subjects, subject);
+  const previousIndex = subjects.findIndex(({ id }) => id === subject.id);
+  const movedSubjects = insertByPriority(subjects, subject);
+  if (previousIndex === -1) return movedSubjects;
+
+  const rankChange =
+    PRIORITIES.indexOf(subject.priority) - PRIORITIES.indexOf(subjects[previousIndex].priority);
+  const indexChange = findById(movedSubjects, subject.id).sortIndex - previousIndex;
+  const isSameDirection = rankChange * indexChange > 0;
+  return isSameDirection ? movedSubjects : reindexSubjects(upsertRecord(subjects, subject));
 }

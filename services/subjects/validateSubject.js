@@ -1,12 +1,11 @@
+import { addDaysToDate } from '../../utils/dates';
+import { findById } from '../../utils/records';
 import { countCharacters } from '../../utils/text';
+import { MINUTES_PER_HOUR } from '../../utils/times';
+import { toComparableText } from '../../utils/toComparableText';
 import { getLastExamDate } from '../exams/examSchedule';
-import { MAX_SUBJECT_NAME_LENGTH } from '../limits';
-import { listLateWindowFields } from './studyWindow';
-
-// Upper case, because it also equates "ß" with "SS" and the two Greek sigmas.
-function toComparableName(name) {
-  return name.replace(/\s+/g, ' ').toUpperCase().normalize('NFC');
-}
+import { MAX_SUBJECT_NAME_LENGTH, TARGET_MINUTES_RANGE } from '../limits';
+import { WINDOW_FIELDS, listLateWindowFields } from './studyWindow';
 
 function validateName(subject, { subjects, t }) {
   const name = subject.name.trim();
@@ -16,29 +15,54 @@ function validateName(subject, { subjects, t }) {
   }
 
   const duplicate = subjects.find(
-    (other) => other.id !== subject.id && toComparableName(other.name) === toComparableName(name),
+    (other) => other.id !== subject.id && toComparableText(other.name) === toComparableText(name),
   );
   return duplicate ? { name: t('subjects.errors.nameTaken', { name: duplicate.name }) } : {};
 }
 
-function validateWindow(subject, { subjectExams, t, formatter }) {
+function validateTarget({ targetMinutes }, { t }) {
+  const { min, max } = TARGET_MINUTES_RANGE;
+  if (targetMinutes === null || (targetMinutes >= min && targetMinutes <= max)) return {};
+  return { targetHours: t('subjects.errors.targetInvalid', { max: max / MINUTES_PER_HOUR }) };
+}
+
+/** Returns true when an exam takes every day from `startDate` to `endDate`. */
+function hasOnlyExamDays(startDate, endDate, subjectExams) {
+  const examDates = new Set(subjectExams.map((exam) => exam.date));
+  let date = startDate;
+  while (examDates.has(date)) date = addDaysToDate(date, 1);
+  return date > endDate;
+}
+
+function validateWindow(subject, { subjectExams, today, t, formatter }) {
   const { windowStart, windowEnd } = subject;
-  const errors = {};
-  for (const field of listLateWindowFields(subject, subjectExams)) {
-    const date = formatter.formatDayAndMonth(getLastExamDate(subjectExams));
-    errors[field] = t('subjects.errors.afterLastExam', { date });
-  }
-  if (windowStart !== null && windowEnd !== null && windowStart > windowEnd) {
-    const date = formatter.formatDayAndMonth(windowEnd);
-    errors.windowStart = t('subjects.errors.startAfterEnd', { date });
-  }
-  return errors;
+  const describeError = (key, date) =>
+    t(`subjects.errors.${key}`, { date: formatter.formatDayAndMonth(date) });
+
+  const lateErrors = listLateWindowFields(subject, subjectExams).map((field) => [
+    field,
+    describeError(`tooLate.${field}`, getLastExamDate(subjectExams)),
+  ]);
+  if (lateErrors.length > 0 || windowEnd === null) return Object.fromEntries(lateErrors);
+
+  if (windowEnd < today) return { windowEnd: t('subjects.errors.windowPast') };
+  const startDate = windowStart !== null && windowStart > today ? windowStart : today;
+  if (startDate > windowEnd) return { windowStart: describeError('startAfterEnd', windowEnd) };
+  if (!hasOnlyExamDays(startDate, windowEnd, subjectExams)) return {};
+  return { windowEnd: t('subjects.errors.onlyExamDays') };
 }
 
 /**
- * Returns a message for each invalid field of `subject`, by field name. `context` is
- * `{ subjects, subjectExams, t, formatter }`.
+ * Returns a message for each invalid field of `subject`, by form field name. `context` is
+ * `{ subjects, subjectExams, today, t, formatter }`. An unchanged window is accepted, so that a
+ * subject can still be edited once its window has passed.
  */
 export function validateSubject(subject, context) {
-  return { ...validateName(subject, context), ...validateWindow(subject, context) };
+  const storedSubject = findById(context.subjects, subject.id);
+  const isWindowChanged = WINDOW_FIELDS.some((field) => subject[field] !== storedSubject?.[field]);
+  return {
+    ...validateName(subject, context),
+    ...validateTarget(subject, context),
+    ...(isWindowChanged && validateWindow(subject, context)),
+  };
 }

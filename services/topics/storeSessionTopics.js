@@ -1,6 +1,7 @@
 import { groupBy } from '../../utils/collections';
 import { toDateString } from '../../utils/dates';
 import { sortByStart, upsertRecords } from '../../utils/records';
+import { toMinuteOfDay, toWallClock } from '../../utils/times';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
 import { createInputGetter } from './assignment/createInputGetter';
 
@@ -82,4 +83,24 @@ export function storeSessionTopics(data, sessionIds, now) {
     sessions: upsertRecords(data.sessions, changedSessions),
     topics: upsertRecords(data.topics, changedTopics),
   };
+}
+
+/**
+ * Returns `data.sessions` with the topics stored on each planned session of `subjectId` that ended
+ * earlier today. A change to the subject's topics then redirects only what follows.
+ */
+export function storeEndedSessionTopics(data, subjectId, now) {
+  const { date: today, minuteOfDay } = toWallClock(now);
+  const hasEndedUnstored = (session) =>
+    session.date === today &&
+    session.subjectId === subjectId &&
+    session.status === 'planned' &&
+    !session.topicIds &&
+    toMinuteOfDay(session.startTime) + session.minutes <= minuteOfDay;
+  if (!data.sessions.some(hasEndedUnstored)) return data.sessions;
+
+  const endedSessions = assignSubjectTopics(createInputGetter(data, today)(subjectId))
+    .filter(({ session, topics }) => hasEndedUnstored(session) && topics.length > 0)
+    .map(({ session, topics }) => ({ ...session, topicIds: topics.map((topic) => topic.id) }));
+  return upsertRecords(data.sessions, endedSessions);
 }

@@ -11,6 +11,8 @@ export const NO_SESSION_TOPICS = {
   latestNote: null,
 };
 
+const NO_PROGRESS = { doneCount: 0, lastStudiedDate: null, nextDate: null };
+
 /** Returns `{ session, topics, reason }` for each session of `input` with topics, in time order. */
 function listVisits(input) {
   if (input.topics.length === 0) return [];
@@ -33,9 +35,7 @@ function indexSubject(input) {
   const visits = listVisits(input);
   const entriesBySessionId = new Map();
   const noteIndexesByTopicId = new Map();
-  const progressByTopicId = new Map(
-    input.topics.map(({ id }) => [id, { doneCount: 0, lastStudiedDate: null, nextDate: null }]),
-  );
+  const progressByTopicId = new Map(input.topics.map(({ id }) => [id, { ...NO_PROGRESS }]));
 
   visits.forEach(({ session, topics, reason }, index) => {
     const noteIndex = Math.max(...topics.map(({ id }) => noteIndexesByTopicId.get(id) ?? -1));
@@ -74,6 +74,7 @@ export function createTopicLookup(data, today) {
       getSubjectIndex(session.subjectId).entriesBySessionId.get(session.id) ?? NO_SESSION_TOPICS,
 
     /** Returns `{ doneCount, lastStudiedDate, nextDate }` for the current season. */
-    getTopicProgress: (topic) => getSubjectIndex(topic.subjectId).progressByTopicId.get(topic.id),
+    getTopicProgress: (topic) =>
+      getSubjectIndex(topic.subjectId).progressByTopicId.get(topic.id) ?? NO_PROGRESS,
   };
 }

@@ -1,5 +1,5 @@
-import { countDaysBetween } from '../../utils/dates';
-import { getConfidenceKey } from './confidence';
+import { WEEKDAYS, countDaysBetween, getWeekday } from '../../utils/dates';
+import { countByConfidence, getConfidenceKey } from './confidence';
 
 const MAX_NAMED_TOPIC_COUNT = 2;
 
@@ -29,4 +29,34 @@ export function describeTopicReason({ topics, reason, lastStudiedDate }, { today
   return confidence
     ? t('topics.reason.rated', { confidence: describeConfidence(confidence, t), count })
     : t('topics.reason.studied', { count });
+}
+
+function describeNextDate(nextDate, { today, t, formatter }) {
+  const count = countDaysBetween(today, nextDate);
+  const date =
+    count < WEEKDAYS.length
+      ? formatter.formatWeekday(getWeekday(nextDate), 'short')
+      : formatter.formatDayAndMonth(nextDate);
+  return t('topics.progress.next', { count, date });
+}
+
+/** Returns "3 sessions · next Sat" for a result of `getTopicProgress`. */
+export function describeTopicProgress({ doneCount, nextDate }, context) {
+  const { t, formatter } = context;
+  return formatter.formatDetails([
+    doneCount > 0
+      ? t('common.sessionCount', { count: doneCount })
+      : t('topics.progress.notStudied'),
+    nextDate && describeNextDate(nextDate, context),
+  ]);
+}
+
+/** Returns "2 of 7 topics shaky", "No shaky topics" or "5 topics not rated". */
+export function summarizeConfidence(topics, t) {
+  const { low: shakyCount, unrated: unratedCount } = countByConfidence(topics);
+  const count = topics.length;
+  if (shakyCount > 0) return t('topics.summary.shaky', { shakyCount, count });
+  return unratedCount === count
+    ? t('topics.summary.unrated', { count })
+    : t('topics.summary.noShaky');
 }

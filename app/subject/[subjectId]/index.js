@@ -1,1 +1,6 @@
-export { SubjectEditor as default } from '../../../components/subjects/editor/SubjectEditor';
+import { SubjectPage } from '../../../components/subjects/page/SubjectPage';
+import { SubjectRoute } from '../../../components/subjects/SubjectRoute';
+
+export default function SubjectScreen() {
+  return <SubjectRoute component={SubjectPage} />;
+}

@@ -9,8 +9,8 @@ import { createSheetComponent } from '../../ui/createSheetComponent';
 function DeleteSubjectSheetContent({ sheet, subject, onConfirm }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const message = useAppStore(({ exams, sessions, logs, timer }) =>
-    describeSubjectDeletion({ subjectId: subject.id, exams, sessions, logs, timer, t, formatter }),
+  const message = useAppStore((state) =>
+    describeSubjectDeletion({ ...state, subjectId: subject.id, t, formatter }),
   );
 
   return (

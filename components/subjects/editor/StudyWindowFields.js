@@ -1,12 +1,14 @@
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../../hooks/useNow';
+import { useSubjectExams } from '../../../hooks/useSubjectExams';
 import { getLastExamDate } from '../../../services/exams/examSchedule';
 import { WINDOW_FIELDS } from '../../../services/subjects/studyWindow';
 import { Columns } from '../../ui/Columns';
 import { DateField } from '../../ui/form/DateField';
 import { FormField } from '../../ui/form/FormField';
-import { useSubjectExams } from './useSubjectExams';
+import { Notice } from '../../ui/Notice';
 
 function WindowDateField({ name, initialDate }) {
   const { t } = useTranslation();
@@ -34,13 +36,22 @@ function WindowDateField({ name, initialDate }) {
   );
 }
 
-export function StudyWindowFields() {
-  const { subjectExams } = useSubjectExams();
+export function StudyWindowFields({ subjectId }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const subjectExams = useSubjectExams(subjectId);
+  const windowEnd = useWatch({ name: 'windowEnd' });
+  const { defaultValues } = useFormState();
+  const hasStoredWindowEnded =
+    windowEnd !== null && windowEnd < today && windowEnd === defaultValues.windowEnd;
 
   return (
-    <Columns>
-      <WindowDateField name="windowStart" />
-      <WindowDateField name="windowEnd" initialDate={getLastExamDate(subjectExams)} />
-    </Columns>
+    <>
+      {hasStoredWindowEnded && <Notice tone="warning" message={t('subjects.editor.windowEnded')} />}
+      <Columns>
+        <WindowDateField name="windowStart" />
+        <WindowDateField name="windowEnd" initialDate={getLastExamDate(subjectExams)} />
+      </Columns>
+    </>
   );
 }

@@ -1,67 +1,89 @@
-import { useFormContext, useFormState } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSheet } from '../../../hooks/useSheet';
-import { upsertRecord } from '../../../utils/records';
+import { applySubjectFormValues } from '../../../services/subjects/subjectForm';
+import { findById, upsertRecord } from '../../../utils/records';
+import { navigateToTab } from '../../navigation/navigateToTab';
 import { Button } from '../../ui/Button';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { EditorHeader } from '../../ui/form/EditorHeader';
 import { FormScreen } from '../../ui/form/FormScreen';
+import { openExamEditor } from '../subjectRoutes';
 import { useLimitCheck } from '../useLimitCheck';
 import { DeleteSubjectSheet } from './DeleteSubjectSheet';
 import { SubjectFormFields } from './SubjectFormFields';
-import { useSubjectExams } from './useSubjectExams';
+import { useSubjectForm } from './useSubjectForm';
 
-export function SubjectEditor() {
+/** Edits `subject`. One that `isNew` is stored by Save subject, or with its first exam. */
+export function SubjectEditor({ subject, isNew = false }) {
   const { t } = useTranslation();
-  const { handleSubmit } = useFormContext();
-  const { isDirty, defaultValues } = useFormState();
+  const form = useSubjectForm(subject);
+  const { isDirty } = useFormState({ control: form.control });
   const { discardSheet, commitAndLeave } = useDiscardGuard(isDirty);
-  const { subjectExams, otherExams } = useSubjectExams();
   const subjects = useAppStore((state) => state.subjects);
+  const examCount = useAppStore((state) => state.exams.length);
   const saveSubject = useAppStore((state) => state.saveSubject);
+  const setUnsavedSubject = useAppStore((state) => state.setUnsavedSubject);
   const deleteSubject = useAppStore((state) => state.deleteSubject);
   const showToast = useAppStore((state) => state.showToast);
   const checkLimits = useLimitCheck();
   const deleteSheet = useSheet();
 
-  function saveAndLeave({ isNew, draftExams, ...subject }) {
-    const subjectCount = upsertRecord(subjects, subject).length;
-    if (!checkLimits({ subjectCount, examCount: subjectExams.length + otherExams.length })) return;
-
-    commitAndLeave(() => {
-      saveSubject(subject, draftExams);
-      showToast(t('subjects.editor.saved', { name: subject.name.trim() }));
+  function createSubmitHandler(onValidSubject) {
+    return form.handleSubmit((values) => {
+      const subjectCount = upsertRecord(subjects, subject).length;
+      if (checkLimits({ subjectCount })) onValidSubject(applySubjectFormValues(subject, values));
     });
   }
 
-  function deleteAndLeave() {
+  const saveAndLeave = createSubmitHandler((validSubject) => {
     commitAndLeave(() => {
-      deleteSubject(defaultValues.id);
-      showToast(t('subjects.deletion.done', { name: defaultValues.name }));
+      saveSubject(validSubject);
+      showToast(t('subjects.editor.saved', { name: validSubject.name }));
     });
+  });
+
+  const addFirstExam = createSubmitHandler((validSubject) => {
+    setUnsavedSubject(validSubject);
+    openExamEditor(subject.id);
+  });
+
+  function addExam() {
+    if (!checkLimits({ examCount: examCount + 1 })) return;
+    if (findById(subjects, subject.id)) openExamEditor(subject.id);
+    else addFirstExam();
+  }
+
+  function commitDeletion() {
+    deleteSubject(subject.id);
+    showToast(t('subjects.deletion.done', { name: subject.name }));
   }
 
   const header = (
     <EditorHeader
-      title={t(defaultValues.isNew ? 'subjects.editor.newTitle' : 'subjects.editor.editTitle')}
+      title={t(isNew ? 'subjects.editor.newTitle' : 'subjects.editor.editTitle')}
       deleteLabel={t('subjects.deletion.action')}
-      onDelete={defaultValues.isNew ? null : deleteSheet.open}
+      onDelete={isNew ? null : deleteSheet.open}
     />
   );
 
   return (
-    <>
+    <FormProvider {...form}>
       <FormScreen
         header={header}
-        footer={<Button label={t('subjects.editor.save')} onPress={handleSubmit(saveAndLeave)} />}
+        footer={<Button label={t('subjects.editor.save')} onPress={saveAndLeave} />}
       >
-        <SubjectFormFields isNew={defaultValues.isNew} />
+        <SubjectFormFields subjectId={subject.id} isNew={isNew} onAddExam={addExam} />
       </FormScreen>
       <DiscardSheet sheet={discardSheet} />
-      <DeleteSubjectSheet sheet={deleteSheet} subject={defaultValues} onConfirm={deleteAndLeave} />
-    </>
+      <DeleteSubjectSheet
+        sheet={deleteSheet}
+        subject={subject}
+        onConfirm={() => commitAndLeave(commitDeletion, () => navigateToTab('/subjects'))}
+      />
+    </FormProvider>
   );
 }

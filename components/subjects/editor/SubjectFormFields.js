@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SESSION_MINUTES_RANGE } from '../../../services/limits';
 import { PRIORITIES } from '../../../services/subjects/subjectOrder';
+import { AppText } from '../../ui/AppText';
 import { Field } from '../../ui/form/Field';
 import { FormField, FormTextField } from '../../ui/form/FormField';
 import { Stepper } from '../../ui/form/Stepper';
@@ -11,6 +12,7 @@ import { StudyWindowFields } from './StudyWindowFields';
 import { SubjectExamsSection } from './SubjectExamsSection';
 
 const SESSION_MINUTES_STEP = 5;
+const SESSION_MINUTES_PRESETS = [30, 45, 60, 90];
 
 function PriorityField({ value, onChange }) {
   const { t } = useTranslation();
@@ -36,13 +38,14 @@ function SessionLengthField({ value, onChange }) {
       hint={t('subjects.editor.sessionLengthHint', SESSION_MINUTES_RANGE)}
       range={SESSION_MINUTES_RANGE}
       step={SESSION_MINUTES_STEP}
+      presets={SESSION_MINUTES_PRESETS}
       value={value}
       onChange={onChange}
     />
   );
 }
 
-export function SubjectFormFields({ isNew }) {
+export function SubjectFormFields({ subjectId, isNew, onAddExam }) {
   const { t } = useTranslation();
 
   return (
@@ -56,12 +59,23 @@ export function SubjectFormFields({ isNew }) {
       />
       <FormField name="colour" render={(fieldProps) => <ColourField {...fieldProps} />} />
       <FormField name="priority" render={(fieldProps) => <PriorityField {...fieldProps} />} />
-      <SubjectExamsSection />
+      <SubjectExamsSection subjectId={subjectId} onAddExam={onAddExam} />
       <FormField
         name="sessionMinutes"
         render={(fieldProps) => <SessionLengthField {...fieldProps} />}
       />
-      <StudyWindowFields />
+      <StudyWindowFields subjectId={subjectId} />
+      <Field>
+        <FormTextField
+          name="targetHours"
+          label={t('subjects.editor.target')}
+          placeholder={t('subjects.editor.targetPlaceholder')}
+          inputMode="decimal"
+        />
+        <AppText variant="caption" color="textSecondary">
+          {t('subjects.editor.targetHint')}
+        </AppText>
+      </Field>
     </>
   );
 }

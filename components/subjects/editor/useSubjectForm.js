@@ -1,44 +1,51 @@
-import { useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { getSubjectExams } from '../../../services/exams/examSchedule';
-import { createSubject } from '../../../services/subjects/createSubject';
+import { useToday } from '../../../hooks/useNow';
+import { useSubjectExams } from '../../../hooks/useSubjectExams';
+import {
+  applySubjectFormValues,
+  rebaseSubjectFormValues,
+  toSubjectFormValues,
+} from '../../../services/subjects/subjectForm';
 import { validateSubject } from '../../../services/subjects/validateSubject';
-import { findById } from '../../../utils/records';
 import { useValidatedForm } from '../../ui/form/useValidatedForm';
-import { NEW_SUBJECT_PARAM } from '../subjectRoutes';
-
-function createDefaultValues(subjectId, subjects) {
-  const isNew = subjectId === NEW_SUBJECT_PARAM;
-  const subject = isNew
-    ? createSubject({ name: '', subjects, now: new Date() })
-    : findById(subjects, subjectId);
-  return subject && { ...subject, isNew, draftExams: [] };
-}
 
 /**
- * Creates the subject editor's form. Its values are the subject's fields, `isNew`, and
- * `draftExams`, which hold a new subject's exams until it is saved.
- *
- * Returns null for an unknown `subjectId`. The subject is read once, so the editor stays on screen
- * while it closes after a deletion.
+ * Creates the subject editor's form. Saving an exam can change `subject`; the form then follows it
+ * and keeps the learner's unsaved edits.
  */
-export function useSubjectForm(subjectId) {
+export function useSubjectForm(subject) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const today = useToday();
   const subjects = useAppStore((state) => state.subjects);
-  const exams = useAppStore((state) => state.exams);
-  const [defaultValues] = useState(() => createDefaultValues(subjectId, subjects));
-
+  const subjectExams = useSubjectExams(subject.id);
   const form = useValidatedForm({
-    defaultValues,
-    validate: ({ isNew, draftExams, ...subject }) => {
-      const subjectExams = isNew ? draftExams : getSubjectExams(exams, subject.id);
-      return validateSubject(subject, { subjects, subjectExams, t, formatter });
-    },
+    defaultValues: toSubjectFormValues(subject),
+    validate: (values) =>
+      validateSubject(applySubjectFormValues(subject, values), {
+        subjects,
+        subjectExams,
+        today,
+        t,
+        formatter,
+      }),
   });
+  const { getValues, reset } = form;
+  const baseRef = useRef({ subject, subjectExams });
 
-  return defaultValues ? form : null;
+  // Also runs when only the exams change, which clears a window error that they have resolved.
+  useEffect(() => {
+    const base = baseRef.current;
+    if (base.subject === subject && base.subjectExams === subjectExams) return;
+    baseRef.current = { subject, subjectExams };
+    const values = rebaseSubjectFormValues(getValues(), base.subject, subject);
+    reset(toSubjectFormValues(subject));
+    reset(values, { keepDefaultValues: true });
+  }, [subject, subjectExams, getValues, reset]);
+
+  return form;
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { createSheetComponent } from '../../ui/createSheetComponent';
@@ -7,12 +8,18 @@ import { createSheetComponent } from '../../ui/createSheetComponent';
 function DeleteExamSheetContent({ sheet, exam, onConfirm }) {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatter();
+  const topics = useAppStore((state) => state.topics);
+  const topicCount = topics.filter((topic) => topic.examId === exam.id).length;
+  const sentences = [
+    t('exams.deletion.message', { date: formatLongDate(exam.date) }),
+    topicCount > 0 && t('exams.deletion.topicsKept', { count: topicCount }),
+  ];
 
   return (
     <ConfirmSheet
       sheet={sheet}
       title={t('exams.deletion.title', { title: exam.title })}
-      message={t('exams.deletion.message', { date: formatLongDate(exam.date) })}
+      message={sentences.filter(Boolean).join(' ')}
       confirmLabel={t('exams.deletion.action')}
       cancelLabel={t('common.keepIt')}
       onConfirm={onConfirm}

@@ -1,8 +1,10 @@
-import { FormProvider, useFormState, useWatch } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
 import { parseExamFormValues } from '../../../services/exams/examForm';
 import { upsertRecord } from '../../../utils/records';
@@ -11,20 +13,19 @@ import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { EditorHeader } from '../../ui/form/EditorHeader';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { TextButton } from '../../ui/TextButton';
-import { useSubjectExams } from '../editor/useSubjectExams';
 import { useLimitCheck } from '../useLimitCheck';
 import { DeleteExamSheet } from './DeleteExamSheet';
 import { ExamFormFields } from './ExamFormFields';
 import { SubjectCaption } from './SubjectCaption';
-import { useExamActions } from './useExamActions';
 import { useExamForm } from './useExamForm';
 
-/** Edits `exam` in a form of its own, nested in the subject's. `onAddAnother` gets the saved exam. */
-export function ExamEditor({ exam, isNew, onAddAnother }) {
+/** Edits `exam` of `subject`. `onAddAnother` gets the saved exam. */
+export function ExamEditor({ exam, subject, isNew, onAddAnother }) {
   const { t } = useTranslation();
-  const [subjectName, colour] = useWatch({ name: ['name', 'colour'] });
-  const { subjectExams, otherExams } = useSubjectExams();
-  const { saveExam, deleteExam } = useExamActions();
+  const { formatDetails } = useFormatter();
+  const exams = useAppStore((state) => state.exams);
+  const saveExam = useAppStore((state) => state.saveExam);
+  const deleteExam = useAppStore((state) => state.deleteExam);
   const form = useExamForm(exam);
   const { isDirty } = useFormState({ control: form.control });
   const { discardSheet, commitAndLeave } = useDiscardGuard(isDirty);
@@ -33,7 +34,7 @@ export function ExamEditor({ exam, isNew, onAddAnother }) {
 
   function createSubmitHandler(onValidExam) {
     return form.handleSubmit((values) => {
-      const examCount = upsertRecord(subjectExams, exam).length + otherExams.length;
+      const examCount = upsertRecord(exams, exam).length;
       if (checkLimits({ examCount })) onValidExam(parseExamFormValues(values));
     });
   }
@@ -71,17 +72,14 @@ export function ExamEditor({ exam, isNew, onAddAnother }) {
   return (
     <FormProvider {...form}>
       <FormScreen header={header} footer={footer}>
-        <SubjectCaption
-          colour={colour}
-          text={subjectName.trim() || t('subjects.editor.newTitle')}
-        />
-        <ExamFormFields subjectExams={subjectExams} otherExams={otherExams} />
+        <SubjectCaption colour={subject.colour} text={formatDetails([subject.name, exam.code])} />
+        <ExamFormFields subjectExams={exams.filter(({ subjectId }) => subjectId === subject.id)} />
       </FormScreen>
       <DiscardSheet sheet={discardSheet} />
       <DeleteExamSheet
         sheet={deleteSheet}
         exam={exam}
-        onConfirm={() => commitAndLeave(() => deleteExam(exam))}
+        onConfirm={() => commitAndLeave(() => deleteExam(exam.id))}
       />
     </FormProvider>
   );

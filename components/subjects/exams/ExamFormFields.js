@@ -1,16 +1,39 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../hooks/useNow';
 import { getInitialCalendarDate } from '../../../services/exams/examForm';
 import { Columns } from '../../ui/Columns';
 import { DateField } from '../../ui/form/DateField';
+import { DurationPresets } from '../../ui/form/DurationPresets';
 import { FormField, FormTextField } from '../../ui/form/FormField';
 import { TimeField } from '../../ui/form/TimeField';
-import { DurationPresets } from './DurationPresets';
 import { ExamOverlapNotice } from './ExamOverlapNotice';
 
-export function ExamFormFields({ subjectExams, otherExams }) {
+const PRESET_MINUTES = [60, 90, 120, 180];
+
+function ExamDurationPresets() {
+  const { t } = useTranslation();
+  const { setValue } = useFormContext();
+  const durationText = useWatch({ name: 'durationMin' });
+
+  function selectDuration(minutes) {
+    setValue('durationMin', String(minutes), { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <DurationPresets
+      label={t('exams.editor.duration')}
+      presets={PRESET_MINUTES}
+      value={Number(durationText)}
+      onChange={selectDuration}
+    />
+  );
+}
+
+/** `subjectExams` are in order of entry. */
+export function ExamFormFields({ subjectExams }) {
   const { t } = useTranslation();
   const today = useToday();
 
@@ -43,8 +66,8 @@ export function ExamFormFields({ subjectExams, otherExams }) {
           inputMode="numeric"
         />
       </Columns>
-      <DurationPresets />
-      <ExamOverlapNotice exams={[...subjectExams, ...otherExams]} />
+      <ExamDurationPresets />
+      <ExamOverlapNotice />
       <FormTextField
         name="location"
         label={t('exams.editor.location')}

@@ -5,12 +5,13 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { buildExamListItems } from '../../../services/exams/buildExamListItems';
+import { getProgressByExamId } from '../../../services/progress/examProgress';
 import { SPACING } from '../../../theme/tokens';
 import { toWallClock } from '../../../utils/times';
 import { Notice } from '../../ui/Notice';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { VirtualList } from '../../ui/VirtualList';
-import { ExamListRow } from './ExamListRow';
+import { ExamCard } from './ExamCard';
 
 function ExamListHeading({ item }) {
   const { t } = useTranslation();
@@ -24,17 +25,22 @@ function ExamListHeading({ item }) {
   );
 }
 
-function renderItem({ item }) {
-  return item.type === 'heading' ? <ExamListHeading item={item} /> : <ExamListRow item={item} />;
-}
-
 export function ExamList() {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useNow();
   const exams = useAppStore((state) => state.exams);
+  const sessions = useAppStore((state) => state.sessions);
+  const logs = useAppStore((state) => state.logs);
+  const planSettings = useAppStore((state) => state.planSettings);
+  const progressByExamId = getProgressByExamId({ exams, sessions, logs, planSettings }, now);
   const items = buildExamListItems(exams, { wallClock: toWallClock(now), t, formatter });
   const overlapCount = items.filter((item) => item.overlappingExams?.length > 0).length;
+
+  function renderItem({ item }) {
+    if (item.type === 'heading') return <ExamListHeading item={item} />;
+    return <ExamCard item={item} progress={progressByExamId.get(item.exam.id)} />;
+  }
 
   const overlapNotice = (
     <Notice

@@ -10,18 +10,18 @@ import { Touchable } from '../../ui/Touchable';
 const INDEX_OFFSET_BY_ACTION = { moveUp: -1, moveDown: 1 };
 
 /** `drag` comes from `useRowDrag`. `onMove` serves the accessibility actions, and `onPress` a tap. */
-export function DragHandle({ subject, subjectCount, drag, onMove, onPress }) {
+export function DragHandle({ subject, index, subjectCount, drag, onMove, onPress }) {
   const { t } = useTranslation();
-  const { name, sortIndex } = subject;
+  const { name } = subject;
 
   const moveActions = [
-    sortIndex > 0 && { name: 'moveUp', label: t('subjects.order.moveUp') },
-    sortIndex < subjectCount - 1 && { name: 'moveDown', label: t('subjects.order.moveDown') },
+    index > 0 && { name: 'moveUp', label: t('subjects.order.moveUp') },
+    index < subjectCount - 1 && { name: 'moveDown', label: t('subjects.order.moveDown') },
   ].filter(Boolean);
 
   function handleAccessibilityAction({ nativeEvent }) {
     const indexOffset = INDEX_OFFSET_BY_ACTION[nativeEvent.actionName];
-    if (indexOffset) onMove(subject, sortIndex + indexOffset);
+    if (indexOffset) onMove(subject, index + indexOffset);
   }
 
   return (
@@ -30,7 +30,7 @@ export function DragHandle({ subject, subjectCount, drag, onMove, onPress }) {
         <Touchable
           label={t('subjects.order.handle', { name })}
           accessibilityValue={{
-            text: t('subjects.order.position', { position: sortIndex + 1, total: subjectCount }),
+            text: t('subjects.order.position', { position: index + 1, total: subjectCount }),
           }}
           accessibilityHint={t('subjects.order.handleHint')}
           accessibilityActions={moveActions}

@@ -1,50 +1,41 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
-import { useAppStore } from '../../../hooks/useAppStore';
 import { useSubject } from '../../../hooks/useSubject';
 import { AppText } from '../../ui/AppText';
 import { BottomSheet } from '../../ui/BottomSheet';
-import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
-import { Columns } from '../../ui/Columns';
 import { createSheetComponent } from '../../ui/createSheetComponent';
 import { ListRow } from '../../ui/ListRow';
+import { MoveButtons } from '../../ui/MoveButtons';
 import { SubjectDot } from '../../ui/SubjectDot';
+import { useActiveSubjects } from './useSubjectGroup';
 import { useSubjectMove } from './useSubjectMove';
 
 const PREVIEW_ROW_COUNT = 3;
 
-/** Returns the subject at `sortIndex` and its nearest neighbours. */
-function listPreviewSubjects(subjects, sortIndex) {
-  const startIndex = Math.max(0, Math.min(sortIndex - 1, subjects.length - PREVIEW_ROW_COUNT));
-  return subjects.slice(startIndex, startIndex + PREVIEW_ROW_COUNT);
+/** Returns the subject at `index` and its nearest neighbours, each with its `position`. */
+function listPreviewSubjects(subjects, index) {
+  const startIndex = Math.max(0, Math.min(index - 1, subjects.length - PREVIEW_ROW_COUNT));
+  return subjects
+    .slice(startIndex, startIndex + PREVIEW_ROW_COUNT)
+    .map((subject, offset) => ({ ...subject, position: startIndex + offset + 1 }));
 }
 
 function MoveSubjectSheetContent({ sheet }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const subjects = useAppStore((state) => state.subjects);
+  const subjects = useActiveSubjects();
   const subject = useSubject(sheet.payload);
   const moveSubject = useSubjectMove();
+  const index = subjects.indexOf(subject);
 
   const footer = (
-    <Columns>
-      <Button
-        icon={ArrowUp}
-        label={t('subjects.order.moveUp')}
-        disabled={subject.sortIndex === 0}
-        onPress={() => moveSubject(subject, subject.sortIndex - 1)}
-      />
-      <Button
-        icon={ArrowDown}
-        label={t('subjects.order.moveDown')}
-        disabled={subject.sortIndex === subjects.length - 1}
-        onPress={() => moveSubject(subject, subject.sortIndex + 1)}
-      />
-    </Columns>
+    <MoveButtons
+      index={index}
+      count={subjects.length}
+      onMove={(offset) => moveSubject(subject, index + offset)}
+    />
   );
 
   return (
@@ -55,14 +46,14 @@ function MoveSubjectSheetContent({ sheet }) {
     >
       <AppText color="textSecondary">{t('subjects.order.explanation')}</AppText>
       <CardList>
-        {listPreviewSubjects(subjects, subject.sortIndex).map(({ id, name, colour, sortIndex }) => (
+        {listPreviewSubjects(subjects, index).map(({ id, name, colour, position }) => (
           <ListRow
             key={id}
             title={name}
             leading={<SubjectDot colour={colour} />}
             trailing={
               <AppText variant="caption" color={id === subject.id ? 'accent' : 'textSecondary'}>
-                {t('subjects.order.position', { position: sortIndex + 1, total: subjects.length })}
+                {t('subjects.order.position', { position, total: subjects.length })}
               </AppText>
             }
             style={id === subject.id && styles.movedRow}

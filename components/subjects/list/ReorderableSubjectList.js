@@ -2,13 +2,14 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useAppStore } from '../../../hooks/useAppStore';
 import { MOTION_DURATION_MS } from '../../../theme/tokens';
 import { playSelectionHaptic } from '../../ui/haptics';
 import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
+import { FinishedSubjects } from './FinishedSubjects';
 import { SubjectListHeader } from './SubjectListHeader';
 import { SubjectRow } from './SubjectRow';
 import { useDropHandlers } from './useDropHandlers';
+import { useActiveSubjects } from './useSubjectGroup';
 import { useSubjectMove } from './useSubjectMove';
 
 // One screen of rows first, then the rest in batches short enough not to delay a tap.
@@ -24,15 +25,16 @@ function handleIndexChange() {
 }
 
 export function ReorderableSubjectList({ onHandlePress, onPriorityPress }) {
-  const subjects = useAppStore((state) => state.subjects);
+  const subjects = useActiveSubjects();
   const listPanGesture = Gesture.Pan();
   const moveSubject = useSubjectMove();
   const dropHandlers = useDropHandlers(subjects, moveSubject);
 
-  function renderSubject({ item: subject }) {
+  function renderSubject({ item: subject, index }) {
     return (
       <SubjectRow
         subject={subject}
+        index={index}
         subjectCount={subjects.length}
         listPanGesture={listPanGesture}
         onMove={moveSubject}
@@ -46,7 +48,8 @@ export function ReorderableSubjectList({ onHandlePress, onPriorityPress }) {
     <ReorderableList
       data={subjects}
       renderItem={renderSubject}
-      ListHeaderComponent={<SubjectListHeader canReorder={subjects.length > 1} />}
+      ListHeaderComponent={<SubjectListHeader subjectCount={subjects.length} />}
+      ListFooterComponent={<FinishedSubjects hasActiveSubjects={subjects.length > 0} />}
       contentContainerStyle={SCREEN_CONTENT_PADDING}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}

@@ -5,22 +5,26 @@ import { SPACING } from '../../../theme/tokens';
 import { Columns } from '../../ui/Columns';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { NextExamCard } from './NextExamCard';
+import { StudyTimesNotice } from './StudyTimesNotice';
 import { AddSubjectButton, ImportExamsButton } from './SubjectButtons';
 
-export function SubjectListHeader({ canReorder }) {
+export function SubjectListHeader({ subjectCount }) {
   const { t } = useTranslation();
 
   return (
     <View style={styles.header}>
+      <StudyTimesNotice />
       <NextExamCard />
       <Columns gap={SPACING.sm}>
         <AddSubjectButton />
         <ImportExamsButton />
       </Columns>
-      <SectionHeader
-        title={t('subjects.order.title')}
-        detail={canReorder ? t('subjects.order.hint') : null}
-      />
+      {subjectCount > 0 && (
+        <SectionHeader
+          title={t('subjects.order.title')}
+          detail={subjectCount > 1 ? t('subjects.order.hint') : null}
+        />
+      )}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { useRowDrag } from './useRowDrag';
 /** `onHandlePress` and `onPriorityPress` receive the subject's id. */
 export function SubjectRow({
   subject,
+  index,
   subjectCount,
   listPanGesture,
   onMove,
@@ -20,8 +21,8 @@ export function SubjectRow({
 
   return (
     <CardSegment
-      isFirst={subject.sortIndex === 0}
-      isLast={subject.sortIndex === subjectCount - 1}
+      isFirst={index === 0}
+      isLast={index === subjectCount - 1}
       style={[
         styles.row,
         !canReorder && styles.rowWithoutHandle,
@@ -32,6 +33,7 @@ export function SubjectRow({
       {canReorder && (
         <DragHandle
           subject={subject}
+          index={index}
           subjectCount={subjectCount}
           drag={drag}
           onMove={onMove}

@@ -13,7 +13,7 @@ import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
 import { AVATAR_SIZE, SubjectAvatar } from '../../ui/SubjectAvatar';
 import { Touchable } from '../../ui/Touchable';
-import { openSubjectEditor } from '../subjectRoutes';
+import { openSubjectPage } from '../subjectRoutes';
 
 export function SubjectRowContent({ subject, onPriorityPress }) {
   const { id: subjectId, name, priority } = subject;
@@ -46,7 +46,7 @@ export function SubjectRowContent({ subject, onPriorityPress }) {
         subtitle={examSummary}
         leading={<SubjectAvatar subject={subject} />}
         controls={!isCompactLayout && priorityButton}
-        onPress={() => openSubjectEditor(subjectId)}
+        onPress={() => openSubjectPage(subjectId)}
       />
       {isCompactLayout && <View style={styles.stackedPriority}>{priorityButton}</View>}
     </View>

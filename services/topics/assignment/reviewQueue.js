@@ -1,4 +1,3 @@
-import { sumBy } from '../../../utils/collections';
 import { getConfidenceKey } from '../confidence';
 import { isTopicForExam } from '../topicQueries';
 
@@ -8,9 +7,6 @@ const REVIEW_WEIGHTS = { low: 4, unrated: 2, medium: 2, high: 1 };
 // Twice the two visits that a Confident topic has on its first return. The weights alone reach
 // that ratio only in a long plan.
 const MIN_SHAKY_VISIT_COUNT = 4;
-
-// Only a list this short has to repeat a Shaky topic in consecutive sessions for that ratio.
-const MAX_SHORT_LIST_LENGTH = 4;
 
 /** Returns the head of `queues` with the highest weighted wait; the longer wait wins a tie. */
 function findMostOverdue(queues, index) {
@@ -72,8 +68,9 @@ export function createReviewQueue() {
 
       const weakerState = findMostOverdue(weakerQueues, index);
       const isImmediateRepeat = weakerState.lastIndex === index - 1;
-      const isShortList = sumBy(queues, ({ states }) => states.length) <= MAX_SHORT_LIST_LENGTH;
-      return isImmediateRepeat && !isShortList ? state : weakerState;
+      // Only a very short list, in which no topic waits long, repeats one in consecutive sessions.
+      const hasWaitedLong = index - state.lastIndex > REVIEW_WEIGHTS.low;
+      return isImmediateRepeat && hasWaitedLong ? state : weakerState;
     },
   };
 }

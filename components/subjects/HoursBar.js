@@ -1,0 +1,16 @@
+import { useTheme } from '../../hooks/useTheme';
+import { ProgressBar } from '../ui/ProgressBar';
+
+/** Studied time, then time still planned, in a subject's `colour`. The rest of a target is empty. */
+export function HoursBar({ colour, studiedMinutes, plannedMinutes, targetMinutes }) {
+  const { getSubjectColor } = useTheme();
+  const totalMinutes = Math.max(studiedMinutes + plannedMinutes, targetMinutes ?? 1);
+
+  return (
+    <ProgressBar
+      color={getSubjectColor(colour)}
+      fraction={studiedMinutes / totalMinutes}
+      secondaryFraction={plannedMinutes / totalMinutes}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../../theme/tokens';
+import { CardList } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { SubjectAvatar } from '../../ui/SubjectAvatar';
+import { openSubjectPage } from '../subjectRoutes';
+import { useFinishedSubjects } from './useSubjectGroup';
+
+/** The subjects whose exams are over. They start collapsed when `hasActiveSubjects`. */
+export function FinishedSubjects({ hasActiveSubjects }) {
+  const { t } = useTranslation();
+  const subjects = useFinishedSubjects();
+  const [isExpanded, setIsExpanded] = useState(!hasActiveSubjects);
+  if (subjects.length === 0) return null;
+
+  return (
+    <CardList style={hasActiveSubjects && styles.belowList}>
+      <ListRow
+        title={t('subjects.finished.title')}
+        subtitle={t('common.subjectCount', { count: subjects.length })}
+        aria-expanded={isExpanded}
+        trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded &&
+        subjects.map((subject) => (
+          <ListRow
+            key={subject.id}
+            hasChevron
+            title={subject.name}
+            subtitle={t('subjects.status.finished')}
+            leading={<SubjectAvatar subject={subject} />}
+            onPress={() => openSubjectPage(subject.id)}
+          />
+        ))}
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({
+  belowList: { marginTop: SPACING.md },
+});

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { checkTopicList } from '../../../services/topics/validateTopics';
+import { TopicExamField } from '../../topics/TopicExamField';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { DiscardSheet } from '../../ui/form/DiscardSheet';
+import { FormField, FormTextField } from '../../ui/form/FormField';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { useValidatedForm } from '../../ui/form/useValidatedForm';
+import { Notice } from '../../ui/Notice';
+import { StackHeader } from '../../ui/ScreenHeader';
+import { SubjectCaption } from '../exams/SubjectCaption';
+
+/** Adds a typed or pasted list of topics to `subject`. */
+export function AddTopicsForm({ subject }) {
+  const { t } = useTranslation();
+  const topics = useAppStore((state) => state.topics);
+  const addTopics = useAppStore((state) => state.addTopics);
+  // Read once, so that the added topics are not reported as repeats while the screen closes.
+  const [initialTopics] = useState(topics);
+  const checkText = (text) =>
+    checkTopicList(text, { topics: initialTopics, subjectId: subject.id, t });
+  const form = useValidatedForm({
+    defaultValues: { text: '', examId: null },
+    validate: ({ text }) => ({ text: checkText(text).error }),
+  });
+  const { titles, repeatMessage } = checkText(useWatch({ control: form.control, name: 'text' }));
+  const { discardSheet, commitAndLeave } = useDiscardGuard(titles.length > 0);
+  useAnnouncement(repeatMessage);
+
+  const addAndLeave = form.handleSubmit(({ examId }) => {
+    commitAndLeave(() => addTopics({ subjectId: subject.id, examId, titles }));
+  });
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        header={<StackHeader title={t('topics.add.title')} />}
+        footer={
+          <Button label={t('topics.add.action', { count: titles.length })} onPress={addAndLeave} />
+        }
+      >
+        <SubjectCaption colour={subject.colour} text={subject.name} />
+        <AppText color="textSecondary">{t('topics.add.instructions')}</AppText>
+        <FormTextField
+          multiline
+          autoFocus
+          isLabelHidden
+          name="text"
+          label={t('topics.title')}
+          placeholder={t('topics.add.placeholder')}
+        />
+        <FormField
+          name="examId"
+          render={({ value, onChange }) => (
+            <TopicExamField
+              label={t('topics.add.exam')}
+              subject={subject}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+        {repeatMessage && <Notice message={repeatMessage} />}
+      </FormScreen>
+      <DiscardSheet sheet={discardSheet} />
+    </FormProvider>
+  );
+}

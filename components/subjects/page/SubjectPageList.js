@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useNow } from '../../../hooks/useNow';
+import { useTopicLookup } from '../../../hooks/useSessionTopics';
+import { useSubjectExams } from '../../../hooks/useSubjectExams';
+import { buildTopicListItems } from '../../../services/topics/buildTopicListItems';
+import { getSubjectTopics } from '../../../services/topics/topicQueries';
+import { SPACING } from '../../../theme/tokens';
+import { toWallClock } from '../../../utils/times';
+import { TopicRow } from '../../topics/TopicRow';
+import { AppText } from '../../ui/AppText';
+import { CardSegment } from '../../ui/Card';
+import { VirtualList } from '../../ui/VirtualList';
+import { SubjectSummaryCard } from './SubjectSummaryCard';
+import { TopicsHeader } from './TopicsHeader';
+
+/** The scrolling content of the subject page. Both handlers receive a topic. */
+export function SubjectPageList({ subject, onTopicPress, onConfidencePress }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const wallClock = toWallClock(useNow());
+  const lookup = useTopicLookup();
+  const topics = useAppStore((state) => state.topics);
+  const subjectExams = useSubjectExams(subject.id);
+  const subjectTopics = getSubjectTopics(topics, subject.id);
+
+  function renderItem({ item }) {
+    if (item.type === 'heading') {
+      return (
+        <AppText role="heading" variant="overline" color="textSecondary" style={styles.heading}>
+          {item.title}
+        </AppText>
+      );
+    }
+    return (
+      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+        <TopicRow
+          topic={item.topic}
+          progress={lookup.getTopicProgress(item.topic)}
+          onPress={onTopicPress}
+          onConfidencePress={onConfidencePress}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <VirtualList
+      data={buildTopicListItems({ subject, subjectTopics, subjectExams, wallClock, t, formatter })}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SubjectSummaryCard subject={subject} />
+          <TopicsHeader subjectId={subject.id} topics={subjectTopics} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  heading: { paddingTop: SPACING.lg, paddingBottom: 10 },
+});

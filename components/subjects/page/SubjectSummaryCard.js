@@ -1,0 +1,101 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useNow } from '../../../hooks/useNow';
+import { useSubjectExams } from '../../../hooks/useSubjectExams';
+import { useTheme } from '../../../hooks/useTheme';
+import { isExamUpcoming } from '../../../services/exams/examSchedule';
+import { getShortExamTitle } from '../../../services/exams/examText';
+import { getSubjectTotals } from '../../../services/progress/examProgress';
+import { SPACING } from '../../../theme/tokens';
+import { toWallClock } from '../../../utils/times';
+import { CardList } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { StatRow } from '../../ui/StatRow';
+import { ExamCountdown } from '../exams/ExamCountdown';
+import { ExamsFinishedRow } from '../exams/ExamsFinishedRow';
+import { HoursBar } from '../HoursBar';
+import { openExamEditor } from '../subjectRoutes';
+
+function NextExamRow({ subject }) {
+  const { t } = useTranslation();
+  const { formatDayAndMonth } = useFormatter();
+  const { getSubjectColor } = useTheme();
+  const wallClock = toWallClock(useNow());
+  const exams = useSubjectExams(subject.id);
+  const [nextExam, laterExam] = exams.filter((exam) => isExamUpcoming(exam, wallClock));
+
+  if (exams.length === 0) {
+    return (
+      <ListRow
+        hasChevron
+        leading={<IconTile icon={Flag} size={40} />}
+        title={t('exams.add')}
+        subtitle={t('subjects.status.noExam')}
+        onPress={() => openExamEditor(subject.id)}
+      />
+    );
+  }
+  if (!nextExam) return <ExamsFinishedRow />;
+
+  const footnote =
+    laterExam &&
+    t('subjectPage.then', {
+      title: getShortExamTitle(laterExam, subject),
+      date: formatDayAndMonth(laterExam.date),
+    });
+
+  return (
+    <ExamCountdown
+      exam={nextExam}
+      subject={subject}
+      color={getSubjectColor(subject.colour)}
+      footnote={footnote}
+      onPress={() => openExamEditor(subject.id, nextExam.id)}
+    />
+  );
+}
+
+function SubjectHours({ subject }) {
+  const { t } = useTranslation();
+  const { formatRoundedDuration } = useFormatter();
+  const now = useNow();
+  const sessions = useAppStore((state) => state.sessions);
+  const logs = useAppStore((state) => state.logs);
+  const planSettings = useAppStore((state) => state.planSettings);
+  const totals = getSubjectTotals({ sessions, logs, planSettings }, subject.id, now);
+  const toStat = (minutes, labelKey) => ({
+    value: formatRoundedDuration(minutes),
+    label: t(labelKey),
+  });
+  const stats = [
+    toStat(totals.studiedMinutes, 'subjectPage.studied'),
+    toStat(totals.plannedMinutes, 'subjectPage.planned'),
+    subject.targetMinutes && toStat(subject.targetMinutes, 'subjectPage.target'),
+  ].filter(Boolean);
+
+  return (
+    <View style={styles.hours}>
+      <StatRow stats={stats} />
+      <HoursBar colour={subject.colour} targetMinutes={subject.targetMinutes} {...totals} />
+    </View>
+  );
+}
+
+/** The next exam of `subject`, and its hours this season. */
+export function SubjectSummaryCard({ subject }) {
+  return (
+    <CardList>
+      <NextExamRow subject={subject} />
+      <SubjectHours subject={subject} />
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({
+  hours: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+});

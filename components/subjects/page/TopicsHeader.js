@@ -1,0 +1,65 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTopicLookup } from '../../../hooks/useSessionTopics';
+import { countByConfidence } from '../../../services/topics/confidence';
+import { SPACING } from '../../../theme/tokens';
+import { ConfidenceBar } from '../../topics/ConfidenceBar';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { TextButton } from '../../ui/TextButton';
+import { openAddTopics } from '../subjectRoutes';
+
+/** Summarises a subject's `topics`, or invites adding the first ones. */
+export function TopicsHeader({ subjectId, topics }) {
+  const { t } = useTranslation();
+  const lookup = useTopicLookup();
+  const addTopics = () => openAddTopics(subjectId);
+
+  if (topics.length === 0) {
+    return (
+      <View>
+        <EmptyState
+          icon={ListChecks}
+          title={t('subjectPage.emptyTitle')}
+          message={t('subjectPage.emptyMessage')}
+        />
+        <Button variant="secondary" icon={Plus} label={t('topics.add.title')} onPress={addTopics} />
+      </View>
+    );
+  }
+
+  const studiedCount = topics.filter(
+    (topic) => lookup.getTopicProgress(topic).doneCount > 0,
+  ).length;
+
+  return (
+    <View style={styles.header}>
+      <SectionHeader
+        title={t('topics.title')}
+        detail={t('subjectPage.studiedCount', { studiedCount, total: topics.length })}
+      >
+        <TextButton
+          icon={Plus}
+          label={t('subjectPage.add')}
+          accessibilityLabel={t('topics.add.title')}
+          onPress={addTopics}
+        />
+      </SectionHeader>
+      <View
+        accessible
+        role="img"
+        aria-label={t('topics.summary.counts', countByConfidence(topics))}
+      >
+        <ConfidenceBar topics={topics} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm },
+});

@@ -1,0 +1,44 @@
+import { pickKeys } from '../../utils/collections';
+import { MINUTES_PER_HOUR } from '../../utils/times';
+
+const COPIED_FIELDS = ['name', 'colour', 'priority', 'sessionMinutes', 'windowStart', 'windowEnd'];
+// At most two decimals, so that "1,000" is refused and not read as one hour.
+const HOURS_PATTERN = /^\d+([.,]\d{1,2})?$/;
+
+/** Returns the minutes in `hoursText`: null when it is blank, and NaN when it is no number. */
+export function parseTargetMinutes(hoursText) {
+  const text = hoursText.trim();
+  if (text === '') return null;
+  if (!HOURS_PATTERN.test(text)) return NaN;
+  return Math.round(Number(text.replace(',', '.')) * MINUTES_PER_HOUR);
+}
+
+/** Returns the editable fields of `subject`, with its target as the text `targetHours`. */
+export function toSubjectFormValues(subject) {
+  const hours =
+    subject.targetMinutes && Number((subject.targetMinutes / MINUTES_PER_HOUR).toFixed(2));
+  return { ...pickKeys(subject, COPIED_FIELDS), targetHours: String(hours ?? '') };
+}
+
+/** Returns `subject` with the form `values` applied. */
+export function applySubjectFormValues(subject, { name, targetHours, ...values }) {
+  return {
+    ...subject,
+    ...values,
+    name: name.trim(),
+    targetMinutes: parseTargetMinutes(targetHours),
+  };
+}
+
+/** Returns the form values of `subject`, with the edits that `values` make to `previousSubject`. */
+export function rebaseSubjectFormValues(values, previousSubject, subject) {
+  const edits = Object.entries(applySubjectFormValues(previousSubject, values)).filter(
+    ([field, value]) => value !== previousSubject[field],
+  );
+  const editedSubject = { ...subject, ...Object.fromEntries(edits) };
+  const isTargetEdited = editedSubject.targetMinutes !== subject.targetMinutes;
+  return {
+    ...toSubjectFormValues(editedSubject),
+    ...(isTargetEdited && { targetHours: values.targetHours }),
+  };
+}
