@@ -2,7 +2,7 @@ import { i18n } from '../i18n/i18n';
 import { storeEndedSessionTopics } from '../services/topics/storeSessionTopics';
 import { appendTopics, removeTopic, swapTopic } from '../services/topics/topicEditing';
 import { toDateString } from '../utils/dates';
-import { findById, upsertRecord } from '../utils/records';
+import { findById, upsertRecord, upsertRecords } from '../utils/records';
 import { selectTopicLookup } from './selectTopicLookup';
 
 /** Changes topics, and opens and saves "How did it go?". */
@@ -69,7 +69,7 @@ export function createTopicSlice({ set, get }) {
       const sessions = getSettledSessions(findById(get().sessions, sessionId).subjectId);
       const session = { ...findById(sessions, sessionId), note: note.trim() || null };
       get().commitChanges({
-        topics: topics.reduce(upsertRecord, get().topics),
+        topics: upsertRecords(get().topics, topics),
         sessions: upsertRecord(sessions, session),
       });
     },

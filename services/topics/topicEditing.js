@@ -1,4 +1,4 @@
-import { createId, upsertRecord } from '../../utils/records';
+import { createId, upsertRecords } from '../../utils/records';
 import { getSubjectTopics } from './topicQueries';
 
 /** Returns `topics` with one new topic for each of `titles`, at the end of the subject's list. */
@@ -27,11 +27,10 @@ export function swapTopic(topics, topic, offset) {
   const sibling = siblings[siblings.indexOf(topic) + offset];
   if (!sibling) return topics;
 
-  const swappedTopics = [
+  return upsertRecords(topics, [
     { ...topic, sortIndex: sibling.sortIndex },
     { ...sibling, sortIndex: topic.sortIndex },
-  ];
-  return swappedTopics.reduce(upsertRecord, topics);
+  ]);
 }
 
 /** Returns `{ topics, sessions }` without `topicId`. A session left with no topic stores null. */

@@ -27,8 +27,8 @@ function WindowDateField({ name, initialDate }) {
           error={error}
           onChange={(date) => {
             onChange(date);
-            // Either date can make the other valid or invalid.
-            trigger(WINDOW_FIELDS);
+            // Either date can make the other valid or invalid. The focus scrolls an error into view.
+            trigger(WINDOW_FIELDS, { shouldFocus: true });
           }}
         />
       )}

@@ -3,8 +3,8 @@ import { sumMinutes } from '../../utils/records';
 import { toMinuteOfDay, toWallClock } from '../../utils/times';
 import { isExamUpcoming, sortExams } from '../exams/examSchedule';
 import { hasSessionEnded } from '../sessions/sessionStatus';
-import { getRemainingMinutes } from './sessionCompletion';
-import { listStudyEntries } from './studiedMinutes';
+import { getRemainingMinutes } from '../progress/sessionCompletion';
+import { listStudyEntries } from '../progress/studiedMinutes';
 
 /** Returns entries like those of `listStudyEntries` for the planned time that is still ahead. */
 function listPlannedEntries({ sessions, logs }, now) {
