@@ -4,6 +4,7 @@ import {
   buildSession,
   buildSubject,
   buildTimer,
+  buildTopic,
 } from '../test/builders/records';
 import { buildOrderedSubjects, listNames } from '../test/builders/subjects';
 import { createLoadedStore } from '../test/createLoadedStore';
@@ -16,29 +17,45 @@ async function createStoreWith(data) {
 }
 
 describe('saveSubject', () => {
-  it('trims the name', async () => {
-    const store = await createStoreWith({ subjects: [] });
+  it('remembers a changed session length', async () => {
+    const store = await createStoreWith();
 
-    store.getState().saveSubject(buildSubject({ name: '  Music ' }));
+    store.getState().saveSubject({ ...SUBJECTS[0], sessionMinutes: 90 });
+    store.getState().saveSubject({ ...SUBJECTS[1], name: 'Design' });
 
-    expect(listNames(store.getState().subjects)).toEqual(['Music']);
+    expect(store.getState().appSettings.lastSessionMinutes).toBe(90);
+  });
+
+  it('clears the choice of plan style when the subject gains a target', async () => {
+    const store = await createStoreWith({ planSettings: { strategy: 'examFocus' } });
+
+    store.getState().saveSubject({ ...SUBJECTS[0], targetMinutes: 600 });
+
+    expect(store.getState().planSettings.strategy).toBeNull();
   });
 });
 
 describe('deleteSubject', () => {
   const MATHS_RECORDS = {
     exams: [buildExam()],
+    topics: [buildTopic()],
     sessions: [buildSession()],
     logs: [buildLog()],
     timer: buildTimer(),
   };
 
-  it('removes its exams, sessions, logs and timer', async () => {
+  it('removes its exams, topics, sessions, logs and timer', async () => {
     const store = await createStoreWith(MATHS_RECORDS);
 
     store.getState().deleteSubject('maths');
 
-    expect(store.getState()).toMatchObject({ exams: [], sessions: [], logs: [], timer: null });
+    expect(store.getState()).toMatchObject({
+      exams: [],
+      topics: [],
+      sessions: [],
+      logs: [],
+      timer: null,
+    });
   });
 
   it('keeps the records and timer of another subject', async () => {
@@ -70,6 +87,15 @@ describe('saveExam', () => {
 });
 
 describe('deleteExam', () => {
+  it('keeps its topics, for all exams', async () => {
+    const topic = buildTopic({ examId: 'exam' });
+    const store = await createStoreWith({ exams: [buildExam({ id: 'exam' })], topics: [topic] });
+
+    store.getState().deleteExam('exam');
+
+    expect(store.getState().topics).toEqual([{ ...topic, examId: null }]);
+  });
+
   it('unsets a window end that the remaining exams leave too late', async () => {
     const store = await createStoreWith({
       subjects: [buildSubject({ windowEnd: '2027-05-01' })],

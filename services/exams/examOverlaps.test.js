@@ -1,4 +1,4 @@
-import { buildExam } from '../../test/builders/records';
+import { buildExam, buildSubject } from '../../test/builders/records';
 import { t } from '../../test/textContext';
 import { describeExamOverlap, findExamOverlaps } from './examOverlaps';
 
@@ -50,6 +50,16 @@ describe('describeExamOverlap', () => {
     [2, 'Overlaps Maths Paper 1 and 1 other exam'],
     [3, 'Overlaps Maths Paper 1 and 2 other exams'],
   ])('describes %i exams as %j', (examCount, expected) => {
-    expect(describeExamOverlap(Array(examCount).fill(MORNING_EXAM), t)).toBe(expected);
+    expect(describeExamOverlap(Array(examCount).fill(MORNING_EXAM), [buildSubject()], t)).toBe(
+      expected,
+    );
+  });
+
+  it('names the subject of the other exam', () => {
+    const exam = buildExam({ subjectId: 'pe', title: 'Paper 1' });
+
+    expect(describeExamOverlap([exam], [buildSubject({ name: 'PE' })], t)).toBe(
+      'Overlaps PE Paper 1',
+    );
   });
 });

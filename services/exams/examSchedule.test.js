@@ -61,3 +61,11 @@ describe('findNextExam', () => {
     expect(findNextExam([PAST_EXAM], NOON)).toBeNull();
   });
 });
+
+it('finds a timed exam before an untimed one of the same day', () => {
+  const timedExam = buildExam({ startTime: '09:00' });
+
+  expect(findNextExam([buildExam(), timedExam], { date: timedExam.date, minuteOfDay: 0 })).toBe(
+    timedExam,
+  );
+});

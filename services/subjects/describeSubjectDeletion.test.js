@@ -4,6 +4,7 @@ import {
   buildLog,
   buildSession,
   buildTimer,
+  buildTopic,
 } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { describeSubjectDeletion } from './describeSubjectDeletion';
@@ -41,4 +42,10 @@ it('ignores the records and timer of another subject', () => {
   });
 
   expect(message).toBe('It has no exams, sessions or logged study.');
+});
+
+it('names the topics', () => {
+  expect(describeMathsDeletion({ topics: [buildTopic(), buildTopic()] })).toBe(
+    'Its 2 topics will be removed too.',
+  );
 });

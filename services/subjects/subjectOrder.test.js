@@ -62,6 +62,18 @@ describe('upsertSubject', () => {
     expect(subjects[0]).toMatchObject({ name: 'German', sortIndex: 0 });
   });
 
+  it('does not move a promoted subject down', () => {
+    const subjects = upsertSubject([ART, FRENCH, MATHS], { ...ART, priority: 'high' });
+
+    expect(listNames(subjects)).toEqual(['Art', 'French', 'Maths']);
+  });
+
+  it('does not move a demoted subject up', () => {
+    const subjects = upsertSubject([ART, FRENCH, MATHS], { ...MATHS, priority: 'medium' });
+
+    expect(listNames(subjects)).toEqual(['Art', 'French', 'Maths']);
+  });
+
   it('moves a subject whose priority has changed', () => {
     const subjects = upsertSubject(SUBJECTS, { ...FRENCH, priority: 'high' });
 

@@ -1,10 +1,10 @@
-import { buildExam, buildSubject } from '../../test/builders/records';
+import { TODAY, buildExam, buildSubject } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { validateSubject } from './validateSubject';
 
 function getErrors(fields, { subjects = [], subjectExams = [] } = {}) {
   const subject = buildSubject({ id: 'edited', ...fields });
-  return validateSubject(subject, { subjects, subjectExams, t, formatter });
+  return validateSubject(subject, { subjects, subjectExams, today: TODAY, t, formatter });
 }
 
 describe('the name', () => {
@@ -49,15 +49,38 @@ describe('the name', () => {
 describe('the study window', () => {
   const subjectExams = [buildExam({ date: '2027-04-27' })];
 
-  it('can start and end on the day of the last exam', () => {
+  it('cannot be only the day of the last exam', () => {
     const windowDates = { windowStart: '2027-04-27', windowEnd: '2027-04-27' };
 
-    expect(getErrors(windowDates, { subjectExams })).toEqual({});
+    expect(getErrors(windowDates, { subjectExams })).toEqual({
+      windowStart: 'Pick a day before 27 Apr (the last exam)',
+    });
   });
 
-  it.each(['windowStart', 'windowEnd'])('cannot have its %s after the last exam', (field) => {
-    expect(getErrors({ [field]: '2027-04-28' }, { subjectExams })).toEqual({
-      [field]: 'Pick 27 Apr (the last exam) or earlier',
+  it('cannot be only the day of an earlier exam', () => {
+    const exams = [buildExam({ date: '2027-04-20' }), ...subjectExams];
+    const windowDates = { windowStart: '2027-04-20', windowEnd: '2027-04-20' };
+
+    expect(getErrors(windowDates, { subjectExams: exams })).toEqual({
+      windowEnd: 'Include a day without an exam',
+    });
+  });
+
+  it('cannot be wholly past', () => {
+    expect(getErrors({ windowEnd: '2027-04-12' }, { subjectExams })).toEqual({
+      windowEnd: 'Pick today or a later date',
+    });
+  });
+
+  it('is accepted unchanged once it has passed', () => {
+    const subjects = [buildSubject({ id: 'edited', windowEnd: '2027-04-12' })];
+
+    expect(getErrors({ windowEnd: '2027-04-12' }, { subjects, subjectExams })).toEqual({});
+  });
+
+  it('cannot end after the last exam', () => {
+    expect(getErrors({ windowEnd: '2027-04-28' }, { subjectExams })).toEqual({
+      windowEnd: 'Pick 27 Apr (the last exam) or earlier',
     });
   });
 
@@ -69,5 +92,11 @@ describe('the study window', () => {
 
   it('can end on any date while there is no exam', () => {
     expect(getErrors({ windowEnd: '2028-01-01' })).toEqual({});
+  });
+});
+
+it.each([NaN, 0, 120_001])('refuses a target of %d minutes', (targetMinutes) => {
+  expect(getErrors({ targetMinutes })).toEqual({
+    targetHours: 'Enter a number of hours from 1 to 2000, or leave it empty',
   });
 });

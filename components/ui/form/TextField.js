@@ -26,10 +26,10 @@ export function TextField({ label, isLabelHidden = false, error, icon, onBlur, .
           accessibilityHint={error}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
-          returnKeyType="done"
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}
         />
         {icon && (
@@ -54,5 +54,7 @@ const useStyles = createStylesHook((colors) => ({
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
   },
+  // The height is fixed and the text scrolls, so a long paste leaves the error in view.
+  multilineInput: { height: 220, paddingTop: SPACING.md, lineHeight: 26, textAlignVertical: 'top' },
   icon: { paddingRight: SPACING.card },
 }));

@@ -26,7 +26,7 @@ describe('a new exam', () => {
     await enterDetails();
     await pressButton('Save exam');
 
-    expect(getPathname()).toBe('/subject/maths');
+    expect(getPathname()).toBe('/subject/maths/edit');
     expect(readCollection('exams')).toMatchObject([
       { date: '2027-05-11', startTime: '13:30', durationMin: 90, location: 'Main hall' },
     ]);
@@ -129,7 +129,7 @@ describe('a stored exam', () => {
 
     await pickTime('Start time', '09:30');
 
-    expect(screen.getByText('Overlaps Oral')).toBeOnTheScreen();
+    expect(screen.getByText('Overlaps Maths Oral')).toBeOnTheScreen();
   });
 
   it('is deleted after a confirmation', async () => {
@@ -139,12 +139,12 @@ describe('a stored exam', () => {
     await pressButton('Delete exam');
 
     expect(readCollection('exams')).toEqual([]);
-    expect(getPathname()).toBe('/subject/maths');
+    expect(getPathname()).toBe('/subject/maths/edit');
   });
 });
 
-describe('an exam of an unsaved subject', () => {
-  async function renderDraftExamEditor() {
+describe('an exam of a new subject', () => {
+  async function renderFirstExamEditor() {
     const app = await renderNewSubject('Art');
     await addExam('Thursday 22 April');
     await pressButton(/^Art exam, /);
@@ -152,7 +152,7 @@ describe('an exam of an unsaved subject', () => {
   }
 
   it('can be edited', async () => {
-    const { readCollection } = await renderDraftExamEditor();
+    const { readCollection } = await renderFirstExamEditor();
 
     await enterText('Title', 'Portfolio');
     await pressButton('Save exam');
@@ -162,7 +162,7 @@ describe('an exam of an unsaved subject', () => {
   });
 
   it('can be deleted', async () => {
-    await renderDraftExamEditor();
+    await renderFirstExamEditor();
 
     await pressButton('Delete exam');
     await pressButton('Delete exam');

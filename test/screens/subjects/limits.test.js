@@ -38,7 +38,7 @@ describe('with 499 exams', () => {
     exams: buildExams(499, { subjectId: 'art' }),
   };
 
-  it('counts the exams of an unsaved subject', async () => {
+  it('refuses a 501st from the subject editor', async () => {
     await renderNewSubject('Music', data);
     await addExam('Thursday 22 April');
 

@@ -80,7 +80,7 @@ describe('an end that an exam change leaves too late', () => {
 
     await pressButton('Back');
 
-    expect(getPathname()).toBe('/subjects');
+    expect(getPathname()).toBe('/subject/maths');
   });
 
   it('is reported only once', async () => {

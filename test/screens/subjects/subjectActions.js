@@ -13,12 +13,18 @@ export async function renderNewSubject(name, data) {
 }
 
 /** Opens Maths from the Subjects tab. By default it has one exam, Maths Paper 1 on 27 April. */
-export async function renderMathsEditor(data) {
+export async function renderMathsPage(data) {
   const app = await renderApp({
     path: '/subjects',
     data: { subjects: [buildSubject()], exams: [buildExam()], ...data },
   });
   await pressButton(/^Maths, /);
+  return app;
+}
+
+export async function renderMathsEditor(data) {
+  const app = await renderMathsPage(data);
+  await pressButton('Edit subject');
   return app;
 }
 

@@ -80,15 +80,40 @@ describe('a new subject', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Art');
   });
 
-  it('stores no exam after "Discard changes"', async () => {
-    const { readCollection, getPathname } = await renderNewSubject('');
+  it('is stored by its first exam', async () => {
+    const { restart } = await renderNewSubject('Art');
+    await addExam('Thursday 22 April');
+
+    await restart({ path: '/subjects' });
+
+    expect(screen.getByRole('button', { name: 'Art, 1 exam · next 22 Apr' })).toBeOnTheScreen();
+  });
+
+  it('is left without a question once its first exam has stored it', async () => {
+    const { getPathname } = await renderNewSubject('Art ');
     await addExam('Thursday 22 April');
 
     await pressButton('Back');
-    await pressButton('Discard changes');
 
     expect(getPathname()).toBe('/subjects');
-    expect(readCollection('exams')).toEqual([]);
+  });
+
+  it('needs its name before an exam', async () => {
+    await renderNewSubject('');
+
+    await pressButton('Add exam');
+
+    expect(screen.getByText('Enter a name for this subject')).toBeOnTheScreen();
+  });
+
+  it('starts with the session length that was chosen last', async () => {
+    await renderNewSubject('Art');
+    await pressControl('radio', '1 h 30 min');
+    await pressButton('Save subject');
+
+    await pressButton('Add subject');
+
+    expect(screen.getByRole('radio', { name: '1 h 30 min' })).toBeChecked();
   });
 });
 
@@ -100,6 +125,7 @@ describe('an existing subject', () => {
     await pressControl('radio', 'Teal');
     await pressControl('radio', 'Low');
     await pressButton('Increase Session length');
+    await enterText('Target in hours (optional)', '300');
     await pickDate('Study from', 'Thursday 15 April');
     await pickDate('Until', 'Sunday 25 April');
     await pressButton('Save subject');
@@ -111,6 +137,7 @@ describe('an existing subject', () => {
         colour: SUBJECT_COLORS.find(({ name }) => name === 'teal').light,
         priority: 'low',
         sessionMinutes: 50,
+        targetMinutes: 18_000,
         windowStart: '2027-04-15',
         windowEnd: '2027-04-25',
       }),
@@ -123,7 +150,7 @@ describe('an existing subject', () => {
 
     await pressButton('Back');
 
-    expect(getPathname()).toBe('/subjects');
+    expect(getPathname()).toBe('/subject/maths');
   });
 
   it('keeps an unsaved edit, and asks about it, after an exam was stored', async () => {

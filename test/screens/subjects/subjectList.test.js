@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTextFile } from '../../../dev/standIns/createFakeFiles';
 import { MS_PER_MINUTE } from '../../../utils/times';
 import { TODAY, buildExam, buildSubject } from '../../builders/records';
+import { buildOrderedSubjects, listNames } from '../../builders/subjects';
 import { advanceTime, renderApp } from '../../renderApp';
 import { enterText, pressButton } from '../../userActions';
 
@@ -43,12 +44,25 @@ describe('the Subjects tab', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('marks a subject as finished once its last exam ends', async () => {
+  it('collapses a subject once its last exam ends', async () => {
     await renderSubjectsTab([buildExam({ date: TODAY, startTime: '11:00', durationMin: 61 })]);
 
     await advanceTime(MS_PER_MINUTE);
 
+    expect(screen.queryByRole('button', { name: /^Maths, / })).not.toBeOnTheScreen();
+    await pressButton('Finished, 1 subject');
     expect(screen.getByRole('button', { name: 'Maths, Exams finished' })).toBeOnTheScreen();
+  });
+
+  it('moves a subject past a finished one', async () => {
+    const subjects = buildOrderedSubjects(['Art', 'Maths', 'French']);
+    const exams = [buildExam({ date: '2027-04-01' })];
+    const { readCollection } = await renderApp({ path: '/subjects', data: { subjects, exams } });
+
+    await pressButton('Reorder Art');
+    await pressButton('Move down');
+
+    expect(listNames(readCollection('subjects'))).toEqual(['Maths', 'French', 'Art']);
   });
 });
 
@@ -61,9 +75,9 @@ describe('the list of all exams', () => {
 
     await pressButton(/^Next exam/);
 
-    const [firstRow, secondRow] = screen.getAllByRole('button', { name: /^Paper \d, / });
-    expect(firstRow).toHaveAccessibleName(/^Paper 1, Thursday 22 April/);
-    expect(secondRow).toHaveAccessibleName(/^Paper 2, Tuesday 11 May/);
+    const [firstRow, secondRow] = screen.getAllByRole('button', { name: /^Maths Paper \d, / });
+    expect(firstRow).toHaveAccessibleName(/^Maths Paper 1, Thursday 22 April/);
+    expect(secondRow).toHaveAccessibleName(/^Maths Paper 2, Tuesday 11 May/);
   });
 
   it('stays reachable when every exam has finished', async () => {
@@ -83,7 +97,9 @@ describe('the list of all exams', () => {
     await pressButton(/^Next exam/);
 
     expect(screen.getByText('2 exams overlap')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Oral, .*Overlaps Written$/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Maths Oral, .*Overlaps Maths Written$/ }),
+    ).toBeOnTheScreen();
   });
 
   it('opens an exam for editing and then shows the change', async () => {
@@ -95,6 +111,6 @@ describe('the list of all exams', () => {
     await pressButton('Save exam');
 
     expect(getPathname()).toBe('/exams');
-    expect(screen.getByRole('button', { name: /^Algebra, / })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Maths Algebra, / })).toBeOnTheScreen();
   });
 });

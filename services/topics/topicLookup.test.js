@@ -1,0 +1,47 @@
+import { buildAppData, buildExam } from '../../test/builders/records';
+import { buildDailySessions, buildOrderedTopics } from '../../test/builders/topics';
+import { formatter, t } from '../../test/textContext';
+import { createTopicLookup } from './topicLookup';
+import { describeTopicProgress, describeTopicReason } from './topicText';
+
+// Saturday, the day of the fifth session.
+const TEXT_CONTEXT = { today: '2027-04-17', t, formatter };
+const TOPICS = buildOrderedTopics([{ title: 'A', confidence: 'low' }, 'B', 'C']);
+const SESSIONS = buildDailySessions(7, {
+  0: { status: 'done', topicIds: ['A'], note: 'Page 4' },
+  1: { status: 'done', topicIds: ['A'], note: 'Page 9' },
+  2: { status: 'done', topicIds: ['B'] },
+});
+const LOOKUP = createTopicLookup(
+  buildAppData({ exams: [buildExam()], topics: TOPICS, sessions: SESSIONS }),
+  TEXT_CONTEXT.today,
+);
+
+it('gives stored topics, none for a missed session, and then assigned ones', () => {
+  const titles = SESSIONS.map((session) => LOOKUP.getSessionTopics(session).topics[0]?.title);
+
+  expect(titles).toEqual(['A', 'A', 'B', undefined, 'C', 'A', 'A']);
+});
+
+it('shows the latest note when its topic next comes up', () => {
+  expect(LOOKUP.getSessionTopics(SESSIONS[4]).latestNote).toBeNull();
+  expect(LOOKUP.getSessionTopics(SESSIONS[5]).latestNote).toBe('Page 9');
+});
+
+it.each([
+  [4, 'New topic'],
+  [5, 'Shaky 3 days ago'],
+  [6, 'Last review'],
+])('gives session %i the reason %j', (index, expected) => {
+  expect(describeTopicReason(LOOKUP.getSessionTopics(SESSIONS[index]), TEXT_CONTEXT)).toBe(
+    expected,
+  );
+});
+
+it('gives each topic its done sessions and its next date', () => {
+  const texts = TOPICS.map((topic) =>
+    describeTopicProgress(LOOKUP.getTopicProgress(topic), TEXT_CONTEXT),
+  );
+
+  expect(texts).toEqual(['2 sessions · next tomorrow', '1 session', 'Not studied · next today']);
+});

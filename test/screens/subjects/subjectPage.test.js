@@ -1,0 +1,133 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildExam, buildLog, buildSubject } from '../../builders/records';
+import { buildDailySessions, buildNumberedTopics, buildOrderedTopics } from '../../builders/topics';
+import { renderApp } from '../../renderApp';
+import { enterText, flushUiUpdates, pressButton, pressControl } from '../../userActions';
+import { renderMathsPage } from './subjectActions';
+
+const PLAN = {
+  exams: [buildExam({ id: 'exam' })],
+  topics: buildOrderedTopics(['Algebra', 'Vectors']),
+  sessions: buildDailySessions(4),
+};
+
+describe('the subject page', () => {
+  it('shows the hours studied, planned and targeted', async () => {
+    await renderMathsPage({
+      ...PLAN,
+      subjects: [buildSubject({ targetMinutes: 1440 })],
+      logs: [buildLog()],
+    });
+
+    for (const label of ['30 min studied', '3 h still planned', '24 h target']) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
+  it('adds a pasted list for one exam', async () => {
+    const { readCollection } = await renderMathsPage({ ...PLAN, topics: [] });
+
+    await pressButton('Add topics');
+    await enterText('Topics', '• Algebra\n\n• Vectors');
+    await pressControl('radio', 'Paper 1');
+    await pressButton('Add 2 topics');
+
+    expect(
+      screen.getByRole('button', { name: 'Vectors, Not studied · next tomorrow' }),
+    ).toBeOnTheScreen();
+    expect(readCollection('topics')).toMatchObject([{ examId: 'exam' }, { examId: 'exam' }]);
+  });
+
+  it('rates a topic in two taps', async () => {
+    const { readCollection } = await renderMathsPage(PLAN);
+
+    await pressButton('Confidence in Algebra, Not rated');
+    await pressControl('radio', 'Shaky');
+
+    expect(readCollection('topics')[0].confidence).toBe('low');
+  });
+
+  it('renames, reorders and moves a topic', async () => {
+    const { readCollection } = await renderMathsPage(PLAN);
+
+    await pressButton(/^Algebra, /);
+    await enterText('Name', 'Surds');
+    await pressButton('Move down');
+    await pressControl('radio', 'Paper 1');
+    await pressButton('Done');
+
+    expect(readCollection('topics')[0]).toMatchObject({
+      title: 'Surds',
+      sortIndex: 1,
+      examId: 'exam',
+    });
+  });
+
+  it('deletes a topic with Undo', async () => {
+    const { readCollection } = await renderMathsPage(PLAN);
+    await pressButton(/^Algebra, /);
+
+    await pressButton('Delete topic');
+    expect(readCollection('topics')).toHaveLength(1);
+
+    await pressButton('Undo');
+    expect(readCollection('topics')).toEqual(PLAN.topics);
+  });
+
+  it('renders only the first of 300 topics', async () => {
+    await renderMathsPage({ topics: buildNumberedTopics(300) });
+
+    expect(screen.getByText('Topic 1')).toBeOnTheScreen();
+    expect(screen.queryByText('Topic 100')).not.toBeOnTheScreen();
+  });
+
+  it('starts the timer on the session of today', async () => {
+    const { store, getPathname } = await renderMathsPage(PLAN);
+
+    await pressButton('Study Maths now');
+
+    expect(store.getState().timer.sessionId).toBe('day0');
+    expect(getPathname()).toBe('/timer');
+  });
+});
+
+describe('"How did it go?"', () => {
+  async function renderReview() {
+    const sessions = buildDailySessions(4, { 0: { status: 'done', topicIds: ['Algebra'] } });
+    const app = await renderMathsPage({ ...PLAN, sessions });
+    act(() => app.store.getState().openSessionReview('day0'));
+    await flushUiUpdates();
+    return app;
+  }
+
+  it('stores the rating, carrying on and the note', async () => {
+    const { readCollection } = await renderReview();
+
+    await pressControl('radio', 'OK');
+    await pressControl('checkbox', 'Carry on with this topic next time');
+    await enterText('Note (optional)', ' Question 4 ');
+    await pressButton('Done');
+
+    expect(readCollection('topics')[0]).toMatchObject({ confidence: 'medium', isInProgress: true });
+    expect(readCollection('sessions')[0].note).toBe('Question 4');
+  });
+
+  it('can be dismissed', async () => {
+    await renderReview();
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('How did it go?')).not.toBeOnTheScreen();
+  });
+});
+
+it('shows the hours and confidence of each exam in All exams', async () => {
+  const topics = buildOrderedTopics([{ title: 'Algebra', confidence: 'low' }, 'Vectors']);
+  const logs = [buildLog({ minutes: 60 })];
+  await renderApp({ path: '/exams', data: { ...PLAN, subjects: [buildSubject()], topics, logs } });
+
+  expect(
+    screen.getByRole('button', { name: /1 h of 4 h studied, 1 of 2 topics shaky$/ }),
+  ).toBeOnTheScreen();
+});
