@@ -6,7 +6,7 @@ import {
   buildTimer,
   buildTopic,
 } from '../test/builders/records';
-import { buildOrderedSubjects, listNames } from '../test/builders/subjects';
+import { buildOrderedSubjects } from '../test/builders/subjects';
 import { createLoadedStore } from '../test/createLoadedStore';
 
 const SUBJECTS = buildOrderedSubjects(['Maths', 'Art']);

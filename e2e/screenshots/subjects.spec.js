@@ -95,6 +95,9 @@ test('long names', async ({ page }) => {
   await tapButton(page, 'Back');
 
   await tapButton(page, new RegExp(`^${LONG_NAME}, `));
+  await captureScreen(page, 'subject-page-long-name');
+
+  await tapButton(page, 'Edit subject');
   await captureScreen(page, 'subject-editor-long-name');
 });
 
@@ -112,13 +115,12 @@ test('a new subject', async ({ page }) => {
 
 test('an existing subject', async ({ page }) => {
   const timer = buildTimer({ subjectId: 'biology' });
-  await openApp(page, { path: '/subject/biology', data: { ...DEMO_DATA, timer } });
+  await openApp(page, { path: '/subject/biology/edit', data: { ...DEMO_DATA, timer } });
   await captureScreen(page, 'subject-editor');
 
   await pickDate(page, 'Study from', 'Tuesday 20 April');
-  await pickDate(page, 'Until', 'Thursday 20 May');
   await page.setViewportSize({ width: 320, height: 640 });
-  await tapButton(page, 'Save subject');
+  await pickDate(page, 'Until', 'Thursday 20 May');
   await expect(page.getByText(/or earlier$/)).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'subject-editor-window-error');
 
@@ -127,7 +129,7 @@ test('an existing subject', async ({ page }) => {
 });
 
 test('a new exam', async ({ page }) => {
-  await openApp(page, { path: '/subject/biology', data: DEMO_DATA });
+  await openApp(page, { path: '/subject/biology/edit', data: DEMO_DATA });
   await tapButton(page, 'Add exam');
   await captureScreen(page, 'exam-editor-new');
 

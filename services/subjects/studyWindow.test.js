@@ -3,23 +3,24 @@ import { t } from '../../test/textContext';
 import {
   describeWindowReset,
   fitWindowToExams,
-  isWindowDateTooLate,
+  listLateWindowFields,
   resetLateWindowDates,
 } from './studyWindow';
 
 const EXAMS = [buildExam({ date: '2027-04-27' }), buildExam({ date: '2027-04-20' })];
 
-describe('isWindowDateTooLate', () => {
+describe('listLateWindowFields', () => {
   it.each([
-    [null, false],
-    ['2027-04-27', false],
-    ['2027-04-28', true],
-  ])('for %s and a last exam on 27 April is %s', (windowDate, expected) => {
-    expect(isWindowDateTooLate(windowDate, EXAMS)).toBe(expected);
+    [null, []],
+    ['2027-04-26', []],
+    ['2027-04-27', ['windowStart']],
+    ['2027-04-28', ['windowStart', 'windowEnd']],
+  ])('for %s and a last exam on 27 April is %j', (date, expected) => {
+    expect(listLateWindowFields({ windowStart: date, windowEnd: date }, EXAMS)).toEqual(expected);
   });
 
-  it('is false when there is no exam', () => {
-    expect(isWindowDateTooLate('2027-04-28', [])).toBe(false);
+  it('is empty when there is no exam', () => {
+    expect(listLateWindowFields(buildSubject({ windowEnd: '2027-04-28' }), [])).toEqual([]);
   });
 });
 
@@ -59,7 +60,7 @@ describe('resetLateWindowDates', () => {
 describe('describeWindowReset', () => {
   it.each([
     [{ windowEnd: '2027-04-30' }, /^The study end date was/],
-    [{ windowStart: '2027-04-28' }, /^The study start date was/],
+    [{ windowStart: '2027-04-28' }, /^The study start date left/],
     [{ windowStart: '2027-04-28', windowEnd: '2027-04-30' }, /^The study dates were/],
   ])('names what is unset in %j', (windowDates, expected) => {
     expect(describeWindowReset(buildSubject(windowDates), EXAMS, t)).toMatch(expected);
