@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { Button } from '../../ui/Button';
-import { NEW_SUBJECT_PARAM, openSubjectEditor } from '../subjectRoutes';
+import { openNewSubject } from '../subjectRoutes';
 import { useLimitCheck } from '../useLimitCheck';
 
 export function AddSubjectButton() {
@@ -14,7 +14,7 @@ export function AddSubjectButton() {
   const checkLimits = useLimitCheck();
 
   function addSubject() {
-    if (checkLimits({ subjectCount: subjectCount + 1 })) openSubjectEditor(NEW_SUBJECT_PARAM);
+    if (checkLimits({ subjectCount: subjectCount + 1 })) openNewSubject();
   }
 
   return <Button icon={Plus} label={t('subjects.add')} onPress={addSubject} />;
