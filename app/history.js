@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useTranslation } from 'react-i18next';
 
+import { SessionSheet } from '../components/sessions/SessionSheet';
 import { HistoryFullNotice } from '../components/timer/history/HistoryFullNotice';
 import { HistoryList } from '../components/timer/history/HistoryList';
 import { LogSheet } from '../components/timer/history/LogSheet';
@@ -12,18 +13,27 @@ import { StackHeader } from '../components/ui/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
 import { useSheet } from '../hooks/useSheet';
 import { isHistoryFull } from '../services/completion/logChanges';
+import { listHistoryRows } from '../services/history/listHistoryRows';
 
 export default function HistoryScreen() {
   const { t } = useTranslation();
   const hasSubjects = useAppStore((state) => state.subjects.length > 0);
+  const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
   const logSheet = useSheet();
-  const hasLogs = logs.length > 0;
+  const sessionSheet = useSheet();
+  const rows = listHistoryRows({ sessions, logs });
+  const hasRows = rows.length > 0;
+
+  function openEntry({ log, session }) {
+    if (log) logSheet.open(log);
+    else sessionSheet.open({ session });
+  }
 
   return (
     <Screen
-      isScrollable={!hasLogs}
-      hasFooterBar={hasLogs}
+      isScrollable={!hasRows}
+      hasFooterBar={hasRows}
       header={<StackHeader title={t('history.title')} />}
       footer={
         <>
@@ -37,8 +47,8 @@ export default function HistoryScreen() {
         </>
       }
     >
-      {hasLogs ? (
-        <HistoryList logs={logs} onOpenLog={logSheet.open} />
+      {hasRows ? (
+        <HistoryList rows={rows} onOpenEntry={openEntry} />
       ) : (
         <EmptyState
           icon={RotateCcwClock}
@@ -47,6 +57,7 @@ export default function HistoryScreen() {
         />
       )}
       <LogSheet sheet={logSheet} />
+      <SessionSheet sheet={sessionSheet} />
     </Screen>
   );
 }

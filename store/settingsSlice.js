@@ -20,6 +20,8 @@ export function createSettingsSlice({ set, get, services }) {
     /** Outlives the reminder subscriber, so that runs stay serial across a restore or a deletion. */
     enqueueReminderRun: createTaskQueue(),
 
+    requestNotificationPermission: requestPermission,
+
     updateAppSettings(changes) {
       const { appSettings, commitChanges } = get();
       commitChanges({ appSettings: { ...appSettings, ...changes } });

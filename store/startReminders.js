@@ -3,13 +3,22 @@ import { assignNotificationIds } from '../services/reminders/assignNotificationI
 import { listReminders } from '../services/reminders/listReminders';
 import { synchronizeReminders } from '../services/reminders/synchronizeReminders';
 
-const INPUT_COLLECTION_NAMES = ['subjects', 'exams', 'topics', 'sessions', 'logs', 'timer'];
+const INPUT_STATE_NAMES = [
+  'subjects',
+  'exams',
+  'topics',
+  'sessions',
+  'logs',
+  'timer',
+  'sessionBreak',
+  'latestTimerEventId',
+];
 const INPUT_SETTING_NAMES = ['remindersOn', 'reminderMode', 'reminderTime'];
 export const RETRY_DELAYS_MS = [500, 2000];
 
 function haveInputsChanged(state, previousState) {
   return (
-    INPUT_COLLECTION_NAMES.some((name) => state[name] !== previousState[name]) ||
+    INPUT_STATE_NAMES.some((name) => state[name] !== previousState[name]) ||
     INPUT_SETTING_NAMES.some((name) => state.appSettings[name] !== previousState.appSettings[name])
   );
 }

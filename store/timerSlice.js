@@ -1,21 +1,39 @@
 import { i18n } from '../i18n/i18n';
-import { applyStudyChange } from '../services/completion/applyStudyChange';
-import { getSessionEffect } from '../services/completion/logChanges';
-import { createTimer, toPausedTimer, toRunningTimer } from '../services/timer/timerRecord';
+import { getRhythm } from '../services/timer/rhythms';
+import { createSessionBreak } from '../services/timer/sessionBreak';
+import {
+  createTimer,
+  getTimerPhase,
+  isTimerRunning,
+  recoverFromClockRegression,
+  restartCycle,
+  toPausedTimer,
+  toRunningTimer,
+} from '../services/timer/timerRecord';
 import { resolveTimerStop } from '../services/timer/timerStop';
+import { storeSessionTopics } from '../services/topics/storeSessionTopics';
+import { isJsonEqual } from '../utils/isJsonEqual';
 
-export function createTimerSlice({ get }) {
-  function commitLogChange(change, messageKey) {
-    const changes = applyStudyChange(get(), change, new Date());
-    const context = getSessionEffect(get().sessions, changes.sessions);
-    get().commitWithUndo(changes, i18n.t(messageKey, { context }));
-  }
+export function createTimerSlice({ set, get }) {
+  /** The `{ timer, now }` of the latest `checkTimerClock`. */
+  let clockReading = null;
 
   return {
+    /** The result of `createSessionBreak` for the latest stop, or null. It is not saved. */
+    sessionBreak: null,
+    /** The id of the latest timer event to pass. Its change schedules the following alerts. */
+    latestTimerEventId: null,
+
     /** Does nothing while a timer exists, running or paused. */
     startTimer({ subjectId, sessionId = null }) {
-      const { timer, commitChanges } = get();
-      if (!timer) commitChanges({ timer: createTimer({ subjectId, sessionId, now: new Date() }) });
+      if (get().timer) return;
+      const now = new Date();
+      const rhythm = getRhythm(get().appSettings);
+      get().commitChanges({
+        ...(sessionId && storeSessionTopics(get(), [sessionId], now)),
+        timer: createTimer({ subjectId, sessionId, rhythm, now }),
+      });
+      set({ sessionBreak: null });
     },
 
     pauseTimer() {
@@ -28,24 +46,66 @@ export function createTimerSlice({ get }) {
       if (timer) commitChanges({ timer: toRunningTimer(timer, new Date()) });
     },
 
-    /** Returns the result of `resolveTimerStop`, or null when there is no timer. */
-    stopTimer({ confirmedMinutes } = {}) {
+    /** Starts the next study phase. Does nothing outside a break. */
+    skipBreak() {
       const { timer, commitChanges } = get();
-      if (!timer) return null;
+      const now = new Date();
+      if (!timer || !getTimerPhase(timer, now).isBreak) return;
+      commitChanges({ timer: restartCycle(toRunningTimer(timer, now), timer.rhythm, now) });
+    },
 
-      const result = resolveTimerStop({ ...get(), now: new Date(), confirmedMinutes });
-      if (result.changes) commitChanges(result.changes);
+    /**
+     * Remembers `{ rhythmName, customRhythm }` and applies it to the current timer. The first rhythm
+     * with breaks asks for notification permission.
+     */
+    async chooseRhythm(choice) {
+      const { appSettings, timer, commitChanges } = get();
+      const rhythm = getRhythm(choice);
+      const timerAlertsOffered = appSettings.timerAlertsOffered || rhythm !== null;
+      const isTimerAffected = timer && !isJsonEqual(timer.rhythm, rhythm);
+      commitChanges({
+        appSettings: { ...appSettings, ...choice, timerAlertsOffered },
+        timer: isTimerAffected ? restartCycle(timer, rhythm, new Date()) : timer,
+      });
+
+      if (timerAlertsOffered === appSettings.timerAlertsOffered) return;
+      const isGranted = await get().requestNotificationPermission();
+      if (!isGranted) get().showErrorToast(i18n.t('timer.rhythm.permissionDenied'));
+    },
+
+    /** Compares the clock with its previous reading, and keeps the timer's time if it was set back. */
+    checkTimerClock() {
+      const { timer, commitChanges } = get();
+      if (!isTimerRunning(timer)) return;
+      const now = new Date();
+      const previousNow =
+        clockReading?.timer === timer ? clockReading.now : new Date(timer.resumedAt);
+      clockReading = { timer, now };
+
+      const recoveredTimer = recoverFromClockRegression(timer, previousNow, now);
+      if (recoveredTimer !== timer) commitChanges({ timer: recoveredTimer });
+    },
+
+    reportTimerEvent: (latestTimerEventId) => set({ latestTimerEventId }),
+
+    /** Returns the result of `resolveTimerStop`, or null with no timer or at the storage limit. */
+    stopTimer({ confirmedMinutes } = {}) {
+      if (!get().timer) return null;
+      const now = new Date();
+      const result = resolveTimerStop(get(), { now, confirmedMinutes });
+      if (result.changes && !get().commitChanges(result.changes)) return null;
+      if (result.outcome !== 'saved') return result;
+
+      const { loggedSessions, minutes } = result;
+      set({ sessionBreak: createSessionBreak(get(), loggedSessions.at(-1) ?? null, now) });
+      const reviewedSession = loggedSessions.find((session) => session.topicIds?.length > 0);
+      if (reviewedSession) get().openSessionReview(reviewedSession.id, minutes);
       return result;
     },
 
     /** Ends the timer with no log. */
     discardTimer() {
-      get().commitWithUndo({ timer: null }, i18n.t('timer.forgotten.discarded'));
+      get().commitWithUndo({ timer: null }, i18n.t('timer.realTime.discarded'));
     },
-
-    /** Adds or replaces `log`. */
-    saveLog: (log) => commitLogChange({ savedLogs: [log] }, 'history.saved'),
-
-    deleteLog: (log) => commitLogChange({ removedLog: log }, 'history.deleted'),
   };
 }

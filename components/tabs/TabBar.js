@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { TimerBar } from '../timer/TimerBar';
-import { TimerKeepAwake } from '../timer/TimerKeepAwake';
+import { TimerMonitor } from '../timer/TimerMonitor';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <TimerKeepAwake />
+      <TimerMonitor />
       {!isTimerTabSelected && <TimerBar onPress={() => navigation.navigate('timer')} />}
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => (

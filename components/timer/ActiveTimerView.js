@@ -1,60 +1,50 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { listSubjectProgress } from '../../services/progress/listSubjectProgress';
-import { isTimerRunning } from '../../services/timer/timerRecord';
+import { useSessionTopics } from '../../hooks/useSessionTopics';
+import { sumProgressBySubject } from '../../services/progress/listSubjectProgress';
 import { getSuggestedMinutes } from '../../services/timer/timerStop';
+import { selectSeasonRecords } from '../../store/selectSeasonRecords';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
+import { ProgressHeader } from '../progress/ProgressHeader';
+import { SubjectProgressRow } from '../progress/SubjectProgressRow';
 import { Screen } from '../ui/Screen';
-import { ForgottenTimerSheet } from './ForgottenTimerSheet';
 import { HistoryFullNotice } from './history/HistoryFullNotice';
-import { ProgressHeader } from './ProgressHeader';
-import { SubjectProgressRow } from './SubjectProgressRow';
-import { TimerControls } from './TimerControls';
-import { TimerDial } from './TimerDial';
-import { TimerHeading } from './TimerHeading';
+import { RealTimeSheet } from './RealTimeSheet';
+import { RhythmButton } from './RhythmButton';
+import { TimerPanel } from './TimerPanel';
+import { TimerTopics } from './TimerTopics';
 import { useTimedSession } from './useTimedSession';
 import { useTimerStop } from './useTimerStop';
 
+function TimedSubjectProgress({ subject }) {
+  const seasonRecords = useAppStore(selectSeasonRecords);
+  const [progress] = sumProgressBySubject({ ...seasonRecords, subjects: [subject] });
+
+  return (
+    <View style={styles.progress}>
+      <ProgressHeader />
+      <SubjectProgressRow progress={progress} isFirst isLast />
+    </View>
+  );
+}
+
 /** The Timer tab while `timer` runs or is paused. `onStopped` receives the summary of a stop. */
 export function ActiveTimerView({ timer, subject, onStopped }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
-  const isCompactLayout = useIsCompactLayout();
-  const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
-  const { session, earlierMinutes } = useTimedSession(timer);
-  const { requestStop, forgottenSheet } = useTimerStop({ subject, onStopped });
-  const [progress] = listSubjectProgress({ subjects: [subject], sessions, logs });
+  const { session } = useTimedSession(timer);
+  const { topics, latestNote } = useSessionTopics(session);
+  const { requestStop, realTimeSheet } = useTimerStop({ subject, onStopped });
 
   return (
     <Screen isTab>
       <HistoryFullNotice hasLink />
-      <View style={[styles.timer, isCompactLayout && styles.compactTimer]}>
-        <TimerHeading subject={subject} />
-        <TimerDial
-          timer={timer}
-          subject={subject}
-          session={session}
-          earlierMinutes={earlierMinutes}
-        />
-        <TimerControls isRunning={isTimerRunning(timer)} onStop={requestStop} />
-        {earlierMinutes > 0 && (
-          <AppText variant="caption" color="textSecondary" isCentered>
-            {t('timer.dial.earlierTime', { duration: formatDuration(earlierMinutes) })}
-          </AppText>
-        )}
-      </View>
-      <View style={styles.progress}>
-        <ProgressHeader />
-        <SubjectProgressRow progress={progress} isFirst isLast />
-      </View>
-      <ForgottenTimerSheet
-        sheet={forgottenSheet}
+      <RhythmButton style={styles.rhythmButton} />
+      <TimerPanel timer={timer} subject={subject} onStop={requestStop} />
+      <TimerTopics topics={topics} latestNote={latestNote} sessionNote={session?.note} />
+      {topics.length === 0 && <TimedSubjectProgress subject={subject} />}
+      <RealTimeSheet
+        sheet={realTimeSheet}
         suggestedMinutes={getSuggestedMinutes({ subject, session, logs })}
         onConfirm={requestStop}
       />
@@ -63,7 +53,6 @@ export function ActiveTimerView({ timer, subject, onStopped }) {
 }
 
 const styles = StyleSheet.create({
-  timer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
-  compactTimer: { gap: SPACING.lg },
+  rhythmButton: { alignSelf: 'flex-end' },
   progress: { gap: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import { parseDurationInput, toDurationInput } from '../../services/timer/logForm';
+import { parseDurationInput, toDurationInput } from '../../services/history/durationInput';
 import { SPACING } from '../../theme/tokens';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Field } from '../ui/form/Field';

@@ -6,8 +6,10 @@ import { StyleSheet } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
+import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSheet } from '../../hooks/useSheet';
 import { describeTimerTarget } from '../../services/timer/timerTargets';
+import { describeTopics } from '../../services/topics/topicText';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -16,6 +18,7 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { OptionSheet } from '../ui/OptionSheet';
 import { SubjectAvatar } from '../ui/SubjectAvatar';
+import { SessionBreakCountdown } from './SessionBreakCountdown';
 import { useTimerTargets } from './useTimerTargets';
 
 /** Picks a session or a subject and starts the timer on it. */
@@ -25,7 +28,8 @@ export function StartCard({ onStarted }) {
   const { screenReader } = useServices();
   const logs = useAppStore((state) => state.logs);
   const startTimer = useAppStore((state) => state.startTimer);
-  const { targets, selectedTarget, pickTarget, clearPick } = useTimerTargets();
+  const { targets, selectedTarget, sessionBreak, pickTarget, clearPick } = useTimerTargets();
+  const { topics } = useSessionTopics(selectedTarget?.session);
   const sheet = useSheet();
 
   if (!selectedTarget) return null;
@@ -42,8 +46,9 @@ export function StartCard({ onStarted }) {
 
   return (
     <Card style={styles.card}>
+      {sessionBreak && <SessionBreakCountdown sessionBreak={sessionBreak} />}
       <ListRow
-        title={selectedTarget.subject.name}
+        title={formatter.formatDetails([selectedTarget.subject.name, describeTopics(topics, t)])}
         subtitle={describeTarget(selectedTarget)}
         accessibilityHint={t('timer.chooseTargetHint')}
         leading={<SubjectAvatar subject={selectedTarget.subject} />}

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Coffee from 'lucide-react-native/icons/coffee';
 import Pause from 'lucide-react-native/icons/pause';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
@@ -8,57 +9,58 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
-import { formatElapsedTime } from '../../services/timer/timerDisplay';
+import { formatCountdown, formatElapsedTime } from '../../services/timer/timerDisplay';
 import { isTimerRunning } from '../../services/timer/timerRecord';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
-import { MS_PER_MINUTE } from '../../utils/times';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { useElapsedMs } from './useElapsedMs';
-import { useTimedSession } from './useTimedSession';
+import { useTimerReading } from './useTimerReading';
 
-function BarClock({ timer }) {
+const ICONS_BY_STATE = { running: Timer, onBreak: Coffee, paused: Pause };
+const CAPTION_KEYS_BY_STATE = { onBreak: 'timer.break.label', paused: 'timer.paused' };
+
+function getTimerState(timer, phase) {
+  if (!isTimerRunning(timer)) return 'paused';
+  return phase.isBreak ? 'onBreak' : 'running';
+}
+
+function TimerBarContent({ timer, subject, onPress }) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const { earlierMinutes } = useTimedSession(timer);
-  const studiedMs = earlierMinutes * MS_PER_MINUTE + useElapsedMs(timer);
+  const { getSubjectColor, getSubjectTint } = useTheme();
+  const { phase, studiedMs } = useTimerReading(timer);
+  const timerState = getTimerState(timer, phase);
+  const captionKey = CAPTION_KEYS_BY_STATE[timerState];
 
   return (
-    <AppText aria-hidden variant="bodyStrong" style={styles.clock}>
-      {formatElapsedTime(studiedMs)}
-    </AppText>
+    <View style={[styles.bar, { backgroundColor: getSubjectTint(subject.colour) }]}>
+      <Touchable
+        label={t(`timer.bar.${timerState}`, { name: subject.name })}
+        accessibilityHint={t('timer.bar.hint')}
+        onPress={onPress}
+        style={styles.control}
+      >
+        <Icon icon={ICONS_BY_STATE[timerState]} color={getSubjectColor(subject.colour)} size={18} />
+        <AppText variant="noteStrong" numberOfLines={1} style={styles.name}>
+          {subject.name}
+        </AppText>
+        {captionKey && <AppText variant="caption">{t(captionKey)}</AppText>}
+        <AppText aria-hidden variant="bodyStrong" style={styles.clock}>
+          {phase.isBreak ? formatCountdown(phase.remainingMs) : formatElapsedTime(studiedMs)}
+        </AppText>
+        <Icon icon={ChevronRight} color="textSecondary" size={18} />
+      </Touchable>
+    </View>
   );
 }
 
 /** Shows the running or paused timer on the other tabs. Renders nothing when there is none. */
 export function TimerBar({ onPress }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { getSubjectColor, getSubjectTint } = useTheme();
   const timer = useAppStore((state) => state.timer);
   const subject = useSubject(timer?.subjectId);
 
-  if (!timer || !subject) return null;
-  const isRunning = isTimerRunning(timer);
-
-  return (
-    <View style={[styles.bar, { backgroundColor: getSubjectTint(subject.colour) }]}>
-      <Touchable
-        label={t(isRunning ? 'timer.bar.running' : 'timer.bar.paused', { name: subject.name })}
-        accessibilityHint={t('timer.bar.hint')}
-        onPress={onPress}
-        style={styles.control}
-      >
-        <Icon icon={isRunning ? Timer : Pause} color={getSubjectColor(subject.colour)} size={18} />
-        <AppText variant="noteStrong" numberOfLines={1} style={styles.name}>
-          {subject.name}
-        </AppText>
-        {!isRunning && <AppText variant="caption">{t('timer.paused')}</AppText>}
-        <BarClock timer={timer} />
-        <Icon icon={ChevronRight} color="textSecondary" size={18} />
-      </Touchable>
-    </View>
-  );
+  return subject ? <TimerBarContent timer={timer} subject={subject} onPress={onPress} /> : null;
 }
 
 const useStyles = createStylesHook((colors) => ({

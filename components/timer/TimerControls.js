@@ -1,5 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +15,27 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 const BUTTON_SIZE = 72;
+
+const PRIMARY_CONTROLS = {
+  pause: {
+    icon: Pause,
+    labelKey: 'timer.pause',
+    announcementKey: 'timer.announcement.paused',
+    selectAction: (state) => state.pauseTimer,
+  },
+  resume: {
+    icon: Play,
+    labelKey: 'timer.resume',
+    announcementKey: 'timer.announcement.resumed',
+    selectAction: (state) => state.resumeTimer,
+  },
+  skipBreak: {
+    icon: SkipForward,
+    labelKey: 'timer.skipBreak',
+    announcementKey: 'timer.announcement.breakSkipped',
+    selectAction: (state) => state.skipBreak,
+  },
+};
 
 function RoundButton({ label, icon, isPrimary = false, onPress }) {
   const styles = useStyles();
@@ -30,30 +52,30 @@ function RoundButton({ label, icon, isPrimary = false, onPress }) {
   );
 }
 
-export function TimerControls({ isRunning, onStop }) {
+function getPrimaryControl({ isRunning, isBreak }) {
+  if (!isRunning) return PRIMARY_CONTROLS.resume;
+  return isBreak ? PRIMARY_CONTROLS.skipBreak : PRIMARY_CONTROLS.pause;
+}
+
+export function TimerControls({ isRunning, isBreak, onStop }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { screenReader } = useServices();
-  const pauseTimer = useAppStore((state) => state.pauseTimer);
-  const resumeTimer = useAppStore((state) => state.resumeTimer);
+  const { icon, labelKey, announcementKey, selectAction } = getPrimaryControl({
+    isRunning,
+    isBreak,
+  });
+  const runAction = useAppStore(selectAction);
 
-  function togglePause() {
-    if (isRunning) pauseTimer();
-    else resumeTimer();
+  function handlePrimaryPress() {
+    runAction();
     playImpactHaptic();
-    screenReader.announce(
-      t(isRunning ? 'timer.announcement.paused' : 'timer.announcement.resumed'),
-    );
+    screenReader.announce(t(announcementKey));
   }
 
   return (
     <View style={styles.row}>
-      <RoundButton
-        isPrimary
-        label={t(isRunning ? 'timer.pause' : 'timer.resume')}
-        icon={isRunning ? Pause : Play}
-        onPress={togglePause}
-      />
+      <RoundButton isPrimary label={t(labelKey)} icon={icon} onPress={handlePrimaryPress} />
       <RoundButton label={t('timer.stop')} icon={Square} onPress={onStop} />
     </View>
   );

@@ -1,28 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 
-import { useFormatter } from '../../hooks/useFormatter';
-import { useTheme } from '../../hooks/useTheme';
-import { getLocalStart } from '../../services/timer/logHistory';
-import {
-  describeTimerStatus,
-  formatElapsedTime,
-  getRingFractions,
-} from '../../services/timer/timerDisplay';
-import { isTimerRunning } from '../../services/timer/timerRecord';
 import { TYPOGRAPHY } from '../../theme/tokens';
-import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../utils/times';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { TimerRing } from './TimerRing';
-import { useElapsedMs } from './useElapsedMs';
 
 // The ring shrinks on a short screen, so that the controls stay in view.
 const RING_SIZE_RANGE = { min: 208, max: 276 };
-const RING_TO_WINDOW_HEIGHT_RATIO = 0.33;
+const RING_TO_WINDOW_HEIGHT_RATIO = 0.31;
 
 // These keep the text inside the ring.
-const CLOCK_SCALE_WITH_HOURS = 0.85;
+const MAX_FULL_SIZE_CLOCK_LENGTH = '59:59'.length;
+const LONG_CLOCK_SCALE = 0.85;
 const MAX_CAPTION_FONT_SCALE = 1.3;
 
 function useRingSize() {
@@ -30,62 +18,38 @@ function useRingSize() {
   return Math.min(RING_SIZE_RANGE.max, Math.max(RING_SIZE_RANGE.min, preferredSize));
 }
 
-function getClockStyle(ringSize, minutes) {
-  const lengthScale = minutes < MINUTES_PER_HOUR ? 1 : CLOCK_SCALE_WITH_HOURS;
+function getClockStyle(ringSize, clockText) {
+  const lengthScale = clockText.length > MAX_FULL_SIZE_CLOCK_LENGTH ? LONG_CLOCK_SCALE : 1;
   const scale = (ringSize / RING_SIZE_RANGE.max) * lengthScale;
   const { fontSize, lineHeight } = TYPOGRAPHY.clock;
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
 
 /**
- * The clock, its ring and the status badge: the only part of the screen that a tick re-renders.
- * The clock counts on from `earlierMinutes`. Screen readers get whole minutes, and no announcement.
+ * A clock and its caption in a `TimerRing`, whose props it takes. Screen readers get only `label`,
+ * and no announcement.
  */
-export function TimerDial({ timer, subject, session, earlierMinutes }) {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { getSubjectColor } = useTheme();
+export function TimerDial({ label, clockText, caption, isPaused, ...ringProps }) {
   const ringSize = useRingSize();
-  const studiedMs = earlierMinutes * MS_PER_MINUTE + useElapsedMs(timer);
-
-  const isRunning = isTimerRunning(timer);
-  const studiedMinutes = Math.floor(studiedMs / MS_PER_MINUTE);
-  const caption = session
-    ? t('timer.dial.plannedLength', { duration: formatter.formatDuration(session.minutes) })
-    : t('timer.dial.startTime', {
-        time: formatter.formatTime(getLocalStart(timer.startedAt).startTime),
-      });
 
   return (
-    <>
-      <View
-        accessible
-        role="timer"
-        aria-label={`${formatter.formatDuration(studiedMinutes)} ${caption}`}
-      >
-        <TimerRing
-          size={ringSize}
-          color={getSubjectColor(subject.colour)}
-          isPaused={!isRunning}
-          {...getRingFractions(session, studiedMs)}
+    <View accessible role="timer" aria-label={label}>
+      <TimerRing size={ringSize} isPaused={isPaused} {...ringProps}>
+        <AppText
+          variant="clock"
+          color={isPaused ? 'textSecondary' : 'text'}
+          style={getClockStyle(ringSize, clockText)}
         >
-          <AppText
-            variant="clock"
-            color={isRunning ? 'text' : 'textSecondary'}
-            style={getClockStyle(ringSize, studiedMinutes)}
-          >
-            {formatElapsedTime(studiedMs)}
-          </AppText>
-          <AppText
-            variant="overline"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
-          >
-            {caption}
-          </AppText>
-        </TimerRing>
-      </View>
-      <Badge {...describeTimerStatus({ isRunning, session, studiedMinutes, t, formatter })} />
-    </>
+          {clockText}
+        </AppText>
+        <AppText
+          variant="overline"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+        >
+          {caption}
+        </AppText>
+      </TimerRing>
+    </View>
   );
 }

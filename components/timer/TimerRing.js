@@ -12,7 +12,7 @@ const FULL_TURN_RADIANS = 2 * Math.PI;
  * A ring of `size` points around `children`, filled clockwise from the top to `fraction`. A dot
  * stands at `markFraction` unless that is null.
  */
-export function TimerRing({ size, fraction, markFraction, color, isPaused, children }) {
+export function TimerRing({ size, fraction, markFraction = null, color, isPaused, children }) {
   const { colors } = useTheme();
   const center = size / 2;
   const radius = center - STROKE_WIDTH / 2;

@@ -7,7 +7,7 @@ import { describeStopResult } from '../../services/timer/timerDisplay';
 import { playImpactHaptic, playSuccessHaptic } from '../ui/haptics';
 
 /**
- * Returns `requestStop(confirmedMinutes)`, and the `forgottenSheet` that it opens when the learner
+ * Returns `requestStop(confirmedMinutes)`, and the `realTimeSheet` that it opens when the learner
  * must give `confirmedMinutes`. Once the timer has ended, `onStopped` receives the summary to show.
  */
 export function useTimerStop({ subject, onStopped }) {
@@ -15,20 +15,20 @@ export function useTimerStop({ subject, onStopped }) {
   const formatter = useFormatter();
   const stopTimer = useAppStore((state) => state.stopTimer);
   const showErrorToast = useAppStore((state) => state.showErrorToast);
-  const forgottenSheet = useSheet();
+  const realTimeSheet = useSheet();
 
   function requestStop(confirmedMinutes) {
     const result = stopTimer({ confirmedMinutes });
     // The second tap of a double tap finds no timer.
     if (!result) return;
 
-    if (result.session?.status === 'done') playSuccessHaptic();
+    if (result.loggedSessions?.[0]?.status === 'done') playSuccessHaptic();
     else playImpactHaptic();
 
-    if (result.outcome === 'forgotten') forgottenSheet.open(result);
+    if (['forgotten', 'clockRegressed'].includes(result.outcome)) realTimeSheet.open(result);
     else if (result.outcome === 'historyFull') showErrorToast(t('timer.result.historyFull'));
     else onStopped(describeStopResult(result, { subject, t, formatter }));
   }
 
-  return { requestStop, forgottenSheet };
+  return { requestStop, realTimeSheet };
 }

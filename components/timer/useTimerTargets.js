@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
+import { findSessionAfterBreak } from '../../services/timer/sessionBreak';
 import { listTimerTargets, selectTimerTarget } from '../../services/timer/timerTargets';
 import { findById } from '../../utils/records';
 import { toWallClock } from '../../utils/times';
@@ -9,15 +10,18 @@ import { toWallClock } from '../../utils/times';
 /**
  * Returns the `targets` of `listTimerTargets` and the `selectedTarget`, which is undefined only
  * when there are no subjects. The learner's pick is held in the route's `sessionId` or `subjectId`
- * parameter, so that a link can set it too.
+ * parameter, so that a link can set it too. `sessionBreak` is null unless it leads to that target.
  */
 export function useTimerTargets() {
   const subjects = useAppStore((state) => state.subjects);
   const sessions = useAppStore((state) => state.sessions);
+  const sessionBreak = useAppStore((state) => state.sessionBreak);
   const now = useNow();
   const { sessionId, subjectId } = useLocalSearchParams();
 
-  const requestedId = sessionId ?? subjectId;
+  const sessionAfterBreak = findSessionAfterBreak({ sessionBreak, sessions }, now);
+  const pickedId = sessionId ?? subjectId;
+  const requestedId = pickedId ?? sessionAfterBreak?.id;
   const targets = listTimerTargets({
     subjects,
     sessions,
@@ -25,18 +29,22 @@ export function useTimerTargets() {
     requestedId,
   });
 
+  const selectedTarget = selectTimerTarget(targets, requestedId);
+
   function pickTarget(targetId) {
     const { subject, session } = findById(targets, targetId);
     router.setParams({ subjectId: subject.id, sessionId: session?.id });
   }
 
   function clearPick() {
-    if (requestedId) router.setParams({ subjectId: undefined, sessionId: undefined });
+    if (pickedId) router.setParams({ subjectId: undefined, sessionId: undefined });
   }
 
   return {
     targets,
-    selectedTarget: selectTimerTarget(targets, requestedId),
+    selectedTarget,
+    sessionBreak:
+      sessionAfterBreak && sessionAfterBreak === selectedTarget.session ? sessionBreak : null,
     pickTarget,
     clearPick,
   };

@@ -1,17 +1,14 @@
 import { findById } from '../../utils/records';
-import { getPlannedEndInstant } from '../timer/timerStop';
+import { describeTimerEvent, listTimerEvents } from '../timer/timerEvents';
 
-/** Returns the running timer's alerts, in the form of `listReminders`. */
-export function listTimerAlerts({ timer, subjects, sessions, logs }) {
-  const fireAt = getPlannedEndInstant({ timer, sessions, logs });
-  if (fireAt === null) return [];
-
-  const createContent = ({ t, formatter }) => ({
-    title: t('reminders.timer.title', { subject: findById(subjects, timer.subjectId).name }),
-    body: t('reminders.timer.body', {
-      duration: formatter.formatDuration(findById(sessions, timer.sessionId).minutes),
-    }),
-    url: '/timer',
+/** Returns an alert for each result of `listTimerEvents`, in the form of `listReminders`. */
+export function listTimerAlerts(data, { since, now }) {
+  return listTimerEvents(data, { since, now }).map((event) => {
+    const subject = findById(data.subjects, event.subjectId);
+    const createContent = ({ t, formatter }) => ({
+      ...describeTimerEvent(event, { subject, t, formatter }),
+      url: '/timer',
+    });
+    return { id: event.id, fireAt: event.fireAt, sessionIds: [], createContent };
   });
-  return [{ id: 'timer', fireAt, sessionIds: [], createContent }];
 }

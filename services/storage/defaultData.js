@@ -30,6 +30,9 @@ export function createDefaultData(now) {
       onboardingCompleted: false,
       remindersOffered: false,
       planView: 'list',
+      rhythmName: 'continuous',
+      customRhythm: { studyMinutes: 40, breakMinutes: 10 },
+      timerAlertsOffered: false,
     },
   };
 }

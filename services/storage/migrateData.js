@@ -61,6 +61,11 @@ function migrateFromVersion1(raw) {
       note: null,
       completionSource: getCompletionSource(session, logsBySessionId.get(session.id) ?? []),
     })),
+    timer: addFields(raw.timer, () => ({
+      rhythm: null,
+      cycleOffsetMs: 0,
+      hasClockRegressed: false,
+    })),
     planSettings: addFields(raw.planSettings, () => ({
       seasonStart: null,
       lastExam: inferLastPlannedExam(raw),
@@ -68,6 +73,9 @@ function migrateFromVersion1(raw) {
     appSettings: addFields(raw.appSettings, () => ({
       remindersOffered: Boolean(raw.planSettings?.generatedAt),
       planView: 'list',
+      rhythmName: 'continuous',
+      customRhythm: { studyMinutes: 40, breakMinutes: 10 },
+      timerAlertsOffered: false,
     })),
   };
 }

@@ -110,14 +110,25 @@ const logSchema = v.object({
   minutes: createIntegerSchema(limits.LOG_MINUTES_RANGE),
 });
 
+const rhythmSchema = v.object({
+  studyMinutes: createIntegerSchema(limits.RHYTHM_STUDY_MINUTES_RANGE),
+  breakMinutes: createIntegerSchema(limits.RHYTHM_BREAK_MINUTES_RANGE),
+});
+
 const timerSchema = v.object({
   subjectId: idSchema,
   sessionId: v.nullable(idSchema),
   startedAt: instantSchema,
-  // Time counted up to the latest pause.
+  // Study time counted up to the latest pause.
   accumulatedMs: v.pipe(v.number(), v.minValue(0)),
   // Start of the current run; null while paused.
   resumedAt: v.nullable(instantSchema),
+  // Null for continuous study.
+  rhythm: v.nullable(rhythmSchema),
+  // Time into the rhythm's cycle at the latest pause.
+  cycleOffsetMs: v.pipe(v.number(), v.minValue(0)),
+  // True once the clock has been set back, which makes the counted time too short.
+  hasClockRegressed: v.boolean(),
 });
 
 const planSettingsSchema = v.object({
@@ -142,6 +153,9 @@ const appSettingsSchema = v.object({
   onboardingCompleted: v.boolean(),
   remindersOffered: v.boolean(),
   planView: v.picklist(['list', 'week', 'calendar']),
+  rhythmName: v.picklist(['continuous', 'short', 'long', 'custom']),
+  customRhythm: rhythmSchema,
+  timerAlertsOffered: v.boolean(),
 });
 
 /** The schema of a record and the record limit of each collection that is an array. */

@@ -1,13 +1,27 @@
 import { padTwoDigits } from '../../utils/text';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND, splitMinutes } from '../../utils/times';
-import { getCompletionMinutes } from '../progress/sessionCompletion';
+import { getCompletionMinutes, getLoggedMinutes } from '../progress/sessionCompletion';
+
+function formatSeconds(ms) {
+  return padTwoDigits(Math.floor((ms % MS_PER_MINUTE) / MS_PER_SECOND));
+}
 
 /** Returns "07:24", or "1:07:24" from one hour on. */
 export function formatElapsedTime(elapsedMs) {
   const { hours, minutes } = splitMinutes(Math.floor(elapsedMs / MS_PER_MINUTE));
-  const seconds = Math.floor((elapsedMs % MS_PER_MINUTE) / MS_PER_SECOND);
-  const minutesAndSeconds = `${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
+  const minutesAndSeconds = `${padTwoDigits(minutes)}:${formatSeconds(elapsedMs)}`;
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}
+
+/** Returns "3:24". It rounds up, so "0:00" shows only at the end. */
+export function formatCountdown(remainingMs) {
+  const roundedMs = Math.ceil(remainingMs / MS_PER_SECOND) * MS_PER_SECOND;
+  return `${Math.floor(roundedMs / MS_PER_MINUTE)}:${formatSeconds(roundedMs)}`;
+}
+
+/** Returns "4 min" for 3:24. */
+export function formatRemainingMinutes(remainingMs, formatter) {
+  return formatter.formatDuration(Math.ceil(remainingMs / MS_PER_MINUTE));
 }
 
 /**
@@ -44,6 +58,24 @@ export function describeTimerStatus({ isRunning, session, studiedMinutes, t, for
   return { label: t('timer.status.incomplete', { duration }), tone: 'neutral' };
 }
 
+function describeLoggedSessions({ loggedSessions, changes }, { t, formatter }) {
+  const lastSession = loggedSessions.at(-1);
+  if (!lastSession) return t('timer.result.extraStudy');
+  if (lastSession.status === 'done') {
+    return t('timer.result.sessionDone', { count: loggedSessions.length });
+  }
+
+  const missingMinutes =
+    getCompletionMinutes(lastSession) - getLoggedMinutes(lastSession, changes.logs);
+  return t(
+    `timer.result.${loggedSessions.length > 1 ? 'lastSessionUnfinished' : 'sessionUnfinished'}`,
+    {
+      duration: formatter.formatDuration(missingMinutes),
+      time: formatter.formatTime(lastSession.startTime),
+    },
+  );
+}
+
 /** Returns the `{ title, message, tone }` for a 'saved' or 'tooShort' result of `stopTimer`. */
 export function describeStopResult(result, { subject, t, formatter }) {
   if (result.outcome === 'tooShort') {
@@ -53,16 +85,12 @@ export function describeStopResult(result, { subject, t, formatter }) {
       tone: 'neutral',
     };
   }
-
-  const { log, session, sessionLoggedMinutes } = result;
-  const title = t('timer.result.savedTitle', {
-    duration: formatter.formatDuration(log.minutes),
-    name: subject.name,
-  });
-  if (!session) return { title, message: t('timer.result.extraStudy'), tone: 'accent' };
-  if (session.status === 'done') {
-    return { title, message: t('timer.result.sessionDone'), tone: 'success' };
-  }
-  const duration = formatter.formatDuration(getCompletionMinutes(session) - sessionLoggedMinutes);
-  return { title, message: t('timer.result.sessionUnfinished', { duration }), tone: 'accent' };
+  return {
+    title: t('timer.result.savedTitle', {
+      duration: formatter.formatDuration(result.minutes),
+      name: subject.name,
+    }),
+    message: describeLoggedSessions(result, { t, formatter }),
+    tone: result.loggedSessions[0]?.status === 'done' ? 'success' : 'accent',
+  };
 }

@@ -1,42 +1,23 @@
-import { createId } from '../../utils/records';
-import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../utils/times';
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { sumBy } from '../../utils/collections';
+import { createId, findById, sumMinutes } from '../../utils/records';
+import { MINUTES_PER_HOUR } from '../../utils/times';
 import { applyStudyChange } from '../completion/applyStudyChange';
 import { isHistoryFull } from '../completion/logChanges';
-import { LOG_MINUTES_RANGE } from '../limits';
-import {
-  findLinkedSession,
-  getLoggedMinutes,
-  getRemainingMinutes,
-} from '../progress/sessionCompletion';
-import { getElapsedMinutes, isTimerRunning, toPausedTimer } from './timerRecord';
+import { LOG_MINUTES_RANGE, MAX_LOG_COUNT } from '../limits';
+import { findLinkedSession, getRemainingMinutes } from '../progress/sessionCompletion';
+import { listSessionRun, splitAcrossRun } from './sessionRun';
+import { getElapsedMinutes, hasClockRegressed, toPausedTimer } from './timerRecord';
 
 const MAX_OVERRUN_MINUTES = MINUTES_PER_HOUR;
 const MAX_UNPLANNED_MINUTES = 4 * MINUTES_PER_HOUR;
 
-/**
- * Returns the Date, possibly past, at which the running `timer` and the earlier `logs` of its
- * session reach the planned length. Returns null when `timer` is null or paused, has no session
- * that is still planned, or reached that length before it was last resumed.
- */
-export function getPlannedEndInstant({ timer, sessions, logs }) {
-  if (!isTimerRunning(timer)) return null;
-  const session = findLinkedSession(timer, sessions);
-  if (session?.status !== 'planned') return null;
-
-  const remainingMs = getRemainingMinutes(session, logs) * MS_PER_MINUTE - timer.accumulatedMs;
-  return remainingMs > 0 ? new Date(Date.parse(timer.resumedAt) + remainingMs) : null;
-}
-
-/**
- * Returns true once `timer` has counted MAX_OVERRUN_MINUTES past its session's planned length, or
- * MAX_UNPLANNED_MINUTES with no session.
- */
-export function isTimerForgotten({ timer, sessions, logs, now }) {
-  const session = findLinkedSession(timer, sessions);
-  const limitMinutes = session
-    ? getRemainingMinutes(session, logs) + MAX_OVERRUN_MINUTES
-    : MAX_UNPLANNED_MINUTES;
-  return getElapsedMinutes(timer, now) >= limitMinutes;
+/** Returns the counted minutes from which a timer on `run` has probably been forgotten. */
+function getForgottenMinutes(run, logs) {
+  if (run.length === 0) return MAX_UNPLANNED_MINUTES;
+  const plannedMinutes = sumBy(run, (session) => getRemainingMinutes(session, logs));
+  return Math.min(plannedMinutes + MAX_OVERRUN_MINUTES, LOG_MINUTES_RANGE.max);
 }
 
 /** Returns the remaining minutes of `session`, else the usual session length of `subject`. */
@@ -45,44 +26,56 @@ export function getSuggestedMinutes({ subject, session, logs }) {
   return remainingMinutes > 0 ? remainingMinutes : subject.sessionMinutes;
 }
 
-function createSavedResult(data, minutes) {
-  const log = {
+/** Returns consecutive logs for the `parts` of `splitAcrossRun`. None ends after `now`. */
+function createLogs(timer, parts, now) {
+  const startMs = Math.min(Date.parse(timer.startedAt), addMinutes(now, -sumMinutes(parts)));
+  return parts.map(({ session, minutes }, index) => ({
     id: createId(),
-    subjectId: data.timer.subjectId,
-    sessionId: findLinkedSession(data.timer, data.sessions)?.id ?? null,
-    startedAt: data.timer.startedAt,
+    subjectId: timer.subjectId,
+    sessionId: session?.id ?? null,
+    startedAt: addMinutes(startMs, sumMinutes(parts.slice(0, index))).toISOString(),
     minutes,
-  };
-  const { logs, sessions, topics } = applyStudyChange(data, { savedLogs: [log] }, data.now);
-  const session = findLinkedSession(log, sessions);
+  }));
+}
 
-  return {
-    outcome: 'saved',
-    changes: { logs, sessions, topics, timer: null },
-    log,
-    session,
-    sessionLoggedMinutes: session && getLoggedMinutes(session, logs),
-  };
+function createSavedResult(data, { run, minutes, now }) {
+  const freeLogCount = MAX_LOG_COUNT - data.logs.length;
+  const parts = splitAcrossRun(run.slice(0, freeLogCount), minutes, data.logs);
+  const savedLogs = createLogs(data.timer, parts, now);
+  const changes = applyStudyChange(data, { savedLogs }, now);
+  const loggedSessions = savedLogs.flatMap(
+    ({ id }) => findLinkedSession(findById(changes.logs, id), changes.sessions) ?? [],
+  );
+  return { outcome: 'saved', changes: { ...changes, timer: null }, minutes, loggedSessions };
 }
 
 /**
- * Returns the `outcome` of stopping `timer` at `now`, and the `changes` to commit, if any.
+ * Returns the `outcome` of stopping `data.timer` at `now`, and the `changes` to commit, if any.
  *
+ * - 'clockRegressed', 'forgotten': the counted `minutes` are doubtful, and nothing changes without
+ *   `confirmedMinutes`.
  * - 'tooShort': the timer ends with no log.
  * - 'historyFull': the timer pauses, so that its time is kept.
- * - 'forgotten': the result has `elapsedMinutes`; nothing changes without `confirmedMinutes`.
- * - 'saved': the result also has the `log`, its `session` or null, and `sessionLoggedMinutes`.
+ * - 'saved': the result has the saved `minutes` and the `loggedSessions` that they count toward.
  */
-export function resolveTimerStop(data) {
-  const { timer, sessions, logs, now, confirmedMinutes = null } = data;
+export function resolveTimerStop(data, { now, confirmedMinutes = null }) {
+  const { timer, sessions, logs } = data;
   const minutes = confirmedMinutes ?? getElapsedMinutes(timer, now);
+  const isConfirmed = confirmedMinutes !== null;
+  const isUndercounted = !isConfirmed && hasClockRegressed(timer, now);
 
-  if (minutes < LOG_MINUTES_RANGE.min) return { outcome: 'tooShort', changes: { timer: null } };
+  if (minutes < LOG_MINUTES_RANGE.min && !isUndercounted) {
+    return { outcome: 'tooShort', changes: { timer: null } };
+  }
   if (isHistoryFull(logs)) {
     return { outcome: 'historyFull', changes: { timer: toPausedTimer(timer, now) } };
   }
-  if (confirmedMinutes === null && isTimerForgotten({ timer, sessions, logs, now })) {
-    return { outcome: 'forgotten', changes: null, elapsedMinutes: minutes };
+  if (isUndercounted) return { outcome: 'clockRegressed', changes: null, minutes };
+
+  const session = findLinkedSession(timer, sessions);
+  const run = session ? listSessionRun(session, data) : [];
+  if (!isConfirmed && minutes >= getForgottenMinutes(run, logs)) {
+    return { outcome: 'forgotten', changes: null, minutes };
   }
-  return createSavedResult(data, minutes);
+  return createSavedResult(data, { run, minutes, now });
 }

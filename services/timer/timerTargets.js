@@ -4,14 +4,15 @@ import { getRemainingMinutes } from '../progress/sessionCompletion';
 
 /**
  * Lists what the timer can start on, each `{ id, subject, session, isNextSession }`: today's
- * unfinished sessions in time order, then every subject that has none, with a null `session`. A
- * planned session on another day is included when its id is `requestedId`.
+ * unfinished sessions in time order, then every subject as extra study, with a null `session`. A
+ * planned session on a later day is included when its id is `requestedId`.
  */
 export function listTimerTargets({ subjects, sessions, wallClock, requestedId }) {
   const unfinishedSessions = sortByStart(
     sessions.filter(
       ({ id, date, status }) =>
-        status === 'planned' && (date === wallClock.date || id === requestedId),
+        status === 'planned' &&
+        (date === wallClock.date || (date > wallClock.date && id === requestedId)),
     ),
   );
   const nextSession = findNextSession(unfinishedSessions, wallClock);
@@ -23,9 +24,12 @@ export function listTimerTargets({ subjects, sessions, wallClock, requestedId })
     session,
     isNextSession: session === nextSession && session.date === wallClock.date,
   }));
-  const subjectTargets = subjects
-    .filter((subject) => !sessionTargets.some((target) => target.subject === subject))
-    .map((subject) => ({ id: subject.id, subject, session: null, isNextSession: false }));
+  const subjectTargets = subjects.map((subject) => ({
+    id: subject.id,
+    subject,
+    session: null,
+    isNextSession: false,
+  }));
 
   return [...sessionTargets, ...subjectTargets];
 }

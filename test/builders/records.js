@@ -119,6 +119,9 @@ export function buildTimer(overrides) {
     startedAt,
     accumulatedMs: 0,
     resumedAt: startedAt,
+    rhythm: null,
+    cycleOffsetMs: 0,
+    hasClockRegressed: false,
     ...overrides,
   };
 }

@@ -1,17 +1,15 @@
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
-import { listHistoryRows } from '../../../services/timer/logHistory';
 import { SPACING } from '../../../theme/tokens';
 import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { VirtualList } from '../../ui/VirtualList';
-import { LogRow } from './LogRow';
+import { HistoryRow } from './HistoryRow';
 
-/** `logs` grouped by day, newest first. `onOpenLog` receives the log that was pressed. */
-export function HistoryList({ logs, onOpenLog }) {
+/** The `rows` of `listHistoryRows`. `onOpenEntry` receives the entry that was pressed. */
+export function HistoryList({ rows, onOpenEntry }) {
   const { formatDuration, formatRelativeDate } = useFormatter();
-  const rows = listHistoryRows(logs);
 
   function renderRow({ item: row }) {
     return row.type === 'heading' ? (
@@ -21,7 +19,12 @@ export function HistoryList({ logs, onOpenLog }) {
         style={styles.heading}
       />
     ) : (
-      <LogRow log={row.log} isFirst={row.isFirst} isLast={row.isLast} onPress={onOpenLog} />
+      <HistoryRow
+        entry={row.entry}
+        isFirst={row.isFirst}
+        isLast={row.isLast}
+        onPress={onOpenEntry}
+      />
     );
   }
 

@@ -4,19 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
-import {
-  findSessionForValues,
-  toLog,
-  toLogFormValues,
-  validateLogForm,
-} from '../../../services/timer/logForm';
+import { toLog, toLogFormValues, validateLogForm } from '../../../services/history/logForm';
 import { Button } from '../../ui/Button';
 import { createSheetComponent } from '../../ui/createSheetComponent';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { useValidatedForm } from '../../ui/form/useValidatedForm';
-import { Notice } from '../../ui/Notice';
 import { LogFields } from './LogFields';
+import { LinkedSessionNotice, OverlapNotice } from './LogNotices';
 
 function LogSheetContent({ sheet }) {
   const { t } = useTranslation();
@@ -29,22 +24,22 @@ function LogSheetContent({ sheet }) {
   const deleteLog = useAppStore((state) => state.deleteLog);
 
   const log = sheet.payload;
+  const logContext = { log, sessions, logs };
   const form = useValidatedForm({
     defaultValues: toLogFormValues({ log, defaultSubject, now }),
-    validate: (values) => validateLogForm(values, { now: new Date(), t, formatter }),
+    validate: (values) => validateLogForm(values, { ...logContext, now: new Date(), t, formatter }),
   });
   const { control, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
-  const session = findSessionForValues(useWatch({ control }), { log, sessions, logs });
+  const draftLog = toLog(useWatch({ control }), logContext);
 
   // `sheet.close` runs its callback once, so a double tap adds one log.
   const submitForm = handleSubmit((values) =>
-    sheet.close(() => saveLog(toLog(values, { log, session }))),
+    sheet.close(() => saveLog(toLog(values, logContext))),
   );
 
   return (
     <FormProvider {...form}>
-      {' '}
       <FormSheet
         sheet={sheet}
         title={t(log ? 'history.form.editTitle' : 'history.add')}
@@ -57,16 +52,15 @@ function LogSheetContent({ sheet }) {
             />
           )
         }
-        footer={<Button label={t('history.form.save')} onPress={submitForm} />}
+        footer={
+          <>
+            <OverlapNotice log={draftLog} />
+            <Button label={t('history.form.save')} onPress={submitForm} />
+          </>
+        }
       >
         <LogFields />
-        {session && (
-          <Notice
-            message={t('history.form.linkedSession', {
-              time: formatter.formatTime(session.startTime),
-            })}
-          />
-        )}
+        <LinkedSessionNotice log={draftLog} />
       </FormSheet>
     </FormProvider>
   );

@@ -9,7 +9,7 @@ export function ProgressHeader() {
   const { t } = useTranslation();
 
   return (
-    <SectionHeader title={t('timer.progress.title')}>
+    <SectionHeader title={t('progress.title')}>
       <TextButton label={t('history.title')} onPress={() => router.navigate('/history')} />
     </SectionHeader>
   );

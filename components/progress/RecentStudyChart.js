@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
@@ -17,30 +16,24 @@ const SEGMENT_GAP = 2;
 const MAX_FONT_SCALE = 1.5;
 
 function DayColumn({ day, scaleMinutes, isToday }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { getSubjectColor } = useTheme();
-  const { formatDuration, formatList, formatWeekday } = useFormatter();
+  const { formatWeekday } = useFormatter();
   const weekday = getWeekday(day.date);
-  const totalsText = formatList(
-    day.subjectTotals.map(({ subject, minutes }) => `${subject.name} ${formatDuration(minutes)}`),
-  );
 
-  const getSegmentStyle = ({ subject, minutes }) => ({
-    height: Math.max(MIN_SEGMENT_HEIGHT, (minutes / scaleMinutes) * BAR_HEIGHT - SEGMENT_GAP),
+  const getSegmentStyle = ({ subject, studiedMinutes }) => ({
+    height: Math.max(
+      MIN_SEGMENT_HEIGHT,
+      (studiedMinutes / scaleMinutes) * BAR_HEIGHT - SEGMENT_GAP,
+    ),
     backgroundColor: getSubjectColor(subject.colour),
   });
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${formatWeekday(weekday)}, ${totalsText || t('timer.recent.noStudy')}`}
-      style={styles.column}
-    >
+    <View style={styles.column}>
       <View style={styles.bar}>
-        {day.subjectTotals.map((total) => (
-          <View key={total.subject.id} style={[styles.segment, getSegmentStyle(total)]} />
+        {day.subjectRows.map((row) => (
+          <View key={row.subject.id} style={[styles.segment, getSegmentStyle(row)]} />
         ))}
         {day.minutes === 0 && <View style={[styles.segment, styles.emptySegment]} />}
       </View>
@@ -55,13 +48,13 @@ function DayColumn({ day, scaleMinutes, isToday }) {
   );
 }
 
-/** One bar for each of `days`, stacked by subject. `days` come from `listRecentDays`. */
+/** One bar for each of `days`, stacked by subject. `describeRecentDay` gives their text. */
 export function RecentStudyChart({ days }) {
   const styles = useStyles();
   const scaleMinutes = Math.max(MINUTES_PER_HOUR, ...days.map((day) => day.minutes));
 
   return (
-    <View style={styles.chart}>
+    <View aria-hidden style={styles.chart}>
       {days.map((day) => (
         <DayColumn
           key={day.date}

@@ -8,7 +8,7 @@ import {
   parseDurationInput,
   toDurationInput,
   validateDurationInput,
-} from '../../services/timer/logForm';
+} from '../../services/history/durationInput';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -16,19 +16,22 @@ import { createSheetComponent } from '../ui/createSheetComponent';
 import { useValidatedForm } from '../ui/form/useValidatedForm';
 import { DurationField } from './DurationField';
 
-function ForgottenTimerSheetContent({ sheet, suggestedMinutes, onConfirm }) {
+function RealTimeSheetContent({ sheet, suggestedMinutes, onConfirm }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const discardTimer = useAppStore((state) => state.discardTimer);
 
-  const { elapsedMinutes } = sheet.payload;
+  const { outcome, minutes: elapsedMinutes } = sheet.payload;
   const duration = formatter.formatDuration(elapsedMinutes);
-  const maxMinutes = Math.min(elapsedMinutes, LOG_MINUTES_RANGE.max);
+  const maxMinutes = Math.min(
+    outcome === 'forgotten' ? elapsedMinutes : Infinity,
+    LOG_MINUTES_RANGE.max,
+  );
   const defaultMinutes = Math.min(suggestedMinutes, maxMinutes);
   const presets = [
     { minutes: defaultMinutes },
-    { minutes: elapsedMinutes, label: t('timer.forgotten.countedTime', { duration }) },
-  ].filter(({ minutes }) => minutes <= maxMinutes);
+    { minutes: elapsedMinutes, label: t('timer.realTime.countedTime', { duration }) },
+  ].filter(({ minutes }) => minutes > 0 && minutes <= maxMinutes);
 
   const form = useValidatedForm({
     defaultValues: { duration: toDurationInput(defaultMinutes) },
@@ -43,22 +46,21 @@ function ForgottenTimerSheetContent({ sheet, suggestedMinutes, onConfirm }) {
 
   return (
     <FormProvider {...form}>
-      {' '}
       <BottomSheet
         sheet={sheet}
-        title={t('timer.forgotten.title')}
+        title={t('timer.realTime.title')}
         footer={
           <>
-            <Button label={t('timer.forgotten.save')} onPress={confirmDuration} />
+            <Button label={t('timer.realTime.save')} onPress={confirmDuration} />
             <Button
               variant="secondary"
-              label={t('timer.forgotten.discard')}
+              label={t('timer.realTime.discard')}
               onPress={() => sheet.close(discardTimer)}
             />
           </>
         }
       >
-        <AppText color="textSecondary">{t('timer.forgotten.message', { duration })}</AppText>
+        <AppText color="textSecondary">{t(`timer.realTime.${outcome}`, { duration })}</AppText>
         <DurationField presets={presets} />
       </BottomSheet>
     </FormProvider>
@@ -67,6 +69,6 @@ function ForgottenTimerSheetContent({ sheet, suggestedMinutes, onConfirm }) {
 
 /**
  * Asks how long the learner really studied, and passes the minutes to `onConfirm`. Open `sheet`
- * with `{ elapsedMinutes }`. Dismissing it leaves the timer as it was.
+ * with the result of `stopTimer`. Dismissing it leaves the timer as it was.
  */
-export const ForgottenTimerSheet = createSheetComponent(ForgottenTimerSheetContent);
+export const RealTimeSheet = createSheetComponent(RealTimeSheetContent);

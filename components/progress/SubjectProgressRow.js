@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { describeLoggedTime, describeStudiedTime } from '../../services/progress/progressText';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { CardSegment } from '../ui/Card';
@@ -12,24 +13,15 @@ import { SubjectDot } from '../ui/SubjectDot';
 /** A row of `listSubjectProgress`: studied against planned time, with logged time in a stronger tone. */
 export function SubjectProgressRow({ progress, isFirst, isLast }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatter();
+  const formatter = useFormatter();
   const { getSubjectColor } = useTheme();
   const { subject, plannedMinutes, studiedMinutes, loggedMinutes } = progress;
   const tickedMinutes = studiedMinutes - loggedMinutes;
 
   // The scale grows with time studied beyond the plan, so that both parts of the bar stay visible.
   const scaleMinutes = Math.max(plannedMinutes, studiedMinutes, 1);
-  const durations = {
-    planned: formatDuration(plannedMinutes),
-    studied: formatDuration(studiedMinutes),
-    logged: formatDuration(loggedMinutes),
-    ticked: formatDuration(tickedMinutes),
-  };
-  const studiedText = t(
-    plannedMinutes > 0 ? 'progress.studiedOfPlanned' : 'progress.studiedOnly',
-    durations,
-  );
-  const loggedText = tickedMinutes > 0 ? t('progress.loggedAndTicked', durations) : null;
+  const studiedText = describeStudiedTime(progress, { t, formatter });
+  const loggedText = describeLoggedTime(progress, { t, formatter });
 
   return (
     <CardSegment

@@ -1,0 +1,33 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useTranslation } from 'react-i18next';
+
+import { SeasonProgress } from '../components/progress/SeasonProgress';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { StackHeader } from '../components/ui/ScreenHeader';
+import { useAppStore } from '../hooks/useAppStore';
+import { useFormatter } from '../hooks/useFormatter';
+import { listSeasonWeeks } from '../services/history/listSeasonWeeks';
+import { selectSeasonRecords } from '../store/selectSeasonRecords';
+
+export default function ProgressScreen() {
+  const { t } = useTranslation();
+  const { locale } = useFormatter();
+  const seasonRecords = useAppStore(selectSeasonRecords);
+  const weeks = listSeasonWeeks(seasonRecords, locale.firstWeekday);
+  const hasWeeks = weeks.length > 0;
+
+  return (
+    <Screen isScrollable={!hasWeeks} header={<StackHeader title={t('progress.season.title')} />}>
+      {hasWeeks ? (
+        <SeasonProgress weeks={weeks} />
+      ) : (
+        <EmptyState
+          icon={ChartColumn}
+          title={t('progress.season.empty.title')}
+          message={t('progress.season.empty.message')}
+        />
+      )}
+    </Screen>
+  );
+}

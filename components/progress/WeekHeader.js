@@ -1,0 +1,47 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { describeStudiedTime } from '../../services/progress/progressText';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+
+/** The dates and total of the selected one of `weeks`, with buttons for its neighbours. */
+export function WeekHeader({ weeks, selectedIndex, onSelect }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const week = weeks[selectedIndex];
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading">
+          {formatter.formatDateRange(week.startDate, week.endDate)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {describeStudiedTime(week, { t, formatter })}
+        </AppText>
+      </View>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('progress.season.previousWeek')}
+        disabled={selectedIndex === 0}
+        onPress={() => onSelect(selectedIndex - 1)}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={t('progress.season.nextWeek')}
+        disabled={selectedIndex === weeks.length - 1}
+        onPress={() => onSelect(selectedIndex + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import { useTranslation } from 'react-i18next';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useSheet } from '../../hooks/useSheet';
+import { getRhythm, getRhythmLabel } from '../../services/timer/rhythms';
+import { RADIUS, SPACING, getHitSlop } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { RhythmSheet } from './RhythmSheet';
+
+const MIN_HEIGHT = 40;
+
+/** Shows the chosen rhythm and opens the choice. */
+export function RhythmButton({ style }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const rhythm = useAppStore((state) => getRhythm(state.appSettings));
+  const sheet = useSheet();
+  const rhythmLabel = getRhythmLabel(rhythm, t);
+
+  return (
+    <>
+      <Touchable
+        label={t('timer.rhythm.button', { rhythm: rhythmLabel })}
+        hitSlop={getHitSlop(MIN_HEIGHT)}
+        onPress={sheet.open}
+        style={[styles.button, style]}
+      >
+        <Icon icon={Coffee} color="accent" size={18} />
+        <AppText variant="captionStrong">{rhythmLabel}</AppText>
+      </Touchable>
+      <RhythmSheet sheet={sheet} />
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    minHeight: MIN_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.card,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { getLocalStart } from '../../services/progress/logTimes';
+import {
+  describeTimerStatus,
+  formatElapsedTime,
+  formatRemainingMinutes,
+  getRingFractions,
+} from '../../services/timer/timerDisplay';
+import { isTimerRunning } from '../../services/timer/timerRecord';
+import { MS_PER_MINUTE } from '../../utils/times';
+import { Badge } from '../ui/Badge';
+import { PhaseStrip } from './PhaseStrip';
+import { TimerDial } from './TimerDial';
+import { TimerHeading } from './TimerHeading';
+
+/** The subject, the time studied and the session's status. `reading` comes from `useTimerReading`. */
+export function StudyPhase({ timer, subject, reading }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { getSubjectColor } = useTheme();
+  const { session, phase, studiedMs } = reading;
+
+  const isRunning = isTimerRunning(timer);
+  const color = getSubjectColor(subject.colour);
+  const studiedMinutes = Math.floor(studiedMs / MS_PER_MINUTE);
+  const caption = session
+    ? t('timer.dial.plannedLength', { duration: formatter.formatDuration(session.minutes) })
+    : t('timer.dial.startTime', {
+        time: formatter.formatTime(getLocalStart(timer.startedAt).startTime),
+      });
+
+  return (
+    <>
+      <TimerHeading subject={subject} />
+      <TimerDial
+        label={`${formatter.formatDuration(studiedMinutes)} ${caption}`}
+        clockText={formatElapsedTime(studiedMs)}
+        caption={caption}
+        color={color}
+        isPaused={!isRunning}
+        {...getRingFractions(session, studiedMs)}
+      />
+      {timer.rhythm && (
+        <PhaseStrip
+          rhythm={timer.rhythm}
+          reading={reading}
+          color={color}
+          caption={t('timer.break.startsIn', {
+            duration: formatRemainingMinutes(phase.remainingMs, formatter),
+          })}
+        />
+      )}
+      <Badge {...describeTimerStatus({ isRunning, session, studiedMinutes, t, formatter })} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { listOverlappingLogs } from '../../../services/history/logConflicts';
+import { getLocalStart } from '../../../services/progress/logTimes';
+import { findLinkedSession } from '../../../services/progress/sessionCompletion';
+import { findById } from '../../../utils/records';
+import { Notice } from '../../ui/Notice';
+
+const MAX_NAMED_LOG_COUNT = 3;
+
+/** Names the session that the unsaved `log` counts toward, if any. */
+export function LinkedSessionNotice({ log }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const session = useAppStore((state) => findLinkedSession(log, state.sessions));
+
+  if (!session) return null;
+  return (
+    <Notice message={t('history.form.linkedSession', { time: formatTime(session.startTime) })} />
+  );
+}
+
+/** Names the logs that the unsaved `log` overlaps, if any. */
+export function OverlapNotice({ log }) {
+  const { t } = useTranslation();
+  const { formatList, formatTimeRange } = useFormatter();
+  const subjects = useAppStore((state) => state.subjects);
+  const logs = useAppStore((state) => state.logs);
+
+  const logTexts = listOverlappingLogs(log, logs)
+    .slice(0, MAX_NAMED_LOG_COUNT)
+    .map(({ subjectId, startedAt, minutes }) =>
+      t('history.form.overlappingLog', {
+        name: findById(subjects, subjectId).name,
+        times: formatTimeRange(getLocalStart(startedAt).startTime, minutes),
+      }),
+    );
+  const message = logTexts.length > 0 && t('history.form.overlap', { logs: formatList(logTexts) });
+  useAnnouncement(message);
+
+  return message ? <Notice tone="warning" message={message} /> : null;
+}
