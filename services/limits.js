@@ -31,3 +31,5 @@ export const EXAM_MINUTES_RANGE = { min: 1, max: 1440 };
 export const DAILY_MINUTES_RANGE = { min: 30, max: 600 };
 export const BREAK_MINUTES_RANGE = { min: 0, max: 60 };
 export const LOG_MINUTES_RANGE = { min: 1, max: 1440 };
+export const RHYTHM_STUDY_MINUTES_RANGE = { min: 5, max: 180 };
+export const RHYTHM_BREAK_MINUTES_RANGE = { min: 1, max: 60 };

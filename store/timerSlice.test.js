@@ -1,4 +1,6 @@
-import { buildSubject } from '../test/builders/records';
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { NOW, buildSubject } from '../test/builders/records';
 import { buildPausedTimer, buildRunningTimer } from '../test/builders/timer';
 import { createLoadedStore } from '../test/createLoadedStore';
 
@@ -26,3 +28,14 @@ it.each(['pauseTimer', 'resumeTimer', 'stopTimer'])(
     expect(store.getState()).toBe(initialState);
   },
 );
+
+it('asks for the real time after the clock is set back by less than the run', async () => {
+  const { store } = await createLoadedStore({ data: { subjects, timer: buildRunningTimer(0) } });
+  jest.setSystemTime(addMinutes(NOW, 30));
+  store.getState().checkTimerClock();
+
+  jest.setSystemTime(addMinutes(NOW, 10));
+  store.getState().checkTimerClock();
+
+  expect(store.getState().stopTimer()).toMatchObject({ outcome: 'clockRegressed', minutes: 30 });
+});

@@ -6,7 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { SubjectProgressRow } from '../timer/SubjectProgressRow';
+import { SubjectProgressRow } from '../progress/SubjectProgressRow';
 import { TimerRing } from '../timer/TimerRing';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

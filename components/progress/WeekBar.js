@@ -92,7 +92,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: BAR_RADIUS,
     borderTopRightRadius: BAR_RADIUS,
     borderWidth: 1,
-    borderColor: colors.textSecondary,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.surfaceMuted,
   },
   // Narrower than the planned bar, so that both show in a week studied beyond the plan.

@@ -26,12 +26,14 @@ export function WeekHeader({ weeks, selectedIndex, onSelect }) {
         </AppText>
       </View>
       <IconButton
+        isRepeatable
         icon={ChevronLeft}
         label={t('progress.season.previousWeek')}
         disabled={selectedIndex === 0}
         onPress={() => onSelect(selectedIndex - 1)}
       />
       <IconButton
+        isRepeatable
         icon={ChevronRight}
         label={t('progress.season.nextWeek')}
         disabled={selectedIndex === weeks.length - 1}

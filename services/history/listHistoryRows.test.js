@@ -1,17 +1,40 @@
-import { TODAY } from '../../test/builders/records';
+import { TODAY, buildSession } from '../../test/builders/records';
 import { buildLogAt } from '../../test/builders/timer';
-import { listHistoryRows } from './logHistory';
+import { listHistoryRows } from './listHistoryRows';
 
 it('lists each day’s total and then its logs, newest first', () => {
   const yesterdayLog = buildLogAt('2027-04-12', '17:00', { minutes: 45 });
   const earlierLog = buildLogAt(TODAY, '00:10', { minutes: 10 });
   const laterLog = buildLogAt(TODAY, '09:00', { minutes: 20 });
 
-  expect(listHistoryRows([earlierLog, yesterdayLog, laterLog])).toMatchObject([
+  const rows = listHistoryRows({ sessions: [], logs: [earlierLog, yesterdayLog, laterLog] });
+
+  expect(rows).toMatchObject([
     { type: 'heading', date: TODAY, minutes: 30 },
-    { log: laterLog, isFirst: true, isLast: false },
-    { log: earlierLog, isFirst: false, isLast: true },
+    { entry: { log: laterLog }, isFirst: true, isLast: false },
+    { entry: { log: earlierLog }, isFirst: false, isLast: true },
     { type: 'heading', date: '2027-04-12', minutes: 45 },
-    { log: yesterdayLog, isFirst: true, isLast: true },
+    { entry: { log: yesterdayLog }, isFirst: true, isLast: true },
+  ]);
+});
+
+it('lists a ticked session with the minutes that its logs do not cover', () => {
+  const session = buildSession({ startTime: '10:00', minutes: 45, status: 'done' });
+  const log = buildLogAt(TODAY, '09:00', { sessionId: session.id, minutes: 10 });
+
+  expect(listHistoryRows({ sessions: [session], logs: [log] })).toMatchObject([
+    { type: 'heading', minutes: 45 },
+    { entry: { session, minutes: 35 } },
+    { entry: { log, minutes: 10 } },
+  ]);
+});
+
+it('omits a ticked session that its logs cover', () => {
+  const session = buildSession({ minutes: 45, status: 'done' });
+  const log = buildLogAt(TODAY, '09:00', { sessionId: session.id, minutes: 45 });
+
+  expect(listHistoryRows({ sessions: [session], logs: [log] })).toMatchObject([
+    { type: 'heading' },
+    { entry: { log } },
   ]);
 });

@@ -1,38 +1,8 @@
 import { NOW, TODAY, buildLog, buildSession, buildSubject } from '../../test/builders/records';
 import { buildLogAt } from '../../test/builders/timer';
 import { formatter, t } from '../../test/textContext';
-import { LOG_MINUTES_RANGE } from '../limits';
-import {
-  findSessionForValues,
-  parseDurationInput,
-  toLogFormValues,
-  validateDurationInput,
-  validateLogForm,
-} from './logForm';
-
-describe('durationInput', () => {
-  it.each([
-    ['1', '30', 90],
-    ['', '90', 90],
-    [' 2 ', '', 120],
-  ])('parses %j hours and %j minutes as %i minutes', (hours, minutes, expectedMinutes) => {
-    expect(parseDurationInput({ hours, minutes })).toBe(expectedMinutes);
-  });
-
-  it.each([
-    ['0', '1', undefined],
-    ['24', '0', undefined],
-    ['', '', 'Enter between 1 min and 24 h'],
-    ['24', '1', 'Enter between 1 min and 24 h'],
-    ['1.5', '0', 'Use whole numbers'],
-    ['1', '-5', 'Use whole numbers'],
-    ['0', '1e2', 'Use whole numbers'],
-  ])('validates %j hours and %j minutes as %j', (hours, minutes, expectedResult) => {
-    const context = { maxMinutes: LOG_MINUTES_RANGE.max, t, formatter };
-
-    expect(validateDurationInput({ hours, minutes }, context)).toBe(expectedResult);
-  });
-});
+import { toDurationInput } from './durationInput';
+import { findSessionForValues, toLogFormValues, validateLogForm } from './logForm';
 
 it('starts a new log one usual session before now, across midnight too', () => {
   const now = new Date(2027, 3, 13, 0, 15);
@@ -46,13 +16,49 @@ it('starts a new log one usual session before now, across midnight too', () => {
   expect(values).toMatchObject({ date: '2027-04-12', startTime: '23:30' });
 });
 
-it.each([
-  ['12:00', undefined],
-  ['12:01', 'Choose a time that has passed'],
-])('at 12:00 validates a start at %s as %j', (startTime, expectedResult) => {
-  const values = { date: TODAY, startTime, duration: { hours: '1', minutes: '0' } };
+describe('validateLogForm at 12:00', () => {
+  const YESTERDAY = '2027-04-12';
 
-  expect(validateLogForm(values, { now: NOW, t, formatter }).startTime).toBe(expectedResult);
+  function validateLog({ date = TODAY, startTime, minutes, log = null, logs = [] }) {
+    const values = { subjectId: 'maths', date, startTime, duration: toDurationInput(minutes) };
+    return validateLogForm(values, { log, sessions: [], logs, now: NOW, t, formatter });
+  }
+
+  it('accepts a log that ends now', () => {
+    expect(validateLog({ startTime: '11:15', minutes: 45 })).toEqual({});
+  });
+
+  it('refuses a start in the future', () => {
+    expect(validateLog({ startTime: '12:01', minutes: 45 })).toEqual({
+      startTime: 'Choose a time that has passed',
+    });
+  });
+
+  it('refuses an end in the future', () => {
+    expect(validateLog({ startTime: '11:15', minutes: 46 }).duration).toMatch('end in the future');
+  });
+
+  it('refuses a second 16-hour log on one day', () => {
+    const logs = [buildLogAt(YESTERDAY, '00:00', { subjectId: 'biology', minutes: 960 })];
+
+    const errors = validateLog({ date: YESTERDAY, startTime: '06:00', minutes: 960, logs });
+
+    expect(errors.duration).toMatch('more than 24 hours');
+  });
+
+  it('accepts a correction that shortens a day above 24 hours', () => {
+    const logs = ['00:00', '06:00'].map((time) => buildLogAt(YESTERDAY, time, { minutes: 960 }));
+
+    const errors = validateLog({
+      date: YESTERDAY,
+      startTime: '06:00',
+      minutes: 900,
+      log: logs[1],
+      logs,
+    });
+
+    expect(errors).toEqual({});
+  });
 });
 
 describe('findSessionForValues', () => {
@@ -87,11 +93,25 @@ describe('findSessionForValues', () => {
     expect(findSession({ sessions: [session], logs })).toBeNull();
   });
 
-  it('keeps the session of a log whose subject and date are unchanged', () => {
+  it('keeps the session of a log whose subject and start are unchanged', () => {
     const sessions = [buildSession({ startTime: '17:00' }), buildSession({ startTime: '10:00' })];
-    const log = buildLogAt(TODAY, '09:00', { sessionId: sessions[0].id });
+    const log = buildLogAt(TODAY, '10:00', { sessionId: sessions[0].id });
 
     expect(findSession({ log, sessions })).toBe(sessions[0]);
+  });
+
+  it('links a log whose start is corrected to the session nearest the new start', () => {
+    const sessions = [buildSession({ startTime: '10:55' }), buildSession({ startTime: '10:00' })];
+    const log = buildLogAt(TODAY, '11:15', { sessionId: sessions[0].id, minutes: 45 });
+
+    expect(findSession({ log, sessions, logs: [log] })).toBe(sessions[1]);
+  });
+
+  it('keeps the session that a log completes after a small correction of its start', () => {
+    const sessions = [buildSession({ startTime: '10:55' }), buildSession({ startTime: '10:00' })];
+    const log = buildLogAt(TODAY, '10:05', { sessionId: sessions[1].id, minutes: 45 });
+
+    expect(findSession({ log, sessions, logs: [log] })).toBe(sessions[1]);
   });
 
   it('unlinks a log that moves to another date', () => {

@@ -1,9 +1,18 @@
 import { NOW, TODAY, buildSession, buildSubject } from '../../test/builders/records';
 import { buildLogAt } from '../../test/builders/timer';
 import { toWallClock } from '../../utils/times';
+import { listStudyEntries } from '../progress/studiedMinutes';
 import { countRecentSessions, listRecentDays } from './recentStudy';
 
 const subjects = [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 })];
+
+function listDays({ sessions = [], logs = [] }) {
+  return listRecentDays({ subjects, entries: listStudyEntries({ sessions, logs }) }, TODAY);
+}
+
+it('counts a ticked session', () => {
+  expect(listDays({ sessions: [buildSession({ status: 'done' })] }).at(-1).minutes).toBe(45);
+});
 
 it('totals the seven local days that end today', () => {
   const logs = [
@@ -13,7 +22,7 @@ it('totals the seven local days that end today', () => {
     buildLogAt(TODAY, '00:30', { minutes: 40 }),
   ];
 
-  const days = listRecentDays({ subjects, logs, today: TODAY });
+  const days = listDays({ logs });
 
   expect(days.map((day) => day.minutes)).toEqual([10, 0, 0, 0, 0, 20, 40]);
 });
@@ -25,11 +34,11 @@ it('splits a day by subject, in the order of the subjects', () => {
     buildLogAt(TODAY, '10:00', { subjectId: 'biology', minutes: 30 }),
   ];
 
-  const days = listRecentDays({ subjects, logs, today: TODAY });
+  const days = listDays({ logs });
 
-  expect(days.at(-1).subjectTotals).toEqual([
-    { subject: subjects[0], minutes: 20 },
-    { subject: subjects[1], minutes: 40 },
+  expect(days.at(-1).subjectRows).toMatchObject([
+    { subject: subjects[0], studiedMinutes: 20 },
+    { subject: subjects[1], studiedMinutes: 40 },
   ]);
 });
 
@@ -37,8 +46,10 @@ it.each([
   ['a done session', { status: 'done' }, { doneCount: 1, dueCount: 1 }],
   ['a missed session', { date: '2027-04-07' }, { doneCount: 0, dueCount: 1 }],
   ['no session later today', { startTime: '17:00' }, { doneCount: 0, dueCount: 0 }],
-  ['no skipped session', { date: '2027-04-12', status: 'skipped' }, { doneCount: 0, dueCount: 0 }],
+  ['a skipped session', { date: '2027-04-12', status: 'skipped' }, { doneCount: 0, dueCount: 1 }],
   ['no older session', { date: '2027-04-06', status: 'done' }, { doneCount: 0, dueCount: 0 }],
 ])('counts %s', (_, overrides, expectedCounts) => {
-  expect(countRecentSessions([buildSession(overrides)], toWallClock(NOW))).toEqual(expectedCounts);
+  expect(countRecentSessions({ sessions: [buildSession(overrides)] }, toWallClock(NOW))).toEqual(
+    expectedCounts,
+  );
 });

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '../../utils/times';
 
 /**
- * Returns the study phases and breaks that make up `plannedMs`, as `{ isBreak, lengthMs, fraction }`,
+ * Returns the study phases and breaks that make up `plannedMs`, as `{ lengthMs, fraction }`,
  * where `fraction` has passed. `phase` comes from `getPhase`, and `studiedMs` includes earlier logs.
  */
 export function listPhaseSegments({ rhythm, phase, studiedMs, plannedMs }) {
@@ -21,9 +21,9 @@ export function listPhaseSegments({ rhythm, phase, studiedMs, plannedMs }) {
   while (startMs < plannedMs) {
     const lengthMs = Math.min(endMs, plannedMs) - startMs;
     const fraction = Math.min(1, Math.max(0, (studiedMs - startMs) / lengthMs));
-    segments.push({ isBreak: false, lengthMs, fraction });
+    segments.push({ lengthMs, fraction });
     if (endMs < plannedMs) {
-      segments.push({ isBreak: true, lengthMs: breakMs, fraction: getBreakFraction(endMs) });
+      segments.push({ lengthMs: breakMs, fraction: getBreakFraction(endMs) });
     }
     startMs = endMs;
     endMs += studyMs;

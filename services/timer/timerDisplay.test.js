@@ -1,7 +1,12 @@
 import { buildSession } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { MS_PER_MINUTE } from '../../utils/times';
-import { describeTimerStatus, formatElapsedTime, getRingFractions } from './timerDisplay';
+import {
+  describeTimerStatus,
+  formatCountdown,
+  formatElapsedTime,
+  getRingFractions,
+} from './timerDisplay';
 
 describe('formatElapsedTime', () => {
   it.each([
@@ -13,6 +18,15 @@ describe('formatElapsedTime', () => {
   ])('formats %i ms as %s', (elapsedMs, expectedText) => {
     expect(formatElapsedTime(elapsedMs)).toBe(expectedText);
   });
+});
+
+it.each([
+  [300_000, '5:00'],
+  [203_001, '3:24'],
+  [1, '0:01'],
+  [0, '0:00'],
+])('formats a countdown of %i ms as %s', (remainingMs, expectedText) => {
+  expect(formatCountdown(remainingMs)).toBe(expectedText);
 });
 
 describe('getRingFractions', () => {

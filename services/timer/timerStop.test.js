@@ -1,64 +1,25 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { buildLog, buildSession, buildTimer, NOW } from '../../test/builders/records';
+import { buildLog, buildSession, NOW } from '../../test/builders/records';
 import { buildFullHistory, buildPausedTimer, buildRunningTimer } from '../../test/builders/timer';
-import { getPlannedEndInstant, resolveTimerStop } from './timerStop';
+import { resolveTimerStop } from './timerStop';
 
-describe('getPlannedEndInstant', () => {
-  const session = buildSession({ minutes: 45 });
-  const link = { sessionId: session.id };
-  const data = { timer: buildTimer(link), sessions: [session], logs: [] };
-
-  it('is the planned length after the start', () => {
-    expect(getPlannedEndInstant(data)).toEqual(addMinutes(NOW, 45));
-  });
-
-  it('subtracts the time counted before a pause', () => {
-    const timer = buildRunningTimer(10, link);
-
-    expect(getPlannedEndInstant({ ...data, timer })).toEqual(addMinutes(NOW, 35));
-  });
-
-  it('subtracts the earlier logs of the session', () => {
-    const logs = [buildLog({ ...link, minutes: 20 }), buildLog({ minutes: 5 })];
-
-    expect(getPlannedEndInstant({ ...data, logs })).toEqual(addMinutes(NOW, 25));
-  });
-
-  it.each([
-    ['there is no timer', { timer: null }],
-    ['the timer is paused', { timer: buildPausedTimer(10, link) }],
-    ['the timer has no session', { timer: buildTimer() }],
-    ['the timer was resumed after the planned length', { timer: buildRunningTimer(45, link) }],
-    ['the session has been deleted', { sessions: [] }],
-    ['the session is done', { sessions: [{ ...session, status: 'done' }] }],
-  ])('is null when %s', (_, overrides) => {
-    expect(getPlannedEndInstant({ ...data, ...overrides })).toBeNull();
-  });
-});
+const STARTED_AT = addMinutes(NOW, -120).toISOString();
 
 describe('resolveTimerStop', () => {
   const session = buildSession({ minutes: 30 });
   const link = { sessionId: session.id };
 
-  function stopAfter(minutes, overrides) {
-    const timer = buildRunningTimer(minutes, link);
-    return resolveTimerStop({
-      timer,
-      sessions: [session],
-      logs: [],
-      topics: [],
-      now: NOW,
-      ...overrides,
-    });
+  function stopAfter(minutes, { now = NOW, confirmedMinutes, ...overrides } = {}) {
+    const timer = buildRunningTimer(minutes, { ...link, startedAt: STARTED_AT });
+    const data = { timer, sessions: [session], logs: [], topics: [], ...overrides };
+    return resolveTimerStop(data, { now, confirmedMinutes });
   }
 
   it('ends the timer and logs its whole minutes', () => {
     expect(stopAfter(12.9).changes).toMatchObject({
       timer: null,
-      logs: [
-        { subjectId: 'maths', sessionId: session.id, startedAt: NOW.toISOString(), minutes: 12 },
-      ],
+      logs: [{ subjectId: 'maths', sessionId: session.id, startedAt: STARTED_AT, minutes: 12 }],
     });
   });
 
@@ -67,7 +28,7 @@ describe('resolveTimerStop', () => {
   });
 
   it('saves exactly one minute', () => {
-    expect(stopAfter(1).log.minutes).toBe(1);
+    expect(stopAfter(1).minutes).toBe(1);
   });
 
   it.each([
@@ -80,25 +41,81 @@ describe('resolveTimerStop', () => {
   it('adds up the logs of one session', () => {
     const logs = [buildLog({ ...link, minutes: 14 })];
 
-    expect(stopAfter(10, { logs }).session.status).toBe('done');
+    expect(stopAfter(10, { logs }).loggedSessions[0].status).toBe('done');
   });
 
   it.each([
     ['deleted', []],
     ['given to another subject', [{ ...session, subjectId: 'biology' }]],
   ])('logs only the subject when the session has been %s', (_, sessions) => {
-    expect(stopAfter(25, { sessions }).log).toMatchObject({ subjectId: 'maths', sessionId: null });
+    expect(stopAfter(25, { sessions }).changes.logs[0]).toMatchObject({
+      subjectId: 'maths',
+      sessionId: null,
+    });
   });
 
   it('pauses the timer with its time when the history is full', () => {
     expect(stopAfter(25, { logs: buildFullHistory() })).toEqual({
       outcome: 'historyFull',
-      changes: { timer: buildPausedTimer(25, link) },
+      changes: { timer: buildPausedTimer(25, { ...link, startedAt: STARTED_AT }) },
     });
   });
 
   it('saves the last log that the history can hold', () => {
     expect(stopAfter(25, { logs: buildFullHistory().slice(1) }).outcome).toBe('saved');
+  });
+
+  describe('with a back-to-back session of the subject', () => {
+    const nextSession = buildSession({ startTime: '17:40', minutes: 45 });
+    const sessions = [session, nextSession];
+
+    it('saves the surplus as a second log that follows the first', () => {
+      expect(stopAfter(86, { sessions }).changes.logs).toMatchObject([
+        { sessionId: session.id, startedAt: STARTED_AT, minutes: 30 },
+        {
+          sessionId: nextSession.id,
+          startedAt: addMinutes(STARTED_AT, 30).toISOString(),
+          minutes: 56,
+        },
+      ]);
+    });
+
+    it('keeps a surplus that fits the gap in the first log', () => {
+      expect(stopAfter(40, { sessions }).changes.logs).toMatchObject([{ minutes: 40 }]);
+    });
+
+    it('counts both sessions before it suspects a forgotten timer', () => {
+      expect(stopAfter(134, { sessions }).outcome).toBe('saved');
+    });
+
+    it('saves one log when the history has room for only one', () => {
+      const { changes } = stopAfter(86, { sessions, logs: buildFullHistory().slice(1) });
+
+      expect(changes.logs.at(-1)).toMatchObject({ sessionId: session.id, minutes: 86 });
+    });
+
+    it.each([{ subjectId: 'biology' }, { status: 'skipped' }, { startTime: '19:00' }])(
+      'passes no surplus to a session with %j',
+      (overrides) => {
+        const result = stopAfter(86, { sessions: [session, { ...nextSession, ...overrides }] });
+
+        expect(result.changes.logs).toMatchObject([{ minutes: 86 }]);
+      },
+    );
+  });
+
+  describe('after the clock was set back', () => {
+    const now = addMinutes(NOW, -180);
+
+    it('asks for the real time instead of discarding the run', () => {
+      expect(stopAfter(0, { now })).toMatchObject({ outcome: 'clockRegressed', changes: null });
+    });
+
+    it('ends the confirmed log at the current time', () => {
+      expect(stopAfter(0, { now, confirmedMinutes: 30 }).changes.logs).toMatchObject([
+        { startedAt: addMinutes(now, -30).toISOString(), minutes: 30 },
+      ]);
+    });
   });
 
   describe('a forgotten timer', () => {
@@ -127,7 +144,7 @@ describe('resolveTimerStop', () => {
     });
 
     it('logs the confirmed minutes', () => {
-      expect(stopAfter(3000, { confirmedMinutes: 20 }).log.minutes).toBe(20);
+      expect(stopAfter(3000, { confirmedMinutes: 20 }).minutes).toBe(20);
     });
   });
 });

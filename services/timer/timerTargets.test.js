@@ -17,16 +17,21 @@ function selectTarget(options) {
 }
 
 describe('listTimerTargets', () => {
-  it('lists today’s sessions, then the subjects that have none', () => {
+  it('lists today’s sessions, then every subject as extra study', () => {
     const targets = listTargets({ sessions: [firstSession] });
 
-    expect(targets.map((target) => target.id)).toEqual([firstSession.id, 'maths']);
+    expect(targets.map((target) => target.id)).toEqual([firstSession.id, 'maths', 'biology']);
   });
 
-  it('links a subject to a session that it missed earlier today', () => {
+  it('lists sessions that were missed earlier today', () => {
     const targets = listTargets({ time: '22:00' });
 
-    expect(targets.map((target) => target.session)).toEqual([firstSession, secondSession]);
+    expect(targets.map((target) => target.session)).toEqual([
+      firstSession,
+      secondSession,
+      null,
+      null,
+    ]);
   });
 
   it.each([{ status: 'done' }, { status: 'skipped' }, { date: '2027-04-14' }])(
@@ -52,12 +57,20 @@ describe('selectTimerTarget', () => {
     expect(selectTarget({ sessions: [] }).id).toBe('maths');
   });
 
-  it('selects a requested session on another day', () => {
+  it('selects a requested session on a later day', () => {
     const session = buildSession({ date: '2027-04-14' });
 
     const target = selectTarget({ sessions: [firstSession, session], requestedId: session.id });
 
     expect(target.session).toBe(session);
+  });
+
+  it('ignores a request for yesterday’s session', () => {
+    const session = buildSession({ date: '2027-04-12' });
+
+    const target = selectTarget({ sessions: [firstSession, session], requestedId: session.id });
+
+    expect(target.session).toBe(firstSession);
   });
 
   it('selects the next session when the requested one has been deleted', () => {
