@@ -54,9 +54,9 @@ export function createChangeSlice({ set, get }) {
       set({ toast: { message, hasUndo: false } });
     },
 
-    /** Shows and announces why an action failed or was refused. */
-    showErrorToast(message) {
-      set({ toast: { message, hasUndo: false, isError: true } });
+    /** Shows and announces why an action failed or was refused. `action` adds a button. */
+    showErrorToast(message, action) {
+      set({ toast: { message, hasUndo: false, action, isError: true } });
     },
 
     /** Shows `message` with an Undo button, for a change that was committed beneath a sheet. */

@@ -4,11 +4,13 @@ import { createAvailabilitySlice } from './availabilitySlice';
 import { createChangeSlice } from './changeSlice';
 import { createImportSlice } from './importSlice';
 import { createPlanSlice } from './planSlice';
+import { createSeasonSlice } from './seasonSlice';
 import { createSessionSlice } from './sessionSlice';
 import { createSettingsSlice } from './settingsSlice';
 import { createStorageSlice } from './storageSlice';
 import { createSubjectSlice } from './subjectSlice';
 import { createTimerSlice } from './timerSlice';
+import { createTopicSlice } from './topicSlice';
 
 /** Builds the store on `services`. Its collections hold defaults until `loadData` resolves. */
 export function createAppStore(services) {
@@ -18,9 +20,11 @@ export function createAppStore(services) {
       ...createStorageSlice(sliceContext),
       ...createChangeSlice(sliceContext),
       ...createSubjectSlice(sliceContext),
+      ...createTopicSlice(sliceContext),
       ...createImportSlice(sliceContext),
       ...createAvailabilitySlice(sliceContext),
       ...createPlanSlice(sliceContext),
+      ...createSeasonSlice(sliceContext),
       ...createSessionSlice(sliceContext),
       ...createTimerSlice(sliceContext),
       ...createSettingsSlice(sliceContext),

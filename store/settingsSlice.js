@@ -33,8 +33,11 @@ export function createSettingsSlice({ set, get, services }) {
      */
     async enableReminders() {
       set({ reminderFailure: null });
-      if (await requestPermission()) get().updateAppSettings({ remindersOn: true });
-      else set({ reminderFailure: 'permissionDenied' });
+      if (await requestPermission()) {
+        get().updateAppSettings({ remindersOn: true, remindersOffered: true });
+      } else {
+        set({ reminderFailure: 'permissionDenied' });
+      }
     },
 
     /** Switches reminders off without permission, and on again once the learner has granted it. */

@@ -2,28 +2,27 @@ import Archive from 'lucide-react-native/icons/archive';
 import Share from 'lucide-react-native/icons/share';
 import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/shallow';
 
-import { useAppStore } from '../../hooks/useAppStore';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { createBackupFile } from '../../services/backup/createBackupFile';
-import { COLLECTION_NAMES } from '../../services/storage/schemas';
-import { pickKeys } from '../../utils/collections';
 import { Button } from '../ui/Button';
 import { BackupCard } from './BackupCard';
 import { BackupContents } from './BackupContents';
+import { useCollections } from './useCollections';
 
-export function ShareBackupCard() {
+export function ShareBackupCard({ onShared }) {
   const { t } = useTranslation();
   const { files } = useServices();
-  const data = useAppStore(useShallow((state) => pickKeys(state, COLLECTION_NAMES)));
+  const data = useCollections();
   const reportError = useErrorReporter();
   const [isSharing, startSharing] = useTransition();
 
   async function shareBackup() {
     const file = createBackupFile(data, { now: new Date(), t });
-    await files.shareText(file).catch((error) => reportError(error, t('backup.create.failed')));
+    await files
+      .shareText(file)
+      .then(onShared, (error) => reportError(error, t('backup.create.failed')));
   }
 
   return (

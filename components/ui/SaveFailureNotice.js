@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useEarlierSeasonsAction } from '../../hooks/useLimitReporter';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { SPACING } from '../../theme/tokens';
 import { Notice } from './Notice';
@@ -11,14 +12,25 @@ export function SaveFailureNotice() {
   const hasSaveFailed = useAppStore((state) => state.hasSaveFailed);
   const saveData = useAppStore((state) => state.saveData);
   const isStorageFull = useAppStore((state) => state.oversizedCollectionName !== null);
+  const earlierSeasonsAction = useEarlierSeasonsAction();
   const isVisible = hasSaveFailed || isStorageFull;
   const message = hasSaveFailed ? t('common.saveFailed') : t('common.storageFull');
   useAnnouncement(isVisible && message);
 
   if (!isVisible) return null;
 
-  const retryProps = hasSaveFailed && { actionLabel: t('common.retry'), onPress: saveData };
-  return <Notice tone="danger" message={message} style={styles.notice} {...retryProps} />;
+  const action = hasSaveFailed
+    ? { label: t('common.retry'), onPress: saveData }
+    : earlierSeasonsAction;
+  return (
+    <Notice
+      tone="danger"
+      message={message}
+      actionLabel={action?.label}
+      onPress={action?.onPress}
+      style={styles.notice}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
