@@ -1,6 +1,10 @@
 // The one completion rule. A session ticked by hand is done until it is unticked. Any other session
 // becomes done when its logs reach 80% of its length, and reopens when they no longer do.
-import { getLoggedMinutes, isSessionComplete } from '../progress/sessionCompletion';
+import {
+  getCompletionSource,
+  getLoggedMinutes,
+  isSessionComplete,
+} from '../progress/sessionCompletion';
 
 /** Returns `session` with `status`. `source` is the `completionSource` of the status 'done'. */
 export function applyStatus({ wasSkipped, ...session }, status, source = 'manual') {
@@ -27,12 +31,14 @@ function getLoggedFraction({ session, logs }) {
 export function applyCompletionRule(previous, current) {
   const { session, logs } = current;
   const isComplete = isSessionComplete(session, logs);
-  const fractionChange = getLoggedFraction(current) - getLoggedFraction(previous);
 
   if (session.status === 'done') {
-    const isReopened = session.completionSource === 'logs' && !isComplete && fractionChange < 0;
-    return isReopened ? applyStatus(session, getReopenedStatus(session)) : session;
+    const source =
+      (previous.session && getCompletionSource(previous.session, previous.logs)) ?? 'manual';
+    const isStillDone = source === 'manual' || isComplete;
+    return applyStatus(session, isStillDone ? 'done' : getReopenedStatus(session), source);
   }
   // Without a gain, a learner's choice of Planned or Skipped outranks complete logs.
-  return isComplete && fractionChange > 0 ? applyStatus(session, 'done', 'logs') : session;
+  const hasGained = getLoggedFraction(current) > getLoggedFraction(previous);
+  return isComplete && hasGained ? applyStatus(session, 'done', 'logs') : session;
 }

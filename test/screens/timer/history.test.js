@@ -28,6 +28,17 @@ it('opens from the Timer tab, empty at first', async () => {
   expect(screen.getByRole('heading', { name: 'No study time yet' })).toBeOnTheScreen();
 });
 
+it('lists a session that was ticked in an earlier season, and opens its editor', async () => {
+  await renderHistory({
+    sessions: [buildSession({ date: '2027-04-12', status: 'done' })],
+    planSettings: { seasonStart: TODAY },
+  });
+
+  await pressButton('Maths, Yesterday, 45 min for the 17:00 session, Ticked');
+
+  expect(screen.getByRole('heading', { name: 'Edit session' })).toBeOnTheScreen();
+});
+
 describe('adding a log', () => {
   async function renderNewLog(data) {
     const app = await renderHistory(data);
@@ -73,6 +84,14 @@ describe('adding a log', () => {
     expect(readCollection('logs')).toHaveLength(1);
   });
 
+  it('names an overlap before saving', async () => {
+    await renderNewLog({ logs: [buildLogAt(TODAY, '11:00', { subjectId: 'biology' })] });
+
+    expect(
+      screen.getByText('Overlaps time you’ve already saved: Biology 11:00–11:30.'),
+    ).toBeOnTheScreen();
+  });
+
   it('refuses a start in the future', async () => {
     const { readCollection } = await renderNewLog();
 
@@ -92,7 +111,12 @@ describe('adding a log', () => {
 });
 
 describe('an existing log', () => {
-  const session = buildSession({ startTime: '09:00', minutes: 30, status: 'done' });
+  const session = buildSession({
+    startTime: '09:00',
+    minutes: 30,
+    status: 'done',
+    completionSource: 'logs',
+  });
   const log = buildLogAt(TODAY, '09:00', { sessionId: session.id, minutes: 30 });
 
   async function renderExistingLog() {

@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { NOW, TODAY, buildSession, buildSubject } from '../../builders/records';
+import {
+  NOW,
+  TODAY,
+  buildExam,
+  buildSession,
+  buildSubject,
+  buildTopic,
+} from '../../builders/records';
 import { buildLogAt, buildRunningTimer } from '../../builders/timer';
 import { renderApp } from '../../renderApp';
 import { openTab, pressButton, pressControl, flushUiUpdates } from '../../userActions';
@@ -57,7 +64,7 @@ describe('before the start', () => {
     const { readCollection } = await renderTimer();
 
     await pressButton('Maths, Today’s next session · 17:00 · 30 min');
-    await pressControl('radio', /^Biology/);
+    await pressControl('radio', /^Biology, Today/);
     await pressButton('Start');
 
     expect(readCollection('timer')).toMatchObject({
@@ -91,15 +98,80 @@ describe('before the start', () => {
   it('gives each day of the chart as text', async () => {
     await renderTimer({ logs: [buildLogAt(TODAY, '09:00', { minutes: 40 })] });
 
-    expect(screen.getByRole('img', { name: 'Tuesday, Maths 40 min' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /Monday, no study time. Tuesday, Maths 40 min$/ }),
+    ).toBeOnTheScreen();
   });
+});
 
-  it('shows time ticked done apart from logged time', async () => {
-    await renderTimer({ sessions: [{ ...mathsSession, status: 'done' }] });
+describe('a ticked session', () => {
+  const data = {
+    sessions: [{ ...mathsSession, status: 'done' }, buildSession({ date: '2027-04-20' })],
+  };
+
+  it('counts in the seven-day headline', async () => {
+    await renderTimer(data);
 
     expect(
-      screen.getByLabelText('Maths, 0 min of 30 min, Plus 30 min ticked done'),
+      screen.getByRole('button', { name: /^Last 7 days, 30 min, 1 of 1 session/ }),
     ).toBeOnTheScreen();
+  });
+
+  it('counts in its subject’s headline, above the logged time', async () => {
+    await renderTimer(data);
+
+    expect(
+      screen.getByLabelText(
+        'Maths, 30 min of 1 h 15 min, 0 min of 1 h 15 min logged, plus 30 min ticked',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('counts in the current week of the season', async () => {
+    await renderTimer(data);
+
+    await pressButton(/^Last 7 days/);
+
+    expect(
+      screen.getByRole('radio', { name: /18 Apr, 30 min studied of 30 min planned$/ }),
+    ).toBeChecked();
+  });
+
+  it('does not count in the next week of the season', async () => {
+    await renderTimer(data, '/progress');
+
+    await pressButton('Next week');
+
+    expect(screen.getByLabelText('Maths, 0 min of 45 min')).toBeOnTheScreen();
+  });
+});
+
+describe('a session with topics', () => {
+  const earlierSession = buildSession({
+    date: '2027-04-12',
+    status: 'done',
+    topicIds: ['algebra'],
+    note: 'Redo question 4',
+  });
+  const data = {
+    exams: [buildExam()],
+    topics: [buildTopic({ id: 'algebra', confidence: 'low' })],
+    sessions: [earlierSession, mathsSession],
+    timer: buildRunningTimer(25, { sessionId: mathsSession.id }),
+  };
+
+  it.each(['Algebra', 'Shaky', /Redo question 4/])('shows %s while it is timed', async (text) => {
+    await renderTimer(data);
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('asks how it went after Stop', async () => {
+    await renderTimer(data);
+
+    await pressButton('Stop');
+
+    expect(screen.getByRole('heading', { name: 'How did it go?' })).toBeOnTheScreen();
   });
 });
 
@@ -132,6 +204,29 @@ describe('Stop', () => {
     await pressButton('Start');
 
     expect(screen.getByRole('timer', { name: '10 min of 30 min' })).toBeOnTheScreen();
+  });
+
+  it('completes two back-to-back sessions after 101 minutes', async () => {
+    const backToBackSessions = ['10:15', '11:10'].map((startTime) => buildSession({ startTime }));
+    await renderTimer({
+      sessions: backToBackSessions,
+      timer: buildRunningTimer(101, { sessionId: backToBackSessions[0].id }),
+    });
+
+    await pressButton('Stop');
+
+    expect(screen.getByText('2 sessions are done. Good work.')).toBeOnTheScreen();
+  });
+
+  it('asks for the real time after the clock was set back', async () => {
+    const { readCollection } = await renderTimer();
+    await pressButton('Start');
+    jest.setSystemTime(addMinutes(NOW, -30));
+
+    await pressButton('Stop');
+    await pressButton('Save and stop');
+
+    expect(readCollection('logs')).toMatchObject([{ minutes: 30 }]);
   });
 
   it('saves once on a double tap', async () => {
