@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLimitReporter } from '../../hooks/useLimitReporter';
 import { useSheet } from '../../hooks/useSheet';
 import { describeStopResult } from '../../services/timer/timerDisplay';
 import { playImpactHaptic, playSuccessHaptic } from '../ui/haptics';
@@ -14,7 +15,7 @@ export function useTimerStop({ subject, onStopped }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const stopTimer = useAppStore((state) => state.stopTimer);
-  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportLimit = useLimitReporter();
   const realTimeSheet = useSheet();
 
   function requestStop(confirmedMinutes) {
@@ -26,7 +27,7 @@ export function useTimerStop({ subject, onStopped }) {
     else playImpactHaptic();
 
     if (['forgotten', 'clockRegressed'].includes(result.outcome)) realTimeSheet.open(result);
-    else if (result.outcome === 'historyFull') showErrorToast(t('timer.result.historyFull'));
+    else if (result.outcome === 'historyFull') reportLimit(t('timer.result.historyFull'));
     else onStopped(describeStopResult(result, { subject, t, formatter }));
   }
 

@@ -86,6 +86,18 @@ describe('stopping with a full history', () => {
     expect(screen.getByText(/The timer is paused and your time is safe/)).toBeOnTheScreen();
   });
 
+  it('offers to delete earlier seasons', async () => {
+    const { getPathname } = await renderAndStop({
+      timer,
+      logs,
+      planSettings: { seasonStart: '2027-04-13' },
+    });
+
+    await pressButton(/^Your history is full/);
+
+    expect(getPathname()).toBe('/seasons');
+  });
+
   it('saves the time once a log has been deleted', async () => {
     await renderAndStop({ timer, logs });
 
