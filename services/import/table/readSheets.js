@@ -65,9 +65,12 @@ function analyzeTable(foundTable, columnRoles) {
   return { ...table, obstacle: findObstacle(table) };
 }
 
-function describeTable({ id, rows, columns }) {
+function describeTable(table, isRead) {
+  const { id, rows, columns } = table;
   return {
     id,
+    isRead,
+    isGuessed: hasGuessedColumn(table),
     page: rows[0].page ?? null,
     sheet: rows[0].sheetName,
     rowCount: rows.length,
@@ -164,7 +167,9 @@ export function* readSheets(sheets, columnRoles) {
     }
   }
 
-  const shownTables = [...sortBySize(readableTables), ...otherTables].map(describeTable);
+  const shownTables = [...sortBySize(readableTables), ...otherTables].map((table) =>
+    describeTable(table, readableTables.includes(table)),
+  );
   if (readableTables.length > 0) {
     const guessedTables = readableTables.filter(
       (table) => hasGuessedColumn(table) && !hasField(table.columns, 'gridCell'),
