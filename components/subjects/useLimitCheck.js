@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '../../hooks/useAppStore';
+import { useLimitReporter } from '../../hooks/useLimitReporter';
 import { describeExceededLimit } from '../../services/subjects/describeExceededLimit';
 
 /**
@@ -9,11 +9,11 @@ import { describeExceededLimit } from '../../services/subjects/describeExceededL
  */
 export function useLimitCheck() {
   const { t } = useTranslation();
-  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportLimit = useLimitReporter();
 
   return function checkLimits(totals) {
     const message = describeExceededLimit(totals, t);
-    if (message) showErrorToast(message);
+    if (message) reportLimit(message);
     return message === null;
   };
 }

@@ -124,6 +124,19 @@ describe('the last session before an exam', () => {
   });
 });
 
+it('returns to each Shaky topic before its exam when the next exam’s topics can wait', () => {
+  const assigned = listAssigned({
+    topics: [
+      ...[...'AB'].map((title) => ({ title, examId: 'first', confidence: 'low' })),
+      ...[...'CD'].map((title) => ({ title, examId: 'second' })),
+    ],
+    exams: [buildExamIn(4, { id: 'first' }), buildExamIn(9, { id: 'second' })],
+    sessions: buildDailySessions(7),
+  });
+
+  expect(assigned).toEqual([...'ABABCDC']);
+});
+
 describe('a topic in progress', () => {
   const topics = [{ title: 'A', isInProgress: true }, { title: 'B', confidence: 'low' }, 'C'];
 

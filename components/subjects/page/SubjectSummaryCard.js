@@ -69,7 +69,7 @@ function SubjectHours({ subject }) {
   const planSettings = useAppStore((state) => state.planSettings);
   const totals = getSubjectTotals({ sessions, logs, planSettings }, subject.id, now);
   const toStat = (minutes, labelKey) => ({
-    value: formatRoundedDuration(minutes),
+    value: minutes > 0 ? formatRoundedDuration(minutes) : t('format.hours', { hours: 0 }),
     label: t(labelKey),
   });
   const stats = [

@@ -19,6 +19,14 @@ export function assignSubjectTopics({ topics, exams, sessions, loggedSessionIds,
   const carryOnQueue = createCarryOnQueue(timeline, loggedSessionIds);
   const reviewQueue = createReviewQueue();
 
+  /** Returns the next exam when its Shaky topics need its remaining slots and coverage can wait. */
+  function findExamToReview(index) {
+    const deadline = timeline.deadlines.find(({ endIndex }) => index < endIndex);
+    if (!deadline || !coverageQueue.canWaitUntil(deadline.endIndex)) return null;
+    const freeSlotCount = coverageQueue.countFreeSlots(index, deadline.endIndex);
+    return freeSlotCount <= reviewQueue.countShaky(deadline.exam) ? deadline.exam : null;
+  }
+
   function chooseTopics(index, deadlines) {
     const carriedStates = carryOnQueue.takeDue(index);
     if (carriedStates.length > 0) {
@@ -30,6 +38,8 @@ export function assignSubjectTopics({ topics, exams, sessions, loggedSessionIds,
       if (states.length > 0) return { reason: 'finalReview', states };
     }
     if (!coverageQueue.isEmpty()) {
+      const exam = findExamToReview(index);
+      if (exam) return { reason: 'finalReview', states: reviewQueue.listWeakest([exam]) };
       return { reason: 'coverage', states: coverageQueue.takeShare(index) };
     }
     // The review queue is empty when every open topic was picked for a later session.

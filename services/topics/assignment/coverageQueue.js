@@ -52,10 +52,16 @@ export function createCoverageQueue(timeline) {
   }
 
   return {
+    /** Counts the free slots from `startIndex` up to, but excluding, `dueIndex`. */
+    countFreeSlots,
+
     isEmpty: () => groups.length === 0,
 
     /** Returns true when the slots after `index` suffice at one topic each. */
     hasSpareSlot: (index) => getLoad(index) < 1,
+
+    /** Returns true when the slots from `index` on suffice, with one to spare. */
+    canWaitUntil: (index) => groups[0].dueIndex > index && getLoad(index) < 1,
 
     /** Returns true when `index` is the last free slot for a queued topic. */
     isDueAt: (index) => groups.length > 0 && countFreeSlots(index, groups[0].dueIndex) === 1,

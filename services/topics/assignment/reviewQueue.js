@@ -52,6 +52,9 @@ export function createReviewQueue() {
       }
     },
 
+    countShaky: (exam) =>
+      queuesByKey.low.states.filter((state) => isTopicForExam(state.topic, exam)).length,
+
     /** Returns the weakest topic of each of `exams`; among equals, the least recent. */
     listWeakest(exams) {
       const states = queues.flatMap((queue) => queue.states);
