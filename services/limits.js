@@ -13,6 +13,8 @@ export const MAX_OVERRIDE_COUNT = 20;
 // 8,000 sessions without topics or notes take 1.8 MB.
 export const MAX_SESSION_COUNT = 8000;
 export const MAX_LOG_COUNT = 8000;
+// Holds every session and exam, and takes 0.9 MB.
+export const MAX_SENT_EVENT_COUNT = 10_000;
 
 // In Unicode code points.
 export const MAX_SUBJECT_NAME_LENGTH = 60;

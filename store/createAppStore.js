@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createAvailabilitySlice } from './availabilitySlice';
 import { createChangeSlice } from './changeSlice';
+import { createExportSlice } from './exportSlice';
 import { createImportSlice } from './importSlice';
 import { createPlanSlice } from './planSlice';
 import { createSeasonSlice } from './seasonSlice';
@@ -27,6 +28,7 @@ export function createAppStore(services) {
       ...createSeasonSlice(sliceContext),
       ...createSessionSlice(sliceContext),
       ...createTimerSlice(sliceContext),
+      ...createExportSlice(sliceContext),
       ...createSettingsSlice(sliceContext),
     };
   });

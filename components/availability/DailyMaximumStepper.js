@@ -5,6 +5,7 @@ import { DAILY_MINUTES_RANGE } from '../../services/limits';
 import { Stepper } from '../ui/form/Stepper';
 
 const STEP_MINUTES = 15;
+const PRESET_MINUTES = [60, 120, 180, 240, 360];
 
 /** Edits the `maxDailyMin` field of the enclosing form. */
 export function DailyMaximumStepper() {
@@ -18,6 +19,7 @@ export function DailyMaximumStepper() {
       value={field.value}
       range={DAILY_MINUTES_RANGE}
       step={STEP_MINUTES}
+      presets={PRESET_MINUTES}
       onChange={field.onChange}
     />
   );

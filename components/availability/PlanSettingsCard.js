@@ -12,6 +12,7 @@ import { Stepper } from '../ui/form/Stepper';
 import { DailyMaximumStepper } from './DailyMaximumStepper';
 
 const BREAK_STEP_MINUTES = 5;
+const BREAK_PRESET_MINUTES = [5, 10, 15, 30];
 
 /** Edits the daily maximum, the break and the plan's start in the enclosing form. */
 export function PlanSettingsCard() {
@@ -30,6 +31,7 @@ export function PlanSettingsCard() {
         value={breakField.value}
         range={BREAK_MINUTES_RANGE}
         step={BREAK_STEP_MINUTES}
+        presets={BREAK_PRESET_MINUTES}
         onChange={breakField.onChange}
       />
       <DateField

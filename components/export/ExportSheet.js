@@ -63,8 +63,14 @@ function ExportSheetContent({ sheet, exporter, options, onOptionsChange }) {
   return (
     <BottomSheet sheet={sheet} title={t('export.title')} footer={footer}>
       <FormatPicker value={format} onChange={(value) => onOptionsChange({ format: value })} />
-      <RangePicker rangeName={rangeName} range={selection.range} onChange={onOptionsChange} />
-      <SelectionSummary selection={selection} format={format} />
+      {format !== 'exams' && (
+        <RangePicker rangeName={rangeName} range={selection.range} onChange={onOptionsChange} />
+      )}
+      <SelectionSummary
+        selection={selection}
+        format={format}
+        onUseList={() => onOptionsChange({ format: 'list' })}
+      />
     </BottomSheet>
   );
 }

@@ -6,11 +6,15 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { RadioCard } from '../ui/RadioCard';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { CalendarThumbnail, ListThumbnail } from './FormatThumbnails';
+import { CalendarThumbnail, ExamsThumbnail, ListThumbnail } from './FormatThumbnails';
 
-const THUMBNAILS_BY_FORMAT = { calendar: <CalendarThumbnail />, list: <ListThumbnail /> };
+const THUMBNAILS_BY_FORMAT = {
+  calendar: <CalendarThumbnail />,
+  list: <ListThumbnail />,
+  exams: <ExamsThumbnail />,
+};
 
-/** Picks 'calendar' or 'list'. A compact layout omits the thumbnails to keep the dates in view. */
+/** Picks the format. A compact layout omits the thumbnails to keep the dates in view. */
 export function FormatPicker({ value, onChange }) {
   const { t } = useTranslation();
   const isCompactLayout = useIsCompactLayout();
@@ -46,6 +50,6 @@ export function FormatPicker({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   card: { flex: 1 },
 });

@@ -1,21 +1,22 @@
+import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useTheme } from '../../hooks/useTheme';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
 import { SubjectDot } from '../ui/SubjectDot';
 
-const THUMBNAIL_HEIGHT = 76;
+const THUMBNAIL_HEIGHT = 54;
 const CELL_GAP = 3;
 
-const LIST_COLORS = SUBJECT_COLORS.slice(0, 5).map(({ light }) => light);
-const [BLUE, GREEN, PINK, ORANGE, TEAL] = LIST_COLORS;
+const LIST_COLORS = SUBJECT_COLORS.slice(0, 4).map(({ light }) => light);
+const [BLUE, GREEN, PINK, ORANGE] = LIST_COLORS;
 const CALENDAR_COLORS = [
-  [BLUE, null, null, ORANGE, null, null, GREEN],
-  [PINK, null, GREEN, BLUE, null, null, ORANGE],
-  [TEAL, null, null, PINK, null, GREEN, BLUE],
-  [GREEN, BLUE, null, TEAL, null, null, PINK],
+  [BLUE, null, ORANGE, null, GREEN],
+  [PINK, GREEN, null, BLUE, null],
+  [null, BLUE, PINK, null, ORANGE],
 ];
 
 export function CalendarThumbnail() {
@@ -46,6 +47,22 @@ export function ListThumbnail() {
       {LIST_COLORS.map((colour) => (
         <View key={colour} style={styles.listRow}>
           <SubjectDot colour={colour} />
+          <View style={styles.textLine} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ExamsThumbnail() {
+  const styles = useStyles();
+  const { getSubjectColor } = useTheme();
+
+  return (
+    <View aria-hidden style={styles.list}>
+      {[BLUE, GREEN, PINK].map((colour) => (
+        <View key={colour} style={styles.listRow}>
+          <Icon icon={Flag} color={getSubjectColor(colour)} size={13} strokeWidth={3} />
           <View style={styles.textLine} />
         </View>
       ))}

@@ -9,29 +9,42 @@ import { describeCounts, describeSelection } from '../../services/export/descrip
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
-function CalendarOverflowNotice({ selection }) {
+function describeMisfit(pages, t) {
+  if (pages.some((page) => page.hasOverflow)) return t('export.calendarOverflow');
+  return pages.some((page) => page.hasCutText) ? t('export.calendarCutText') : null;
+}
+
+function ListSuggestion({ selection, onUseList }) {
   const { t } = useTranslation();
   const { locale } = useFormatter();
   // Laying out a long plan must not delay the response to a tap.
   const deferredSelection = useDeferredValue(selection, null);
   const pages = deferredSelection ? layOutCalendar(deferredSelection, locale) : [];
-  const message = pages.some((page) => page.hasOverflow) ? t('export.calendarOverflow') : null;
+  const message = describeMisfit(pages, t);
   useAnnouncement(message);
 
-  return message && <Notice tone="neutral" message={message} />;
+  return (
+    message && (
+      <Notice
+        tone="neutral"
+        message={message}
+        actionLabel={t('export.useList')}
+        onPress={onUseList}
+      />
+    )
+  );
 }
 
 /** Shows and announces what `selection` holds, or that it is empty. */
-export function SelectionSummary({ selection, format }) {
+export function SelectionSummary({ selection, format, onUseList }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isCompactLayout = useIsCompactLayout();
   const { range, days } = selection;
   const isEmpty = days.length === 0;
   const dates = formatter.formatDateRange(range.startDate, range.endDate);
-  const summary = isEmpty
-    ? t('export.emptyRange', { dates })
-    : describeSelection(selection, { t, formatter });
+  const emptyMessage = format === 'exams' ? t('export.noExams') : t('export.emptyRange', { dates });
+  const summary = isEmpty ? emptyMessage : describeSelection(selection, { t, formatter });
   useAnnouncement(summary);
 
   if (isEmpty) return <Notice tone="warning" message={summary} />;
@@ -41,7 +54,7 @@ export function SelectionSummary({ selection, format }) {
       <AppText variant="caption" color="textSecondary">
         {isCompactLayout ? `${dates}\n${describeCounts(days, { t, formatter })}` : summary}
       </AppText>
-      {format === 'calendar' && <CalendarOverflowNotice selection={selection} />}
+      {format === 'calendar' && <ListSuggestion selection={selection} onUseList={onUseList} />}
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
-import { createCalendarFile } from '../../services/export/createCalendarFile';
 import { createPrintDocument } from '../../services/export/createPrintDocument';
 
 /**
@@ -13,8 +12,9 @@ import { createPrintDocument } from '../../services/export/createPrintDocument';
 export function usePlanExporter({ onPrintFailure }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { files, printer, system } = useServices();
+  const { printer, system } = useServices();
   const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const sendCalendarFile = useAppStore((state) => state.sendCalendarFile);
   const dismissToast = useAppStore((state) => state.dismissToast);
 
   async function runExport(sendFile, onFailure) {
@@ -49,7 +49,7 @@ export function usePlanExporter({ onPrintFailure }) {
       ),
     sendCalendarFile: ({ selection }) =>
       runExport(
-        () => files.shareText(createCalendarFile(selection, { now: new Date(), t })),
+        () => sendCalendarFile(selection, formatter),
         () => showErrorToast(t('export.sendCalendarFileFailed')),
       ),
   };

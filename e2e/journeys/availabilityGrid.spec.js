@@ -115,6 +115,25 @@ test.describe('by touch', () => {
     await expect(page.getByText('23:00')).toBeInViewport();
   });
 
+  test('showing the night hours scrolls them into view', async ({ page }) => {
+    await openGrid(page);
+
+    await tapControl(page, 'button', 'Show night hours');
+
+    await expect(page.getByText('24:00')).toBeInViewport();
+  });
+
+  test('a time that is scrolled out of view leaves a marker', async ({ page }) => {
+    await openGrid(page, [
+      buildSlot({ weekday: 6, startTime: '10:00', endTime: '11:00' }),
+      MONDAY_AFTERNOON,
+    ]);
+
+    await swipeUp(page);
+
+    await expect(getControl(page, 'img', 'Earlier times on Saturday')).toBeVisible();
+  });
+
   test('a preset scrolls its hours into view', async ({ page }) => {
     await openGrid(page);
     await expect(page.getByText('21:00')).not.toBeInViewport();

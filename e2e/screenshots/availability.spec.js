@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
+import { addExceptions } from '../../services/availability/exceptions';
 import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT } from '../../services/limits';
 import { NOW, TODAY, buildException, buildOverride, buildSlot } from '../../test/builders/records';
 import { WEEKDAYS, addDaysToDate, listDates } from '../../utils/dates';
@@ -14,12 +15,12 @@ const TYPICAL_DATA = {
     ...createDemoData(NOW).availabilitySlots.filter(({ weekday }) => weekday !== 7),
     buildSlot({ weekday: 6, startTime: '14:00', endTime: '16:00' }),
   ],
-  availabilityExceptions: [
-    '2027-04-02',
-    '2027-04-17',
-    ...listDates('2027-05-01', '2027-05-03'),
-  ].map(buildException),
-  availabilityOverrides: [buildOverride()],
+  availabilityExceptions: addExceptions(
+    ['2027-04-02', '2027-04-17', ...listDates('2027-05-01', '2027-05-03')].map(buildException),
+    { dates: ['2027-04-15', '2027-04-22'], times: { startTime: '22:00', endTime: '06:00' } },
+    TODAY,
+  ),
+  availabilityOverrides: [buildOverride({ name: 'Study leave' })],
 };
 
 function listAlternateDates(count) {
@@ -49,6 +50,9 @@ test('empty week', async ({ page }) => {
   await tapControl(page, 'checkbox', 'Evenings');
   await captureScreen(page, 'availability-preset');
 
+  await tapButton(page, 'Show night hours');
+  await captureScreen(page, 'availability-night');
+
   await tapButton(page, 'Back');
   await expect(page.getByText('Discard your changes?')).toBeVisible();
   await captureScreen(page, 'availability-discard');
@@ -70,6 +74,13 @@ test('usual week and days off', async ({ page }) => {
   await captureScreen(page, 'availability-days-off');
 });
 
+test('a busy time', async ({ page }) => {
+  await openAvailability(page, TYPICAL_DATA);
+  await tapButton(page, /^Thu 15 Apr, Busy/);
+  await tapButton(page, 'Tuesday 20 April');
+  await captureScreen(page, 'availability-busy-time');
+});
+
 test('list view', async ({ page }) => {
   await openAvailability(page, TYPICAL_DATA);
   await tapControl(page, 'radio', 'List');
@@ -82,12 +93,10 @@ test('list view', async ({ page }) => {
 
   await tapButton(page, 'Monday, 16:00–19:00');
   await tapButton(page, 'To, 19:00');
-  await tapControl(page, 'radio', 'Hour 15');
+  await tapControl(page, 'radio', 'Hour 01');
   await tapButton(page.getByRole('dialog', { name: 'To', exact: true }), 'Done');
-  await expect(page.getByRole('radio', { name: 'Hour 15' })).toBeHidden();
-  await tapButton(page, 'Done');
-  await expect(page.getByText(/^End at least/)).toBeVisible();
-  await captureScreen(page, 'availability-range-error');
+  await expect(page.getByRole('radio', { name: 'Hour 01' })).toBeHidden();
+  await captureScreen(page, 'availability-range-overnight');
 });
 
 test('different hours', async ({ page }) => {
@@ -96,7 +105,7 @@ test('different hours', async ({ page }) => {
   await captureScreen(page, 'availability-override-remove');
   await tapButton(page, 'Cancel');
 
-  await tapButton(page, /^19 Apr – 25 Apr/);
+  await tapButton(page, /^Study leave/);
   await captureScreen(page, 'availability-override');
   await tapButton(page, 'Done');
 
@@ -111,6 +120,10 @@ test('different hours', async ({ page }) => {
   await tapButton(page, 'Friday 30 April');
   await expect(page.getByText(/^You already have different hours/)).toBeVisible();
   await captureScreen(page, 'availability-override-overlap');
+
+  await tapButton(page, /^Last day/);
+  await tapButton(page, 'Saturday 24 April');
+  await captureScreen(page, 'availability-override-nested');
 });
 
 test.describe('with a 12-hour clock', () => {

@@ -37,6 +37,12 @@ test('sharing a list for custom dates', async ({ page }) => {
   await captureScreen(page, 'export-list-preview');
 });
 
+test('printing the exams', async ({ page }) => {
+  const sheet = await openExportSheet(page);
+  await tapControl(sheet, 'radio', 'Exams');
+  await captureScreen(page, 'export-exams');
+});
+
 test('an empty range', async ({ page }) => {
   const data = { subjects: [buildSubject()], sessions: [buildSession({ date: '2027-05-04' })] };
   const sheet = await openExportSheet(page, { data });

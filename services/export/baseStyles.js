@@ -35,6 +35,9 @@ export const BASE_STYLES = css`
     stroke-linecap: round;
     stroke-linejoin: round;
   }
+  .page + .page {
+    break-before: page;
+  }
   header {
     display: flex;
     align-items: flex-start;
@@ -94,7 +97,7 @@ export const BASE_STYLES = css`
     text-transform: uppercase;
     white-space: nowrap;
   }
-  .location {
+  .detail {
     font-weight: 400;
   }
   .skipped .time,

@@ -6,7 +6,13 @@ import {
   buildDenseSelection,
   buildSelection,
 } from '../../test/builders/export';
-import { TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
+import {
+  TODAY,
+  buildExam,
+  buildSession,
+  buildSubject,
+  buildTopic,
+} from '../../test/builders/records';
 import { buildPrintDocument, getPrintedText } from '../../test/printDocuments';
 
 function printPlan({ format, locale, ...plan }) {
@@ -62,6 +68,16 @@ describe.each([
     expect(countLabels({ exams })).toBe(countLabels({ exams: [] }) + 1);
   });
 
+  it('orders a day by start time', () => {
+    const printDocument = printPlan({
+      ...options,
+      exams: [buildExam({ date: TODAY, startTime: '13:30' })],
+      sessions: ['17:00', '11:15'].map((startTime) => buildSession({ startTime })),
+    });
+
+    expect(getPrintedText(printDocument)).toMatch(/11:15.*13:30.*17:00/);
+  });
+
   it('ticks only a done session', () => {
     const hasTick = (status) => {
       const { html } = printPlan({ ...options, sessions: [buildSession({ status })] });
@@ -78,8 +94,57 @@ describe.each([
   });
 });
 
+it('declares the language of its text', () => {
+  expect(printPlan({ format: 'list' }).html).toContain('<html lang="en-GB">');
+});
+
+it.each(['list', 'calendar'])("prints a session's topics as text in a week's %s", (format) => {
+  const topics = ['<i>Surds</i>', 'Vectors'].map((title) => buildTopic({ title }));
+  const sessions = [buildSession({ topicIds: topics.map(({ id }) => id) })];
+
+  expect(getPrintedText(printPlan({ format, topics, sessions }))).toContain(
+    'Maths &lt;i&gt;Surds&lt;/i&gt; · Vectors',
+  );
+});
+
+it('prints the date, time, subject, code and place of an exam on the exams page', () => {
+  const exam = buildExam({
+    title: 'Paper 1',
+    date: TODAY,
+    startTime: '09:00',
+    durationMin: 90,
+    code: '8300/1H',
+    location: '<u>Hall</u>',
+  });
+
+  expect(getPrintedText(printPlan({ format: 'exams', exams: [exam], sessions: [] }))).toContain(
+    'Tue 13 Apr 09:00–10:30 Maths Paper 1 8300/1H &lt;u&gt;Hall&lt;/u&gt;',
+  );
+});
+
 describe('a list', () => {
-  it('orders an exam among the sessions of its day', () => {
+  function listPageTexts(options) {
+    const selection = buildDenseSelection(options);
+    const printedText = getPrintedText(buildPrintDocument(selection, { format: 'list' }));
+    return printedText.split('Study plan').slice(1);
+  }
+
+  it('heads and numbers every page', () => {
+    const pageTexts = listPageTexts({ range: THIS_WEEK, sessionsPerDay: 12 });
+
+    expect(pageTexts[6]).toMatch(/^ 12 Apr – 18 Apr .* Page 7 of 7 Sun 18 Apr/);
+  });
+
+  it('repeats the date of a day that continues on the next page', () => {
+    const pageTexts = listPageTexts({
+      range: { startDate: TODAY, endDate: TODAY },
+      sessionsPerDay: 20,
+    });
+
+    expect(pageTexts[1]).toContain('Page 2 of 2 Tue 13 Apr');
+  });
+
+  it('gives an exam its times and location', () => {
     const exams = [
       buildExam({ date: TODAY, startTime: '13:30', durationMin: 90, location: 'Main hall' }),
     ];

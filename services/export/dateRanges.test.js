@@ -13,6 +13,14 @@ describe('getPlanRange', () => {
     });
   });
 
+  it('leaves out earlier seasons', () => {
+    const sessions = ['2027-01-05', '2027-04-20'].map((date) => buildSession({ date }));
+
+    const range = getPlanRange({ sessions, exams: [], seasonStart: '2027-02-01' }, TODAY);
+
+    expect(range.startDate).toBe('2027-04-20');
+  });
+
   it('is today for a plan with no records', () => {
     expect(getPlanRange({ sessions: [], exams: [] }, TODAY)).toEqual({
       startDate: TODAY,

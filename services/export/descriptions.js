@@ -1,5 +1,5 @@
 import { sumBy } from '../../utils/collections';
-import { doesTitleNameSubject } from '../exams/examText';
+import { getExamName } from '../exams/examText';
 import { summarizeDay } from '../sessions/agenda';
 
 /** Returns "20 sessions · 1 skipped · 2 exams"; a count of 0 is omitted. */
@@ -30,8 +30,16 @@ export function describeStudyTime(sessions, formatter) {
   return totalMinutes > 0 ? formatter.formatDuration(totalMinutes) : null;
 }
 
-/** Returns the title of `exam`, followed by its subject's name unless the title contains it. */
-export function describeExam(exam) {
-  const { title, subject } = exam;
-  return doesTitleNameSubject(exam, subject) ? title : `${title} (${subject.name})`;
+/** Returns a name of `exam` that starts with its subject, for a place that may cut its end. */
+export function describeExamSubjectFirst(exam) {
+  const { subject } = exam;
+  const name = getExamName(exam, subject);
+  return name.toLowerCase().startsWith(subject.name.toLowerCase())
+    ? name
+    : `${subject.name}: ${name}`;
+}
+
+/** Returns every topic of `session`, as paper cannot be tapped for more; '' when it has none. */
+export function describeAllTopics(session) {
+  return session.topics.map((topic) => topic.title).join(' · ');
 }

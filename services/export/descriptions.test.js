@@ -1,7 +1,7 @@
 import { buildSelection } from '../../test/builders/export';
 import { TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
-import { describeExam, describeSelection, describeStudyTime } from './descriptions';
+import { describeExamSubjectFirst, describeSelection, describeStudyTime } from './descriptions';
 
 it('counts skipped sessions apart from the others', () => {
   const selection = buildSelection({
@@ -29,8 +29,9 @@ it('excludes skipped sessions from the study time', () => {
 });
 
 it.each([
-  ['Paper 1', 'Paper 1 (Maths)'],
+  ['Paper 1', 'Maths Paper 1'],
+  ['Higher Tier Maths', 'Maths: Higher Tier Maths'],
   ['MATHS Paper 1', 'MATHS Paper 1'],
-])('names the subject of the exam "%s" once', (title, expected) => {
-  expect(describeExam({ title, subject: buildSubject() })).toBe(expected);
+])('starts the name of the exam "%s" with its subject', (title, expected) => {
+  expect(describeExamSubjectFirst({ title, subject: buildSubject() })).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { THEMES } from '../../theme/themes';
+import { memoize } from '../../utils/memoize';
 import { html } from './html';
 
 // Marks are strokes, not backgrounds or glyphs, so they print with any settings and fonts.
@@ -9,9 +10,13 @@ export const FLAG_ICON = html`<svg viewBox="0 0 12 12">
 
 export const TICK_ICON = html`<svg viewBox="0 0 12 12"><path d="m2 6.5 3 3 5-7" /></svg>`;
 
+const getColorStyle = memoize(
+  (colour) => html`--color:${colour};--tint:${THEMES.light.getSubjectTint(colour)}`,
+);
+
 /** Returns the value of a `style` attribute that sets the colours of `subject`. */
 export function getSubjectStyle({ colour }) {
-  return `--color:${colour};--tint:${THEMES.light.getSubjectTint(colour)}`;
+  return getColorStyle(colour);
 }
 
 /** Returns a box to tick with a pen, which is already ticked for a done `session`. */

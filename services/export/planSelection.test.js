@@ -1,9 +1,8 @@
-import { THIS_WEEK } from '../../test/builders/export';
-import { buildExam, buildSession, buildSubject } from '../../test/builders/records';
-import { selectPlanRange } from './planSelection';
+import { THIS_WEEK, buildSelection } from '../../test/builders/export';
+import { buildExam, buildSession } from '../../test/builders/records';
 
-function selectWeekDays({ exams = [], sessions = [] }) {
-  return selectPlanRange({ subjects: [buildSubject()], exams, sessions }, THIS_WEEK).days;
+function selectWeekDays(records) {
+  return buildSelection({ range: THIS_WEEK, ...records }).days;
 }
 
 it('includes both ends of the range and nothing beyond them', () => {

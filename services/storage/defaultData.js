@@ -11,6 +11,7 @@ export function createDefaultData(now) {
     availabilityOverrides: [],
     sessions: [],
     logs: [],
+    sentEvents: [],
     timer: null,
     planSettings: {
       planStart: toDateString(now),

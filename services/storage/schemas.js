@@ -115,6 +115,15 @@ const rhythmSchema = v.object({
   breakMinutes: createIntegerSchema(limits.RHYTHM_BREAK_MINUTES_RANGE),
 });
 
+// An event of a calendar file, kept so that a later file can cancel it.
+const sentEventSchema = v.object({
+  id: idSchema,
+  date: dateSchema,
+  // Both null for a whole day.
+  startTime: v.nullable(timeSchema),
+  minutes: v.nullable(createIntegerSchema(limits.EXAM_MINUTES_RANGE)),
+});
+
 const timerSchema = v.object({
   subjectId: idSchema,
   sessionId: v.nullable(idSchema),
@@ -168,6 +177,7 @@ export const RECORD_COLLECTIONS = {
   availabilityOverrides: { recordSchema: overrideSchema, maxCount: limits.MAX_OVERRIDE_COUNT },
   sessions: { recordSchema: sessionSchema, maxCount: limits.MAX_SESSION_COUNT },
   logs: { recordSchema: logSchema, maxCount: limits.MAX_LOG_COUNT },
+  sentEvents: { recordSchema: sentEventSchema, maxCount: limits.MAX_SENT_EVENT_COUNT },
 };
 
 /** The schema of each collection that is a single value. */

@@ -1,9 +1,10 @@
 import { selectPlanRange } from '../../services/export/planSelection';
+import { createTopicLookup } from '../../services/topics/topicLookup';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { listDates } from '../../utils/dates';
 import { padTwoDigits } from '../../utils/text';
 import { addMinutesToTime } from '../../utils/times';
-import { buildExam, buildSession, buildSubject } from './records';
+import { TODAY, buildAppData, buildExam, buildSession, buildSubject } from './records';
 
 export const THIS_WEEK = { startDate: '2027-04-12', endDate: '2027-04-18' };
 export const THIS_MONTH = { startDate: '2027-04-01', endDate: '2027-04-30' };
@@ -13,8 +14,9 @@ export const SIX_WEEK_MONTH = { startDate: '2027-05-01', endDate: '2027-05-31' }
 /** Holds characters that are special in HTML and in iCalendar. */
 export const MARKUP_NAME = '<b>R&D</b>, "A;B"';
 
-export function buildSelection({ range = THIS_WEEK, ...plan } = {}) {
-  return selectPlanRange({ subjects: [buildSubject()], exams: [], sessions: [], ...plan }, range);
+export function buildSelection({ range = THIS_WEEK, ...collections } = {}) {
+  const plan = buildAppData({ subjects: [buildSubject()], ...collections });
+  return selectPlanRange(plan, range, createTopicLookup(plan, TODAY));
 }
 
 /**

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { FormProvider, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useLimitReporter } from '../../../hooks/useLimitReporter';
 import { createOverrideDraft } from '../../../services/availability/availabilityDraft';
 import {
   validateOverrideCount,
@@ -13,6 +13,7 @@ import {
 import { OVERRIDE_PRESETS } from '../../../services/availability/presets';
 import { findById, upsertRecord } from '../../../utils/records';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { FormTextField } from '../../ui/form/FormField';
 import { FormScreen } from '../../ui/form/FormScreen';
@@ -31,7 +32,7 @@ import { OverrideDateFields } from './OverrideDateFields';
 export function OverrideEditor({ overrideId }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportLimit = useLimitReporter();
   const availabilityForm = useFormContext();
   const overrides = useWatch({ name: 'overrides' });
   const [defaultValues] = useState(
@@ -50,7 +51,7 @@ export function OverrideEditor({ overrideId }) {
     const otherOverrides = overrides.filter(({ id }) => id !== override.id);
     const error = validateOverrideCount(otherOverrides, { t });
     if (error) {
-      showErrorToast(error);
+      reportLimit(error);
       return;
     }
     const nextOverrides = upsertRecord(overrides, { ...override, name: override.name.trim() });
@@ -77,7 +78,9 @@ export function OverrideEditor({ overrideId }) {
           placeholder={t('availability.overrides.namePlaceholder')}
         />
         <OverrideDateFields overrides={overrides} />
-        <DailyMaximumStepper />
+        <Card>
+          <DailyMaximumStepper />
+        </Card>
         <WeekField presets={OVERRIDE_PRESETS} />
         <DiscardSheet sheet={discardSheet} />
       </FormScreen>

@@ -3,8 +3,8 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useLimitReporter } from '../../../hooks/useLimitReporter';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
 import { describeWeeklyTotal } from '../../../services/availability/availabilityText';
@@ -20,14 +20,14 @@ export function OverrideSection() {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { screenReader } = useServices();
-  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportLimit = useLimitReporter();
   const removeSheet = useSheet();
   const { field } = useController({ name: 'overrides' });
   const overrides = field.value;
 
   function addOverride() {
     const error = validateOverrideCount(overrides, { t });
-    if (error) showErrorToast(error);
+    if (error) reportLimit(error);
     else router.navigate(OVERRIDE_PATH);
   }
 
@@ -41,11 +41,10 @@ export function OverrideSection() {
   const renderRow = (override) => (
     <DateRangeRow
       key={override.id}
-      title={override.name || formatDates(override)}
+      title={formatter.formatDetails([override.name, formatDates(override)])}
       endDate={override.endDate}
       icon={CalendarClock}
       details={[
-        override.name && formatDates(override),
         describeWeeklyTotal(override.week, { t, formatter }),
         t('availability.dailyMaximum', {
           duration: formatter.formatDuration(override.maxDailyMin),

@@ -37,7 +37,12 @@ export function HiddenHourMarkers({ direction, weekdays }) {
         return (
           <View key={weekday} style={[styles.column, isMarked && styles.marker]}>
             {isMarked && (
-              <Icon icon={ICONS_BY_DIRECTION[direction]} color="onAccent" size={MARKER_HEIGHT} />
+              <Icon
+                icon={ICONS_BY_DIRECTION[direction]}
+                color="onAccent"
+                size={MARKER_HEIGHT}
+                strokeWidth={3.5}
+              />
             )}
           </View>
         );

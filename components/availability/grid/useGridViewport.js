@@ -10,8 +10,8 @@ import {
 import { useScrollToOffset } from '../useScrollToOffset';
 import * as geometry from './gridGeometry';
 
-// The header, the controls around the hours and the footer.
-const RESERVED_HEIGHT = 385;
+// The header, the controls around the hours and the footer, plus the heading beneath the grid.
+const RESERVED_HEIGHT = 430;
 
 /**
  * Chooses, sizes and scrolls the hours of the grid, which open at those of `week`. Night hours are

@@ -2,12 +2,6 @@ import { css } from '../html';
 import * as dimensions from './dimensions';
 
 export const ENTRY_STYLES = css`
-  .sessions {
-    display: grid;
-    grid-template-rows: repeat(var(--row-count), auto);
-    grid-auto-columns: minmax(0, 1fr);
-    grid-auto-flow: column;
-  }
   .entry {
     margin-bottom: var(--entry-gap);
     padding: var(--entry-padding) ${dimensions.ROW_PADDING}pt;
@@ -59,14 +53,16 @@ export const ENTRY_STYLES = css`
     line-height: 0.95;
     text-align: center;
   }
-  .rows .exam .name {
+  .clamped {
     display: -webkit-box;
     overflow: hidden;
     -webkit-box-orient: vertical;
-    -webkit-line-clamp: ${dimensions.MAX_ROW_TITLE_LINE_COUNT};
   }
-  .rows .exam .time {
-    margin-left: auto;
+  .clamped svg {
+    vertical-align: -0.15em;
+  }
+  .clamped .time {
+    line-height: 1;
   }
   .cards .entry {
     padding: var(--entry-padding) ${dimensions.CARD_PADDING}pt;
@@ -83,7 +79,7 @@ export const ENTRY_STYLES = css`
   .cards .session .line {
     justify-content: space-between;
   }
-  .cards .location {
+  .cards .detail {
     font-size: 0.93em;
   }
 `;

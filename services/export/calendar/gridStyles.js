@@ -10,9 +10,6 @@ export const GRID_STYLES = css`
     line-height: ${dimensions.LINE_HEIGHT};
     break-inside: avoid;
   }
-  .page + .page {
-    break-before: page;
-  }
   header {
     height: ${dimensions.HEADER_HEIGHT}pt;
   }

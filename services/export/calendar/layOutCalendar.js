@@ -2,13 +2,13 @@ import { sumBy } from '../../../utils/collections';
 import { WEEKDAYS } from '../../../utils/dates';
 import { getPaperSize } from '../paperSize';
 import { listSubjects } from '../planSelection';
+import { estimateTextWidth } from '../textMetrics';
 import { DENSITIES } from './densities';
 import * as dimensions from './dimensions';
-import { layOutCell } from './layOutCell';
+import { createEntryMeasurer, layOutCell, limitCell } from './layOutCell';
 import { listCalendarPages } from './listCalendarPages';
 import { isNameTruncated, assignSubjectNumbers } from './subjectNames';
-import { estimateTextWidth } from './textMetrics';
-import { expandWeekHeights } from './unusedHeight';
+import { expandWeekHeights, getMaxWeekHeight } from './weekHeights';
 
 // The dot, the number and the space around a name, in points.
 const LEGEND_ITEM_PADDING = 22;
@@ -35,12 +35,25 @@ function layOutLegend(subjects, contentWidth) {
   return { subjects, columnCount, height };
 }
 
-function layOutWeeks(weeks, cellContext) {
-  return weeks.map((days) => {
-    const cells = days.map((day) => layOutCell(day, cellContext));
-    const height = Math.max(...cells.map((cell) => cell.height)) + dimensions.GRID_LINE_WIDTH;
-    return { cells, height };
-  });
+function createWeek(cells) {
+  const height = Math.max(...cells.map((cell) => cell.height)) + dimensions.GRID_LINE_WIDTH;
+  return { cells, height };
+}
+
+function layOutWeeks(page, { density, entryWidth, locale }) {
+  const measureEntry = createEntryMeasurer({ density, entryWidth, locale });
+  return page.weeks.map((days) =>
+    createWeek(days.map((day) => layOutCell(day, { density, measureEntry }))),
+  );
+}
+
+/** Returns `weeks` with exactly `gridHeight` in total. Only the tallest cells omit entries. */
+function fitWeeks({ weeks, density, gridHeight }) {
+  const maxCellHeight = getMaxWeekHeight(weeks, gridHeight) - dimensions.GRID_LINE_WIDTH;
+  const limitedWeeks = weeks.map(({ cells }) =>
+    createWeek(cells.map((cell) => limitCell(cell, maxCellHeight, density))),
+  );
+  return expandWeekHeights(limitedWeeks, gridHeight);
 }
 
 /** Returns the `{ density, legend, weeks }` of the first of DENSITIES at which `page` fits. */
@@ -58,12 +71,12 @@ function fitPage(page, { subjects, entryWidth, locale }) {
   let layout;
   for (const density of DENSITIES.filter(isApplicable)) {
     const legend = density.variant === 'cards' ? null : subjectLegend;
-    const weeks = layOutWeeks(page.weeks, { density, entryWidth });
+    const weeks = layOutWeeks(page, { density, entryWidth, locale });
     const gridHeight = availableHeight - (legend?.height ?? 0);
-    layout = { density, legend, weeks: expandWeekHeights(weeks, gridHeight) };
+    layout = { density, legend, weeks, gridHeight };
     if (sumBy(weeks, (week) => week.height) <= gridHeight) break;
   }
-  return layout;
+  return { ...layout, weeks: fitWeeks(layout) };
 }
 
 function layOutPage(page, locale) {
@@ -73,8 +86,9 @@ function layOutPage(page, locale) {
   const { density, legend, weeks } = fitPage(page, { subjects, entryWidth, locale });
 
   const cells = weeks.flatMap((week) => week.cells);
-  const rowWidth = entryWidth / Math.max(...cells.map((cell) => cell.columnCount));
-  const rowMetrics = { rowWidth, fontSize: density.fontSize, locale };
+  const rowMetrics = { rowWidth: entryWidth, fontSize: density.fontSize, locale };
+  const hasRows = density.variant === 'rows';
+  const hasTopics = ({ sessions }) => sessions.some(({ topics }) => topics.length > 0);
 
   return {
     ...page,
@@ -82,13 +96,18 @@ function layOutPage(page, locale) {
     legend,
     weeks,
     subjectNumbers: assignSubjectNumbers(legend?.subjects ?? [], rowMetrics),
-    hasOverflow: cells.some((cell) => cell.omittedSessionCount + cell.omittedExamCount > 0),
+    hasOverflow: cells.some((cell) => cell.omittedCount > 0),
+    hasCutText:
+      cells.some((cell) => cell.items.some((item) => item.isCut)) ||
+      (hasRows && subjects.some((subject) => isNameTruncated(subject, rowMetrics))) ||
+      (hasRows && !page.isMonth && page.days.some(hasTopics)),
   };
 }
 
 /**
  * Returns the pages of `selection`, each at the most spacious density that fits one sheet of the
- * paper of `locale`. `hasOverflow` is true on a page where a cell counts entries that it omits.
+ * paper of `locale`. `hasOverflow` is true on a page where a cell counts entries that it omits,
+ * and `hasCutText` on one that shortens a name, or that lacks room for the topics of a short range.
  */
 export function layOutCalendar(selection, locale) {
   return listCalendarPages(selection, locale.firstWeekday).map((page) => layOutPage(page, locale));

@@ -7,6 +7,7 @@ import {
   getWeekday,
   listDates,
 } from '../../../utils/dates';
+import { createDay } from '../planSelection';
 
 const MAX_SHORT_RANGE_DAY_COUNT = 14;
 
@@ -16,7 +17,7 @@ function listWeeks(gridRange, days, firstWeekday) {
   const gridDays = listDates(
     getWeekRange(gridRange.startDate, firstWeekday).startDate,
     getWeekRange(gridRange.endDate, firstWeekday).endDate,
-  ).map((date) => daysByDate.get(date) ?? { date, exams: [], sessions: [] });
+  ).map((date) => daysByDate.get(date) ?? createDay(date));
 
   return Array.from({ length: gridDays.length / WEEKDAYS.length }, (_, weekIndex) =>
     gridDays.slice(weekIndex * WEEKDAYS.length, (weekIndex + 1) * WEEKDAYS.length),

@@ -6,8 +6,8 @@ import { FLAG_ICON, TICK_ICON, getSubjectStyle, renderPageHeader } from '../page
 import { ENTRY_STYLES } from './entryStyles';
 import { GRID_STYLES } from './gridStyles';
 import { layOutCalendar } from './layOutCalendar';
-import { renderExamLabel, renderExams, renderSessions, renderSubjectNumber } from './renderEntries';
-import { getNoteAreaHeight } from './unusedHeight';
+import { renderEntries, renderExamLabel, renderSubjectNumber } from './renderEntries';
+import { getNoteAreaHeight } from './weekHeights';
 
 // Enough to rule an empty cell of a one-week page; the cell clips the rest.
 const NOTE_LINE_COUNT = 24;
@@ -36,17 +36,16 @@ function renderCell(cell, context) {
   const { t, formatter, range, density } = context;
   const { date, exams, sessions } = cell.day;
   const isInRange = containsDate(range, date);
-  // A compact exam has no room for its label, so the date carries it.
-  const hasExamLabel = density.variant === 'compact' && exams.length > 0;
+  // An exam's row has no room for its label, so the date carries it.
+  const hasExamLabel = density.variant === 'rows' && exams.length > 0;
 
   return html`<div class="cell ${!isInRange && 'outside'}">
     <div class="date-row">
       <h2>${splitDateString(date).day}</h2>
-      ${hasExamLabel && html`<b class="line">${renderExamLabel(t)}</b>`}
+      ${hasExamLabel && html`<b class="line">${renderExamLabel(t, exams.length)}</b>`}
       <span class="study-time">${describeStudyTime(sessions, formatter)}</span>
     </div>
-    ${renderExams(cell, context)} ${renderSessions(cell, context)}
-    ${isInRange && density.variant === 'cards' && NOTE_LINES}
+    ${renderEntries(cell, context)} ${isInRange && density.variant === 'cards' && NOTE_LINES}
   </div>`;
 }
 

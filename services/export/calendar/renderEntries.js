@@ -1,6 +1,6 @@
 import { describeExamTime } from '../../exams/examText';
 import { getSessionTitle } from '../../sessions/sessionText';
-import { describeExam } from '../descriptions';
+import { describeAllTopics, describeExamSubjectFirst } from '../descriptions';
 import { html } from '../html';
 import { FLAG_ICON, TICK_ICON, getSubjectStyle, renderCheckbox } from '../pageElements';
 
@@ -14,39 +14,43 @@ function renderStartTime({ startTime }, formatter) {
   return startTime && html`<span class="time">${formatter.formatTime(startTime)}</span>`;
 }
 
-export function renderExamLabel(t) {
-  return html`${FLAG_ICON} <span class="exam-label">${t('export.page.exam')}</span>`;
+/** Returns a flag with "Exam", or with "2 exams" for a `count` above 1. */
+export function renderExamLabel(t, count = 1) {
+  const label = count > 1 ? t('common.examCount', { count }) : t('export.page.exam');
+  return html`${FLAG_ICON} <span class="exam-label">${label}</span>`;
 }
 
-function renderExamCard(exam, { t, formatter }) {
+// The limit is the estimated line count, so a wrong estimate cuts text instead of overflowing.
+function renderClampedText(content, lineLimit) {
+  return html`<p class="clamped" style="-webkit-line-clamp: ${lineLimit}">${content}</p>`;
+}
+
+function renderExamCard({ entry: exam }, { t, formatter }) {
   return html`<p class="line">${renderExamLabel(t)}</p>
     <p class="time">${describeExamTime(exam, formatter)}</p>
-    <p class="name">${describeExam(exam)}</p>
-    <p class="location">${exam.location}</p>`;
+    <p class="name">${describeExamSubjectFirst(exam)}</p>
+    <p class="detail">${exam.location}</p>`;
 }
 
-function renderExamBlock(exam, { t, formatter }) {
-  return html`<p class="line">${renderExamLabel(t)} ${renderStartTime(exam, formatter)}</p>
-    <p class="name">${describeExam(exam)}</p>`;
-}
-
-function renderExamRow(exam, { formatter, subjectNumbers }) {
-  return html`<p class="line">
-    ${FLAG_ICON} ${renderStartTime(exam, formatter)}
+function renderExamRow({ entry: exam, lineLimit }, { formatter, subjectNumbers }) {
+  const content = html`${FLAG_ICON} ${renderStartTime(exam, formatter)}
     ${renderSubjectNumber(exam.subject, subjectNumbers)}
-    <span class="name">${describeExam(exam)}</span>
-  </p>`;
+    <span class="name">${describeExamSubjectFirst(exam)}</span>`;
+  return renderClampedText(content, lineLimit);
 }
 
-function renderSessionCard(session, { formatter }) {
+function renderSessionCard({ entry: session, lineLimit }, { formatter }) {
   return html`<p class="line">
       <span class="time">${formatter.formatTimeRange(session.startTime, session.minutes)}</span>
       ${renderCheckbox(session)}
     </p>
-    <p class="name">${getSessionTitle(session)}</p>`;
+    <p class="name">${getSessionTitle(session)}</p>
+    <div class="detail">
+      ${lineLimit > 0 && renderClampedText(describeAllTopics(session), lineLimit)}
+    </div>`;
 }
 
-function renderSessionRow(session, { formatter, subjectNumbers }) {
+function renderSessionRow({ entry: session }, { formatter, subjectNumbers }) {
   return html`<p class="line">
     ${renderStartTime(session, formatter)} ${renderSubjectNumber(session.subject, subjectNumbers)}
     <span class="name">${getSessionTitle(session)}</span>
@@ -55,35 +59,23 @@ function renderSessionRow(session, { formatter, subjectNumbers }) {
 }
 
 const RENDERERS_BY_VARIANT = {
-  cards: { renderExam: renderExamCard, renderSession: renderSessionCard },
-  rows: { renderExam: renderExamBlock, renderSession: renderSessionRow },
-  compact: { renderExam: renderExamRow, renderSession: renderSessionRow },
+  cards: { exam: renderExamCard, session: renderSessionCard },
+  rows: { exam: renderExamRow, session: renderSessionRow },
 };
 
-function renderEntry(className, subject, content) {
-  return html`<li class="entry ${className}" style="${getSubjectStyle(subject)}">${content}</li>`;
+function renderItem(item, context) {
+  const { type, status, subject } = item.entry;
+  const renderContent = RENDERERS_BY_VARIANT[context.density.variant][type];
+
+  return html`<li class="entry ${type} ${status}" style="${getSubjectStyle(subject)}">
+    ${renderContent(item, context)}
+  </li>`;
 }
 
-/** Returns the exams of `cell`, followed by the count of any that it omits. */
-export function renderExams({ exams, omittedExamCount: count }, context) {
-  const { renderExam } = RENDERERS_BY_VARIANT[context.density.variant];
-  const overflowText = count > 0 && context.t('export.page.moreExams', { count });
-
+/** Returns the exams and sessions of `cell`, followed by the count of any that it omits. */
+export function renderEntries({ items, omittedCount: count }, context) {
   return html`<ul>
-    ${exams.map((exam) => renderEntry('exam', exam.subject, renderExam(exam, context)))}
-    ${overflowText && html`<li class="entry exam line">${FLAG_ICON} ${overflowText}</li>`}
-  </ul>`;
-}
-
-/** Returns the sessions of `cell`, followed by the count of any that it omits. */
-export function renderSessions({ sessions, sessionRowCount, omittedSessionCount: count }, context) {
-  const { renderSession } = RENDERERS_BY_VARIANT[context.density.variant];
-  const overflowText = count > 0 && context.t('export.page.moreSessions', { count });
-  const entries = sessions.map((session) =>
-    renderEntry(`session ${session.status}`, session.subject, renderSession(session, context)),
-  );
-
-  return html`<ul class="sessions" style="--row-count: ${sessionRowCount}">
-    ${entries} ${overflowText && html`<li class="entry name">${overflowText}</li>`}
+    ${items.map((item) => renderItem(item, context))}
+    ${count > 0 && html`<li class="entry name">${context.t('export.page.more', { count })}</li>`}
   </ul>`;
 }

@@ -1,5 +1,5 @@
+import { estimateVisibleText } from '../textMetrics';
 import { ROW_PADDING, SUBJECT_BAR_WIDTH } from './dimensions';
-import { estimateVisibleText } from './textMetrics';
 
 // In em. A time includes the space after it; the suffix is an ellipsis or the tick of a done session.
 const TIME_WIDTH = 2.8;

@@ -1,76 +1,106 @@
-import { memoize } from '../../../utils/memoize';
-import { sortByStart } from '../../../utils/records';
-import { describeExamTime } from '../../exams/examText';
+import { describeExamTime, getExamName } from '../../exams/examText';
 import { getSessionTitle } from '../../sessions/sessionText';
-import { describeExam, describeSelection, describeStudyTime } from '../descriptions';
+import { describeAllTopics, describeSelection, describeStudyTime } from '../descriptions';
 import { html } from '../html';
-import { FLAG_ICON, getSubjectStyle, renderCheckbox, renderPageHeader } from '../pageElements';
-import { LIST_STYLES } from './listStyles';
+import { FLAG_ICON, getSubjectStyle, renderCheckbox } from '../pageElements';
+import { createLineCounter } from '../textMetrics';
+import * as dimensions from './dimensions';
+import { LIST_STYLES, ROW_STYLES } from './listStyles';
+import { getBodySize, renderPages, splitByHeight, sumHeights } from './pages';
 
-// A Letter page holds this many two-line rows. A longer day is set in smaller type.
-const MAX_REGULAR_ROW_COUNT = 16;
-const ROWS_PER_EXAM = 3;
+const DAY_FRAME_HEIGHT = dimensions.RULE_WIDTH + 2 * dimensions.DAY_PADDING;
 
-function renderExam(exam, { t, formatter }) {
-  return html`<li class="exam" style="${getSubjectStyle(exam.subject)}">
-    ${FLAG_ICON}
-    <span class="time">${describeExamTime(exam, formatter)}</span>
-    <div class="description">
-      <p class="name">${describeExam(exam)}</p>
-      ${exam.location && html`<p class="location">${exam.location}</p>`}
-    </div>
-    <span class="exam-label">${t('export.page.exam')}</span>
-  </li>`;
+// Everything beside a row's text, except its time. A gap stands on both sides of its four columns.
+const FIXED_COLUMNS_WIDTH =
+  dimensions.DAY_COLUMN_WIDTH +
+  dimensions.MARK_COLUMN_WIDTH +
+  dimensions.SUBJECT_BAR_INSET +
+  dimensions.LENGTH_COLUMN_WIDTH +
+  5 * dimensions.COLUMN_GAP;
+
+function getExamColumns(exam, { t, formatter }) {
+  return {
+    className: 'exam',
+    borderHeight: 2 * dimensions.EXAM_BORDER_WIDTH,
+    mark: FLAG_ICON,
+    time: describeExamTime(exam, formatter),
+    name: getExamName(exam, exam.subject),
+    detail: exam.location,
+    length: html`<span class="exam-label">${t('export.page.exam')}</span>`,
+  };
 }
 
-function renderSession(session, { formatter, formatLength, skippedLabel }) {
-  const { subject, status, startTime, minutes } = session;
-
-  return html`<li class="session ${status}" style="${getSubjectStyle(subject)}">
-    ${renderCheckbox(session)}
-    <span class="time">${formatter.formatTimeRange(startTime, minutes)}</span>
-    <span class="description name">${getSessionTitle(session)}</span>
-    <span class="length">${status === 'skipped' ? skippedLabel : formatLength(minutes)}</span>
-  </li>`;
+function getSessionColumns(session, { formatter, skippedLabel }) {
+  const { status, startTime, minutes } = session;
+  return {
+    className: `session ${status}`,
+    borderHeight: dimensions.RULE_WIDTH,
+    mark: renderCheckbox(session),
+    time: formatter.formatTimeRange(startTime, minutes),
+    name: getSessionTitle(session),
+    detail: describeAllTopics(session),
+    length: status === 'skipped' ? skippedLabel : formatter.formatDuration(minutes),
+  };
 }
 
-function renderDay({ date, exams, sessions }, context) {
-  const { formatter } = context;
-  const isCompact = sessions.length + exams.length * ROWS_PER_EXAM > MAX_REGULAR_ROW_COUNT;
-  const rows = sortByStart([...exams, ...sessions]).map((record) =>
-    exams.includes(record) ? renderExam(record, context) : renderSession(record, context),
-  );
+function createRowBlock(entry, context) {
+  const getColumns = entry.type === 'exam' ? getExamColumns : getSessionColumns;
+  const { className, borderHeight, mark, time, name, detail, length } = getColumns(entry, context);
+  const textHeight =
+    context.countNameLines(name) * dimensions.NAME_LINE_HEIGHT +
+    context.countDetailLines(detail) * dimensions.DETAIL_LINE_HEIGHT;
 
-  return html`<section class="day ${isCompact && 'compact'}">
-    <div class="day-heading">
-      <h2>${formatter.formatDate(date)}</h2>
-      <p class="caption">${describeStudyTime(sessions, formatter)}</p>
-    </div>
-    <ul>
-      ${rows}
-    </ul>
-  </section>`;
+  return {
+    height: textHeight + 2 * dimensions.ROW_PADDING + borderHeight,
+    markup: html`<li class="${className}" style="${getSubjectStyle(entry.subject)}">
+      ${mark}
+      <span class="time">${time}</span>
+      <div class="description">
+        <p class="name">${name}</p>
+        <p class="detail">${detail}</p>
+      </div>
+      <span class="length">${length}</span>
+    </li>`,
+  };
+}
+
+/** A day is one block, unless it is longer than a page; then each part repeats its heading. */
+function listDayBlocks({ date, entries, sessions }, context) {
+  const { formatter, bodyHeight } = context;
+  const rowBlocks = entries.map((entry) => createRowBlock(entry, context));
+
+  return splitByHeight(rowBlocks, bodyHeight - DAY_FRAME_HEIGHT).map((rows) => ({
+    height: DAY_FRAME_HEIGHT + Math.max(dimensions.DAY_HEADING_HEIGHT, sumHeights(rows)),
+    markup: html`<div class="day">
+      <div class="day-heading">
+        <h2>${formatter.formatDate(date)}</h2>
+        <p class="caption">${describeStudyTime(sessions, formatter)}</p>
+      </div>
+      <ul>
+        ${rows.map((row) => row.markup)}
+      </ul>
+    </div>`,
+  }));
 }
 
 /** Returns the `styles` and `body` of a checklist of `selection`, grouped by date. */
 export function renderList(selection, { t, formatter }) {
+  const { locale } = formatter;
+  const bodySize = getBodySize(locale);
+  const width = bodySize.width - FIXED_COLUMNS_WIDTH - dimensions.getTimeColumnWidth(locale);
   const context = {
     t,
     formatter,
-    formatLength: memoize(formatter.formatDuration),
+    bodyHeight: bodySize.height,
+    countNameLines: createLineCounter({ fontSize: dimensions.NAME_FONT_SIZE, width }),
+    countDetailLines: createLineCounter({ fontSize: dimensions.DETAIL_FONT_SIZE, width }),
     skippedLabel: t('export.page.skipped'),
   };
-  const header = renderPageHeader({
-    title: t('export.page.title'),
-    summary: describeSelection(selection, context),
-    caption: t('common.appName'),
-  });
 
-  return {
-    styles: LIST_STYLES,
-    body: html`${header}
-      <main class="${!formatter.locale.uses24HourClock && 'twelve-hour'}">
-        ${selection.days.map((day) => renderDay(day, context))}
-      </main>`,
-  };
+  const dayBlocks = selection.days.flatMap((day) => listDayBlocks(day, context));
+  const pageBodies = splitByHeight(dayBlocks, bodySize.height).map((blocks) =>
+    blocks.map((block) => block.markup),
+  );
+  const heading = { title: t('export.page.title'), summary: describeSelection(selection, context) };
+  return { styles: [ROW_STYLES, LIST_STYLES], body: renderPages(pageBodies, heading, context) };
 }

@@ -77,8 +77,20 @@ it('suggests List while the calendar cannot show every session', async () => {
   await chooseRange('This month', {
     data: buildDensePlan({ range: THIS_MONTH, sessionsPerDay: 24 }),
   });
-  expect(screen.getByText(/Choose List to see everything/)).toBeOnTheScreen();
 
-  await pressControl('radio', 'List');
-  expect(screen.queryByText(/Choose List to see everything/)).not.toBeOnTheScreen();
+  await pressButton(/^Your busiest days.*Use List$/);
+
+  expect(getTopLayer().getByRole('radio', { name: 'List' })).toBeChecked();
+});
+
+it('prints every exam and no session as Exams, whatever the range', async () => {
+  const { printer } = await chooseRange('This week');
+
+  await pressControl('radio', 'Exams');
+  await pressButton('Print');
+  await flushUiUpdates();
+
+  expect(printer.printedDocuments).toMatchObject([
+    { fileName: 'exams-2027-05-10-to-2027-05-10.pdf' },
+  ]);
 });

@@ -1,13 +1,26 @@
 import ICAL from 'ical.js';
 
-import { MARKUP_NAME, buildSelection } from '../../test/builders/export';
-import { NOW, TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
-import { t } from '../../test/textContext';
+import { MARKUP_NAME, buildSelection } from '../../../test/builders/export';
+import {
+  NOW,
+  TODAY,
+  buildAppData,
+  buildExam,
+  buildSession,
+  buildSubject,
+  buildTopic,
+} from '../../../test/builders/records';
+import { formatter, t } from '../../../test/textContext';
 import { createCalendarFile } from './createCalendarFile';
 
+function exportPlan({ now = NOW, range, ...collections }) {
+  const plan = buildAppData({ subjects: [buildSubject()], ...collections });
+  return createCalendarFile(buildSelection({ range, ...plan }), plan, { now, t, formatter });
+}
+
 /** Exports the plan and returns its events as ical.js reads them. */
-function exportEvents({ now = NOW, ...plan }) {
-  const { text } = createCalendarFile(buildSelection(plan), { now, t });
+function exportEvents(options) {
+  const { text } = exportPlan(options).file;
   const components = ICAL.Component.fromString(text).getAllSubcomponents('vevent');
   return components.map((component) => new ICAL.Event(component));
 }
@@ -17,9 +30,7 @@ function getStatus(event) {
 }
 
 it('names the file after its dates', () => {
-  expect(createCalendarFile(buildSelection(), { now: NOW, t }).fileName).toBe(
-    'study-plan-2027-04-12-to-2027-04-18.ics',
-  );
+  expect(exportPlan({}).file.fileName).toBe('study-plan-2027-04-12-to-2027-04-18.ics');
 });
 
 describe('a session', () => {
@@ -42,6 +53,21 @@ describe('a session', () => {
     const [event] = exportEvents({ sessions: [buildSession({ status })] });
 
     expect([event.summary, getStatus(event)]).toEqual([expectedSummary, expectedStatus]);
+  });
+
+  describe('with topics', () => {
+    const topics = ['Sets; maps', 'Surds', 'Vectors'].map((title) => buildTopic({ title }));
+    const sessions = [buildSession({ topicIds: topics.map(({ id }) => id) })];
+
+    it('names the first in its summary', () => {
+      expect(exportEvents({ topics, sessions })[0].summary).toBe(
+        'Study: Maths · Sets; maps, Surds and 1 more',
+      );
+    });
+
+    it('lists them all in its description', () => {
+      expect(exportEvents({ topics, sessions })[0].description).toBe('Sets; maps\nSurds\nVectors');
+    });
   });
 
   it('keeps its wall-clock time across the start of daylight saving', () => {
@@ -93,11 +119,24 @@ describe('a later file', () => {
     expect(laterEvent.uid).toBe(earlierEvent.uid);
   });
 
+  it('cancels a deleted session under its UID and time', () => {
+    const earlierPlan = { sessions: [buildSession()] };
+    const [{ uid, startDate }] = exportEvents(earlierPlan);
+
+    const [event] = exportEvents({ sentEvents: exportPlan(earlierPlan).sentEvents });
+
+    expect([event.uid, event.startDate.toString(), getStatus(event)]).toEqual([
+      uid,
+      startDate.toString(),
+      'CANCELLED',
+    ]);
+  });
+
   it('has a higher sequence number', () => {
     const sessions = [buildSession()];
 
     const [earlierEvent] = exportEvents({ sessions, now: new Date(2027, 3, 13, 12, 0) });
-    const [laterEvent] = exportEvents({ sessions, now: new Date(2027, 3, 13, 12, 1) });
+    const [laterEvent] = exportEvents({ sessions, now: new Date(2027, 3, 13, 12, 0, 1) });
 
     expect(laterEvent.sequence).toBeGreaterThan(earlierEvent.sequence);
   });

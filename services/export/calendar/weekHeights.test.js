@@ -1,5 +1,4 @@
-import { buildSession } from '../../../test/builders/records';
-import { getNoteAreaHeight, expandWeekHeights } from './unusedHeight';
+import { expandWeekHeights, getMaxWeekHeight, getNoteAreaHeight } from './weekHeights';
 
 function expandHeights(heights, gridHeight) {
   const weeks = heights.map((height) => ({ height }));
@@ -14,10 +13,14 @@ it('shares what a taller week leaves among the others', () => {
   expect(expandHeights([20, 180, 50], 300)).toEqual([60, 180, 60]);
 });
 
+it('limits the tall weeks to what the short ones leave', () => {
+  expect(getMaxWeekHeight([{ height: 20 }, { height: 400 }, { height: 200 }], 300)).toBe(140);
+});
+
 it('limits the writing height to what the fullest cell can spare', () => {
   const cells = [
-    { height: 40, exams: [], sessions: [buildSession()] },
-    { height: 80, exams: [], sessions: [buildSession(), buildSession()] },
+    { height: 40, items: [{}] },
+    { height: 80, items: [{}, {}] },
   ];
 
   expect(getNoteAreaHeight([{ height: 100, cells }])).toBe(10);

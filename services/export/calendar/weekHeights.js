@@ -19,12 +19,22 @@ export function expandWeekHeights(weeks, gridHeight) {
   return weeks.map((week) => ({ ...week, height: Math.max(week.height, sharedHeight) }));
 }
 
+/** Returns the limit on a week's height at which `weeks` fit `gridHeight`, or Infinity if they do. */
+export function getMaxWeekHeight(weeks, gridHeight) {
+  const ascendingHeights = weeks.map((week) => week.height).sort((first, second) => first - second);
+  let remainingHeight = gridHeight;
+  for (const [index, height] of ascendingHeights.entries()) {
+    const sharedHeight = remainingHeight / (weeks.length - index);
+    if (height > sharedHeight) return sharedHeight;
+    remainingHeight -= height;
+  }
+  return Infinity;
+}
+
 /** Returns the height that every card of `weeks` can gain as space for the learner's notes. */
 export function getNoteAreaHeight(weeks) {
   const unusedHeights = weeks.flatMap((week) =>
-    week.cells.map(
-      (cell) => (week.height - cell.height) / Math.max(1, cell.exams.length + cell.sessions.length),
-    ),
+    week.cells.map((cell) => (week.height - cell.height) / Math.max(1, cell.items.length)),
   );
   return Math.min(MAX_NOTE_AREA_HEIGHT, ...unusedHeights);
 }

@@ -1,5 +1,5 @@
-import { sumBy } from '../../../utils/collections';
-import { memoize } from '../../../utils/memoize';
+import { sumBy } from '../../utils/collections';
+import { memoize } from '../../utils/memoize';
 
 // The layout is calculated without access to the fonts, so widths are estimates. They are in em,
 // and slightly above those of a bold sans-serif font.
@@ -36,8 +36,7 @@ export function estimateVisibleText(text, { fontSize, width }) {
   return visibleText;
 }
 
-/** Returns the number of lines that `text` takes when it wraps at `width`. */
-export function estimateLineCount(text, { fontSize, width }) {
+function estimateLineCount(text, { fontSize, width }) {
   const spaceWidth = estimateTextWidth(' ', fontSize);
   let lineCount = 0;
   let remainingWidth = 0;
@@ -51,4 +50,9 @@ export function estimateLineCount(text, { fontSize, width }) {
     remainingWidth -= wordWidth + spaceWidth;
   }
   return lineCount;
+}
+
+/** Returns the function that counts the lines of a text that wraps at `width`; 0 for no text. */
+export function createLineCounter({ fontSize, width }) {
+  return memoize((text) => (text ? estimateLineCount(text, { fontSize, width }) : 0));
 }
