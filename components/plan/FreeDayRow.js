@@ -8,18 +8,20 @@ import { ListRow } from '../ui/ListRow';
 
 const FREE_DAY = { textKey: 'plan.freeDay', icon: Coffee, tone: 'accent' };
 const EXAM_DAY = { textKey: 'plan.examDay', icon: Clover, tone: 'success' };
+const DAY_OFF = { textKey: 'plan.dayOff', icon: Coffee, tone: 'accent' };
 const PAST_DAY = { textKey: 'plan.pastDay', icon: Coffee, tone: 'neutral' };
 
-function getVariant(isPast, hasExam) {
+function getVariant({ isDayOff, isPast, hasExam }) {
+  if (isDayOff) return DAY_OFF;
   if (isPast) return PAST_DAY;
   return hasExam ? EXAM_DAY : FREE_DAY;
 }
 
-/** Stands in for the sessions of a day that has none. */
-export function FreeDayRow({ date, hasExam }) {
+/** Marks a day off, or stands in for the sessions of a day that has none. */
+export function FreeDayRow({ date, hasExam, isDayOff }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { textKey, icon, tone } = getVariant(date < today, hasExam);
+  const { textKey, icon, tone } = getVariant({ isDayOff, isPast: date < today, hasExam });
 
   return (
     <ListRow

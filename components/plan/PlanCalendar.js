@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -8,56 +7,58 @@ import { buildMonthMarkings } from '../../services/sessions/buildMonthMarkings';
 import { SPACING } from '../../theme/tokens';
 import { getMonthStart } from '../../utils/dates';
 import { DayHeader } from '../sessions/DayHeader';
+import { TodayButton } from '../sessions/TodayButton';
 import { MonthCalendar } from '../ui/MonthCalendar';
 import { SCREEN_CONTENT_PADDING } from '../ui/Screen';
-import { TextButton } from '../ui/TextButton';
 import { AgendaRow } from './AgendaRow';
 import { PlanDay } from './PlanDay';
-import { PlanNotices } from './PlanNotices';
 import { SeasonFinishedCard } from './SeasonFinishedCard';
 
 /** The month view, with the chosen day beneath it. */
 export function PlanCalendar({
-  onRegenerate,
+  notices,
   selectedDate,
-  visibleDate,
   onSelectDate,
-  onVisibleDateChange,
   onAddSession,
   onEditSession,
+  onOpenDayMenu,
 }) {
-  const { t } = useTranslation();
   const today = useToday();
   const subjects = useAppStore((state) => state.subjects);
   const sessions = useAppStore((state) => state.sessions);
   const exams = useAppStore((state) => state.exams);
+  const exceptions = useAppStore((state) => state.availabilityExceptions);
 
-  const markings = buildMonthMarkings({ visibleDate, subjects, sessions, exams });
-  const [dayHeader, ...dayRows] = buildAgendaItems({ dates: [selectedDate], sessions, exams });
-  const isShowingToday =
-    selectedDate === today && getMonthStart(visibleDate) === getMonthStart(today);
+  const monthStart = getMonthStart(selectedDate);
+  const markings = buildMonthMarkings({ visibleDate: monthStart, subjects, sessions, exams });
+  const [dayHeader, ...dayRows] = buildAgendaItems({
+    dates: [selectedDate],
+    sessions,
+    exams,
+    exceptions,
+  });
+
+  function selectMonth(nextMonthStart) {
+    onSelectDate(nextMonthStart === getMonthStart(today) ? today : nextMonthStart);
+  }
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <PlanNotices onRegenerate={onRegenerate} />
+      {notices}
       <MonthCalendar
-        visibleDate={visibleDate}
-        onVisibleDateChange={onVisibleDateChange}
+        visibleDate={monthStart}
+        onVisibleDateChange={selectMonth}
         markedDates={{ ...markings, [selectedDate]: { ...markings[selectedDate], selected: true } }}
         dayComponent={PlanDay}
         onSelect={onSelectDate}
-        headerAction={
-          !isShowingToday && (
-            <TextButton
-              label={t('format.today')}
-              accessibilityLabel={t('plan.backToToday')}
-              onPress={() => onSelectDate(today)}
-              style={styles.todayButton}
-            />
-          )
-        }
+        headerAction={selectedDate !== today && <TodayButton onSelectDate={onSelectDate} />}
       />
-      <DayHeader date={selectedDate} summary={dayHeader.summary} onAddSession={onAddSession} />
+      <DayHeader
+        date={selectedDate}
+        summary={dayHeader.summary}
+        onOpenDayMenu={onOpenDayMenu}
+        onAddSession={onAddSession}
+      />
       <View>
         {dayRows.map((item) => (
           <AgendaRow key={item.key} item={item} onEditSession={onEditSession} />
@@ -70,5 +71,4 @@ export function PlanCalendar({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, ...SCREEN_CONTENT_PADDING },
-  todayButton: { marginHorizontal: SPACING.sm },
 });

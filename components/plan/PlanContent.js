@@ -3,16 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { WeekView } from '../week/WeekView';
 import { PlanCalendar } from './PlanCalendar';
 import { PlanList } from './PlanList';
+import { PlanNotices } from './PlanNotices';
 import { usePlanSelection } from './usePlanSelection';
 
-const VIEW_NAMES = ['calendar', 'list'];
+const VIEW_NAMES = ['list', 'week', 'calendar'];
 
-/** The switch between the Calendar and the List, above the chosen one. Both take `handlers`. */
-export function PlanContent(handlers) {
+/** The switch between the views, above the chosen one. Each takes `handlers`. */
+export function PlanContent({ onRegenerate, ...handlers }) {
   const { t } = useTranslation();
-  const { viewName, setViewName, ...dateSelection } = usePlanSelection();
+  const { viewName, selectView, ...dateSelection } = usePlanSelection();
+  const viewProps = { ...handlers, notices: <PlanNotices onRegenerate={onRegenerate} /> };
 
   return (
     <>
@@ -21,14 +24,12 @@ export function PlanContent(handlers) {
           label={t('plan.view')}
           options={VIEW_NAMES.map((value) => ({ value, label: t(`plan.views.${value}`) }))}
           value={viewName}
-          onChange={setViewName}
+          onChange={selectView}
         />
       </View>
-      {viewName === 'calendar' ? (
-        <PlanCalendar {...handlers} {...dateSelection} />
-      ) : (
-        <PlanList {...handlers} />
-      )}
+      {viewName === 'list' && <PlanList {...viewProps} />}
+      {viewName === 'week' && <WeekView {...viewProps} {...dateSelection} />}
+      {viewName === 'calendar' && <PlanCalendar {...viewProps} {...dateSelection} />}
     </>
   );
 }

@@ -4,11 +4,35 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
 import { CalendarDay } from '../ui/CalendarDay';
 import { Icon } from '../ui/Icon';
 
 const MAX_DOT_COUNT = 4;
 const DOT_SIZE = 5;
+const DOT_ROW_HEIGHT = 10;
+
+/** Above MAX_DOT_COUNT, the number of the remaining subjects replaces the last dot. */
+function SubjectDots({ colours }) {
+  const { t } = useTranslation();
+  const { getSubjectColor } = useTheme();
+  const shownColours =
+    colours.length > MAX_DOT_COUNT ? colours.slice(0, MAX_DOT_COUNT - 1) : colours;
+  const hiddenCount = colours.length - shownColours.length;
+
+  return (
+    <View style={styles.dots}>
+      {shownColours.map((colour, index) => (
+        <View key={index} style={[styles.dot, { backgroundColor: getSubjectColor(colour) }]} />
+      ))}
+      {hiddenCount > 0 && (
+        <AppText variant="label" allowFontScaling={false} style={styles.hiddenCount}>
+          {t('plan.moreSubjects', { hiddenCount })}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
 /** A day of the month view: a dot for each subject, and a tint and a flag for an exam. */
 export function PlanDay({ date, marking = {}, onPress }) {
@@ -33,11 +57,7 @@ export function PlanDay({ date, marking = {}, onPress }) {
       onPress={() => onPress(date)}
       style={examColour && { backgroundColor: getSubjectTint(examColour) }}
     >
-      <View style={styles.dots}>
-        {subjectColours.slice(0, MAX_DOT_COUNT).map((colour, index) => (
-          <View key={index} style={[styles.dot, { backgroundColor: getSubjectColor(colour) }]} />
-        ))}
-      </View>
+      <SubjectDots colours={subjectColours} />
       {examColour && (
         <View style={styles.flag}>
           <Icon icon={Flag} color={getSubjectColor(examColour)} size={10} strokeWidth={2.5} />
@@ -48,7 +68,8 @@ export function PlanDay({ date, marking = {}, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  dots: { height: DOT_SIZE, flexDirection: 'row', gap: 2, marginTop: 2, marginBottom: 3 },
+  dots: { height: DOT_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  hiddenCount: { fontSize: 9, lineHeight: DOT_ROW_HEIGHT, letterSpacing: -0.5 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE },
   flag: { position: 'absolute', top: 1, right: 1 },
 });

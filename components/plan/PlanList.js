@@ -16,32 +16,36 @@ import { SPACING } from '../../theme/tokens';
 import { AgendaList } from '../sessions/AgendaList';
 import { TextButton } from '../ui/TextButton';
 import { AgendaRow } from './AgendaRow';
-import { PlanNotices } from './PlanNotices';
+import { ExamDayCard } from './ExamDayCard';
+import { ReminderOfferCard } from './ReminderOfferCard';
 import { SeasonFinishedCard } from './SeasonFinishedCard';
 import { UpNextCard } from './UpNextCard';
 
 /** Sessions and exams by date: from today onward, or the earlier days, most recent first. */
-export function PlanList({ onRegenerate, onAddSession, onEditSession }) {
+export function PlanList({ notices, onAddSession, onEditSession, onOpenDayMenu }) {
   const { t } = useTranslation();
   const today = useToday();
   const sessions = useAppStore((state) => state.sessions);
   const exams = useAppStore((state) => state.exams);
+  const exceptions = useAppStore((state) => state.availabilityExceptions);
   const [isShowingEarlier, setIsShowingEarlier] = useState(false);
 
   const records = [...sessions, ...exams];
   const hasEarlierDays = records.some((record) => record.date < today);
   const dates = isShowingEarlier
     ? listEarlierDates(records, today)
-    : listUpcomingDates(records, today);
-  const items = buildAgendaItems({ dates, sessions, exams });
+    : listUpcomingDates(records, today, exceptions);
+  const items = buildAgendaItems({ dates, sessions, exams, exceptions });
 
   const renderRow = (item) => <AgendaRow item={item} onEditSession={onEditSession} />;
 
   const header = (
     <View style={styles.header}>
-      <PlanNotices onRegenerate={onRegenerate} />
+      {!isShowingEarlier && <ExamDayCard />}
+      {notices}
       {!isShowingEarlier && <SeasonFinishedCard />}
       {!isShowingEarlier && <UpNextCard />}
+      {!isShowingEarlier && <ReminderOfferCard />}
       <View style={styles.actions}>
         {(hasEarlierDays || isShowingEarlier) && (
           <TextButton
@@ -60,7 +64,9 @@ export function PlanList({ onRegenerate, onAddSession, onEditSession }) {
     </View>
   );
 
-  return <AgendaList items={items} header={header} renderRow={renderRow} />;
+  return (
+    <AgendaList items={items} header={header} renderRow={renderRow} onOpenDayMenu={onOpenDayMenu} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { TabHeader } from '../ui/ScreenHeader';
 import { PlanContent } from './PlanContent';
 
 /** The Plan tab once a plan exists. */
-export function PlanView({ onRegenerate, onAddSession, onEditSession }) {
+export function PlanView({ onRegenerate, ...handlers }) {
   const { t } = useTranslation();
 
   return (
@@ -22,11 +22,7 @@ export function PlanView({ onRegenerate, onAddSession, onEditSession }) {
         </TabHeader>
       }
     >
-      <PlanContent
-        onRegenerate={onRegenerate}
-        onAddSession={onAddSession}
-        onEditSession={onEditSession}
-      />
+      <PlanContent onRegenerate={onRegenerate} {...handlers} />
     </Screen>
   );
 }

@@ -1,30 +1,38 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useNow';
 import { isValidDateString } from '../../utils/dates';
 
-/** Holds the Plan tab's view, chosen day and visible month. A `date` link opens that day. */
+/**
+ * Holds the Plan tab's view and the date that Week and Calendar show. A `date` link opens that day
+ * in the Calendar, and leaves the stored view unchanged.
+ */
 export function usePlanSelection() {
   const today = useToday();
   const navigation = useNavigation();
   const { date: linkedDate } = useLocalSearchParams();
-  const [viewName, setViewName] = useState('list');
+  const storedViewName = useAppStore((state) => state.appSettings.planView);
+  const setPlanView = useAppStore((state) => state.setPlanView);
+  const [isShowingLink, setIsShowingLink] = useState(false);
   // Null follows the clock, so that an app left open overnight shows the new day.
   const [selectedDate, setSelectedDate] = useState(null);
-  const [visibleDate, setVisibleDate] = useState(null);
   const [handledLinkedDate, setHandledLinkedDate] = useState(undefined);
 
   function selectDate(date) {
-    const storedDate = date === today ? null : date;
-    setSelectedDate(storedDate);
-    setVisibleDate(storedDate);
+    setSelectedDate(date === today ? null : date);
+  }
+
+  function selectView(viewName) {
+    setIsShowingLink(false);
+    setPlanView(viewName);
   }
 
   if (linkedDate !== handledLinkedDate) {
     setHandledLinkedDate(linkedDate);
     if (isValidDateString(linkedDate)) {
-      setViewName('calendar');
+      setIsShowingLink(true);
       selectDate(linkedDate);
     }
   }
@@ -35,11 +43,9 @@ export function usePlanSelection() {
   }, [linkedDate, navigation]);
 
   return {
-    viewName,
-    setViewName,
+    viewName: isShowingLink ? 'calendar' : storedViewName,
+    selectView,
     selectedDate: selectedDate ?? today,
-    visibleDate: visibleDate ?? today,
     onSelectDate: selectDate,
-    onVisibleDateChange: setVisibleDate,
   };
 }

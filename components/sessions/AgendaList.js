@@ -5,10 +5,15 @@ import { VirtualList } from '../ui/VirtualList';
 import { DayHeader } from './DayHeader';
 
 /** A virtualised list of `buildAgendaItems` results. `renderRow` draws all but the day headers. */
-export function AgendaList({ items, header, renderRow }) {
+export function AgendaList({ items, header, renderRow, onOpenDayMenu }) {
   const renderItem = ({ item }) =>
     item.type === 'header' ? (
-      <DayHeader date={item.date} summary={item.summary} style={styles.dayHeader} />
+      <DayHeader
+        date={item.date}
+        summary={item.summary}
+        onOpenDayMenu={onOpenDayMenu}
+        style={styles.dayHeader}
+      />
     ) : (
       renderRow(item)
     );

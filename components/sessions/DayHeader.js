@@ -1,7 +1,12 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useNow';
+import { getDayMenuTitle } from '../../services/dayChanges/dayChangeText';
+import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { SectionHeader } from '../ui/SectionHeader';
 
@@ -21,17 +26,28 @@ function describeDay(
   });
 }
 
-/** A day's name and its `summarizeDay` totals. With `onAddSession` it also has an add button. */
-export function DayHeader({ date, summary, onAddSession, style }) {
+/** A day's name and its `summarizeDay` totals, with a button for each handler that is given. */
+export function DayHeader({ date, summary, onOpenDayMenu, onAddSession, style }) {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatDuration } = useFormatter();
+  const formatter = useFormatter();
+  const today = useToday();
 
   return (
-    <SectionHeader
-      title={formatRelativeDate(date)}
-      detail={describeDay(summary, t, formatDuration)}
-      style={style}
-    >
+    <View style={[styles.row, style]}>
+      <SectionHeader
+        title={formatter.formatRelativeDate(date)}
+        detail={describeDay(summary, t, formatter.formatDuration)}
+        style={styles.text}
+      />
+      {onOpenDayMenu && (
+        <IconButton
+          icon={Ellipsis}
+          variant="plain"
+          label={getDayMenuTitle(date, today, { t, formatter })}
+          onPress={() => onOpenDayMenu(date)}
+          style={!onAddSession && styles.lastButton}
+        />
+      )}
       {onAddSession && (
         <IconButton
           icon={Plus}
@@ -40,6 +56,13 @@ export function DayHeader({ date, summary, onAddSession, style }) {
           onPress={() => onAddSession(date)}
         />
       )}
-    </SectionHeader>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+  // Aligns the icon with the card's edge, and keeps the row as tall as its text.
+  lastButton: { marginRight: -SPACING.sm, marginVertical: -SPACING.sm },
+});

@@ -1,13 +1,14 @@
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
-import { SESSION_MINUTES_RANGE } from '../../services/limits';
-import { doesSessionPassMidnight } from '../../services/sessions/sessionEditing';
+import { useSessionTopics } from '../../hooks/useSessionTopics';
+import { MANUAL_SESSION_MINUTES_RANGE } from '../../services/limits';
 import { findTargetExam } from '../../services/sessions/sessionQueries';
 import { addMinutesToTime } from '../../utils/times';
+import { LatestNote } from '../topics/LatestNote';
+import { NoteField } from '../topics/NoteField';
+import { TopicPickerField } from '../topics/TopicPickerField';
 import { AppText } from '../ui/AppText';
 import { Columns } from '../ui/Columns';
 import { DateField } from '../ui/form/DateField';
@@ -15,17 +16,19 @@ import { Field } from '../ui/form/Field';
 import { Stepper } from '../ui/form/Stepper';
 import { SubjectField } from '../ui/form/SubjectField';
 import { TimeField } from '../ui/form/TimeField';
-import { Notice } from '../ui/Notice';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { LockNotice } from './LockNotice';
 
 const STATUSES = ['planned', 'done', 'skipped'];
 const LENGTH_STEP_MINUTES = 5;
+const LENGTH_PRESETS = [30, 60, 120, 180, 360];
 
-/** The session editor's controls. `onChange` receives the changed fields. */
-export function SessionFields({ session, onChange }) {
+/** The session editor's controls. `noteText` is the note as typed; `onChange` gets changed fields. */
+export function SessionFields({ session, noteText, errors, onChange }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
   const exams = useAppStore((state) => state.exams);
+  const { latestNote } = useSessionTopics(session);
   const targetExam = findTargetExam(session, exams);
   const endTime = addMinutesToTime(session.startTime, session.minutes);
 
@@ -48,7 +51,7 @@ export function SessionFields({ session, onChange }) {
             : t('sessionEditor.noReason')}
         </AppText>
       </Field>
-      <Field error={doesSessionPassMidnight(session) && t('sessionEditor.pastMidnight')}>
+      <Field error={errors.startTime}>
         <Columns>
           <DateField
             label={t('sessionEditor.date')}
@@ -66,19 +69,15 @@ export function SessionFields({ session, onChange }) {
         label={t('sessionEditor.length')}
         hint={t('sessionEditor.endsAt', { time: formatTime(endTime) })}
         value={session.minutes}
-        range={SESSION_MINUTES_RANGE}
+        range={MANUAL_SESSION_MINUTES_RANGE}
+        presets={LENGTH_PRESETS}
         step={LENGTH_STEP_MINUTES}
         onChange={(minutes) => onChange({ minutes })}
       />
-      <Notice
-        tone={session.locked ? 'accent' : 'neutral'}
-        icon={session.locked ? Lock : LockOpen}
-        message={t(
-          session.locked ? 'sessionEditor.lockedMessage' : 'sessionEditor.unlockedMessage',
-        )}
-        actionLabel={t(session.locked ? 'sessionEditor.unlock' : 'sessionEditor.lock')}
-        onPress={() => onChange({ locked: !session.locked })}
-      />
+      <TopicPickerField session={session} onChange={(topicIds) => onChange({ topicIds })} />
+      <LatestNote note={latestNote} />
+      <NoteField value={noteText} error={errors.note} onChange={(note) => onChange({ note })} />
+      <LockNotice session={session} onChange={(locked) => onChange({ locked })} />
     </>
   );
 }

@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallow } from 'zustand/shallow';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import {
-  applySessionChanges,
-  doesSessionPassMidnight,
+  applySessionEdits,
+  mergeSessionEdits,
+  validateSession,
 } from '../../services/sessions/sessionEditing';
+import { isJsonEqual } from '../../utils/isJsonEqual';
+import { toWallClock } from '../../utils/times';
 import { Button } from '../ui/Button';
 import { createSheetComponent } from '../ui/createSheetComponent';
 import { DeleteButton } from '../ui/DeleteButton';
@@ -23,8 +26,11 @@ function SessionSheetContent({ sheet }) {
   const formatter = useFormatter();
   const saveSession = useAppStore((state) => state.saveSession);
   const deleteSession = useAppStore((state) => state.deleteSession);
-  const [draft, setDraft] = useState(session);
-  const hasChanges = !shallow(draft, session);
+  const wallClock = toWallClock(useNow());
+  const [edits, setEdits] = useState({});
+  const draft = applySessionEdits(session, edits, wallClock);
+  const hasChanges = !isJsonEqual(draft, session);
+  const errors = validateSession(draft, { t });
   const conflictText = useConflictMessages(draft).join('\n');
   useAnnouncement(conflictText);
 
@@ -53,7 +59,7 @@ function SessionSheetContent({ sheet }) {
       footer={
         <Button
           label={t(conflictText ? 'sessionEditor.saveAnyway' : 'sessionEditor.save')}
-          disabled={doesSessionPassMidnight(draft)}
+          disabled={Object.values(errors).some(Boolean)}
           onPress={() => sheet.close(commitDraft)}
         />
       }
@@ -62,7 +68,9 @@ function SessionSheetContent({ sheet }) {
       {conflictText !== '' && <Notice tone="warning" message={conflictText} />}
       <SessionFields
         session={draft}
-        onChange={(changes) => setDraft(applySessionChanges(draft, changes))}
+        noteText={edits.note ?? session.note ?? ''}
+        errors={errors}
+        onChange={(changes) => setEdits(mergeSessionEdits(edits, changes))}
       />
     </FormSheet>
   );

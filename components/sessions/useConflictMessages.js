@@ -2,16 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
-import { findSessionConflicts } from '../../services/sessions/sessionEditing';
+import { describeRange } from '../../services/availability/availabilityText';
+import { findSessionConflicts } from '../../services/sessions/findSessionConflicts';
 import { findById } from '../../utils/records';
+import { toWallClock } from '../../utils/times';
 
 /** Returns one message for each thing that `session` would conflict with if it were saved. */
 export function useConflictMessages(session) {
   const { t } = useTranslation();
-  const { formatDuration, formatTime, formatTimeRange } = useFormatter();
+  const formatter = useFormatter();
+  const { formatDate, formatDuration, formatTime, formatTimeRange } = formatter;
   const input = usePlanInput();
 
-  const conflicts = findSessionConflicts(session, input);
+  const conflicts = findSessionConflicts(session, input, toWallClock(input.now));
   const messages = [
     ...conflicts.exams.map(({ title, startTime }) =>
       t('sessionEditor.overlapsExam', { title, time: formatTime(startTime) }),
@@ -22,7 +25,13 @@ export function useConflictMessages(session) {
         timeRange: formatTimeRange(startTime, minutes),
       }),
     ),
+    ...conflicts.busyRanges.map((range) =>
+      t('sessionEditor.overlapsBusyTime', { timeRange: describeRange(range, formatter) }),
+    ),
   ];
+  if (conflicts.isDayOff)
+    messages.push(t('sessionEditor.dayOff', { date: formatDate(session.date) }));
+  if (conflicts.isMovedToPast) messages.push(t('sessionEditor.past'));
   if (conflicts.exceededLimit) {
     const { dayMinutes, maxDailyMin } = conflicts.exceededLimit;
     messages.push(

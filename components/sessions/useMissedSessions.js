@@ -6,7 +6,9 @@ import { toWallClock } from '../../utils/times';
 export function useMissedSessions() {
   const now = useNow();
   const sessions = useAppStore((state) => state.sessions);
+  const exams = useAppStore((state) => state.exams);
+  const seasonStart = useAppStore((state) => state.planSettings.seasonStart);
   const timedSessionId = useAppStore((state) => state.timer?.sessionId);
 
-  return listMissedSessions(sessions, toWallClock(now), timedSessionId);
+  return listMissedSessions({ sessions, exams, seasonStart, timedSessionId }, toWallClock(now));
 }

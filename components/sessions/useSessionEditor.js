@@ -4,15 +4,18 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useSheet } from '../../hooks/useSheet';
 import { MAX_SESSION_COUNT } from '../../services/limits';
 
-/** Returns the sheet of a `SessionSheet`, and `addSession(date)`, which opens it on a new session. */
+/**
+ * Returns the sheet of a `SessionSheet`, and `addSession(date, range)`, which opens it on a new
+ * session. `range` is optional.
+ */
 export function useSessionEditor() {
   const { t } = useTranslation();
-  const createSessionDraft = useAppStore((state) => state.createSessionDraft);
+  const draftSession = useAppStore((state) => state.draftSession);
   const showErrorToast = useAppStore((state) => state.showErrorToast);
   const sessionSheet = useSheet();
 
-  function addSession(date) {
-    const session = createSessionDraft(date);
+  function addSession(date, range) {
+    const session = draftSession({ date, range });
     if (session) sessionSheet.open({ session, isNew: true });
     else showErrorToast(t('plan.sessionLimit', { max: MAX_SESSION_COUNT }));
   }

@@ -1,5 +1,5 @@
 import { groupBy } from '../../utils/collections';
-import { sortUniqueDates } from '../../utils/dates';
+import { WEEKDAYS, addDaysToDate, sortUniqueDates } from '../../utils/dates';
 import { sortByStart, sumMinutes } from '../../utils/records';
 
 /** Totals one day's sessions. Skipped sessions count toward nothing. */
@@ -18,15 +18,18 @@ function toEntry(type, record) {
   return { type, record, date: record.date, startTime: record.startTime };
 }
 
-function buildDayItems(date, daySessions = [], dayExams = []) {
-  const header = { type: 'header', key: date, date, summary: summarizeDay(daySessions) };
+function buildDayItems(date, { sessions = [], exams = [], exceptions = [] }) {
+  const header = { type: 'header', key: date, date, summary: summarizeDay(sessions) };
+  const isDayOff = exceptions.some((exception) => !exception.startTime);
   const entries = sortByStart([
-    ...dayExams.map((exam) => toEntry('exam', exam)),
-    ...daySessions.map((session) => toEntry('session', session)),
+    ...exams.map((exam) => toEntry('exam', exam)),
+    ...(isDayOff ? [] : exceptions).map((exception) => toEntry('busy', exception)),
+    ...sessions.map((session) => toEntry('session', session)),
   ]);
   const rows = entries.map(({ type, record }) => ({ type, key: `${type}-${record.id}`, record }));
-  if (daySessions.length === 0) {
-    rows.push({ type: 'freeDay', key: `freeDay-${date}`, date, hasExam: dayExams.length > 0 });
+  if (isDayOff || (sessions.length === 0 && exceptions.length === 0)) {
+    const hasExam = exams.length > 0;
+    rows.push({ type: 'freeDay', key: `freeDay-${date}`, date, hasExam, isDayOff });
   }
 
   rows[0].isFirst = true;
@@ -36,13 +39,19 @@ function buildDayItems(date, daySessions = [], dayExams = []) {
 
 /**
  * Returns the flat list items for `dates`, in the order given. Each day has a 'header', then its
- * 'exam' and 'session' rows by start time, and a 'freeDay' row if it has no session.
+ * 'exam', 'busy' and 'session' rows by start time. A 'freeDay' row ends a day off, and a day with
+ * no session or busy time.
  */
-export function buildAgendaItems({ dates, sessions, exams }) {
+export function buildAgendaItems({ dates, sessions, exams = [], exceptions = [] }) {
   const sessionsByDate = groupBy(sessions, (session) => session.date);
   const examsByDate = groupBy(exams, (exam) => exam.date);
+  const exceptionsByDate = groupBy(exceptions, (exception) => exception.date);
   return dates.flatMap((date) =>
-    buildDayItems(date, sessionsByDate.get(date), examsByDate.get(date)),
+    buildDayItems(date, {
+      sessions: sessionsByDate.get(date),
+      exams: examsByDate.get(date),
+      exceptions: exceptionsByDate.get(date),
+    }),
   );
 }
 
@@ -51,9 +60,17 @@ export function listRecordDates(records) {
   return sortUniqueDates(records.map((record) => record.date));
 }
 
-/** Returns `today`, then each later date that has a record. */
-export function listUpcomingDates(records, today) {
-  return [today, ...listRecordDates(records).filter((date) => date > today)];
+/**
+ * Returns `today`, then each later date that has a record. The dates of `exceptions` are included
+ * for a week only, so that a long holiday does not fill the list.
+ */
+export function listUpcomingDates(records, today, exceptions = []) {
+  const lastExceptionDate = addDaysToDate(today, WEEKDAYS.length);
+  const nearExceptions = exceptions.filter((exception) => exception.date <= lastExceptionDate);
+  return [
+    today,
+    ...listRecordDates([...records, ...nearExceptions]).filter((date) => date > today),
+  ];
 }
 
 /** Returns each date before `today` that has a record, most recent first. */

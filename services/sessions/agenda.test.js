@@ -1,4 +1,4 @@
-import { TODAY, buildExam, buildSession } from '../../test/builders/records';
+import { TODAY, buildExam, buildException, buildSession } from '../../test/builders/records';
 import { buildAgendaItems, listEarlierDates, listUpcomingDates, summarizeDay } from './agenda';
 
 const RECORDS = ['2027-04-20', '2027-04-01', '2027-04-14', '2027-04-12', '2027-04-14'].map((date) =>
@@ -23,6 +23,28 @@ it('gives a day without sessions a free-day row', () => {
   const items = buildAgendaItems({ dates: [TODAY], sessions: [], exams: [] });
 
   expect(items.map((item) => item.type)).toEqual(['header', 'freeDay']);
+});
+
+it('places busy time among the sessions by its start time', () => {
+  const exceptions = [buildException(TODAY, { startTime: '09:00', endTime: '16:00' })];
+
+  const items = buildAgendaItems({ dates: [TODAY], sessions: [buildSession()], exceptions });
+
+  expect(items.map((item) => item.type)).toEqual(['header', 'busy', 'session']);
+});
+
+it('marks a day off that still has a session', () => {
+  const exceptions = [buildException(TODAY)];
+
+  const items = buildAgendaItems({ dates: [TODAY], sessions: [buildSession()], exceptions });
+
+  expect(items.at(-1)).toMatchObject({ type: 'freeDay', isDayOff: true });
+});
+
+it('includes the days off of the coming week in the upcoming dates', () => {
+  const exceptions = [buildException('2027-04-20'), buildException('2027-04-21')];
+
+  expect(listUpcomingDates([], TODAY, exceptions)).toEqual([TODAY, '2027-04-20']);
 });
 
 it('leaves skipped sessions out of the totals of a day', () => {

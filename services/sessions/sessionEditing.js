@@ -1,91 +1,46 @@
-import { createId, findById, sortByStart, sumMinutes } from '../../utils/records';
-import { doRangesOverlap } from '../../utils/timeRanges';
-import {
-  MINUTES_PER_DAY,
-  roundUpStartMinute,
-  toMinuteOfDay,
-  toTimeString,
-} from '../../utils/times';
-import { getDayAvailability } from '../availability/dayAvailability';
-import { findNextExam, getExamRange } from '../exams/examSchedule';
-import { getSessionRange } from './sessionStatus';
+import { isJsonEqual } from '../../utils/isJsonEqual';
+import { countCharacters } from '../../utils/text';
+import { MINUTES_PER_DAY } from '../../utils/times';
+import { MAX_NOTE_LENGTH } from '../limits';
+import { getSessionRange, hasSessionEnded } from './sessionStatus';
 
-const LOCKING_FIELDS = ['date', 'startTime', 'minutes', 'subjectId'];
-const FALLBACK_START_TIME = '16:00';
+// "Edits" are the fields that the editor has set since it opened on a session.
 
-function listActiveSessionsOn(sessions, date) {
-  return sessions.filter((session) => session.date === date && session.status !== 'skipped');
-}
+const SCHEDULE_FIELDS = ['date', 'startTime', 'minutes', 'subjectId'];
+const CONTENT_FIELDS = ['topicIds', 'note'];
+const LOCKING_FIELDS = [...SCHEDULE_FIELDS, ...CONTENT_FIELDS];
 
-/** Applies `changes` to `session`. A new date, start time, length or subject locks it. */
-export function applySessionChanges(session, changes) {
-  const isRescheduled = LOCKING_FIELDS.some(
-    (field) => field in changes && changes[field] !== session[field],
-  );
-  return { ...session, locked: session.locked || isRescheduled, ...changes };
-}
+/**
+ * Returns `session` with `edits`. It is locked while its date, start time, length or subject
+ * differs, and until its end also while its topics or note do, unless `edits` set `locked`.
+ */
+export function applySessionEdits(session, edits, wallClock) {
+  const draft = { ...session, ...edits };
+  draft.note = draft.note?.trim() || null;
+  if (draft.subjectId !== session.subjectId) draft.topicIds = edits.topicIds ?? null;
 
-export function doesSessionPassMidnight(session) {
-  return getSessionRange(session).endMinute > MINUTES_PER_DAY;
-}
-
-function suggestStartMinute(date, data, wallClock) {
-  const { freeRanges } = getDayAvailability(data, date);
-  const sessionEndMinutes = listActiveSessionsOn(data.sessions, date).map(
-    (session) => getSessionRange(session).endMinute + data.planSettings.breakMin,
-  );
-  const earliestMinute = Math.max(
-    freeRanges[0]?.startMinute ?? toMinuteOfDay(FALLBACK_START_TIME),
-    date === wallClock.date ? wallClock.minuteOfDay : 0,
-    ...sessionEndMinutes,
-  );
-  return roundUpStartMinute(earliestMinute);
+  const lockingFields = hasSessionEnded(draft, wallClock) ? SCHEDULE_FIELDS : LOCKING_FIELDS;
+  const isEdited = lockingFields.some((field) => !isJsonEqual(draft[field], session[field]));
+  return { ...draft, locked: edits.locked ?? (session.locked || isEdited) };
 }
 
 /**
- * Returns an unsaved, locked session on `date`. It follows the day's other sessions and belongs to
- * the subject whose exam is next. `data` holds the store's collections, with at least one subject.
+ * Returns `edits` followed by `changes`. Choosing a subject discards the picked topics, and a
+ * change that locks overrides an earlier unlock.
  */
-export function createManualSession(date, data, wallClock) {
-  const nextExam = findNextExam(data.exams, { date, minuteOfDay: MINUTES_PER_DAY });
-  const subject = findById(data.subjects, nextExam?.subjectId) ?? data.subjects[0];
-  const latestStartMinute = MINUTES_PER_DAY - subject.sessionMinutes;
-
-  return {
-    id: createId(),
-    subjectId: subject.id,
-    date,
-    startTime: toTimeString(Math.min(suggestStartMinute(date, data, wallClock), latestStartMinute)),
-    minutes: subject.sessionMinutes,
-    status: 'planned',
-    locked: true,
-    notificationId: null,
-    topicIds: null,
-    note: null,
-    completionSource: null,
-  };
+export function mergeSessionEdits(edits, changes) {
+  const mergedEdits = { ...edits, ...changes };
+  if ('subjectId' in changes) delete mergedEdits.topicIds;
+  if (!edits.locked && LOCKING_FIELDS.some((field) => field in changes)) delete mergedEdits.locked;
+  return mergedEdits;
 }
 
-/**
- * Returns what saving `session` would conflict with in `data`, the store's collections.
- * `exceededLimit` is `{ dayMinutes, maxDailyMin }` or null. Skipped sessions take no time.
- */
-export function findSessionConflicts(session, data) {
-  if (session.status === 'skipped') return { sessions: [], exams: [], exceededLimit: null };
-
-  const range = getSessionRange(session);
-  const otherSessions = listActiveSessionsOn(data.sessions, session.date).filter(
-    ({ id }) => id !== session.id,
-  );
-  const timedExams = data.exams.filter((exam) => exam.date === session.date && exam.startTime);
-  const dayMinutes = sumMinutes(otherSessions) + session.minutes;
-  const { maxDailyMin } = getDayAvailability(data, session.date);
-
+/** Returns the learner's error messages for `session` by field name; a valid field has none. */
+export function validateSession(session, { t }) {
+  const passesMidnight = getSessionRange(session).endMinute > MINUTES_PER_DAY;
+  const isNoteTooLong = countCharacters(session.note ?? '') > MAX_NOTE_LENGTH;
   return {
-    sessions: sortByStart(otherSessions).filter((other) =>
-      doRangesOverlap(range, getSessionRange(other)),
-    ),
-    exams: timedExams.filter((exam) => doRangesOverlap(range, getExamRange(exam))),
-    exceededLimit: dayMinutes > maxDailyMin ? { dayMinutes, maxDailyMin } : null,
+    startTime: passesMidnight ? t('sessionEditor.pastMidnight') : undefined,
+    note: isNoteTooLong ? t('sessionEditor.noteTooLong', { max: MAX_NOTE_LENGTH }) : undefined,
   };
 }

@@ -1,6 +1,8 @@
+import { memoize } from '../../utils/memoize';
 import { sortByStart } from '../../utils/records';
 import { toMinuteOfDay } from '../../utils/times';
 import { findNextExam, getSubjectExams } from '../exams/examSchedule';
+import { isInSeason } from '../seasons/seasons';
 import { getSessionStatus } from './sessionStatus';
 
 /** Returns the earliest planned session that has not ended at `wallClock`, or null. */
@@ -11,9 +13,18 @@ export function findNextSession(sessions, wallClock) {
   return sortByStart(plannedSessions)[0] ?? null;
 }
 
-export function listMissedSessions(sessions, wallClock, timedSessionId) {
+/** Returns the missed sessions of this season, except those of subjects whose exams are over. */
+export function listMissedSessions({ sessions, exams, seasonStart, timedSessionId }, wallClock) {
+  const isSubjectFinished = memoize((subjectId) => {
+    const subjectExams = getSubjectExams(exams, subjectId);
+    return subjectExams.length > 0 && !findNextExam(subjectExams, wallClock);
+  });
+
   return sessions.filter(
-    (session) => getSessionStatus(session, wallClock, timedSessionId) === 'missed',
+    (session) =>
+      getSessionStatus(session, wallClock, timedSessionId) === 'missed' &&
+      isInSeason(session.date, seasonStart) &&
+      !isSubjectFinished(session.subjectId),
   );
 }
 
@@ -21,18 +32,4 @@ export function listMissedSessions(sessions, wallClock, timedSessionId) {
 export function findTargetExam(session, exams) {
   const sessionStart = { date: session.date, minuteOfDay: toMinuteOfDay(session.startTime) };
   return findNextExam(getSubjectExams(exams, session.subjectId), sessionStart);
-}
-
-/** Returns the 1-based `position` of `session` among the `total` that its subject has not skipped. */
-export function getSessionPosition(session, sessions) {
-  const subjectSessions = sortByStart(
-    sessions.filter(
-      ({ id, subjectId, status }) =>
-        id === session.id || (subjectId === session.subjectId && status !== 'skipped'),
-    ),
-  );
-  return {
-    position: subjectSessions.findIndex(({ id }) => id === session.id) + 1,
-    total: subjectSessions.length,
-  };
 }

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useNow';
+import { getDayMenuTitle } from '../../services/dayChanges/dayChangeText';
+import { BottomSheet } from '../ui/BottomSheet';
+import { CardList } from '../ui/Card';
+import { createSheetComponent } from '../ui/createSheetComponent';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { useExceptionItems } from './useExceptionItems';
+import { useStartNowItems } from './useStartNowItems';
+
+/** `onSelect` runs once `sheet` has closed. Without it the row only explains. */
+function MenuRow({ sheet, item: { icon, title, subtitle, onSelect } }) {
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      titleColor={onSelect ? 'text' : 'textSecondary'}
+      leading={<IconTile icon={icon} tone={onSelect ? 'accent' : 'neutral'} size={40} />}
+      hasChevron={Boolean(onSelect)}
+      onPress={onSelect && (() => sheet.close(onSelect))}
+    />
+  );
+}
+
+function DayMenuSheetContent({ sheet, onAddSession, onAddBusyTime, onReplan }) {
+  const date = sheet.payload;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const startNowItems = useStartNowItems(date);
+  const exceptionItems = useExceptionItems(date, { onAddBusyTime, onReplan });
+  const addSessionItem = {
+    icon: Plus,
+    title: t('plan.addSession'),
+    subtitle: t('dayMenu.addSessionHint'),
+    onSelect: () => onAddSession(date),
+  };
+  const availabilityItem = {
+    icon: CalendarRange,
+    title: t('dayMenu.availability'),
+    onSelect: () => router.navigate('/availability'),
+  };
+
+  return (
+    <BottomSheet sheet={sheet} title={getDayMenuTitle(date, today, { t, formatter })}>
+      <CardList>
+        {[...startNowItems, ...exceptionItems, addSessionItem].map((item) => (
+          <MenuRow key={item.title} sheet={sheet} item={item} />
+        ))}
+      </CardList>
+      <CardList>
+        <MenuRow sheet={sheet} item={availabilityItem} />
+      </CardList>
+    </BottomSheet>
+  );
+}
+
+/**
+ * The quick changes to one day. Open `sheet` with its date. `onReplan` receives the report of a
+ * change that replanned, with a `message`.
+ */
+export const DayMenuSheet = createSheetComponent(DayMenuSheetContent);

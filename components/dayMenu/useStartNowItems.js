@@ -1,0 +1,30 @@
+import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePlanInput } from '../../hooks/usePlanInput';
+import { getMoveValues } from '../../services/dayChanges/dayChangeText';
+import { moveSessionsToNow } from '../../services/dayChanges/moveSessionsToNow';
+import { toWallClock } from '../../utils/times';
+
+/** Returns the "Start from now" menu item when `date` is today and has a session left to do. */
+export function useStartNowItems(date) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const input = usePlanInput();
+  const timer = useAppStore((state) => state.timer);
+  const startFromNow = useAppStore((state) => state.startFromNow);
+  const wallClock = toWallClock(input.now);
+  const isLeftToDo = (session) => session.date === date && session.status === 'planned';
+  if (date !== wallClock.date || !input.sessions.some(isLeftToDo)) return [];
+
+  const item = { icon: ClockArrowUp, title: t('dayMenu.startNow.title') };
+  const movedSessions = moveSessionsToNow({ ...input, timer }, wallClock);
+  if (movedSessions.length === 0) {
+    return [{ ...item, subtitle: t('dayMenu.startNow.nothingToMove') }];
+  }
+
+  const subtitle = t('dayMenu.startNow.preview', getMoveValues(movedSessions, formatter));
+  return [{ ...item, subtitle, onSelect: () => startFromNow(formatter) }];
+}

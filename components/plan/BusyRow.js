@@ -1,0 +1,22 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { describeRange } from '../../services/availability/availabilityText';
+import { toRange } from '../../utils/timeRanges';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+
+/** An `exception` that has times, among the day's sessions. */
+export function BusyRow({ exception }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+
+  return (
+    <ListRow
+      title={t('plan.busy')}
+      subtitle={describeRange(toRange(exception), formatter)}
+      leading={<IconTile icon={CalendarClock} tone="neutral" size={40} />}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useTranslation } from 'react-i18next';
+
+import { usePlanInput } from '../../hooks/usePlanInput';
+import { partitionSessions } from '../../services/planner/retainedSessions';
+import { Notice } from '../ui/Notice';
+
+/** Shows and toggles the lock of `session`. It is absent when regeneration retains it either way. */
+export function LockNotice({ session, onChange }) {
+  const { t } = useTranslation();
+  const input = usePlanInput();
+  const { replacedSessions } = partitionSessions({
+    ...input,
+    sessions: [{ ...session, locked: false }],
+  });
+  if (replacedSessions.length === 0) return null;
+
+  return (
+    <Notice
+      tone={session.locked ? 'accent' : 'neutral'}
+      icon={session.locked ? Lock : LockOpen}
+      message={t(session.locked ? 'sessionEditor.lockedMessage' : 'sessionEditor.unlockedMessage')}
+      actionLabel={t(session.locked ? 'sessionEditor.unlock' : 'sessionEditor.lock')}
+      onPress={() => onChange(!session.locked)}
+    />
+  );
+}

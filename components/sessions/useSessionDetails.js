@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { useSessionTopics } from '../../hooks/useSessionTopics';
+import { useSubject } from '../../hooks/useSubject';
+import { getSessionStatus } from '../../services/sessions/sessionStatus';
+import { describeSession } from '../../services/sessions/sessionText';
+import { describeTopics } from '../../services/topics/topicText';
+import { toWallClock } from '../../utils/times';
+
+/**
+ * Returns what a row or a block shows of `session`, or null once its subject has been deleted.
+ * `name` tells it apart from other sessions, and `label` is all of it for a screen reader.
+ */
+export function useSessionDetails(session) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const wallClock = toWallClock(useNow());
+  const subject = useSubject(session.subjectId);
+  const { topics } = useSessionTopics(session);
+  const status = useAppStore((state) =>
+    getSessionStatus(session, wallClock, state.timer?.sessionId),
+  );
+  if (!subject) return null;
+
+  const name = describeSession(session, subject, formatter);
+  const topicText = describeTopics(topics, t);
+  const labelParts = [
+    name,
+    formatter.formatDuration(session.minutes),
+    t(`plan.status.${status}`),
+    session.locked && t('plan.locked'),
+    topicText,
+    session.note,
+  ];
+
+  return { subject, status, topicText, name, label: labelParts.filter(Boolean).join(', ') };
+}

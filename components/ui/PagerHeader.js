@@ -1,0 +1,45 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+/** The title of a month or a week, with arrows that call `onPage(-1)` and `onPage(1)`. */
+export function PagerHeader({ title, detail, action, previousLabel, nextLabel, onPage }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <AppText role="heading" variant="bodyStrong" style={styles.title}>
+          {title}
+        </AppText>
+        {Boolean(detail) && (
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {action}
+      <IconButton isRepeatable
+        icon={ChevronLeft}
+        variant="plain"
+        label={previousLabel}
+        onPress={() => onPage(-1)}
+      />
+      <IconButton isRepeatable icon={ChevronRight} variant="plain" label={nextLabel} onPress={() => onPage(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

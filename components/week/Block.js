@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+
+import { useSubjectInitials } from '../../hooks/useSubjectInitials';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { MAX_FONT_SCALE } from './timetableGeometry';
+
+export const BLOCK_RADIUS = 6;
+
+const MIN_STACKED_HEIGHT = 36;
+
+/** A control that fills its frame in the timetable. It takes Touchable's props. */
+export function Block({ style, ...touchableProps }) {
+  return <Touchable style={[styles.block, style]} {...touchableProps} />;
+}
+
+/**
+ * A `Block` with the initials of `subject`. Its `icon` is above them when `height` allows, else
+ * beside them when the block has the column to itself.
+ */
+export function SubjectBlock({
+  subject,
+  icon,
+  iconColor,
+  textColor,
+  textStyle,
+  height,
+  laneCount,
+  style,
+  ...touchableProps
+}) {
+  const initials = useSubjectInitials(subject);
+  const isStacked = height >= MIN_STACKED_HEIGHT;
+  const isNarrow = laneCount > 1;
+
+  return (
+    <Block style={[!isStacked && styles.inline, style]} {...touchableProps}>
+      {icon && (isStacked || !isNarrow) && (
+        <Icon icon={icon} color={iconColor} size={isStacked ? 13 : 10} strokeWidth={2.5} />
+      )}
+      <AppText
+        variant="label"
+        color={textColor}
+        numberOfLines={1}
+        ellipsizeMode="clip"
+        maxFontSizeMultiplier={isNarrow ? 1 : MAX_FONT_SCALE}
+        style={[isNarrow && styles.narrowText, textStyle]}
+      >
+        {initials}
+      </AppText>
+    </Block>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: BLOCK_RADIUS,
+  },
+  inline: { flexDirection: 'row' },
+  narrowText: { fontSize: 9, letterSpacing: -0.3 },
+});

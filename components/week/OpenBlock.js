@@ -1,0 +1,47 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useNow';
+import { describeRange } from '../../services/availability/availabilityText';
+import { getRangeMinutes } from '../../utils/timeRanges';
+import { Icon } from '../ui/Icon';
+import { Block } from './Block';
+import { getTappedRange } from './timetableGeometry';
+
+const MIN_ICON_MINUTES = 30;
+
+/** Free time with no session. It calls `onAddSession(date, range)` from the tapped half-hour. */
+export function OpenBlock({ date, range, scale, onAddSession }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+  // An activation by a screen reader or a keyboard has no location.
+  const touchOffsetRef = useRef(0);
+  const hasIcon = date >= today && getRangeMinutes(range) >= MIN_ICON_MINUTES;
+
+  function storeTouchOffset(event) {
+    touchOffsetRef.current = event.nativeEvent?.locationY ?? 0;
+  }
+
+  return (
+    <Block
+      label={t('week.addSession', {
+        date: formatter.formatDate(date),
+        timeRange: describeRange(range, formatter),
+      })}
+      onPressIn={storeTouchOffset}
+      onPress={() => onAddSession(date, getTappedRange(range, touchOffsetRef.current, scale))}
+      style={styles.block}
+    >
+      {hasIcon && <Icon icon={Plus} color="borderStrong" size={14} />}
+    </Block>
+  );
+}
+
+const styles = StyleSheet.create({
+  // `locationY` is relative to the touched view, which must not be the icon.
+  block: { pointerEvents: 'box-only' },
+});

@@ -1,0 +1,55 @@
+import Check from 'lucide-react-native/icons/check';
+import History from 'lucide-react-native/icons/history';
+import Lock from 'lucide-react-native/icons/lock';
+
+import { useTheme } from '../../hooks/useTheme';
+import { useSessionDetails } from '../sessions/useSessionDetails';
+import { SubjectBlock } from './Block';
+
+// Each status differs in shape as well as in colour.
+function getAppearance({ status, subject }, isLocked, { colors, getSubjectColor, getSubjectTint }) {
+  const subjectColor = getSubjectColor(subject.colour);
+  const outline = { borderWidth: 1, backgroundColor: colors.surface };
+
+  switch (status) {
+    case 'done':
+      return { icon: Check, style: { backgroundColor: getSubjectTint(subject.colour) } };
+    case 'missed':
+      return {
+        icon: History,
+        iconColor: 'danger',
+        style: { ...outline, borderColor: subjectColor },
+      };
+    case 'skipped':
+      return {
+        textColor: 'textSecondary',
+        textStyle: { textDecorationLine: 'line-through' },
+        style: { ...outline, borderColor: colors.border },
+      };
+    default:
+      return {
+        icon: isLocked ? Lock : null,
+        iconColor: 'onFill',
+        textColor: 'onFill',
+        style: { backgroundColor: subjectColor },
+      };
+  }
+}
+
+/** A session in the timetable. It opens its editor through `onEdit({ session })`. */
+export function SessionBlock({ session, height, laneCount, onEdit }) {
+  const theme = useTheme();
+  const details = useSessionDetails(session);
+  if (!details) return null;
+
+  return (
+    <SubjectBlock
+      subject={details.subject}
+      label={details.label}
+      height={height}
+      laneCount={laneCount}
+      onPress={() => onEdit({ session })}
+      {...getAppearance(details, session.locked, theme)}
+    />
+  );
+}

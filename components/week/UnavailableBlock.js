@@ -1,0 +1,49 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Coffee from 'lucide-react-native/icons/coffee';
+import { useTranslation } from 'react-i18next';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useFormatter } from '../../hooks/useFormatter';
+import { describeRange } from '../../services/availability/availabilityText';
+import { Icon } from '../ui/Icon';
+import { Block } from './Block';
+
+function UnavailableBlock({ icon, label, onPress }) {
+  const styles = useStyles();
+
+  return (
+    <Block label={label} onPress={onPress} style={styles.block}>
+      <Icon icon={icon} color="textSecondary" size={14} />
+    </Block>
+  );
+}
+
+export function BusyBlock({ date, range, onOpenDayMenu }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const label = t('week.busy', {
+    date: formatter.formatDate(date),
+    timeRange: describeRange(range, formatter),
+  });
+
+  return (
+    <UnavailableBlock icon={CalendarClock} label={label} onPress={() => onOpenDayMenu(date)} />
+  );
+}
+
+export function DayOffBlock({ date, onOpenDayMenu }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const label = t('week.dayOff', { date: formatDate(date) });
+
+  return <UnavailableBlock icon={Coffee} label={label} onPress={() => onOpenDayMenu(date)} />;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  block: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { buildWeekTimetable } from '../../services/week/buildWeekTimetable';
+import { selectPlanRecords } from '../../store/selectPlanInput';
+import { SPACING } from '../../theme/tokens';
+import { containsDate, getWeekRange } from '../../utils/dateRanges';
+import { WEEKDAYS, addDaysToDate } from '../../utils/dates';
+import { TodayButton } from '../sessions/TodayButton';
+import { AppText } from '../ui/AppText';
+import { CardSegment } from '../ui/Card';
+import { PagerHeader } from '../ui/PagerHeader';
+import { SCREEN_CONTENT_PADDING } from '../ui/Screen';
+import { SwipePager } from '../ui/SwipePager';
+import { fitScale } from './timetableGeometry';
+import { TimetableGrid } from './TimetableGrid';
+import { WeekDayButtons } from './WeekDayButtons';
+
+// The headers above the grid and the tab bar below it, without the safe areas.
+const SURROUNDING_HEIGHT = 350;
+
+/** The timetable of the week that contains `selectedDate`, beneath `notices`. */
+export function WeekView({
+  notices,
+  selectedDate,
+  onSelectDate,
+  onAddSession,
+  onEditSession,
+  onOpenDayMenu,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { locale, formatDateRange, formatDuration } = useFormatter();
+  const { screenReader } = useServices();
+  const today = useToday();
+  const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const records = useAppStore(useShallow(selectPlanRecords));
+  const planSettings = useAppStore((state) => state.planSettings);
+
+  const weekRange = getWeekRange(selectedDate, locale.firstWeekday);
+  const timetable = buildWeekTimetable(weekRange, { ...records, planSettings });
+  const scale = fitScale(timetable, windowHeight - insets.top - insets.bottom - SURROUNDING_HEIGHT);
+  const isEmpty = timetable.totalMinutes === 0;
+
+  function changeWeek(delta) {
+    const date = addDaysToDate(selectedDate, delta * WEEKDAYS.length);
+    const { startDate, endDate } = getWeekRange(date, locale.firstWeekday);
+    onSelectDate(date);
+    screenReader.announce(formatDateRange(startDate, endDate));
+  }
+
+  return (
+    <ScrollView stickyHeaderIndices={[1]} contentContainerStyle={SCREEN_CONTENT_PADDING}>
+      <View style={styles.notices}>
+        {notices}
+        {/* Adds a gap after the last notice, and none when there is no notice. */}
+        <View />
+      </View>
+      <View style={styles.stickyHeader}>
+        <CardSegment isFirst style={styles.header}>
+          <PagerHeader
+            title={formatDateRange(weekRange.startDate, weekRange.endDate)}
+            detail={!isEmpty && formatDuration(timetable.totalMinutes)}
+            action={!containsDate(weekRange, today) && <TodayButton onSelectDate={onSelectDate} />}
+            previousLabel={t('week.previous')}
+            nextLabel={t('week.next')}
+            onPage={changeWeek}
+          />
+          <WeekDayButtons days={timetable.days} onOpenDayMenu={onOpenDayMenu} />
+        </CardSegment>
+      </View>
+      <CardSegment isLast style={styles.body}>
+        {isEmpty && (
+          <AppText variant="caption" color="textSecondary" isCentered style={styles.emptyText}>
+            {t('week.empty')}
+          </AppText>
+        )}
+        <SwipePager onPage={changeWeek}>
+          <TimetableGrid
+            days={timetable.days}
+            scale={scale}
+            onAddSession={onAddSession}
+            onEditSession={onEditSession}
+            onOpenDayMenu={onOpenDayMenu}
+          />
+        </SwipePager>
+      </CardSegment>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  notices: { gap: SPACING.md },
+  stickyHeader: { backgroundColor: colors.background },
+  header: { paddingHorizontal: SPACING.xs, paddingTop: 2, paddingBottom: SPACING.xs },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  emptyText: { paddingHorizontal: SPACING.md },
+}));

@@ -1,0 +1,84 @@
+import {
+  TODAY,
+  buildAppData,
+  buildExam,
+  buildException,
+  buildSession,
+  buildTimer,
+} from '../../test/builders/records';
+import { toInstant, toMinuteOfDay } from '../../utils/times';
+import { moveSessionsToNow } from './moveSessionsToNow';
+
+const SESSIONS = ['16:00', '16:55'].map((startTime) => buildSession({ startTime }));
+
+function moveSessionsAt(time, collections) {
+  const wallClock = { date: TODAY, minuteOfDay: toMinuteOfDay(time) };
+  return moveSessionsToNow(buildAppData({ sessions: SESSIONS, ...collections }), wallClock);
+}
+
+function listStartTimesAt(time, collections) {
+  return moveSessionsAt(time, collections).map((session) => session.startTime);
+}
+
+it('moves and locks the sessions in order, a break apart, from the next multiple of 5', () => {
+  expect(moveSessionsAt('17:18')).toEqual([
+    { ...SESSIONS[0], startTime: '17:20', locked: true },
+    { ...SESSIONS[1], startTime: '18:15', locked: true },
+  ]);
+});
+
+it('moves sessions earlier', () => {
+  expect(listStartTimesAt('12:00')).toEqual(['12:00', '12:55']);
+});
+
+it('moves the sessions that an earlier call locked', () => {
+  const sessions = moveSessionsAt('17:20');
+
+  expect(listStartTimesAt('18:00', { sessions })).toEqual(['18:00', '18:55']);
+});
+
+it('omits sessions whose start does not change', () => {
+  expect(moveSessionsAt('16:00')).toEqual([]);
+});
+
+it.each([{ status: 'done' }, { status: 'skipped' }, { date: '2027-04-14' }])(
+  'does not move a session with %j',
+  (overrides) => {
+    expect(moveSessionsAt('12:00', { sessions: [buildSession(overrides)] })).toEqual([]);
+  },
+);
+
+it('avoids busy time', () => {
+  const availabilityExceptions = [buildException(TODAY, { startTime: '18:30', endTime: '20:00' })];
+
+  expect(listStartTimesAt('17:20', { availabilityExceptions })).toEqual(['17:20', '20:00']);
+});
+
+it('avoids an exam', () => {
+  const exams = [buildExam({ subjectId: 'art', date: TODAY, startTime: '13:30', durationMin: 90 })];
+
+  expect(listStartTimesAt('12:00', { exams })).toEqual(['12:00', '15:10']);
+});
+
+it('does not move a session past the exam that it prepares for', () => {
+  const exams = [buildExam({ date: TODAY, startTime: '19:00' })];
+
+  expect(listStartTimesAt('18:00', { exams })).toEqual(['18:00']);
+});
+
+it('does not move a session that would pass midnight', () => {
+  expect(listStartTimesAt('23:00')).toEqual(['23:00']);
+});
+
+it('does not move a session onto one that keeps its time', () => {
+  const sessions = [SESSIONS[0], buildSession({ startTime: '23:00' })];
+
+  expect(moveSessionsAt('22:30', { sessions })).toEqual([]);
+});
+
+it('starts the other sessions after the timed one', () => {
+  const startedAt = toInstant(TODAY, '17:00').toISOString();
+  const timer = buildTimer({ sessionId: SESSIONS[0].id, startedAt });
+
+  expect(listStartTimesAt('17:10', { timer })).toEqual(['17:55']);
+});
