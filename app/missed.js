@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlanSummarySheet } from '../components/generation/PlanSummarySheet';
@@ -17,14 +18,29 @@ import { findBlockerCode } from '../services/planner/planStatus';
 function MissedSessions({ onReplan }) {
   const { t } = useTranslation();
   const missedSessions = useMissedSessions();
-  const canReplan = findBlockerCode(usePlanInput()) === null;
+  const input = usePlanInput();
+  const [listedIds] = useState(() => new Set(missedSessions.map(({ id }) => id)));
+  const canReplan = findBlockerCode(input) === null;
+  const replanAction = <ReplanAction missedSessions={missedSessions} onReplan={onReplan} />;
   const header = <StackHeader title={t('missed.title')} />;
 
   if (missedSessions.length === 0) {
+    const isReplanOffered =
+      canReplan &&
+      input.sessions.some(({ id, status }) => status === 'skipped' && listedIds.has(id));
     return (
       <Screen
         header={header}
-        footer={<Button label={t('missed.emptyAction')} onPress={router.back} />}
+        footer={
+          <>
+            {isReplanOffered && replanAction}
+            <Button
+              variant={isReplanOffered ? 'secondary' : 'primary'}
+              label={t('missed.emptyAction')}
+              onPress={router.back}
+            />
+          </>
+        }
       >
         <EmptyState
           icon={CheckCheck}
@@ -41,7 +57,7 @@ function MissedSessions({ onReplan }) {
       header={header}
       isScrollable={false}
       hasFooterBar={canReplan}
-      footer={canReplan && <ReplanAction missedSessions={missedSessions} onReplan={onReplan} />}
+      footer={canReplan && replanAction}
     >
       <MissedSessionList missedSessions={missedSessions} />
     </Screen>

@@ -1,3 +1,4 @@
+import { DayMenu } from '../../components/dayMenu/DayMenu';
 import { PlanSetup } from '../../components/generation/PlanSetup';
 import { PlanSummarySheet } from '../../components/generation/PlanSummarySheet';
 import { RegenerateSheet } from '../../components/generation/RegenerateSheet';
@@ -13,6 +14,7 @@ export default function PlanScreen() {
   const replacePlan = useAppStore((state) => state.replacePlan);
   const regenerateSheet = useSheet();
   const summarySheet = useSheet();
+  const dayMenuSheet = useSheet();
   const { sessionSheet, addSession } = useSessionEditor();
 
   function generateAndSummarize(options) {
@@ -27,11 +29,13 @@ export default function PlanScreen() {
           onRegenerate={regenerateSheet.open}
           onAddSession={addSession}
           onEditSession={sessionSheet.open}
+          onOpenDayMenu={dayMenuSheet.open}
         />
       ) : (
         <PlanSetup onGenerate={generateAndSummarize} />
       )}
       <SessionSheet sheet={sessionSheet} />
+      <DayMenu sheet={dayMenuSheet} onAddSession={addSession} onReplan={summarySheet.open} />
       <RegenerateSheet sheet={regenerateSheet} onGenerate={generateAndSummarize} />
       <PlanSummarySheet sheet={summarySheet} />
     </>

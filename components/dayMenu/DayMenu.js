@@ -1,20 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../hooks/useFormatter';
 import { useSheet } from '../../hooks/useSheet';
-import { BusyTimeSheet } from './BusyTimeSheet';
+import { describeStudyTimeChange } from '../../services/dayChanges/dayChangeText';
+import { BusyDatesSheet } from './BusyDatesSheet';
 import { DayMenuSheet } from './DayMenuSheet';
 
-/** A `DayMenuSheet`, and the form for busy time that follows it. */
+/**
+ * The quick changes to one day. Open `sheet` with its date. `onReplan` receives the report of a
+ * change that replanned, for the summary sheet.
+ */
 export function DayMenu({ sheet, onAddSession, onReplan }) {
-  const busyTimeSheet = useSheet();
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const busyDatesSheet = useSheet();
+
+  function reportChange(report, changeText) {
+    if (!report) return;
+    const studyTimeText = describeStudyTimeChange(report.summary.changeMinutes, { t, formatter });
+    onReplan({ ...report, message: `${changeText} ${studyTimeText}` });
+  }
 
   return (
     <>
       <DayMenuSheet
         sheet={sheet}
         onAddSession={onAddSession}
-        onAddBusyTime={busyTimeSheet.open}
-        onReplan={onReplan}
+        onAddBusyTime={busyDatesSheet.open}
+        onChange={reportChange}
       />
-      <BusyTimeSheet sheet={busyTimeSheet} onReplan={onReplan} />
+      <BusyDatesSheet sheet={busyDatesSheet} onChange={reportChange} />
     </>
   );
 }

@@ -28,13 +28,13 @@ function MenuRow({ sheet, item: { icon, title, subtitle, onSelect } }) {
   );
 }
 
-function DayMenuSheetContent({ sheet, onAddSession, onAddBusyTime, onReplan }) {
+function DayMenuSheetContent({ sheet, onAddSession, onAddBusyTime, onChange }) {
   const date = sheet.payload;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   const startNowItems = useStartNowItems(date);
-  const exceptionItems = useExceptionItems(date, { onAddBusyTime, onReplan });
+  const exceptionItems = useExceptionItems(date, { onAddBusyTime, onChange });
   const addSessionItem = {
     icon: Plus,
     title: t('plan.addSession'),
@@ -61,8 +61,5 @@ function DayMenuSheetContent({ sheet, onAddSession, onAddBusyTime, onReplan }) {
   );
 }
 
-/**
- * The quick changes to one day. Open `sheet` with its date. `onReplan` receives the report of a
- * change that replanned, with a `message`.
- */
+/** The list of a `DayMenu`. `onChange` receives a replan's report and a sentence on its cause. */
 export const DayMenuSheet = createSheetComponent(DayMenuSheetContent);

@@ -6,43 +6,55 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
-import { describeRange } from '../../services/availability/availabilityText';
-import { sortByStart } from '../../utils/records';
-import { toRange } from '../../utils/timeRanges';
+import { describeTimes } from '../../services/availability/availabilityText';
+import {
+  listBusyTimes,
+  listDaysOff,
+  removeBusyTime,
+  removeDaysOff,
+} from '../../services/availability/exceptions';
+import { containsDate } from '../../utils/dateRanges';
 
 /** Returns the menu items that add and remove busy time and a day off, none for a past `date`. */
-export function useExceptionItems(date, { onAddBusyTime, onReplan }) {
+export function useExceptionItems(date, { onAddBusyTime, onChange }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
-  const allExceptions = useAppStore((state) => state.availabilityExceptions);
+  const exceptions = useAppStore((state) => state.availabilityExceptions);
   const blockTime = useAppStore((state) => state.blockTime);
-  const unblockTime = useAppStore((state) => state.unblockTime);
+  const replan = useAppStore((state) => state.replan);
   if (date < today) return [];
 
-  function showReport(report, messageKey, values) {
-    const message = t(messageKey, { date: formatter.formatDate(date), ...values });
-    if (report) onReplan({ ...report, message });
-  }
+  const dateText = formatter.formatDate(date);
 
-  function createRemovalItem(exception, textKey, values) {
+  function createRemovalItem(textKey, availabilityExceptions, timeRange) {
+    const changeText = t(`${textKey}.removed`, { date: dateText, timeRange });
     return {
       icon: Undo2,
-      title: t(`${textKey}.remove`, values),
+      title: t(`${textKey}.remove`, { timeRange }),
       subtitle: t(`${textKey}.removeHint`),
-      onSelect: () => showReport(unblockTime(exception.id), `${textKey}.removed`, values),
+      onSelect: () => onChange(replan({ availabilityExceptions }), changeText),
     };
   }
 
-  const exceptions = sortByStart(allExceptions.filter((exception) => exception.date === date));
-  const dayOff = exceptions.find((exception) => !exception.startTime);
-  if (dayOff) return [createRemovalItem(dayOff, 'dayMenu.dayOff')];
+  function takeDayOff() {
+    const report = blockTime({ dates: [date], times: null });
+    onChange(report, t('dayMenu.dayOff.added', { date: dateText }));
+  }
 
+  if (listDaysOff(exceptions).includes(date)) {
+    const otherExceptions = removeDaysOff(exceptions, { startDate: date, endDate: date });
+    return [createRemovalItem('dayMenu.dayOff', otherExceptions)];
+  }
+
+  const busyTimes = listBusyTimes(exceptions).filter((busyTime) => containsDate(busyTime, date));
   return [
-    ...exceptions.map((exception) =>
-      createRemovalItem(exception, 'dayMenu.busy', {
-        timeRange: describeRange(toRange(exception), formatter),
-      }),
+    ...busyTimes.map((busyTime) =>
+      createRemovalItem(
+        'dayMenu.busy',
+        removeBusyTime(exceptions, busyTime),
+        describeTimes(busyTime.times, formatter),
+      ),
     ),
     {
       icon: CalendarClock,
@@ -54,7 +66,7 @@ export function useExceptionItems(date, { onAddBusyTime, onReplan }) {
       icon: Coffee,
       title: t('dayMenu.dayOff.title'),
       subtitle: t('dayMenu.dayOff.hint'),
-      onSelect: () => showReport(blockTime({ dates: [date], times: null }), 'dayMenu.dayOff.added'),
+      onSelect: takeDayOff,
     },
   ];
 }

@@ -2,30 +2,43 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
+import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSubject } from '../../hooks/useSubject';
-import { describeExamCountdown } from '../../services/exams/examText';
-import {
-  findNextSession,
-  findTargetExam,
-  getSessionPosition,
-} from '../../services/sessions/sessionQueries';
-import { getSessionTitle } from '../../services/sessions/sessionText';
+import { isExamUpcoming } from '../../services/exams/examSchedule';
+import { describeExamCountdown, getShortExamTitle } from '../../services/exams/examText';
+import { findNextSession, findTargetExam } from '../../services/sessions/sessionQueries';
 import { findLinkedSession } from '../../services/timer/sessionCompletion';
+import { describeTopicReason, describeTopics } from '../../services/topics/topicText';
 import { SPACING } from '../../theme/tokens';
-import { toWallClock } from '../../utils/times';
+import { toMinuteOfDay, toWallClock } from '../../utils/times';
+import { LatestNote } from '../topics/LatestNote';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { playImpactHaptic } from '../ui/haptics';
 import { SubjectDot } from '../ui/SubjectDot';
+import { CardOverline } from './CardOverline';
+import { useTodayExam } from './useTodayExam';
 
-/** The session being timed, else the next one, with the exam that it prepares for. */
+function isSessionAfterExam({ date, startTime }, exam) {
+  return !isExamUpcoming(exam, { date, minuteOfDay: toMinuteOfDay(startTime) });
+}
+
+function describeTarget(session, subject, { exams, today, t }) {
+  const exam = findTargetExam(session, exams);
+  if (!exam || exam.date < today) return t('plan.upNext.extraStudy');
+  return describeExamCountdown({ ...exam, title: getShortExamTitle(exam, subject) }, today, t);
+}
+
+/**
+ * The planned session being timed, else the next one, with what to study and why. On an exam day a
+ * session that follows the exam is not shown until the exam has ended.
+ */
 export function UpNextCard() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -35,22 +48,26 @@ export function UpNextCard() {
   const exams = useAppStore((state) => state.exams);
   const timer = useAppStore((state) => state.timer);
   const startTimer = useAppStore((state) => state.startTimer);
+  const todayExam = useTodayExam();
   const timedSession = timer && findLinkedSession(timer, sessions);
-  const session = timedSession ?? findNextSession(sessions, wallClock);
+  const isInProgress = timedSession?.status === 'planned';
+  const session = isInProgress ? timedSession : findNextSession(sessions, wallClock);
   const subject = useSubject(session?.subjectId);
+  const sessionTopics = useSessionTopics(session);
   if (!subject) return null;
+  if (!isInProgress && todayExam && isSessionAfterExam(session, todayExam)) return null;
 
-  const targetExam = findTargetExam(session, exams);
+  const today = wallClock.date;
+  const topicText = describeTopics(sessionTopics.topics, t);
   const overline = formatDetails([
-    t(timedSession ? 'plan.upNext.inProgress' : 'plan.upNext.title'),
-    session.date !== wallClock.date && formatRelativeDate(session.date),
+    t(isInProgress ? 'plan.upNext.inProgress' : 'plan.upNext.title'),
+    topicText && subject.name,
+    session.date !== today && formatRelativeDate(session.date),
     formatTime(session.startTime),
   ]);
   const reason = formatDetails([
-    targetExam?.date >= wallClock.date
-      ? describeExamCountdown(targetExam, wallClock.date, t)
-      : t('plan.upNext.extraStudy'),
-    t('plan.upNext.position', getSessionPosition(session, sessions)),
+    describeTopicReason(sessionTopics, { today, t }),
+    describeTarget(session, subject, { exams, today, t }),
   ]);
 
   function openTimer() {
@@ -63,26 +80,24 @@ export function UpNextCard() {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.overlineRow}>
-        <SubjectDot colour={subject.colour} />
-        <AppText variant="overline" color="textSecondary" style={styles.overline}>
-          {overline}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {formatDuration(session.minutes)}
-        </AppText>
-      </View>
-      <AppText role="heading" variant="title">
-        {getSessionTitle({ ...session, subject })}
+      <CardOverline
+        leading={<SubjectDot colour={subject.colour} />}
+        text={overline}
+        detail={formatDuration(session.minutes)}
+      />
+      <AppText role="heading" variant="title" style={styles.title}>
+        {topicText ?? subject.name}
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {reason}
       </AppText>
+      {session.note && <AppText style={styles.section}>{session.note}</AppText>}
+      <LatestNote note={sessionTopics.latestNote} style={styles.section} />
       <Button
         icon={timer ? Timer : Play}
         label={t(timer ? 'plan.upNext.openTimer' : 'plan.upNext.start')}
         onPress={openTimer}
-        style={styles.button}
+        style={styles.section}
       />
     </Card>
   );
@@ -90,12 +105,6 @@ export function UpNextCard() {
 
 const useStyles = createStylesHook((colors) => ({
   card: { borderColor: colors.accent },
-  overlineRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginBottom: SPACING.xs,
-  },
-  overline: { flex: 1 },
-  button: { marginTop: SPACING.md },
+  title: { marginTop: SPACING.xs },
+  section: { marginTop: SPACING.md },
 }));

@@ -5,7 +5,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
-/** Skips `missedSessions` and regenerates. `onReplan` receives the report for the summary sheet. */
+/** Skips any `missedSessions` and regenerates. `onReplan` receives the summary sheet's report. */
 export function ReplanAction({ missedSessions, onReplan }) {
   const { t } = useTranslation();
   const skipAndReplan = useAppStore((state) => state.skipAndReplan);
@@ -20,7 +20,11 @@ export function ReplanAction({ missedSessions, onReplan }) {
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('missed.replanHint')}
       </AppText>
-      <Button icon={RefreshCw} label={t('missed.replan')} onPress={replanAndReport} />
+      <Button
+        icon={RefreshCw}
+        label={t(missedSessions.length > 0 ? 'missed.replan' : 'missed.replanOnly')}
+        onPress={replanAndReport}
+      />
     </>
   );
 }

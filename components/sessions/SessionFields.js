@@ -4,6 +4,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { MANUAL_SESSION_MINUTES_RANGE } from '../../services/limits';
+import { doesSessionPassMidnight } from '../../services/sessions/sessionEditing';
 import { findTargetExam } from '../../services/sessions/sessionQueries';
 import { addMinutesToTime } from '../../utils/times';
 import { LatestNote } from '../topics/LatestNote';
@@ -24,7 +25,7 @@ const LENGTH_STEP_MINUTES = 5;
 const LENGTH_PRESETS = [30, 60, 120, 180, 360];
 
 /** The session editor's controls. `noteText` is the note as typed; `onChange` gets changed fields. */
-export function SessionFields({ session, noteText, errors, onChange }) {
+export function SessionFields({ session, noteText, onChange }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
   const exams = useAppStore((state) => state.exams);
@@ -51,7 +52,7 @@ export function SessionFields({ session, noteText, errors, onChange }) {
             : t('sessionEditor.noReason')}
         </AppText>
       </Field>
-      <Field error={errors.startTime}>
+      <Field error={doesSessionPassMidnight(session) && t('sessionEditor.pastMidnight')}>
         <Columns>
           <DateField
             label={t('sessionEditor.date')}
@@ -76,7 +77,7 @@ export function SessionFields({ session, noteText, errors, onChange }) {
       />
       <TopicPickerField session={session} onChange={(topicIds) => onChange({ topicIds })} />
       <LatestNote note={latestNote} />
-      <NoteField value={noteText} error={errors.note} onChange={(note) => onChange({ note })} />
+      <NoteField value={noteText} onChange={(note) => onChange({ note })} />
       <LockNotice session={session} onChange={(locked) => onChange({ locked })} />
     </>
   );

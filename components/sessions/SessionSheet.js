@@ -7,8 +7,8 @@ import { useNow } from '../../hooks/useNow';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import {
   applySessionEdits,
+  doesSessionPassMidnight,
   mergeSessionEdits,
-  validateSession,
 } from '../../services/sessions/sessionEditing';
 import { isJsonEqual } from '../../utils/isJsonEqual';
 import { toWallClock } from '../../utils/times';
@@ -30,7 +30,6 @@ function SessionSheetContent({ sheet }) {
   const [edits, setEdits] = useState({});
   const draft = applySessionEdits(session, edits, wallClock);
   const hasChanges = !isJsonEqual(draft, session);
-  const errors = validateSession(draft, { t });
   const conflictText = useConflictMessages(draft).join('\n');
   useAnnouncement(conflictText);
 
@@ -59,7 +58,7 @@ function SessionSheetContent({ sheet }) {
       footer={
         <Button
           label={t(conflictText ? 'sessionEditor.saveAnyway' : 'sessionEditor.save')}
-          disabled={Object.values(errors).some(Boolean)}
+          disabled={doesSessionPassMidnight(draft)}
           onPress={() => sheet.close(commitDraft)}
         />
       }
@@ -69,7 +68,7 @@ function SessionSheetContent({ sheet }) {
       <SessionFields
         session={draft}
         noteText={edits.note ?? session.note ?? ''}
-        errors={errors}
+
         onChange={(changes) => setEdits(mergeSessionEdits(edits, changes))}
       />
     </FormSheet>

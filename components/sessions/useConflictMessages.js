@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { describeRange } from '../../services/availability/availabilityText';
+import { getExamName } from '../../services/exams/examText';
 import { findSessionConflicts } from '../../services/sessions/findSessionConflicts';
 import { findById } from '../../utils/records';
 import { toWallClock } from '../../utils/times';
@@ -16,8 +17,11 @@ export function useConflictMessages(session) {
 
   const conflicts = findSessionConflicts(session, input, toWallClock(input.now));
   const messages = [
-    ...conflicts.exams.map(({ title, startTime }) =>
-      t('sessionEditor.overlapsExam', { title, time: formatTime(startTime) }),
+    ...conflicts.exams.map((exam) =>
+      t('sessionEditor.overlapsExam', {
+        title: getExamName(exam, findById(input.subjects, exam.subjectId)),
+        time: formatTime(exam.startTime),
+      }),
     ),
     ...conflicts.sessions.map(({ subjectId, startTime, minutes }) =>
       t('sessionEditor.overlapsSession', {

@@ -43,10 +43,9 @@ export function WeekView({
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const records = useAppStore(useShallow(selectPlanRecords));
-  const planSettings = useAppStore((state) => state.planSettings);
 
   const weekRange = getWeekRange(selectedDate, locale.firstWeekday);
-  const timetable = buildWeekTimetable(weekRange, { ...records, planSettings });
+  const timetable = buildWeekTimetable(weekRange, records);
   const scale = fitScale(timetable, windowHeight - insets.top - insets.bottom - SURROUNDING_HEIGHT);
   const isEmpty = timetable.totalMinutes === 0;
 

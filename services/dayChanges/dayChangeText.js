@@ -11,3 +11,10 @@ export function getMoveValues(movedSessions, { formatList, formatTime }) {
     times: formatList(movedSessions.map((session) => formatTime(session.startTime))),
   };
 }
+
+/** Returns the sentence on the planned time that a replan lost or gained, `changeMinutes`. */
+export function describeStudyTimeChange(changeMinutes, { t, formatter }) {
+  if (changeMinutes === 0) return t('dayMenu.studyTime.unchanged');
+  const duration = formatter.formatDuration(Math.abs(changeMinutes));
+  return t(changeMinutes < 0 ? 'dayMenu.studyTime.lost' : 'dayMenu.studyTime.gained', { duration });
+}

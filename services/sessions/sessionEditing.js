@@ -1,7 +1,5 @@
 import { isJsonEqual } from '../../utils/isJsonEqual';
-import { countCharacters } from '../../utils/text';
 import { MINUTES_PER_DAY } from '../../utils/times';
-import { MAX_NOTE_LENGTH } from '../limits';
 import { getSessionRange, hasSessionEnded } from './sessionStatus';
 
 // "Edits" are the fields that the editor has set since it opened on a session.
@@ -35,12 +33,6 @@ export function mergeSessionEdits(edits, changes) {
   return mergedEdits;
 }
 
-/** Returns the learner's error messages for `session` by field name; a valid field has none. */
-export function validateSession(session, { t }) {
-  const passesMidnight = getSessionRange(session).endMinute > MINUTES_PER_DAY;
-  const isNoteTooLong = countCharacters(session.note ?? '') > MAX_NOTE_LENGTH;
-  return {
-    startTime: passesMidnight ? t('sessionEditor.pastMidnight') : undefined,
-    note: isNoteTooLong ? t('sessionEditor.noteTooLong', { max: MAX_NOTE_LENGTH }) : undefined,
-  };
+export function doesSessionPassMidnight(session) {
+  return getSessionRange(session).endMinute > MINUTES_PER_DAY;
 }

@@ -1,0 +1,20 @@
+import { toMinuteOfDay } from '../../utils/times';
+
+/** Returns "in 1 h 30 min" or "Under way" for one of today's exams; null when it has no time. */
+export function describeTimeToExam({ startTime }, wallClock, { t, formatter }) {
+  if (!startTime) return null;
+  const minutes = toMinuteOfDay(startTime) - wallClock.minuteOfDay;
+  if (minutes <= 0) return t('plan.examToday.started');
+  return t('plan.examToday.startsIn', { duration: formatter.formatDuration(minutes) });
+}
+
+/** Returns the encouragement before an exam. It names what was studied, never what was not. */
+export function describePreparation(
+  { studiedMinutes, topicCount, coveredCount },
+  { t, formatter },
+) {
+  if (studiedMinutes === 0) return t('plan.examToday.goodLuck');
+  const values = { duration: formatter.formatRoundedDuration(studiedMinutes), count: coveredCount };
+  if (coveredCount === 0) return t('plan.examToday.studied', values);
+  return t(`plan.examToday.${coveredCount === topicCount ? 'coveredAll' : 'covered'}`, values);
+}
