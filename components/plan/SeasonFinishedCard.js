@@ -7,6 +7,8 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { isExamUpcoming } from '../../services/exams/examSchedule';
+import { listStudyEntries } from '../../services/progress/studiedMinutes';
+import { isInSeason } from '../../services/seasons/seasons';
 import { SPACING } from '../../theme/tokens';
 import { sumMinutes } from '../../utils/records';
 import { toWallClock } from '../../utils/times';
@@ -22,16 +24,19 @@ export function SeasonFinishedCard() {
   const wallClock = toWallClock(useNow());
   const exams = useAppStore((state) => state.exams);
   const sessions = useAppStore((state) => state.sessions);
+  const logs = useAppStore((state) => state.logs);
+  const seasonStart = useAppStore((state) => state.planSettings.seasonStart);
   if (exams.length === 0 || exams.some((exam) => isExamUpcoming(exam, wallClock))) return null;
 
-  const doneSessions = sessions.filter((session) => session.status === 'done');
+  const countInSeason = (records) =>
+    records.filter(({ date }) => isInSeason(date, seasonStart)).length;
+  const examCount = countInSeason(exams);
+  const doneCount = countInSeason(sessions.filter((session) => session.status === 'done'));
+  const studiedMinutes = sumMinutes(listStudyEntries({ sessions, logs, seasonStart }));
   const stats = [
-    { value: exams.length, label: t('plan.finished.exams', { count: exams.length }) },
-    {
-      value: doneSessions.length,
-      label: t('plan.finished.sessions', { count: doneSessions.length }),
-    },
-    { value: formatRoundedDuration(sumMinutes(doneSessions)), label: t('plan.finished.studyTime') },
+    { value: examCount, label: t('plan.finished.exams', { count: examCount }) },
+    { value: doneCount, label: t('plan.finished.sessions', { count: doneCount }) },
+    { value: formatRoundedDuration(studiedMinutes), label: t('plan.finished.studyTime') },
   ];
 
   return (

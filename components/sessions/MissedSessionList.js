@@ -18,7 +18,7 @@ export function MissedSessionList({ missedSessions }) {
   const markMissedSessions = useAppStore((state) => state.markMissedSessions);
 
   const dates = listRecordDates(missedSessions).reverse();
-  const items = buildAgendaItems({ dates, sessions: missedSessions, exams: [] });
+  const items = buildAgendaItems({ dates, sessions: missedSessions });
 
   function markSessions(sessions, status) {
     if (status === 'done') playSuccessHaptic();

@@ -1,26 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '../../hooks/useFormatter';
-import { useSubject } from '../../hooks/useSubject';
-import { describeSession, getSessionTitle } from '../../services/sessions/sessionText';
 import { Checkbox } from '../ui/Checkbox';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
 import { SubjectAvatar } from '../ui/SubjectAvatar';
+import { useSessionDetails } from './useSessionDetails';
 
 /** A missed session with buttons that call `onMark([session], status)`. */
 export function MissedSessionRow({ session, onMark }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const subject = useSubject(session.subjectId);
-  if (!subject) return null;
+  const details = useSessionDetails(session);
+  if (!details) return null;
 
-  const name = describeSession(session, subject, formatter);
+  const { subject, name, title, subtitle } = details;
 
   return (
     <ListRow
-      title={getSessionTitle({ ...session, subject })}
-      subtitle={formatter.formatTimeRange(session.startTime, session.minutes)}
+      title={title}
+      subtitle={subtitle}
       leading={<SubjectAvatar subject={subject} />}
       controls={
         <>

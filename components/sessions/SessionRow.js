@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { useFormatter } from '../../hooks/useFormatter';
 import { Badge } from '../ui/Badge';
 import { Checkbox } from '../ui/Checkbox';
 import { playSuccessHaptic } from '../ui/haptics';
@@ -17,19 +16,11 @@ const BADGE_TONES = { done: 'success', skipped: 'warning', missed: 'danger' };
 /** A session that opens its editor through `onEdit({ session })`, beside its done checkbox. */
 export function SessionRow({ session, onEdit }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const details = useSessionDetails(session);
   const setSessionStatus = useAppStore((state) => state.setSessionStatus);
   if (!details) return null;
 
-  const { subject, status, topicText, name, label } = details;
-  const { startTime, minutes, locked, note } = session;
-  const hasBadge = status in BADGE_TONES;
-  const schedule = formatter.formatDetails([
-    topicText && subject.name,
-    topicText ? formatter.formatTime(startTime) : formatter.formatTimeRange(startTime, minutes),
-    formatter.formatDuration(minutes),
-  ]);
+  const { subject, status, name, title, subtitle, label } = details;
 
   function setIsDone(isDone) {
     if (isDone) playSuccessHaptic();
@@ -38,12 +29,19 @@ export function SessionRow({ session, onEdit }) {
 
   return (
     <ListRow
-      title={topicText ?? subject.name}
-      subtitle={note ? `${schedule}\n${note}` : schedule}
+      title={title}
+      subtitle={session.note ? `${subtitle}\n${session.note}` : subtitle}
       label={label}
       leading={<SubjectAvatar subject={subject} />}
-      status={hasBadge && <Badge label={t(`plan.status.${status}`)} tone={BADGE_TONES[status]} />}
-      trailing={locked && !hasBadge && <Icon icon={Lock} color="textSecondary" size={15} />}
+      status={
+        status !== 'planned' && (
+          <Badge label={t(`plan.status.${status}`)} tone={BADGE_TONES[status]} />
+        )
+      }
+      trailing={
+        status === 'planned' &&
+        session.locked && <Icon icon={Lock} color="textSecondary" size={15} />
+      }
       controls={
         <Checkbox
           label={t('plan.doneCheckbox', { session: name })}

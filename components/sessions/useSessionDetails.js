@@ -27,14 +27,26 @@ export function useSessionDetails(session) {
 
   const name = describeSession(session, subject, formatter);
   const topicText = describeTopics(topics, t);
+  const { startTime, minutes } = session;
+  const duration = formatter.formatDuration(minutes);
+  const subtitleParts = topicText
+    ? [subject.name, formatter.formatTime(startTime), duration]
+    : [formatter.formatTimeRange(startTime, minutes), duration];
   const labelParts = [
     name,
-    formatter.formatDuration(session.minutes),
+    duration,
     t(`plan.status.${status}`),
     session.locked && t('plan.locked'),
     topicText,
     session.note,
   ];
 
-  return { subject, status, topicText, name, label: labelParts.filter(Boolean).join(', ') };
+  return {
+    subject,
+    status,
+    name,
+    title: topicText ?? subject.name,
+    subtitle: formatter.formatDetails(subtitleParts),
+    label: labelParts.filter(Boolean).join(', '),
+  };
 }

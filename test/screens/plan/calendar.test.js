@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { TODAY, buildExam, buildSession } from '../../builders/records';
+import { TODAY, buildExam, buildSession, buildSubject } from '../../builders/records';
 import { pressButton, pressControl, flushUiUpdates } from '../../userActions';
 import { renderPlan } from './renderPlan';
 
@@ -30,6 +30,42 @@ it('shows the sessions of the chosen day only', async () => {
   await pressButton('Tuesday 4 May, 1 session');
 
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('Done: Biology, Tue 4 May, 17:00');
+});
+
+it('lists a day of the month that it is paged to', async () => {
+  await renderCalendar();
+
+  await pressButton('Next month');
+
+  expect(screen.getByRole('heading', { name: 'Sat 1 May' })).toBeOnTheScreen();
+});
+
+it('lists today when it is paged back to this month', async () => {
+  await renderCalendar();
+  await pressButton('Next month');
+
+  await pressButton('Previous month');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('counts the subjects that have no room for a dot', async () => {
+  const subjects = ['Maths', 'Art', 'Music', 'Law', 'Drama'].map((name, sortIndex) =>
+    buildSubject({ name, sortIndex }),
+  );
+
+  await renderCalendar({
+    subjects,
+    sessions: subjects.map(({ id }) => buildSession({ subjectId: id })),
+  });
+
+  expect(screen.getByText('+2')).toBeOnTheScreen();
+});
+
+it('keeps the stored view when a link opens a day', async () => {
+  const { readCollection } = await renderPlan({ sessions }, { path: '/?date=2027-05-04' });
+
+  expect(readCollection('appSettings').planView).toBe('list');
 });
 
 it('returns to today from another month', async () => {

@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MS_PER_MINUTE } from '../../../utils/times';
-import { TODAY, buildExam, buildSession, buildTimer } from '../../builders/records';
+import {
+  TODAY,
+  buildExam,
+  buildException,
+  buildSession,
+  buildTimer,
+  buildTopic,
+} from '../../builders/records';
 import { advanceTime } from '../../renderApp';
 import { pressButton, pressControl } from '../../userActions';
 import { renderPlan } from './renderPlan';
@@ -37,6 +44,19 @@ describe('the days', () => {
     expect(screen.getByText('1 of 2 · 1 h 30 min left')).toBeOnTheScreen();
   });
 
+  it('show busy time and a day off', async () => {
+    await renderPlan({
+      sessions,
+      availabilityExceptions: [
+        buildException(TODAY, { startTime: '09:00', endTime: '16:00' }),
+        buildException('2027-04-14'),
+      ],
+    });
+
+    expect(screen.getByText('09:00–16:00')).toBeOnTheScreen();
+    expect(screen.getByText('Day off')).toBeOnTheScreen();
+  });
+
   it('show an exam with its time and location', async () => {
     await renderPlan({
       sessions,
@@ -44,6 +64,22 @@ describe('the days', () => {
     });
 
     expect(screen.getByText('09:00–10:45 · Main hall')).toBeOnTheScreen();
+  });
+});
+
+describe('the row of a session', () => {
+  it('has no badge while it is planned', async () => {
+    await renderPlan({ sessions: [buildSession()] });
+
+    expect(screen.queryByText('Planned')).not.toBeOnTheScreen();
+  });
+
+  it('shows its topic above its subject', async () => {
+    await renderPlan({ sessions: [buildSession()], topics: [buildTopic()] });
+
+    expect(screen.getByRole('button', { name: /^Maths, Tue 13 Apr.*Algebra$/ })).toHaveTextContent(
+      /AlgebraMaths · 17:00 · 45 min/,
+    );
   });
 });
 
@@ -69,7 +105,7 @@ describe('the checkbox of a session', () => {
 describe('the clock', () => {
   it('turns a session missed as its end passes', async () => {
     await renderPlan({ sessions: [buildSession({ startTime: '11:16', minutes: 45 })] });
-    expect(screen.getByText('Planned')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Planned$/ })).toBeOnTheScreen();
 
     await advanceTime(MS_PER_MINUTE);
 
@@ -81,7 +117,7 @@ describe('the clock', () => {
 
     await renderPlan({ sessions: [session], timer: buildTimer({ sessionId: session.id }) });
 
-    expect(screen.getByText('Planned')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Planned$/ })).toBeOnTheScreen();
   });
 
   it('moves Today on return to the foreground', async () => {
@@ -96,9 +132,37 @@ describe('the clock', () => {
 
 describe('the Up next card', () => {
   it('names the exam that the session prepares for', async () => {
-    await renderPlan({ sessions: [buildSession(), buildSession({ date: '2027-04-14' })] });
+    await renderPlan({ sessions: [buildSession()] });
 
-    expect(screen.getByText('Maths Paper 1 in 14 days · session 1 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('Paper 1 in 14 days')).toBeOnTheScreen();
+  });
+
+  it('gives the topic, the reason and the latest note', async () => {
+    const topic = buildTopic({ confidence: 'low' });
+    const doneSession = buildSession({
+      date: '2027-04-08',
+      status: 'done',
+      topicIds: [topic.id],
+      note: 'Redo question 4',
+    });
+
+    await renderPlan({
+      topics: [topic],
+      sessions: [doneSession, buildSession(), buildSession({ date: '2027-04-20' })],
+    });
+
+    expect(queryHeading('Algebra')).toBeOnTheScreen();
+    expect(screen.getByText('Shaky 5 days ago · Paper 1 in 14 days')).toBeOnTheScreen();
+    expect(screen.getByText(/Redo question 4/)).toBeOnTheScreen();
+  });
+
+  it('advances when the session being timed is ticked', async () => {
+    const sessions = [buildSession(), buildSession({ subjectId: 'biology', startTime: '18:00' })];
+    await renderPlan({ sessions, timer: buildTimer({ sessionId: sessions[0].id }) });
+
+    await pressControl('checkbox', /^Done: Maths/);
+
+    expect(screen.getByText('Up next · 18:00')).toBeOnTheScreen();
   });
 
   it('starts the timer on the session in one tap', async () => {
@@ -118,6 +182,60 @@ describe('the Up next card', () => {
     await pressButton('Open timer');
 
     expect(readCollection('timer')).toEqual(timer);
+  });
+});
+
+describe('on an exam day', () => {
+  const exams = [buildExam({ date: TODAY, startTime: '13:30', durationMin: 60 })];
+  const sessions = [buildSession({ subjectId: 'biology' })];
+  const getTopHeading = () => screen.getAllByRole('heading')[1];
+
+  it.each([
+    ['Maths Paper 1', 29],
+    ['Biology', 30],
+  ])('the top card is %s at 14:%i', async (expectedTitle, minute) => {
+    await renderPlan({ exams, sessions }, { now: new Date(2027, 3, 13, 14, minute) });
+
+    expect(getTopHeading()).toHaveTextContent(expectedTitle);
+  });
+
+  it('a session before the exam can still be started', async () => {
+    await renderPlan({ exams, sessions: [buildSession({ startTime: '12:15' })] });
+
+    expect(screen.getByRole('button', { name: 'Start studying' })).toBeOnTheScreen();
+  });
+});
+
+describe('the offer of reminders', () => {
+  const queryOffer = () => screen.queryByText('Would reminders help?');
+  const renderOffer = () =>
+    renderPlan({ sessions: [buildSession()], appSettings: { remindersOffered: false } });
+
+  it('switches them on', async () => {
+    const { readCollection } = await renderOffer();
+
+    await pressButton('Remind me');
+
+    expect(readCollection('appSettings').remindersOn).toBe(true);
+    expect(queryOffer()).not.toBeOnTheScreen();
+  });
+
+  it('gives guidance when permission is denied', async () => {
+    const { services } = await renderOffer();
+    jest.spyOn(services.notifier, 'requestPermission').mockResolvedValue(false);
+
+    await pressButton('Remind me');
+
+    expect(screen.getByText('Allow notifications in system settings')).toBeOnTheScreen();
+  });
+
+  it('does not return after it is declined and the app restarts', async () => {
+    const { restart } = await renderOffer();
+    await pressButton('No thanks');
+
+    await restart();
+
+    expect(queryOffer()).not.toBeOnTheScreen();
   });
 });
 

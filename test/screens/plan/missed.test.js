@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildExam, buildSession } from '../../builders/records';
+import { buildSession } from '../../builders/records';
 import { pressButton, pressControl } from '../../userActions';
 import { renderPlan } from './renderPlan';
 
@@ -53,6 +53,23 @@ it('skips the missed sessions and shows the summary when replanning', async () =
   expect(screen.getByText('19 sessions changed, 1 stayed')).toBeOnTheScreen();
 });
 
+it('offers to replan after "Skip all"', async () => {
+  await renderMissedList();
+  await pressButton('Skip all');
+
+  await pressButton('Replan');
+
+  expect(screen.getByText('Your plan is updated')).toBeOnTheScreen();
+});
+
+it('does not offer to replan when every session was done', async () => {
+  await renderMissedList();
+
+  await pressButton('Mark all done');
+
+  expect(screen.queryByRole('button', { name: 'Replan' })).not.toBeOnTheScreen();
+});
+
 it('undoes the replanning in one step', async () => {
   const { readCollection } = await renderMissedList();
   await pressButton('Skip all and replan');
@@ -62,8 +79,8 @@ it('undoes the replanning in one step', async () => {
   expect(readCollection('sessions')).toEqual(SESSIONS);
 });
 
-it('does not offer to replan after the last exam', async () => {
-  await renderMissedList({ exams: [buildExam({ date: '2027-04-10' })] });
+it('does not offer to replan without study times', async () => {
+  await renderMissedList({ availabilitySlots: [] });
 
   expect(screen.queryByRole('button', { name: 'Skip all and replan' })).not.toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_SESSION_COUNT } from '../../../services/limits';
-import { TODAY, buildExam, buildSession } from '../../builders/records';
+import { TODAY, buildExam, buildException, buildSession, buildTopic } from '../../builders/records';
 import {
+  enterText,
   pickDate,
   pickTime,
   pressButton,
@@ -66,6 +67,65 @@ it('unlocks a session', async () => {
   expect(readCollection('sessions')).toEqual([SESSION]);
 });
 
+it('is unlocked again once a change is reverted', async () => {
+  await renderEditor();
+  await pressButton('Increase Length');
+
+  await pressButton('Decrease Length');
+
+  expect(screen.getByText(/^Unlocked/)).toBeOnTheScreen();
+});
+
+it('does not say that a missed session may move', async () => {
+  await renderPlan({ sessions: [buildSession({ startTime: '09:00' })] });
+
+  await pressButton(/^Maths, Tue 13 Apr, 09:00/);
+
+  expect(screen.queryByText(/may move/)).not.toBeOnTheScreen();
+});
+
+it('saves a session of six hours', async () => {
+  const { readCollection } = await renderEditor();
+
+  await pressControl('radio', /6 h/);
+  await pressButton('Save anyway');
+
+  expect(readCollection('sessions')[0].minutes).toBe(360);
+});
+
+it('saves a note and locks the session', async () => {
+  const { readCollection } = await renderEditor();
+
+  await enterText('Note (optional)', 'June 2024 paper ');
+  await pressButton('Save session');
+
+  expect(readCollection('sessions')).toEqual([
+    { ...SESSION, note: 'June 2024 paper', locked: true },
+  ]);
+});
+
+it('saves picked topics and locks the session', async () => {
+  const topics = [buildTopic(), buildTopic({ title: 'Vectors', sortIndex: 1 })];
+  const { readCollection } = await renderEditor({ topics });
+
+  await pressButton(/^Topics, /);
+  await pressControl('checkbox', /^Vectors/);
+  await pressButton('Done');
+  await pressButton('Save session');
+
+  expect(readCollection('sessions')).toEqual([
+    { ...SESSION, topicIds: [topics[1].id], locked: true },
+  ]);
+});
+
+it('warns of a time that has passed', async () => {
+  await renderEditor();
+
+  await pickTime('Start time', '09:00');
+
+  expect(screen.getByText(/^This time has passed/)).toBeOnTheScreen();
+});
+
 it('refuses a session that runs past midnight', async () => {
   await renderEditor();
 
@@ -99,6 +159,7 @@ describe('a conflict', () => {
   const biologySession = buildSession({ subjectId: 'biology', startTime: '17:45' });
 
   it.each([
+    ['Tue 13 Apr is a day off', { availabilityExceptions: [buildException(TODAY)] }],
     ['Overlaps Biology, 17:45–18:30', { sessions: [SESSION, biologySession] }],
     [
       'Overlaps the exam Maths Paper 1 at 17:45',

@@ -1,0 +1,127 @@
+import { MAX_EXCEPTION_COUNT } from '../services/limits';
+import {
+  TODAY,
+  buildExam,
+  buildException,
+  buildSession,
+  buildSubject,
+  buildTimer,
+  buildWeekdaySlots,
+} from '../test/builders/records';
+import { createLoadedStore } from '../test/createLoadedStore';
+import { formatter } from '../test/textContext';
+import { addDaysToDate } from '../utils/dates';
+import { findById } from '../utils/records';
+
+const THURSDAY = '2027-04-15';
+const FRIDAY = '2027-04-16';
+
+async function loadState(collections) {
+  const data = {
+    subjects: [buildSubject()],
+    exams: [buildExam()],
+    availabilitySlots: buildWeekdaySlots(),
+    ...collections,
+  };
+  const { store } = await createLoadedStore({ data });
+  return store.getState;
+}
+
+async function loadPlannedState(collections) {
+  const getState = await loadState(collections);
+  getState().replan({});
+  return getState;
+}
+
+function listStartTimes({ sessions }, date) {
+  return sessions.filter((session) => session.date === date).map(({ startTime }) => startTime);
+}
+
+describe('blockTime', () => {
+  it('empties a day off and reports the minutes lost', async () => {
+    const getState = await loadPlannedState();
+
+    const report = getState().blockTime({ dates: [THURSDAY], times: null });
+
+    expect(listStartTimes(getState(), THURSDAY)).toEqual([]);
+    expect(report.summary.changeMinutes).toBe(-90);
+  });
+
+  it('plans around busy time on each of its dates', async () => {
+    const getState = await loadPlannedState();
+    const dates = [THURSDAY, FRIDAY];
+
+    getState().blockTime({ dates, times: { startTime: '09:00', endTime: '18:00' } });
+
+    expect(dates.map((date) => listStartTimes(getState(), date))).toEqual([['18:00'], ['18:00']]);
+  });
+
+  it('retains and reports a locked session', async () => {
+    const sessions = [buildSession({ date: THURSDAY, locked: true })];
+    const getState = await loadPlannedState({ sessions });
+
+    const report = getState().blockTime({ dates: [THURSDAY], times: null });
+
+    expect(report.unavailableSessions).toEqual(sessions);
+  });
+
+  it('is undone in one step', async () => {
+    const getState = await loadPlannedState();
+    const { sessions, availabilityExceptions, planSettings } = getState();
+    getState().blockTime({ dates: [THURSDAY], times: null });
+
+    getState().undoLastChange();
+
+    expect(getState()).toMatchObject({ sessions, availabilityExceptions, planSettings });
+  });
+
+  it('names the limit at MAX_EXCEPTION_COUNT', async () => {
+    const availabilityExceptions = Array.from({ length: MAX_EXCEPTION_COUNT }, (_, index) =>
+      buildException(addDaysToDate(FRIDAY, index)),
+    );
+    const getState = await loadState({ availabilityExceptions });
+
+    expect(getState().blockTime({ dates: [THURSDAY], times: null })).toBeNull();
+    expect(getState().toast.message).toContain(`${MAX_EXCEPTION_COUNT}`);
+  });
+});
+
+describe('a session that has started', () => {
+  const session = buildSession({ startTime: '11:30' });
+
+  it.each([
+    ['skipped', 'on a day off', {}, null],
+    ['skipped', 'in busy time', {}, { startTime: '12:00', endTime: '14:00' }],
+    ['planned', 'outside busy time', {}, { startTime: '13:00', endTime: '14:00' }],
+    ['planned', 'when it is locked', { sessions: [{ ...session, locked: true }] }, null],
+    ['planned', 'while it is timed', { timer: buildTimer({ sessionId: session.id }) }, null],
+  ])('is %s %s', async (expectedStatus, _, collections, times) => {
+    const getState = await loadState({ sessions: [session], ...collections });
+
+    getState().blockTime({ dates: [TODAY], times });
+
+    expect(findById(getState().sessions, session.id).status).toBe(expectedStatus);
+  });
+});
+
+describe('startFromNow', () => {
+  it('names the new times and offers Undo', async () => {
+    const getState = await loadPlannedState();
+
+    getState().startFromNow(formatter);
+
+    expect(getState().toast).toMatchObject({
+      message: '2 sessions moved to 12:00 and 12:55 and locked',
+      hasUndo: true,
+    });
+  });
+
+  it('is retained by regeneration', async () => {
+    const getState = await loadPlannedState();
+    getState().startFromNow(formatter);
+
+    getState().replan({});
+
+    expect(listStartTimes(getState(), TODAY).slice(0, 2)).toEqual(['12:00', '12:55']);
+  });
+});
