@@ -1,12 +1,13 @@
 import { i18n } from '../i18n/i18n';
 import { validateExceptionCount } from '../services/availability/availabilityValidation';
 import { addExceptions } from '../services/availability/exceptions';
+import { changeSessionStatuses } from '../services/completion/sessionChanges';
 import { getMoveValues } from '../services/dayChanges/dayChangeText';
+import { listInterruptedSessions } from '../services/dayChanges/listInterruptedSessions';
 import { moveSessionsToNow } from '../services/dayChanges/moveSessionsToNow';
-import { skipBlockedSessions } from '../services/dayChanges/skipBlockedSessions';
 import { MAX_SESSION_COUNT } from '../services/limits';
 import { createManualSession } from '../services/sessions/createManualSession';
-import { upsertRecord } from '../utils/records';
+import { upsertRecords } from '../utils/records';
 import { toWallClock } from '../utils/times';
 
 /** The actions of a day's menu. */
@@ -26,7 +27,7 @@ export function createDaySlice({ get }) {
         return;
       }
       commitWithUndo(
-        { sessions: movedSessions.reduce(upsertRecord, sessions) },
+        { sessions: upsertRecords(sessions, movedSessions) },
         i18n.t('dayMenu.startNow.moved', getMoveValues(movedSessions, formatter)),
       );
     },
@@ -37,7 +38,8 @@ export function createDaySlice({ get }) {
      */
     blockTime({ dates, times }) {
       const state = get();
-      const wallClock = toWallClock(new Date());
+      const now = new Date();
+      const wallClock = toWallClock(now);
       const availabilityExceptions = addExceptions(
         state.availabilityExceptions,
         { dates, times },
@@ -48,8 +50,14 @@ export function createDaySlice({ get }) {
         state.showErrorToast(error);
         return null;
       }
-      const sessions = skipBlockedSessions({ ...state, availabilityExceptions }, wallClock);
-      return state.replan({ availabilityExceptions, sessions });
+      const sessionIds = listInterruptedSessions(
+        { ...state, availabilityExceptions },
+        wallClock,
+      ).map(({ id }) => id);
+      return state.replan({
+        ...changeSessionStatuses(state, { sessionIds, status: 'skipped' }, now),
+        availabilityExceptions,
+      });
     },
   };
 }

@@ -11,8 +11,8 @@ import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSubject } from '../../hooks/useSubject';
 import { isExamUpcoming } from '../../services/exams/examSchedule';
 import { describeExamCountdown, getShortExamTitle } from '../../services/exams/examText';
+import { findTimedSession } from '../../services/progress/sessionCompletion';
 import { findNextSession, findTargetExam } from '../../services/sessions/sessionQueries';
-import { findLinkedSession } from '../../services/timer/sessionCompletion';
 import { describeTopicReason, describeTopics } from '../../services/topics/topicText';
 import { SPACING } from '../../theme/tokens';
 import { toMinuteOfDay, toWallClock } from '../../utils/times';
@@ -49,18 +49,17 @@ export function UpNextCard() {
   const timer = useAppStore((state) => state.timer);
   const startTimer = useAppStore((state) => state.startTimer);
   const todayExam = useTodayExam();
-  const timedSession = timer && findLinkedSession(timer, sessions);
-  const isInProgress = timedSession?.status === 'planned';
-  const session = isInProgress ? timedSession : findNextSession(sessions, wallClock);
+  const timedSession = findTimedSession(timer, sessions);
+  const session = timedSession ?? findNextSession(sessions, wallClock);
   const subject = useSubject(session?.subjectId);
   const sessionTopics = useSessionTopics(session);
   if (!subject) return null;
-  if (!isInProgress && todayExam && isSessionAfterExam(session, todayExam)) return null;
+  if (!timedSession && todayExam && isSessionAfterExam(session, todayExam)) return null;
 
   const today = wallClock.date;
   const topicText = describeTopics(sessionTopics.topics, t);
   const overline = formatDetails([
-    t(isInProgress ? 'plan.upNext.inProgress' : 'plan.upNext.title'),
+    t(timedSession ? 'plan.upNext.inProgress' : 'plan.upNext.title'),
     topicText && subject.name,
     session.date !== today && formatRelativeDate(session.date),
     formatTime(session.startTime),

@@ -17,14 +17,14 @@ const BADGE_TONES = { done: 'success', skipped: 'warning', missed: 'danger' };
 export function SessionRow({ session, onEdit }) {
   const { t } = useTranslation();
   const details = useSessionDetails(session);
-  const setSessionStatus = useAppStore((state) => state.setSessionStatus);
+  const setSessionDone = useAppStore((state) => state.setSessionDone);
   if (!details) return null;
 
   const { subject, status, name, title, subtitle, label } = details;
 
   function setIsDone(isDone) {
     if (isDone) playSuccessHaptic();
-    setSessionStatus(session.id, isDone ? 'done' : 'planned');
+    setSessionDone(session.id, isDone);
   }
 
   return (
