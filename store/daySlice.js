@@ -1,6 +1,5 @@
 import { i18n } from '../i18n/i18n';
 import { validateExceptionCount } from '../services/availability/availabilityValidation';
-import { addExceptions } from '../services/availability/exceptions';
 import { changeSessionStatuses } from '../services/completion/sessionChanges';
 import { getMoveValues } from '../services/dayChanges/dayChangeText';
 import { listInterruptedSessions } from '../services/dayChanges/listInterruptedSessions';
@@ -32,27 +31,18 @@ export function createDaySlice({ get }) {
       );
     },
 
-    /**
-     * Makes `times` busy on `dates`, or those days off when `times` is null, and replans. Returns
-     * the report of `replan`, or null when a limit refuses the change.
-     */
-    blockTime({ dates, times }) {
+    /** Stores `availabilityExceptions` through `replan`, whose report it returns; null at a limit. */
+    replanWithExceptions(availabilityExceptions) {
       const state = get();
-      const now = new Date();
-      const wallClock = toWallClock(now);
-      const availabilityExceptions = addExceptions(
-        state.availabilityExceptions,
-        { dates, times },
-        wallClock.date,
-      );
       const error = validateExceptionCount(availabilityExceptions, { t: i18n.t });
       if (error) {
         state.showErrorToast(error);
         return null;
       }
+      const now = new Date();
       const sessionIds = listInterruptedSessions(
         { ...state, availabilityExceptions },
-        wallClock,
+        toWallClock(now),
       ).map(({ id }) => id);
       return state.replan({
         ...changeSessionStatuses(state, { sessionIds, status: 'skipped' }, now),

@@ -1,3 +1,4 @@
+import { addExceptions } from '../services/availability/exceptions';
 import { MAX_EXCEPTION_COUNT } from '../services/limits';
 import {
   TODAY,
@@ -37,11 +38,15 @@ function listStartTimes({ sessions }, date) {
   return sessions.filter((session) => session.date === date).map(({ startTime }) => startTime);
 }
 
-describe('blockTime', () => {
+function blockTime(state, busyDates) {
+  return state.replanWithExceptions(addExceptions(state.availabilityExceptions, busyDates, TODAY));
+}
+
+describe('replanWithExceptions', () => {
   it('empties a day off and reports the minutes lost', async () => {
     const getState = await loadPlannedState();
 
-    const report = getState().blockTime({ dates: [THURSDAY], times: null });
+    const report = blockTime(getState(), { dates: [THURSDAY], times: null });
 
     expect(listStartTimes(getState(), THURSDAY)).toEqual([]);
     expect(report.summary.changeMinutes).toBe(-90);
@@ -51,7 +56,7 @@ describe('blockTime', () => {
     const getState = await loadPlannedState();
     const dates = [THURSDAY, FRIDAY];
 
-    getState().blockTime({ dates, times: { startTime: '09:00', endTime: '18:00' } });
+    blockTime(getState(), { dates, times: { startTime: '09:00', endTime: '18:00' } });
 
     expect(dates.map((date) => listStartTimes(getState(), date))).toEqual([['18:00'], ['18:00']]);
   });
@@ -60,7 +65,7 @@ describe('blockTime', () => {
     const sessions = [buildSession({ date: THURSDAY, locked: true })];
     const getState = await loadPlannedState({ sessions });
 
-    const report = getState().blockTime({ dates: [THURSDAY], times: null });
+    const report = blockTime(getState(), { dates: [THURSDAY], times: null });
 
     expect(report.unavailableSessions).toEqual(sessions);
   });
@@ -68,7 +73,7 @@ describe('blockTime', () => {
   it('is undone in one step', async () => {
     const getState = await loadPlannedState();
     const { sessions, availabilityExceptions, planSettings } = getState();
-    getState().blockTime({ dates: [THURSDAY], times: null });
+    blockTime(getState(), { dates: [THURSDAY], times: null });
 
     getState().undoLastChange();
 
@@ -81,7 +86,7 @@ describe('blockTime', () => {
     );
     const getState = await loadState({ availabilityExceptions });
 
-    expect(getState().blockTime({ dates: [THURSDAY], times: null })).toBeNull();
+    expect(blockTime(getState(), { dates: [THURSDAY], times: null })).toBeNull();
     expect(getState().toast.message).toContain(`${MAX_EXCEPTION_COUNT}`);
   });
 });
@@ -98,7 +103,7 @@ describe('a session that has started', () => {
   ])('is %s %s', async (expectedStatus, _, collections, times) => {
     const getState = await loadState({ sessions: [session], ...collections });
 
-    getState().blockTime({ dates: [TODAY], times });
+    blockTime(getState(), { dates: [TODAY], times });
 
     expect(findById(getState().sessions, session.id).status).toBe(expectedStatus);
   });

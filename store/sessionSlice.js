@@ -1,10 +1,7 @@
 import { i18n } from '../i18n/i18n';
 import { getReopenedStatus } from '../services/completion/completionRule';
 import { changeSessionStatuses, upsertSession } from '../services/completion/sessionChanges';
-import { MAX_SESSION_COUNT } from '../services/limits';
-import { createManualSession } from '../services/sessions/sessionEditing';
 import { findById, upsertRecords } from '../utils/records';
-import { toWallClock } from '../utils/times';
 
 export function createSessionSlice({ get }) {
   /** Returns the toast's "How did it go?" when `changes` complete a session that has topics. */
@@ -19,12 +16,6 @@ export function createSessionSlice({ get }) {
   }
 
   return {
-    /** Returns an unsaved manual session on `date`, or null at MAX_SESSION_COUNT. */
-    createSessionDraft(date) {
-      if (get().sessions.length >= MAX_SESSION_COUNT) return null;
-      return createManualSession(date, get(), toWallClock(new Date()));
-    },
-
     /** Adds or replaces `session`. Returns false at a limit. */
     saveSession(session, formatter) {
       const changes = upsertSession(get(), session, new Date());
@@ -46,8 +37,6 @@ export function createSessionSlice({ get }) {
       if (reviewAction) get().commitWithUndo(changes, i18n.t('progress.ticked'), reviewAction);
       else get().commitChanges(changes);
     },
-
-    setSessionStatus: (sessionId, status) => get().setSessionDone(sessionId, status === 'done'),
 
     markMissedSessions(sessionIds, status) {
       const changes = changeSessionStatuses(get(), { sessionIds, status }, new Date());

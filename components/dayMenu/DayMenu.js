@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSheet } from '../../hooks/useSheet';
-import { describeStudyTimeChange } from '../../services/dayChanges/dayChangeText';
-import { BusyDatesSheet } from './BusyDatesSheet';
+import {
+  describeBusyDates,
+  describeStudyTimeChange,
+} from '../../services/dayChanges/dayChangeText';
+import { BusyTimeSheet } from '../availability/dates/BusyTimeSheet';
 import { DayMenuSheet } from './DayMenuSheet';
 
 /**
@@ -13,9 +17,11 @@ import { DayMenuSheet } from './DayMenuSheet';
 export function DayMenu({ sheet, onAddSession, onReplan }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const busyDatesSheet = useSheet();
+  const replanWithExceptions = useAppStore((state) => state.replanWithExceptions);
+  const busyTimeSheet = useSheet();
 
-  function reportChange(report, changeText) {
+  function changeExceptions(exceptions, changeText) {
+    const report = replanWithExceptions(exceptions);
     if (!report) return;
     const studyTimeText = describeStudyTimeChange(report.summary.changeMinutes, { t, formatter });
     onReplan({ ...report, message: `${changeText} ${studyTimeText}` });
@@ -26,10 +32,15 @@ export function DayMenu({ sheet, onAddSession, onReplan }) {
       <DayMenuSheet
         sheet={sheet}
         onAddSession={onAddSession}
-        onAddBusyTime={busyDatesSheet.open}
-        onChange={reportChange}
+        onAddBusyTime={busyTimeSheet.open}
+        onChange={changeExceptions}
       />
-      <BusyDatesSheet sheet={busyDatesSheet} onChange={reportChange} />
+      <BusyTimeSheet
+        sheet={busyTimeSheet}
+        onChange={(exceptions, busyDates) =>
+          changeExceptions(exceptions, describeBusyDates(busyDates, { t, formatter }))
+        }
+      />
     </>
   );
 }

@@ -61,5 +61,5 @@ function DayMenuSheetContent({ sheet, onAddSession, onAddBusyTime, onChange }) {
   );
 }
 
-/** The list of a `DayMenu`. `onChange` receives a replan's report and a sentence on its cause. */
+/** The list of a `DayMenu`. `onChange` receives the new exceptions and a sentence on them. */
 export const DayMenuSheet = createSheetComponent(DayMenuSheetContent);

@@ -3,43 +3,56 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useToday } from '../../hooks/useNow';
-import { describeTimes } from '../../services/availability/availabilityText';
+import { usePlanInput } from '../../hooks/usePlanInput';
 import {
+  addExceptions,
   listBusyTimes,
   listDaysOff,
   removeBusyTime,
   removeDaysOff,
 } from '../../services/availability/exceptions';
+import { createBusyTimeValues } from '../../services/dayChanges/createBusyTimeValues';
+import { describeTimes } from '../../services/dayChanges/dayChangeText';
 import { containsDate } from '../../utils/dateRanges';
+import { toWallClock } from '../../utils/times';
 
 /** Returns the menu items that add and remove busy time and a day off, none for a past `date`. */
 export function useExceptionItems(date, { onAddBusyTime, onChange }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const today = useToday();
-  const exceptions = useAppStore((state) => state.availabilityExceptions);
-  const blockTime = useAppStore((state) => state.blockTime);
-  const replan = useAppStore((state) => state.replan);
-  if (date < today) return [];
+  const input = usePlanInput();
+  const wallClock = toWallClock(input.now);
+  if (date < wallClock.date) return [];
 
+  const exceptions = input.availabilityExceptions;
   const dateText = formatter.formatDate(date);
 
-  function createRemovalItem(textKey, availabilityExceptions, timeRange) {
+  function createRemovalItem(textKey, otherExceptions, timeRange) {
     const changeText = t(`${textKey}.removed`, { date: dateText, timeRange });
     return {
       icon: Undo2,
       title: t(`${textKey}.remove`, { timeRange }),
       subtitle: t(`${textKey}.removeHint`),
-      onSelect: () => onChange(replan({ availabilityExceptions }), changeText),
+      onSelect: () => onChange(otherExceptions, changeText),
     };
   }
 
+  function addBusyTime() {
+    onAddBusyTime({
+      editedBusyTime: null,
+      otherExceptions: exceptions,
+      newValues: createBusyTimeValues(date, input, wallClock),
+    });
+  }
+
   function takeDayOff() {
-    const report = blockTime({ dates: [date], times: null });
-    onChange(report, t('dayMenu.dayOff.added', { date: dateText }));
+    const nextExceptions = addExceptions(
+      exceptions,
+      { dates: [date], times: null },
+      wallClock.date,
+    );
+    onChange(nextExceptions, t('dayMenu.dayOff.added', { date: dateText }));
   }
 
   if (listDaysOff(exceptions).includes(date)) {
@@ -60,7 +73,7 @@ export function useExceptionItems(date, { onAddBusyTime, onChange }) {
       icon: CalendarClock,
       title: t('dayMenu.busy.title'),
       subtitle: t('dayMenu.busy.hint'),
-      onSelect: () => onAddBusyTime(date),
+      onSelect: addBusyTime,
     },
     {
       icon: Coffee,

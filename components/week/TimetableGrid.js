@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
+import { MINUTES_PER_HOUR } from '../../utils/times';
 import { AppText } from '../ui/AppText';
 import { TimetableColumn } from './TimetableColumn';
 import { HOUR_LABEL_WIDTH } from './timetableGeometry';
@@ -27,7 +28,7 @@ function HourLines({ startHour, endHour, hourHeight }) {
         allowFontScaling={false}
         style={styles.hourLabel}
       >
-        {formatHour(hour)}
+        {formatHour(hour * MINUTES_PER_HOUR)}
       </AppText>
       <View style={styles.hourLine} />
     </View>

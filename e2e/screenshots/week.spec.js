@@ -71,8 +71,8 @@ test('day menu', async ({ page }) => {
   await tapButton(page, 'Thursday 15 April');
   await captureScreen(page, 'day-menu-busy');
 
-  await tapButton(page, 'Replan around 2 days');
-  await captureWhenVisible(page, /^Busy on 2 days/, 'day-menu-summary');
+  await tapButton(page, 'Busy on 2 days');
+  await captureWhenVisible(page, /^Busy on 2 days,/, 'day-menu-summary');
 });
 
 test('day off', async ({ page }) => {

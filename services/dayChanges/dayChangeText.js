@@ -1,3 +1,5 @@
+import { getDurationMinutes } from '../../utils/timeRanges';
+
 /** "Change today" or "Change Thu 22 Apr" */
 export function getDayMenuTitle(date, today, { t, formatter }) {
   if (date === today) return t('dayMenu.titleToday');
@@ -10,6 +12,20 @@ export function getMoveValues(movedSessions, { formatList, formatTime }) {
     count: movedSessions.length,
     times: formatList(movedSessions.map((session) => formatTime(session.startTime))),
   };
+}
+
+/** "22:00–06:00" */
+export function describeTimes(times, formatter) {
+  return formatter.formatTimeRange(times.startTime, getDurationMinutes(times));
+}
+
+/** "Busy on Thu 22 Apr, 09:00–17:00." or "Busy on 3 days, 09:00–17:00." */
+export function describeBusyDates({ dates, times }, { t, formatter }) {
+  return t('dayMenu.busy.added', {
+    count: dates.length,
+    date: formatter.formatDate(dates[0]),
+    timeRange: describeTimes(times, formatter),
+  });
 }
 
 /** Returns the sentence on the planned time that a replan lost or gained, `changeMinutes`. */

@@ -72,6 +72,11 @@ function createTimeFormatter(t, locale) {
     return `${hours % HOURS_PER_PERIOD || HOURS_PER_PERIOD}:${time.slice(3)} ${periodName}`;
   }
 
+  function formatHour(minuteOfDay) {
+    const timeText = formatTime(toEndTimeString(minuteOfDay));
+    return locale.uses24HourClock ? timeText : timeText.replace(':00', '');
+  }
+
   function formatTimeRange(startTime, minutes) {
     const start = formatTime(startTime);
     const end = formatTime(toEndTimeString(toMinuteOfDay(startTime) + minutes));
@@ -92,6 +97,8 @@ function createTimeFormatter(t, locale) {
   return {
     /** "16:55" or "4:55 pm" */
     formatTime,
+    /** "16:00" or "4 pm", for the `minuteOfDay` of a whole hour. */
+    formatHour,
     /** "16:55–17:40" or "4:55–5:40 pm" */
     formatTimeRange,
     /** "45 min", "2 h" or "1 h 45 min" */

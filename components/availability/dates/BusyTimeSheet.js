@@ -18,11 +18,11 @@ const NEW_BUSY_TIME_VALUES = { dates: [], startTime: '09:00', endTime: '17:00' }
 function BusyTimeSheetContent({ sheet, onChange }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { editedBusyTime, otherExceptions } = sheet.payload;
+  const { editedBusyTime, otherExceptions, newValues = NEW_BUSY_TIME_VALUES } = sheet.payload;
   const form = useValidatedForm({
     defaultValues: editedBusyTime
       ? { dates: [editedBusyTime.startDate], ...editedBusyTime.times }
-      : NEW_BUSY_TIME_VALUES,
+      : newValues,
     validate: (values) => validateBusyTimeForm(values, otherExceptions, { t, today }),
   });
   const { isDirty } = useFormState({ control: form.control });
@@ -30,8 +30,9 @@ function BusyTimeSheetContent({ sheet, onChange }) {
   const minDate = editedBusyTime?.startDate < today ? editedBusyTime.startDate : today;
 
   function submitBusyTime({ dates, ...times }) {
-    if (isDirty) onChange(addExceptions(otherExceptions, { dates, times }, today));
-    sheet.close();
+    const exceptions = addExceptions(otherExceptions, { dates, times }, today);
+    if (editedBusyTime && !isDirty) sheet.close();
+    else sheet.close(() => onChange(exceptions, { dates, times }));
   }
 
   return (
@@ -67,6 +68,7 @@ function BusyTimeSheetContent({ sheet, onChange }) {
 
 /**
  * Picks the times and days of a busy time. Open `sheet` with `{ editedBusyTime, otherExceptions }`;
- * `editedBusyTime` is null for a new one. `onChange` receives `otherExceptions` with the result.
+ * `editedBusyTime` is null for a new one, whose form may start from `newValues`. Once the sheet has
+ * closed, `onChange` receives `otherExceptions` with the result, and its `{ dates, times }`.
  */
 export const BusyTimeSheet = createSheetComponent(BusyTimeSheetContent);

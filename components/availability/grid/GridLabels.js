@@ -4,7 +4,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../../theme/tokens';
 import { WEEKDAYS } from '../../../utils/dates';
 import { getRangeMinutes } from '../../../utils/timeRanges';
-import { MINUTES_PER_HOUR, toEndTimeString } from '../../../utils/times';
+import { MINUTES_PER_HOUR } from '../../../utils/times';
 import { AppText } from '../../ui/AppText';
 import { HOUR_LABEL_WIDTH, MAX_LABEL_SCALE, getMinuteOffset } from './gridGeometry';
 
@@ -37,13 +37,7 @@ export function WeekdayLabels() {
 }
 
 export function HourLabels({ gridRange }) {
-  const { locale, formatTime } = useFormatter();
-
-  // "16:00" or "4 pm"
-  function formatHour(minuteOfDay) {
-    const timeText = formatTime(toEndTimeString(minuteOfDay));
-    return locale.uses24HourClock ? timeText : timeText.replace(':00', '');
-  }
+  const { formatHour } = useFormatter();
 
   return (
     <View aria-hidden style={styles.hours}>

@@ -1,6 +1,6 @@
 import { TODAY, buildAppData, buildWeekdaySlots } from '../../test/builders/records';
 import { toMinuteOfDay } from '../../utils/times';
-import { createBusyTimeValues } from './busyTimeForm';
+import { createBusyTimeValues } from './createBusyTimeValues';
 
 it.each([
   ['12:00', '17:00', '18:00'],

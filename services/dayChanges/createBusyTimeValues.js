@@ -1,11 +1,10 @@
 import { toTimes } from '../../utils/timeRanges';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toMinuteOfDay } from '../../utils/times';
-import { validateBusyTimeForm } from '../availability/availabilityValidation';
 import { getDayAvailability } from '../availability/dayAvailability';
 
 const DEFAULT_START_MINUTE = toMinuteOfDay('09:00');
 
-/** Returns the form's values for `date`: its first free hour, or the current hour when later. */
+/** Suggests a busy time on `date`: its first free hour, or the current hour when that is later. */
 export function createBusyTimeValues(date, data, wallClock) {
   const { freeRanges } = getDayAvailability(data, date);
   const elapsedHourCount =
@@ -16,11 +15,4 @@ export function createBusyTimeValues(date, data, wallClock) {
   );
   const endMinute = Math.min(startMinute + MINUTES_PER_HOUR, MINUTES_PER_DAY);
   return { dates: [date], ...toTimes({ startMinute, endMinute }) };
-}
-
-/** Like `validateBusyTimeForm`, for a form in which every date can be deselected. */
-export function validateBusyDatesForm(values, exceptions, context) {
-  const errors = validateBusyTimeForm(values, exceptions, context);
-  if (values.dates.length > 0) return errors;
-  return { ...errors, dates: context.t('dayMenu.busy.datesRequired') };
 }

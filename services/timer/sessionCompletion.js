@@ -1,1 +1,0 @@
-export { findLinkedSession } from '../progress/sessionCompletion';
