@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLimitReporter } from '../../hooks/useLimitReporter';
 import { useSheet } from '../../hooks/useSheet';
 import { MAX_SESSION_COUNT } from '../../services/limits';
 
@@ -11,13 +12,13 @@ import { MAX_SESSION_COUNT } from '../../services/limits';
 export function useSessionEditor() {
   const { t } = useTranslation();
   const draftSession = useAppStore((state) => state.draftSession);
-  const showErrorToast = useAppStore((state) => state.showErrorToast);
+  const reportLimit = useLimitReporter();
   const sessionSheet = useSheet();
 
   function addSession(date, range) {
     const session = draftSession({ date, range });
     if (session) sessionSheet.open({ session, isNew: true });
-    else showErrorToast(t('plan.sessionLimit', { max: MAX_SESSION_COUNT }));
+    else reportLimit(t('plan.sessionLimit', { max: MAX_SESSION_COUNT }));
   }
 
   return { sessionSheet, addSession };

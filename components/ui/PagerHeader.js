@@ -11,7 +11,7 @@ export function PagerHeader({ title, detail, action, previousLabel, nextLabel, o
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText role="heading" variant="bodyStrong" style={styles.title}>
+        <AppText role="heading" variant="bodyStrong">
           {title}
         </AppText>
         {Boolean(detail) && (
@@ -21,25 +21,25 @@ export function PagerHeader({ title, detail, action, previousLabel, nextLabel, o
         )}
       </View>
       {action}
-      <IconButton isRepeatable
+      <IconButton
+        isRepeatable
         icon={ChevronLeft}
         variant="plain"
         label={previousLabel}
         onPress={() => onPage(-1)}
       />
-      <IconButton isRepeatable icon={ChevronRight} variant="plain" label={nextLabel} onPress={() => onPage(1)} />
+      <IconButton
+        isRepeatable
+        icon={ChevronRight}
+        variant="plain"
+        label={nextLabel}
+        onPress={() => onPage(1)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
-  text: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-  },
-  title: { flexGrow: 1, flexShrink: 1 },
+  text: { flex: 1 },
 });

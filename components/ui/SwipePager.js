@@ -5,7 +5,7 @@ const SWIPE_DISTANCE = 32;
 const SCROLL_DISTANCE = 16;
 
 /** Calls `onPage(1)` on a swipe to the left over `children`, and `onPage(-1)` on one to the right. */
-export function SwipePager({ onPage, children }) {
+export function SwipePager({ onPage, style, children }) {
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
@@ -16,7 +16,9 @@ export function SwipePager({ onPage, children }) {
 
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <View collapsable={false}>{children}</View>
+      <View collapsable={false} style={style}>
+        {children}
+      </View>
     </GestureDetector>
   );
 }

@@ -14,16 +14,21 @@ import { getTappedRange } from './timetableGeometry';
 const MIN_ICON_MINUTES = 30;
 
 /** Free time with no session. It calls `onAddSession(date, range)` from the tapped half-hour. */
-export function OpenBlock({ date, range, scale, onAddSession }) {
+export function OpenBlock({ date, range, onAddSession }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   // An activation by a screen reader or a keyboard has no location.
-  const touchOffsetRef = useRef(0);
+  const touchFractionRef = useRef(0);
+  const heightRef = useRef(Infinity);
   const hasIcon = date >= today && getRangeMinutes(range) >= MIN_ICON_MINUTES;
 
-  function storeTouchOffset(event) {
-    touchOffsetRef.current = event.nativeEvent?.locationY ?? 0;
+  function storeHeight(event) {
+    heightRef.current = event.nativeEvent.layout.height;
+  }
+
+  function storeTouchFraction(event) {
+    touchFractionRef.current = (event.nativeEvent.locationY ?? 0) / heightRef.current;
   }
 
   return (
@@ -32,8 +37,9 @@ export function OpenBlock({ date, range, scale, onAddSession }) {
         date: formatter.formatDate(date),
         timeRange: describeRange(range, formatter),
       })}
-      onPressIn={storeTouchOffset}
-      onPress={() => onAddSession(date, getTappedRange(range, touchOffsetRef.current, scale))}
+      onLayout={storeHeight}
+      onPressIn={storeTouchFraction}
+      onPress={() => onAddSession(date, getTappedRange(range, touchFractionRef.current))}
       style={styles.block}
     >
       {hasIcon && <Icon icon={Plus} color="borderStrong" size={14} />}

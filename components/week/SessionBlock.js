@@ -3,17 +3,23 @@ import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 
 import { useTheme } from '../../hooks/useTheme';
+import { mixColors } from '../../theme/mixColors';
 import { useSessionDetails } from '../sessions/useSessionDetails';
 import { SubjectBlock } from './Block';
 
+const DONE_OPACITY = 0.25;
+
 // Each status differs in shape as well as in colour.
-function getAppearance({ status, subject }, isLocked, { colors, getSubjectColor, getSubjectTint }) {
+function getAppearance({ status, subject }, isLocked, { colors, getSubjectColor }) {
   const subjectColor = getSubjectColor(subject.colour);
   const outline = { borderWidth: 1, backgroundColor: colors.surface };
 
   switch (status) {
     case 'done':
-      return { icon: Check, style: { backgroundColor: getSubjectTint(subject.colour) } };
+      return {
+        icon: Check,
+        style: { backgroundColor: mixColors(subjectColor, colors.surface, DONE_OPACITY) },
+      };
     case 'missed':
       return {
         icon: History,

@@ -1,51 +1,45 @@
 import { StyleSheet, View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { useToday } from '../../hooks/useNow';
 import { SPACING } from '../../theme/tokens';
-import { MINUTES_PER_HOUR } from '../../utils/times';
+import { getRangeMinutes } from '../../utils/timeRanges';
 import { BLOCK_RADIUS } from './Block';
 import { ExamBlock } from './ExamBlock';
-import { NowLine } from './NowLine';
 import { OpenBlock } from './OpenBlock';
 import { SessionBlock } from './SessionBlock';
-import { getBlockFrame, getMinuteOffset } from './timetableGeometry';
+import { UNTIMED_EXAM_HEIGHT, getBlockFrame, getMinHeight } from './timetableGeometry';
 import { BusyBlock, DayOffBlock } from './UnavailableBlock';
 
-const UNTIMED_EXAM_HEIGHT = 44;
-
 function PositionedBlock({ block, date, scale, onAddSession, onEditSession, onOpenDayMenu }) {
-  const { type, record, laneCount } = block;
-  const frame = getBlockFrame(block, scale);
-  const size = { height: frame.height, laneCount };
+  const { type, record, range, laneCount } = block;
+  const size = { height: getMinHeight(getRangeMinutes(range), scale), laneCount };
 
   return (
-    <View style={frame}>
+    <View style={getBlockFrame(block, scale)}>
       {type === 'session' && <SessionBlock session={record} {...size} onEdit={onEditSession} />}
       {type === 'exam' && <ExamBlock exam={record} {...size} />}
       {type === 'busy' && <BusyBlock date={date} range={record} onOpenDayMenu={onOpenDayMenu} />}
-      {type === 'open' && (
-        <OpenBlock date={date} range={record} scale={scale} onAddSession={onAddSession} />
-      )}
+      {type === 'open' && <OpenBlock date={date} range={record} onAddSession={onAddSession} />}
     </View>
   );
 }
 
 /** One `day` of `buildWeekTimetable`: its exams without a time, then its blocks by start. */
-export function TimetableColumn({ day, scale, ...handlers }) {
+export function TimetableColumn({ day, scale, untimedHeight, ...handlers }) {
   const styles = useStyles();
-  const today = useToday();
   const { date, isDayOff, freeRanges, blocks, untimedExams } = day;
 
   return (
     // Screen readers finish a native parent before the next, so they read day by day.
-    <View collapsable={false} style={styles.column}>
-      {untimedExams.map((exam) => (
-        <View key={exam.id} style={styles.untimedExam}>
-          <ExamBlock exam={exam} height={UNTIMED_EXAM_HEIGHT} laneCount={1} />
-        </View>
-      ))}
-      <View style={{ height: getMinuteOffset(scale.endHour * MINUTES_PER_HOUR, scale) }}>
+    <View collapsable={false} style={styles.fill}>
+      <View style={{ height: untimedHeight }}>
+        {untimedExams.map((exam) => (
+          <View key={exam.id} style={styles.untimedExam}>
+            <ExamBlock exam={exam} height={UNTIMED_EXAM_HEIGHT} laneCount={1} />
+          </View>
+        ))}
+      </View>
+      <View style={styles.fill}>
         {freeRanges.map((range) => (
           <View key={range.startMinute} style={getBlockFrame({ range }, scale)}>
             <View style={styles.freeRange} />
@@ -59,15 +53,20 @@ export function TimetableColumn({ day, scale, ...handlers }) {
         {blocks.map((block) => (
           <PositionedBlock key={block.key} block={block} date={date} scale={scale} {...handlers} />
         ))}
-        {date === today && <NowLine scale={scale} />}
       </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  column: { flex: 1, justifyContent: 'flex-end' },
-  untimedExam: { height: UNTIMED_EXAM_HEIGHT, paddingHorizontal: 1, marginBottom: SPACING.xs },
-  freeRange: { flex: 1, borderRadius: BLOCK_RADIUS, backgroundColor: colors.surfaceMuted },
+  fill: { flex: 1 },
+  untimedExam: { height: UNTIMED_EXAM_HEIGHT, paddingHorizontal: 1, paddingBottom: SPACING.xs },
+  // Translucent, so that the lines of the hours show through.
+  freeRange: {
+    flex: 1,
+    borderRadius: BLOCK_RADIUS,
+    backgroundColor: colors.borderStrong,
+    opacity: 0.16,
+  },
   dayOff: { paddingHorizontal: 1 },
 }));

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
@@ -19,12 +18,9 @@ import { CardSegment } from '../ui/Card';
 import { PagerHeader } from '../ui/PagerHeader';
 import { SCREEN_CONTENT_PADDING } from '../ui/Screen';
 import { SwipePager } from '../ui/SwipePager';
-import { fitScale } from './timetableGeometry';
+import { createScale } from './timetableGeometry';
 import { TimetableGrid } from './TimetableGrid';
 import { WeekDayButtons } from './WeekDayButtons';
-
-// The headers above the grid and the tab bar below it, without the safe areas.
-const SURROUNDING_HEIGHT = 350;
 
 /** The timetable of the week that contains `selectedDate`, beneath `notices`. */
 export function WeekView({
@@ -40,13 +36,10 @@ export function WeekView({
   const { locale, formatDateRange, formatDuration } = useFormatter();
   const { screenReader } = useServices();
   const today = useToday();
-  const { height: windowHeight } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const records = useAppStore(useShallow(selectPlanRecords));
 
   const weekRange = getWeekRange(selectedDate, locale.firstWeekday);
   const timetable = buildWeekTimetable(weekRange, records);
-  const scale = fitScale(timetable, windowHeight - insets.top - insets.bottom - SURROUNDING_HEIGHT);
   const isEmpty = timetable.totalMinutes === 0;
 
   function changeWeek(delta) {
@@ -57,7 +50,7 @@ export function WeekView({
   }
 
   return (
-    <ScrollView stickyHeaderIndices={[1]} contentContainerStyle={SCREEN_CONTENT_PADDING}>
+    <ScrollView stickyHeaderIndices={[1]} contentContainerStyle={styles.content}>
       <View style={styles.notices}>
         {notices}
         {/* Adds a gap after the last notice, and none when there is no notice. */}
@@ -82,10 +75,10 @@ export function WeekView({
             {t('week.empty')}
           </AppText>
         )}
-        <SwipePager onPage={changeWeek}>
+        <SwipePager onPage={changeWeek} style={styles.pager}>
           <TimetableGrid
             days={timetable.days}
-            scale={scale}
+            scale={createScale(timetable)}
             onAddSession={onAddSession}
             onEditSession={onEditSession}
             onOpenDayMenu={onOpenDayMenu}
@@ -97,9 +90,16 @@ export function WeekView({
 }
 
 const useStyles = createStylesHook((colors) => ({
+  content: { flexGrow: 1, ...SCREEN_CONTENT_PADDING },
   notices: { gap: SPACING.md },
   stickyHeader: { backgroundColor: colors.background },
-  header: { paddingHorizontal: SPACING.xs, paddingTop: 2, paddingBottom: SPACING.xs },
-  body: { gap: SPACING.md, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  header: { gap: 2, padding: SPACING.xs, paddingTop: 6 },
+  body: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
+  pager: { flexGrow: 1 },
   emptyText: { paddingHorizontal: SPACING.md },
 }));

@@ -2,44 +2,53 @@ import { getRangeMinutes } from '../../utils/timeRanges';
 import { MINUTES_PER_HOUR } from '../../utils/times';
 
 export const HOUR_LABEL_WIDTH = 38;
+export const UNTIMED_EXAM_HEIGHT = 48;
 /** Seven columns leave no room for larger text. */
 export const MAX_FONT_SCALE = 1.2;
 
 const BLOCK_MARGIN = 1;
-const MIN_HOUR_HEIGHT = 40;
-const MAX_HOUR_HEIGHT = 80;
+const MIN_HOUR_HEIGHT = 36;
 const MIN_SESSION_HEIGHT = 22;
 const TAP_STEP_MINUTES = 30;
 
+// The grid grows to fill the screen, so positions within it are percentages.
+
 /**
- * Returns the `{ startHour, endHour, hourHeight }` at which `timetable` fills `availableHeight`. It
- * is taller when an hour or the shortest session would otherwise be too small to read.
+ * Returns the `{ startHour, endHour, minHourHeight }` of `timetable`. At `minHourHeight` its
+ * shortest session is still readable.
  */
-export function fitScale({ days, startHour, endHour }, availableHeight) {
+export function createScale({ days, startHour, endHour }) {
   const sessionLengths = days
     .flatMap((day) => day.blocks)
     .filter((block) => block.type === 'session')
     .map((block) => getRangeMinutes(block.range));
-  const hourHeight = Math.max(
-    Math.min(availableHeight / (endHour - startHour), MAX_HOUR_HEIGHT),
+  const minHourHeight = Math.max(
     MIN_HOUR_HEIGHT,
     (MIN_SESSION_HEIGHT * MINUTES_PER_HOUR) / Math.min(...sessionLengths),
   );
-  return { startHour, endHour, hourHeight: Math.floor(hourHeight) };
+  return { startHour, endHour, minHourHeight };
 }
 
-/** Returns the distance of `minuteOfDay` from the top of a day's column. */
-export function getMinuteOffset(minuteOfDay, { startHour, hourHeight }) {
-  return (minuteOfDay / MINUTES_PER_HOUR - startHour) * hourHeight;
+function getPercent(minuteOfDay, { startHour, endHour }) {
+  return (100 * (minuteOfDay / MINUTES_PER_HOUR - startHour)) / (endHour - startHour);
+}
+
+/** Returns the `top` of `minuteOfDay` in the grid. */
+export function getMinuteTop(minuteOfDay, scale) {
+  return `${getPercent(minuteOfDay, scale)}%`;
+}
+
+/** Returns the least height, in points, that `minutes` take in the grid. */
+export function getMinHeight(minutes, { minHourHeight }) {
+  return (minutes / MINUTES_PER_HOUR) * minHourHeight;
 }
 
 /** Returns the style that positions `range` in its lane of a day's column. */
 export function getBlockFrame({ range, laneIndex = 0, laneCount = 1 }, scale) {
-  const top = getMinuteOffset(range.startMinute, scale);
   return {
     position: 'absolute',
-    top,
-    height: getMinuteOffset(range.endMinute, scale) - top,
+    top: getMinuteTop(range.startMinute, scale),
+    bottom: `${100 - getPercent(range.endMinute, scale)}%`,
     left: `${(100 * laneIndex) / laneCount}%`,
     width: `${100 / laneCount}%`,
     paddingHorizontal: BLOCK_MARGIN,
@@ -48,11 +57,11 @@ export function getBlockFrame({ range, laneIndex = 0, laneCount = 1 }, scale) {
 }
 
 /**
- * Returns `range` from the half-hour that lies `offset` points below its top. The result is at
+ * Returns `range` from the half-hour that lies `fraction` of the way through it. The result is at
  * least half an hour long, unless `range` is shorter.
  */
-export function getTappedRange({ startMinute, endMinute }, offset, { hourHeight }) {
-  const tappedMinute = startMinute + (offset / hourHeight) * MINUTES_PER_HOUR;
+export function getTappedRange({ startMinute, endMinute }, fraction) {
+  const tappedMinute = startMinute + fraction * (endMinute - startMinute);
   const stepCount = Math.floor(
     Math.min(tappedMinute, endMinute - TAP_STEP_MINUTES) / TAP_STEP_MINUTES,
   );

@@ -101,7 +101,9 @@ describe('the Week', () => {
   ])('at %i:00 has %i line at now', async (hour, expectedCount) => {
     await renderWeek({}, { now: new Date(2027, 3, 13, hour) });
 
-    expect(screen.queryAllByTestId('nowLine')).toHaveLength(expectedCount);
+    expect(screen.queryAllByTestId('nowLine', { includeHiddenElements: true })).toHaveLength(
+      expectedCount,
+    );
   });
 });
 
