@@ -3,8 +3,10 @@ import { createStore } from 'zustand/vanilla';
 import { createAvailabilitySlice } from './availabilitySlice';
 import { createChangeSlice } from './changeSlice';
 import { createExportSlice } from './exportSlice';
+import { createDaySlice } from './daySlice';
 import { createImportSlice } from './importSlice';
 import { createPlanSlice } from './planSlice';
+import { createPlanTabSlice } from './planTabSlice';
 import { createSeasonSlice } from './seasonSlice';
 import { createSessionSlice } from './sessionSlice';
 import { createSettingsSlice } from './settingsSlice';
@@ -26,6 +28,8 @@ export function createAppStore(services) {
       ...createAvailabilitySlice(sliceContext),
       ...createPlanSlice(sliceContext),
       ...createSeasonSlice(sliceContext),
+      ...createPlanTabSlice(sliceContext),
+      ...createDaySlice(sliceContext),
       ...createSessionSlice(sliceContext),
       ...createTimerSlice(sliceContext),
       ...createExportSlice(sliceContext),

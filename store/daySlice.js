@@ -1,5 +1,4 @@
 import { i18n } from '../i18n/i18n';
-import { validateExceptionCount } from '../services/availability/availabilityValidation';
 import { changeSessionStatuses } from '../services/completion/sessionChanges';
 import { getMoveValues } from '../services/dayChanges/dayChangeText';
 import { listInterruptedSessions } from '../services/dayChanges/listInterruptedSessions';
@@ -31,14 +30,9 @@ export function createDaySlice({ get }) {
       );
     },
 
-    /** Stores `availabilityExceptions` through `replan`, whose report it returns; null at a limit. */
+    /** Stores `availabilityExceptions` through `replan`, whose result it returns. */
     replanWithExceptions(availabilityExceptions) {
       const state = get();
-      const error = validateExceptionCount(availabilityExceptions, { t: i18n.t });
-      if (error) {
-        state.showErrorToast(error);
-        return null;
-      }
       const now = new Date();
       const sessionIds = listInterruptedSessions(
         { ...state, availabilityExceptions },

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLimitReporter } from '../../hooks/useLimitReporter';
 import { useSheet } from '../../hooks/useSheet';
+import { validateExceptionCount } from '../../services/availability/availabilityValidation';
 import {
   describeBusyDates,
   describeStudyTimeChange,
@@ -18,9 +20,15 @@ export function DayMenu({ sheet, onAddSession, onReplan }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const replanWithExceptions = useAppStore((state) => state.replanWithExceptions);
+  const reportLimit = useLimitReporter();
   const busyTimeSheet = useSheet();
 
   function changeExceptions(exceptions, changeText) {
+    const limitMessage = validateExceptionCount(exceptions, { t });
+    if (limitMessage) {
+      reportLimit(limitMessage);
+      return;
+    }
     const report = replanWithExceptions(exceptions);
     if (!report) return;
     const studyTimeText = describeStudyTimeChange(report.summary.changeMinutes, { t, formatter });

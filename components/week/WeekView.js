@@ -40,6 +40,7 @@ export function WeekView({
 
   const weekRange = getWeekRange(selectedDate, locale.firstWeekday);
   const timetable = buildWeekTimetable(weekRange, records);
+  const isCurrentWeek = containsDate(weekRange, today);
   const isEmpty = timetable.totalMinutes === 0;
 
   function changeWeek(delta) {
@@ -61,7 +62,7 @@ export function WeekView({
           <PagerHeader
             title={formatDateRange(weekRange.startDate, weekRange.endDate)}
             detail={!isEmpty && formatDuration(timetable.totalMinutes)}
-            action={!containsDate(weekRange, today) && <TodayButton onSelectDate={onSelectDate} />}
+            action={!isCurrentWeek && <TodayButton onSelectDate={onSelectDate} />}
             previousLabel={t('week.previous')}
             nextLabel={t('week.next')}
             onPage={changeWeek}
@@ -79,6 +80,7 @@ export function WeekView({
           <TimetableGrid
             days={timetable.days}
             scale={createScale(timetable)}
+            isCurrentWeek={isCurrentWeek}
             onAddSession={onAddSession}
             onEditSession={onEditSession}
             onOpenDayMenu={onOpenDayMenu}

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { MAX_EXCEPTION_COUNT } from '../../../services/limits';
+import { addDaysToDate } from '../../../utils/dates';
 import { TODAY, buildExam, buildException, buildSession } from '../../builders/records';
 import { pickTime, pressButton, pressControl } from '../../userActions';
 import { findViolations } from '../accessibility/findViolations';
@@ -177,6 +179,18 @@ describe('the menu of a day', () => {
     expect(readCollection('sessions')).toContainEqual(
       expect.objectContaining({ date: THURSDAY, startTime: '17:00' }),
     );
+  });
+
+  it('names the limit of days off', async () => {
+    const availabilityExceptions = Array.from({ length: MAX_EXCEPTION_COUNT }, (_, index) =>
+      buildException(addDaysToDate(THURSDAY, index)),
+    );
+    await renderWeek({ availabilityExceptions });
+    await pressButton('Change today');
+
+    await pressButton(/^Take the day off/);
+
+    expect(screen.getByText(new RegExp(`${MAX_EXCEPTION_COUNT} days off`))).toBeOnTheScreen();
   });
 
   it('adds a session on its day', async () => {
