@@ -1,17 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { files } from './files';
-import { installRandomUuid } from './installRandomUuid';
 import { createNotifier } from './notifier';
 import { printer } from './printer';
 import { createScreenReader } from './screenReader';
 import { system } from './system';
 import { TimePicker } from './TimePicker';
 
-/** Returns the adapters of a phone, after installing the built-ins that Hermes lacks. */
+/** Returns the adapters of a phone. */
 export function createDeviceServices() {
-  installRandomUuid();
-
   return {
     files,
     notifier: createNotifier(),
