@@ -1,5 +1,7 @@
 // The share of lines that may run across the gap between two columns, as a long title does.
 const MAX_OVERFLOW_SHARE = 0.1;
+// In points.
+const MAX_LEFT_MARGIN = 20;
 
 /** Returns the intervals `{ left, right, count }` of a page's width, by how many phrases cover each. */
 function measureCoverage(phrases) {
@@ -16,6 +18,11 @@ function measureCoverage(phrases) {
   });
 }
 
+/** Text is mostly aligned left, so a wide gap belongs to the column before it. */
+function getEdge({ left, right }) {
+  return Math.max((left + right) / 2, right - MAX_LEFT_MARGIN);
+}
+
 /** Returns the x positions that separate the columns in which the phrases of `lines` line up. */
 export function findColumnEdges(lines) {
   const maxOverflowCount = Math.floor(lines.length * MAX_OVERFLOW_SHARE);
@@ -24,12 +31,12 @@ export function findColumnEdges(lines) {
   let hasColumn = false;
   for (const interval of measureCoverage(lines.flatMap((line) => line.phrases))) {
     if (interval.count > maxOverflowCount) {
-      if (gap && hasColumn) edges.push(gap.right);
+      if (gap && hasColumn) edges.push(getEdge(gap));
       gap = null;
       hasColumn = true;
     } else if (!gap || interval.count <= gap.count) {
       // Text between two empty gaps is a column that few rows fill.
-      if (gap?.count === 0) edges.push(gap.right);
+      if (gap?.count === 0) edges.push(getEdge(gap));
       gap = interval;
     }
   }

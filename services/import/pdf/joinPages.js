@@ -1,24 +1,5 @@
-import { groupBy } from '../../../utils/collections';
-import { findSchedule } from '../values/findSchedule';
+import { removeMarginLines } from './removeMarginLines';
 import { RULING_TOLERANCE } from './rulings';
-
-/** Two footers have the same key when they differ only in their page numbers. */
-function getFooterKey(row) {
-  const text = row.cells.filter(Boolean).join(' ');
-  return `${findSchedule(text).dateText}\n${text.replace(/\b\d{1,3}\b/g, '')}`;
-}
-
-/** Removes the line that ends every page, since its print date could pass for a date heading. */
-function removeFooters(pages) {
-  const lastRows = pages.map((rows) => rows.at(-1)).filter((row) => row?.isUnruled);
-  const hasFooters =
-    pages.length > 1 &&
-    lastRows.length === pages.length &&
-    groupBy(lastRows, getFooterKey).size === 1;
-  // A row with a time may be an exam that every page lists.
-  if (!hasFooters || findSchedule(lastRows[0].cells.join(' ')).timeText) return pages;
-  return pages.map((rows) => rows.slice(0, -1));
-}
 
 function listMissingEdges(edges, knownEdges) {
   return edges.filter((x) => !knownEdges.some((known) => Math.abs(known - x) <= RULING_TOLERANCE));
@@ -60,7 +41,7 @@ function alignColumns(layout) {
 
 /** Returns the rows of all `pages` as the rows of one sheet. */
 export function joinPages(pages) {
-  const rows = removeFooters(pages).flatMap((pageRows, index) =>
+  const rows = removeMarginLines(pages).flatMap((pageRows, index) =>
     pageRows.map((row) => ({ ...row, page: index + 1 })),
   );
   groupLayouts(rows.filter((row) => !row.isUnruled)).forEach(alignColumns);

@@ -1,6 +1,6 @@
 import { isListHeader } from '../table/headerRows';
 import { readRuledRows } from './readRuledRows';
-import { readUnruledRows, splitIntoCells } from './readUnruledRows';
+import { isAnchor, readUnruledRows, splitIntoCells } from './readUnruledRows';
 import { groupLines } from './textLines';
 
 // As a multiple of the font size.
@@ -19,6 +19,12 @@ function toHeaderRow(line, ruledRows) {
 export function readPageRows(content) {
   const { rows: ruledRows, freeRuns } = readRuledRows(content);
   const lines = groupLines(freeRuns);
+  // Some tables have rulings around their header only.
+  const isOnlyHeaderRuled =
+    ruledRows.length > 0 && ruledRows.every((row) => isListHeader(row.cells));
+  if (isOnlyHeaderRuled && lines.some(isAnchor)) {
+    return readUnruledRows(groupLines(content.runs), content.segments);
+  }
   const headerRows = lines.map((line) => toHeaderRow(line, ruledRows));
   const otherLines = lines.filter((_, index) => !headerRows[index]);
   return [

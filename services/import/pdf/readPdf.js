@@ -49,6 +49,7 @@ export async function readPdf(bytes, reportProgress) {
     const causeCode = CAUSE_CODES_BY_ERROR_NAME[error.name];
     throw causeCode ? new ImportError('unreadable', causeCode) : error;
   } finally {
-    await loadingTask.destroy();
+    // A failure to release the document must not replace the result or the error of the read.
+    await Promise.allSettled([loadingTask.destroy()]);
   }
 }

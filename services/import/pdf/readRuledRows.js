@@ -82,23 +82,22 @@ function readCell(cell) {
  */
 export function readRuledRows({ runs, segments }) {
   const bands = createBands(segments);
-  const freeRuns = new Set();
+  const freeRuns = [];
   for (const run of runs) {
     const y = run.isUpright ? run.y - run.size * CENTRE_HEIGHT : (run.y + run.endY) / 2;
     const band = bands.find(({ top, bottom }) => top <= y && y < bottom);
     if (band) band.cells[findColumnIndex(band.edges, run)].runs.push(run);
-    else freeRuns.add(run);
+    else freeRuns.push(run);
   }
 
   const getContent = memoize(readCell);
   const rows = [];
   for (const { top, bottom, edges, cells } of bands) {
     const contents = cells.map(getContent);
-    if (contents.some((content) => content.hasStackedDates)) {
-      for (const run of cells.flatMap((cell) => cell.runs)) freeRuns.add(run);
-    } else if (cells.some((cell) => cell.top === top && cell.runs.length > 0)) {
+    if (contents.some((content) => content.hasStackedDates)) return { rows: [], freeRuns: runs };
+    if (cells.some((cell) => cell.top === top && cell.runs.length > 0)) {
       rows.push({ y: top, bottom, edges, cells: contents.map((content) => content.text) });
     }
   }
-  return { rows, freeRuns: [...freeRuns] };
+  return { rows, freeRuns };
 }

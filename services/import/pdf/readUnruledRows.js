@@ -2,21 +2,31 @@ import { groupBy } from '../../../utils/collections';
 import { isListHeader } from '../table/headerRows';
 import { isCourseCode } from '../titles/courseCodes';
 import { hasExplicitTime } from '../values/classifyTimeText';
-import { isPlainDate } from '../values/findSchedule';
+import { findSchedule, isPlainDate } from '../values/findSchedule';
 import { findColumnEdges } from './findColumnEdges';
 import { findColumnIndex, getLineText } from './textLines';
 
-// The greatest distance between the lines of a wrapped cell, as a fraction of the font size.
+// Limits for the lines of a wrapped cell. The first two are multiples of the font size.
 const MAX_LINE_SPACING = 1.6;
+const MAX_OVERHANG = 3;
 const MAX_SIZE_DIFFERENCE = 0.5;
+const MAX_WRAPPED_LINE_COUNT = 8;
+
+function listPhraseTexts(line) {
+  return line.phrases.map((phrase) => phrase.text);
+}
+
+function isDateLine(line) {
+  return line.phrases.length === 1 && isPlainDate(getLineText(line));
+}
 
 function isRowValue(text) {
   return isPlainDate(text) || hasExplicitTime(text) || isCourseCode(text);
 }
 
 /** An "anchor" is a line that is a row by itself. Other lines may continue its wrapped cells. */
-function isAnchor(line) {
-  const texts = line.phrases.map((phrase) => phrase.text);
+export function isAnchor(line) {
+  const texts = listPhraseTexts(line);
   return texts.length > 1 && (texts.some(isRowValue) || isListHeader(texts));
 }
 
@@ -43,35 +53,47 @@ function groupParagraphs(lines, rulingPositions) {
   return paragraphs;
 }
 
-/** A header may start a little to the left of its column, and a long text may overflow it. */
-function findPhraseColumn(edges, { left, right }, size) {
-  return findColumnIndex(edges, { left, right: Math.min(right, left + 4 * size) });
-}
-
 /** Returns the texts of `lines` in the columns that `edges` separate. */
 export function splitIntoCells(lines, edges) {
   const cells = Array(edges.length + 1).fill('');
-  for (const { phrases, size } of lines) {
-    for (const phrase of phrases) cells[findPhraseColumn(edges, phrase, size)] += ` ${phrase.text}`;
+  for (const phrase of lines.flatMap((line) => line.phrases)) {
+    cells[findColumnIndex(edges, phrase)] += ` ${phrase.text}`;
   }
   return cells.map((text) => text.trim());
 }
 
-function isWrappedText(line, edges) {
-  const crossesEdge = ({ left, right }) =>
-    edges.some((edge) => left + line.size < edge && edge < right - line.size);
-  return !line.phrases.some(crossesEdge) && !isPlainDate(getLineText(line));
+/** Returns true when a phrase of `line` reaches well into two columns, as a title or a note does. */
+function crossesEdge({ phrases, size }, edges) {
+  const margin = size * MAX_OVERHANG;
+  return phrases.some(({ left, right }) =>
+    edges.some((x) => left + margin < x && x < right - margin),
+  );
+}
+
+/** Returns true when `paragraph` has a date, and one value in each date or time column. */
+function isOneRow(paragraph, edges) {
+  if (
+    paragraph.length > MAX_WRAPPED_LINE_COUNT ||
+    paragraph.some((line) => crossesEdge(line, edges))
+  )
+    return false;
+  const cells = splitIntoCells(paragraph, edges);
+  const valueCounts = cells
+    .map(findSchedule)
+    .map(({ dateCount, timeCount }) => Math.max(dateCount, timeCount));
+  if (paragraph.some((line) => isListHeader(listPhraseTexts(line)))) return false;
+  const [first, second] = paragraph;
+  const startsWithHeading = isDateLine(first) && second.y - first.y > first.size;
+  return Math.max(...valueCounts) === 1 && cells.some(isPlainDate) && !startsWithHeading;
 }
 
 /** Returns the lines of each row of `paragraph`. */
 function groupRowLines(paragraph, edges) {
   const anchors = paragraph.filter((line) => line.isAnchor);
-  // A date that wraps is in no single line.
-  const isOneRow = !paragraph.some((line) => line.phrases.some(({ text }) => isPlainDate(text)));
-  if (isOneRow && splitIntoCells(paragraph, edges).some(isPlainDate)) return [paragraph];
+  if (paragraph.length === 1 || isOneRow(paragraph, edges)) return [paragraph];
 
   function findOwner(line) {
-    if (line.isAnchor || !isWrappedText(line, edges)) return line;
+    if (line.isAnchor || isDateLine(line) || crossesEdge(line, edges)) return line;
     const above = anchors.findLast((anchor) => anchor.y < line.y);
     const below = anchors.find((anchor) => anchor.y > line.y);
     if (!above || !below) return above ?? below ?? line;

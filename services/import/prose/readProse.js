@@ -2,26 +2,17 @@ import { assertRowCount } from '../importLimits';
 import { createRecord } from '../records/createRecord';
 import { createSource, joinLines, listTexts } from '../sheets';
 import { EMPTY_HEADING, updateHeading } from '../table/headings';
-import { hasPaperLabel } from '../titles/stripExamTerms';
 import { hasExplicitTime } from '../values/classifyTimeText';
 import { countOtherWords, findSchedule } from '../values/findSchedule';
 import { isAdministrativeText } from '../values/isAdministrativeText';
-import { readSentenceNames } from './readSentenceNames';
+import { joinDetailLines } from './joinDetailLines';
+import { hasExamWord, readSentenceNames } from './readSentenceNames';
 
-// The time stamp and sender that a chat app puts before a copied message.
-const CHAT_PREFIX_PATTERN =
-  /^(?:\[[\d/.:, -]+(?:[ap]m)?[\d/., ]*\]|[\d/.]+, [\d:]+(?: ?[ap]m)? -(?= [^:\d]+:)) [^:]{1,40}: /i;
 const MAIL_HEADER_PATTERN = /^(?:from|to|cc|sent|subject):|^date:.*\d:\d\d/i;
 const LIST_MARKER_PATTERN = /^(?:[-–•*>·▪●]+|\d\d?[.)](?= \D+\d)) */;
 // A full stop after a short word may end an abbreviation: "Wed. 12 Sept. Maths".
 const SENTENCE_END_PATTERN = /(?<=[a-z]{5}|\d{4}|\d[ap]m|:\d\d|May|June|July)[.!?] (?=[A-Z])/;
 const CLAUSE_END_PATTERN = /; |,? and (?=\D)|, (?=\D)/g;
-const EXAM_WORD_PATTERN =
-  /\b(?:tests?|finals?|oral|practical|assessment|listening|speaking|viva|paper)\b/i;
-
-function hasExamWord(text) {
-  return hasPaperLabel(text) || EXAM_WORD_PATTERN.test(text);
-}
 
 /** Splits a sentence with several dates where that leaves each part one date and its own name. */
 function splitClauses(sentence) {
@@ -66,22 +57,29 @@ function readLine(line, heading) {
   });
 }
 
+function listLines(sheet) {
+  return sheet.rows
+    .map(({ cells, page }) => {
+      const text = joinLines(listTexts(cells).join(', '));
+      return { text: text.replace(LIST_MARKER_PATTERN, ''), page };
+    })
+    .filter(({ text }) => !MAIL_HEADER_PATTERN.test(text));
+}
+
 function readSheet(sheet) {
   let heading = EMPTY_HEADING;
-  return sheet.rows.flatMap((row) => {
-    const text = joinLines(listTexts(row.cells).join(', '));
-    const line = text.replace(CHAT_PREFIX_PATTERN, '').replace(LIST_MARKER_PATTERN, '');
-    if (MAIL_HEADER_PATTERN.test(line)) return [];
-
-    const schedule = findSchedule(line);
-    const isHeading = countOtherWords(schedule) === 0;
-    const records = isHeading ? [] : readLine(line, heading);
-    if (records.length === 0) heading = updateHeading(heading, line);
-    if (!isHeading && schedule.dateCount > 0) heading = { ...heading, date: '' };
-    return records.map((record) => ({
-      ...record,
-      source: createSource([text], row.page, sheet.name),
-    }));
+  let usedDate = '';
+  return joinDetailLines(listLines(sheet)).flatMap(({ text, page }) => {
+    const schedule = findSchedule(text);
+    const hasWords = countOtherWords(schedule) > 0;
+    const records = hasWords ? readLine(text, heading) : [];
+    if (records.length === 0) heading = updateHeading(heading, text);
+    else usedDate = heading.date;
+    // A date that no exam follows at once is that of the letter.
+    if (hasWords && (schedule.dateCount > 0 || usedDate !== heading.date)) {
+      heading = { ...heading, date: '' };
+    }
+    return records.map((record) => ({ ...record, source: createSource([text], page, sheet.name) }));
   });
 }
 

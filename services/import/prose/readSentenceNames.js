@@ -26,6 +26,15 @@ const TRAILING_PATTERN = new RegExp(
 const LOCATION_PREFIX_PATTERN = /^(?:in (?:the )?|(?:venue|location|room): ?)/i;
 const LOCATION_PATTERN = /^room\b|\b(?:hall|gym|lab|library|studio|room)(?: [A-Z]?\d*)?$/i;
 
+const EXAM_WORD_PATTERN =
+  /\b(?:test|final|oral|practical|assessment|listening|speaking|viva|paper)\b/i;
+// These name a season, not one exam.
+const PLURAL_PATTERN = /\b(?:exams|examinations|mocks|papers)\b/i;
+
+export function hasExamWord(text) {
+  return (hasPaperLabel(text) || EXAM_WORD_PATTERN.test(text)) && !PLURAL_PATTERN.test(text);
+}
+
 function trimPhrase(text) {
   const trimmedText = text
     .replace(LEADING_PATTERN, '')
@@ -50,7 +59,7 @@ export function readSentenceNames(texts) {
   const location = phrases.length > 1 ? (phrases.findLast(isLocation) ?? '') : '';
   const names = phrases.filter((phrase) => phrase !== location);
   const subjects = names.filter(inferSubjectName);
-  const name = subjects.find(hasPaperLabel) ?? subjects[0] ?? '';
+  const name = subjects.find(hasExamWord) ?? subjects[0] ?? '';
   const paper = names.find((phrase) => hasPaperLabel(phrase) && !subjects.includes(phrase));
   return {
     title: name && paper && !hasPaperLabel(name) ? `${name} ${paper}` : name,

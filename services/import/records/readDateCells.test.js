@@ -104,3 +104,30 @@ describe('day and month order', () => {
     });
   });
 });
+
+it.each(['Mar 18/05/27', 'mar. 18 mayo 2027', 'mar., 18 de mayo de 2027', '18/05/2027 (mar)'])(
+  'reads "mar" as Tuesday in %s',
+  (text) => {
+    expect(parseDates(buildLines(text))).toEqual(['2027-05-18']);
+  },
+);
+
+describe('a date with no year', () => {
+  it.each([
+    ['Summer exams 2028', '13 May', '2028-05-13'],
+    ['Summer exams 2026', '13 May', '2026-05-13'],
+    ['Exam timetable 2027/28', '13 May', '2028-05-13'],
+    ['Exam timetable 2026-2027', '13 December', '2026-12-13'],
+    ['December 2026', '8 January', '2027-01-08'],
+    ['Exams for the class of 2029', '13 May', '2027-05-13'],
+    ['Issued 2 December 2025', '13 May', '2027-05-13'],
+  ])('below the heading "%s", %s is %s', (heading, text, date) => {
+    expect(parseDates([heading, ...buildLines(text)])).toEqual([date]);
+  });
+
+  it('is ignored when its weekday puts it a year from the others', () => {
+    const lines = buildLines('Thursday 13 May', 'Thursday 14 May', 'Monday 17 May');
+
+    expect(parseLines(lines).ignoredRows).toMatchObject([{ text: 'Thursday 14 May' }]);
+  });
+});

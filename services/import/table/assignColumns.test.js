@@ -67,3 +67,50 @@ it.each([
 
   expect(ignoredRows).toMatchObject([{ reasonCode }]);
 });
+
+it.each([
+  ['Module code,Module title', 'GE204,Methods', 'GE204'],
+  ['Course,Title', 'LAW 1010,Contracts', 'LAW 1010'],
+  ['Subject,Course,Title', 'LAW,1010,Contracts', 'LAW 1010'],
+  ['Title,Room', 'GE204 Methods,B101', 'GE204'],
+  ['Title,Room', 'Methods,B101', null],
+])('takes the code from the columns %s holding %s', (headers, cells, code) => {
+  expect(parseExam(`${headers},Date`, `${cells},2027-05-13`).code).toBe(code);
+});
+
+it.each([
+  ['a candidate', 'Name,Subject', 'Jo Bloggs'],
+  ['a degree', 'Course title,Module', 'BSc Physics'],
+  ['a course of several modules', 'Course name,Module', 'Natural Sciences'],
+])('does not name an exam after %s', (_, headers, name) => {
+  const { exams } = parseLines([
+    `${headers},Date`,
+    `${name},Optics,2027-05-13`,
+    `${name},Waves,2027-05-14`,
+  ]);
+
+  expect(exams[0]).toMatchObject({ title: 'Optics', subjectName: 'Optics' });
+});
+
+it.each(['Exam centre', 'Location', 'Exam location', 'Campus'])(
+  'prefers the room to %s',
+  (header) => {
+    expect(parseExam(`Title,Date,${header},Room`, 'Maths,2027-05-13,North,B1').location).toBe('B1');
+  },
+);
+
+it.each([
+  ['1,30', 90],
+  ['2,0', 120],
+  ['1.5,90', 90],
+])('reads Hours and Minutes holding %s', (cells, durationMin) => {
+  expect(parseExam('Title,Date,Hours,Minutes', `Maths,2027-05-13,${cells}`).durationMin).toBe(
+    durationMin,
+  );
+});
+
+it('does not read a series such as Jun-27 as a date', () => {
+  const result = parseLines(['Title,Date,Exam series', 'Maths,2027-05-13,Jun-27']);
+
+  expect(result).toMatchObject({ exams: [{ date: '2027-05-13' }], ignoredRows: [] });
+});

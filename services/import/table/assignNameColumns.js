@@ -30,6 +30,15 @@ function isDegreeColumn({ samples }) {
   return samples.filter((text) => DEGREE_PATTERN.test(text)).length > samples.length / 2;
 }
 
+/** Beside a module, a course is the degree to which it belongs. */
+function isCourseOfModules(column, columns) {
+  const isModuleColumn = ({ header, kind }) => /module/i.test(header) && kind === 'text';
+  return (
+    /course/i.test(column.header) &&
+    filterByField(columns, 'subject').some((other) => other !== column && isModuleColumn(other))
+  );
+}
+
 function guessTitleColumn(columns) {
   const [codeColumn] = filterByField(columns, 'code');
   const candidates = filterByField(columns, null).filter(
@@ -57,6 +66,7 @@ export function assignNameColumns(columns, rows) {
       Object.assign(column, { field: 'code', rank: column.kind === 'code' ? -Infinity : Infinity });
     } else if (
       isCandidateColumn(column, columns, rows) ||
+      isCourseOfModules(column, columns) ||
       (hasOtherName && isDegreeColumn(column))
     ) {
       column.field = null;

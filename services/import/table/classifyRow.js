@@ -30,9 +30,10 @@ function continuesDateColumn(row, previousRow) {
   return index >= 0 && isPlainDate(previousRow.cells[index] ?? '');
 }
 
-/** Returns true when `row` starts a table. `previousRow` is the last row below `header`, if any. */
+/** Returns true when `row` starts a table. `previousRow` is the last row of the current one. */
 export function isHeaderRow(row, header, { previousRow, nextRow }) {
   const { cells } = row;
+  if (!header?.hasDates && previousRow && continuesDateColumn(row, previousRow)) return false;
   if (isListHeader(cells)) {
     // An undated row such as "Art, Exam, Hall" does not end its table.
     const isInsideTable = header && nextRow && isExamRow(nextRow, header);
@@ -41,7 +42,6 @@ export function isHeaderRow(row, header, { previousRow, nextRow }) {
   // In a grid, any date starts new columns, so that no exam below it keeps an earlier date.
   if (header?.hasDates && cells.some(isPlainDate)) return true;
   if (header?.cells.every((text, index) => text === cells[index])) return true;
-  if (previousRow && continuesDateColumn(row, previousRow)) return false;
 
   const nextCells = nextRow?.cells ?? [];
   if (isDateHeader(cells, nextCells) || isTimeHeader(cells, nextCells)) return true;

@@ -7,6 +7,8 @@ import { EMPTY_HEADING, updateHeading } from './headings';
 // row gains its `sheetName`, its `heading`, `isHeadingInTable` when that is below the headers, and
 // `textLineCount`, the number of titles and notes above it.
 
+// A line beside a ruled table, such as a signature, has up to this many texts.
+const MAX_NOTE_TEXT_COUNT = 3;
 const YEAR_PATTERN = /^20\d\d$/;
 
 /** An unquoted "May 12, 2027" takes two cells, which shifts the rest of its row. */
@@ -57,18 +59,26 @@ function addRow(
   if (header) bodyRows.push(tableRow);
 }
 
+function findHeaderlessRow(row) {
+  return row && listTexts(row.cells).length > 1 ? row : null;
+}
+
 function readRow(state, row, rowIndex) {
   const header = state.header && fitsHeader(row, state.header) ? state.header : null;
   if (header && isExamRow(row, header)) return addRow(state, row, header);
 
   const neighbours = {
-    previousRow: header && state.bodyRows.at(-1),
+    previousRow: header ? state.bodyRows.at(-1) : findHeaderlessRow(state.sheet.rows[rowIndex - 1]),
     nextRow: state.sheet.rows[rowIndex + 1],
   };
   if (isHeaderRow(row, header, neighbours)) return startTable(state, rowIndex);
 
   const heading = updateHeading(state.heading, joinLines(listTexts(row.cells).join(' ')));
-  const isBesideTable = row.isUnruled && state.header && !state.header.isUnruled;
+  const isBesideTable =
+    row.isUnruled &&
+    state.header &&
+    !state.header.isUnruled &&
+    listTexts(row.cells).length <= MAX_NOTE_TEXT_COUNT;
   if (isBesideTable || isTextLine(row, header, heading !== state.heading)) {
     if (heading.time === state.heading.time) state.textLineCount += 1;
     state.heading = heading;

@@ -36,3 +36,21 @@ it('leaves a table whole when its paper columns hold no dates', () => {
 
   expect(exams).toMatchObject([{ title: 'Optics', date: '2027-06-20' }]);
 });
+
+it('gives each of a repeated date and time its own sitting', () => {
+  const { exams } = parseLines([
+    'Subject,Date,Time,Date,Time',
+    'Law,13 May 2027,9am,20 May 2027,2pm',
+  ]);
+
+  expect(exams).toMatchObject([
+    { date: '2027-05-13', startTime: '09:00' },
+    { date: '2027-05-20', startTime: '14:00' },
+  ]);
+});
+
+it('does not give a resit the time of the first sitting', () => {
+  const { exams } = parseLines(['Subject,Date,Time,Resit date', 'Law,13 May 2027,9am,20 May 2027']);
+
+  expect(exams[1]).toMatchObject({ title: 'Law Resit', date: '2027-05-20', startTime: null });
+});

@@ -1,5 +1,7 @@
 import { joinLines, listTexts } from '../sheets';
 import { findDayPeriod } from '../values/classifyTimeText';
+import { getStartMinute } from '../values/clockTimes';
+import { parseTimeRange } from '../values/parseTimeRange';
 import { hasField, NAME_FIELDS } from './columnRoles';
 import { readCell } from './createColumns';
 
@@ -41,10 +43,28 @@ function hasDrawnMerges(rows, dateColumn) {
   });
 }
 
+/**
+ * Without rulings, a date may be centred beside its rows. It then lies between two of them, or the
+ * row after it starts the next day at an earlier time.
+ */
+function hasCentredDates(rows, { date, startTime }) {
+  if (!rows[0].isUnruled || !rows.some((row) => readCell(row, date))) return false;
+  const startMinutes = rows.map((row) => {
+    const timeRange = parseTimeRange(readCell(row, startTime));
+    return timeRange ? getStartMinute(timeRange) : undefined;
+  });
+  return rows.some(
+    (row, index) =>
+      !readCell(row, date) &&
+      ((row.isHeadingInTable && row.heading.date) || startMinutes[index] < startMinutes[index - 1]),
+  );
+}
+
 function readColumnDates(table, group) {
   const { date, revisedDate, day } = group.columnsByField;
   const canInherit = isGroupedByDate(table, group);
   const inheritsAcrossPagesOnly = hasDrawnMerges(table.rows, date);
+  const areDatesCentred = hasCentredDates(table.rows, group.columnsByField);
   let dated = null;
 
   return table.rows.map((row) => {
@@ -55,7 +75,7 @@ function readColumnDates(table, group) {
       dated = { row, date: dateText, day: dayText };
       return { date: dateText, day: dayText, isDateInherited: false };
     }
-    if (!isScheduled(row, group)) return NO_DATE;
+    if (areDatesCentred || !isScheduled(row, group)) return NO_DATE;
     if (row.isHeadingInTable && row.heading.date && row.heading.date !== dated?.row.heading.date) {
       return { ...NO_DATE, date: row.heading.date };
     }

@@ -11,6 +11,9 @@ const SAMPLE_LENGTH = 20_000;
 const EMPTY_ROW_PATTERN = /^[ \t;|,]*\n/gm;
 // The row below the header of a Markdown or plain-text table.
 const RULE_ROW_PATTERN = /^[ |:+]*[-=]{3}[ |:+=-]*$/gm;
+// The time stamp and sender that a chat app puts before a copied message.
+const CHAT_PREFIX_PATTERN =
+  /^\u200e?(?:\[[\d/.:, -]{8,24}\s?(?:[ap]m)?[\d/., ]{0,12}\]|[\d/.]{6,10}, [\d:]{4,8}(?:\s?[ap]m)? -(?= [^:\d\n]{1,40}:[^\n]*\d)) [^:\n]{1,40}: /gim;
 const SPACE_GAP_PATTERN = / {2,}/g;
 
 function isHeaderLine(line, delimiter) {
@@ -58,7 +61,10 @@ function parseRows(text, delimiter) {
 
 /** Returns the sheet of delimited `text` or of prose. Its lines end in "\n". */
 export function readCsv(text) {
-  const filledText = text.replace(EMPTY_ROW_PATTERN, '').replace(RULE_ROW_PATTERN, '');
+  const filledText = text
+    .replace(EMPTY_ROW_PATTERN, '')
+    .replace(RULE_ROW_PATTERN, '')
+    .replace(CHAT_PREFIX_PATTERN, '');
   const rows = parseRows(filledText, detectDelimiter(filledText));
   assertLineCount(rows.length);
   return createSheet(rows.map((cells) => ({ cells })));

@@ -24,7 +24,7 @@ const ANY_WORD_PATTERN = new RegExp(ALL_WORDS, 'i');
 const ANY_LABEL_PATTERN = createLabelPattern(ALL_WORDS);
 // A notice, unlike a word such as "revised", ends a text without punctuation too.
 const TRAILING_NOTICE_PATTERN = new RegExp(
-  `(?<!\\bnot|[-–—:*,]) (?:is |has been )?(${Object.values(WORDS_BY_NOTICE).join('|')})[.!]?$`,
+  `(?<!\\bnot|\\b(?:if|unless|when|may|can) .{0,60}|[-–—:*,]) (?:is |has been )?(${Object.values(WORDS_BY_NOTICE).join('|')})[.!]?$`,
   'i',
 );
 const LABEL_PATTERNS = Object.entries(WORDS_BY_NOTICE).map(([notice, words]) => ({

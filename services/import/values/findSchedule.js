@@ -6,26 +6,31 @@ import { parseDateCell } from './parseDateCell';
 
 const MAX_VALUE_LENGTH = 100;
 
-const MONTH = `(?:${[...MONTHS_BY_NAME.keys()].join('|')})(?![a-z])\\.?`;
-// "We", "do" and "so" are more often words than weekdays.
-const WEEKDAY = `(?:${[...WEEKDAYS_BY_NAME.keys()].filter((name) => name.length > 2).join('|')})\\b\\.?`;
+// `maskDateNames` writes each letter of a month's name as "M", and of a weekday's as "W".
+const MONTH = 'M+(?!M)\\.?';
+const WEEKDAY = 'W+\\b\\.?';
 const ORDINAL = '(?:st|nd|rd|th|er)';
 const DAY = `\\d\\d?(?: ?${ORDINAL})?`;
 const NOT_A_TIME = '(?!\\w|[:.]\\d| ?[ap]\\.?m\\b)';
+const NOT_A_LENGTH = '(?![-–]| to| ?h| ?min)';
 const LONG_YEAR = `[ ,./-]*(?:de )?20\\d\\d`;
+// The "2" of "Paper 2 May 28", and of "Physics 2 May 13", where 13 is too early to be the year.
+const PAPER_NUMBER_BEFORE_DATE =
+  `(?:(?<=(?:paper|unit|part|component) )\\d ${MONTH} ${DAY}|` +
+  `(?<=[a-z] )(?<!\\b(?:${WEEKDAY}|on) )\\d ${MONTH} (?:1?\\d|2[0-4]|\\d\\d?${ORDINAL}))${NOT_A_TIME}${NOT_A_LENGTH}`;
 
 const DATE_FORMS = [
   '20\\d\\d[-/.年]\\d\\d?[-/.月]\\d\\d?(?:日|t[\\d:.+z-]+)?',
-  `${DAY}[ ,./-]*(?:of |de )?${MONTH}(?:${LONG_YEAR}|(?:[-/]| ?['’])\\d\\d${NOT_A_TIME}| \\d\\d$)?`,
+  `(?!${PAPER_NUMBER_BEFORE_DATE})${DAY}(?:[ ./-]*|, ?(?=M+,? 20\\d\\d))(?:of |de )?${MONTH}(?! (?:be|have|not) )(?:${LONG_YEAR}|(?:[-/]| ?['’])\\d\\d${NOT_A_TIME}| \\d\\d$)?`,
   `${MONTH}-\\d\\d?-(?:20)?\\d\\d`,
   // With a hyphen, "Jun-27" is a month.
-  `${MONTH} ?${DAY}${NOT_A_TIME}(?:(?:[-–]|, | (?:&|and|or|to) )${DAY}${NOT_A_TIME}(?![-–]| to| ?h| ?min))*(?:${LONG_YEAR})?`,
+  `${MONTH} ?${DAY}${NOT_A_TIME}(?:(?:[-–]|, | (?:&|and|or|to) )${DAY}${NOT_A_TIME}${NOT_A_LENGTH})*(?:${LONG_YEAR})?`,
   '\\d\\d?(?:/\\d\\d?/|-\\d\\d?-|\\. ?\\d\\d?\\. ?)(?:20)?\\d\\d(?![:.]\\d)',
   '\\d\\d?(?:/\\d\\d?(?!/)|\\.(?:0?[1-9]|1[0-2])\\.)',
 ];
 // A range or a bound is part of the date's text, so that the date is rejected as inexact.
 const INEXACT_PREFIXES = [
-  '(?:week (?:of|beginning|commencing|starting)|w/?[cb]|before|after|between) ',
+  '(?:week (?:of|beginning|commencing|starting)|w/?[cb]|before|after|between|by|until) ',
   `${DAY}(?:[-–]| (?:&|and|or|to) )`,
   `(?:^\\d\\d?|\\d\\d?${ORDINAL}|${WEEKDAY} ${DAY}) [-–] `,
 ];
@@ -51,6 +56,9 @@ const PERIOD_PATTERN = /\b(?:morning|forenoon|afternoon|evening|(?<!\bi )am|pm)\
 const LABEL_PATTERN =
   /\b(?:date|(?:day|week|session|shift|slot|sitting)(?:[ -]?(?:\d\d?|i{1,3}))?|times?|timings?|exam(?:ination)?s?|of|on|at|from|and|onwards|[fa]n)\b/gi;
 const WORD_PATTERN = /[\p{L}\p{M}\d]+/gu;
+// Every date has this, and most codes and times do not. It is much faster than DATE_PATTERN.
+const DATE_HINT_PATTERN =
+  /\d(?:[-/.年]| ?[a-zÀ-ž]{3}| de | of | ?(?:st|nd|rd|th|er))|[a-z]\.? ?\d\d?\b(?!:)/i;
 const MASK = '\0';
 
 /** Unlike `foldText`, keeps each character at its index. */
@@ -63,13 +71,21 @@ function foldCharacters(text) {
     .toLowerCase();
 }
 
+/** Two letters, as in "we" and "do", are more often a word than a weekday. */
+function maskDateNames(text) {
+  return text.replace(/[a-z]{3,}/g, (word) => {
+    if (MONTHS_BY_NAME.has(word)) return 'M'.repeat(word.length);
+    return WEEKDAYS_BY_NAME.has(word) ? 'W'.repeat(word.length) : word;
+  });
+}
+
 /**
  * Finds the values in a line of `text`. Returns the first `dateText`, `timeText` and
  * `durationText`, each '' when absent, `dateCount`, `timeCount`, and the `otherTexts` around them.
  * A half of the day is the `timeText` when there is no clock time.
  */
 export function findSchedule(text) {
-  let maskedText = foldCharacters(text.replaceAll('\n', ' '));
+  let maskedText = maskDateNames(foldCharacters(text.replaceAll('\n', ' ')));
   function extract(pattern) {
     const texts = [];
     maskedText = maskedText.replace(pattern, (match, index) => {
@@ -105,7 +121,7 @@ export function countOtherWords(schedule) {
  * weekday in an unknown language. A bare number is not a date here.
  */
 export function isPlainDate(text) {
-  if (text.length > MAX_VALUE_LENGTH || !/\d/.test(text)) return false;
+  if (text.length > MAX_VALUE_LENGTH || !DATE_HINT_PATTERN.test(text)) return false;
   const schedule = findSchedule(text);
   return (
     schedule.dateCount === 1 &&

@@ -15,7 +15,7 @@ const TUESDAY_PATTERN = new RegExp(
 );
 // Includes a second month name, and the start of the range "12.05.-14.05.2027".
 const INEXACT_DATE_PATTERN =
-  /\b(?:week|w\/?[cb]|before|after|between|onwards|or)\b|[<>]|^\d+\.\d+\.? ?[-–]$/;
+  /\b(?:week|w\/?[cb]|before|after|between|by|until(?! \d)|onwards|or)\b|[<>]|^\d+\.\d+\.? ?[-–]$/;
 
 // The "10" of "12 May 10:30", "12 May 10am" or "12 May 10-12" is not a year.
 const NOT_A_TIME = '(?!\\d|[:.h]\\d| ?(?:[ap]\\.?m|h|uhr|noon)\\b)';

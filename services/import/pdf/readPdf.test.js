@@ -1,0 +1,105 @@
+import { buildPdf, buildTablePdf, drawText, MERGED_CELL } from '../../../test/builders/pdfFiles';
+import { listSittings, parseBytes } from '../../../test/parseTimetable';
+
+const HEADER = ['Date', 'Time', 'Subject'];
+const MATHS_ROW = ['13 May 2027', '09:00', 'Maths'];
+const ART_ROW = ['14 May 2027', '13:00', 'Art'];
+const EXPECTED_SITTINGS = ['Maths 2027-05-13 09:00', 'Art 2027-05-14 13:00'];
+const GRID_ROWS = [
+  ['Date', '09:00', '13:00'],
+  ['13 May 2027', 'Maths', ''],
+  ['14 May 2027', '', 'Art'],
+];
+
+async function readSittings(pages, options) {
+  return listSittings(await parseBytes(buildTablePdf(pages, options)));
+}
+
+describe.each([
+  ['with rulings', { isRuled: true }],
+  ['without rulings', { isRuled: false }],
+])('a table %s', (_, options) => {
+  it('continues on a page that has no header', async () => {
+    expect(await readSittings([[HEADER, MATHS_ROW], [ART_ROW]], options)).toEqual(
+      EXPECTED_SITTINGS,
+    );
+  });
+
+  it('joins the lines of a wrapped title', async () => {
+    const wrappedRow = ['13 May 2027', '09:00', 'History of the Modern\nMiddle East'];
+
+    const sittings = await readSittings([[HEADER, wrappedRow, ART_ROW]], options);
+
+    expect(sittings[0]).toBe('History of the Modern Middle East 2027-05-13 09:00');
+  });
+
+  it('joins the lines of a wrapped date', async () => {
+    const wrappedRow = ['Thursday 13\nMay 2027', '09:00', 'Maths'];
+
+    expect(await readSittings([[HEADER, wrappedRow, ART_ROW]], options)).toEqual(EXPECTED_SITTINGS);
+  });
+
+  it('leaves out the dates of issue and signature', async () => {
+    const page = ['2 March 2027', HEADER, MATHS_ROW, ART_ROW, 'Signed 3 March 2027, 10:00'];
+
+    expect(await readSittings([page], options)).toEqual(EXPECTED_SITTINGS);
+  });
+
+  it('keeps a date heading past the print date in a footer', async () => {
+    const pages = [
+      ['Thursday 13 May 2027', ['Time', 'Subject'], ['09:00', 'Maths'], '2 March 2027'],
+      [['13:00', 'Art'], '2 March 2027'],
+    ];
+
+    expect((await readSittings(pages, options))[1]).toBe('Art 2027-05-13 13:00');
+  });
+
+  it('gives the text and the page of each exam', async () => {
+    const { exams } = await parseBytes(buildTablePdf([[HEADER, MATHS_ROW], [ART_ROW]], options));
+
+    expect(exams[1].source).toEqual({ text: '14 May 2027 · 13:00 · Art', page: 2, sheet: null });
+  });
+});
+
+it('gives a merged date to each of its rows', async () => {
+  const page = [HEADER, MATHS_ROW, [MERGED_CELL, '14:00', 'Latin'], ART_ROW];
+
+  expect((await readSittings([page]))[1]).toBe('Latin 2027-05-13 14:00');
+});
+
+it('does not give the date above to a merged cell whose date is on the next page', async () => {
+  const pages = [
+    [HEADER, MATHS_ROW, [MERGED_CELL, '14:00', 'Latin'], ['', '09:00', 'Law']],
+    [ART_ROW],
+  ];
+
+  const { ignoredRows } = await parseBytes(buildTablePdf(pages));
+
+  expect(ignoredRows).toMatchObject([{ reasonCode: 'noDate', title: 'Law' }]);
+});
+
+it('reads a grid with rulings', async () => {
+  expect(await readSittings([GRID_ROWS])).toEqual(EXPECTED_SITTINGS);
+});
+
+it('rejects a grid without rulings', async () => {
+  await expect(readSittings([GRID_ROWS], { isRuled: false })).rejects.toMatchObject({
+    code: 'unreadable',
+  });
+});
+
+it('reads a table that is drawn sideways', async () => {
+  const operators = [HEADER, MATHS_ROW, ART_ROW].flatMap((cells, rowIndex) =>
+    cells.map((text, index) => drawText(text, 100 * (index + 1), 20 * (rowIndex + 1))),
+  );
+
+  const result = await parseBytes(buildPdf([`0 1 -1 0 842 0 cm ${operators.join(' ')}`]));
+
+  expect(listSittings(result)).toEqual(EXPECTED_SITTINGS);
+});
+
+it('reads the lines of a letter', async () => {
+  const page = ['Dear parents,', 'Maths is on 13 May at 9am.', 'Art is on 14 May at 1pm.'];
+
+  expect(await readSittings([page])).toEqual(EXPECTED_SITTINGS);
+});

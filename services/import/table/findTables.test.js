@@ -1,0 +1,125 @@
+import { getParseError, listSittings, parseLines } from '../../../test/parseTimetable';
+
+const EXPECTED_SITTINGS = ['Maths 2027-05-13 09:00', 'Art 2027-05-14 13:00'];
+
+it.each([
+  [
+    'date headings below the header',
+    ['Time,Subject', '13 May 2027', '09:00,Maths', 'Friday,14 May 2027', '13:00,Art'],
+  ],
+  [
+    'a date and a time above each header',
+    [
+      'Date: 13 May 2027 Time: 9am',
+      'Subject,Room',
+      'Maths,B1',
+      'Date:,14 May 2027,Time:,1pm',
+      'Subject,Room',
+      'Art,B2',
+    ],
+  ],
+  [
+    'a time above each header',
+    [
+      'Timing: 9am to 11am',
+      'Date,Subject',
+      '13 May 2027,Maths',
+      'Timing: 1pm to 3pm',
+      'Date,Subject',
+      '14 May 2027,Art',
+    ],
+  ],
+  [
+    'sessions over repeated columns',
+    [
+      ',Morning 9:00,,Afternoon 1:00,',
+      'Date,Subject,Room,Subject,Room',
+      '13 May 2027,Maths,B1,,',
+      '14 May 2027,,,Art,B2',
+    ],
+  ],
+  [
+    'dates down and times across',
+    ['Week 1,09:00,13:00', '13 May 2027,Maths,', '14 May 2027,-,Art'],
+  ],
+  ['dates across and times down', ['Time,13 May 2027,14 May 2027', '09:00,Maths,', '13:00,,Art']],
+  [
+    'dates and times across',
+    [
+      ',13 May 2027,,14 May 2027,',
+      ',Thursday,,Friday,',
+      'Room,09:00,13:00,09:00,13:00',
+      'B1,Maths,,,Art',
+    ],
+  ],
+  ['times inside the cells of a grid', ['13 May 2027,"9am\nMaths",', '14 May 2027,,"Art\n1pm"']],
+  [
+    'a second week with one day',
+    ['Time,12 May 2027,13 May 2027', '09:00,,Maths', ',14 May 2027,', '13:00,Art,'],
+  ],
+  [
+    'a Markdown table',
+    [
+      '| Subject | Date | Time |',
+      '|---|---|---|',
+      '| Maths | 13 May 2027 | 9am |',
+      '| Art | 14 May 2027 | 1pm |',
+    ],
+  ],
+  [
+    'columns aligned with spaces',
+    ['Subject   Date          Time', 'Maths     13 May 2027   9am', 'Art       14 May 2027   1pm'],
+  ],
+])('reads %s', (_, lines) => {
+  expect(listSittings(parseLines(lines))).toEqual(EXPECTED_SITTINGS);
+});
+
+it.each(['14-15 May 2027', 'Date to be confirmed', 'Friday', 'Issued 2 March 2027'])(
+  'ends a date heading at the line %s',
+  (line) => {
+    const result = parseLines(['Time,Subject', '13 May 2027', '09:00,Maths', line, '13:00,Art']);
+
+    expect(listSittings(result)).toEqual([EXPECTED_SITTINGS[0]]);
+    expect(result.ignoredRows).toMatchObject([{ title: 'Art' }]);
+  },
+);
+
+it('ends a date heading at a table with other headers', () => {
+  const lines = ['13 May 2027', 'Time,Subject', '09:00,Maths', 'Subject,Room,Time', 'Art,B2,13:00'];
+
+  expect(listSittings(parseLines(lines))).toEqual([EXPECTED_SITTINGS[0]]);
+});
+
+it('does not give the date of a letter to a list of subjects', () => {
+  const error = getParseError(['2 March 2027', 'Subject,Room', 'Maths,B1', 'Art,B2']);
+
+  expect(error).toMatchObject({ causeCode: 'noDateColumn' });
+});
+
+it('does not fill down dates that are in the middle of their rows', () => {
+  const lines = [
+    'Date,Time,Subject',
+    ',08:00,Law',
+    '13 May 2027,09:00,Maths',
+    ',08:00,Latin',
+    '14 May 2027,13:00,Art',
+  ];
+
+  expect(listSittings(parseLines(lines))).toEqual(EXPECTED_SITTINGS);
+});
+
+it('does not give a mistyped date across a grid the date before it', () => {
+  const lines = [
+    ',13 May 2027,,145 May 2027,,17 May 2027',
+    'Room,09:00,13:00,09:00,13:00,09:00',
+    'B1,Maths,,Law,Art,',
+  ];
+
+  expect(listSittings(parseLines(lines))).toEqual([EXPECTED_SITTINGS[0]]);
+});
+
+it('reads a grid with a column for each class', () => {
+  const result = parseLines(['Date,Day,Class IX,Class X', '13 May 2027,Thursday,Maths,Art']);
+
+  expect(listSittings(result)).toEqual(['Maths 2027-05-13', 'Art 2027-05-13']);
+});

@@ -1,0 +1,47 @@
+import { listSittings, parseLines } from '../../../test/parseTimetable';
+
+const HEADER = '<tr><th>Date<th>Time<th>Subject';
+
+function readSittings(...rows) {
+  return listSittings(parseLines(['<table>', HEADER, ...rows, '</table>']));
+}
+
+it('gives a cell to every row that it spans', () => {
+  const sittings = readSittings(
+    '<tr><td rowspan="2">13 May 2027<td>09:00<td>Maths',
+    '<tr><td>13:00<td>Art',
+  );
+
+  expect(sittings).toEqual(['Maths 2027-05-13 09:00', 'Art 2027-05-13 13:00']);
+});
+
+it('decodes entities and drops inline tags', () => {
+  const sittings = readSittings(
+    '<tr><td>13<sup>th</sup>&nbsp;May 2027<td>09&#58;00<td><b>Fran&ccedil;ais</b>',
+  );
+
+  expect(sittings).toEqual(['Français 2027-05-13 09:00']);
+});
+
+it('skips a date that is struck out', () => {
+  const sittings = readSittings('<tr><td><del>12 May 2027</del> 13 May 2027<td>09:00<td>Maths');
+
+  expect(sittings).toEqual(['Maths 2027-05-13 09:00']);
+});
+
+it('takes the date from a heading between tables', () => {
+  const buildDay = (date, subject) =>
+    `<h2>${date}</h2><table><tr><th>Time<th>Subject<tr><td>09:00<td>${subject}</table>`;
+
+  const result = parseLines([buildDay('13 May 2027', 'Maths'), buildDay('14 May 2027', 'Art')]);
+
+  expect(listSittings(result)).toEqual(['Maths 2027-05-13 09:00', 'Art 2027-05-14 09:00']);
+});
+
+it('reads a table inside a layout table', () => {
+  const innerTable = `<table>${HEADER}<tr><td>13 May 2027<td>09:00<td>Maths</table>`;
+
+  const result = parseLines([`<table><tr><td>Menu</td><td>${innerTable}</td></tr></table>`]);
+
+  expect(listSittings(result)).toEqual(['Maths 2027-05-13 09:00']);
+});
