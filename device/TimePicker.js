@@ -7,6 +7,7 @@ import { BottomSheet } from '../components/ui/BottomSheet';
 import { Button } from '../components/ui/Button';
 import { createSheetComponent } from '../components/ui/createSheetComponent';
 import { useFormatter } from '../hooks/useFormatter';
+import { useSheetStackEntry } from '../hooks/useSheetStack';
 import { useTheme } from '../hooks/useTheme';
 import { toInstant, toTimeString, toWallClock } from '../utils/times';
 
@@ -69,6 +70,8 @@ function AndroidTimePicker({ sheet, value, onSelect }) {
   useEffect(() => {
     openDialog();
   }, []);
+
+  useSheetStackEntry(() => DateTimePickerAndroid.dismiss('time'));
 
   return null;
 }

@@ -1,10 +1,9 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { isShareUrl } from '../utils/handOverUrls';
 import { EXPORT_DIRECTORY_NAME, prepareExportFile, shareFile } from './exportedFiles';
+import { subscribeToHandOver } from './handOver';
 
 // Providers label .ics and .csv files inconsistently, so there is no `type` filter.
 const PICKER_OPTIONS = {
@@ -43,12 +42,11 @@ export const files = {
     }
   },
 
+  subscribeToHandOver,
+
   /** Resolves to a handed-over file, shaped as in `pickFile`. `name` is null when unknown. */
   async openHandOver(url) {
-    const fileUri = isShareUrl(url) ? Sharing.getSharedPayloads()[0]?.value : url;
-    if (!fileUri) throw new Error(`No shared payload for url ${url}`);
-
-    const file = new File(fileUri);
+    const file = new File(url);
     return toReadableFile(file, FILE_EXTENSION_PATTERN.test(file.extension) ? file.name : null);
   },
 

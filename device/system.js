@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Appearance, Linking } from 'react-native';
 
@@ -15,6 +16,12 @@ function isMonthFirstIn(languageTag) {
   return november22.indexOf('11') < november22.indexOf('22');
 }
 
+function getTimeZone() {
+  return getCalendars()[0].timeZone;
+}
+
+const LAUNCH_TIME_ZONE = getTimeZone();
+
 /** The phone's settings and the app's life cycle. */
 export const system = {
   getLocale() {
@@ -27,6 +34,12 @@ export const system = {
       regionCode,
     };
   },
+
+  /** True when the phone's zone is not the one in which the JavaScript engine started. */
+  hasTimeZoneChanged: () => getTimeZone() !== LAUNCH_TIME_ZONE,
+
+  /** Restarts the JavaScript engine. Whatever is not in storage is lost. */
+  reloadApp: () => reloadAppAsync(),
 
   /** Calls `listener` on each return to the foreground. Returns the function that unsubscribes. */
   subscribeToForeground(listener) {

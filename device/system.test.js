@@ -4,7 +4,10 @@ import { AppState, Appearance } from 'react-native';
 import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../dev/standIns/createFakeSystem';
 import { system } from './system';
 
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{}]),
+  getLocales: jest.fn(),
+}));
 
 it.each([
   ['GB', { uses24hourClock: true, firstWeekday: 2 }, BRITISH_LOCALE],

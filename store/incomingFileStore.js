@@ -2,8 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 /**
  * Holds the file that the import screen has yet to open. `fileSource` is `{ url }` for a hand-over,
- * `{ pickedFile }` for the picker, or null. It is module-level because the router reports a
- * hand-over outside the component tree.
+ * `{ pickedFile }` for the picker, or null.
  */
 export const incomingFileStore = createStore(() => ({ fileSource: null }));
 

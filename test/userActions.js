@@ -26,8 +26,13 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export function openTab(name) {
-  return pressControl('tab', name);
+export function getTab(name) {
+  return within(getTopLayer().getByTestId('tab-bar')).getByLabelText(name);
+}
+
+export async function openTab(name) {
+  fireEvent.press(getTab(name));
+  await flushUiUpdates();
 }
 
 export async function enterText(label, text) {

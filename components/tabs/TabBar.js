@@ -3,7 +3,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
@@ -20,6 +20,11 @@ const TABS_BY_ROUTE = {
   settings: { labelKey: 'tabs.settings', icon: Settings },
 };
 
+// iOS has no trait for `tab` or `tablist`. VoiceOver announces the buttons of a tab bar as tabs.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST_PROPS =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 // Four labels must share the width. On iOS a long press shows the label in full size.
 const MAX_FONT_SCALE = 1.3;
 
@@ -32,7 +37,7 @@ function TabButton({ routeName, isSelected, onSelect }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
@@ -59,7 +64,7 @@ export function TabBar({ state, navigation, insets }) {
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <TimerMonitor />
       {!isTimerTabSelected && <TimerBar onPress={() => navigation.navigate('timer')} />}
-      <View role="tablist" style={styles.tabs}>
+      <View testID="tab-bar" {...TAB_LIST_PROPS} style={styles.tabs}>
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}

@@ -14,7 +14,7 @@ import { SheetModal } from './SheetModal';
  * `footer`. A sheet that opens over this one must be rendered among its `children`.
  *
  * `headerIcon` stands above the title and replaces the close button. `onRequestClose` handles the
- * close button, the backdrop, a downward drag and Android Back.
+ * close button, the backdrop, a downward drag, Android Back and `closeSheets`.
  */
 export function BottomSheet({
   sheet,
@@ -33,8 +33,8 @@ export function BottomSheet({
 
   if (!sheet.isMounted) return null;
 
-  return (
-    <SheetModal sheet={sheet} label={title} onShow={focusTitle} onRequestClose={requestClose}>
+  const header = (
+    <>
       {headerIcon && <View style={styles.header}>{headerIcon}</View>}
       <View style={styles.header}>
         <AppText ref={titleRef} role="heading" variant="title" style={styles.title}>
@@ -43,6 +43,17 @@ export function BottomSheet({
         {headerAction}
         {!headerIcon && <IconButton icon={X} label={t('common.close')} onPress={requestClose} />}
       </View>
+    </>
+  );
+
+  return (
+    <SheetModal
+      sheet={sheet}
+      label={title}
+      header={header}
+      onShow={focusTitle}
+      onRequestClose={requestClose}
+    >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
@@ -13,6 +19,9 @@ export const SCREEN_CONTENT_PADDING = {
   paddingTop: SPACING.xs,
   paddingBottom: SPACING.lg,
 };
+
+// Keeps the focused field's border and error message in view.
+const CARET_MARGIN = 56;
 
 // Covered screens stay mounted; only the focused one shows the app-wide messages.
 function FocusedContent({ children }) {
@@ -38,39 +47,54 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  // The keyboard covers this inset, and the rest of the bottom bar stands on the keyboard.
   const bottomInset = isTab ? 0 : insets.bottom;
+  const keyboardOffset = bottomBarHeight - bottomInset;
 
   return (
-    // Edge-to-edge Android does not resize for the keyboard either. The keyboard covers the inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}
-    >
+    <View style={styles.screen}>
       <View style={[styles.column, styles.fill, { paddingTop: Math.max(insets.top, SPACING.md) }]}>
         {header}
         <FocusedContent>
           <SaveFailureNotice />
         </FocusedContent>
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            bottomOffset={keyboardOffset + CARET_MARGIN}
+            extraKeyboardSpace={-bottomInset}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             {...scrollViewProps}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={keyboardOffset}
+            style={styles.fill}
+          >
+            {children}
+          </KeyboardAvoidingView>
         )}
-        <FocusedContent>
-          <Toast />
-        </FocusedContent>
       </View>
-      <View style={[hasFooterBar && styles.footerBar, { paddingBottom: bottomInset }]}>
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
+      <KeyboardStickyView
+        enabled={!isTab}
+        offset={{ opened: bottomInset }}
+        onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
+        style={styles.bottomBar}
+      >
+        <View style={styles.column}>
+          <FocusedContent>
+            <Toast />
+          </FocusedContent>
+        </View>
+        <View style={[hasFooterBar && styles.footerBar, { paddingBottom: bottomInset }]}>
+          {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        </View>
+      </KeyboardStickyView>
+    </View>
   );
 }
 
@@ -79,6 +103,7 @@ const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, gap: SPACING.md, ...SCREEN_CONTENT_PADDING },
+  bottomBar: { backgroundColor: colors.background },
   footerBar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   footer: {
     gap: SPACING.md,

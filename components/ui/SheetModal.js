@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useSheetStackEntry } from '../../hooks/useSheetStack';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { MOTION_DURATION_MS } from '../../theme/tokens';
 import { SheetPanel } from './SheetPanel';
@@ -50,10 +51,11 @@ function useIsModalVisible({ isOpen, finishClosing }) {
 }
 
 /** The modal, backdrop and panel of a `BottomSheet`. */
-export function SheetModal({ sheet, label, onShow, onRequestClose, children }) {
+export function SheetModal({ sheet, label, header, onShow, onRequestClose, children }) {
   const isModalVisible = useIsModalVisible(sheet);
   // `onRequestClose` must not receive the event.
   const requestClose = () => onRequestClose();
+  useSheetStackEntry(() => sheet.isOpen && requestClose());
 
   return (
     <Modal
@@ -69,7 +71,7 @@ export function SheetModal({ sheet, label, onShow, onRequestClose, children }) {
       {/* A modal is a separate native window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Backdrop isOpen={sheet.isOpen} onPress={requestClose} />
-        <SheetPanel isOpen={sheet.isOpen} onRequestClose={requestClose}>
+        <SheetPanel isOpen={sheet.isOpen} header={header} onRequestClose={requestClose}>
           {children}
         </SheetPanel>
       </GestureHandlerRootView>

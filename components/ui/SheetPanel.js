@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -8,21 +9,26 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
 
+const DRAG_START_DISTANCE = 8;
 const DISMISS_DRAG_DISTANCE = 80;
+// A release counts as if the drag had continued at its velocity for this long, so a flick closes.
+const PROJECTION_SECONDS = 0.1;
 
 // `withTiming` jumps to its end value when the system's reduce-motion setting is on.
 const ENTER_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const EXIT_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.in(Easing.cubic) };
 
-/** The part of a sheet that slides with `isOpen`, clears the keyboard and can be dragged down. */
-export function SheetPanel({ isOpen, onRequestClose, children }) {
+/** The part of a sheet that slides with `isOpen`, clears the keyboard and drags by its `header`. */
+export function SheetPanel({ isOpen, header, onRequestClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const paddingBottom = Math.max(insets.bottom, SPACING.lg);
   const offset = useSharedValue(windowHeight);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -31,31 +37,30 @@ export function SheetPanel({ isOpen, onRequestClose, children }) {
   }, [isOpen, windowHeight, offset]);
 
   const dragGesture = Gesture.Pan()
-    .runOnJS(true)
+    .activeOffsetY(DRAG_START_DISTANCE)
+    .withTestId('sheet-drag')
     .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
       // `onRequestClose` may keep the sheet open, so the panel always starts back.
       offset.set(withTiming(0, EXIT_TIMING));
-      if (event.translationY > DISMISS_DRAG_DISTANCE) onRequestClose();
+      const projectedDistance = translationY + velocityY * PROJECTION_SECONDS;
+      if (isCompleted && projectedDistance > DISMISS_DRAG_DISTANCE) scheduleOnRN(onRequestClose);
     });
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={SPACING.lg - paddingBottom}
       style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
     >
       <Animated.View
         onAccessibilityEscape={onRequestClose}
-        style={[
-          styles.panel,
-          { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-          !isOpen && styles.inert,
-          offsetStyle,
-        ]}
+        style={[styles.panel, { paddingBottom }, !isOpen && styles.inert, offsetStyle]}
       >
         <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.handleArea}>
+          <View collapsable={false}>
             <View style={styles.handle} />
+            {header}
           </View>
         </GestureDetector>
         {children}
@@ -77,6 +82,13 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   inert: { pointerEvents: 'none' },
-  handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: SPACING.md },
-  handle: { width: 40, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.borderStrong },
+  handle: {
+    alignSelf: 'center',
+    marginTop: 10,
+    marginBottom: SPACING.md,
+    width: 40,
+    height: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.borderStrong,
+  },
 }));

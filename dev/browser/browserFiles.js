@@ -25,7 +25,6 @@ function toReadableFile(file) {
   };
 }
 
-// A browser receives no hand-over, so there is no `openHandOver`.
 export const browserFiles = {
   async pickFile() {
     const file = await showChoiceDialog({
@@ -37,6 +36,9 @@ export const browserFiles = {
     });
     return file && toReadableFile(file);
   },
+
+  // A browser receives no hand-over, so there is no `openHandOver`.
+  subscribeToHandOver: () => () => {},
 
   async shareText({ fileName, text }) {
     const url = URL.createObjectURL(new Blob([text]));

@@ -13,6 +13,9 @@ export const browserSystem = {
     return { ...system.getLocale(), uses24HourClock: !hour12, firstWeekday };
   },
 
+  // A browser's `Date` follows the zone without a reload.
+  hasTimeZoneChanged: () => false,
+
   applyTheme(themeSetting) {
     document.documentElement.style.colorScheme =
       themeSetting === 'system' ? 'light dark' : themeSetting;

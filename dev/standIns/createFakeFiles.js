@@ -13,16 +13,23 @@ export function createTextFile(name, text) {
 }
 
 /**
- * The picker returns `fileToPick`, where null is a cancellation. `filesByUrl` holds what other apps
- * hand over, and `sharedFiles` is the cache.
+ * The picker returns `fileToPick`, where null is a cancellation. `emitHandOver(url)` hands over a
+ * file of `filesByUrl`, and `sharedFiles` is the cache.
  */
 export function createFakeFiles() {
+  const handOverListeners = new Set();
+
   const files = {
     fileToPick: null,
     filesByUrl: new Map(),
     sharedFiles: [],
+    emitHandOver: (url) => handOverListeners.forEach((listener) => listener(url)),
 
     pickFile: async () => files.fileToPick,
+    subscribeToHandOver(listener) {
+      handOverListeners.add(listener);
+      return () => handOverListeners.delete(listener);
+    },
     async openHandOver(url) {
       if (!files.filesByUrl.has(url)) throw new Error(`No file for url ${url}`);
       return files.filesByUrl.get(url);

@@ -22,6 +22,7 @@ export function createFakeSystem({ locale = BRITISH_LOCALE } = {}) {
     emitForeground: () => foregroundListeners.forEach((listener) => listener()),
 
     getLocale: () => locale,
+    hasTimeZoneChanged: () => false,
     subscribeToForeground(listener) {
       foregroundListeners.add(listener);
       return () => foregroundListeners.delete(listener);

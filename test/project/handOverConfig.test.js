@@ -1,3 +1,4 @@
+import { addIntentReset } from '../../plugins/withoutIntentReplay';
 import { introspectConfig } from './introspectConfig';
 
 const TIMETABLE_MIME_TYPES = [
@@ -41,6 +42,20 @@ describe('the Android manifest', () => {
 
   it('delivers a file to the running activity', () => {
     expect(mainActivity.$['android:launchMode']).toBe('singleTask');
+  });
+});
+
+describe('MainActivity', () => {
+  const source = `  override fun onCreate(savedInstanceState: Bundle?) {
+    super.onCreate(null)
+  }`;
+
+  it('drops a replayed intent before the libraries read it', () => {
+    expect(addIntentReset(source)).toMatch(/intent = .*super\.onCreate/s);
+  });
+
+  it('is unchanged by a second prebuild', () => {
+    expect(addIntentReset(addIntentReset(source))).toBe(addIntentReset(source));
   });
 });
 

@@ -5,8 +5,8 @@ import easConfig from '../../eas.json';
 import { introspectConfig } from './introspectConfig';
 import { listLibraryPermissions } from './libraryPermissions';
 
-function introspectAndroid(env) {
-  return introspectConfig({ APP_VARIANT: undefined, ...env })._internal.modResults.android;
+function introspectProjects(env) {
+  return introspectConfig({ APP_VARIANT: undefined, ...env })._internal.modResults;
 }
 
 /** Merges as Gradle does: the app's and the libraries' permissions, without the blocked ones. */
@@ -22,9 +22,10 @@ function listMergedPermissions({ manifest }) {
 
 describe('with no variable set', () => {
   let android;
+  let ios;
 
   beforeAll(() => {
-    android = introspectAndroid();
+    ({ android, ios } = introspectProjects());
   });
 
   function getGradleProperty(key) {
@@ -45,6 +46,18 @@ describe('with no variable set', () => {
     ]);
   });
 
+  it('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
+  it('lays out left to right on every phone', () => {
+    const rtlString = android.strings.resources.string.find(
+      ({ $ }) => $.name === 'ExpoLocalization_supportsRTL',
+    );
+
+    expect([rtlString._, ios.infoPlist.ExpoLocalization_supportsRTL]).toEqual(['false', false]);
+  });
+
   it('points Gradle at the core library of Notifee', () => {
     const [{ url }] = JSON.parse(getGradleProperty('android.extraMavenRepos'));
     const repositoryDirectory = path.join(__dirname, '../../android/app', url);
@@ -58,7 +71,7 @@ describe('with no variable set', () => {
 });
 
 it('lets a development build reach Metro', () => {
-  const android = introspectAndroid(easConfig.build.development.env);
+  const { android } = introspectProjects(easConfig.build.development.env);
 
   expect(listMergedPermissions(android)).toContain('android.permission.INTERNET');
 });

@@ -4,7 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
 import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import { renderApp } from '../renderApp';
-import { pressButton } from '../userActions';
+import { getTab, pressButton } from '../userActions';
 
 function renderFreshInstall() {
   return renderApp({ storage: createMemoryStorage() });
@@ -27,7 +27,7 @@ it('shows the first page in place of the tabs in a fresh install', async () => {
   await renderFreshInstall();
 
   expect(screen.getByRole('heading')).toHaveTextContent('Know what to study, every day');
-  expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
+  expect(screen.queryByTestId('tab-bar')).not.toBeOnTheScreen();
 });
 
 it('says that data stays on the phone and that Runup is a study aid', async () => {
@@ -42,7 +42,7 @@ it('ends on Subjects without asking for permission', async () => {
 
   await pressButton('Get started');
 
-  expect(screen.getByRole('tab', { name: 'Subjects' })).toBeSelected();
+  expect(getTab('Subjects')).toBeSelected();
   expect(services.notifier.permissionRequestCount).toBe(0);
 });
 
@@ -60,7 +60,7 @@ it('is not shown again after a restart', async () => {
 
   await restart();
 
-  expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+  expect(getTab('Plan')).toBeSelected();
 });
 
 it('announces the next page', async () => {

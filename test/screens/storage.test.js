@@ -5,7 +5,7 @@ import { FORMAT_VERSION_KEY, getCollectionKey } from '../../services/storage/sto
 import { buildSubject } from '../builders/records';
 import { createStorageWith } from '../createTestServices';
 import { renderApp } from '../renderApp';
-import { pressButton, flushUiUpdates } from '../userActions';
+import { getTab, pressButton, flushUiUpdates } from '../userActions';
 
 const EXAMS_KEY = getCollectionKey('exams');
 const TRUNCATED_JSON = '[{"id":';
@@ -74,7 +74,7 @@ describe('an unreadable key', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Plan' })).toBeOnTheScreen();
+    expect(getTab('Plan')).toBeOnTheScreen();
   });
 
   it('is shared as raw text', async () => {

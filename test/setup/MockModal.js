@@ -1,8 +1,33 @@
-import { useEffect, useEffectEvent } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
 
-/** Unlike React Native's own mock, this reports `onShow`, and `onDismiss` on iOS, as a phone does. */
-export function MockModal({ visible, onShow, onDismiss, onRequestClose, children }) {
+// The labels of the modals that the enclosing modal, or else the app, is presenting.
+const PresentedLabelsContext = createContext(new Set());
+
+function PresentedModal({ label, onRequestClose, children }) {
+  const siblingLabels = useContext(PresentedLabelsContext);
+  const [childLabels] = useState(() => new Set());
+
+  useEffect(() => {
+    if (Platform.OS === 'ios' && siblingLabels.size > 0) {
+      throw new Error(`iOS cannot present modal "${label}" beside modal "${[...siblingLabels]}"`);
+    }
+    siblingLabels.add(label);
+    return () => siblingLabels.delete(label);
+  }, [label, siblingLabels]);
+
+  return (
+    <View testID="modal" onRequestClose={onRequestClose}>
+      <PresentedLabelsContext value={childLabels}>{children}</PresentedLabelsContext>
+    </View>
+  );
+}
+
+/**
+ * Unlike React Native's own mock, this reports `onShow`. As on iOS, it also reports `onDismiss` and
+ * refuses a sibling.
+ */
+export function MockModal({ visible, 'aria-label': label, onShow, onDismiss, ...modalProps }) {
   const reportVisibility = useEffectEvent(() => {
     if (visible) onShow?.();
     else if (Platform.OS === 'ios') onDismiss?.();
@@ -12,11 +37,5 @@ export function MockModal({ visible, onShow, onDismiss, onRequestClose, children
     reportVisibility();
   }, [visible]);
 
-  if (!visible) return null;
-
-  return (
-    <View testID="modal" onRequestClose={onRequestClose}>
-      {children}
-    </View>
-  );
+  return visible ? <PresentedModal label={label} {...modalProps} /> : null;
 }

@@ -4,6 +4,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 // Expo Router's test library installs Reanimated's mock, which lacks what the reorder list needs.

@@ -1,14 +1,14 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useScrollToView } from './FormScreen';
 import { TextField } from './TextField';
 
 /**
  * Binds `render({ value, onChange, error })` to the field `name` of the enclosing form. It scrolls
- * into view when a save fails on it, and when the keyboard opens for its `inputRef`. After a failed
- * save, a change also revalidates the fields in `dependentNames`.
+ * into view, and focuses its `inputRef`, when a save fails on it. After a failed save, a change
+ * also revalidates the fields in `dependentNames`.
  */
 export function FormField({ name, dependentNames, inputRef, render }) {
   const { field, fieldState } = useController({ name, rules: { deps: dependentNames } });
@@ -23,13 +23,6 @@ export function FormField({ name, dependentNames, inputRef, render }) {
       scrollToView(containerRef.current);
     },
   }));
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (inputRef?.current?.isFocused()) scrollToView(containerRef.current);
-    });
-    return () => subscription.remove();
-  }, [inputRef, scrollToView]);
 
   return (
     <View ref={containerRef} collapsable={false}>

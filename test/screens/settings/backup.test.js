@@ -8,7 +8,7 @@ import { COLLECTION_NAMES } from '../../../services/storage/schemas';
 import * as builders from '../../builders/records';
 import { createStorageWith } from '../../createTestServices';
 import { renderApp } from '../../renderApp';
-import { getTopLayer, openTab, pressButton } from '../../userActions';
+import { getTab, getTopLayer, openTab, pressButton } from '../../userActions';
 
 const BACKUP_DATA = builders.buildAppData({
   subjects: [builders.buildSubject()],
@@ -145,7 +145,7 @@ it('restores from the recovery screen', async () => {
   await pickBackup(services, BACKUP_TEXT);
   await pressButton('Replace and restore');
 
-  expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+  expect(getTab('Plan')).toBeSelected();
   expect(readCollection('exams')).toEqual(BACKUP_DATA.exams);
 });
 
@@ -157,6 +157,6 @@ it('restores from the last page of onboarding', async () => {
   await pickBackup(services, BACKUP_TEXT);
   await pressButton('Replace and restore');
 
-  expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+  expect(getTab('Plan')).toBeSelected();
   expect(readCollection('exams')).toEqual(BACKUP_DATA.exams);
 });
