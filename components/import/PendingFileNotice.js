@@ -1,13 +1,11 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
-import { SPACING } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';
 
 /** Reports a file that was handed over while the screen had unsaved input. */
-export function PendingFileNotice({ onOpen }) {
+export function PendingFileNotice({ onOpen, style }) {
   const { t } = useTranslation();
   useAnnouncement(t('import.pendingFile.title'));
 
@@ -18,11 +16,7 @@ export function PendingFileNotice({ onOpen }) {
       message={t('import.pendingFile.message')}
       actionLabel={t('import.pendingFile.action')}
       onPress={onOpen}
-      style={styles.notice}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
-});

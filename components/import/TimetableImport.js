@@ -20,34 +20,34 @@ export function TimetableImport({ file, onEdit, onEditText, onCancel, onOpenPend
 
   const question = reopenedQuestion ?? findOpenQuestion(result, answers, today);
   const closeQuestion = () => setReopenedQuestion(null);
-  const leaveQuestions = file.isPasted ? onEditText : null;
   const questionProps = {
-    onBack: reopenedQuestion ? closeQuestion : leaveQuestions,
+    onBack: reopenedQuestion ? closeQuestion : onCancel,
     onAnswer(answer) {
-      setAnswers({ ...answers, [question]: answer });
+      setAnswers({ ...answers, [question.name]: answer });
       closeQuestion();
       onEdit();
     },
   };
 
-  function reopenQuestion(name) {
+  function reopenQuestion(nextQuestion) {
     // The parser gives the example for this question only while it has no answer.
-    if (name === 'dateOrder') setAnswers({ ...answers, dateOrder: undefined });
-    else setReopenedQuestion(name);
+    if (nextQuestion.name === 'dateOrder') setAnswers({ ...answers, dateOrder: undefined });
+    else setReopenedQuestion(nextQuestion);
   }
 
-  if (question === 'dateOrder') {
+  if (question?.name === 'dateOrder') {
     return <DateOrderQuestion example={result.error.details} {...questionProps} />;
   }
-  if (question === 'periodStartTimes') {
+  if (question?.name === 'periodStartTimes') {
     return <PeriodQuestion initialTimes={answers.periodStartTimes} {...questionProps} />;
   }
   const tables = listTables(result);
-  if (question === 'columnRoles') {
+  if (question?.name === 'columnRoles') {
     return (
       <ColumnsQuestion
         content={file.content}
         tables={tables}
+        initialTable={question.table}
         answers={answers}
         {...questionProps}
       />
@@ -59,7 +59,9 @@ export function TimetableImport({ file, onEdit, onEditText, onCancel, onOpenPend
         file={file}
         error={result.error}
         onEditText={onEditText}
-        onCheckColumns={tables.length > 0 ? () => reopenQuestion('columnRoles') : null}
+        onCheckColumns={
+          tables.length > 0 ? () => reopenQuestion({ name: 'columnRoles', table: tables[0] }) : null
+        }
       />
     );
   }

@@ -145,7 +145,7 @@ test('unknown columns', async ({ page }) => {
 test('several tables', async ({ page }) => {
   const sheets = { Kevät: FINNISH_ROWS, Resits: HALF_DAY_ROWS };
   await openFile(page, 'tentit.xlsx', buildWorkbook(sheets));
-  await captureWhenVisible(page, 'Table 1 of 2', 'import-columns-tables');
+  await captureWhenVisible(page, 'Table 2 of 2', 'import-columns-tables');
 });
 
 test('half days', async ({ page }) => {

@@ -6,7 +6,6 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
 import { describeTable } from '../../../services/import/preview/columnText';
 import { SPACING } from '../../../theme/tokens';
-import { findById } from '../../../utils/records';
 import { AppText } from '../../ui/AppText';
 import { PickerField } from '../../ui/form/PickerField';
 import { OptionSheet } from '../../ui/OptionSheet';
@@ -37,19 +36,20 @@ function TableField({ tables, table, onChange }) {
         title={t('import.columns.chooseTable')}
         options={options}
         value={table.id}
-        onSelect={(tableId) => onChange(findById(tables, tableId))}
+        onSelect={onChange}
       />
     </>
   );
 }
 
 /** The instructions above the columns and, for several `tables`, the choice of `table`. */
-export function ColumnsHeader({ tables, table, onChangeTable }) {
+export function ColumnsHeader({ tables, table, onChangeTable, children }) {
   const { t } = useTranslation();
 
   return (
     <View style={styles.header}>
       <AppText color="textSecondary">{t('import.columns.message')}</AppText>
+      {children}
       {tables.length > 1 && <TableField tables={tables} table={table} onChange={onChangeTable} />}
     </View>
   );

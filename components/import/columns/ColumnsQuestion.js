@@ -9,10 +9,12 @@ import {
   getColumnRole,
 } from '../../../services/import/preview/questions';
 import { COLUMN_ROLES } from '../../../services/import/table/columnRoles';
+import { findById } from '../../../utils/records';
 import { createSheetComponent } from '../../ui/createSheetComponent';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { VirtualList } from '../../ui/VirtualList';
 import { ImportFrame } from '../ImportFrame';
+import { UnreadTablesNotice } from '../UnreadTablesNotice';
 import { useTimetable } from '../useTimetable';
 import { ColumnRow } from './ColumnRow';
 import { ColumnsFooter } from './ColumnsFooter';
@@ -45,16 +47,18 @@ const RoleSheet = createSheetComponent(RoleSheetContent);
  * Asks for the `columnRoles` of `tables`, and reads `content` again after each change. A table that
  * has been shown is read with exactly the roles shown.
  */
-export function ColumnsQuestion({ content, tables, answers, onAnswer, onBack }) {
+export function ColumnsQuestion({ content, tables, initialTable, answers, onAnswer, onBack }) {
   const { t } = useTranslation();
   const roleSheet = useSheet();
-  const [table, setTable] = useState(tables[0]);
-  const [draftAnswers, setDraftAnswers] = useState(() => confirmTableRoles(answers, tables[0]));
+  const [table, setTable] = useState(initialTable);
+  const [draftAnswers, setDraftAnswers] = useState(() => confirmTableRoles(answers, initialTable));
   const { result } = useTimetable(content, draftAnswers);
   const firstExam = result?.timetable && findFirstExam(result.timetable.exams, table);
+  const uncheckedTables = tables.filter(({ id }) => !draftAnswers.columnRoles[id]);
   const getRole = (column) => getColumnRole(draftAnswers, table, column);
 
-  function showTable(nextTable) {
+  function showTable(tableId) {
+    const nextTable = findById(tables, tableId);
     setTable(nextTable);
     setDraftAnswers(confirmTableRoles(draftAnswers, nextTable));
   }
@@ -84,7 +88,9 @@ export function ColumnsQuestion({ content, tables, answers, onAnswer, onBack }) 
           />
         )}
         ListHeaderComponent={
-          <ColumnsHeader tables={tables} table={table} onChangeTable={showTable} />
+          <ColumnsHeader tables={tables} table={table} onChangeTable={showTable}>
+            <UnreadTablesNotice tables={uncheckedTables} onCheckTable={({ id }) => showTable(id)} />
+          </ColumnsHeader>
         }
         ListFooterComponent={firstExam ? <SampleExam parsedExam={firstExam} /> : null}
       />

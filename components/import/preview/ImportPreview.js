@@ -1,7 +1,9 @@
 import { useDeferredValue, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useSheet } from '../../../hooks/useSheet';
 import { ImportError } from '../../../services/import/ImportError';
+import { SPACING } from '../../../theme/tokens';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { FileActions } from '../FileActions';
 import { ImportFrame } from '../ImportFrame';
@@ -76,7 +78,7 @@ export function ImportPreview({
         rows.length > 0 ? selectionFooter : <FileActions file={file} onEditText={onEditText} />
       }
     >
-      {onOpenPendingFile && <PendingFileNotice onOpen={onOpenPendingFile} />}
+      {onOpenPendingFile && <PendingFileNotice onOpen={onOpenPendingFile} style={styles.notice} />}
       {preview.isBulkFile && rows.length > 0 && (
         <PreviewFilter rows={rows} filter={filter} onChange={setFilter} />
       )}
@@ -92,7 +94,7 @@ export function ImportPreview({
             answers={answers}
             preview={preview}
             newSubjectCount={selection.newSubjectCount}
-            onReopenQuestion={(name) => leavePreview(() => onReopenQuestion(name))}
+            onReopenQuestion={(question) => leavePreview(() => onReopenQuestion(question))}
             onEditText={() => leavePreview(onEditText)}
           />
         }
@@ -111,3 +113,7 @@ export function ImportPreview({
     </ImportFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
+});

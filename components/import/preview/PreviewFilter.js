@@ -6,16 +6,16 @@ import { SPACING } from '../../../theme/tokens';
 import { Chip } from '../../ui/Chip';
 import { TextField } from '../../ui/form/TextField';
 
-// The indices are fixed at this moment, so that a row does not vanish when it is unticked.
+// The ids are fixed at this moment, so that a row does not vanish when it is unticked.
 function createSelectionFilter(rows) {
-  return { rowIndices: [...rows.keys()].filter((rowIndex) => rows[rowIndex].action !== null) };
+  return { rowIds: new Set(rows.filter((row) => row.action !== null).map((row) => row.id)) };
 }
 
-/** Sets `filter`: `{ query }` for a search, `{ rowIndices }` for the ticked rows, or null. */
+/** Sets `filter`: `{ query }` for a search, `{ rowIds }` for the ticked rows, or null. */
 export function PreviewFilter({ rows, filter, onChange }) {
   const { t } = useTranslation();
   const query = filter?.query ?? '';
-  const isSelectionShown = Boolean(filter?.rowIndices);
+  const isSelectionShown = Boolean(filter?.rowIds);
   const hasSelectionSwitch = isSelectionShown || rows.some((row) => row.action !== null);
 
   return (

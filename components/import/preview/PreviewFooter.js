@@ -1,11 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useEarlierSeasonsAction } from '../../../hooks/useLimitReporter';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/form/Field';
 import { Notice } from '../../ui/Notice';
+import { TextButton } from '../../ui/TextButton';
+
+function LimitError({ collectionName, count, maxCount }) {
+  const { t } = useTranslation();
+  const earlierSeasonsAction = useEarlierSeasonsAction();
+
+  return (
+    <>
+      <FieldError
+        message={t(`import.limits.${collectionName}`, { maxCount, count: count - maxCount })}
+      />
+      {earlierSeasonsAction && <TextButton {...earlierSeasonsAction} />}
+    </>
+  );
+}
 
 /** "Import selected", under the reason why it is disabled. `selection` is `summarizeSelection`'s. */
 export function PreviewFooter({ selection, rowCount, onChooseSubject, onImport }) {
@@ -15,14 +31,7 @@ export function PreviewFooter({ selection, rowCount, onChooseSubject, onImport }
 
   return (
     <>
-      {exceededLimit && (
-        <FieldError
-          message={t(`import.limits.${exceededLimit.collectionName}`, {
-            maxCount: exceededLimit.maxCount,
-            count: exceededLimit.count - exceededLimit.maxCount,
-          })}
-        />
-      )}
+      {exceededLimit && <LimitError {...exceededLimit} />}
       {!exceededLimit && isSubjectMissing && (
         <Notice
           tone="warning"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { Notice } from '../../ui/Notice';
+import { UnreadTablesNotice } from '../UnreadTablesNotice';
 import { IgnoredRowsNotice } from './IgnoredRowsNotice';
 
 const HINT_TONES = { allPast: 'warning', allDuplicates: 'success', bulkFile: 'accent' };
@@ -13,11 +14,12 @@ function getHintCode({ rows, isBulkFile }) {
   return isBulkFile ? 'bulkFile' : null;
 }
 
-/** What applies to the whole file: its warnings, the learner's `answers` and its `ignoredRows`. */
-export function PreviewNotices({ preview, answers, ignoredRows, onReopenQuestion }) {
+/** What applies to the whole file: its warnings, the learner's `answers` and what was not read. */
+export function PreviewNotices({ preview, answers, timetable, onReopenQuestion }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { dateOrder, periodStartTimes } = answers;
+  const { ignoredRows, tables } = timetable;
   const hintCode = getHintCode(preview);
 
   return (
@@ -31,7 +33,7 @@ export function PreviewNotices({ preview, answers, ignoredRows, onReopenQuestion
           tone="neutral"
           message={t(`import.dateOrder.applied.${dateOrder}`)}
           actionLabel={t('import.change')}
-          onPress={() => onReopenQuestion('dateOrder')}
+          onPress={() => onReopenQuestion({ name: 'dateOrder' })}
         />
       )}
       {periodStartTimes && (
@@ -42,10 +44,14 @@ export function PreviewNotices({ preview, answers, ignoredRows, onReopenQuestion
             pm: formatTime(periodStartTimes.pm),
           })}
           actionLabel={t('import.change')}
-          onPress={() => onReopenQuestion('periodStartTimes')}
+          onPress={() => onReopenQuestion({ name: 'periodStartTimes' })}
         />
       )}
       {ignoredRows.length > 0 && <IgnoredRowsNotice ignoredRows={ignoredRows} />}
+      <UnreadTablesNotice
+        tables={tables}
+        onCheckTable={(table) => onReopenQuestion({ name: 'columnRoles', table })}
+      />
     </>
   );
 }

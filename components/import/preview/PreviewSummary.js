@@ -1,5 +1,6 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileCheck from 'lucide-react-native/icons/file-check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +25,7 @@ export function PreviewSummary({
   onEditText,
 }) {
   const { t } = useTranslation();
-  const { exams, ignoredRows, tables } = timetable;
+  const { exams, tables } = timetable;
   const createStat = (name, count) => ({
     value: count,
     label: t(`import.summary.${name}`, { count }),
@@ -40,7 +41,6 @@ export function PreviewSummary({
           <AppText variant="bodyStrong" style={styles.fileName}>
             {getFileLabel(file, t)}
           </AppText>
-          {file.isPasted && <TextButton label={t('import.paste.edit')} onPress={onEditText} />}
         </View>
         <StatRow
           stats={[
@@ -53,14 +53,17 @@ export function PreviewSummary({
           <TextButton
             icon={Columns3}
             label={t('import.columns.title')}
-            onPress={() => onReopenQuestion('columnRoles')}
+            onPress={() => onReopenQuestion({ name: 'columnRoles', table: tables[0] })}
           />
+        )}
+        {file.isPasted && (
+          <TextButton icon={Pencil} label={t('import.paste.edit')} onPress={onEditText} />
         )}
       </Card>
       <PreviewNotices
         preview={preview}
         answers={answers}
-        ignoredRows={ignoredRows}
+        timetable={timetable}
         onReopenQuestion={onReopenQuestion}
       />
     </View>

@@ -31,7 +31,9 @@ export function RowCheckbox({ row, sharedWarnings, onSetAction }) {
     >
       <CheckboxMark isChecked={isChecked} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{row.title}</AppText>
+        <AppText variant="bodyStrong" style={row.action === 'remove' && styles.removedTitle}>
+          {row.title}
+        </AppText>
         <AppText variant="caption" color="textSecondary">
           {details}
         </AppText>
@@ -62,4 +64,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   text: { flex: 1, gap: 1 },
+  removedTitle: { textDecorationLine: 'line-through' },
 });

@@ -38,7 +38,9 @@ function createPastSection(pastRows, isExpanded) {
 export function usePreviewItems({ rows, pastRows }, { filter, isPastExpanded }) {
   const [searchIndex] = useState(() => createSearchIndex(rows));
 
-  const rowIndices = filter?.rowIndices ?? findMatchingIndices(searchIndex, filter?.query ?? '');
+  const rowIndices = filter?.rowIds
+    ? [...rows.keys()].filter((rowIndex) => filter.rowIds.has(rows[rowIndex].id))
+    : findMatchingIndices(searchIndex, filter?.query ?? '');
   const items = [
     ...createSections(rows, rowIndices),
     ...(filter ? [] : createPastSection(pastRows, isPastExpanded)),

@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { createPreview } from '../../../services/import/preview/createPreview';
 import {
   assignSubject,
+  copyRowEdits,
   selectInitialRows,
   setRowActions,
   summarizeSelection,
@@ -11,22 +13,38 @@ import {
 
 /** Holds the `preview` of `timetable` and its `rows` as edited. `setAction` calls `onEdit`. */
 export function usePreviewRows(timetable, onEdit) {
+  const navigation = useNavigation();
   const subjects = useAppStore((state) => state.subjects);
   const exams = useAppStore((state) => state.exams);
-  // Computed once, so that imported rows do not turn into duplicates while the screen closes.
-  const [preview] = useState(() => createPreview({ timetable, subjects, exams, now: new Date() }));
-  const [initialRows] = useState(() => selectInitialRows(preview));
-  const [rows, setRows] = useState(initialRows);
+  // It is state, so that imported rows do not turn into duplicates while the screen closes.
+  const [preview, setPreview] = useState(() =>
+    createPreview({ timetable, subjects, exams, now: new Date() }),
+  );
+  const [rows, setRows] = useState(() => selectInitialRows(preview));
+  const [hasChanges, setHasChanges] = useState(false);
   const selection = summarizeSelection(rows, preview);
+
+  // A screen above this one may have deleted saved exams, to make room for the import.
+  useEffect(
+    () =>
+      navigation.addListener('focus', () => {
+        const nextPreview = createPreview({ timetable, subjects, exams, now: new Date() });
+        setPreview(nextPreview);
+        setRows((editedRows) => copyRowEdits(editedRows, selectInitialRows(nextPreview)));
+      }),
+    [navigation, timetable, subjects, exams],
+  );
 
   function setAction(rowIds, action) {
     setRows((current) => setRowActions(current, rowIds, action));
+    setHasChanges(true);
     onEdit();
   }
 
   function setSubject(rowIds, name) {
     setRows(assignSubject(rows, { rowIds, name, savedSubjects: preview.savedSubjects }));
+    setHasChanges(true);
   }
 
-  return { preview, rows, selection, hasChanges: rows !== initialRows, setAction, setSubject };
+  return { preview, rows, selection, hasChanges, setAction, setSubject };
 }

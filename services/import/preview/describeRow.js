@@ -40,9 +40,10 @@ function describeUnchangedValues(row, formatter) {
   ]);
 }
 
-function describeDuplicate(row, { t, formatter }) {
+function describeMatch(row, { t, formatter }) {
   const { title, subjectName, date } = row.savedExam;
   const values = { title, subjectName, date: formatter.formatDayAndMonth(date) };
+  if (row.status === 'new') return t('import.row.mayReplace', values);
   return subjectName === row.subjectName
     ? t('import.row.matches', values)
     : t('import.row.matchesInSubject', values);
@@ -55,7 +56,7 @@ function describeWarnings(row, sharedWarnings, { t, formatter }) {
     .map(({ code, value }) => t(`import.warnings.row.${code}`, { value }));
   return [
     row.notice && t(`import.row.${row.notice}`),
-    row.status === 'duplicate' && describeDuplicate(row, { t, formatter }),
+    row.savedExam && row.status !== 'changed' && describeMatch(row, { t, formatter }),
     row.status === 'changed' &&
       row.titleKey !== row.savedExam.titleKey &&
       t('import.row.savedAs', { title: row.savedExam.title }),

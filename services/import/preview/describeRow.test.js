@@ -19,6 +19,15 @@ it('names the subject of the matching exam when the row has another', () => {
   ]);
 });
 
+it('names the saved exam that either of two rows may replace', () => {
+  const fileExams = [{ date: '2027-04-29' }, { date: '2027-05-06' }];
+  const [row] = buildPreviewRows(fileExams, { exams: [buildExam()] });
+
+  expect(describeRow(row, [], { t, formatter }).warnings).toEqual([
+    'You also have “Maths Paper 1” on 27 Apr',
+  ]);
+});
+
 it('lists the old and new values of a changed exam', () => {
   const { changes } = describeFileExam({ date: '2027-04-29', location: 'Gym' }, [buildExam()]);
 

@@ -53,3 +53,9 @@ export function canBeSameExam({ row, savedExam }) {
     Boolean(row[field] && savedExam[field]) && row[field] !== savedExam[field];
   return !differsIn('codeKey') && !(differsIn('externalRef') && differsIn('date'));
 }
+
+/** Returns every pair that some identity suggests, the most reliable first. A pair may repeat. */
+export function listIdentityPairs(rows, savedExams) {
+  const pairs = IDENTITY_FIELD_LISTS.flatMap((fields) => joinOnFields(rows, savedExams, fields));
+  return pairs.filter(canBeSameExam);
+}

@@ -1,4 +1,11 @@
-import { IDENTITY_FIELD_LISTS, canBeSameExam, filterOneToOne, joinOnFields } from './examPairs';
+import {
+  IDENTITY_FIELD_LISTS,
+  canBeSameExam,
+  filterOneToOne,
+  joinOnFields,
+  listIdentityPairs,
+} from './examPairs';
+import { listUnmatchedExams } from './matchSavedExams';
 import { normalizeText } from './textMatching';
 
 // Without the same UID, a cancellation on another date is for another sitting.
@@ -19,8 +26,9 @@ function findCancellations(cancelledRows, savedExams) {
 
 /** Returns the `savedExams` that the file does not name, even ambiguously or without a date. */
 function filterUnlistedExams(savedExams, rows, ignoredRows) {
-  const pairs = IDENTITY_FIELD_LISTS.flatMap((fields) => joinOnFields(rows, savedExams, fields));
-  const listedExams = new Set(pairs.filter(canBeSameExam).map(({ savedExam }) => savedExam));
+  const listedExams = new Set(
+    listIdentityPairs(rows, savedExams).map(({ savedExam }) => savedExam),
+  );
   const ignoredTitleKeys = new Set(ignoredRows.map(({ title }) => normalizeText(title ?? '')));
   return savedExams.filter(
     (exam) => !listedExams.has(exam) && !ignoredTitleKeys.has(exam.titleKey),
@@ -33,24 +41,18 @@ function filterUnlistedExams(savedExams, rows, ignoredRows) {
  * that matches most imported exams. `matches` is the result of `matchSavedExams` for `rows`.
  */
 export function findRemovals({ rows, cancelledRows, ignoredRows, savedExams, matches }) {
-  const matchedExams = new Set([...matches.values()].map(({ savedExam }) => savedExam));
   const upcomingExams = savedExams.filter((exam) => !exam.isPast);
-  const cancellations = findCancellations(
-    cancelledRows,
-    upcomingExams.filter((exam) => !matchedExams.has(exam)),
-  );
+  const unmatchedExams = listUnmatchedExams(upcomingExams, matches);
+  const cancellations = findCancellations(cancelledRows, unmatchedExams);
 
-  const importedExams = upcomingExams.filter((exam) => exam.source === 'imported');
-  const unmatchedExams = importedExams.filter(
-    (exam) => !matchedExams.has(exam) && !cancellations.has(exam),
+  const isImported = (exam) => exam.source === 'imported';
+  const remainingExams = unmatchedExams.filter(
+    (exam) => isImported(exam) && !cancellations.has(exam),
   );
-  const isSameTimetable = unmatchedExams.length < importedExams.length / 2;
+  const isSameTimetable = remainingExams.length < upcomingExams.filter(isImported).length / 2;
+  const ambiguousRows = rows.filter((row) => matches.get(row.id)?.status === 'new');
   const missingExams = isSameTimetable
-    ? filterUnlistedExams(
-        unmatchedExams,
-        rows.filter((row) => !matches.has(row.id)),
-        ignoredRows,
-      )
+    ? filterUnlistedExams(remainingExams, ambiguousRows, ignoredRows)
     : [];
 
   return [

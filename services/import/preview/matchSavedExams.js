@@ -7,6 +7,7 @@ import {
   canBeSameExam,
   filterOneToOne,
   joinOnFields,
+  listIdentityPairs,
 } from './examPairs';
 
 const isAnyPair = () => true;
@@ -39,6 +40,12 @@ function listUnmatchedRows(rows, matches) {
   return rows.filter(({ id }) => !matches.has(id));
 }
 
+/** Returns the `savedExams` to which none of `matches` refers. */
+export function listUnmatchedExams(savedExams, matches) {
+  const matchedExams = new Set([...matches.values()].map(({ savedExam }) => savedExam));
+  return savedExams.filter((exam) => !matchedExams.has(exam));
+}
+
 function addExactMatches(matches, rows, savedExams) {
   for (const fields of IDENTITY_FIELD_LISTS) {
     const pairs = joinOnFields(listUnmatchedRows(rows, matches), savedExams, [...fields, 'date']);
@@ -52,8 +59,7 @@ function addExactMatches(matches, rows, savedExams) {
 
 function addChangedExams(matches, rows, savedExams) {
   for (const { fields, predicate } of CHANGE_RULES) {
-    const matchedExams = new Set([...matches.values()].map(({ savedExam }) => savedExam));
-    const unmatchedExams = savedExams.filter((exam) => !matchedExams.has(exam));
+    const unmatchedExams = listUnmatchedExams(savedExams, matches);
     const pairs = joinOnFields(listUnmatchedRows(rows, matches), unmatchedExams, fields);
     for (const { row, savedExam } of filterOneToOne(
       pairs.filter(canBeSameExam).filter(predicate),
@@ -72,15 +78,24 @@ function addOtherDuplicates(matches, rows, savedExams) {
   }
 }
 
+// Such a row may be the saved exam moved, but the match is not one-to-one.
+function addAmbiguousMatches(matches, rows, savedExams) {
+  const upcomingExams = listUnmatchedExams(savedExams, matches).filter((exam) => !exam.isPast);
+  for (const { row, savedExam } of listIdentityPairs(rows, upcomingExams)) {
+    if (!matches.has(row.id)) matches.set(row.id, { status: 'new', savedExam });
+  }
+}
+
 /**
  * Compares `rows` with `savedExams`. Returns a Map from row id to the values that the row gains:
- * `status` ('duplicate' or 'changed'), `savedExam` and, where it is the same exam, its
- * `subjectName`. Rows never match each other.
+ * `status`, `savedExam` and, where it is the same exam, its `subjectName`. `status` is 'duplicate',
+ * 'changed', or 'new' for an ambiguous match. Rows never match each other.
  */
 export function matchSavedExams(rows, savedExams) {
   const matches = new Map();
   addExactMatches(matches, rows, savedExams);
   addChangedExams(matches, rows, savedExams);
   addOtherDuplicates(matches, rows, savedExams);
+  addAmbiguousMatches(matches, rows, savedExams);
   return matches;
 }

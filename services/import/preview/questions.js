@@ -1,21 +1,29 @@
-// A question has the name of the `readTimetable` option that answers it.
+// A question is `{ name }`, the name of the `readTimetable` option that answers it. The one named
+// 'columnRoles' also has the `table` to show first.
 
-const QUESTIONS_BY_ERROR_CODE = { unknownColumns: 'columnRoles', ambiguousDateOrder: 'dateOrder' };
+/** Returns the tables of a `tryReadTimetable` result, whose columns the learner can assign. */
+export function listTables({ timetable, error }) {
+  return timetable?.tables ?? error.details?.tables ?? [];
+}
+
+function createColumnsQuestion(tables) {
+  const uncertainTables = tables.filter(({ isRead, isGuessed }) => !isRead || isGuessed);
+  const [largestTable] = uncertainTables.sort((first, second) => second.rowCount - first.rowCount);
+  return { name: 'columnRoles', table: largestTable ?? tables[0] };
+}
 
 /**
  * Returns the question that the learner must answer before a preview, or null. `result` is that of
  * `tryReadTimetable` for `answers`.
  */
-export function findOpenQuestion({ timetable, error }, answers, today) {
-  if (error) return QUESTIONS_BY_ERROR_CODE[error.code] ?? null;
-  if (timetable.needsColumnCheck && !answers.columnRoles) return 'columnRoles';
-  const hasPeriod = timetable.exams.some((exam) => exam.period && exam.date >= today);
-  return hasPeriod && !answers.periodStartTimes ? 'periodStartTimes' : null;
-}
-
-/** Returns the tables of a `tryReadTimetable` result, whose columns the learner can assign. */
-export function listTables({ timetable, error }) {
-  return timetable?.tables ?? error.details?.tables ?? [];
+export function findOpenQuestion(result, answers, today) {
+  const { timetable, error } = result;
+  if (error?.code === 'ambiguousDateOrder') return { name: 'dateOrder' };
+  if (error?.code === 'unknownColumns' || (timetable?.needsColumnCheck && !answers.columnRoles)) {
+    return createColumnsQuestion(listTables(result));
+  }
+  const hasPeriod = timetable?.exams.some((exam) => exam.period && exam.date >= today);
+  return hasPeriod && !answers.periodStartTimes ? { name: 'periodStartTimes' } : null;
 }
 
 /** Returns the first of `exams` that may come from `table`: on its sheet, and not before its page. */

@@ -1,3 +1,4 @@
+import { indexById } from '../../../utils/records';
 import { MAX_EXAM_COUNT, MAX_SUBJECT_COUNT } from '../../limits';
 import { getNextSubjectColour } from '../../subjects/createSubject';
 import { createSubjectNameResolver, getSubjectKey } from './textMatching';
@@ -37,6 +38,15 @@ export function selectInitialRows({ rows, isBulkFile }) {
     ...row,
     action: isSelected(row) ? DEFAULT_ACTIONS[row.status] : null,
   }));
+}
+
+/** Gives each of `rows` the choices of the one of `editedRows` with the same id and status. */
+export function copyRowEdits(editedRows, rows) {
+  const editedRowsById = indexById(editedRows);
+  return rows.map((row) => {
+    const { status, action, subjectName } = editedRowsById.get(row.id) ?? row;
+    return status === row.status ? { ...row, action, subjectName } : row;
+  });
 }
 
 /** Returns the `action` that a press on the checkbox of `row` gives it. */
