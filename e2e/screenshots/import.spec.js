@@ -8,7 +8,7 @@ import { NOW, buildExam, buildSubject } from '../../test/builders/records';
 import { buildWorkbook } from '../../test/builders/workbookFiles';
 import { captureWhenVisible } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
-import { chooseFile, tapButton, tapControl } from '../support/userActions';
+import { chooseFile, tapButton, tapControl, tapLocator } from '../support/userActions';
 
 const SAVED_DATA = {
   subjects: [buildSubject(), buildSubject({ name: 'Biology', colour: '#1B7F45', sortIndex: 1 })],
@@ -177,7 +177,7 @@ test('university timetable', async ({ page }) => {
   await openFile(page, 'all-exams.json', JSON.stringify(UNIVERSITY_EXAMS));
   await captureWhenVisible(page, 'Select all', 'import-bulk');
 
-  await page.getByRole('checkbox').first().tap();
+  await tapLocator(page.getByRole('checkbox').first());
   await tapControl(page, 'switch', 'Ticked exams only');
   await captureWhenVisible(page, 'Select none', 'import-ticked');
 

@@ -3,12 +3,12 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { listPreviewItems } from '../../../services/import/preview/listPreviewItems';
 import { EmptyState } from '../../ui/EmptyState';
 import { VirtualList } from '../../ui/VirtualList';
 import { PastExamRow, PastExamsToggle } from './PastExams';
 import { PreviewRow } from './PreviewRow';
 import { RowsHeader } from './RowsHeader';
-import { usePreviewItems } from './usePreviewItems';
 
 const getItemKey = (item) => `${item.type}-${item.rowIndex ?? item.sectionName}`;
 
@@ -26,7 +26,7 @@ export function PreviewList({
   const { t } = useTranslation();
   const listRef = useRef(null);
   const [isPastExpanded, setIsPastExpanded] = useState(false);
-  const { items, matchCount } = usePreviewItems(preview, { filter, isPastExpanded });
+  const { items, matchCount } = listPreviewItems(preview, { filter, isPastExpanded });
   const matchesText = filter ? t('import.search.matches', { count: matchCount }) : null;
   useAnnouncement(matchesText);
 

@@ -7,22 +7,29 @@ import { filterCandidateRows } from './examPairs';
 import { findRemovals } from './findRemovals';
 import { matchSavedExams } from './matchSavedExams';
 import { listSharedWarnings } from './rowWarnings';
-import { createSubjectNameResolver, getCodeKey, normalizeText } from './textMatching';
+import {
+  createSearchIndex,
+  createSubjectNameResolver,
+  getCodeKey,
+  normalizeText,
+} from './textMatching';
 
 const MAX_PERSONAL_ROW_COUNT = 40;
 const MIN_LESSON_DATE_COUNT = 4;
 
 function createRows(parsedExams, resolveSubjectName, today) {
-  return parsedExams.map(applyExamLimits).map((exam, index) => ({
-    ...exam,
-    id: index,
-    titleKey: normalizeText(exam.title),
-    codeKey: getCodeKey(exam.code),
-    subjectName: resolveSubjectName(exam.subjectName),
-    isPast: exam.date < today,
-    status: 'new',
-    savedExam: null,
-  }));
+  // Assigning to the copy from `applyExamLimits` saves a second copy of each row.
+  return parsedExams.map(applyExamLimits).map((exam, index) =>
+    Object.assign(exam, {
+      id: index,
+      titleKey: normalizeText(exam.title),
+      codeKey: getCodeKey(exam.code),
+      subjectName: resolveSubjectName(exam.subjectName),
+      isPast: exam.date < today,
+      status: 'new',
+      savedExam: null,
+    }),
+  );
 }
 
 function addMatchFields(exams, subjects, wallClock) {
@@ -95,9 +102,14 @@ export function createPreview({ timetable, subjects, exams, now }) {
     matches,
   });
   const upcomingRows = applyMatches(fileRows, matches, subjects).filter((row) => !row.isPast);
+  const rows = [
+    ...upcomingRows,
+    ...removals.map((removal) => ({ ...removal.savedExam, ...removal })),
+  ];
 
   return {
-    rows: [...upcomingRows, ...removals.map((removal) => ({ ...removal.savedExam, ...removal }))],
+    rows,
+    searchIndex: createSearchIndex(rows),
     pastRows: fileRows.filter((row) => row.isPast),
     duplicateCount: upcomingRows.filter(({ status }) => status === 'duplicate').length,
     sharedWarnings: listSharedWarnings(upcomingRows),

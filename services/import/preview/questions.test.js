@@ -1,29 +1,19 @@
 import { NOW, TODAY } from '../../../test/builders/records';
+import { buildWorkbook } from '../../../test/builders/workbookFiles';
+import { decodeFile } from '../decodeFile';
 import { decodeText } from '../decodeText';
 import { tryReadTimetable } from './importFile';
 import { confirmTableRoles, findOpenQuestion } from './questions';
 
-const TWO_TABLES_HTML = `
-  <table><tr><th>Title<th>Date<tr><td>Art<td>2027-05-04</table>
-  <table>
-    <tr><th>Kurssi<th>Ryhmä<th>Milloin
-    <tr><td>Algebra<td>A<td>2027-05-14
-    <tr><td>Optiikka<td>B<td>2027-05-17
-  </table>`;
-
-function readText(text, answers) {
-  return tryReadTimetable(decodeText(text), { ...answers, now: NOW });
-}
-
-async function findQuestion(text, answers = {}) {
-  return findOpenQuestion(await readText(text, answers), answers, TODAY);
+async function findQuestion(content) {
+  return findOpenQuestion(await tryReadTimetable(content, { now: NOW }), {}, TODAY);
 }
 
 it.each([
   ['a clear table', 'Title,Date,Time\nArt,2027-05-04,09:00'],
   ['a past exam with only a half of the day', 'Title,Date,Time\nArt,2027-01-12,AM'],
 ])('asks nothing about %s', async (_, text) => {
-  expect(await findQuestion(text)).toBeNull();
+  expect(await findQuestion(decodeText(text))).toBeNull();
 });
 
 it.each([
@@ -31,19 +21,34 @@ it.each([
   ['periodStartTimes', 'Title,Date,Time\nArt,2027-05-04,AM'],
   ['columnRoles', 'Kurssi,Milloin\nAlgebra,2027-05-14\nOptiikka,2027-05-17'],
 ])('asks for %s', async (name, text) => {
-  expect(await findQuestion(text)).toMatchObject({ name });
+  expect(await findQuestion(decodeText(text))).toMatchObject({ name });
 });
 
-it('opens the column check on the table with unknown headers', async () => {
-  const { table } = await findQuestion(TWO_TABLES_HTML);
+describe('a sheet with unknown headers beside a readable one', () => {
+  const bytes = buildWorkbook({
+    Resits: [
+      ['Title', 'Date'],
+      ['Art', '2027-05-04'],
+    ],
+    Kevät: [
+      ['Kurssi', 'Milloin'],
+      ['Algebra', '2027-05-14'],
+      ['Optiikka', '2027-05-17'],
+    ],
+  });
 
-  expect(table.columns[0].header).toBe('Kurssi');
-});
+  it('is the first to be checked', async () => {
+    const { table } = await findQuestion(await decodeFile(bytes));
 
-it('reads a table once its guessed roles are confirmed', async () => {
-  const { table } = await findQuestion(TWO_TABLES_HTML);
+    expect(table.sheet).toBe('Kevät');
+  });
 
-  const { timetable } = await readText(TWO_TABLES_HTML, confirmTableRoles({}, table));
+  it('is read once its guessed roles are confirmed', async () => {
+    const content = await decodeFile(bytes);
+    const answers = confirmTableRoles({}, (await findQuestion(content)).table);
 
-  expect(timetable.exams.map((exam) => exam.title)).toEqual(['Art', 'Algebra', 'Optiikka']);
+    const { timetable } = await tryReadTimetable(content, { ...answers, now: NOW });
+
+    expect(timetable.exams.map((exam) => exam.title)).toEqual(['Art', 'Algebra', 'Optiikka']);
+  });
 });

@@ -4,7 +4,13 @@ import {
   buildPreviewRows,
 } from '../../../test/builders/import';
 import { buildExam, buildSubject } from '../../../test/builders/records';
-import { assignSubject, getBulkSelection, setRowActions, summarizeSelection } from './rowSelection';
+import {
+  assignSubject,
+  copyRowEdits,
+  getBulkSelection,
+  setRowActions,
+  summarizeSelection,
+} from './rowSelection';
 
 const SAVED_DATA = { exams: [buildExam()] };
 
@@ -29,6 +35,21 @@ it('keeps the identity of rows whose action is not set', () => {
   const rows = buildPreviewRows(buildNumberedExams(2));
 
   expect(setRowActions(rows, [0], null)[1]).toBe(rows[1]);
+});
+
+describe('copyRowEdits', () => {
+  it('keeps an unticked row unticked', () => {
+    const editedRows = setRowActions(buildPreviewRows([{}]), [0], null);
+
+    expect(copyRowEdits(editedRows, buildPreviewRows([{}]))[0].action).toBeNull();
+  });
+
+  it('adds a row whose saved exam was deleted, instead of updating it', () => {
+    const fileExams = [{ date: '2027-04-29' }];
+    const editedRows = setRowActions(buildPreviewRows(fileExams, SAVED_DATA), [0], 'update');
+
+    expect(copyRowEdits(editedRows, buildPreviewRows(fileExams))[0].action).toBe('add');
+  });
 });
 
 describe('getBulkSelection', () => {

@@ -1,11 +1,6 @@
-import { useState } from 'react';
-
-import { SECTION_NAMES, getSectionName } from '../../../services/import/preview/rowSelection';
-import {
-  createSearchIndex,
-  findMatchingIndices,
-} from '../../../services/import/preview/textMatching';
 import { groupBy } from '../../../utils/collections';
+import { SECTION_NAMES, getSectionName } from './rowSelection';
+import { findMatchingIndices } from './textMatching';
 
 function createRowItems(type, rowIndices, { startsCard }) {
   return rowIndices.map((rowIndex, index) => ({
@@ -35,9 +30,7 @@ function createPastSection(pastRows, isExpanded) {
  * Returns the list's `items` and the `matchCount` of `filter`. Items refer to rows by index, so
  * ticking a row does not rebuild them.
  */
-export function usePreviewItems({ rows, pastRows }, { filter, isPastExpanded }) {
-  const [searchIndex] = useState(() => createSearchIndex(rows));
-
+export function listPreviewItems({ rows, pastRows, searchIndex }, { filter, isPastExpanded }) {
   const rowIndices = filter?.rowIds
     ? [...rows.keys()].filter((rowIndex) => filter.rowIds.has(rows[rowIndex].id))
     : findMatchingIndices(searchIndex, filter?.query ?? '');
