@@ -1,10 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import {
-  generateAndOpenPlan,
-  openAvailabilityFromSetup,
-  startFreshInstall,
-} from '../support/journeySteps';
+import { generateAndOpenPlan, startFreshInstall } from '../support/journeySteps';
 import { readCollection } from '../support/openApp';
 import { getControl, tapButton, tapControl } from '../support/userActions';
 
@@ -14,13 +10,13 @@ async function expectSessionsByDate(page) {
   await expect(getControl(page, 'heading', 'Tomorrow')).toBeVisible();
 }
 
-test('an imported timetable becomes a plan that survives a reload', async ({ page }) => {
+test('ten taps turn a timetable into a plan that survives a reload', async ({ page }) => {
   await startFreshInstall(page);
   await tapButton(page, 'Import exams');
   await tapButton(page, /^Choose a file/);
   await tapButton(page, 'Use a sample timetable');
   await tapButton(page, 'Import selected');
-  await openAvailabilityFromSetup(page);
+  await tapButton(page, /Choose times$/);
   await tapControl(page, 'checkbox', /^After school/);
   await tapButton(page, 'Save availability');
   await generateAndOpenPlan(page);
