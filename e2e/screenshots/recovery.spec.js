@@ -13,7 +13,7 @@ test('unreadable data', async ({ page }) => {
     sessions: [buildSession(), buildSession({ minutes: 0 })],
   });
   await openApp(page, { storageEntries: [...entries, [getCollectionKey('timer'), '{"sub']] });
-  await expect(page.getByText('Some of your data can’t be read')).toBeVisible();
+  await expect(page.getByText('Some data can’t be read')).toBeVisible();
   await captureScreen(page, 'recovery-unreadable');
 
   await tapButton(page, 'Open what can be read');

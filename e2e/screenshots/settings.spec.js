@@ -97,10 +97,25 @@ test('backup and restore', async ({ page }) => {
   await captureRestoreSheet(page, 'backup-confirm', BACKUP_FILE);
   await captureRestoreSheet(page, 'backup-damaged', { text: BACKUP_FILE.text.slice(0, 500) });
   await captureRestoreSheet(page, 'backup-newer', {
-    text: BACKUP_FILE.text.replace('"formatVersion":1', '"formatVersion":2'),
+    text: BACKUP_FILE.text.replace('"formatVersion":2', '"formatVersion":3'),
   });
   await captureRestoreSheet(page, 'backup-other-file', {
     fileName: 'Notes_on_the_causes_of_the_First_World_War_final_version_2.txt',
     text: 'Notes',
   });
+});
+
+test('earlier seasons', async ({ page }) => {
+  const planSettings = { ...DEMO_DATA.planSettings, seasonStart: '2027-04-05' };
+  await openApp(page, { path: '/seasons', data: { ...DEMO_DATA, planSettings } });
+  await captureScreen(page, 'seasons');
+
+  await tapButton(page, 'Share a backup');
+  await tapButton(page, 'Delete earlier seasons');
+  await captureScreen(page, 'seasons-confirm');
+});
+
+test('no earlier seasons', async ({ page }) => {
+  await openApp(page, { path: '/seasons' });
+  await captureScreen(page, 'seasons-empty');
 });

@@ -7,6 +7,7 @@ import {
   buildSession,
   buildSubject,
   buildTimer,
+  buildTopic,
 } from '../../test/builders/records';
 import { t } from '../../test/textContext';
 import { listReminders } from './listReminders';
@@ -33,6 +34,19 @@ describe.each(['daily', 'beforeSession'])('in %s mode', (reminderMode) => {
     const sessions = [buildSession({ date: TOMORROW, status })];
 
     expect(listRemindersInMode(reminderMode, { sessions })).toEqual([]);
+  });
+
+  it('names the topic of a session', () => {
+    const sessions = [buildSession({ date: TOMORROW })];
+    const topics = [buildTopic({ title: 'Vectors' })];
+
+    const [{ body }] = listRemindersInMode(reminderMode, {
+      sessions,
+      topics,
+      exams: [buildExam()],
+    });
+
+    expect(body).toContain('Vectors');
   });
 
   it('returns the next maxCount reminders, soonest first', () => {
@@ -146,7 +160,7 @@ it('gives the time and room of each exam on the evening before', () => {
     {
       fireAt: new Date(2027, 3, 26, 19, 0),
       title: '2 exams tomorrow',
-      body: 'Maths Paper 1 · 09:00 · Main hall\nBiology · Practical · 13:30',
+      body: 'Maths Paper 1 · 09:00 · Main hall\nBiology Practical · 13:30',
     },
   ]);
 });

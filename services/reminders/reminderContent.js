@@ -1,27 +1,42 @@
 import { toDateString } from '../../utils/dates';
 import { indexById, sumMinutes } from '../../utils/records';
-import { describeExamCountdown, doesTitleNameSubject } from '../exams/examText';
+import { describeExamCountdown, getExamName } from '../exams/examText';
 import { createFormatter } from '../formatting/createFormatter';
 import { findTargetExam } from '../sessions/sessionQueries';
 import { getSessionTitle } from '../sessions/sessionText';
+import { createTopicLookup } from '../topics/topicLookup';
+import { describeTopics } from '../topics/topicText';
 
 function getTitle(session, subjectsById) {
   return getSessionTitle({ ...session, subject: subjectsById.get(session.subjectId) });
 }
 
 /** Returns the `context` that a reminder's `createContent` takes. */
-export function createContentContext({ subjects, exams }, { now, locale, t }) {
-  const formatter = createFormatter({ t, locale, today: toDateString(now) });
-  return { subjectsById: indexById(subjects), exams, t, formatter };
+export function createContentContext(data, { now, locale, t }) {
+  const today = toDateString(now);
+  const { getSessionTopics } = createTopicLookup(data, today);
+  return {
+    subjectsById: indexById(data.subjects),
+    exams: data.exams,
+    getTopicText: (session) => describeTopics(getSessionTopics(session).topics, t),
+    t,
+    formatter: createFormatter({ t, locale, today }),
+  };
 }
 
 // Each function below returns a notification's `{ title, body, url }`, where a press opens `url`.
 
-/** Lists the sessions of `date`: "Today: Biology 16:55, Maths 17:50". */
-export function createDailyContent(date, daySessions, { subjectsById, t, formatter }) {
-  const sessionTexts = daySessions.map(
-    (session) => `${getTitle(session, subjectsById)} ${formatter.formatTime(session.startTime)}`,
-  );
+/** Lists the sessions of `date`: "Today: Biology 16:55 (Enzymes), Maths 17:50". */
+export function createDailyContent(
+  date,
+  daySessions,
+  { subjectsById, getTopicText, t, formatter },
+) {
+  const sessionTexts = daySessions.map((session) => {
+    const text = `${getTitle(session, subjectsById)} ${formatter.formatTime(session.startTime)}`;
+    const topicText = getTopicText(session);
+    return topicText ? `${text} (${topicText})` : text;
+  });
   return {
     title: t('reminders.daily.title', {
       count: daySessions.length,
@@ -33,7 +48,7 @@ export function createDailyContent(date, daySessions, { subjectsById, t, formatt
 }
 
 /** Gives the start as a time of day, which stays true when Android delivers the reminder late. */
-export function createSessionContent(session, { subjectsById, exams, t, formatter }) {
+export function createSessionContent(session, { subjectsById, exams, getTopicText, t, formatter }) {
   const nextExam = findTargetExam(session, exams);
   return {
     title: t('reminders.sessionTitle', {
@@ -41,6 +56,7 @@ export function createSessionContent(session, { subjectsById, exams, t, formatte
       time: formatter.formatTime(session.startTime),
     }),
     body: formatter.formatDetails([
+      getTopicText(session),
       formatter.formatDuration(session.minutes),
       nextExam && describeExamCountdown(nextExam, session.date, t),
     ]),
@@ -50,15 +66,13 @@ export function createSessionContent(session, { subjectsById, exams, t, formatte
 
 /** Gives each of the `exams` on `date` a line with its time and room. */
 export function createExamEveContent(date, exams, { subjectsById, t, formatter }) {
-  const examTexts = exams.map((exam) => {
-    const subject = subjectsById.get(exam.subjectId);
-    return formatter.formatDetails([
-      !doesTitleNameSubject(exam, subject) && subject.name,
-      exam.title,
+  const examTexts = exams.map((exam) =>
+    formatter.formatDetails([
+      getExamName(exam, subjectsById.get(exam.subjectId)),
       exam.startTime && formatter.formatTime(exam.startTime),
       exam.location,
-    ]);
-  });
+    ]),
+  );
   return {
     title: t('reminders.examEveTitle', { count: exams.length }),
     body: examTexts.join('\n'),

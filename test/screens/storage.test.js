@@ -55,9 +55,7 @@ describe('an unreadable key', () => {
   it('opens the recovery screen', async () => {
     await renderUnreadableData();
 
-    expect(
-      screen.getByRole('heading', { name: 'Some of your data can’t be read' }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Some data can’t be read' })).toBeOnTheScreen();
   });
 
   it('is not overwritten by trying again', async () => {
