@@ -30,6 +30,7 @@ export function createDefaultData(now) {
       theme: 'system',
       onboardingCompleted: false,
       remindersOffered: false,
+      lastSessionMinutes: null,
       planView: 'list',
       rhythmName: 'continuous',
       customRhythm: { studyMinutes: 40, breakMinutes: 10 },

@@ -73,6 +73,7 @@ function migrateFromVersion1(raw) {
     })),
     appSettings: addFields(raw.appSettings, () => ({
       remindersOffered: Boolean(raw.planSettings?.generatedAt),
+      lastSessionMinutes: null,
       planView: 'list',
       rhythmName: 'continuous',
       customRhythm: { studyMinutes: 40, breakMinutes: 10 },

@@ -161,6 +161,8 @@ const appSettingsSchema = v.object({
   theme: v.picklist(['system', 'light', 'dark']),
   onboardingCompleted: v.boolean(),
   remindersOffered: v.boolean(),
+  // The session length that the learner last gave a subject.
+  lastSessionMinutes: v.nullable(createIntegerSchema(limits.SESSION_MINUTES_RANGE)),
   planView: v.picklist(['list', 'week', 'calendar']),
   rhythmName: v.picklist(['continuous', 'short', 'long', 'custom']),
   customRhythm: rhythmSchema,

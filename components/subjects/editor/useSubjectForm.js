@@ -35,17 +35,19 @@ export function useSubjectForm(subject) {
       }),
   });
   const { getValues, reset } = form;
-  const baseRef = useRef({ subject, subjectExams });
+  const isStored = subjects.includes(subject);
+  const baseRef = useRef({ subject, subjectExams, isStored });
 
   // Also runs when only the exams change, which clears a window error that they have resolved.
   useEffect(() => {
     const base = baseRef.current;
     if (base.subject === subject && base.subjectExams === subjectExams) return;
-    baseRef.current = { subject, subjectExams };
+    baseRef.current = { subject, subjectExams, isStored };
     const values = rebaseSubjectFormValues(getValues(), base.subject, subject);
     reset(toSubjectFormValues(subject));
-    reset(values, { keepDefaultValues: true });
-  }, [subject, subjectExams, getValues, reset]);
+    // The first exam stores every edit of a new subject.
+    if (base.isStored) reset(values, { keepDefaultValues: true });
+  }, [subject, subjectExams, isStored, getValues, reset]);
 
   return form;
 }
