@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import { NOW, buildSubject } from '../test/builders/records';
 import { buildPausedTimer, buildRunningTimer } from '../test/builders/timer';
+import { VERSION_1_DATA, createVersion1Storage } from '../test/builders/version1';
 import { createLoadedStore } from '../test/createLoadedStore';
 
 const subjects = [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 })];
@@ -38,4 +39,19 @@ it('asks for the real time after the clock is set back by less than the run', as
   store.getState().checkTimerClock();
 
   expect(store.getState().stopTimer()).toMatchObject({ outcome: 'clockRegressed', minutes: 30 });
+});
+
+it.each([
+  ['paused', null, 12],
+  ['running', addMinutes(NOW, -5).toISOString(), 17],
+])('carries on a %s timer of format version 1', async (_, resumedAt, expectedMinutes) => {
+  const timer = { ...VERSION_1_DATA.timer, resumedAt };
+  const { store } = await createLoadedStore({
+    storage: createVersion1Storage({ ...VERSION_1_DATA, timer }),
+  });
+
+  expect(store.getState().stopTimer()).toMatchObject({
+    outcome: 'saved',
+    minutes: expectedMinutes,
+  });
 });

@@ -45,6 +45,7 @@ export function ActiveTimerView({ timer, subject, onStopped }) {
       {topics.length === 0 && <TimedSubjectProgress subject={subject} />}
       <RealTimeSheet
         sheet={realTimeSheet}
+        timer={timer}
         suggestedMinutes={getSuggestedMinutes({ subject, session, logs })}
         onConfirm={requestStop}
       />

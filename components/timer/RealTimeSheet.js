@@ -4,11 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { LOG_MINUTES_RANGE } from '../../services/limits';
-import {
-  parseDurationInput,
-  toDurationInput,
-  validateDurationInput,
-} from '../../services/history/durationInput';
+import { parseDurationInput, toDurationInput } from '../../services/history/durationInput';
+import { validateRealTime } from '../../services/history/logForm';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -16,9 +13,11 @@ import { createSheetComponent } from '../ui/createSheetComponent';
 import { useValidatedForm } from '../ui/form/useValidatedForm';
 import { DurationField } from './DurationField';
 
-function RealTimeSheetContent({ sheet, suggestedMinutes, onConfirm }) {
+function RealTimeSheetContent({ sheet, timer, suggestedMinutes, onConfirm }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const sessions = useAppStore((state) => state.sessions);
+  const logs = useAppStore((state) => state.logs);
   const discardTimer = useAppStore((state) => state.discardTimer);
 
   const { outcome, minutes: elapsedMinutes } = sheet.payload;
@@ -36,7 +35,14 @@ function RealTimeSheetContent({ sheet, suggestedMinutes, onConfirm }) {
   const form = useValidatedForm({
     defaultValues: { duration: toDurationInput(defaultMinutes) },
     validate: (values) => ({
-      duration: validateDurationInput(values.duration, { maxMinutes, t, formatter }),
+      duration: validateRealTime(values.duration, {
+        timer,
+        sessions,
+        logs,
+        maxMinutes,
+        t,
+        formatter,
+      }),
     }),
   });
 

@@ -13,6 +13,9 @@ import { RhythmSheet } from './RhythmSheet';
 
 const MIN_HEIGHT = 40;
 
+// The button shares a row with the tab's title.
+const MAX_FONT_SCALE = 1.4;
+
 /** Shows the chosen rhythm and opens the choice. */
 export function RhythmButton({ style }) {
   const { t } = useTranslation();
@@ -30,7 +33,9 @@ export function RhythmButton({ style }) {
         style={[styles.button, style]}
       >
         <Icon icon={Coffee} color="accent" size={18} />
-        <AppText variant="captionStrong">{rhythmLabel}</AppText>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {rhythmLabel}
+        </AppText>
       </Touchable>
       <RhythmSheet sheet={sheet} />
     </>

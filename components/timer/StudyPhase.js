@@ -26,6 +26,11 @@ export function StudyPhase({ timer, subject, reading }) {
   const isRunning = isTimerRunning(timer);
   const color = getSubjectColor(subject.colour);
   const studiedMinutes = Math.floor(studiedMs / MS_PER_MINUTE);
+  const remainingMs = session ? session.minutes * MS_PER_MINUTE - studiedMs : 0;
+  const isLastPhase = remainingMs > 0 && remainingMs <= phase.remainingMs;
+  const phaseCaption = t(isLastPhase ? 'timer.timeLeft' : 'timer.break.startsIn', {
+    duration: formatRemainingMinutes(isLastPhase ? remainingMs : phase.remainingMs, formatter),
+  });
   const caption = session
     ? t('timer.dial.plannedLength', { duration: formatter.formatDuration(session.minutes) })
     : t('timer.dial.startTime', {
@@ -44,14 +49,7 @@ export function StudyPhase({ timer, subject, reading }) {
         {...getRingFractions(session, studiedMs)}
       />
       {timer.rhythm && (
-        <PhaseStrip
-          rhythm={timer.rhythm}
-          reading={reading}
-          color={color}
-          caption={t('timer.break.startsIn', {
-            duration: formatRemainingMinutes(phase.remainingMs, formatter),
-          })}
-        />
+        <PhaseStrip rhythm={timer.rhythm} reading={reading} color={color} caption={phaseCaption} />
       )}
       <Badge {...describeTimerStatus({ isRunning, session, studiedMinutes, t, formatter })} />
     </>

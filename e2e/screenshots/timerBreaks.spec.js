@@ -55,7 +55,7 @@ test('break', async ({ page }) => {
 
   await openTab(page, 'Timer');
   await tapButton(page, 'Skip break');
-  await captureWhenVisible(page, 'Break in 25 min', 'timer-study-phase');
+  await captureWhenVisible(page, '20 min left', 'timer-study-phase');
 });
 
 test('break before the next session', async ({ page }) => {

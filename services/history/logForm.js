@@ -62,6 +62,22 @@ export function toLog(values, { log, sessions, logs }) {
   };
 }
 
+/** Returns the error message for the `duration` that the learner gives in place of the timer's. */
+export function validateRealTime(duration, { timer, sessions, logs, maxMinutes, t, formatter }) {
+  const rangeError = validateDurationInput(duration, { maxMinutes, t, formatter });
+  if (rangeError) return rangeError;
+
+  const { subjectId, sessionId, startedAt } = timer;
+  const newLog = {
+    id: createId(),
+    subjectId,
+    sessionId,
+    startedAt,
+    minutes: parseDurationInput(duration),
+  };
+  return doesLogOverfillDay(newLog, { sessions, logs }) ? t('history.form.dayTooLong') : undefined;
+}
+
 /** Returns the error messages by field name. `context` holds the second parameter of `toLog`. */
 export function validateLogForm(values, { now, t, formatter, ...context }) {
   const start = toInstant(values.date, values.startTime);

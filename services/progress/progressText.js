@@ -6,15 +6,14 @@ export function describeStudiedTime({ studiedMinutes, plannedMinutes }, { t, for
   });
 }
 
-/** Returns "1 h of 14 h logged, plus 4 h ticked", or null when all studied time is logged. */
+/** Returns "Logged: 1 h of 14 h", or null when all studied time is logged. */
 export function describeLoggedTime(
   { studiedMinutes, loggedMinutes, plannedMinutes },
   { t, formatter },
 ) {
   if (studiedMinutes === loggedMinutes) return null;
-  return t('progress.loggedAndTicked', {
+  return t('progress.loggedOfPlanned', {
     logged: formatter.formatDuration(loggedMinutes),
     planned: formatter.formatDuration(plannedMinutes),
-    ticked: formatter.formatDuration(studiedMinutes - loggedMinutes),
   });
 }

@@ -4,7 +4,7 @@ import { Vibration } from 'react-native';
 
 import { createFakeNotifier } from '../../../dev/standIns/createFakeNotifier';
 import { MS_PER_MINUTE } from '../../../utils/times';
-import { NOW, buildSession, buildSubject } from '../../builders/records';
+import { buildSession, buildSubject } from '../../builders/records';
 import { buildRunningTimer } from '../../builders/timer';
 import { advanceTime, renderApp } from '../../renderApp';
 import { openTab, pressButton, pressControl } from '../../userActions';
@@ -47,7 +47,7 @@ describe('a break', () => {
   it('counts on after a restart', async () => {
     const { restart } = await renderBreak();
 
-    await restart({ path: '/timer', now: addMinutes(NOW, 27) });
+    await restart({ path: '/timer', now: addMinutes(new Date(), 2) });
 
     expect(screen.getByRole('timer', { name: 'Break, 3 min left' })).toBeOnTheScreen();
     expect(screen.getByText('25 min of 45 min studied')).toBeOnTheScreen();
@@ -55,7 +55,7 @@ describe('a break', () => {
 
   it('is not saved as study time', async () => {
     const { readCollection } = await renderBreak();
-    jest.setSystemTime(addMinutes(NOW, 40));
+    jest.setSystemTime(addMinutes(new Date(), 15));
 
     await pressButton('Stop');
 
@@ -67,7 +67,7 @@ describe('a break', () => {
 
     await pressButton('Skip break');
 
-    expect(screen.getByText('Break in 25 min')).toBeOnTheScreen();
+    expect(screen.getByText('20 min left')).toBeOnTheScreen();
   });
 
   it('shows on the other tabs', async () => {

@@ -34,7 +34,7 @@ it('lists a session that was ticked in an earlier season, and opens its editor',
     planSettings: { seasonStart: TODAY },
   });
 
-  await pressButton('Maths, Yesterday, 45 min for the 17:00 session, Ticked');
+  await pressButton('Maths, Yesterday, 45 min at 17:00, Ticked');
 
   expect(screen.getByRole('heading', { name: 'Edit session' })).toBeOnTheScreen();
 });

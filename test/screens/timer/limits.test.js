@@ -57,6 +57,15 @@ describe('stopping a forgotten timer', () => {
     expect(readCollection('timer')).toEqual(twoDayTimer);
   });
 
+  it('refuses a time that gives its day more than 24 hours', async () => {
+    await renderAndStop({ timer, logs: [buildLogAt('2027-04-13', '00:00', { minutes: 1200 })] });
+
+    await pressControl('radio', 'All 5 h');
+    await pressButton('Save and stop');
+
+    expect(screen.getByText(/more than 24 hours of study/)).toBeOnTheScreen();
+  });
+
   it('keeps the timer when the question is dismissed', async () => {
     const { readCollection } = await renderAndStop({ timer });
 
