@@ -5,6 +5,7 @@ import { createChangeSlice } from './changeSlice';
 import { createExportSlice } from './exportSlice';
 import { createDaySlice } from './daySlice';
 import { createImportSlice } from './importSlice';
+import { createLogSlice } from './logSlice';
 import { createPlanSlice } from './planSlice';
 import { createPlanTabSlice } from './planTabSlice';
 import { createSeasonSlice } from './seasonSlice';
@@ -32,6 +33,7 @@ export function createAppStore(services) {
       ...createDaySlice(sliceContext),
       ...createSessionSlice(sliceContext),
       ...createTimerSlice(sliceContext),
+      ...createLogSlice(sliceContext),
       ...createExportSlice(sliceContext),
       ...createSettingsSlice(sliceContext),
     };

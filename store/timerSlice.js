@@ -13,15 +13,12 @@ import {
 import { resolveTimerStop } from '../services/timer/timerStop';
 import { storeSessionTopics } from '../services/topics/storeSessionTopics';
 import { isJsonEqual } from '../utils/isJsonEqual';
-import { createLogSlice } from './logSlice';
 
 export function createTimerSlice({ set, get }) {
   /** The `{ timer, now }` of the latest `checkTimerClock`. */
   let clockReading = null;
 
   return {
-    ...createLogSlice({ get }),
-
     /** The result of `createSessionBreak` for the latest stop, or null. It is not saved. */
     sessionBreak: null,
     /** The id of the latest timer event to pass. Its change schedules the following alerts. */

@@ -61,12 +61,16 @@ const SCREEN_CASES = [
     ],
   },
   { path: '/availability/override' },
-  { path: '/timer', controls: [/Today’s next session/] },
+  {
+    path: '/timer',
+    controls: ['Breaks: Continuous', /^Your own lengths/, 'Done', /Today’s next session/],
+  },
   {
     path: '/timer',
     data: { ...DEMO_DATA, timer: buildTimer() },
     controls: ['Plan', 'Timer', 'Stop'],
   },
+  { path: '/progress', controls: ['Previous week'] },
   { path: '/history', controls: ['Add study time'] },
   { path: '/settings', controls: ['Study reminders', 'Delete all data'] },
   { path: '/backup', file: BACKUP_FILE, controls: ['Restore a backup'] },
