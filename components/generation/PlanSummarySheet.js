@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useEarlierSeasonsAction } from '../../hooks/useLimitReporter';
 import { useServices } from '../../hooks/useServices';
 import { MAX_SESSION_COUNT } from '../../services/limits';
 import { AppText } from '../ui/AppText';
@@ -17,12 +18,20 @@ import { PlanTotals } from './PlanTotals';
 import { SubjectTotals } from './SubjectTotals';
 import { useSessionNames } from './useSessionNames';
 
-function LimitNotice({ limit }) {
+function LimitNotice({ limit, sheet }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const earlierSeasonsAction = useEarlierSeasonsAction();
+  const action = limit.code === 'sessionCount' ? earlierSeasonsAction : null;
   const values = { date: formatDate(limit.date), max: MAX_SESSION_COUNT };
 
-  return <Notice message={t(`generation.summary.limits.${limit.code}`, values)} />;
+  return (
+    <Notice
+      message={t(`generation.summary.limits.${limit.code}`, values)}
+      actionLabel={action?.label}
+      onPress={action && (() => sheet.close(action.onPress))}
+    />
+  );
 }
 
 function NoExamNotice({ input: { subjects, exams } }) {
@@ -117,7 +126,7 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
         onFix={applyFix}
         onNavigate={(route) => sheet.close(() => router.navigate(route))}
       />
-      {limit && <LimitNotice limit={limit} />}
+      {limit && <LimitNotice limit={limit} sheet={sheet} />}
       <SubjectTotals subjectTotals={summary.subjectTotals} hasChanges={isUpdate} />
       <NoExamNotice input={input} />
     </BottomSheet>
