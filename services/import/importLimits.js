@@ -9,6 +9,7 @@ export const MAX_PAGE_COUNT = 200;
 export const MAX_ROW_COUNT = 10_000;
 // Also counts titles and headers, so that a long file is refused before its cells are read.
 export const MAX_LINE_COUNT = 2 * MAX_ROW_COUNT;
+const MAX_FILLED_CELL_COUNT = 50 * MAX_ROW_COUNT;
 // Later columns and characters are not read, which bounds the work for each row.
 export const MAX_COLUMN_COUNT = 200;
 export const MAX_CELL_LENGTH = 4000;
@@ -26,4 +27,9 @@ export function assertRowCount(rowCount) {
 /** Throws an ImportError when `lineCount` is above MAX_LINE_COUNT. */
 export function assertLineCount(lineCount) {
   if (lineCount > MAX_LINE_COUNT) throw new ImportError('tooLarge', 'tooManyRows');
+}
+
+/** Throws an ImportError when `cellCount` is above MAX_FILLED_CELL_COUNT. */
+export function assertFilledCellCount(cellCount) {
+  if (cellCount > MAX_FILLED_CELL_COUNT) throw new ImportError('tooLarge', 'tooManyRows');
 }

@@ -1,4 +1,5 @@
-import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from './importLimits';
+import { sumBy } from '../../utils/collections';
+import { assertFilledCellCount, MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from './importLimits';
 import { collapseWhitespace } from './values/cleanText';
 
 // Every tabular format is decoded to "sheets", each `{ name, rows }`. A row has `cells`, an array
@@ -15,6 +16,7 @@ function cleanCell(text) {
 
 /** Returns a sheet of those `rows` that hold text. */
 export function createSheet(rows, name = null) {
+  assertFilledCellCount(sumBy(rows, ({ cells }) => cells.filter(Boolean).length));
   return {
     name,
     rows: rows

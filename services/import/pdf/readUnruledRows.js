@@ -30,11 +30,16 @@ export function isAnchor(line) {
   return texts.length > 1 && (texts.some(isRowValue) || isListHeader(texts));
 }
 
-/** Leaves out a footer or a signature, which has fewer phrases than the rows of the table. */
-function selectTableLines(anchors) {
+/**
+ * Leaves out a footer or a signature, which has fewer phrases than the rows of the table. Includes
+ * the lines of cells that are centred vertically, which overlap their anchor.
+ */
+function selectTableLines(lines) {
+  const anchors = lines.filter((line) => line.isAnchor);
   const counts = anchors.map((line) => line.phrases.length).sort((first, second) => first - second);
   const medianCount = counts[Math.floor(counts.length / 2)];
-  return anchors.filter((line) => line.phrases.length >= medianCount);
+  const fullAnchors = anchors.filter((line) => line.phrases.length >= medianCount);
+  return lines.filter(({ y, size }) => fullAnchors.some((anchor) => Math.abs(anchor.y - y) < size));
 }
 
 /** Groups the lines that neither space, a ruling nor another font size sets apart. */
@@ -72,16 +77,13 @@ function crossesEdge({ phrases, size }, edges) {
 
 /** Returns true when `paragraph` has a date, and one value in each date or time column. */
 function isOneRow(paragraph, edges) {
-  if (
-    paragraph.length > MAX_WRAPPED_LINE_COUNT ||
-    paragraph.some((line) => crossesEdge(line, edges))
-  )
-    return false;
+  const isSeparateLine = (line) => crossesEdge(line, edges) || isListHeader(listPhraseTexts(line));
+  if (paragraph.length > MAX_WRAPPED_LINE_COUNT || paragraph.some(isSeparateLine)) return false;
+
   const cells = splitIntoCells(paragraph, edges);
   const valueCounts = cells
     .map(findSchedule)
     .map(({ dateCount, timeCount }) => Math.max(dateCount, timeCount));
-  if (paragraph.some((line) => isListHeader(listPhraseTexts(line)))) return false;
   const [first, second] = paragraph;
   const startsWithHeading = isDateLine(first) && second.y - first.y > first.size;
   return Math.max(...valueCounts) === 1 && cells.some(isPlainDate) && !startsWithHeading;

@@ -1,3 +1,4 @@
+import { mapInSteps } from '../mapInSteps';
 import { countOtherWords, findSchedule } from '../values/findSchedule';
 import { hasExamWord } from './readSentenceNames';
 
@@ -25,10 +26,10 @@ function followsNames(lines, kind) {
   return !isExamBelow && names.every(({ text }) => hasExamWord(text));
 }
 
-/** Returns `lines`, each `{ text, page }`, with the details that follow an exam's name on its line. */
-export function joinDetailLines(lines) {
+/** A generator that returns `lines`, each `{ text, page }`, with each exam's details on its line. */
+export function* joinDetailLines(lines) {
   let nameAbove = null;
-  const classifiedLines = lines.map((line) => {
+  const classifiedLines = yield* mapInSteps(lines, (line) => {
     const classifiedLine = { ...line, kind: getLineKind(line.text), nameAbove };
     if (classifiedLine.kind === 'name') nameAbove = classifiedLine;
     return classifiedLine;

@@ -1,4 +1,5 @@
 import { assertRowCount } from '../importLimits';
+import { mapInSteps } from '../mapInSteps';
 import { createRecord } from '../records/createRecord';
 import { createSource, joinLines, listTexts } from '../sheets';
 import { EMPTY_HEADING, updateHeading } from '../table/headings';
@@ -66,33 +67,43 @@ function listLines(sheet) {
     .filter(({ text }) => !MAIL_HEADER_PATTERN.test(text));
 }
 
-function readSheet(sheet) {
+function* readSheet(sheet) {
   let heading = EMPTY_HEADING;
   let usedDate = '';
-  return joinDetailLines(listLines(sheet)).flatMap(({ text, page }) => {
-    const schedule = findSchedule(text);
-    const hasWords = countOtherWords(schedule) > 0;
-    const records = hasWords ? readLine(text, heading) : [];
-    if (records.length === 0) heading = updateHeading(heading, text);
-    else usedDate = heading.date;
-    // A date that no exam follows at once is that of the letter.
-    if (hasWords && (schedule.dateCount > 0 || usedDate !== heading.date)) {
-      heading = { ...heading, date: '' };
-    }
-    return records.map((record) => ({ ...record, source: createSource([text], page, sheet.name) }));
-  });
+  const recordsByLine = yield* mapInSteps(
+    yield* joinDetailLines(listLines(sheet)),
+    ({ text, page }) => {
+      const schedule = findSchedule(text);
+      const hasWords = countOtherWords(schedule) > 0;
+      const records = hasWords ? readLine(text, heading) : [];
+      if (records.length === 0) heading = updateHeading(heading, text);
+      else usedDate = heading.date;
+      // A date that no exam follows at once is that of the letter.
+      if (hasWords && (schedule.dateCount > 0 || usedDate !== heading.date)) {
+        heading = { ...heading, date: '' };
+      }
+      return records.map((record) => ({
+        ...record,
+        source: createSource([text], page, sheet.name),
+      }));
+    },
+  );
+  return recordsByLine.flat();
 }
 
 /** A sheet of a workbook, or a PDF that is mostly tables, has only notes as its prose. */
 function isProse({ name, headers, rows }) {
-  const ruledCount = rows.filter((row) => row.page && !row.isUnruled).length;
+  const tableRowCount = rows.filter(
+    (row) => row.page && (!row.isUnruled || listTexts(row.cells).length > 2),
+  ).length;
   const hasColumns = name !== null && rows.some((row) => listTexts(row.cells).length > 1);
-  return !headers && !hasColumns && ruledCount < rows.length / 4;
+  return !headers && !hasColumns && tableRowCount < rows.length / 4;
 }
 
-/** Returns a record for each line of `sheets` with a date and either a time or an exam word. */
-export function readProse(sheets) {
-  const records = sheets.every(isProse) ? sheets.flatMap(readSheet) : [];
+/** A generator that returns a record for each line with a date and either a time or an exam word. */
+export function* readProse(sheets) {
+  if (sheets.length > 1 || !isProse(sheets[0])) return [];
+  const records = yield* readSheet(sheets[0]);
   assertRowCount(records.length);
   return records;
 }

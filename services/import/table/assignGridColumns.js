@@ -1,6 +1,8 @@
 import { findCourseCode } from '../titles/courseCodes';
 import { hasExplicitTime } from '../values/classifyTimeText';
 import { findSchedule, isPlainDate } from '../values/findSchedule';
+import { parseStartMinute } from '../values/parseTimeRange';
+import { findWeekday } from '../values/parseWrittenDate';
 import { DATE_FIELDS, filterByField, hasField } from './columnRoles';
 
 const EXAM_KINDS = ['text', 'timedText', 'code'];
@@ -10,19 +12,30 @@ const GROUP_HEADER_PATTERN =
 // With fewer, one of them may be a column of rooms.
 const MIN_CODE_COLUMN_COUNT = 3;
 
-/** Sets the `date` and `time` that the headers give. A date covers the times that follow it. */
+/** A date above the first of a day's times also covers the later ones. */
+function continuesDay(column, previous) {
+  return (
+    column.label === '' &&
+    column.header !== '' &&
+    !isPlainDate(previous.header) &&
+    !(parseStartMinute(column.time) < parseStartMinute(previous.time))
+  );
+}
+
+/** Sets the `date` and `time` that the header or the label of each column gives. */
 function readHeaderSchedules(columns) {
-  let previousDate = '';
-  for (const column of columns) {
+  columns.forEach((column, position) => {
     const { header, label } = column;
-    const dateText = [header, label].find(isPlainDate);
-    const continuesDate =
-      label === '' && header !== '' && !/\d/.test(findSchedule(header).otherTexts.join(''));
+    const previous = columns[position - 1];
     column.time = findSchedule(header).timeText || findSchedule(label).timeText;
-    column.date = dateText ? findSchedule(dateText).dateText : '';
-    if (!dateText && continuesDate) column.date = previousDate;
-    previousDate = dateText === header ? '' : column.date;
-  }
+    column.date = findSchedule([header, label].find(isPlainDate) ?? '').dateText;
+    if (!column.date && previous?.date && continuesDay(column, previous))
+      column.date = previous.date;
+  });
+}
+
+function hasWeekdayHeader({ header, label }) {
+  return findWeekday(`${label} ${header}`) !== null;
 }
 
 function hasCodes({ samples }) {
@@ -39,6 +52,9 @@ function selectGridColumns(columns) {
 
   const firstDated = columns.find((column) => column.date);
   if (firstDated) return candidates.filter((column) => column.index >= firstDated.index);
+
+  // Below weekdays, the date of a row is only that of its week.
+  if (columns.filter(hasWeekdayHeader).length > 1) return [];
 
   const timedColumns = candidates.filter((column) => column.time);
   if (nameColumns.length > 0) {

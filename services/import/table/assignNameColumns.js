@@ -1,5 +1,6 @@
 import { groupBy } from '../../../utils/collections';
 import { inferSubjectName } from '../inferSubjectName';
+import { isWeekdayName } from '../values/parseWrittenDate';
 import { filterByField, hasField } from './columnRoles';
 import { readCell } from './createColumns';
 
@@ -44,6 +45,7 @@ function guessTitleColumn(columns) {
   const candidates = filterByField(columns, null).filter(
     (column) =>
       column.kind === 'text' &&
+      !isWeekdayName(column.header) &&
       !PERSON_HEADER_PATTERN.test(column.header) &&
       !isDegreeColumn(column),
   );

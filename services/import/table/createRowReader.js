@@ -5,9 +5,10 @@ import { createRecord } from '../records/createRecord';
 import { createSource, joinLines } from '../sheets';
 import { isCourseCode, startsWithCourseCode } from '../titles/courseCodes';
 import { findNotice } from '../titles/notices';
-import { parseDateCell } from '../values/parseDateCell';
+import { isSameDay } from '../values/parseDateCell';
 import { filterByField } from './columnRoles';
 import { readCell } from './createColumns';
+import { applyGridEntry, continuesMergedCell } from './gridRecords';
 import { groupColumns } from './groupColumns';
 import { readRowDates } from './readRowDates';
 import { splitGridCell } from './splitGridCell';
@@ -17,7 +18,15 @@ const TEXT_FIELDS = [
   ...['timeZone', 'durationMinutes', 'durationHours', 'duration', 'building', 'location'],
   'externalRef',
 ];
+const DATE_WITH_TIME_PATTERN = /\d:\d|[ap]\.?m\b/i;
 const TRUE_PATTERN = /^(?:true|yes|y|1|on|x)$/i;
+
+/** Returns the time that a header or a heading gives to a row without one. */
+function findSharedTime(record, row, { anchor, columnsByField }) {
+  if (DATE_WITH_TIME_PATTERN.test(record.date)) return '';
+  if (columnsByField.startTime || columnsByField.session) return anchor.time;
+  return anchor.time || columnsByField.date?.time || row.heading.time;
+}
 
 function createRowRecord(row, rowDate, group) {
   const { anchor, columnsByField, sitting, sourceColumns, statusColumns, textColumns } = group;
@@ -38,35 +47,8 @@ function createRowRecord(row, rowDate, group) {
     ),
   });
   for (const column of textColumns) record[column.field] = joinLines(readCell(row, column));
-  if (!columnsByField.startTime && !columnsByField.session && !hasExplicitTimeInDate(record)) {
-    record.startTime = anchor.time || columnsByField.date?.time || row.heading.time;
-  } else if (!record.startTime && !record.session) {
-    record.startTime = anchor.time;
-  }
+  if (!record.startTime && !record.session) record.startTime = findSharedTime(record, row, group);
   return record;
-}
-
-function hasExplicitTimeInDate(record) {
-  return /\d:\d|[ap]\.?m\b/i.test(record.date);
-}
-
-function isSameDay(firstText, secondText) {
-  const [first, second] = [firstText, secondText].map(parseDateCell);
-  return first?.month === second?.month && first?.day === second?.day;
-}
-
-function applyGridEntry(record, { title, code, date, startTime, duration, location }) {
-  return {
-    ...record,
-    title,
-    code: code || record.code,
-    // Two dates in one text are unclear, so a cell that contradicts its grid is ignored.
-    date: date && !isSameDay(date, record.date) ? `${record.date} ${date}`.trim() : record.date,
-    startTime: startTime || record.startTime,
-    endTime: startTime ? '' : record.endTime,
-    duration: duration || record.duration,
-    location: location || record.location,
-  };
 }
 
 /** Splits a row whose cell lists several exams, one a line, each with its code. */
@@ -81,22 +63,6 @@ function splitStackedNames(record, row, { anchor }) {
   return names.every(startsWithCourseCode)
     ? names.map((name) => ({ ...record, [anchor.field]: name }))
     : [record];
-}
-
-/** A cell that is merged over several times of one day is one exam, at the first of them. */
-function continuesMergedCell({ rows, hasHeaderDates }, rowIndex, group, previousGroup) {
-  const text = readCell(rows[rowIndex], group.anchor);
-  const continuesAbove =
-    hasHeaderDates &&
-    !group.anchor.time &&
-    rowIndex > 0 &&
-    text === readCell(rows[rowIndex - 1], group.anchor);
-  const continuesLeft =
-    previousGroup?.anchor.date === group.anchor.date &&
-    rows[rowIndex].cells
-      .slice(previousGroup.anchor.index, group.anchor.index)
-      .every((cell) => cell === text);
-  return continuesAbove || continuesLeft;
 }
 
 function prepareGroups(table) {
@@ -136,8 +102,8 @@ export function createRowReader(table) {
     const isGrid = group.anchor.field === 'gridCell';
     if (!text && (isGrid || groups.length > 1)) return [];
     // A heading may be merged over a name and its date.
-    if (text && group.anchor.field !== 'date' && text === readCell(row, group.columnsByField.date))
-      return [];
+    const dateColumn = group.columnsByField.date;
+    if (text && group.anchor !== dateColumn && text === readCell(row, dateColumn)) return [];
 
     const record = createRowRecord(row, group.rowDates[rowIndex], group);
     if (!isGrid) return isFilled(record, row, group) ? splitStackedNames(record, row, group) : [];
@@ -147,12 +113,10 @@ export function createRowReader(table) {
 
   return (rowIndex) => {
     const records = groups.flatMap((group, groupIndex) => readGroup(rowIndex, group, groupIndex));
-    for (const column of records.length > 0 ? otherDateColumns : []) {
-      const date = joinLines(readCell(table.rows[rowIndex], column));
-      if (/\d/.test(date) && !isSameDay(date, records[0].date)) {
-        records.push({ ...records[0], date: '', otherDate: date });
-      }
-    }
-    return records;
+    if (records.length === 0) return records;
+    const otherDate = otherDateColumns
+      .map((column) => joinLines(readCell(table.rows[rowIndex], column)))
+      .find((text) => /\d/.test(text) && !isSameDay(text, records[0].date));
+    return otherDate ? [...records, { ...records[0], date: '', otherDate }] : records;
   };
 }

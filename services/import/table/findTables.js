@@ -1,3 +1,4 @@
+import { mapInSteps } from '../mapInSteps';
 import { joinLines, listTexts } from '../sheets';
 import { isExamRow, isHeaderRow, isTextLine } from './classifyRow';
 import { createHeader, fitsHeader } from './headers';
@@ -9,6 +10,7 @@ import { EMPTY_HEADING, updateHeading } from './headings';
 
 // A line beside a ruled table, such as a signature, has up to this many texts.
 const MAX_NOTE_TEXT_COUNT = 3;
+const MAX_TITLE_ROW_COUNT = 15;
 const YEAR_PATTERN = /^20\d\d$/;
 
 /** An unquoted "May 12, 2027" takes two cells, which shifts the rest of its row. */
@@ -59,6 +61,12 @@ function addRow(
   if (header) bodyRows.push(tableRow);
 }
 
+function addTextLine(state, heading) {
+  // The heading of a session does not end its day.
+  if (heading.time === state.heading.time) state.textLineCount += 1;
+  state.heading = heading;
+}
+
 function findHeaderlessRow(row) {
   return row && listTexts(row.cells).length > 1 ? row : null;
 }
@@ -73,23 +81,22 @@ function readRow(state, row, rowIndex) {
   };
   if (isHeaderRow(row, header, neighbours)) return startTable(state, rowIndex);
 
-  const heading = updateHeading(state.heading, joinLines(listTexts(row.cells).join(' ')));
+  const texts = listTexts(row.cells);
   const isBesideTable =
-    row.isUnruled &&
-    state.header &&
-    !state.header.isUnruled &&
-    listTexts(row.cells).length <= MAX_NOTE_TEXT_COUNT;
-  if (isBesideTable || isTextLine(row, header, heading !== state.heading)) {
-    if (heading.time === state.heading.time) state.textLineCount += 1;
-    state.heading = heading;
-    return;
-  }
+    row.isUnruled && state.header && !state.header.isUnruled && texts.length <= MAX_NOTE_TEXT_COUNT;
+  const getNextHeading = () => updateHeading(state.heading, joinLines(texts.join(' ')));
+  const changesHeading = texts.length === 1 && getNextHeading() !== state.heading;
+  if (isBesideTable || isTextLine(row, header, changesHeading))
+    return addTextLine(state, getNextHeading());
+
   // A title block in several cells may still give the year.
-  if (!header) state.heading = { ...state.heading, seasonStart: heading.seasonStart };
-  addRow(state, row, header);
+  if (!header && rowIndex < MAX_TITLE_ROW_COUNT) {
+    state.heading = { ...state.heading, seasonStart: getNextHeading().seasonStart };
+  }
+  return addRow(state, row, header);
 }
 
-function addSheet(tablesById, sheet) {
+function* addSheet(tablesById, sheet) {
   const heading = updateHeading(EMPTY_HEADING, sheet.name ?? '');
   const state = {
     tablesById,
@@ -100,7 +107,7 @@ function addSheet(tablesById, sheet) {
     dateAboveHeader: '',
     textLineCount: 0,
   };
-  sheet.rows.forEach((row, rowIndex) => readRow(state, row, rowIndex));
+  yield* mapInSteps(sheet.rows, (row, rowIndex) => readRow(state, row, rowIndex));
 }
 
 /** The objects of a JSON file are one table, in which no row shares another's date. */
@@ -114,10 +121,10 @@ function createObjectTable({ headers, rows }) {
   };
 }
 
-/** Returns the tables of `sheets`. Rows below the same headers are one table, on any page or sheet. */
-export function findTables(sheets) {
+/** A generator that returns the tables of `sheets`. All rows below the same headers are one table. */
+export function* findTables(sheets) {
   if (sheets[0]?.headers) return sheets.map(createObjectTable);
   const tablesById = new Map();
-  for (const sheet of sheets) addSheet(tablesById, sheet);
+  for (const sheet of sheets) yield* addSheet(tablesById, sheet);
   return [...tablesById.values()];
 }

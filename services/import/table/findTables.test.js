@@ -123,3 +123,19 @@ it('reads a grid with a column for each class', () => {
 
   expect(listSittings(result)).toEqual(['Maths 2027-05-13', 'Art 2027-05-13']);
 });
+
+it('does not give a date across a grid to an earlier time on its right', () => {
+  const lines = [',,13 May 2027,,14 May 2027', 'Room,08:00,09:00,08:00,13:00', 'B1,,Maths,Law,Art'];
+
+  expect(listSittings(parseLines(lines))).toEqual(EXPECTED_SITTINGS);
+});
+
+it('does not give the date of a week to its weekdays', () => {
+  const lines = [
+    'Date,Mon,Tue,Wed',
+    '10 May 2027,MA101,PH102,CH103',
+    '17 May 2027,MA104,PH105,CH106',
+  ];
+
+  expect(getParseError(lines)).toMatchObject({ code: 'unknownColumns' });
+});

@@ -1,7 +1,6 @@
 import { joinLines, listTexts } from '../sheets';
 import { findDayPeriod } from '../values/classifyTimeText';
-import { getStartMinute } from '../values/clockTimes';
-import { parseTimeRange } from '../values/parseTimeRange';
+import { parseStartMinute } from '../values/parseTimeRange';
 import { hasField, NAME_FIELDS } from './columnRoles';
 import { readCell } from './createColumns';
 
@@ -49,10 +48,7 @@ function hasDrawnMerges(rows, dateColumn) {
  */
 function hasCentredDates(rows, { date, startTime }) {
   if (!rows[0].isUnruled || !rows.some((row) => readCell(row, date))) return false;
-  const startMinutes = rows.map((row) => {
-    const timeRange = parseTimeRange(readCell(row, startTime));
-    return timeRange ? getStartMinute(timeRange) : undefined;
-  });
+  const startMinutes = rows.map((row) => parseStartMinute(readCell(row, startTime)));
   return rows.some(
     (row, index) =>
       !readCell(row, date) &&

@@ -1,8 +1,11 @@
 import { Parser } from 'htmlparser2';
 
+import { ImportError } from '../ImportError';
 import { assertLineCount, MAX_COLUMN_COUNT } from '../importLimits';
 import { createSheet } from '../sheets';
 
+// The parser's time for each tag grows with its depth.
+const MAX_DEPTH = 2000;
 const BLOCK_TAG_PATTERN = /^(?:p|div|li|h[1-6]|caption|table|dt|dd)$/;
 const CELL_TAG_PATTERN = /^t[dh]$/;
 // Struck-out text is a date or a room that has been replaced.
@@ -51,6 +54,8 @@ function closeRow(state) {
 }
 
 function openTag(state, name, attributes) {
+  state.depth += 1;
+  if (state.depth > MAX_DEPTH) throw new ImportError('unreadable', 'unknownFormat');
   if (SKIPPED_TAG_PATTERN.test(name)) state.skipDepth += 1;
   if (BLOCK_TAG_PATTERN.test(name)) state.text += '\n';
   if (name === 'br') state.text += BREAK_MARK;
@@ -63,6 +68,7 @@ function openTag(state, name, attributes) {
 }
 
 function closeTag(state, name) {
+  state.depth -= 1;
   if (SKIPPED_TAG_PATTERN.test(name)) state.skipDepth -= 1;
   if (BLOCK_TAG_PATTERN.test(name)) state.text += '\n';
   if (CELL_TAG_PATTERN.test(name) && state.cellAttributes) closeCell(state);
@@ -71,7 +77,7 @@ function closeTag(state, name) {
 
 /** Returns one sheet with the tables of `html` and the lines of text around them. */
 export function readHtml(html) {
-  const state = { rows: [], spans: [], text: '', cellAttributes: null, skipDepth: 0 };
+  const state = { rows: [], spans: [], text: '', cellAttributes: null, depth: 0, skipDepth: 0 };
   new Parser({
     onopentag: (name, attributes) => openTag(state, name, attributes),
     onclosetag: (name) => closeTag(state, name),

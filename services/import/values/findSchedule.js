@@ -51,7 +51,8 @@ const DURATION_PATTERN = new RegExp(
   `\\b(?:\\d(?:[.,]\\d+| ?[¼½¾])? ?(?:hours?|hrs?|h)(?: ?${MINUTES}| ?\\d\\dm|\\d\\d)?|${MINUTES})\\b`,
   'g',
 );
-const PERIOD_PATTERN = /\b(?:morning|forenoon|afternoon|evening|(?<!\bi )am|pm)\b(?: session)?/g;
+const PERIOD_PATTERN =
+  /\b(?:morning|forenoon|afternoon|evening|(?<!\bi )am|pm)\b(?: session)?|^[fa]\.?n\.?(?= ?\(|$)/g;
 
 const LABEL_PATTERN =
   /\b(?:date|(?:day|week|session|shift|slot|sitting)(?:[ -]?(?:\d\d?|i{1,3}))?|times?|timings?|exam(?:ination)?s?|of|on|at|from|and|onwards|[fa]n)\b/gi;

@@ -4,6 +4,7 @@ const ADMINISTRATIVE_WORDS = [
   'issued?|dated|printed|published|generated|created|updated|modified|exported|as (?:of|at|on)',
   'signed|signature|approved|version|revised on|ref|sent|wrote|actualizacion|stand',
   'results?|marks|grades|deadline|last (?:date|day)|closing|entry|entries|fees?|birth|dob',
+  'week (?:of|beginning|commencing|starting|ending)|w/[cb]',
   'regist(?:er|ration)|enrol+ment|anmeldung|revision|review|einsicht',
   'arrive|arrival|report(?:ing)? (?:time|at|by)|doors|meeting|holidays?|term (?:starts|ends)',
 ];

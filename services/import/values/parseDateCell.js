@@ -48,3 +48,9 @@ export function isDateText(text) {
   const dateParts = parseDateCell(text);
   return dateParts !== null && (dateParts.year !== null || parseTimeRange(text) === null);
 }
+
+/** Returns true when two texts name the same day and month, or neither is a date. */
+export function isSameDay(firstText, secondText) {
+  const [first, second] = [firstText, secondText].map(parseDateCell);
+  return first?.month === second?.month && first?.day === second?.day;
+}

@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY, toTimeString } from '../../../utils/times';
+import { findSchedule, isPlainTime } from './findSchedule';
 import { parseDateCell } from './parseDateCell';
 import { parseTimeRange } from './parseTimeRange';
 
@@ -17,5 +18,9 @@ export function parseTimeCell(text) {
   if (timeRange) return { timeRange, dateParts: null };
 
   const dateParts = parseDateCell(text);
-  return dateParts?.timeRange ? { timeRange: dateParts.timeRange, dateParts } : null;
+  if (dateParts) return dateParts.timeRange && { timeRange: dateParts.timeRange, dateParts };
+
+  // A time with a label: "Session I: 9:00".
+  const labelledRange = isPlainTime(text) && parseTimeRange(findSchedule(text).timeText);
+  return labelledRange ? { timeRange: labelledRange, dateParts: null } : null;
 }

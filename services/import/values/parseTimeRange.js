@@ -1,6 +1,6 @@
 import { findDayPeriod, hasExplicitTime } from './classifyTimeText';
 import { foldText } from './cleanText';
-import { parseClockTime } from './clockTimes';
+import { getStartMinute, parseClockTime } from './clockTimes';
 
 const MAX_TEXT_LENGTH = 80;
 
@@ -58,4 +58,10 @@ export function parseTimeRange(text) {
   const [start, end = null] = clockTimes;
   const zoneName = ZONE_PATTERN.exec(timeText)?.[0].trim().toUpperCase() ?? null;
   return { start, end, zoneName, isAfternoon: findDayPeriod(text) === 'pm' };
+}
+
+/** Returns the minute of the day at which the time in `text` starts, or undefined. */
+export function parseStartMinute(text) {
+  const timeRange = parseTimeRange(text);
+  return timeRange ? getStartMinute(timeRange) : undefined;
 }

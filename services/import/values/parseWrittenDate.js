@@ -7,7 +7,7 @@ const CENTURY_START_YEAR = 2000;
 
 const WORD_PATTERN = /[a-z]+/g;
 const FILLER_PATTERN =
-  /(?<=\d) ?(?:st|nd|rd|th|er)\b|\b(?:the|of|de|del|date|time)\b|-feira\b|(?<=[ap]\.?m\.?|:\d\d) onwards/g;
+  /(?<=\d) ?(?:st|nd|rd|th|er)\b|\b(?:the|of|de|del|date|time)\b|-feira\b|\b(?:day|session|shift|slot)[ -]?\d(?=$|[)\]]|[,:]? (?:[-–(\d]|\w+day))|(?<=[ap]\.?m\.?|:\d\d) onwards/g;
 // "Mar" is Tuesday in Spanish, French and Italian when a whole date follows or precedes it.
 const MONTH_NAME = `(?:${[...MONTHS_BY_NAME.keys()].join('|')})\\b`;
 const TUESDAY_PATTERN = new RegExp(

@@ -74,7 +74,7 @@ async function readSheets(bytes, batchCount, reportProgress) {
 
 /** Resolves to the sheets of a ZIP archive: an .xlsx or .ods file. */
 export async function readZippedWorkbook(bytes, reportProgress) {
-  const { strFromU8, unzipSync } = await loadZipLibrary();
+  const { strFromU8, unzipSync, zipSync } = await loadZipLibrary();
   const entries = [];
   function recordEntry(entry) {
     entries.push(entry);
@@ -93,7 +93,10 @@ export async function readZippedWorkbook(bytes, reportProgress) {
   if (unpackedBytes > MAX_UNPACKED_BYTES) throw new ImportError('tooLarge', 'tooManyUnpackedBytes');
 
   const batchCount = hasEntry('xl') ? Math.ceil(unpackedBytes / BATCH_BYTES) : 1;
-  return readSheets(bytes, batchCount, reportProgress);
+  if (batchCount <= 1) return readSheets(bytes, 1, reportProgress);
+  // SheetJS inflates the whole archive for each batch, so it gets one that is not compressed.
+  const storedBytes = callLibrary(() => zipSync(unzipSync(bytes), { level: 0 }));
+  return readSheets(storedBytes, batchCount, reportProgress);
 }
 
 /** Resolves to the sheets of a compound file: an .xls file. An encrypted .xlsx file is one too. */

@@ -75,3 +75,14 @@ it('takes the date from the name of a sheet', async () => {
 
   expect(listSittings(result)).toEqual(['Maths 2027-05-13 09:00']);
 });
+
+it('reads every sheet of a workbook that takes several batches', async () => {
+  const notes = Array(40).fill('Notes '.repeat(5000));
+  const buildSheet = (subject) => [HEADER, [subject, '2027-05-13', '', '', ...notes]];
+
+  const { exams } = await parseBytes(
+    buildWorkbook({ A: buildSheet('Art'), B: buildSheet('Law'), C: buildSheet('Maths') }),
+  );
+
+  expect(exams.map((exam) => exam.title)).toEqual(['Art', 'Law', 'Maths']);
+});
