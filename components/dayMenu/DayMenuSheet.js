@@ -50,8 +50,8 @@ function DayMenuSheetContent({ sheet, onAddSession, onAddBusyTime, onChange }) {
   return (
     <BottomSheet sheet={sheet} title={getDayMenuTitle(date, today, { t, formatter })}>
       <CardList>
-        {[...startNowItems, ...exceptionItems, addSessionItem].map((item) => (
-          <MenuRow key={item.title} sheet={sheet} item={item} />
+        {[...startNowItems, ...exceptionItems, addSessionItem].map((item, index) => (
+          <MenuRow key={index} sheet={sheet} item={item} />
         ))}
       </CardList>
       <CardList>

@@ -28,12 +28,12 @@ export function useExceptionItems(date, { onAddBusyTime, onChange }) {
   const exceptions = input.availabilityExceptions;
   const dateText = formatter.formatDate(date);
 
-  function createRemovalItem(textKey, otherExceptions, timeRange) {
-    const changeText = t(`${textKey}.removed`, { date: dateText, timeRange });
+  function createRemovalItem(textKey, otherExceptions, values) {
+    const changeText = t(`${textKey}.removed`, values);
     return {
       icon: Undo2,
-      title: t(`${textKey}.remove`, { timeRange }),
-      subtitle: t(`${textKey}.removeHint`),
+      title: t(`${textKey}.remove`, values),
+      subtitle: t(`${textKey}.removeHint`, values),
       onSelect: () => onChange(otherExceptions, changeText),
     };
   }
@@ -57,17 +57,16 @@ export function useExceptionItems(date, { onAddBusyTime, onChange }) {
 
   if (listDaysOff(exceptions).includes(date)) {
     const otherExceptions = removeDaysOff(exceptions, { startDate: date, endDate: date });
-    return [createRemovalItem('dayMenu.dayOff', otherExceptions)];
+    return [createRemovalItem('dayMenu.dayOff', otherExceptions, { date: dateText })];
   }
 
   const busyTimes = listBusyTimes(exceptions).filter((busyTime) => containsDate(busyTime, date));
   return [
     ...busyTimes.map((busyTime) =>
-      createRemovalItem(
-        'dayMenu.busy',
-        removeBusyTime(exceptions, busyTime),
-        describeTimes(busyTime.times, formatter),
-      ),
+      createRemovalItem('dayMenu.busy', removeBusyTime(exceptions, busyTime), {
+        date: formatter.formatDate(busyTime.startDate),
+        timeRange: describeTimes(busyTime.times, formatter),
+      }),
     ),
     {
       icon: CalendarClock,

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg },
   startTime: { fontSize: 56, lineHeight: 60 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1 },
+  text: { flexShrink: 1, gap: 1 },
 });

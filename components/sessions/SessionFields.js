@@ -6,7 +6,8 @@ import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { MANUAL_SESSION_MINUTES_RANGE } from '../../services/limits';
 import { doesSessionPassMidnight } from '../../services/sessions/sessionEditing';
 import { findTargetExam } from '../../services/sessions/sessionQueries';
-import { addMinutesToTime } from '../../utils/times';
+import { getSessionRange } from '../../services/sessions/sessionStatus';
+import { toEndTimeString } from '../../utils/times';
 import { LatestNote } from '../topics/LatestNote';
 import { NoteField } from '../topics/NoteField';
 import { TopicPickerField } from '../topics/TopicPickerField';
@@ -22,7 +23,7 @@ import { LockNotice } from './LockNotice';
 
 const STATUSES = ['planned', 'done', 'skipped'];
 const LENGTH_STEP_MINUTES = 5;
-const LENGTH_PRESETS = [30, 60, 120, 180, 360];
+const LENGTH_PRESETS = [45, 60, 90, 180, 360];
 
 /** The session editor's controls. `noteText` is the note as typed; `onChange` gets changed fields. */
 export function SessionFields({ session, noteText, onChange }) {
@@ -31,7 +32,7 @@ export function SessionFields({ session, noteText, onChange }) {
   const exams = useAppStore((state) => state.exams);
   const { latestNote } = useSessionTopics(session);
   const targetExam = findTargetExam(session, exams);
-  const endTime = addMinutesToTime(session.startTime, session.minutes);
+  const endTime = toEndTimeString(getSessionRange(session).endMinute);
 
   return (
     <>

@@ -15,7 +15,7 @@ export function SwipePager({ onPage, style, children }) {
     });
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+    <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} style={style}>
         {children}
       </View>

@@ -53,7 +53,7 @@ test('missed sessions', async ({ page }) => {
   await tapButton(page, /Catch up$/);
   await captureScreen(page, 'plan-missed');
 
-  await tapButton(page, 'Mark all done');
+  await tapButton(page, 'Skip all');
   await expect(page.getByText('You’re all caught up')).toBeVisible();
   await captureScreen(page, 'plan-missed-empty');
 });
@@ -78,6 +78,39 @@ test('exam day with a long name', async ({ page }) => {
   await captureScreen(page, 'plan-long-name');
   await tapButton(page, 'Thursday 15 April');
   await captureScreen(page, 'plan-free-day');
+});
+
+test('exam morning', async ({ page }) => {
+  const data = createDemoData(NOW);
+  const sessions = data.sessions.map((session) =>
+    session.date < '2027-04-22' ? { ...session, status: 'done' } : session,
+  );
+  await openApp(page, { data: { ...data, sessions }, now: new Date(2027, 3, 22, 7, 30) });
+  await expect(page.getByText('Exam today')).toBeVisible();
+  await captureScreen(page, 'plan-exam-morning');
+});
+
+test('offer of reminders, and a day with five subjects', async ({ page }) => {
+  const data = createDemoData(NOW);
+  const sessions = data.subjects.map(({ id }, index) =>
+    buildSession({
+      subjectId: id,
+      startTime: `${14 + index}:00`,
+      note: index === 0 ? 'Questions 1–12, page 84' : null,
+    }),
+  );
+  await openApp(page, {
+    data: {
+      ...data,
+      sessions: [...sessions, ...data.sessions.filter(({ date }) => date > TODAY)],
+      logs: [],
+      appSettings: { remindersOffered: false },
+    },
+  });
+  await captureScreen(page, 'plan-reminder-offer');
+
+  await tapControl(page, 'radio', 'Calendar');
+  await captureScreen(page, 'plan-calendar-crowded');
 });
 
 test('all exams over', async ({ page }) => {

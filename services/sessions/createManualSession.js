@@ -58,7 +58,7 @@ function suggestRange({ date, minutes }, data, wallClock) {
  * left before midnight. `data` holds the store's collections, with at least one subject.
  */
 export function createManualSession({ date, range }, data, wallClock) {
-  if (getFirstMinute(date, wallClock) + MIN_MINUTES > MINUTES_PER_DAY) {
+  if (!range && getFirstMinute(date, wallClock) + MIN_MINUTES > MINUTES_PER_DAY) {
     return createManualSession({ date: addDaysToDate(date, 1) }, data, wallClock);
   }
   const nextExam = findNextExam(data.exams, { date, minuteOfDay: MINUTES_PER_DAY });

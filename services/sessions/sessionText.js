@@ -1,4 +1,4 @@
-/** Returns the title of `session` on every screen, reminder and export. It needs its `subject`. */
+/** Returns the title of `session` in reminders and exports, without its topics. It needs its `subject`. */
 export function getSessionTitle(session) {
   return session.subject.name;
 }

@@ -195,7 +195,7 @@ describe('the Up next card', () => {
 });
 
 describe('on an exam day', () => {
-  const exams = [buildExam({ date: TODAY, startTime: '13:30', durationMin: 60 })];
+  const exams = [buildExam({ date: TODAY, startTime: '13:30', durationMin: 60 }), buildExam()];
   const sessions = [buildSession({ subjectId: 'biology' })];
   const getTopHeading = () => screen.getAllByRole('heading')[1];
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { addExceptions } from '../../../services/availability/exceptions';
 import { MAX_EXCEPTION_COUNT } from '../../../services/limits';
 import { addDaysToDate } from '../../../utils/dates';
 import { TODAY, buildExam, buildException, buildSession } from '../../builders/records';
@@ -165,7 +166,7 @@ describe('the menu of a day', () => {
   });
 
   it.each([
-    ['a day off', null, /^Study on this day after all/],
+    ['a day off', null, /^Cancel the day off/],
     ['busy time', SHIFT_TIMES, /^I’m free 16:00–18:00 after all/],
   ])('removes %s and plans that time again', async (_, times, buttonName) => {
     const { readCollection } = await renderWeek({
@@ -179,6 +180,20 @@ describe('the menu of a day', () => {
     expect(readCollection('sessions')).toContainEqual(
       expect.objectContaining({ date: THURSDAY, startTime: '17:00' }),
     );
+  });
+
+  it('removes one of two consecutive night shifts', async () => {
+    const nightShifts = {
+      dates: ['2027-04-14', THURSDAY],
+      times: { startTime: '22:00', endTime: '06:00' },
+    };
+    const availabilityExceptions = addExceptions([], nightShifts, TODAY);
+    const { readCollection } = await renderWeek({ availabilityExceptions });
+    await pressButton('Change Thu 15 Apr');
+
+    await pressButton(/Removes the busy time from Thu 15 Apr$/);
+
+    expect(readCollection('availabilityExceptions')).toEqual(availabilityExceptions.slice(0, 2));
   });
 
   it('names the limit of days off', async () => {
