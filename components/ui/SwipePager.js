@@ -16,7 +16,7 @@ export function SwipePager({ onPage, style, children }) {
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <View collapsable={false} style={style}>
+      <View testID="swipePager" collapsable={false} style={style}>
         {children}
       </View>
     </GestureDetector>

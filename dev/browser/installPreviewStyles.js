@@ -1,7 +1,7 @@
 // Gesture Handler sets `touch-action: none` inline, so a browser would not scroll from the week grid
-// or a month, as a phone does. A phone also draws no focus ring on an input or a sheet's backdrop.
+// or a pager, as a phone does. A phone also draws no focus ring on an input or a sheet's backdrop.
 const PREVIEW_CSS = `
-  [style*='touch-action']:is([role='img'], :has([aria-selected])) {
+  [style*='touch-action']:is([role='img'], [data-testid='swipePager']) {
     touch-action: pan-y !important;
   }
 

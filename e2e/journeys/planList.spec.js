@@ -1,9 +1,24 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { NOW } from '../../test/builders/records';
+import { NOW, buildSession, buildSubject, buildWeekdaySlots } from '../../test/builders/records';
 import { openApp } from '../support/openApp';
 import { getControl, tapButton, waitForSheetsToClose } from '../support/userActions';
+
+test('a tap in the middle of free time adds a session at that half-hour', async ({ page }) => {
+  await openApp(page, {
+    data: {
+      subjects: [buildSubject()],
+      sessions: [buildSession()],
+      availabilitySlots: buildWeekdaySlots({ startTime: '10:00', endTime: '18:30' }),
+      appSettings: { planView: 'week' },
+    },
+  });
+
+  await tapButton(page, /^Add a session on Thu 15 Apr/);
+
+  await expect(getControl(page, 'button', 'Start time, 14:00')).toBeVisible();
+});
 
 test('the list keeps its scroll position when a session is deleted', async ({ page }) => {
   await openApp(page, { data: createDemoData(NOW) });
