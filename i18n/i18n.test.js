@@ -1,19 +1,36 @@
-afterEach(() => jest.restoreAllMocks());
-
 function importFreshI18n() {
   jest.resetModules();
   return require('./i18n').i18n;
 }
 
-it('chooses plural forms without Intl.PluralRules, as on Hermes', () => {
-  jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
-    throw new TypeError('Intl.PluralRules is not a constructor');
+describe('without Intl.PluralRules, as on Hermes', () => {
+  const { PluralRules } = Intl;
+
+  beforeEach(() => {
+    delete Intl.PluralRules;
   });
-  const { t } = importFreshI18n();
 
-  const messages = [0, 1, 9].map((count) => t('common.examCountdown', { title: 'Art', count }));
+  afterEach(() => {
+    Intl.PluralRules = PluralRules;
+  });
 
-  expect(messages).toEqual(['Art today', 'Art tomorrow', 'Art in 9 days']);
+  it('chooses English plural forms', () => {
+    const { t } = importFreshI18n();
+
+    const messages = [0, 1, 9].map((count) => t('common.examCountdown', { title: 'Art', count }));
+
+    expect(messages).toEqual(['Art today', 'Art tomorrow', 'Art in 9 days']);
+  });
+
+  it.each([
+    ['es', ['other', 'one', 'other']],
+    ['fr', ['one', 'one', 'other']],
+  ])('chooses the plural forms of %s for 0, 1 and 2', (lng, expectedForms) => {
+    const i18n = importFreshI18n();
+    i18n.addResources(lng, 'test', { form_one: 'one', form_other: 'other' });
+
+    expect([0, 1, 2].map((count) => i18n.t('test:form', { lng, count }))).toEqual(expectedForms);
+  });
 });
 
 it.each(['<b>R&D</b>', '$t(common.back)', '$& $1', '{{count}}'])(

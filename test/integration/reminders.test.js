@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { buildSession } from '../builders/records';
@@ -89,8 +88,7 @@ describe('pressing a reminder', () => {
 });
 
 it('cancels the reminders of a deleted subject', async () => {
-  await launchPlan();
-  await runSystemEvent(() => router.push('/subject/maths'));
+  await launchPlan({ path: '/subject/maths/edit' });
 
   await pressButton('Delete subject');
   await pressButton('Delete subject');

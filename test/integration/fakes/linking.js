@@ -1,4 +1,5 @@
-import NativeLinking from 'expo-linking/build/ExpoLinking';
+import 'expo-router/testing-library';
+
 import { DeviceEventEmitter, Linking } from 'react-native';
 
 import { sharingState } from './sharing';
@@ -6,8 +7,6 @@ import { sharingState } from './sharing';
 // After LinkingReactActivityLifecycleListener.kt, SharingReactActivityLifecycleListener.kt and
 // LinkingAppDelegateSubscriber.swift. A hand-over is `{ url, action }`, with the action 'view' or,
 // on Android, 'send'.
-
-jest.mock('expo-linking/build/ExpoLinking', () => ({}));
 
 const SHARE_URL = 'runup://expo-sharing';
 
@@ -18,16 +17,19 @@ let newestUrl = null;
 beforeEach(() => {
   activityUrl = null;
   newestUrl = null;
-  // Expo Router's test library replaces this function with one that never emits.
-  jest.requireMock('expo-linking').addEventListener = Linking.addEventListener;
 });
 
 Linking.getInitialURL = async () => activityUrl;
 Linking.addEventListener = (type, listener) => DeviceEventEmitter.addListener(type, listener);
-NativeLinking.getLinkingURL = () => newestUrl;
-NativeLinking.clearInitialURL = () => {
-  newestUrl = null;
-};
+
+// Expo Router's test library has already replaced expo-linking, so the fake extends that mock.
+Object.assign(jest.requireMock('expo-linking'), {
+  addEventListener: Linking.addEventListener,
+  getLinkingURL: () => newestUrl,
+  clearInitialURL() {
+    newestUrl = null;
+  },
+});
 
 /** Stores the hand-over, and returns the URL by which React Native reports it. */
 function storeHandOver({ url, action }) {
