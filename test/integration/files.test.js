@@ -87,7 +87,7 @@ describe('a hand-over above a changed form in a sheet', () => {
   async function sendFileToChangedForm() {
     const app = await launchApp({ path: '/history', data: { subjects: [buildSubject()] } });
     await pressButton('Add study time');
-    await pressControl('radio', '1 h');
+    await pressControl('radio', '30 min');
     await pressButton(/^Date, /);
     await runSystemEvent(() => emitHandOver({ action: 'view', url: createTimetableFile('Art') }));
     return app;

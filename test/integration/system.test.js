@@ -113,7 +113,7 @@ describe('a return to the foreground', () => {
     await returnInTokyo();
     expect(lifecycleState.reloadCount).toBe(0);
 
-    await pressButton('Close');
+    await pressButton('Back');
     await pressButton('Discard changes');
     await waitForTransitions();
 
