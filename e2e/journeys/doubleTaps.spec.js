@@ -76,7 +76,7 @@ for (const viewport of VIEWPORTS) {
       await page.getByRole('textbox').fill('Biology Paper 1, 14 May at 9:00');
       await doubleTapButton(page, 'Find exams', { path: '/import' });
       await doubleTapButton(page, 'Import selected', { path: '/subjects' });
-      await doubleTapButton(page, /Choose study times/, { path: '/availability' });
+      await doubleTapButton(page, /Choose times/, { path: '/availability' });
       await tapControl(page, 'checkbox', /^After school/);
       await doubleTapButton(page, 'Save availability', { path: '/' });
       await doubleTapButton(page, 'Generate plan', { sheet: 'Your plan is ready' });
@@ -109,7 +109,7 @@ for (const viewport of VIEWPORTS) {
       await doubleTapButton(page, /^Algebra, /, { sheet: 'Edit topic' });
       await doubleTapButton(page, 'Delete topic', { path });
       await expectRecordCount(page, 'topics', 1);
-      await doubleTapButton(page, /^Maths Paper 1/, { path: `${path}/exam` });
+      await doubleTapButton(page, /Maths Paper 1/, { path: `${path}/exam` });
       await doubleTapButton(page, 'Delete exam', { sheet: 'Delete Maths Paper 1?' });
       await doubleTapButton(page, 'Delete exam', { path });
       await doubleTapButton(page, 'Edit subject', { path: `${path}/edit` });
@@ -122,7 +122,7 @@ for (const viewport of VIEWPORTS) {
       await tapButton(page, 'Add subject');
       await getControl(page, 'textbox', 'Name').fill('Art');
 
-      await doubleTapButton(page, 'Close', { sheet: 'Discard your changes?' });
+      await doubleTapButton(page, 'Back', { sheet: 'Discard your changes?' });
       await doubleTapButton(page, 'Discard changes', { path: '/subjects' });
     });
 

@@ -5,7 +5,7 @@ import { buildExam, buildSession, buildSubject, buildTopic } from '../../test/bu
 import { captureScreen, captureWhenVisible } from '../support/captureScreen';
 import { importFile } from '../support/importFile';
 import { openApp } from '../support/openApp';
-import { getControl, tapButton, tapControl } from '../support/userActions';
+import { getControl, openTab, tapButton, tapControl } from '../support/userActions';
 
 const DATA = { subjects: [buildSubject()], exams: [buildExam()], topics: [buildTopic()] };
 
@@ -38,6 +38,7 @@ test('a toast after an import', async ({ page }) => {
   );
 
   await tapButton(page, 'Import selected');
+  await openTab(page, 'Plan');
 
   await expectAboveToast(page, /Choose study times/);
   await captureScreen(page, 'toast-import');
