@@ -56,6 +56,16 @@ test('every exam finished', async ({ page }) => {
   await captureScreen(page, 'subjects-finished');
 });
 
+test('one finished subject among others', async ({ page }) => {
+  const subjects = buildOrderedSubjects(['English Language', 'Maths', 'English Literature']);
+  const exams = [
+    buildExam({ date: '2027-04-01' }),
+    buildExam({ subjectId: 'english language', title: 'Paper 1' }),
+  ];
+  await openApp(page, { path: '/subjects', data: { subjects, exams } });
+  await captureScreen(page, 'subjects-one-finished');
+});
+
 test('a usual list and its sheets', async ({ page }) => {
   await openApp(page, { path: '/subjects', data: DEMO_DATA });
   await captureScreen(page, 'subjects-usual');

@@ -98,3 +98,13 @@ test('the review after a tick', async ({ page }) => {
   await tapControl(page, 'radio', 'OK');
   await captureScreen(page, 'topics-review');
 });
+
+test('picking among 300 topics', async ({ page }) => {
+  await openApp(page, { data: { ...PLAN, topics: buildNumberedTopics(300) } });
+  await tapButton(page, /Tue 13 Apr, 17:00/);
+  await captureScreen(page, 'topics-session-editor');
+
+  await tapButton(page, /^Topics, /);
+  await tapControl(page, 'checkbox', 'Topic 2');
+  await captureScreen(page, 'topics-picker');
+});

@@ -119,7 +119,6 @@ async function measureImport(page, { timetableText }) {
     'Read a timetable, to the preview': readMs,
     ...(await measureSteps(page, [
       ['Import selected', 'button', 'Import selected', matchText('Priority order')],
-      ['Open the subject editor', 'button', /^Applied Physics, \d/, matchText('Session length')],
     ])),
   };
 }

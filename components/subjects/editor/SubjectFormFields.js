@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SESSION_MINUTES_RANGE } from '../../../services/limits';
@@ -45,8 +46,28 @@ function SessionLengthField({ value, onChange }) {
   );
 }
 
+function TargetField() {
+  const { t } = useTranslation();
+
+  return (
+    <Field>
+      <FormTextField
+        name="targetHours"
+        label={t('subjects.editor.target')}
+        placeholder={t('subjects.editor.targetPlaceholder')}
+        inputMode="decimal"
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t('subjects.editor.targetHint')}
+      </AppText>
+    </Field>
+  );
+}
+
 export function SubjectFormFields({ subjectId, isNew, onAddExam }) {
   const { t } = useTranslation();
+  // The last fields start at or below the bottom edge, so opening does not wait for them.
+  const isFirstFrameDrawn = useDeferredValue(true, false);
 
   return (
     <>
@@ -64,18 +85,8 @@ export function SubjectFormFields({ subjectId, isNew, onAddExam }) {
         name="sessionMinutes"
         render={(fieldProps) => <SessionLengthField {...fieldProps} />}
       />
-      <StudyWindowFields subjectId={subjectId} />
-      <Field>
-        <FormTextField
-          name="targetHours"
-          label={t('subjects.editor.target')}
-          placeholder={t('subjects.editor.targetPlaceholder')}
-          inputMode="decimal"
-        />
-        <AppText variant="caption" color="textSecondary">
-          {t('subjects.editor.targetHint')}
-        </AppText>
-      </Field>
+      {isFirstFrameDrawn && <StudyWindowFields subjectId={subjectId} />}
+      {isFirstFrameDrawn && <TargetField />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,7 +14,8 @@ import { useActiveSubjects } from './useSubjectGroup';
 import { useSubjectMove } from './useSubjectMove';
 
 // One screen of rows first, then the rest in batches short enough not to delay a tap.
-const INITIAL_ROW_COUNT = 8;
+const MIN_ROW_HEIGHT = 65;
+const HEADERS_AND_TAB_BAR_HEIGHT = 400;
 const BATCH_ROW_COUNT = 3;
 
 // The library's default is translucent, which mixes the dragged row's text with the row beneath.
@@ -26,6 +28,8 @@ function handleIndexChange() {
 
 export function ReorderableSubjectList({ onHandlePress, onPriorityPress }) {
   const subjects = useActiveSubjects();
+  const { height } = useWindowDimensions();
+  const visibleRowCount = Math.ceil((height - HEADERS_AND_TAB_BAR_HEIGHT) / MIN_ROW_HEIGHT);
   const listPanGesture = Gesture.Pan();
   const moveSubject = useSubjectMove();
   const dropHandlers = useDropHandlers(subjects, moveSubject);
@@ -51,7 +55,7 @@ export function ReorderableSubjectList({ onHandlePress, onPriorityPress }) {
       ListHeaderComponent={<SubjectListHeader subjectCount={subjects.length} />}
       ListFooterComponent={<FinishedSubjects hasActiveSubjects={subjects.length > 0} />}
       contentContainerStyle={SCREEN_CONTENT_PADDING}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={Math.max(1, visibleRowCount)}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
       panGesture={listPanGesture}
       animationDuration={MOTION_DURATION_MS}

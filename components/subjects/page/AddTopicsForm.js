@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useEarlierSeasonsAction } from '../../../hooks/useLimitReporter';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { MAX_TOPIC_COUNT } from '../../../services/limits';
 import { checkTopicList } from '../../../services/topics/validateTopics';
 import { TopicExamField } from '../../topics/TopicExamField';
 import { AppText } from '../../ui/AppText';
@@ -20,12 +22,12 @@ import { SubjectCaption } from '../exams/SubjectCaption';
 /** Adds a typed or pasted list of topics to `subject`. */
 export function AddTopicsForm({ subject }) {
   const { t } = useTranslation();
-  const topics = useAppStore((state) => state.topics);
   const addTopics = useAppStore((state) => state.addTopics);
-  // Read once, so that the added topics are not reported as repeats while the screen closes.
-  const [initialTopics] = useState(topics);
-  const checkText = (text) =>
-    checkTopicList(text, { topics: initialTopics, subjectId: subject.id, t });
+  const earlierSeasonsAction = useEarlierSeasonsAction();
+  // Kept from the save on, so that the added topics are no repeats while the screen closes.
+  const [topicsBeforeSave, setTopicsBeforeSave] = useState(null);
+  const topics = useAppStore((state) => topicsBeforeSave ?? state.topics);
+  const checkText = (text) => checkTopicList(text, { topics, subjectId: subject.id, t });
   const form = useValidatedForm({
     defaultValues: { text: '', examId: null },
     validate: ({ text }) => ({ text: checkText(text).error }),
@@ -35,6 +37,7 @@ export function AddTopicsForm({ subject }) {
   useAnnouncement(repeatMessage);
 
   const addAndLeave = form.handleSubmit(({ examId }) => {
+    setTopicsBeforeSave(topics);
     commitAndLeave(() => addTopics({ subjectId: subject.id, examId, titles }));
   });
 
@@ -68,6 +71,9 @@ export function AddTopicsForm({ subject }) {
           )}
         />
         {repeatMessage && <Notice message={repeatMessage} />}
+        {topics.length + titles.length > MAX_TOPIC_COUNT && earlierSeasonsAction && (
+          <Button variant="secondary" {...earlierSeasonsAction} />
+        )}
       </FormScreen>
       <DiscardSheet sheet={discardSheet} />
     </FormProvider>

@@ -28,7 +28,12 @@ const SCREEN_CASES = [
   { path: '/missed', controls: ['Skip all'] },
   { path: '/subjects', controls: [/^Priority for Maths/, 'Close', 'Reorder Maths'] },
   { path: '/exams' },
-  { path: '/subject/maths', controls: ['Delete subject'] },
+  {
+    path: '/subject/maths',
+    data: { subjects: [buildSubject()], topics: [buildTopic()] },
+    controls: [/^Confidence in/, 'Close', /^Algebra, /, 'Close', 'Add topics'],
+  },
+  { path: '/subject/maths/edit', controls: ['Delete subject'] },
   { path: '/subject/maths/exam', controls: ['Save exam', /^Date, /] },
   {
     path: '/import',
