@@ -1,7 +1,14 @@
 import { expect, test } from '@playwright/test';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
-import { NOW, TODAY, buildExam, buildSession, buildSubject } from '../../test/builders/records';
+import {
+  NOW,
+  TODAY,
+  buildExam,
+  buildSession,
+  buildSubject,
+  buildTopic,
+} from '../../test/builders/records';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
 import { tapButton, tapControl } from '../support/userActions';
@@ -78,6 +85,34 @@ test('exam day with a long name', async ({ page }) => {
   await captureScreen(page, 'plan-long-name');
   await tapButton(page, 'Thursday 15 April');
   await captureScreen(page, 'plan-free-day');
+});
+
+test('topics and notes', async ({ page }) => {
+  const titles = [
+    'Quadratic equations',
+    'Vectors',
+    'Trigonometry in right-angled and other triangles',
+  ];
+  const topics = titles.map((title, sortIndex) =>
+    buildTopic({ title, sortIndex, confidence: 'low' }),
+  );
+  const topicIds = [topics[0].id];
+  await openApp(page, {
+    data: {
+      subjects: [buildSubject()],
+      exams: [buildExam()],
+      topics,
+      sessions: [
+        buildSession({ startTime: '09:00', status: 'done', topicIds, note: 'Redo question 4' }),
+        buildSession({ topicIds, locked: true }),
+        buildSession({ date: '2027-04-14' }),
+      ],
+    },
+  });
+  await captureScreen(page, 'plan-topics');
+
+  await tapButton(page, /Tue 13 Apr, 17:00/);
+  await captureScreen(page, 'plan-topics-editor');
 });
 
 test('exam morning', async ({ page }) => {

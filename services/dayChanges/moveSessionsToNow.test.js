@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {
   TODAY,
   buildAppData,
@@ -6,7 +8,9 @@ import {
   buildSession,
   buildTimer,
 } from '../../test/builders/records';
-import { toInstant, toMinuteOfDay } from '../../utils/times';
+import { upsertRecords } from '../../utils/records';
+import { toInstant, toMinuteOfDay, toTimeString } from '../../utils/times';
+import { findSessionConflicts } from '../sessions/findSessionConflicts';
 import { moveSessionsToNow } from './moveSessionsToNow';
 
 const SESSIONS = ['16:00', '16:55'].map((startTime) => buildSession({ startTime }));
@@ -81,4 +85,38 @@ it('starts the other sessions after the timed one', () => {
   const timer = buildTimer({ sessionId: SESSIONS[0].id, startedAt });
 
   expect(listStartTimesAt('17:10', { timer })).toEqual(['17:55']);
+});
+
+it('never moves a session onto another session, an exam or busy time', () => {
+  const startTime = fc.integer({ min: 360, max: 1260 }).map(toTimeString);
+  const minutes = fc.integer({ min: 15, max: 180 });
+  const dayArbitrary = fc.record({
+    sessions: fc.array(
+      fc
+        .record({ startTime, minutes, status: fc.constantFrom('planned', 'done') })
+        .map(buildSession),
+    ),
+    exams: fc.array(fc.record({ startTime, date: fc.constant(TODAY) }).map(buildExam), {
+      maxLength: 2,
+    }),
+    availabilityExceptions: startTime.map((time) => [
+      buildException(TODAY, { startTime: time, endTime: '21:30' }),
+    ]),
+  });
+
+  fc.assert(
+    fc.property(startTime, dayArbitrary, (time, day) => {
+      const movedSessions = moveSessionsAt(time, day);
+      const data = buildAppData({ ...day, sessions: upsertRecords(day.sessions, movedSessions) });
+
+      for (const session of movedSessions) {
+        expect(findSessionConflicts(session, data, { date: TODAY, minuteOfDay: 0 })).toMatchObject({
+          sessions: [],
+          exams: [],
+          busyRanges: [],
+        });
+      }
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });
