@@ -17,15 +17,17 @@ export function useTimerTargets() {
   const sessions = useAppStore((state) => state.sessions);
   const sessionBreak = useAppStore((state) => state.sessionBreak);
   const now = useNow();
-  const { sessionId, subjectId } = useLocalSearchParams();
+  const wallClock = toWallClock(now);
+  const { sessionId, subjectId, pickDate } = useLocalSearchParams();
 
   const sessionAfterBreak = findSessionAfterBreak({ sessionBreak, sessions }, now);
-  const pickedId = sessionId ?? subjectId;
+  // The tab can stay open overnight.
+  const pickedId = sessionId ?? (pickDate < wallClock.date ? undefined : subjectId);
   const requestedId = pickedId ?? sessionAfterBreak?.id;
   const targets = listTimerTargets({
     subjects,
     sessions,
-    wallClock: toWallClock(now),
+    wallClock,
     requestedId,
   });
 
@@ -33,11 +35,12 @@ export function useTimerTargets() {
 
   function pickTarget(targetId) {
     const { subject, session } = findById(targets, targetId);
-    router.setParams({ subjectId: subject.id, sessionId: session?.id });
+    router.setParams({ subjectId: subject.id, sessionId: session?.id, pickDate: wallClock.date });
   }
 
   function clearPick() {
-    if (pickedId) router.setParams({ subjectId: undefined, sessionId: undefined });
+    if (pickedId)
+      router.setParams({ subjectId: undefined, sessionId: undefined, pickDate: undefined });
   }
 
   return {

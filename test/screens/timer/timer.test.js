@@ -95,6 +95,25 @@ describe('before the start', () => {
     expect(screen.getByRole('button', { name: /^Maths, Today’s next session/ })).toBeOnTheScreen();
   });
 
+  it.each([/^Biology, Today/, 'Biology, Extra study'])(
+    'drops the pick %s overnight',
+    async (name) => {
+      const { services } = await renderTimer({
+        sessions: [...sessions, buildSession({ date: '2027-04-14' })],
+      });
+      await pressButton(/next session/);
+      await pressControl('radio', name);
+
+      jest.setSystemTime(new Date(2027, 3, 14, 8, 0));
+      act(() => services.system.emitForeground());
+      await flushUiUpdates();
+
+      expect(
+        screen.getByRole('button', { name: /^Maths, Today’s next session/ }),
+      ).toBeOnTheScreen();
+    },
+  );
+
   it('gives each day of the chart as text', async () => {
     await renderTimer({ logs: [buildLogAt(TODAY, '09:00', { minutes: 40 })] });
 
