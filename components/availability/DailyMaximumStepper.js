@@ -5,7 +5,7 @@ import { DAILY_MINUTES_RANGE } from '../../services/limits';
 import { Stepper } from '../ui/form/Stepper';
 
 const STEP_MINUTES = 15;
-const PRESET_MINUTES = [60, 120, 180, 240, 360];
+const PRESET_MINUTES = [120, 180, 240, 360];
 
 /** Edits the `maxDailyMin` field of the enclosing form. */
 export function DailyMaximumStepper() {

@@ -12,7 +12,7 @@ import { Stepper } from '../ui/form/Stepper';
 import { DailyMaximumStepper } from './DailyMaximumStepper';
 
 const BREAK_STEP_MINUTES = 5;
-const BREAK_PRESET_MINUTES = [5, 10, 15, 30];
+const BREAK_PRESET_MINUTES = [5, 10, 20];
 
 /** Edits the daily maximum, the break and the plan's start in the enclosing form. */
 export function PlanSettingsCard() {

@@ -2,7 +2,7 @@ import { CELL_MINUTES, GRID_RANGE } from '../../../services/availability/gridCel
 import { getDayRanges, isWeekEmpty } from '../../../services/availability/week';
 import { WEEKDAYS } from '../../../utils/dates';
 import { getRangeMinutes, toRange } from '../../../utils/timeRanges';
-import { toMinuteOfDay } from '../../../utils/times';
+import { MINUTES_PER_HOUR, toMinuteOfDay } from '../../../utils/times';
 
 // `gridRange` is the hours that the grid has, and `visibleRange` those that are scrolled into view.
 
@@ -64,12 +64,12 @@ export function getVisibleRange(topMinute, visibleMinutes, gridRange) {
   return { startMinute, endMinute: startMinute + visibleMinutes };
 }
 
-/** Returns the top minute that shows the latest hours of `week` and all that fit before them. */
+/** Returns the top minute: an hour before the first of `week`, or later to show its last. */
 export function getInitialTopMinute(week, visibleMinutes) {
-  const lastMinute = isWeekEmpty(week)
-    ? EMPTY_WEEK_LAST_MINUTE
-    : Math.max(...week.flat().map((range) => range.endMinute));
-  return lastMinute - visibleMinutes;
+  if (isWeekEmpty(week)) return EMPTY_WEEK_LAST_MINUTE - visibleMinutes;
+  const firstMinute = Math.min(...week.flat().map((range) => range.startMinute));
+  const lastMinute = Math.max(...week.flat().map((range) => range.endMinute));
+  return Math.max(firstMinute - MINUTES_PER_HOUR, lastMinute - visibleMinutes);
 }
 
 /** Returns the top minute nearest to that of `visibleRange` that shows `range`, or its start. */
