@@ -56,6 +56,10 @@ describe.each(Object.entries(LINES_BY_FORMAT))('%s', (_, lines) => {
     expect(parseLines([lines.join(lineEnd)]).exams).toEqual([EXPECTED_EXAM]);
   });
 
+  it('accepts a Markdown code fence', () => {
+    expect(parseLines(['```text', ...lines, '```']).exams).toEqual([EXPECTED_EXAM]);
+  });
+
   it('accepts a byte order mark', () => {
     expect(parseLines([`\ufeff${lines.join('\n')}`]).exams).toEqual([EXPECTED_EXAM]);
   });
@@ -67,6 +71,7 @@ it.each([
   ['a PDF', 'binaryFile', ['%PDF-1.7']],
   ['a workbook', 'binaryFile', ['PK\u0003\u0004\u0014\u0000']],
   ['truncated JSON', 'invalidJson', ['{ "exams": [']],
+  ['JSON below a comment', 'invalidJson', ['// Exams', ...LINES_BY_FORMAT.JSON]],
   ['a truncated calendar', 'incompleteCalendar', LINES_BY_FORMAT.iCalendar.slice(0, -1)],
   ['an open quote', 'unclosedQuote', ['Title,Date', '"Maths,2027-05-12', 'Art,2027-05-13']],
 ])('rejects %s as %s', (_, causeCode, lines) => {

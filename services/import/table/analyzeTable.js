@@ -7,12 +7,16 @@ import { readCell } from './createColumns';
 const SHOWN_SAMPLE_COUNT = 3;
 const MIN_DATED_ROW_SHARE = 0.7;
 
+export function hasTimes({ rows, columns }) {
+  return (
+    hasField(columns, 'startTime', 'session', 'gridCell') || rows.some((row) => row.heading.time)
+  );
+}
+
 /** One date above a table with no times may be the day on which a letter was written. */
 function hasDateHeadings({ rows, columns }) {
   const dates = new Set(rows.map((row) => row.heading.date).filter(Boolean));
-  const hasTimes =
-    hasField(columns, 'startTime', 'session', 'gridCell') || rows.some((row) => row.heading.time);
-  return dates.size > (hasTimes ? 0 : 1) && !hasField(columns, 'otherDate');
+  return dates.size > (hasTimes({ rows, columns }) ? 0 : 1) && !hasField(columns, 'otherDate');
 }
 
 function hasDates(table) {

@@ -1,16 +1,22 @@
 import { listTexts } from '../sheets';
 import { countOtherWords, findSchedule, isPlainDate, isPlainTime } from '../values/findSchedule';
-import { DATE_FIELDS } from './columnRoles';
+import { DATE_FIELDS, NAME_FIELDS } from './columnRoles';
 import { isDateHeader, isListHeader, isTimeHeader, isUnknownHeader } from './headerRows';
 import { fitsHeader } from './headers';
 import { listHeaderFields, matchColumn } from './matchColumn';
 
 // In each function, `header` is the header above `row`. Only `isExamRow` requires one.
 
+const HEADING_FIELDS = [...NAME_FIELDS, 'startTime', 'location'];
 const MAX_HEADING_CELL_COUNT = 4;
 
-function isName(text) {
-  return Boolean(text) && (/\d\d/.test(text) || !matchColumn(text));
+function isDateHeadingText(text) {
+  return isPlainDate(text) && countOtherWords(findSchedule(text)) === 0;
+}
+
+function isName(text, header) {
+  if (!text || (!header.fields.includes('date') && isDateHeadingText(text))) return false;
+  return /\d\d/.test(text) || !matchColumn(text);
 }
 
 /** Returns true when `row` has a name and a date or time where `header` expects them. */
@@ -19,7 +25,7 @@ export function isExamRow(row, header) {
     !header.hasDates &&
     fitsHeader(row, header) &&
     header.dateIndices.some((index) => /\d/.test(row.cells[index] ?? '')) &&
-    header.nameIndices.some((index) => isName(row.cells[index])) &&
+    header.nameIndices.some((index) => isName(row.cells[index], header)) &&
     listTexts(row.cells).length > 1
   );
 }
@@ -45,8 +51,10 @@ export function isHeaderRow(row, header, { previousRow, nextRow }) {
 
   const nextCells = nextRow?.cells ?? [];
   if (isDateHeader(cells, nextCells) || isTimeHeader(cells, nextCells)) return true;
-  const isInDatedTable = header?.dateIndices.length > 0 || previousRow?.cells.some(isPlainDate);
-  return !isInDatedTable && isUnknownHeader(cells, nextCells);
+  const dateIndex = header?.dateIndices[0] ?? previousRow?.cells.findIndex(isPlainDate);
+  const isAboveSameColumns = /\d/.test(nextCells[dateIndex] ?? '');
+  if (isAboveSameColumns || header?.hasDates || listTexts(nextCells).length < 2) return false;
+  return isUnknownHeader(cells, nextCells) && !isTextLine(nextRow, null, false);
 }
 
 /** Returns true when `row` is a title, a heading or a note, and not part of a table. */
@@ -60,6 +68,10 @@ export function isTextLine(row, header, changesHeading) {
 
   if (texts.length > 1) {
     if (hasOwnDate || texts.length > MAX_HEADING_CELL_COUNT) return false;
+    // A date in a column of names or times is a heading, even with a remark beside it.
+    const isMisplaced =
+      header?.nameIndices.length > 0 && HEADING_FIELDS.includes(header.fields[index]);
+    if (isMisplaced && isDateHeadingText(texts[0])) return true;
     const schedule = findSchedule(texts.join(' '));
     return schedule.dateCount === 1 && countOtherWords(schedule) === 0;
   }

@@ -76,7 +76,7 @@ export function createColumns(table) {
       return {
         index,
         header: joinLines(header),
-        label: label === header ? '' : joinLines(label),
+        label: label.toLowerCase() === header.toLowerCase() ? '' : joinLines(label),
         samples,
         kind: findKind(samples),
         field: match?.field ?? null,

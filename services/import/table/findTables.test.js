@@ -74,7 +74,7 @@ it.each([
   expect(listSittings(parseLines(lines))).toEqual(EXPECTED_SITTINGS);
 });
 
-it.each(['14-15 May 2027', 'Date to be confirmed', 'Friday', 'Issued 2 March 2027'])(
+it.each(['14-15 May 2027', 'Date to be confirmed', 'Friday', '14 Mya 2027', 'Issued 2 March 2027'])(
   'ends a date heading at the line %s',
   (line) => {
     const result = parseLines(['Time,Subject', '13 May 2027', '09:00,Maths', line, '13:00,Art']);
@@ -138,4 +138,27 @@ it('does not give the date of a week to its weekdays', () => {
   ];
 
   expect(getParseError(lines)).toMatchObject({ code: 'unknownColumns' });
+});
+
+it('reads a date heading with a remark beside it', () => {
+  const lines = [
+    'Time,Subject,Room',
+    '13 May 2027',
+    '09:00,Maths,B1',
+    '14 May 2027,,Annexe',
+    '13:00,Art,B2',
+  ];
+
+  expect(listSittings(parseLines(lines))).toEqual(EXPECTED_SITTINGS);
+});
+
+it('starts a second table at unknown headers above other columns', () => {
+  const { tables } = parseLines([
+    'Title,Date',
+    'Maths,2027-05-13',
+    'Kurssi,Ryhmä,Milloin',
+    'Fysiikka,A,14.05.2027',
+  ]);
+
+  expect(tables).toMatchObject([{ isRead: true }, { isRead: false }]);
 });

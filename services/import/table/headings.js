@@ -9,6 +9,7 @@ export const EMPTY_HEADING = { date: '', time: '', seasonStart: null, isTimeDate
 
 // A longer line is a note, and not a heading for the rows below it.
 const MAX_OTHER_WORD_COUNT = 4;
+const MISTYPED_DATE_PATTERN = /\b\d\d?\D+20\d\d/;
 const UNDATED_HEADING_PATTERN =
   /\b(?:tb[acd]|to be (?:confirmed|announced|arranged)|unscheduled)\b/i;
 
@@ -36,7 +37,7 @@ function endsDay(text, schedule) {
   return (
     schedule.dateCount > 0 ||
     UNDATED_HEADING_PATTERN.test(text) ||
-    (isShort && findWeekday(text) !== null)
+    (isShort && (findWeekday(text) !== null || MISTYPED_DATE_PATTERN.test(text)))
   );
 }
 

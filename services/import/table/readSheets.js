@@ -3,8 +3,7 @@ import { ImportError } from '../ImportError';
 import { assertRowCount } from '../importLimits';
 import { mapInSteps } from '../mapInSteps';
 import { readProse } from '../prose/readProse';
-import { analyzeTable, describeTable, isAssignable } from './analyzeTable';
-import { hasField } from './columnRoles';
+import { analyzeTable, describeTable, hasTimes, isAssignable } from './analyzeTable';
 import { createRowReader } from './createRowReader';
 import { findTables } from './findTables';
 
@@ -24,10 +23,7 @@ function hasHeaders(table) {
 function selectReadableTables(tables) {
   const readableTables = tables.filter((table) => !table.failureCause);
   if (!readableTables.some(hasHeaders)) return readableTables;
-  return readableTables.filter(
-    (table) =>
-      hasHeaders(table) || !table.isGuessed || hasField(table.columns, 'startTime', 'gridCell'),
-  );
+  return readableTables.filter((table) => hasHeaders(table) || !table.isGuessed || hasTimes(table));
 }
 
 function* readRecords(tables) {

@@ -12,6 +12,7 @@ const SHORT_CODE_PATTERN = /^[A-Z]{2,8}[ -]?\d{1,6}[A-Z]{0,2}$/;
 const DURATION_END_PATTERN = /((?:hrs?|hours?|mins?|minutes)\)) (?=\p{L})/gu;
 const NO_EXAM_PATTERN =
   /^(?:x+|off|free|gap|lunch|break|recess|study (?:day|leave)|prep\w* (?:day|leave))$|\bno[n -]+(?:exam|paper)|\b(?:holiday|will|should|must|please|this is|are \w+ed)\b|^n\.?b\b|^notes?\b/i;
+const SENTENCE_PATTERN = /(?: [\p{Ll}\d]\S*){5}\.$/u;
 const STAFF_PATTERN = /^(?:prof|dr|doç|mr|mrs|ms|öğr)[. ]/i;
 const ROOM_PATTERN =
   /^(?:room|hall|venue|lab|gym|aula|salle|raum)\b|\b(?:hall|gym)$|^[A-Z]-?\d{2,3}(?:[-,/ ]+[A-Z]?\d+)*$/i;
@@ -30,7 +31,7 @@ function parseLine(line) {
   const { dateText, timeText, durationText, otherTexts } = findSchedule(line);
   const name = collapseWhitespace(otherTexts.join(' ').replace(/[([][ ,–-]*[)\]]/g, ''));
   return {
-    name: /\p{L}/u.test(name) ? name : '',
+    name: /\p{L}/u.test(name) ? name.replaceAll(' ,', ',') : '',
     date: dateText,
     startTime: hasExplicitTime(timeText) ? timeText : '',
     duration: durationText,
@@ -44,7 +45,7 @@ function continuesEntry(entry, name) {
     isCourseCode(name) ||
     OPEN_END_PATTERN.test(entry.title) ||
     CONTINUATION_PATTERN.test(name) ||
-    inferSubjectName(name) === null
+    inferSubjectName(name.split(',')[0]) === null
   );
 }
 
@@ -67,7 +68,7 @@ function listEntries(lines) {
   const isTimeFirst = lines[0].name === '';
   let heading = { date: '', startTime: '' };
   for (const { name, date, startTime, duration } of lines) {
-    if (STAFF_PATTERN.test(name)) continue;
+    if (STAFF_PATTERN.test(name) || SENTENCE_PATTERN.test(name)) continue;
     let entry = entries.at(-1);
     if (!name && isTimeFirst && !duration) {
       heading = { date: date || heading.date, startTime: startTime || heading.startTime };

@@ -7,6 +7,7 @@ it.each([
   ['Maths P1 (3hrs) Art P1 (2hrs)', ['Maths P1', 'Art P1']],
   ['MA101/ PH102, CH103', ['MA101', 'PH102', 'CH103']],
   ['MA101 Algebra\nDr. Noether\nBS(CS) (A,B)\nPH102 Optics', ['MA101 Algebra', 'PH102 Optics']],
+  ['Latin\nEach paper starts with a reading period.', ['Latin']],
   ['No exams', []],
   ['Bank holiday', []],
   ['Students must bring a pen', []],
