@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useTopicLookup } from '../../../hooks/useSessionTopics';
 import { countByConfidence } from '../../../services/topics/confidence';
 import { SPACING } from '../../../theme/tokens';
@@ -17,13 +18,15 @@ import { openAddTopics } from '../subjectRoutes';
 export function TopicsHeader({ subjectId, topics }) {
   const { t } = useTranslation();
   const lookup = useTopicLookup();
+  const isCompactLayout = useIsCompactLayout();
   const addTopics = () => openAddTopics(subjectId);
 
   if (topics.length === 0) {
     return (
       <View>
         <EmptyState
-          icon={ListChecks}
+          // On a small screen the illustration would push the button out of view.
+          icon={isCompactLayout ? null : ListChecks}
           title={t('subjectPage.emptyTitle')}
           message={t('subjectPage.emptyMessage')}
         />

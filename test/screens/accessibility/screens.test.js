@@ -7,7 +7,7 @@ import { createDemoData } from '../../../dev/sampleData/createDemoData';
 import { createSampleTimetable } from '../../../dev/sampleData/createSampleTimetable';
 import { createTextFile } from '../../../dev/standIns/createFakeFiles';
 import { buildBackupFile } from '../../builders/backup';
-import { NOW, buildTimer } from '../../builders/records';
+import { NOW, buildTimer, buildSubject, buildTopic } from '../../builders/records';
 import { renderApp, renderScreen } from '../../renderApp';
 import { pressControl } from '../../userActions';
 import { findViolations } from './findViolations';
