@@ -35,12 +35,3 @@ export function listStudyEntries({ sessions, logs, seasonStart = null }) {
     isInSeason(entry.date, seasonStart),
   );
 }
-
-/** Returns a Map from a subject's id to its studied minutes. It lacks subjects with no entry. */
-export function getStudiedMinutesBySubjectId({ sessions, logs, seasonStart }) {
-  const minutesBySubjectId = new Map();
-  for (const { subjectId, minutes } of listStudyEntries({ sessions, logs, seasonStart })) {
-    minutesBySubjectId.set(subjectId, (minutesBySubjectId.get(subjectId) ?? 0) + minutes);
-  }
-  return minutesBySubjectId;
-}

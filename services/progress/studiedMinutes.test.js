@@ -1,10 +1,11 @@
 import { buildLog, buildSession } from '../../test/builders/records';
-import { getStudiedMinutesBySubjectId } from './studiedMinutes';
+import { sumMinutes } from '../../utils/records';
+import { listStudyEntries } from './studiedMinutes';
 
 function getStudiedMinutes(sessionOverrides, loggedMinutes) {
   const session = buildSession({ minutes: 45, ...sessionOverrides });
   const logs = loggedMinutes.map((minutes) => buildLog({ sessionId: session.id, minutes }));
-  return getStudiedMinutesBySubjectId({ sessions: [session], logs }).get('maths');
+  return sumMinutes(listStudyEntries({ sessions: [session], logs }));
 }
 
 it.each([
@@ -26,15 +27,15 @@ it('counts a log on its local date, from the start of the season', () => {
     buildLog({ startedAt: '2027-04-11T23:30:00.000Z', minutes: 20 }),
   ];
 
-  const minutes = getStudiedMinutesBySubjectId({ sessions: [], logs, seasonStart: '2027-04-12' });
+  const entries = listStudyEntries({ sessions: [], logs, seasonStart: '2027-04-12' });
 
-  expect(minutes.get('maths')).toBe(20);
+  expect(sumMinutes(entries)).toBe(20);
 });
 
 it('omits a session ticked before the season', () => {
   const sessions = [buildSession({ date: '2027-04-11', status: 'done' })];
 
-  const minutes = getStudiedMinutesBySubjectId({ sessions, logs: [], seasonStart: '2027-04-12' });
+  const entries = listStudyEntries({ sessions, logs: [], seasonStart: '2027-04-12' });
 
-  expect(minutes.size).toBe(0);
+  expect(entries).toEqual([]);
 });

@@ -30,7 +30,7 @@ function getRunMs(timer, now) {
 }
 
 /** Returns the time, breaks included, since the start of the cycle in which `timer` was resumed. */
-export function getCycleMs(timer, now) {
+function getCycleMs(timer, now) {
   return timer.cycleOffsetMs + Math.max(0, getRunMs(timer, now));
 }
 
