@@ -11,7 +11,7 @@ export function createSessionSlice({ get }) {
     if (wasDone || status !== 'done' || !topicIds?.length) return undefined;
     return {
       label: i18n.t('topics.review.title'),
-      onPress: () => get().openSessionReview(sessionId),
+      onPress: () => get().openSessionReview([sessionId]),
     };
   }
 

@@ -98,8 +98,8 @@ export function createTimerSlice({ set, get }) {
 
       const { loggedSessions, minutes } = result;
       set({ sessionBreak: createSessionBreak(get(), loggedSessions.at(-1) ?? null, now) });
-      const reviewedSession = loggedSessions.find((session) => session.topicIds?.length > 0);
-      if (reviewedSession) get().openSessionReview(reviewedSession.id, minutes);
+      const sessionIds = loggedSessions.map(({ id }) => id);
+      get().openSessionReview(sessionIds, minutes);
       return result;
     },
 

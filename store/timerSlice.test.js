@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { NOW, buildSubject } from '../test/builders/records';
+import { NOW, buildExam, buildSession, buildSubject, buildTopic } from '../test/builders/records';
 import { buildPausedTimer, buildRunningTimer } from '../test/builders/timer';
 import { VERSION_1_DATA, createVersion1Storage } from '../test/builders/version1';
 import { createLoadedStore } from '../test/createLoadedStore';
@@ -53,5 +53,42 @@ it.each([
   expect(store.getState().stopTimer()).toMatchObject({
     outcome: 'saved',
     minutes: expectedMinutes,
+  });
+});
+
+describe('"How did it go?" after a run through two sessions', () => {
+  const topics = [buildTopic(), buildTopic({ title: 'Vectors', sortIndex: 1 })];
+
+  async function stopAfterBothSessions({ firstNote = null } = {}) {
+    const sessions = [
+      buildSession({ id: 'first', startTime: '12:00', note: firstNote }),
+      buildSession({ id: 'second', startTime: '12:55' }),
+    ];
+    const data = { subjects, exams: [buildExam()], topics, sessions };
+    const { getState } = (await createLoadedStore({ data })).store;
+    getState().startTimer({ subjectId: 'maths', sessionId: 'first' });
+    jest.setSystemTime(addMinutes(NOW, 101));
+    getState().stopTimer();
+    return getState;
+  }
+
+  it('asks about the topics of both', async () => {
+    const getState = await stopAfterBothSessions();
+
+    expect(getState().sessionReviewRequest.topics).toEqual(topics);
+  });
+
+  it.each([
+    [null, 'Got to question 5'],
+    ['Bring a ruler', 'Bring a ruler'],
+  ])('leaves a first session with the note %j as %j', async (firstNote, expectedNote) => {
+    const getState = await stopAfterBothSessions({ firstNote });
+
+    getState().saveSessionReview(['first', 'second'], { topics, note: 'Got to question 5' });
+
+    expect(getState().sessions).toMatchObject([
+      { note: expectedNote },
+      { note: 'Got to question 5' },
+    ]);
   });
 });

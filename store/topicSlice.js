@@ -47,30 +47,36 @@ export function createTopicSlice({ set, get }) {
       );
     },
 
-    /** `{ session, subject, topics, savedMinutes }` until the sheet has opened, otherwise null. */
+    /** `{ sessions, subject, topics, savedMinutes }` until the sheet has opened, otherwise null. */
     sessionReviewRequest: null,
 
-    /** Opens "How did it go?". `savedMinutes` is the length of the log that Stop has just saved. */
-    openSessionReview(sessionId, savedMinutes = null) {
-      const session = findById(get().sessions, sessionId);
-      if (!session) return;
-      const subject = findById(get().subjects, session.subjectId);
-      const lookup = selectTopicLookup(get(), toDateString(new Date()));
-      const { topics } = lookup.getSessionTopics(session);
-      set({ sessionReviewRequest: { session, subject, topics, savedMinutes } });
+    /**
+     * Opens one "How did it go?" for `sessionIds`, which share a subject, if they have topics.
+     * `savedMinutes` is the time that Stop has just saved.
+     */
+    openSessionReview(sessionIds, savedMinutes = null) {
+      const sessions = sessionIds.flatMap((id) => findById(get().sessions, id) ?? []);
+      const { getSessionTopics } = selectTopicLookup(get(), toDateString(new Date()));
+      const topics = [...new Set(sessions.flatMap((session) => getSessionTopics(session).topics))];
+      if (topics.length === 0) return;
+      const subject = findById(get().subjects, sessions[0].subjectId);
+      set({ sessionReviewRequest: { sessions, subject, topics, savedMinutes } });
     },
 
     clearSessionReviewRequest() {
       set({ sessionReviewRequest: null });
     },
 
-    /** Stores the rated `topics` and the text of the session's `note`. */
-    saveSessionReview(sessionId, { topics, note }) {
-      const sessions = getSettledSessions(findById(get().sessions, sessionId).subjectId);
-      const session = { ...findById(sessions, sessionId), note: note.trim() || null };
+    /** Stores the rated `topics`, and `note` on the last of `sessionIds` and on any other without one. */
+    saveSessionReview(sessionIds, { topics, note }) {
+      const sessions = getSettledSessions(topics[0].subjectId);
+      const notedSessions = sessionIds
+        .map((id) => findById(sessions, id))
+        .filter((session) => session.id === sessionIds.at(-1) || session.note === null)
+        .map((session) => ({ ...session, note: note.trim() || null }));
       get().commitChanges({
         topics: upsertRecords(get().topics, topics),
-        sessions: upsertRecord(sessions, session),
+        sessions: upsertRecords(sessions, notedSessions),
       });
     },
   };

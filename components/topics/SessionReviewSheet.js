@@ -15,8 +15,10 @@ import { TopicReviewFields } from './TopicReviewFields';
 const PAGE_SIZE = 8;
 
 function SessionReviewSheetContent({ sheet }) {
-  const { session, subject, topics: initialTopics, savedMinutes } = sheet.payload;
-  const initialNote = session.note ?? '';
+  const { sessions, subject, topics: initialTopics, savedMinutes } = sheet.payload;
+  const sessionIds = sessions.map(({ id }) => id);
+  const lastSession = sessions.at(-1);
+  const initialNote = lastSession.note ?? '';
   const { t } = useTranslation();
   const { formatDetails, formatDuration, formatRelativeDate } = useFormatter();
   const saveSessionReview = useAppStore((state) => state.saveSessionReview);
@@ -26,7 +28,7 @@ function SessionReviewSheetContent({ sheet }) {
   const hasChanges = topics !== initialTopics || note !== initialNote;
 
   function saveAndClose() {
-    if (hasChanges) saveSessionReview(session.id, { topics, note });
+    if (hasChanges) saveSessionReview(sessionIds, { topics, note });
     sheet.close();
   }
 
@@ -40,7 +42,7 @@ function SessionReviewSheetContent({ sheet }) {
       <AppText variant="caption" color="textSecondary">
         {savedMinutes
           ? t('topics.review.saved', { duration: formatDuration(savedMinutes), name: subject.name })
-          : formatDetails([subject.name, formatRelativeDate(session.date)])}
+          : formatDetails([subject.name, formatRelativeDate(lastSession.date)])}
       </AppText>
       {topics.slice(0, visibleCount).map((topic) => (
         <TopicReviewFields

@@ -96,7 +96,7 @@ describe('"How did it go?"', () => {
   async function renderReview() {
     const sessions = buildDailySessions(4, { 0: { status: 'done', topicIds: ['Algebra'] } });
     const app = await renderMathsPage({ ...PLAN, sessions });
-    act(() => app.store.getState().openSessionReview('day0'));
+    act(() => app.store.getState().openSessionReview(['day0']));
     await flushUiUpdates();
     return app;
   }
