@@ -1,10 +1,11 @@
 import { i18n } from '../i18n/i18n';
-import { createCalendarFile } from '../services/export/calendarFile/createCalendarFile';
+import { loadCalendarFileModule } from '../services/export/lazyLibraries';
 
 export function createExportSlice({ set, get, services }) {
   return {
     /** Shares `selection` as a calendar file, and remembers its events for the next one. */
-    sendCalendarFile(selection, formatter) {
+    async sendCalendarFile(selection, formatter) {
+      const { createCalendarFile } = await loadCalendarFileModule();
       const context = { now: new Date(), t: i18n.t, formatter };
       const { file, sentEvents } = createCalendarFile(selection, get(), context);
       // Not through `commitChanges`, because Undo cannot recall a file. It precedes the share sheet,

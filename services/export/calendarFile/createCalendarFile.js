@@ -36,14 +36,14 @@ function formatEventTimes({ date, startTime, minutes }) {
 function createContentFormatter({ t, formatter }) {
   // A plan repeats a few names and topics thousands of times.
   const getSummaries = memoize((name) => t('export.event', { name, returnObjects: true }));
-  const formatSummary = memoize((text) => formatTextProperty('SUMMARY', text));
-  const formatDescription = memoize((text) => formatTextProperty('DESCRIPTION', text));
+  const formatSummary = memoize((text) => formatTextProperty('summary', text));
+  const formatDescription = memoize((text) => formatTextProperty('description', text));
   const removedContent = joinLines([formatSummary(t('export.removedEvent')), CANCELLED_STATUS]);
 
   function formatExam(exam) {
     return joinLines([
       formatSummary(t('export.event.exam', { name: getExamName(exam, exam.subject) })),
-      exam.location && formatTextProperty('LOCATION', exam.location),
+      exam.location && formatTextProperty('location', exam.location),
       CONFIRMED_STATUS,
     ]);
   }
@@ -79,7 +79,7 @@ export function createCalendarFile(selection, plan, { now, t, formatter }) {
   const formatEvent = (event) =>
     joinLines([
       'BEGIN:VEVENT',
-      formatTextProperty('UID', event.id + UID_SUFFIX),
+      formatTextProperty('uid', event.id + UID_SUFFIX),
       revisionLines,
       formatEventTimes(event),
       formatContent(event),
@@ -90,8 +90,8 @@ export function createCalendarFile(selection, plan, { now, t, formatter }) {
     'BEGIN:VCALENDAR',
     'VERSION:2.0',
     'PRODID:-//Runup//Study plan//EN',
-    formatTextProperty('NAME', t('export.page.title')),
-    formatTextProperty('X-WR-CALNAME', t('export.page.title')),
+    formatTextProperty('name', t('export.page.title')),
+    formatTextProperty('x-wr-calname', t('export.page.title')),
     ...events.map(formatEvent),
     `END:VCALENDAR${LINE_END}`,
   ]);

@@ -1,45 +1,19 @@
-import { memoize } from '../../../utils/memoize';
-import { countUtf8Bytes } from '../../../utils/text';
+import ICAL from 'ical.js';
 
-// The value formats of RFC 5545. ical-generator and ical.js fold every line a character at a time,
-// which is most of their time on Hermes; here only text that can be too long is folded.
+// Text is formatted a line at a time, so that callers can reuse a line. `ICAL.stringify` on the
+// whole calendar folds every line of every event, a character at a time, which is slow on Hermes.
 
-export const LINE_END = '\r\n';
+export const LINE_END = ICAL.newLineChar;
 
-const MAX_LINE_BYTES = 75;
-const SHORT_ASCII_LINE_PATTERN = new RegExp(`^[ -~]{0,${MAX_LINE_BYTES}}$`);
-const CONTROL_CHARACTER_PATTERN = /[^ -~\u0080-\uffff]/g;
+// RFC 5545 allows 75 bytes a line. ical.js does not count the space that starts a continuation.
+ICAL.foldLength = 74;
 
-const countCharacterBytes = memoize(countUtf8Bytes);
+// RFC 5545 forbids these in text, and ical.js escapes only the line feed.
+const CONTROL_CHARACTER_PATTERN = /[^\n -~\u0080-\uffff]/g;
 
-function escapeText(text) {
-  return text
-    .replace(/[\\;,]/g, '\\$&')
-    .replace(/\r\n|\r|\n/g, '\\n')
-    .replace(CONTROL_CHARACTER_PATTERN, ' ');
-}
-
-/** Breaks `line` between characters; each continuation starts with a space. */
-function foldLine(line) {
-  if (SHORT_ASCII_LINE_PATTERN.test(line)) return line;
-
-  let foldedLine = '';
-  let lineBytes = 0;
-  for (const character of line) {
-    const characterBytes = countCharacterBytes(character);
-    if (lineBytes + characterBytes > MAX_LINE_BYTES) {
-      foldedLine += `${LINE_END} `;
-      lineBytes = 1;
-    }
-    foldedLine += character;
-    lineBytes += characterBytes;
-  }
-  return foldedLine;
-}
-
-/** Returns the content line of the property `name`, with `text` escaped and folded. */
+/** Returns the content line of the property `name`, in lower case, with `text` escaped and folded. */
 export function formatTextProperty(name, text) {
-  return foldLine(`${name}:${escapeText(text)}`);
+  return ICAL.stringify.property([name, {}, 'text', text.replace(CONTROL_CHARACTER_PATTERN, ' ')]);
 }
 
 /** Converts the Date `instant` to UTC, as in "20270413T160000Z". */

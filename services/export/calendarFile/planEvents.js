@@ -1,5 +1,6 @@
 import { groupBy } from '../../../utils/collections';
 import { containsDate } from '../../../utils/dateRanges';
+import { isJsonEqual } from '../../../utils/isJsonEqual';
 import { findById } from '../../../utils/records';
 import { getRangeMinutes } from '../../../utils/timeRanges';
 import { getExamRange } from '../../exams/examSchedule';
@@ -11,6 +12,10 @@ import { isInSeason } from '../../seasons/seasons';
 
 function isSkipped(session) {
   return session.status === 'skipped';
+}
+
+function toSentEvent({ id, date, startTime, minutes }) {
+  return { id, date, startTime, minutes };
 }
 
 function getExamEventId(exam) {
@@ -60,7 +65,8 @@ function listCorrections(absentEvents, selection, plan) {
     const exam = examsByEventId.get(event.id);
     if (exam) {
       const subject = findById(plan.subjects, exam.subjectId);
-      return exam.date === event.date ? [] : createExamEvent({ ...exam, subject });
+      const examEvent = createExamEvent({ ...exam, subject });
+      return isJsonEqual(toSentEvent(examEvent), toSentEvent(event)) ? [] : examEvent;
     }
     // A day's old sessions are cancelled only by a file that holds those that replace them.
     if (event.id.startsWith('session') && unselectedDates.has(event.date)) return [];
@@ -83,9 +89,7 @@ export function listEvents(selection, plan) {
  * tell whether a file was opened. Above MAX_SENT_EVENT_COUNT the least recently sent are dropped.
  */
 export function addSentEvents(sentEvents, events) {
-  const addedEvents = events
-    .filter(({ exam, session }) => exam || session)
-    .map(({ id, date, startTime, minutes }) => ({ id, date, startTime, minutes }));
+  const addedEvents = events.filter(({ exam, session }) => exam || session).map(toSentEvent);
   const addedIds = new Set(addedEvents.map(({ id }) => id));
   const earlierEvents = sentEvents.filter(({ id }) => !addedIds.has(id));
   return [...earlierEvents, ...addedEvents].slice(-MAX_SENT_EVENT_COUNT);

@@ -64,6 +64,13 @@ it('follows an exam that has moved beyond the dates of the file', () => {
   ]);
 });
 
+it('corrects the start time of an exam beyond the dates of the file', () => {
+  const exam = buildExam({ date: NEXT_WEEK_DATE, startTime: '13:30' });
+  const movedPlan = { range: THIS_WEEK, exams: [{ ...exam, startTime: '09:00' }] };
+
+  expect(sendPlans({ exams: [exam] }, movedPlan)).toMatchObject([{ startTime: '09:00' }]);
+});
+
 it('repeats a cancellation, as its first file may not have been opened', () => {
   expect(listCancellations({ sessions: [buildSession()] }, {}, {})).toHaveLength(1);
 });
