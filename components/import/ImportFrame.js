@@ -1,9 +1,11 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/ScreenHeader';
+import { OpenPendingFileContext, PendingFileNotice } from './PendingFileNotice';
 
 // The back button and Android Back dispatch GO_BACK, and the iOS swipe dispatches POP.
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
@@ -12,11 +14,19 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 export function ImportFrame({ title, onBack, ...screenProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openPendingFile = useContext(OpenPendingFileContext);
 
   usePreventRemove(Boolean(onBack), ({ data }) => {
     if (BACK_ACTION_TYPES.includes(data.action.type)) onBack();
     else navigation.dispatch({ source: undefined, ...data.action });
   });
 
-  return <Screen header={<StackHeader title={title ?? t('import.title')} />} {...screenProps} />;
+  const header = (
+    <>
+      <StackHeader title={title ?? t('import.title')} />
+      {openPendingFile && <PendingFileNotice onOpen={openPendingFile} />}
+    </>
+  );
+
+  return <Screen header={header} {...screenProps} />;
 }

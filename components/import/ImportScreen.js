@@ -1,3 +1,4 @@
+import { OpenPendingFileContext } from './PendingFileNotice';
 import { BackupOffer } from './steps/BackupOffer';
 import { ImportFailure } from './steps/ImportFailure';
 import { ImportLoading } from './steps/ImportLoading';
@@ -6,9 +7,7 @@ import { PasteText } from './steps/PasteText';
 import { TimetableImport } from './TimetableImport';
 import { useIncomingFile } from './useIncomingFile';
 
-export function ImportScreen() {
-  const { file, retainFile, closeFile, editText, openText, openPendingFile } = useIncomingFile();
-
+function ImportStep({ file, retainFile, closeFile, editText, openText }) {
   if (!file) return <ImportStart onEditText={editText} />;
   if (file.isEditing) {
     return (
@@ -16,8 +15,7 @@ export function ImportScreen() {
         initialText={file.pastedText}
         onEdit={retainFile}
         onSubmit={openText}
-        onClose={openPendingFile ?? closeFile}
-        onOpenPendingFile={openPendingFile}
+        onClose={closeFile}
       />
     );
   }
@@ -34,7 +32,16 @@ export function ImportScreen() {
       onEdit={retainFile}
       onEditText={editText}
       onCancel={cancelReading}
-      onOpenPendingFile={openPendingFile}
     />
+  );
+}
+
+export function ImportScreen() {
+  const { openPendingFile, ...stepProps } = useIncomingFile();
+
+  return (
+    <OpenPendingFileContext value={openPendingFile}>
+      <ImportStep {...stepProps} />
+    </OpenPendingFileContext>
   );
 }

@@ -1,11 +1,17 @@
 import FileDown from 'lucide-react-native/icons/file-down';
+import { createContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
+import { SPACING } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';
 
+/** The function that opens a waiting hand-over, or null while there is none. */
+export const OpenPendingFileContext = createContext(null);
+
 /** Reports a file that was handed over while the screen had unsaved input. */
-export function PendingFileNotice({ onOpen, style }) {
+export function PendingFileNotice({ onOpen }) {
   const { t } = useTranslation();
   useAnnouncement(t('import.pendingFile.title'));
 
@@ -16,7 +22,11 @@ export function PendingFileNotice({ onOpen, style }) {
       message={t('import.pendingFile.message')}
       actionLabel={t('import.pendingFile.action')}
       onPress={onOpen}
-      style={style}
+      style={styles.notice}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
+});

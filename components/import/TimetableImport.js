@@ -11,9 +11,11 @@ import { PeriodQuestion } from './steps/PeriodQuestion';
 import { useTimetable } from './useTimetable';
 
 /** Reads the content of `file` and shows its preview, its error, or a question that it raises. */
-export function TimetableImport({ file, onEdit, onEditText, onCancel, onOpenPendingFile }) {
+export function TimetableImport({ file, onEdit, onEditText, onCancel }) {
   const today = useToday();
   const [answers, setAnswers] = useState({});
+  // The parser gives the `example` of a question only while it has no answer.
+  const [answeredQuestions, setAnsweredQuestions] = useState({});
   const [reopenedQuestion, setReopenedQuestion] = useState(null);
   const { result, progress, isPending } = useTimetable(file.content, answers);
   if (isPending) return <ImportLoading progress={progress} onCancel={onCancel} />;
@@ -24,19 +26,18 @@ export function TimetableImport({ file, onEdit, onEditText, onCancel, onOpenPend
     onBack: reopenedQuestion ? closeQuestion : onCancel,
     onAnswer(answer) {
       setAnswers({ ...answers, [question.name]: answer });
+      setAnsweredQuestions({ ...answeredQuestions, [question.name]: question });
       closeQuestion();
       onEdit();
     },
   };
 
   function reopenQuestion(nextQuestion) {
-    // The parser gives the example for this question only while it has no answer.
-    if (nextQuestion.name === 'dateOrder') setAnswers({ ...answers, dateOrder: undefined });
-    else setReopenedQuestion(nextQuestion);
+    setReopenedQuestion({ ...answeredQuestions[nextQuestion.name], ...nextQuestion });
   }
 
   if (question?.name === 'dateOrder') {
-    return <DateOrderQuestion example={result.error.details} {...questionProps} />;
+    return <DateOrderQuestion example={question.example} {...questionProps} />;
   }
   if (question?.name === 'periodStartTimes') {
     return <PeriodQuestion initialTimes={answers.periodStartTimes} {...questionProps} />;
@@ -74,7 +75,6 @@ export function TimetableImport({ file, onEdit, onEditText, onCancel, onOpenPend
       onReopenQuestion={reopenQuestion}
       onEdit={onEdit}
       onEditText={onEditText}
-      onOpenPendingFile={onOpenPendingFile}
     />
   );
 }

@@ -11,6 +11,7 @@ import {
 import { COLUMN_ROLES } from '../../../services/import/table/columnRoles';
 import { findById } from '../../../utils/records';
 import { createSheetComponent } from '../../ui/createSheetComponent';
+import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { VirtualList } from '../../ui/VirtualList';
 import { ImportFrame } from '../ImportFrame';
@@ -50,6 +51,8 @@ const RoleSheet = createSheetComponent(RoleSheetContent);
 export function ColumnsQuestion({ content, tables, initialTable, answers, onAnswer, onBack }) {
   const { t } = useTranslation();
   const roleSheet = useSheet();
+  const discardSheet = useSheet();
+  const [hasChanges, setHasChanges] = useState(false);
   const [table, setTable] = useState(initialTable);
   const [draftAnswers, setDraftAnswers] = useState(() => confirmTableRoles(answers, initialTable));
   const { result } = useTimetable(content, draftAnswers);
@@ -65,12 +68,13 @@ export function ColumnsQuestion({ content, tables, initialTable, answers, onAnsw
 
   function assignRole(column, role) {
     setDraftAnswers(confirmTableRoles(draftAnswers, table, { [column.index]: role }));
+    setHasChanges(true);
   }
 
   return (
     <ImportFrame
       title={t('import.columns.title')}
-      onBack={onBack}
+      onBack={hasChanges ? () => discardSheet.open({ onDiscard: onBack }) : onBack}
       isScrollable={false}
       hasFooterBar
       footer={<ColumnsFooter result={result} onSubmit={() => onAnswer(draftAnswers.columnRoles)} />}
@@ -95,6 +99,7 @@ export function ColumnsQuestion({ content, tables, initialTable, answers, onAnsw
         ListFooterComponent={firstExam ? <SampleExam parsedExam={firstExam} /> : null}
       />
       <RoleSheet sheet={roleSheet} getRole={getRole} onSelect={assignRole} />
+      <DiscardSheet sheet={discardSheet} />
     </ImportFrame>
   );
 }

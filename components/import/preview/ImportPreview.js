@@ -1,13 +1,10 @@
 import { useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useSheet } from '../../../hooks/useSheet';
 import { ImportError } from '../../../services/import/ImportError';
-import { SPACING } from '../../../theme/tokens';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { FileActions } from '../FileActions';
 import { ImportFrame } from '../ImportFrame';
-import { PendingFileNotice } from '../PendingFileNotice';
 import { ImportFailure } from '../steps/ImportFailure';
 import { PreviewFilter } from './PreviewFilter';
 import { PreviewFooter } from './PreviewFooter';
@@ -20,25 +17,14 @@ import { usePreviewRows } from './usePreviewRows';
 
 /**
  * `timetable` is the result of reading `file` with `answers`.
- * `onEdit` reports input that must not be lost. `onOpenPendingFile` is null unless a file waits.
+ * `onEdit` reports input that must not be lost.
  */
-export function ImportPreview({
-  file,
-  timetable,
-  answers,
-  onReopenQuestion,
-  onEdit,
-  onEditText,
-  onOpenPendingFile,
-}) {
+export function ImportPreview({ file, timetable, answers, onReopenQuestion, onEdit, onEditText }) {
   const { preview, rows, selection, hasChanges, setAction, setSubject } = usePreviewRows(
     timetable,
     onEdit,
   );
-  const { discardSheet, finishImport } = useFinishImport({
-    hasChanges: hasChanges || file.isPasted,
-    onOpenPendingFile,
-  });
+  const { discardSheet, finishImport } = useFinishImport(hasChanges || file.isPasted);
   const subjectSheet = useSheet();
   const sourceSheet = useSheet();
   const [filter, setFilter] = useState(null);
@@ -78,7 +64,6 @@ export function ImportPreview({
         rows.length > 0 ? selectionFooter : <FileActions file={file} onEditText={onEditText} />
       }
     >
-      {onOpenPendingFile && <PendingFileNotice onOpen={onOpenPendingFile} style={styles.notice} />}
       {preview.isBulkFile && rows.length > 0 && (
         <PreviewFilter rows={rows} filter={filter} onChange={setFilter} />
       )}
@@ -113,7 +98,3 @@ export function ImportPreview({
     </ImportFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.sm },
-});

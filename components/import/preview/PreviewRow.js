@@ -55,18 +55,16 @@ export function PreviewRow({
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast} style={[styles.row, isLast && styles.lastRow]}>
-      <View style={styles.heading}>
-        <RowCheckbox row={row} sharedWarnings={sharedWarnings} onSetAction={onSetAction} />
-        {row.source && (
-          <IconButton
-            icon={TextSearch}
-            variant="plain"
-            label={t('import.source.label', { title: row.title })}
-            onPress={() => onShowSource(row)}
-            style={styles.sourceButton}
-          />
-        )}
-      </View>
+      <RowCheckbox row={row} sharedWarnings={sharedWarnings} onSetAction={onSetAction} />
+      {row.source && (
+        <IconButton
+          icon={TextSearch}
+          variant="plain"
+          label={t('import.source.label', { title: row.title })}
+          onPress={() => onShowSource(row)}
+          style={styles.sourceButton}
+        />
+      )}
       {actions.length > 0 && (
         <ActionOptions row={row} actions={actions} onSetAction={onSetAction} />
       )}
@@ -87,8 +85,7 @@ export function PreviewRow({
 const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.xs },
   lastRow: { marginBottom: SPACING.md },
-  heading: { flexDirection: 'row' },
-  sourceButton: { margin: 2 },
+  sourceButton: { position: 'absolute', top: 0, right: 2 },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -31,7 +31,10 @@ export function RowCheckbox({ row, sharedWarnings, onSetAction }) {
     >
       <CheckboxMark isChecked={isChecked} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" style={row.action === 'remove' && styles.removedTitle}>
+        <AppText
+          variant="bodyStrong"
+          style={[styles.title, row.action === 'remove' && styles.removedTitle]}
+        >
           {row.title}
         </AppText>
         <AppText variant="caption" color="textSecondary">
@@ -55,14 +58,14 @@ export function RowCheckbox({ row, sharedWarnings, onSetAction }) {
 
 const styles = StyleSheet.create({
   checkbox: {
-    flex: 1,
     flexDirection: 'row',
     gap: SPACING.md,
-    paddingLeft: SPACING.card,
-    paddingRight: SPACING.xs,
+    paddingHorizontal: SPACING.card,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
   text: { flex: 1, gap: 1 },
+  // The row's source button lies over this margin.
+  title: { marginRight: SPACING.xxl },
   removedTitle: { textDecorationLine: 'line-through' },
 });

@@ -1,17 +1,20 @@
 import { router, useNavigation } from 'expo-router';
+import { useContext } from 'react';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { navigateToTab } from '../../navigation/navigateToTab';
+import { OpenPendingFileContext } from '../PendingFileNotice';
 
 /**
  * Returns `finishImport(rows)`, which saves the rows, reports the outcome and leaves the preview,
  * and the `discardSheet` that guards every other exit while `hasChanges` is true.
  */
-export function useFinishImport({ hasChanges, onOpenPendingFile }) {
+export function useFinishImport(hasChanges) {
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const openPendingFile = useContext(OpenPendingFileContext);
   const importExams = useAppStore((state) => state.importExams);
   const { discardSheet, commitAndLeave } = useDiscardGuard(hasChanges);
 
@@ -23,10 +26,10 @@ export function useFinishImport({ hasChanges, onOpenPendingFile }) {
   }
 
   function finishImport(rows) {
-    const hasPendingFile = Boolean(onOpenPendingFile);
+    const hasPendingFile = Boolean(openPendingFile);
     commitAndLeave(
       () => importExams(rows, { formatter, hasPendingFile }),
-      onOpenPendingFile ?? leaveScreen,
+      openPendingFile ?? leaveScreen,
     );
   }
 

@@ -7,10 +7,9 @@ import { Button } from '../../ui/Button';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { TextField } from '../../ui/form/TextField';
 import { ImportFrame } from '../ImportFrame';
-import { PendingFileNotice } from '../PendingFileNotice';
 
 /** Takes a copied table or the lines of a message. */
-export function PasteText({ initialText, onEdit, onSubmit, onClose, onOpenPendingFile }) {
+export function PasteText({ initialText, onEdit, onSubmit, onClose }) {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const hasText = text.trim() !== '';
@@ -34,7 +33,6 @@ export function PasteText({ initialText, onEdit, onSubmit, onClose, onOpenPendin
         />
       }
     >
-      {onOpenPendingFile && <PendingFileNotice onOpen={onOpenPendingFile} />}
       <TextField
         label={t('import.paste.fieldLabel')}
         placeholder={t('import.paste.placeholder')}

@@ -1,5 +1,5 @@
 // A question is `{ name }`, the name of the `readTimetable` option that answers it. The one named
-// 'columnRoles' also has the `table` to show first.
+// 'columnRoles' also has the `table` to show first, and 'dateOrder' has an `example`.
 
 /** Returns the tables of a `tryReadTimetable` result, whose columns the learner can assign. */
 export function listTables({ timetable, error }) {
@@ -18,7 +18,7 @@ function createColumnsQuestion(tables) {
  */
 export function findOpenQuestion(result, answers, today) {
   const { timetable, error } = result;
-  if (error?.code === 'ambiguousDateOrder') return { name: 'dateOrder' };
+  if (error?.code === 'ambiguousDateOrder') return { name: 'dateOrder', example: error.details };
   if (error?.code === 'unknownColumns' || (timetable?.needsColumnCheck && !answers.columnRoles)) {
     return createColumnsQuestion(listTables(result));
   }

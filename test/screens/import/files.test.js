@@ -111,6 +111,16 @@ describe('dates that can be read two ways', () => {
     expect(readCollection('exams')).toMatchObject([{ date: expectedDate }]);
   });
 
+  it('keep their answer when the reopened question is left', async () => {
+    await renderImport(AMBIGUOUS_FILE);
+    await pressButton(/^Saturday 5 June/);
+    await pressButton('Dates are read day first, Change');
+
+    await pressButton('Back');
+
+    expect(queryPreviewRow('Art')).toHaveAccessibleName('Art, Sat 5 Jun');
+  });
+
   it('can be answered again from the preview', async () => {
     await renderImport(AMBIGUOUS_FILE);
     await pressButton(/^Saturday 5 June/);
@@ -200,6 +210,17 @@ describe('"Check the columns"', () => {
 
     expect(screen.getByText('Choose the column that holds the date')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  it('asks before a changed role is discarded', async () => {
+    await renderImport(KNOWN_FILE);
+    await pressButton('Check the columns');
+    await pressButton(/^Where to go/);
+    await pressControl('radio', 'Code');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('goes back to the preview that opened it', async () => {

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { MAX_SUBJECT_COUNT } from '../../../services/limits';
 import { buildNumberedExams, buildTimetableFile } from '../../builders/import';
 import { buildExam, buildSubject } from '../../builders/records';
+import { renderApp } from '../../renderApp';
 import { enterText, pressButton, pressControl } from '../../userActions';
 import { pickImportFile, queryPreviewRow, renderImport, togglePreviewRow } from './importActions';
 
@@ -176,6 +178,24 @@ describe('a file that only cancels an exam', () => {
 
     expect(screen.getByText('No exams found')).toBeOnTheScreen();
   });
+});
+
+it('can be imported at the subject limit once earlier seasons are deleted', async () => {
+  const subjects = Array.from({ length: MAX_SUBJECT_COUNT }, (_, sortIndex) =>
+    buildSubject({ name: `Module ${sortIndex}`, sortIndex }),
+  );
+  const exams = [buildExam({ subjectId: subjects[0].id, date: '2027-01-12' })];
+  const data = { subjects, exams, planSettings: { seasonStart: '2027-02-01' } };
+  const { services } = await renderApp({ path: '/import', data });
+  services.files.fileToPick = buildTimetableFile([BIOLOGY_1]);
+  await pressButton(/^Choose a file/);
+
+  await pressButton('Make room');
+  await pressButton('Share a backup');
+  await pressButton('Delete earlier seasons');
+  await pressButton('Delete them');
+
+  expect(screen.getByRole('button', { name: 'Import selected' })).toBeEnabled();
 });
 
 describe('a file with everyone’s exams', () => {
