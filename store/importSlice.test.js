@@ -35,6 +35,14 @@ it('inserts a new subject above those of low priority', async () => {
   expect(subjects.map((subject) => subject.name)).toEqual(['Maths', 'Art']);
 });
 
+it('gives a new subject the session length that was chosen last', async () => {
+  const data = { appSettings: { lastSessionMinutes: 30 } };
+
+  const { subjects } = await importFileExams([{}], { data });
+
+  expect(subjects[0].sessionMinutes).toBe(30);
+});
+
 it('completes onboarding in the same store update', async () => {
   const data = { appSettings: { onboardingCompleted: false } };
 

@@ -46,7 +46,8 @@ export function useSubjectForm(subject) {
     const values = rebaseSubjectFormValues(getValues(), base.subject, subject);
     reset(toSubjectFormValues(subject));
     // The first exam stores every edit of a new subject.
-    if (base.isStored) reset(values, { keepDefaultValues: true });
+    const wasJustStored = isStored && !base.isStored;
+    if (!wasJustStored) reset(values, { keepDefaultValues: true });
   }, [subject, subjectExams, isStored, getValues, reset]);
 
   return form;

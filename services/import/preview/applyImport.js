@@ -18,9 +18,11 @@ const IMPORTED_FIELDS = [
   'importKey',
 ];
 
-function addSubjects(savedSubjects, names, now) {
+function addSubjects({ subjects: savedSubjects, appSettings }, names, now) {
+  const { lastSessionMinutes } = appSettings;
   return names.reduce(
-    (subjects, name) => insertByPriority(subjects, createSubject({ name, subjects, now })),
+    (subjects, name) =>
+      insertByPriority(subjects, createSubject({ name, subjects, lastSessionMinutes, now })),
     savedSubjects,
   );
 }
@@ -61,7 +63,7 @@ export function applyImport(rows, savedData, now) {
     .map((row) => row.savedExam.id);
   const { exams: remainingExams, topics } = removeExams(savedData, removedExamIds);
   const newSubjectNames = listNewSubjectNames(addedRows, savedData.subjects);
-  const allSubjects = addSubjects(savedData.subjects, newSubjectNames, now);
+  const allSubjects = addSubjects(savedData, newSubjectNames, now);
   const exams = [
     ...updateExams(remainingExams, updatedRows),
     ...addedRows.map((row) => createExam(row, allSubjects)),

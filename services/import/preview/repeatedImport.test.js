@@ -1,5 +1,5 @@
 import { toCalendarText } from '../../../dev/sampleData/createSampleTimetable';
-import { NOW, buildExam, buildTopic } from '../../../test/builders/records';
+import { NOW, buildAppData, buildExam, buildTopic } from '../../../test/builders/records';
 import { parseExamFile } from '../parseExamFile';
 import { applyImport } from './applyImport';
 import { createPreview } from './createPreview';
@@ -22,8 +22,8 @@ function previewText(text, savedData, now = NOW) {
 
 /** Returns the saved data after importing `text` into an empty app. */
 function importText(text) {
-  const emptyData = { subjects: [], exams: [], topics: [] };
-  return applyImport(previewText(text, emptyData), emptyData, NOW);
+  const emptyData = buildAppData();
+  return { ...emptyData, ...applyImport(previewText(text, emptyData), emptyData, NOW) };
 }
 
 function listStatuses(text, savedData, now) {
