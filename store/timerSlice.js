@@ -1,6 +1,5 @@
 import { i18n } from '../i18n/i18n';
 import { getRhythm } from '../services/timer/rhythms';
-import { createSessionBreak } from '../services/timer/sessionBreak';
 import {
   createTimer,
   getTimerPhase,
@@ -19,8 +18,6 @@ export function createTimerSlice({ set, get }) {
   let clockReading = null;
 
   return {
-    /** The result of `createSessionBreak` for the latest stop, or null. It is not saved. */
-    sessionBreak: null,
     /** The id of the latest timer event to pass. Its change schedules the following alerts. */
     latestTimerEventId: null,
 
@@ -32,8 +29,8 @@ export function createTimerSlice({ set, get }) {
       get().commitChanges({
         ...(sessionId && storeSessionTopics(get(), [sessionId], now)),
         timer: createTimer({ subjectId, sessionId, rhythm, now }),
+        sessionBreak: null,
       });
-      set({ sessionBreak: null });
     },
 
     pauseTimer() {
@@ -94,12 +91,10 @@ export function createTimerSlice({ set, get }) {
       const now = new Date();
       const result = resolveTimerStop(get(), { now, confirmedMinutes });
       if (result.changes && !get().commitChanges(result.changes)) return null;
-      if (result.outcome !== 'saved') return result;
-
-      const { loggedSessions, minutes } = result;
-      set({ sessionBreak: createSessionBreak(get(), loggedSessions.at(-1) ?? null, now) });
-      const sessionIds = loggedSessions.map(({ id }) => id);
-      get().openSessionReview(sessionIds, minutes);
+      if (result.outcome === 'saved') {
+        const sessionIds = result.loggedSessions.map(({ id }) => id);
+        get().openSessionReview(sessionIds, result.minutes);
+      }
       return result;
     },
 

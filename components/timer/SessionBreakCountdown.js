@@ -11,10 +11,12 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { useSecondClock } from './useSecondClock';
 
 /** Counts down the break between Stop and the next session. */
-export function SessionBreakCountdown({ sessionBreak: { startedAt, endsAt } }) {
+export function SessionBreakCountdown({ sessionBreak }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { colors } = useTheme();
+  const startedAt = new Date(sessionBreak.startedAt);
+  const endsAt = new Date(sessionBreak.endsAt);
   const now = useSecondClock(endsAt.getTime());
 
   const remainingMs = Math.max(0, endsAt - now);

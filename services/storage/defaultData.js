@@ -13,6 +13,7 @@ export function createDefaultData(now) {
     logs: [],
     sentEvents: [],
     timer: null,
+    sessionBreak: null,
     planSettings: {
       planStart: toDateString(now),
       maxDailyMin: 180,

@@ -66,6 +66,7 @@ function migrateFromVersion1(raw) {
       cycleOffsetMs: 0,
       hasClockRegressed: false,
     })),
+    sessionBreak: raw.sessionBreak ?? null,
     sentEvents: raw.sentEvents ?? [],
     planSettings: addFields(raw.planSettings, () => ({
       seasonStart: null,

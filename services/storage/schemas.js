@@ -98,7 +98,8 @@ const sessionSchema = v.object({
   topicIds: v.nullable(v.array(idSchema)),
   note: v.nullable(createTextSchema(limits.MAX_NOTE_LENGTH)),
   completionSource: v.nullable(v.picklist(['manual', 'logs'])),
-  // Present only on a done session that was skipped before, so that unticking restores that.
+  // Present only on a done session that was skipped before, so that unticking restores that. On
+  // every session it would take 8% of MAX_VALUE_BYTES at MAX_SESSION_COUNT.
   wasSkipped: v.optional(v.literal(true)),
 });
 
@@ -138,6 +139,13 @@ const timerSchema = v.object({
   cycleOffsetMs: v.pipe(v.number(), v.minValue(0)),
   // True once the clock has been set back, which makes the counted time too short.
   hasClockRegressed: v.boolean(),
+});
+
+// Logs cannot give the time of Stop, because they leave out pauses and breaks.
+const sessionBreakSchema = v.object({
+  sessionId: idSchema,
+  startedAt: instantSchema,
+  endsAt: instantSchema,
 });
 
 const planSettingsSchema = v.object({
@@ -185,6 +193,7 @@ export const RECORD_COLLECTIONS = {
 /** The schema of each collection that is a single value. */
 export const SINGLE_VALUE_SCHEMAS = {
   timer: v.nullable(timerSchema),
+  sessionBreak: v.nullable(sessionBreakSchema),
   planSettings: planSettingsSchema,
   appSettings: appSettingsSchema,
 };

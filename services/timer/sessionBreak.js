@@ -1,6 +1,7 @@
 // A "session break" is the countdown from Stop to the next session: `{ sessionId, startedAt, endsAt }`.
 import { addMinutes } from 'date-fns/addMinutes';
 
+import { toDateString } from '../../utils/dates';
 import { findById, sortByStart } from '../../utils/records';
 import { toInstant, toWallClock } from '../../utils/times';
 import { BREAK_MINUTES_RANGE } from '../limits';
@@ -34,12 +35,13 @@ export function createSessionBreak({ sessions, planSettings }, stoppedSession, n
   if (isFarAhead && !(stoppedSession && areBackToBack(stoppedSession, session))) return null;
 
   const endsAt = isFarAhead || start <= now ? addMinutes(now, planSettings.breakMin) : start;
-  return { sessionId: session.id, startedAt: now, endsAt };
+  return { sessionId: session.id, startedAt: now.toISOString(), endsAt: endsAt.toISOString() };
 }
 
-/** Returns the session that `sessionBreak` leads to, or null once it is stale or the session is over. */
+/** Returns the session that `sessionBreak` leads to while it is planned for that day, else null. */
 export function findSessionAfterBreak({ sessionBreak, sessions }, now) {
   if (!sessionBreak || now > addMinutes(sessionBreak.endsAt, BREAK_MINUTES_RANGE.max)) return null;
   const session = findById(sessions, sessionBreak.sessionId);
-  return session?.status === 'planned' ? session : null;
+  const breakDate = toDateString(new Date(sessionBreak.startedAt));
+  return session?.status === 'planned' && session.date === breakDate ? session : null;
 }

@@ -18,7 +18,7 @@ it.each([
 ])('ends with %s', (_, stopTime, expectedTime) => {
   expect(createBreakAt(stopTime)).toMatchObject({
     sessionId: nextSession.id,
-    endsAt: toInstant(TODAY, expectedTime),
+    endsAt: toInstant(TODAY, expectedTime).toISOString(),
   });
 });
 
@@ -45,4 +45,11 @@ it('leads nowhere on the next morning', () => {
   const data = { sessionBreak: createBreakAt('17:45'), sessions: [nextSession] };
 
   expect(findSessionAfterBreak(data, toInstant('2027-04-14', '08:00'))).toBeNull();
+});
+
+it('leads nowhere once its session has moved to another day', () => {
+  const sessions = [{ ...nextSession, date: '2027-04-14' }];
+  const data = { sessionBreak: createBreakAt('17:45'), sessions };
+
+  expect(findSessionAfterBreak(data, toInstant(TODAY, '17:50'))).toBeNull();
 });

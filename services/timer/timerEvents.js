@@ -58,7 +58,7 @@ function listSessionBreakEnds(data, { now }) {
   const session = findSessionAfterBreak(data, now);
   if (!session) return [];
   const { subjectId, minutes } = session;
-  const fireAt = data.sessionBreak.endsAt;
+  const fireAt = new Date(data.sessionBreak.endsAt);
   return [{ id: 'timer-next-session', type: 'nextSession', fireAt, subjectId, minutes }];
 }
 

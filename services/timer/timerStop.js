@@ -7,6 +7,7 @@ import { applyStudyChange } from '../completion/applyStudyChange';
 import { isHistoryFull } from '../completion/logChanges';
 import { LOG_MINUTES_RANGE, MAX_LOG_COUNT } from '../limits';
 import { findLinkedSession, getRemainingMinutes } from '../progress/sessionCompletion';
+import { createSessionBreak } from './sessionBreak';
 import { listSessionRun, splitAcrossRun } from './sessionRun';
 import { getElapsedMinutes, hasClockRegressed, toPausedTimer } from './timerRecord';
 
@@ -46,7 +47,14 @@ function createSavedResult(data, { run, minutes, now }) {
   const loggedSessions = savedLogs.flatMap(
     ({ id }) => findLinkedSession(findById(changes.logs, id), changes.sessions) ?? [],
   );
-  return { outcome: 'saved', changes: { ...changes, timer: null }, minutes, loggedSessions };
+  const lastSession = loggedSessions.at(-1) ?? null;
+  const sessionBreak = createSessionBreak({ ...data, ...changes }, lastSession, now);
+  return {
+    outcome: 'saved',
+    changes: { ...changes, timer: null, sessionBreak },
+    minutes,
+    loggedSessions,
+  };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { buildLog, buildSession, NOW } from '../../test/builders/records';
+import { buildAppData, buildLog, buildSession, NOW } from '../../test/builders/records';
 import { buildFullHistory, buildPausedTimer, buildRunningTimer } from '../../test/builders/timer';
 import { resolveTimerStop } from './timerStop';
 
@@ -12,7 +12,7 @@ describe('resolveTimerStop', () => {
 
   function stopAfter(minutes, { now = NOW, confirmedMinutes, ...overrides } = {}) {
     const timer = buildRunningTimer(minutes, { ...link, startedAt: STARTED_AT });
-    const data = { timer, sessions: [session], logs: [], topics: [], ...overrides };
+    const data = buildAppData({ timer, sessions: [session], ...overrides });
     return resolveTimerStop(data, { now, confirmedMinutes });
   }
 

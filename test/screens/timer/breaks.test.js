@@ -107,6 +107,14 @@ describe('after Stop, when another session follows', () => {
     expect(screen.getByRole('timer', { name: 'Break, 10 min left' })).toBeOnTheScreen();
   });
 
+  it('counts on after a restart', async () => {
+    const { restart } = await renderStoppedTimer();
+
+    await restart({ path: '/timer', now: addMinutes(new Date(), 4) });
+
+    expect(screen.getByRole('timer', { name: 'Break, 6 min left' })).toBeOnTheScreen();
+  });
+
   it('starts it in one tap', async () => {
     const { readCollection } = await renderStoppedTimer();
 
