@@ -9,9 +9,9 @@ import { describeCounts, describeSelection } from '../../services/export/descrip
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
-function describeMisfit(pages, t) {
+function describeOmissions(pages, t) {
   if (pages.some((page) => page.hasOverflow)) return t('export.calendarOverflow');
-  return pages.some((page) => page.hasCutText) ? t('export.calendarCutText') : null;
+  return pages.some((page) => page.hasTruncatedText) ? t('export.calendarTruncatedText') : null;
 }
 
 function ListSuggestion({ selection, onUseList }) {
@@ -20,7 +20,7 @@ function ListSuggestion({ selection, onUseList }) {
   // Laying out a long plan must not delay the response to a tap.
   const deferredSelection = useDeferredValue(selection, null);
   const pages = deferredSelection ? layOutCalendar(deferredSelection, locale) : [];
-  const message = describeMisfit(pages, t);
+  const message = describeOmissions(pages, t);
   useAnnouncement(message);
 
   return (

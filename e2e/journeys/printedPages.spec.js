@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../dev/standIns/createFakeSystem';
-import { MAX_SUBJECT_COUNT } from '../../services/limits';
+import { PAGE_MARGIN } from '../../services/export/list/dimensions';
+import { MAX_SUBJECT_COUNT, MAX_SUBJECT_TOPIC_COUNT } from '../../services/limits';
 import { THIS_WEEK, buildDenseSelection } from '../../test/builders/export';
 import { buildPrintDocument } from '../../test/printDocuments';
 
@@ -9,6 +10,7 @@ const LOCALES_BY_PAPER = { A4: BRITISH_LOCALE, Letter: AMERICAN_LOCALE };
 
 const ONE_PAGE_PLANS = {
   'a week with six sessions a day': { range: THIS_WEEK, sessionsPerDay: 6, examsPerDay: 1 },
+  'a week with topics': { range: THIS_WEEK, sessionsPerDay: 3, topicsPerSubject: 30 },
   'a six-week month with six sessions a day': { sessionsPerDay: 6, examsPerDay: 1 },
   'a six-week month at the limits': {
     sessionsPerDay: 40,
@@ -20,6 +22,14 @@ const ONE_PAGE_PLANS = {
 const PAGINATED_PLANS = {
   'a list of short days': { format: 'list', sessionsPerDay: 2, examsPerDay: 1 },
   'a list of days longer than a page': { format: 'list', range: THIS_WEEK, sessionsPerDay: 40 },
+  'a list of sessions with pages of topics': {
+    format: 'list',
+    range: THIS_WEEK,
+    sessionsPerDay: 1,
+    examsPerDay: 1,
+    subjectCount: 2,
+    topicsPerSubject: MAX_SUBJECT_TOPIC_COUNT,
+  },
   'a long table of exams': { format: 'exams', sessionsPerDay: 0, examsPerDay: 3 },
 };
 
@@ -61,6 +71,15 @@ for (const [paperName, locale] of Object.entries(LOCALES_BY_PAPER)) {
     for (const [planName, options] of Object.entries(PAGINATED_PLANS)) {
       test(`every page of ${planName} has a heading`, async ({ page }) => {
         await loadDocument(page, { locale, ...options });
+
+        expect(await countPdfPages(page)).toBe(await page.locator('header').count());
+      });
+
+      test(`${planName} keeps its pages in a printable area half an inch shorter`, async ({
+        page,
+      }) => {
+        await loadDocument(page, { locale, ...options });
+        await page.addStyleTag({ content: `@page { margin-bottom: ${PAGE_MARGIN + 36}pt }` });
 
         expect(await countPdfPages(page)).toBe(await page.locator('header').count());
       });

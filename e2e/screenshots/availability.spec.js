@@ -118,7 +118,7 @@ test('different hours', async ({ page }) => {
   await tapButton(page, 'Friday 23 April');
   await tapButton(page, /^Last day/);
   await tapButton(page, 'Friday 30 April');
-  await expect(page.getByText(/^You already have different hours/)).toBeVisible();
+  await expect(page.getByText(/^These days partly overlap/)).toBeVisible();
   await captureScreen(page, 'availability-override-overlap');
 
   await tapButton(page, /^Last day/);

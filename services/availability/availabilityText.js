@@ -37,3 +37,15 @@ export function describeNesting(override, overrides, { t, formatter }) {
   if (outerOverrides.length === 0) return null;
   return t('availability.overrides.replacesOthers', { names: listNames(outerOverrides) });
 }
+
+/** Says how to resolve the overlap of `override` with `other`, where neither nests in the other. */
+export function describeConflict(override, other, { t, formatter }) {
+  const { name, startDate, endDate } = other;
+  const dates = formatter.formatDateRange(startDate, endDate);
+  const period = name ? t('availability.overrides.nameAndDates', { name, dates }) : dates;
+
+  if (override.startDate === startDate) return t('availability.errors.sameDates', { period });
+  return override.startDate < startDate
+    ? t('availability.errors.overlapsStart', { period, date: formatter.formatDate(startDate) })
+    : t('availability.errors.overlapsEnd', { period, date: formatter.formatDate(endDate) });
+}

@@ -2,6 +2,7 @@ import { doDateRangesOverlap } from '../../utils/dateRanges';
 import { countCharacters } from '../../utils/text';
 import { getDurationMinutes } from '../../utils/timeRanges';
 import { MAX_EXCEPTION_COUNT, MAX_OVERRIDE_COUNT, MAX_OVERRIDE_NAME_LENGTH } from '../limits';
+import { describeConflict } from './availabilityText';
 import { isNestedRange } from './dateRanges';
 import { addExceptions } from './exceptions';
 import { CELL_MINUTES } from './gridCells';
@@ -30,7 +31,7 @@ function doOverridesConflict(first, second) {
   return first.id !== second.id && doDateRangesOverlap(first, second) && !isNested;
 }
 
-/** Requires room for one more override beside `overrides`. */
+/** Requires `overrides` to be below MAX_OVERRIDE_COUNT, so that one can be added. */
 export function validateOverrideCount(overrides, { t }) {
   if (overrides.length < MAX_OVERRIDE_COUNT) return undefined;
   return t('availability.errors.tooManyOverrides', { maxCount: MAX_OVERRIDE_COUNT });
@@ -41,13 +42,8 @@ export function validateOverrideDates(override, overrides, { t, formatter }) {
   if (override.startDate === null || override.endDate === null) return undefined;
   if (override.endDate < override.startDate) return t('availability.errors.endBeforeStart');
 
-  const overlappingOverride = overrides.find((other) => doOverridesConflict(other, override));
-  if (!overlappingOverride) return undefined;
-  const dates = formatter.formatDateRange(
-    overlappingOverride.startDate,
-    overlappingOverride.endDate,
-  );
-  return t('availability.errors.overlap', { dates });
+  const conflictingOverride = overrides.find((other) => doOverridesConflict(other, override));
+  return conflictingOverride && describeConflict(override, conflictingOverride, { t, formatter });
 }
 
 /** Returns the error messages of the form for a range of `times`, by field name. */

@@ -61,11 +61,19 @@ describe('validateOverrideDates', () => {
   }
 
   it.each([
-    ['2027-04-15', '2027-04-19'],
-    ['2027-04-25', '2027-04-30'],
-    ['2027-04-19', '2027-04-25'],
-  ])('names the override that %s to %s overlaps without nesting', (startDate, endDate) => {
-    expect(validateNewOverride(startDate, endDate)).toContain('19 Apr – 25 Apr');
+    ['2027-04-15', '2027-04-19', 'End before Mon 19 Apr, or start on or after that day.'],
+    ['2027-04-25', '2027-04-30', 'Start after Sun 25 Apr, or end by that day.'],
+    ['2027-04-19', '2027-04-25', 'Edit those, or choose other days.'],
+  ])('says how to resolve the overlap of %s to %s', (startDate, endDate, expectedAdvice) => {
+    expect(validateNewOverride(startDate, endDate)).toContain(`19 Apr – 25 Apr. ${expectedAdvice}`);
+  });
+
+  it('gives the name of the conflicting override', () => {
+    const namedOverride = { ...savedOverride, id: 'named', name: 'Study leave' };
+
+    expect(validateOverrideDates(savedOverride, [namedOverride], textContext)).toContain(
+      'Study leave (19 Apr – 25 Apr)',
+    );
   });
 
   it.each([

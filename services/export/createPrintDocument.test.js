@@ -14,6 +14,7 @@ import {
   buildTopic,
 } from '../../test/builders/records';
 import { buildPrintDocument, getPrintedText } from '../../test/printDocuments';
+import { MAX_SUBJECT_TOPIC_COUNT } from '../limits';
 
 function printPlan({ format, locale, ...plan }) {
   return buildPrintDocument(buildSelection({ sessions: [buildSession()], ...plan }), {
@@ -142,6 +143,21 @@ describe('a list', () => {
     });
 
     expect(pageTexts[1]).toContain('Page 2 of 2 Tue 13 Apr');
+  });
+
+  describe('with more topics in a session than fit a page', () => {
+    const titles = Array.from({ length: MAX_SUBJECT_TOPIC_COUNT }, (_, index) => `Unit ${index}`);
+    const topics = titles.map((title, sortIndex) => buildTopic({ title, sortIndex }));
+    const sessions = [buildSession({ topicIds: topics.map(({ id }) => id) })];
+    const printText = () => getPrintedText(printPlan({ format: 'list', topics, sessions }));
+
+    it('prints each topic once', () => {
+      expect(printText().match(/Unit \d+/g)).toEqual(titles);
+    });
+
+    it('names the session again on the next page', () => {
+      expect(printText()).toMatch(/Page 2 of \d Tue 13 Apr 45 min 17:00–17:45 Maths \(continued\)/);
+    });
   });
 
   it('gives an exam its times and location', () => {

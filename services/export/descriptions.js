@@ -2,6 +2,8 @@ import { sumBy } from '../../utils/collections';
 import { getExamName } from '../exams/examText';
 import { summarizeDay } from '../sessions/agenda';
 
+export const TOPIC_SEPARATOR = ' · ';
+
 /** Returns "20 sessions · 1 skipped · 2 exams"; a count of 0 is omitted. */
 export function describeCounts(days, { t, formatter }) {
   const sessions = days.flatMap((day) => day.sessions);
@@ -30,7 +32,7 @@ export function describeStudyTime(sessions, formatter) {
   return totalMinutes > 0 ? formatter.formatDuration(totalMinutes) : null;
 }
 
-/** Returns a name of `exam` that starts with its subject, for a place that may cut its end. */
+/** Returns a name of `exam` that starts with its subject, for text that may be truncated. */
 export function describeExamSubjectFirst(exam) {
   const { subject } = exam;
   const name = getExamName(exam, subject);
@@ -39,7 +41,7 @@ export function describeExamSubjectFirst(exam) {
     : `${subject.name}: ${name}`;
 }
 
-/** Returns every topic of `session`, as paper cannot be tapped for more; '' when it has none. */
-export function describeAllTopics(session) {
-  return session.topics.map((topic) => topic.title).join(' · ');
+/** Returns the titles of all `topics`, as paper cannot be tapped for more; '' for none. */
+export function describeAllTopics(topics) {
+  return topics.map((topic) => topic.title).join(TOPIC_SEPARATOR);
 }

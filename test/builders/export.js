@@ -1,10 +1,11 @@
 import { selectPlanRange } from '../../services/export/planSelection';
+import { MAX_TOPIC_TITLE_LENGTH } from '../../services/limits';
 import { createTopicLookup } from '../../services/topics/topicLookup';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { listDates } from '../../utils/dates';
 import { padTwoDigits } from '../../utils/text';
 import { addMinutesToTime } from '../../utils/times';
-import { TODAY, buildAppData, buildExam, buildSession, buildSubject } from './records';
+import { TODAY, buildAppData, buildExam, buildSession, buildSubject, buildTopic } from './records';
 
 export const THIS_WEEK = { startDate: '2027-04-12', endDate: '2027-04-18' };
 export const THIS_MONTH = { startDate: '2027-04-01', endDate: '2027-04-30' };
@@ -49,6 +50,14 @@ export function buildDensePlan({ range, sessionsPerDay, examsPerDay = 0, subject
   };
 }
 
-export function buildDenseSelection({ range = SIX_WEEK_MONTH, ...options }) {
-  return buildSelection({ range, ...buildDensePlan({ range, ...options }) });
+/** Selects a `buildDensePlan` whose topics have titles of the maximum length. */
+export function buildDenseSelection({ range = SIX_WEEK_MONTH, topicsPerSubject = 0, ...options }) {
+  const plan = buildDensePlan({ range, ...options });
+  const topics = plan.subjects.flatMap(({ id }) =>
+    Array.from({ length: topicsPerSubject }, (_, sortIndex) => {
+      const title = `${sortIndex}`.padEnd(MAX_TOPIC_TITLE_LENGTH, ' Momentum and WORK').trim();
+      return buildTopic({ subjectId: id, title, sortIndex });
+    }),
+  );
+  return buildSelection({ range, topics, ...plan });
 }

@@ -12,10 +12,10 @@ export const ROW_HEIGHT = 24;
 export const CELL_INSET = 1.5;
 export const HOUR_LABEL_WIDTH = 50;
 
-/** Seven columns leave no room for larger labels. The List view scales without a limit. */
+/** Larger labels do not fit seven columns. The List view scales without a limit. */
 export const MAX_LABEL_SCALE = 1.2;
 
-/** Room above and beneath the cells, for the first and last hour labels. */
+/** The padding above and beneath the cells, for the first and last hour labels. */
 export const GRID_PADDING = 12;
 
 const MIN_VISIBLE_MINUTES = 9 * CELL_MINUTES;

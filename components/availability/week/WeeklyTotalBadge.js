@@ -23,6 +23,6 @@ export function WeeklyTotalBadge() {
 }
 
 const styles = StyleSheet.create({
-  // With large text the badge wraps, which leaves the screen's title its room.
+  // With large text the badge wraps, so that the screen's title keeps its width.
   badge: { maxWidth: '45%' },
 });

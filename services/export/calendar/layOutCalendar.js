@@ -12,7 +12,7 @@ import { expandWeekHeights, getMaxWeekHeight } from './weekHeights';
 
 // The dot, the number and the space around a name, in points.
 const LEGEND_ITEM_PADDING = 22;
-// Holds MAX_SUBJECT_COUNT in three columns, and leaves room for six weeks at the last density.
+// Holds MAX_SUBJECT_COUNT in three columns, and leaves the height of six weeks at the last density.
 const MAX_LEGEND_ROW_COUNT = 17;
 
 /** Returns the `{ width, height }` inside the padding of a calendar page, in points. */
@@ -97,8 +97,8 @@ function layOutPage(page, locale) {
     weeks,
     subjectNumbers: assignSubjectNumbers(legend?.subjects ?? [], rowMetrics),
     hasOverflow: cells.some((cell) => cell.omittedCount > 0),
-    hasCutText:
-      cells.some((cell) => cell.items.some((item) => item.isCut)) ||
+    hasTruncatedText:
+      cells.some((cell) => cell.items.some((item) => item.isTruncated)) ||
       (hasRows && subjects.some((subject) => isNameTruncated(subject, rowMetrics))) ||
       (hasRows && !page.isMonth && page.days.some(hasTopics)),
   };
@@ -107,7 +107,7 @@ function layOutPage(page, locale) {
 /**
  * Returns the pages of `selection`, each at the most spacious density that fits one sheet of the
  * paper of `locale`. `hasOverflow` is true on a page where a cell counts entries that it omits,
- * and `hasCutText` on one that shortens a name, or that lacks room for the topics of a short range.
+ * and `hasTruncatedText` on one that shortens a name, or that omits the topics of a short range.
  */
 export function layOutCalendar(selection, locale) {
   return listCalendarPages(selection, locale.firstWeekday).map((page) => layOutPage(page, locale));

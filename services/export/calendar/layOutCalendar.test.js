@@ -51,7 +51,7 @@ it.each([
   const subjects = [buildSubject({ id: 'maths', name })];
   const selection = buildSelection({ range: THIS_MONTH, subjects, sessions: [buildSession()] });
 
-  expect(layOutCalendar(selection, BRITISH_LOCALE)[0].hasCutText).toBe(expected);
+  expect(layOutCalendar(selection, BRITISH_LOCALE)[0].hasTruncatedText).toBe(expected);
 });
 
 it('numbers only the subjects whose truncated names are alike', () => {

@@ -16,7 +16,7 @@ function getEntryHeight(lineCount, { fontSize, padding, gap }) {
 function countEntryLines(entry, { variant, countLines, examRowPrefix }) {
   if (entry.type === 'session') {
     if (variant === 'rows') return [1, 0];
-    return [1 + countLines(getSessionTitle(entry)), countLines(describeAllTopics(entry))];
+    return [1 + countLines(getSessionTitle(entry)), countLines(describeAllTopics(entry.topics))];
   }
 
   const name = describeExamSubjectFirst(entry);
@@ -24,7 +24,7 @@ function countEntryLines(entry, { variant, countLines, examRowPrefix }) {
   return [(entry.startTime ? 2 : 1) + countLines(name) + countLines(entry.location), 0];
 }
 
-/** Returns the function from an exam or session to its `{ entry, height, lineLimit, isCut }`. */
+/** Returns the function from an exam or session to its `{ entry, height, lineLimit, isTruncated }`. */
 export function createEntryMeasurer({ density, entryWidth, locale }) {
   const { variant, fontSize, maxLineCount } = density;
   const padding = variant === 'cards' ? dimensions.CARD_PADDING : dimensions.ROW_PADDING;
@@ -40,7 +40,7 @@ export function createEntryMeasurer({ density, entryWidth, locale }) {
     const lineLimit = Math.min(clampedLineCount, maxLineCount);
     const borderHeight = entry.type === 'exam' ? 2 * dimensions.EXAM_BORDER_WIDTH : 0;
     const height = getEntryHeight(fixedLineCount + lineLimit, density) + borderHeight;
-    return { entry, height, lineLimit, isCut: clampedLineCount > maxLineCount };
+    return { entry, height, lineLimit, isTruncated: clampedLineCount > maxLineCount };
   };
 }
 

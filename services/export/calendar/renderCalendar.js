@@ -36,7 +36,7 @@ function renderCell(cell, context) {
   const { t, formatter, range, density } = context;
   const { date, exams, sessions } = cell.day;
   const isInRange = containsDate(range, date);
-  // An exam's row has no room for its label, so the date carries it.
+  // An exam's row is too narrow for its label, so the date carries it.
   const hasExamLabel = density.variant === 'rows' && exams.length > 0;
 
   return html`<div class="cell ${!isInRange && 'outside'}">

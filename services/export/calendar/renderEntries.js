@@ -46,7 +46,7 @@ function renderSessionCard({ entry: session, lineLimit }, { formatter }) {
     </p>
     <p class="name">${getSessionTitle(session)}</p>
     <div class="detail">
-      ${lineLimit > 0 && renderClampedText(describeAllTopics(session), lineLimit)}
+      ${lineLimit > 0 && renderClampedText(describeAllTopics(session.topics), lineLimit)}
     </div>`;
 }
 

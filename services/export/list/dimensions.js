@@ -22,7 +22,7 @@ export const EXAM_BORDER_WIDTH = 1.5;
 
 export const TABLE_HEADING_HEIGHT = 18;
 export const TABLE_DATE_COLUMN_WIDTH = 88;
-export const TABLE_PLACE_COLUMN_WIDTH = 90;
+export const TABLE_LOCATION_COLUMN_WIDTH = 90;
 
 export function getTimeColumnWidth(locale) {
   return locale.uses24HourClock ? 64 : 98;

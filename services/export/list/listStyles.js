@@ -14,6 +14,7 @@ export const ROW_STYLES = css`
     padding: ${dimensions.ROW_PADDING}pt 0;
     font-size: ${dimensions.NAME_FONT_SIZE}pt;
     line-height: ${dimensions.NAME_LINE_HEIGHT}pt;
+    break-inside: avoid;
   }
   .time {
     width: var(--time-width);
@@ -74,6 +75,7 @@ export const LIST_STYLES = css`
     color: var(--text);
   }
   .checkbox,
+  .empty-mark,
   .exam svg {
     width: ${dimensions.MARK_COLUMN_WIDTH}pt;
   }
@@ -89,9 +91,9 @@ export const EXAM_TABLE_STYLES = css`
     font-weight: 700;
     white-space: nowrap;
   }
-  .place {
+  .location {
     flex: none;
-    width: ${dimensions.TABLE_PLACE_COLUMN_WIDTH}pt;
+    width: ${dimensions.TABLE_LOCATION_COLUMN_WIDTH}pt;
   }
   .column-headings {
     height: ${dimensions.TABLE_HEADING_HEIGHT}pt;

@@ -6,15 +6,15 @@ import { HEADER_HEIGHT, PAGE_MARGIN, getTimeColumnWidth } from './dimensions';
 
 // WebKit repeats neither a table's header nor a fixed element in print, so pages are broken here.
 
-// Absorbs rounding, which would otherwise push the last row onto a sheet of its own.
-const SPARE_HEIGHT = 12;
+// Keeps a page on one sheet when the platform's printable area is shorter than the requested one.
+const HEIGHT_TOLERANCE = 36;
 
 /** Returns the `{ width, height }` beneath the header of a portrait page, in points. */
 export function getBodySize(locale) {
   const { width, height } = getPaperSize(locale.regionCode, 'portrait');
   return {
     width: width - 2 * PAGE_MARGIN,
-    height: height - 2 * PAGE_MARGIN - HEADER_HEIGHT - SPARE_HEIGHT,
+    height: height - 2 * PAGE_MARGIN - HEADER_HEIGHT - HEIGHT_TOLERANCE,
   };
 }
 

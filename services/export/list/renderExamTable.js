@@ -8,21 +8,21 @@ import { EXAM_TABLE_STYLES, ROW_STYLES } from './listStyles';
 import { getBodySize, renderPages, splitByHeight } from './pages';
 
 // Each is also the class of its cells.
-const COLUMN_NAMES = ['date', 'time', 'description', 'place'];
+const COLUMN_NAMES = ['date', 'time', 'description', 'location'];
 
 // Everything beside an exam's name, except its time.
 const FIXED_COLUMNS_WIDTH =
   dimensions.TABLE_DATE_COLUMN_WIDTH +
   dimensions.SUBJECT_BAR_INSET +
-  dimensions.TABLE_PLACE_COLUMN_WIDTH +
+  dimensions.TABLE_LOCATION_COLUMN_WIDTH +
   (COLUMN_NAMES.length - 1) * dimensions.COLUMN_GAP;
 
-function createExamBlock(exam, { formatter, countNameLines, countPlaceLines }) {
+function createExamBlock(exam, { formatter, countNameLines, countLocationLines }) {
   const { subject, date, code, location } = exam;
   const name = getExamName(exam, subject);
   const textHeight = Math.max(
     countNameLines(code ? `${name} ${code}` : name) * dimensions.NAME_LINE_HEIGHT,
-    countPlaceLines(location) * dimensions.DETAIL_LINE_HEIGHT,
+    countLocationLines(location) * dimensions.DETAIL_LINE_HEIGHT,
   );
 
   return {
@@ -33,7 +33,7 @@ function createExamBlock(exam, { formatter, countNameLines, countPlaceLines }) {
       <p class="description">
         <span class="name">${name}</span> <span class="detail">${code}</span>
       </p>
-      <span class="place detail">${location}</span>
+      <span class="location detail">${location}</span>
     </li>`,
   };
 }
@@ -49,9 +49,9 @@ export function renderExamTable(selection, { t, formatter }) {
       fontSize: dimensions.NAME_FONT_SIZE,
       width: bodySize.width - FIXED_COLUMNS_WIDTH - dimensions.getTimeColumnWidth(locale),
     }),
-    countPlaceLines: createLineCounter({
+    countLocationLines: createLineCounter({
       fontSize: dimensions.DETAIL_FONT_SIZE,
-      width: dimensions.TABLE_PLACE_COLUMN_WIDTH,
+      width: dimensions.TABLE_LOCATION_COLUMN_WIDTH,
     }),
   };
 

@@ -1,6 +1,11 @@
 import { describeExamTime, getExamName } from '../../exams/examText';
 import { getSessionTitle } from '../../sessions/sessionText';
-import { describeAllTopics, describeSelection, describeStudyTime } from '../descriptions';
+import {
+  TOPIC_SEPARATOR,
+  describeAllTopics,
+  describeSelection,
+  describeStudyTime,
+} from '../descriptions';
 import { html } from '../html';
 import { FLAG_ICON, getSubjectStyle, renderCheckbox } from '../pageElements';
 import { createLineCounter } from '../textMetrics';
@@ -9,6 +14,9 @@ import { LIST_STYLES, ROW_STYLES } from './listStyles';
 import { getBodySize, renderPages, splitByHeight, sumHeights } from './pages';
 
 const DAY_FRAME_HEIGHT = dimensions.RULE_WIDTH + 2 * dimensions.DAY_PADDING;
+// A row's padding, border and longest subject name.
+const MAX_HEIGHT_WITHOUT_TOPICS = 8 * dimensions.NAME_LINE_HEIGHT;
+const EMPTY_MARK = html`<span class="empty-mark"></span>`;
 
 // Everything beside a row's text, except its time. A gap stands on both sides of its four columns.
 const FIXED_COLUMNS_WIDTH =
@@ -30,7 +38,7 @@ function getExamColumns(exam, { t, formatter }) {
   };
 }
 
-function getSessionColumns(session, { formatter, skippedLabel }) {
+function getSessionColumns(session, topics, { formatter, skippedLabel }) {
   const { status, startTime, minutes } = session;
   return {
     className: `session ${status}`,
@@ -38,21 +46,44 @@ function getSessionColumns(session, { formatter, skippedLabel }) {
     mark: renderCheckbox(session),
     time: formatter.formatTimeRange(startTime, minutes),
     name: getSessionTitle(session),
-    detail: describeAllTopics(session),
+    detail: describeAllTopics(topics),
     length: status === 'skipped' ? skippedLabel : formatter.formatDuration(minutes),
   };
 }
 
-function createRowBlock(entry, context) {
-  const getColumns = entry.type === 'exam' ? getExamColumns : getSessionColumns;
-  const { className, borderHeight, mark, time, name, detail, length } = getColumns(entry, context);
+/** A session is one row, unless its topics could exceed a page; then further rows continue them. */
+function listSessionRows(session, context) {
+  const { t, countDetailLines, bodyHeight } = context;
+  const topicBlocks = session.topics.map(({ title }) => ({
+    title,
+    height: countDetailLines(title + TOPIC_SEPARATOR) * dimensions.DETAIL_LINE_HEIGHT,
+  }));
+  const maxTopicsHeight = bodyHeight - DAY_FRAME_HEIGHT - MAX_HEIGHT_WITHOUT_TOPICS;
+  const [firstTopics = [], ...laterRuns] = splitByHeight(topicBlocks, maxTopicsHeight);
+  const firstRow = getSessionColumns(session, firstTopics, context);
+
+  return [
+    firstRow,
+    ...laterRuns.map((topics) => ({
+      className: firstRow.className,
+      borderHeight: firstRow.borderHeight,
+      time: firstRow.time,
+      mark: EMPTY_MARK,
+      name: t('export.page.continued', { name: firstRow.name }),
+      detail: describeAllTopics(topics),
+    })),
+  ];
+}
+
+function createRowBlock(columns, subject, context) {
+  const { className, borderHeight, mark, time, name, detail, length } = columns;
   const textHeight =
     context.countNameLines(name) * dimensions.NAME_LINE_HEIGHT +
     context.countDetailLines(detail) * dimensions.DETAIL_LINE_HEIGHT;
 
   return {
     height: textHeight + 2 * dimensions.ROW_PADDING + borderHeight,
-    markup: html`<li class="${className}" style="${getSubjectStyle(entry.subject)}">
+    markup: html`<li class="${className}" style="${getSubjectStyle(subject)}">
       ${mark}
       <span class="time">${time}</span>
       <div class="description">
@@ -64,10 +95,16 @@ function createRowBlock(entry, context) {
   };
 }
 
+function listRowBlocks(entry, context) {
+  const rows =
+    entry.type === 'exam' ? [getExamColumns(entry, context)] : listSessionRows(entry, context);
+  return rows.map((columns) => createRowBlock(columns, entry.subject, context));
+}
+
 /** A day is one block, unless it is longer than a page; then each part repeats its heading. */
 function listDayBlocks({ date, entries, sessions }, context) {
   const { formatter, bodyHeight } = context;
-  const rowBlocks = entries.map((entry) => createRowBlock(entry, context));
+  const rowBlocks = entries.flatMap((entry) => listRowBlocks(entry, context));
 
   return splitByHeight(rowBlocks, bodyHeight - DAY_FRAME_HEIGHT).map((rows) => ({
     height: DAY_FRAME_HEIGHT + Math.max(dimensions.DAY_HEADING_HEIGHT, sumHeights(rows)),

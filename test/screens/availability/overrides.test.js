@@ -88,7 +88,7 @@ describe('a new override', () => {
     await pressButton('Done');
 
     expect(
-      screen.getByText(/^You already have different hours for 19 Apr – 25 Apr/),
+      screen.getByText(/^These days partly overlap your hours for 19 Apr – 25 Apr/),
     ).toBeOnTheScreen();
     expect(getPathname()).toBe('/availability/override');
   });
