@@ -1,5 +1,4 @@
 import { sumBy } from '../../../utils/collections';
-import { getSessionTitle } from '../../sessions/sessionText';
 import { describeAllTopics, describeExamSubjectFirst } from '../descriptions';
 import { createLineCounter } from '../textMetrics';
 import * as dimensions from './dimensions';
@@ -16,7 +15,7 @@ function getEntryHeight(lineCount, { fontSize, padding, gap }) {
 function countEntryLines(entry, { variant, countLines, examRowPrefix }) {
   if (entry.type === 'session') {
     if (variant === 'rows') return [1, 0];
-    return [1 + countLines(getSessionTitle(entry)), countLines(describeAllTopics(entry.topics))];
+    return [1 + countLines(entry.subject.name), countLines(describeAllTopics(entry.topics))];
   }
 
   const name = describeExamSubjectFirst(entry);

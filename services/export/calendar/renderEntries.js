@@ -1,5 +1,4 @@
 import { describeExamTime } from '../../exams/examText';
-import { getSessionTitle } from '../../sessions/sessionText';
 import { describeAllTopics, describeExamSubjectFirst } from '../descriptions';
 import { html } from '../html';
 import { FLAG_ICON, TICK_ICON, getSubjectStyle, renderCheckbox } from '../pageElements';
@@ -44,7 +43,7 @@ function renderSessionCard({ entry: session, lineLimit }, { formatter }) {
       <span class="time">${formatter.formatTimeRange(session.startTime, session.minutes)}</span>
       ${renderCheckbox(session)}
     </p>
-    <p class="name">${getSessionTitle(session)}</p>
+    <p class="name">${session.subject.name}</p>
     <div class="detail">
       ${lineLimit > 0 && renderClampedText(describeAllTopics(session.topics), lineLimit)}
     </div>`;
@@ -53,7 +52,7 @@ function renderSessionCard({ entry: session, lineLimit }, { formatter }) {
 function renderSessionRow({ entry: session }, { formatter, subjectNumbers }) {
   return html`<p class="line">
     ${renderStartTime(session, formatter)} ${renderSubjectNumber(session.subject, subjectNumbers)}
-    <span class="name">${getSessionTitle(session)}</span>
+    <span class="name">${session.subject.name}</span>
     ${session.status === 'done' && TICK_ICON}
   </p>`;
 }

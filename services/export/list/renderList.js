@@ -1,5 +1,4 @@
 import { describeExamTime, getExamName } from '../../exams/examText';
-import { getSessionTitle } from '../../sessions/sessionText';
 import {
   TOPIC_SEPARATOR,
   describeAllTopics,
@@ -45,7 +44,7 @@ function getSessionColumns(session, topics, { formatter, skippedLabel }) {
     borderHeight: dimensions.RULE_WIDTH,
     mark: renderCheckbox(session),
     time: formatter.formatTimeRange(startTime, minutes),
-    name: getSessionTitle(session),
+    name: session.subject.name,
     detail: describeAllTopics(topics),
     length: status === 'skipped' ? skippedLabel : formatter.formatDuration(minutes),
   };
