@@ -136,6 +136,20 @@ describe('a late alarm', () => {
   });
 });
 
+it('cancels a reminder whose time moves into the recent past', async () => {
+  const session = buildSession({ startTime: '17:00' });
+  const { store, notifier } = await createReminderStore({
+    data: {
+      sessions: [session],
+      appSettings: { remindersOn: true, reminderMode: 'beforeSession' },
+    },
+  });
+
+  await commitAndFlush(store, { sessions: [{ ...session, startTime: '12:00' }] });
+
+  expect(notifier.pendingReminders).toEqual([]);
+});
+
 describe('the timer reminder', () => {
   const runningTimer = buildTimer({ sessionId: 'algebra' });
   const pausedTimer = { ...runningTimer, resumedAt: null };

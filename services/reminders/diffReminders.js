@@ -1,19 +1,28 @@
 import { indexById } from '../../utils/records';
 
+/** Returns true when `pending` has another time than `reminder`. Its time may be unknown. */
+function hasTimeChanged(pending, reminder) {
+  return pending?.fireAt !== undefined && pending.fireAt.getTime() !== reminder.fireAt.getTime();
+}
+
 function isSameNotification(pending, notification) {
   return (
     ['title', 'body', 'url'].every((field) => pending?.[field] === notification[field]) &&
-    pending.fireAt.getTime() === notification.fireAt.getTime()
+    !hasTimeChanged(pending, notification)
   );
 }
 
 /**
  * Returns the `cancelledIds` and `newNotifications` that turn `pendingNotifications` into the result
- * of `listReminders`. An overdue reminder stays while it is pending, and is never scheduled again.
+ * of `listReminders`. An overdue reminder stays while it is pending for the same time, and is never
+ * scheduled again.
  */
 export function diffReminders(pendingNotifications, { upcoming, overdue }, contentContext) {
   const pendingById = indexById(pendingNotifications);
-  const expectedIds = new Set([...upcoming, ...overdue].map(({ id }) => id));
+  const undelivered = overdue.filter(
+    (reminder) => !hasTimeChanged(pendingById.get(reminder.id), reminder),
+  );
+  const expectedIds = new Set([...upcoming, ...undelivered].map(({ id }) => id));
 
   return {
     cancelledIds: [...pendingById.keys()].filter((id) => !expectedIds.has(id)),
