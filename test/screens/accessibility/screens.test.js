@@ -79,6 +79,12 @@ const SCREEN_CASES = [
   { path: '/history', controls: ['Add study time'] },
   { path: '/settings', controls: ['Study reminders', 'Delete all data'] },
   { path: '/backup', file: BACKUP_FILE, controls: ['Restore a backup'] },
+  { path: '/seasons' },
+  {
+    path: '/seasons',
+    data: { ...DEMO_DATA, planSettings: { seasonStart: '2027-04-05' } },
+    controls: ['Share a backup', 'Delete earlier seasons'],
+  },
   { path: '/unknown' },
 ].map((visit) => ({ data: DEMO_DATA, controls: [], ...visit }));
 
