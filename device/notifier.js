@@ -149,9 +149,8 @@ export function createNotifier() {
     schedule: (reminder) => scheduleReminder(reminder, launchId),
     /** Resolves to what was scheduled; only the `id` of one that must be scheduled again. */
     listPending: () => listPendingReminders(launchId),
-    /** This and `cancelAll` cancel pending notifications; delivered ones stay. */
+    /** Cancels a pending notification; a delivered one stays. */
     cancel: (id) => notifee.cancelTriggerNotification(id),
-    cancelAll: () => notifee.cancelTriggerNotifications(),
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     /** Calls the listener with a pressed notification's `url`. Returns the unsubscribe function. */
     subscribeToPress: createPressSubscription(),

@@ -63,7 +63,6 @@ NativeModules.NotifeeApiModule = {
     nativeState.triggers.set(notification.id, { notification, trigger });
   },
   getTriggerNotifications: async () => [...nativeState.triggers.values()],
-  cancelTriggerNotifications: async () => nativeState.triggers.clear(),
   getInitialNotification: async () => nativeState.initialNotification,
 };
 

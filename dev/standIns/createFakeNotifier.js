@@ -31,9 +31,6 @@ export function createFakeNotifier({ launchUrl = null, ...overrides } = {}) {
     async cancel(id) {
       notifier.pendingReminders = notifier.pendingReminders.filter((pending) => pending.id !== id);
     },
-    async cancelAll() {
-      notifier.pendingReminders = [];
-    },
     async openExactAlarmSettings() {
       notifier.exactAlarmSettingsOpenCount += 1;
     },
