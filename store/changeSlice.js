@@ -6,7 +6,7 @@ export function createChangeSlice({ set, get }) {
   /** Sets `changes` and `otherState` in one update, and dismisses the previous Undo toast. */
   function applyChanges(changes, otherState) {
     assertValidChanges(get(), changes);
-    const oversizedCollectionName = findOversizedCollection(changes);
+    const oversizedCollectionName = findOversizedCollection(get(), changes);
     if (oversizedCollectionName) {
       set({ oversizedCollectionName, undoSnapshot: null, toast: null });
       return false;

@@ -1,3 +1,4 @@
+import { buildAppData } from '../../test/builders/records';
 import {
   VERSION_1_DATA,
   buildVersion1BackupText,
@@ -65,7 +66,7 @@ describe.each([
   });
 
   it('stays within the size that Android can read', async () => {
-    expect(findOversizedCollection(await loadMigratedData(data))).toBeNull();
+    expect(findOversizedCollection(buildAppData(), await loadMigratedData(data))).toBeNull();
   });
 });
 

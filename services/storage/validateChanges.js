@@ -38,13 +38,20 @@ export function assertValidChanges(data, changes) {
   if (subjectId) throw new TypeError(`subjectId must name a subject, received ${subjectId}`);
 }
 
-/** Returns the name of a collection in `changes` that exceeds its count or size limit, or null. */
-export function findOversizedCollection(changes) {
-  const isOversized = (name) =>
-    changes[name].length > RECORD_COLLECTIONS[name].maxCount ||
-    countUtf8Bytes(serializeCollection(changes[name])) > MAX_VALUE_BYTES;
+function countStoredBytes(records) {
+  return countUtf8Bytes(serializeCollection(records));
+}
 
-  return (
-    Object.keys(changes).find((name) => name in RECORD_COLLECTIONS && isOversized(name)) ?? null
-  );
+function isOversized(collectionName, records, previousRecords) {
+  if (records === previousRecords) return false;
+  if (records.length > RECORD_COLLECTIONS[collectionName].maxCount) return true;
+  // Notification ids are stored unchecked, so a collection can already exceed MAX_VALUE_BYTES.
+  const byteCount = countStoredBytes(records);
+  return byteCount > MAX_VALUE_BYTES && byteCount > countStoredBytes(previousRecords);
+}
+
+/** Returns the name of a collection of `data` that `changes` enlarge beyond its limit, or null. */
+export function findOversizedCollection(data, changes) {
+  const names = Object.keys(changes).filter((name) => name in RECORD_COLLECTIONS);
+  return names.find((name) => isOversized(name, changes[name], data[name])) ?? null;
 }
