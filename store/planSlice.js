@@ -4,9 +4,10 @@
 // - `input`: the plan input afterwards, with its `strategy`.
 // - `summary`, `limit`, `unavailableSessions`: from `summarizePlan`, `generatePlan` and
 //   `listUnavailableSessions`.
-import { selectStrategy } from '../services/planner/compareStrategies';
-import { generatePlan } from '../services/planner/generatePlan';
-import { hashPlanInput } from '../services/planner/hashPlanInput';
+// - `wasOutOfDate`: true when a replan has also applied earlier changes.
+import { changeSessionStatuses } from '../services/completion/sessionChanges';
+import { generateSelectedPlan, selectStrategy } from '../services/planner/compareStrategies';
+import { hashPlanInput, isPlanOutOfDate } from '../services/planner/hashPlanInput';
 import { findBlockerCode, hasPlan } from '../services/planner/planStatus';
 import { listUnavailableSessions } from '../services/planner/retainedSessions';
 import { summarizePlan } from '../services/planner/summarizePlan';
@@ -31,12 +32,13 @@ function getGenerationFields(input, sessions) {
   // With no session there is no plan, so the Plan tab stays on its setup screen.
   if (sessions.length === 0) return { generatedAt: null, inputHash: null, lastExam: null };
 
-  // A new season that has not been offered yet depends on the stored `lastExam`.
-  const isSeasonDue = findNewSeasonStart(input, toDateString(input.now)) !== null;
+  const generatedAt = input.now.toISOString();
+  // Only Regenerate offers a new season, so the plan stays out of date until it has done so.
+  if (findNewSeasonStart(input, toDateString(input.now)) !== null) return { generatedAt };
   return {
-    generatedAt: input.now.toISOString(),
+    generatedAt,
     inputHash: hashPlanInput(input),
-    lastExam: isSeasonDue ? input.planSettings.lastExam : getLastExamReference(input.exams),
+    lastExam: getLastExamReference(input.exams),
   };
 }
 
@@ -46,21 +48,36 @@ export function createPlanSlice({ get }) {
     const previousSessions = get().sessions;
     const kind = hasPlan(get()) ? 'update' : 'first';
     const state = { ...get(), ...changes };
-    const stateInput = selectPlanInput(state, new Date());
-    const strategy = selectStrategy(stateInput, requestedStrategy ?? state.planSettings.strategy);
-    const input = { ...stateInput, strategy };
+    const input = selectPlanInput(state, new Date());
+    const pickedStrategy = requestedStrategy ?? state.planSettings.strategy;
     if (findBlockerCode(input) !== null) {
-      return get().commitChanges(changes) ? createReport(kind, input, { previousSessions }) : null;
+      if (!get().commitChanges(changes)) return null;
+      const strategy = selectStrategy(input, pickedStrategy);
+      return createReport(kind, { ...input, strategy }, { previousSessions });
     }
 
-    const { retainedSessions, newSessions, limit } = generatePlan(input);
+    const { retainedSessions, newSessions, limit, strategy } = generateSelectedPlan(
+      input,
+      pickedStrategy,
+    );
     const sessions = [
       ...retainedSessions,
       ...newSessions.map((session) => (session.id ? session : { id: createId(), ...session })),
     ];
     const planSettings = { ...state.planSettings, ...getGenerationFields(input, sessions) };
     if (!get().commitChanges({ ...changes, sessions, planSettings })) return null;
-    return createReport(kind, { ...input, sessions, planSettings }, { previousSessions, limit });
+    return createReport(
+      kind,
+      { ...input, strategy, sessions, planSettings },
+      { previousSessions, limit },
+    );
+  }
+
+  /** Commits the collections in `changes` and regenerates, in one undoable change. */
+  function replan(changes) {
+    const wasOutOfDate = isPlanOutOfDate(get());
+    const report = commitPlan(changes);
+    return report && { ...report, wasOutOfDate };
   }
 
   return {
@@ -82,16 +99,10 @@ export function createPlanSlice({ get }) {
       return commitPlan(changes, strategy);
     },
 
-    /** Commits the collections in `changes` and regenerates, in one undoable change. */
-    replan: (changes) => commitPlan(changes),
+    replan,
 
-    skipAndReplan(sessionIds) {
-      const skippedIds = new Set(sessionIds);
-      const sessions = get().sessions.map((session) =>
-        skippedIds.has(session.id) ? { ...session, status: 'skipped' } : session,
-      );
-      return commitPlan({ sessions });
-    },
+    skipAndReplan: (sessionIds) =>
+      replan(changeSessionStatuses(get(), { sessionIds, status: 'skipped' }, new Date())),
 
     /** Applies a `fix` from `listAdvice` and regenerates, in one undoable change. */
     applyPlanFix: (fix) => commitPlan(getFixChanges(get(), fix), fix.strategy),

@@ -1,3 +1,4 @@
+import { isPlanOutOfDate } from '../services/planner/hashPlanInput';
 import { hasPlan } from '../services/planner/planStatus';
 import { buildPlannableData, buildSubjectsWithExams } from '../test/builders/planner';
 import { buildException, buildSession, buildTimer } from '../test/builders/records';
@@ -111,6 +112,25 @@ describe('replan', () => {
       sessions: [missedSession],
       availabilityExceptions: [],
     });
+  });
+
+  it('reports that it has also updated an out-of-date plan', async () => {
+    const store = await createPlannableStore({ planSettings: { inputHash: 'outdated' } });
+
+    const report = store.getState().replan({ availabilityExceptions });
+
+    expect(report.wasOutOfDate).toBe(true);
+    expect(isPlanOutOfDate(store.getState())).toBe(false);
+  });
+
+  it('leaves the plan out of date while a new season has not been offered', async () => {
+    const store = await createPlannableStore({
+      planSettings: { inputHash: 'outdated', lastExam: PAST_LAST_EXAM },
+    });
+
+    store.getState().replan({ availabilityExceptions });
+
+    expect(isPlanOutOfDate(store.getState())).toBe(true);
   });
 
   it('leaves a new season to be offered later', async () => {

@@ -74,7 +74,7 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
   const undoLastChange = useAppStore((state) => state.undoLastChange);
   const showToast = useAppStore((state) => state.showToast);
   const [report, setReport] = useState(sheet.payload);
-  const { kind, input, summary, limit, unavailableSessions, message } = report;
+  const { kind, input, summary, limit, unavailableSessions, message, wasOutOfDate } = report;
   const isEmpty = kind === 'first' && summary.sessionCount === 0;
   const isUpdate = kind === 'update';
 
@@ -118,6 +118,9 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
         </AppText>
       )}
       {message && <Notice message={message} />}
+      {wasOutOfDate && summary.changedCount > 0 && (
+        <Notice tone="neutral" message={t('generation.summary.wasOutOfDate')} />
+      )}
       {unavailableSessions.length > 0 && (
         <UnavailableSessionsNotice sessions={unavailableSessions} />
       )}

@@ -2,6 +2,7 @@ import { groupBy } from '../../utils/collections';
 import { toDateString } from '../../utils/dates';
 import { isJsonEqual } from '../../utils/isJsonEqual';
 import { sortByStart } from '../../utils/records';
+import { generatePlan } from './generatePlan';
 import { previewPlan } from './warnings/planWarnings';
 
 /** Returns a Map from each exam to the minutes of `sessions` since its subject's previous exam. */
@@ -67,6 +68,15 @@ export function compareStrategies(input) {
     arePlansEqual: isJsonEqual(examFocus.newSessions, balanced.newSessions),
     defaultStrategy: isSuggested || changesLess ? 'balanced' : 'examFocus',
   };
+}
+
+/** Returns the result of `generatePlan`, with the `strategy` that `selectStrategy` gives. */
+export function generateSelectedPlan(input, pickedStrategy) {
+  if (pickedStrategy) {
+    return { ...generatePlan({ ...input, strategy: pickedStrategy }), strategy: pickedStrategy };
+  }
+  const { plans, defaultStrategy } = compareStrategies(input);
+  return { ...plans[defaultStrategy], strategy: defaultStrategy };
 }
 
 /** Returns the learner's `pickedStrategy`, or else the default one for `input`. */

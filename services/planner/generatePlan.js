@@ -8,6 +8,7 @@ import { planExamFocus } from './planExamFocus';
 import { listPlanSubjects } from './planSubjects';
 import { partitionSessions } from './retainedSessions';
 import { createTimeline } from './timeline';
+import { transferSessionContent } from './transferSessionContent';
 
 const HORIZON_MONTHS = 24;
 
@@ -43,7 +44,7 @@ export function createPlanContext(input) {
   const subjects = listPlanSubjects(input, retainedSessions, timeline);
   const range = getPlanRange(subjects, planStart, timeline);
   const days = listPlanDays(input, { ...range, timeline, retainedSessions, examMargin });
-  return { subjects, days, range, breakMin, retainedSessions, replacedSessions };
+  return { subjects, days, range, timeline, breakMin, retainedSessions, replacedSessions };
 }
 
 /** Converts `bookings` to sessions, reusing each of `replacedSessions` that is booked again. */
@@ -98,10 +99,11 @@ export function generatePlan(input) {
   const { retainedSessions, replacedSessions, range } = context;
   const bookings = STRATEGY_DEFINITIONS[input.strategy].listBookings(context);
   const maxCount = Math.max(0, MAX_SESSION_COUNT - retainedSessions.length);
+  const sessions = toSessions(bookings.slice(0, maxCount), replacedSessions);
 
   return {
     retainedSessions,
-    newSessions: toSessions(bookings.slice(0, maxCount), replacedSessions),
+    newSessions: transferSessionContent(replacedSessions, sessions),
     limit: getLimit(range, bookings[maxCount]),
   };
 }

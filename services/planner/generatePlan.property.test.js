@@ -190,19 +190,11 @@ describe.each(STRATEGIES)('any %s plan', (strategy) => {
     });
   });
 
-  // A target that cannot be met may still trade a session with another subject.
-  it('is unchanged by regenerating at once, when it has no targets', () => {
-    const property = fc.property(planInputArbitrary, (arbitraryInput) => {
-      const subjects = arbitraryInput.subjects.map((subject) => ({
-        ...subject,
-        targetMinutes: null,
-      }));
-      const input = { ...arbitraryInput, subjects, strategy };
-      const plan = generatePlan(input);
+  it('is unchanged by regenerating at once', () => {
+    assertEveryPlan((plan, input) => {
       const sessions = [...plan.retainedSessions, ...plan.newSessions];
-      expect(generatePlan({ ...input, sessions })).toEqual(plan);
+      expect(generatePlan({ ...input, sessions, strategy })).toEqual(plan);
     });
-    fc.assert(property, RUN_OPTIONS);
   });
 
   it('leaves its input unchanged', () => {

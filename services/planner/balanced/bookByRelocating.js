@@ -5,7 +5,7 @@ import { bookSession, canBookSession, getMaxSessionMinutes, removeSession } from
 
 /**
  * Books up to `count` sessions of `subject`, each in place of a session that fits on another day,
- * and returns how many. Short sessions on every day can otherwise leave no room for long ones.
+ * and returns how many. Short sessions on every day can otherwise exclude long ones.
  */
 export function bookByRelocating(schedules, subject, count) {
   const unfilledSchedules = schedules.filter(

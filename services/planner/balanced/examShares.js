@@ -2,7 +2,8 @@ import { groupBy, sumBy } from '../../../utils/collections';
 import { sumMinutes } from '../../../utils/records';
 import { shareCapacity } from './shareCapacity';
 
-// Catching up leaves every exam at least half of its share. The rest is a margin for rounding.
+// Catching up leaves every exam at least half of its share. The excess over half, and one more
+// session, are a margin for rounding.
 const MIN_SHARE_RATIO = 0.7;
 
 /**
@@ -55,7 +56,8 @@ function listBaseClaims(subject, getCapacity) {
 function listSeasonClaims(subject, baseClaims, baseLevelByClaim, credit) {
   const getBaseMinutes = (claim) => claim.getMinutes(baseLevelByClaim.get(claim));
   const totalGetters = baseClaims.map(({ weight }, index) => {
-    const minTotal = MIN_SHARE_RATIO * sumBy(baseClaims.slice(0, index + 1), getBaseMinutes);
+    const baseTotal = sumBy(baseClaims.slice(0, index + 1), getBaseMinutes);
+    const minTotal = Math.min(baseTotal, MIN_SHARE_RATIO * baseTotal + subject.sessionMinutes);
     const totalWeight = subject.weight - weight * (baseClaims.length - index - 1);
     return (level) => Math.max(minTotal, level * totalWeight - credit);
   });

@@ -1,86 +1,42 @@
-// Shares time by weighted fair queuing, from the last day backwards. Each exam joins the queue on
-// its date with a virtual time of 0, so it takes the days before it until it is level with the
-// later exams. Each session adds its `sessionCost`, and the time reaches `level` at its full share.
+// Shares time by weighted fair queuing, from the last day backwards, so that each exam takes the
+// days before it until it is level with the later exams.
 import { sumBy } from '../../../utils/collections';
 import { WEEKDAYS } from '../../../utils/dates';
 import { canStudyOnDay } from '../planSubjects';
 import {
   bookLateSession,
   bookSession,
-  findPreviousBin,
   getMaxSessionMinutes,
   listBookedSubjects,
 } from './daySchedule';
 import { listExamShares } from './examShares';
+import { canRepeatSession, createEntry, getScore, recordSession, startDay } from './queueEntries';
 import { createCapacityLookup } from './shareCapacity';
 
 const DAYS_PER_WEEK = WEEKDAYS.length;
 // Bringing each subject back takes at most this part of the time, so that weights keep an effect.
 const MAX_ROTATION_RATIO = 0.8;
 
-/** Returns the longest wait between two sessions of a subject: a week, or more if time is scarce. */
-function getMaxGapDays(schedules, subjects, getCapacity) {
-  const lastDayIndex = Math.max(...subjects.map((subject) => subject.lastDayIndex));
-  const weekCount = (lastDayIndex - schedules[0].dayIndex + 1) / DAYS_PER_WEEK;
-  const weeklyMinutes = (getCapacity(lastDayIndex) * MAX_ROTATION_RATIO) / weekCount;
-  const rotationMinutes = sumBy(subjects, (subject) => subject.sessionMinutes);
-  return DAYS_PER_WEEK * Math.ceil(rotationMinutes / weeklyMinutes);
-}
-
-function createEntry(subject, examShares) {
-  const extraMinutes = sumBy(examShares, (share) => share.minutes - share.baseMinutes);
-  return {
-    subject,
-    isCatchingUp: subject.hasMissedSession && extraMinutes > 0,
-    pendingExams: examShares.map(({ dayIndex, level, minutes }) => ({
-      dayIndex,
-      level,
-      sessionCost: (level * subject.sessionMinutes) / Math.max(1, minutes),
-      virtualTime: 0,
-    })),
-    queuedExams: [],
-    // The one of `queuedExams` with the lowest virtual time.
-    exam: null,
-    nextSessionDayIndex: subject.lastDayIndex + 1,
-    retainedDates: new Set(subject.creditedSessions.map((session) => session.date)),
-  };
-}
-
-function selectExam(entry) {
-  entry.exam = entry.queuedExams.reduce((best, exam) =>
-    exam.virtualTime <= best.virtualTime ? exam : best,
-  );
-}
-
-function recordSession(entry, dayIndex) {
-  entry.exam.virtualTime += entry.exam.sessionCost;
-  entry.nextSessionDayIndex = dayIndex;
-  selectExam(entry);
-}
-
-function startDay(entry, { date, dayIndex }) {
-  const { pendingExams } = entry;
-  while (pendingExams.length > 0 && pendingExams.at(-1).dayIndex > dayIndex) {
-    entry.queuedExams.push(pendingExams.pop());
-    selectExam(entry);
-  }
-  if (entry.retainedDates.has(date)) entry.nextSessionDayIndex = dayIndex;
-}
-
-/** A subject that the previous plan had on this day may be one session ahead and still win. */
-function getScore({ subject, exam }, schedule) {
-  const isPrevious = schedule.previousSubjects.has(subject) && findPreviousBin(schedule, subject);
-  return isPrevious ? exam.virtualTime - exam.sessionCost : exam.virtualTime;
+/**
+ * Returns the longest gap between two sessions of one of `entries`: a week, or more if the time from
+ * `dayIndex` on is scarce. Earlier days have no effect, so a later regeneration gets the same gap.
+ */
+function getMaxGapDays(entries, dayIndex, getCapacity) {
+  const lastDayIndex = Math.max(...entries.map(({ subject }) => subject.lastDayIndex));
+  const weekCount = (lastDayIndex - dayIndex + 1) / DAYS_PER_WEEK;
+  const weeklyMinutes = (getCapacity(lastDayIndex) - getCapacity(dayIndex - 1)) / weekCount;
+  const rotationMinutes = sumBy(entries, ({ subject }) => subject.sessionMinutes);
+  return DAYS_PER_WEEK * Math.ceil(rotationMinutes / (weeklyMinutes * MAX_ROTATION_RATIO));
 }
 
 // The selections run for every session, and a loop is faster than `reduce` without a JIT.
 
-function selectLowestScore(entries, schedule) {
+function selectLowestScore(entries, schedule, maxVirtualTime = Infinity) {
   let best = null;
   let bestScore = Infinity;
   for (const entry of entries) {
     const score = getScore(entry, schedule);
-    if (score < bestScore) {
+    if (score < bestScore && entry.exam.virtualTime <= maxVirtualTime) {
       best = entry;
       bestScore = score;
     }
@@ -96,13 +52,24 @@ function selectLongestGap(entries) {
   return best;
 }
 
-/** A subject that is catching up does not give way to the previous plan. */
+/** The previous plan gives no precedence over a subject that is catching up. */
 function selectByShare(entries, schedule) {
-  let best = selectLowestScore(entries, schedule);
-  for (const entry of entries) {
-    if (entry.isCatchingUp && entry.exam.virtualTime < best.exam.virtualTime) best = entry;
+  let maxVirtualTime = Infinity;
+  for (const { isCatchingUp, exam } of entries) {
+    if (isCatchingUp) maxVirtualTime = Math.min(maxVirtualTime, exam.virtualTime);
   }
-  return best;
+  return selectLowestScore(entries, schedule, maxVirtualTime);
+}
+
+/** In the week before its exam, a subject that missed a session may repeat one instead. */
+function selectOverdueEntry(overdueEntry, candidates, schedule) {
+  const repeatingEntries = candidates.filter(
+    (entry) =>
+      entry.subject.hasMissedSession &&
+      entry.queuedExams.at(-1).dayIndex - schedule.dayIndex <= DAYS_PER_WEEK &&
+      canRepeatSession(entry, schedule),
+  );
+  return selectLowestScore([overdueEntry, ...repeatingEntries], schedule);
 }
 
 /**
@@ -125,7 +92,7 @@ function bookNextSession(schedule, candidates, overdueDayIndex) {
   const dueEntries = eveEntries.filter((entry) => getScore(entry, schedule) < entry.exam.level);
   const entry =
     longestGapEntry.nextSessionDayIndex > overdueDayIndex
-      ? longestGapEntry
+      ? selectOverdueEntry(longestGapEntry, candidates, schedule)
       : selectByShare(dueEntries.length > 0 ? dueEntries : candidates, schedule);
   bookSession(schedule, entry.subject);
   return entry;
@@ -148,7 +115,6 @@ function fillSchedule(schedule, entries, overdueDayIndex) {
 /** Shares the time that is still free in `schedules` among `subjects`. */
 export function fillSchedules(schedules, subjects) {
   const getCapacity = createCapacityLookup(schedules, subjects);
-  const maxGapDays = getMaxGapDays(schedules, subjects, getCapacity);
   const examShares = listExamShares(subjects, getCapacity);
   const entries = subjects.map((subject, index) => createEntry(subject, examShares[index]));
   const entryBySubject = new Map(entries.map((entry) => [entry.subject, entry]));
@@ -163,6 +129,7 @@ export function fillSchedules(schedules, subjects) {
     }
 
     const previousDayIndex = schedules[index - 1]?.dayIndex ?? dayIndex - 1;
+    const maxGapDays = getMaxGapDays(dayEntries, dayIndex, getCapacity);
     fillSchedule(schedule, dayEntries, previousDayIndex + maxGapDays);
   }
 }

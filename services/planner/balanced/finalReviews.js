@@ -20,7 +20,7 @@ export function bookFinalReviews(schedules, subjects) {
   const canAddRequest = (day, request) => canHoldRequests(day, [...getRequests(day), request]);
   const addRequest = (day, request) => requestsByDay.set(day, [...getRequests(day), request]);
 
-  /** Makes room on `day` by moving one request to its other final day: an augmenting path. */
+  /** Adds `request` to `day` by moving another to its other final day: an augmenting path. */
   function displaceRequest(day, request, visitedDays) {
     if (visitedDays.has(day)) return false;
     visitedDays.add(day);

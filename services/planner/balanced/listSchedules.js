@@ -1,7 +1,4 @@
 import { groupBy } from '../../../utils/collections';
-import { indexById, sortByStart } from '../../../utils/records';
-import { getSessionRange } from '../../sessions/sessionStatus';
-import { toTimelineRange } from '../timeline';
 import { createDaySchedule } from './daySchedule';
 
 /**
@@ -38,18 +35,9 @@ function listStudyDays({ days, subjects, breakMin }) {
 }
 
 /** Returns an empty schedule for each day of the plan on which a session fits, in date order. */
-export function listSchedules({ days, subjects, replacedSessions, breakMin }) {
-  const subjectsById = indexById(subjects);
-  const sessionsByDate = groupBy(
-    replacedSessions.filter((session) => subjectsById.has(session.subjectId)),
-    (session) => session.date,
+export function listSchedules(context, previousBookings) {
+  const bookingsByDate = groupBy(previousBookings, (booking) => booking.date);
+  return listStudyDays(context).map((day) =>
+    createDaySchedule(day, bookingsByDate.get(day.date) ?? [], context.breakMin),
   );
-
-  return listStudyDays({ days, subjects, breakMin }).map((day) => {
-    const previousBookings = sortByStart(sessionsByDate.get(day.date) ?? []).map((session) => ({
-      subject: subjectsById.get(session.subjectId),
-      startMinute: toTimelineRange(getSessionRange(session), day.dayIndex).startMinute,
-    }));
-    return createDaySchedule(day, previousBookings, breakMin);
-  });
 }

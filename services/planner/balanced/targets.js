@@ -16,6 +16,8 @@ const EVE_RATIO = 0.2;
 const PACE_TOLERANCE_SESSIONS = 1.5;
 // A target that cannot be met shares the time with other subjects, at this multiple of its weight.
 const UNREACHABLE_WEIGHT_FACTOR = 3;
+// The previous plan affects how sessions pack, so a target may lack this part and count as reachable.
+const PACKING_TOLERANCE_RATIO = 0.1;
 
 // A "demand" is `{ subject, bookedCount, count, phase }`: a target needs `count` more sessions.
 // `phase`, between 0 and 1, differs by subject so that their sessions fall on different days.
@@ -67,7 +69,7 @@ function spreadSessions(schedules, { subject, phase }, count, countDayVacancies)
   return totalCount;
 }
 
-/** Books the subject's own eves, then ordinary days, then any day. Returns true if all fit. */
+/** Books the subject's own eves, then ordinary days, then any day. Returns how many do not fit. */
 function bookDemand(schedules, demand) {
   const { targetMinutes, sessionMinutes } = demand.subject;
   const maxEveCount = Math.floor((targetMinutes * EVE_RATIO) / sessionMinutes);
@@ -76,8 +78,7 @@ function bookDemand(schedules, demand) {
   count -= spreadSessions(openSchedules, demand, Math.min(count, maxEveCount), countEveVacancies);
   count -= spreadSessions(openSchedules, demand, count, countOrdinaryVacancies);
   count -= spreadSessions(openSchedules, demand, count, countVacancies);
-  count -= bookByRelocating(schedules, demand.subject, count);
-  return count === 0;
+  return count - bookByRelocating(schedules, demand.subject, count);
 }
 
 /** Returns the demands in deadline order, so that a later one only takes what is left. */
@@ -110,7 +111,9 @@ function listReachableDemands(schedules, demands) {
   const candidates = demands.filter(
     ({ subject, count }) => count <= countAllVacancies(schedules, subject),
   );
-  const results = candidates.map((demand) => bookDemand(trialSchedules, demand));
+  const results = candidates.map(
+    (demand) => bookDemand(trialSchedules, demand) <= demand.count * PACKING_TOLERANCE_RATIO,
+  );
   return candidates.slice(results.lastIndexOf(false) + 1);
 }
 

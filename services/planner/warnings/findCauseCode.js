@@ -4,7 +4,7 @@ import { MAX_SESSION_COUNT, SESSION_MINUTES_RANGE } from '../../limits';
 import { createPlanContext } from '../generatePlan';
 import { canStudyOnDay } from '../planSubjects';
 
-function hasRoom(ranges, minutes) {
+function canFitMinutes(ranges, minutes) {
   return ranges.some((range) => getRangeMinutes(range) >= minutes);
 }
 
@@ -31,18 +31,21 @@ export function findCauseCode(input, exam) {
     ({ dayIndex, availableRanges }) =>
       dayIndex < examDayIndex &&
       canStudyOnDay(subject, dayIndex) &&
-      hasRoom(availableRanges, SESSION_MINUTES_RANGE.min),
+      canFitMinutes(availableRanges, SESSION_MINUTES_RANGE.min),
   );
   if (availableDays.length === 0) return findNoAvailabilityCause(subject, examDayIndex, range);
 
-  const longSlotDays = availableDays.filter((day) => hasRoom(day.availableRanges, sessionMinutes));
+  const longSlotDays = availableDays.filter((day) =>
+    canFitMinutes(day.availableRanges, sessionMinutes),
+  );
   if (longSlotDays.length === 0) return 'longerThanSlots';
   if (longSlotDays.every((day) => day.maxDailyMin < sessionMinutes)) {
     return 'longerThanDailyMaximum';
   }
 
   const hasFreeDay = longSlotDays.some(
-    (day) => day.remainingMinutes >= sessionMinutes && hasRoom(day.freeRanges, sessionMinutes),
+    (day) =>
+      day.remainingMinutes >= sessionMinutes && canFitMinutes(day.freeRanges, sessionMinutes),
   );
   if (!hasFreeDay) return 'takenByRetainedSessions';
   return input.sessions.length >= MAX_SESSION_COUNT ? 'sessionLimit' : 'takenByOtherSubjects';

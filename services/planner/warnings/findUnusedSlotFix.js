@@ -1,8 +1,8 @@
 import { sumMinutes } from '../../../utils/records';
 import { getRangeMinutes } from '../../../utils/timeRanges';
-import { createPlanContext, generatePlan } from '../generatePlan';
+import { createPlanContext } from '../generatePlan';
 import { canStudyOnDay } from '../planSubjects';
-import { SESSION_LENGTHS, applyFix } from './planFixes';
+import { SESSION_LENGTHS } from './planFixes';
 
 const MIN_UNUSED_MINUTES = 60;
 
@@ -17,26 +17,22 @@ function listUnusedLengths(day, subjects) {
 }
 
 /**
- * Returns a 'sessionLength' fix that puts slots too short for any session to use, with the minutes
+ * Resolves to a 'sessionLength' fix that puts slots too short for any session to use, with the minutes
  * that the plan would `gain`, or null. `input` has a `strategy`.
  */
-export function findUnusedSlotFix(input) {
+export async function findUnusedSlotFix(input, previewFix) {
+  const { strategy } = input;
   const { days, subjects } = createPlanContext(input);
   const lengths = days.flatMap((day) => listUnusedLengths(day, subjects));
   if (lengths.length === 0) return null;
 
-  const sumNewMinutes = (planInput) => sumMinutes(generatePlan(planInput).newSessions);
-  const plannedMinutes = sumNewMinutes(input);
-  const [bestFix] = [...new Set(lengths)]
-    .map((sessionMinutes) => {
-      const fix = {
-        code: 'sessionLength',
-        strategy: input.strategy,
-        sessionMinutes,
-        subjectId: null,
-      };
-      return { ...fix, gain: sumNewMinutes(applyFix(input, fix)) - plannedMinutes };
-    })
-    .sort((first, second) => second.gain - first.gain);
-  return bestFix.gain >= MIN_UNUSED_MINUTES ? bestFix : null;
+  const sumNewMinutes = async (fix) => sumMinutes((await previewFix(fix)).newSessions);
+  const plannedMinutes = await sumNewMinutes({ code: 'regenerate', strategy });
+  let bestFix = null;
+  for (const sessionMinutes of new Set(lengths)) {
+    const fix = { code: 'sessionLength', strategy, sessionMinutes, subjectId: null };
+    const gain = (await sumNewMinutes(fix)) - plannedMinutes;
+    if (gain >= MIN_UNUSED_MINUTES && gain > (bestFix?.gain ?? 0)) bestFix = { ...fix, gain };
+  }
+  return bestFix;
 }

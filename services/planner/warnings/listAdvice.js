@@ -1,12 +1,19 @@
 // "Advice" is the text of one warning, `{ key, tone, title, message, actionLabel }`, with either
 // the `fix` that its action applies or the `route` that it opens.
 import { findById } from '../../../utils/records';
+import { createFixFinder } from './createFixFinder';
 import { findCauseCode } from './findCauseCode';
 import { findUnusedSlotFix } from './findUnusedSlotFix';
-import { createFixFinder } from './planFixes';
+import { createFixPreviewer } from './planFixes';
+import { listPlanWarnings } from './planWarnings';
 
 // Every other cause leads to the Availability screen.
 const SUBJECT_CAUSE_CODES = ['longerThanSlots', 'noTimeInWindow', 'examToday', 'beyondHorizon'];
+
+/** Returns the `key` of the advice for one of the results of `listPlanWarnings`. */
+export function getWarningKey({ code, subjectId }) {
+  return `${code}-${subjectId}`;
+}
 
 /** Returns the headline of one of the results of `listPlanWarnings`. */
 export function getWarningTitle({ code, subjectId, minutes }, subjects, { t, formatter }) {
@@ -72,31 +79,38 @@ function describeUnusedSlots(fix, { t, formatter: { formatDuration } }) {
   };
 }
 
-/**
- * Returns advice for the first `maxCount` of the `warnings` of the plan in `input`, which has a
- * `strategy`, and for slots that go unused. It runs the planner several times.
- */
-export function listAdvice({ input, warnings, maxCount = warnings.length }, textContext) {
+function describeWarning(input, warning, fix, textContext) {
   const { t, formatter } = textContext;
-  const findFix = createFixFinder(input, warnings);
+  const action = fix ? describeFix(fix, warning, textContext) : describeCause(input, warning, t);
+  const titles = warning.exams && formatter.formatList(warning.exams.map((exam) => exam.title));
+  return {
+    ...action,
+    key: getWarningKey(warning),
+    tone: 'warning',
+    title: getWarningTitle(warning, input.subjects, textContext),
+    message: titles
+      ? `${t('generation.warnings.exams', { titles })} ${action.message}`
+      : action.message,
+  };
+}
 
-  const adviceList = warnings.slice(0, maxCount).map((warning) => {
-    const fix = findFix(warning);
-    const remedy = fix ? describeFix(fix, warning, textContext) : describeCause(input, warning, t);
-    const titles = warning.exams && formatter.formatList(warning.exams.map((exam) => exam.title));
-    return {
-      ...remedy,
-      key: `${warning.code}-${warning.subjectId}`,
-      tone: 'warning',
-      title: getWarningTitle(warning, input.subjects, textContext),
-      message: titles
-        ? `${t('generation.warnings.exams', { titles })} ${remedy.message}`
-        : remedy.message,
-    };
-  });
+/**
+ * Resolves to advice for the first `maxCount` warnings of the plan in `input`, which has a
+ * `strategy`, and for slots that go unused. It runs the planner several times, and rejects with an
+ * AbortError if `signal` is aborted before one of them.
+ */
+export async function listAdvice({ input, maxCount = Infinity, signal }, textContext) {
+  const warnings = listPlanWarnings(input);
+  const previewFix = createFixPreviewer(input, signal);
+  const findFix = createFixFinder(input, warnings, previewFix);
+
+  const adviceList = [];
+  for (const warning of warnings.slice(0, maxCount)) {
+    adviceList.push(describeWarning(input, warning, await findFix(warning), textContext));
+  }
 
   const offersShorterSessions = adviceList.some(({ fix }) => fix?.code === 'sessionLength');
-  const unusedSlotFix = offersShorterSessions ? null : findUnusedSlotFix(input);
+  const unusedSlotFix = offersShorterSessions ? null : await findUnusedSlotFix(input, previewFix);
   return unusedSlotFix
     ? [...adviceList, describeUnusedSlots(unusedSlotFix, textContext)]
     : adviceList;

@@ -13,13 +13,13 @@ import {
 import { buildPlannedInput } from '../../../test/planQueries';
 import { formatter, t } from '../../../test/textContext';
 import { listAdvice } from './listAdvice';
-import { createFixFinder, getFixChanges } from './planFixes';
+import { getFixChanges } from './planFixes';
 import { listPlanWarnings } from './planWarnings';
 
 const TOMORROW = '2027-04-14';
 
 function listInputAdvice(input) {
-  return listAdvice({ input, warnings: listPlanWarnings(input) }, { t, formatter });
+  return listAdvice({ input }, { t, formatter });
 }
 
 function listPlanAdvice(overrides) {
@@ -30,14 +30,14 @@ function buildExamsTomorrow(...names) {
   return buildSubjectsWithExams(...names.map((name) => ({ name, examDates: [TOMORROW] })));
 }
 
-it('has none for a sound plan', () => {
-  expect(listPlanAdvice()).toEqual([]);
+it('has none for a sound plan', async () => {
+  expect(await listPlanAdvice()).toEqual([]);
 });
 
-it('offers Balanced when that gives the exam a session', () => {
+it('offers Balanced when that gives the exam a session', async () => {
   const season = buildSubjectsWithExams({ name: 'Maths' }, { name: 'Art' });
 
-  expect(listPlanAdvice({ ...season, strategy: 'examFocus' })).toMatchObject([
+  expect(await listPlanAdvice({ ...season, strategy: 'examFocus' })).toMatchObject([
     {
       title: 'Not enough study time for Art',
       message: 'No session is planned before Art Paper 1. Balanced would make room.',
@@ -46,8 +46,8 @@ it('offers Balanced when that gives the exam a session', () => {
   ]);
 });
 
-it('offers the lowest daily maximum that helps when the maximum is used up', () => {
-  const [advice] = listPlanAdvice({
+it('offers the lowest daily maximum that helps when the maximum is used up', async () => {
+  const [advice] = await listPlanAdvice({
     ...buildExamsTomorrow('Maths', 'Art'),
     planSettings: { maxDailyMin: 45 },
   });
@@ -55,8 +55,8 @@ it('offers the lowest daily maximum that helps when the maximum is used up', () 
   expect(advice.fix).toMatchObject({ code: 'dailyMaximum', maxDailyMin: 90, override: null });
 });
 
-it('offers a maximum that covers a target without taking time from other subjects', () => {
-  const [advice] = listPlanAdvice({
+it('offers a maximum that covers a target without taking time from other subjects', async () => {
+  const [advice] = await listPlanAdvice({
     ...buildSubjectsWithExams({ name: 'Maths', targetMinutes: 19 * 45 }, { name: 'Art' }),
     availabilitySlots: buildWeekdaySlots({ endTime: '22:00' }),
     planSettings: { maxDailyMin: 45 },
@@ -65,8 +65,8 @@ it('offers a maximum that covers a target without taking time from other subject
   expect(advice.fix.maxDailyMin).toBe(150);
 });
 
-it('names the different hours whose maximum is the cause', () => {
-  const [advice] = listPlanAdvice({
+it('names the different hours whose maximum is the cause', async () => {
+  const [advice] = await listPlanAdvice({
     subjects: [buildSubject({ targetMinutes: 900 })],
     availabilityOverrides: [buildOverride({ name: 'Half-term', maxDailyMin: 60 })],
   });
@@ -77,8 +77,8 @@ it('names the different hours whose maximum is the cause', () => {
   });
 });
 
-it('offers the longest session length that fits', () => {
-  const [advice] = listPlanAdvice({ subjects: [buildSubject({ sessionMinutes: 180 })] });
+it('offers the longest session length that fits', async () => {
+  const [advice] = await listPlanAdvice({ subjects: [buildSubject({ sessionMinutes: 180 })] });
 
   expect(advice.fix).toMatchObject({
     code: 'sessionLength',
@@ -87,14 +87,14 @@ it('offers the longest session length that fits', () => {
   });
 });
 
-it('offers to shorten every subject when shortening one is not enough', () => {
-  const [advice] = listPlanAdvice(buildExamsTomorrow('Maths', 'Art', 'French'));
+it('offers to shorten every subject when shortening one is not enough', async () => {
+  const [advice] = await listPlanAdvice(buildExamsTomorrow('Maths', 'Art', 'French'));
 
   expect(advice.fix).toMatchObject({ code: 'sessionLength', subjectId: null, sessionMinutes: 30 });
 });
 
-it('says how much a fix adds when it cannot cover a target', () => {
-  const [advice] = listPlanAdvice({
+it('says how much a fix adds when it cannot cover a target', async () => {
+  const [advice] = await listPlanAdvice({
     subjects: [buildSubject({ targetMinutes: 6000 })],
     planSettings: { maxDailyMin: 45 },
   });
@@ -102,8 +102,8 @@ it('says how much a fix adds when it cannot cover a target', () => {
   expect(advice.message).toBe('Raising your daily maximum to 1 h 30 min would add 7 h 30 min.');
 });
 
-it('gives the cause, and no fix, when none helps', () => {
-  const [advice] = listPlanAdvice({
+it('gives the cause, and no fix, when none helps', async () => {
+  const [advice] = await listPlanAdvice({
     ...buildExamsTomorrow('Maths'),
     strategy: 'examFocus',
     availabilityExceptions: [buildException(TODAY)],
@@ -113,32 +113,57 @@ it('gives the cause, and no fix, when none helps', () => {
   expect(advice).not.toHaveProperty('fix');
 });
 
-it('offers to regenerate when the sessions were deleted by hand', () => {
-  const [advice] = listInputAdvice({ ...buildPlannedInput(), sessions: [] });
+it('offers to regenerate when the sessions were deleted by hand', async () => {
+  const [advice] = await listInputAdvice({ ...buildPlannedInput(), sessions: [] });
 
   expect(advice.fix.code).toBe('regenerate');
+});
+
+describe('the search for fixes', () => {
+  const input = buildPlannedInput({ planSettings: { maxDailyMin: 30 } });
+
+  it('lets another task run before it finishes', async () => {
+    const task = jest.fn();
+
+    const search = listInputAdvice(input);
+    setTimeout(task, 0);
+    await search;
+
+    expect(task).toHaveBeenCalled();
+  });
+
+  it('stops once its signal is aborted', async () => {
+    const abortController = new AbortController();
+
+    const search = listAdvice({ input, signal: abortController.signal }, { t, formatter });
+    abortController.abort();
+
+    await expect(search).rejects.toMatchObject({ name: 'AbortError' });
+  });
 });
 
 describe('a slot that no session fits', () => {
   const lunchSlot = buildSlot({ weekday: 3, startTime: '13:00', endTime: '13:30' });
   const availabilitySlots = [...buildWeekdaySlots(), lunchSlot];
 
-  it('brings an offer of shorter sessions', () => {
-    expect(listPlanAdvice({ availabilitySlots })).toMatchObject([
+  it('brings an offer of shorter sessions', async () => {
+    expect(await listPlanAdvice({ availabilitySlots })).toMatchObject([
       { key: 'unusedSlots', fix: { sessionMinutes: 30, gain: 60 } },
     ]);
   });
 
-  it('brings no offer when the daily maximum would leave it unused', () => {
-    expect(listPlanAdvice({ availabilitySlots, planSettings: { maxDailyMin: 90 } })).toEqual([]);
+  it('brings no offer when the daily maximum would leave it unused', async () => {
+    expect(await listPlanAdvice({ availabilitySlots, planSettings: { maxDailyMin: 90 } })).toEqual(
+      [],
+    );
   });
 });
 
-it('removes its warning with every fix that is offered as complete', () => {
-  const property = fc.property(planInputArbitrary, (arbitraryInput) => {
+it('removes its warning with every fix that is offered as complete', async () => {
+  const property = fc.asyncProperty(planInputArbitrary, async (arbitraryInput) => {
     const input = buildPlannedInput({ ...arbitraryInput, strategy: 'examFocus' });
     const warnings = listPlanWarnings(input);
-    const fix = warnings.length > 0 && createFixFinder(input, warnings)(warnings[0]);
+    const [{ fix } = {}] = await listAdvice({ input, maxCount: 1 }, { t, formatter });
     fc.pre(Boolean(fix?.isComplete));
 
     const changes = getFixChanges(input, fix);
@@ -149,5 +174,5 @@ it('removes its warning with every fix that is offered as complete', () => {
       expect.objectContaining({ code, subjectId }),
     );
   });
-  fc.assert(property, { seed: 20270413, numRuns: 30 });
+  await fc.assert(property, { seed: 20270413, numRuns: 30 });
 });

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { listAdvice } from '../../services/planner/warnings/listAdvice';
+
+/**
+ * Returns the result of `listAdvice` for `input`, or an empty list while it is searched for. The
+ * search stops on unmount, and its failure is thrown to the error boundary.
+ */
+export function usePlanAdvice(input, maxCount) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [result, setResult] = useState(null);
+
+  useEffect(() => {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    const settleSearch = (outcome) => {
+      if (!signal.aborted) setResult({ input, ...outcome });
+    };
+    listAdvice({ input, maxCount, signal }, { t, formatter }).then(
+      (adviceList) => settleSearch({ adviceList }),
+      (error) => settleSearch({ error }),
+    );
+    return () => abortController.abort();
+  }, [input, maxCount, t, formatter]);
+
+  if (result?.error) throw result.error;
+  return result?.input === input ? result.adviceList : [];
+}
