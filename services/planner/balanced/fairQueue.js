@@ -18,13 +18,13 @@ const DAYS_PER_WEEK = WEEKDAYS.length;
 const MAX_ROTATION_RATIO = 0.8;
 
 /**
- * Returns the longest gap between two sessions of one of `entries`: a week, or more if the time from
- * `dayIndex` on is scarce. Earlier days have no effect, so a later regeneration gets the same gap.
+ * Returns the longest gap between two sessions of one of `entries`: a week, or more if the time after
+ * `previousDayIndex` is scarce. Earlier days have no effect, so regenerating later gives the same gap.
  */
-function getMaxGapDays(entries, dayIndex, getCapacity) {
+function getMaxGapDays(entries, previousDayIndex, getCapacity) {
   const lastDayIndex = Math.max(...entries.map(({ subject }) => subject.lastDayIndex));
-  const weekCount = (lastDayIndex - dayIndex + 1) / DAYS_PER_WEEK;
-  const weeklyMinutes = (getCapacity(lastDayIndex) - getCapacity(dayIndex - 1)) / weekCount;
+  const weekCount = (lastDayIndex - previousDayIndex) / DAYS_PER_WEEK;
+  const weeklyMinutes = (getCapacity(lastDayIndex) - getCapacity(previousDayIndex)) / weekCount;
   const rotationMinutes = sumBy(entries, ({ subject }) => subject.sessionMinutes);
   return DAYS_PER_WEEK * Math.ceil(rotationMinutes / (weeklyMinutes * MAX_ROTATION_RATIO));
 }
@@ -129,7 +129,7 @@ export function fillSchedules(schedules, subjects) {
     }
 
     const previousDayIndex = schedules[index - 1]?.dayIndex ?? dayIndex - 1;
-    const maxGapDays = getMaxGapDays(dayEntries, dayIndex, getCapacity);
+    const maxGapDays = getMaxGapDays(dayEntries, previousDayIndex, getCapacity);
     fillSchedule(schedule, dayEntries, previousDayIndex + maxGapDays);
   }
 }

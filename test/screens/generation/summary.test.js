@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { MAX_SESSION_COUNT } from '../../../services/limits';
 import { buildPlannableData, buildSubjectsWithExams } from '../../builders/planner';
-import { buildExam } from '../../builders/records';
+import { TODAY, buildExam, buildSession } from '../../builders/records';
 import { renderApp } from '../../renderApp';
 import { getTopLayer, pressButton } from '../../userActions';
 
@@ -40,6 +41,20 @@ it('says when the plan stops two years ahead', async () => {
   expect(
     screen.getByText(/^This plan stops two years ahead, on Fri 13 Apr 2029/),
   ).toBeOnTheScreen();
+});
+
+it('offers to delete earlier seasons when the plan stops at the session limit', async () => {
+  const sessions = Array.from({ length: MAX_SESSION_COUNT - 1 }, () =>
+    buildSession({ date: '2027-01-11', status: 'done' }),
+  );
+  const data = buildPlannableData({ sessions, planSettings: { seasonStart: TODAY } });
+  const { getPathname } = await renderApp({ data });
+  await pressButton('Regenerate');
+  await pressButton('Regenerate plan');
+
+  await pressButton(/holds up to 8,000 sessions/);
+
+  expect(getPathname()).toBe('/seasons');
 });
 
 it('applies a fix in one tap', async () => {
