@@ -4,6 +4,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { createPrintDocument } from '../../services/export/createPrintDocument';
+import { yieldToEventLoop } from '../../utils/asyncTasks';
 
 /**
  * Returns the three exports. Each takes a request, `{ selection, format }`, and never rejects.
@@ -21,7 +22,7 @@ export function usePlanExporter({ onPrintFailure }) {
     // `showToast` would hide this while a change is unsaved.
     showErrorToast(t('export.preparing'));
     // Building a large plan's file blocks the thread, so the toast is drawn first.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     try {
       await sendFile();
       dismissToast();

@@ -1,3 +1,5 @@
+import { throwIfAborted, yieldToEventLoop } from '../../utils/asyncTasks';
+
 const YIELD_INTERVAL_MS = 50;
 
 /**
@@ -10,12 +12,9 @@ export function createProgressReporter({ onProgress, signal }) {
   return async (progress) => {
     if (!signal?.aborted && Date.now() - lastYieldMs >= YIELD_INTERVAL_MS) {
       onProgress?.(progress);
-      // A resolved promise would not let React render or a touch arrive.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       lastYieldMs = Date.now();
     }
-    if (signal?.aborted) {
-      throw Object.assign(new Error('signal was aborted'), { name: 'AbortError' });
-    }
+    throwIfAborted(signal);
   };
 }
