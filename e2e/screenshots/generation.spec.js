@@ -88,6 +88,14 @@ test('an out-of-date plan', async ({ page }) => {
   await captureWhenVisible(page, 'Your plan is updated', 'generation-updated');
 });
 
+test('a day off in an out-of-date plan', async ({ page }) => {
+  const planSettings = { ...demoData.planSettings, maxDailyMin: 120 };
+  await openApp(page, { data: { ...demoData, planSettings } });
+  await tapButton(page, 'Change today');
+  await tapButton(page, /^Take the day off/);
+  await captureWhenVisible(page, 'includes your earlier changes', 'generation-replanned');
+});
+
 test('a target that falls short', async ({ page }) => {
   const targetHours = [null, 24, null, 60];
   const data = {
