@@ -390,6 +390,16 @@ describe('a target', () => {
     expect([plan.getMinutes('maths'), plan.getMinutes('art')]).toEqual([15 * 45, 5 * 45]);
   });
 
+  it('that lacks one session is not reduced to a share', () => {
+    const plan = generateBalancedPlan([
+      { name: 'Maths', targetMinutes: TEN_SESSIONS },
+      { name: 'Art', targetMinutes: TEN_SESSIONS },
+      { name: 'French', priority: 'high' },
+    ]);
+
+    expect([plan.getMinutes('maths'), plan.getMinutes('art')]).toEqual([TEN_SESSIONS, 9 * 45]);
+  });
+
   it('shares the time with another when only one of them would fit', () => {
     const plan = generateBalancedPlan(
       ['Maths', 'Art'].map((name) => ({ name, targetMinutes: 16 * 45 })),

@@ -16,8 +16,8 @@ const EVE_RATIO = 0.2;
 const PACE_TOLERANCE_SESSIONS = 1.5;
 // A target that cannot be met shares the time with other subjects, at this multiple of its weight.
 const UNREACHABLE_WEIGHT_FACTOR = 3;
-// The previous plan affects how sessions pack, so a target may lack this part and count as reachable.
-const PACKING_TOLERANCE_RATIO = 0.1;
+// The previous plan affects how sessions pack, so a reachable target may lack this many of them.
+const PACKING_TOLERANCE_SESSIONS = 1;
 
 // A "demand" is `{ subject, bookedCount, count, phase }`: a target needs `count` more sessions.
 // `phase`, between 0 and 1, differs by subject so that their sessions fall on different days.
@@ -112,7 +112,7 @@ function listReachableDemands(schedules, demands) {
     ({ subject, count }) => count <= countAllVacancies(schedules, subject),
   );
   const results = candidates.map(
-    (demand) => bookDemand(trialSchedules, demand) <= demand.count * PACKING_TOLERANCE_RATIO,
+    (demand) => bookDemand(trialSchedules, demand) <= PACKING_TOLERANCE_SESSIONS,
   );
   return candidates.slice(results.lastIndexOf(false) + 1);
 }
