@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 
-/** The first line of a card at the top of the List. */
+/** The first line of a card at the top of the Plan tab. */
 export function CardOverline({ leading, text, detail }) {
   return (
     <View style={styles.row}>

@@ -12,11 +12,11 @@ import { MonthCalendar } from '../ui/MonthCalendar';
 import { SCREEN_CONTENT_PADDING } from '../ui/Screen';
 import { AgendaRow } from './AgendaRow';
 import { PlanDay } from './PlanDay';
-import { SeasonFinishedCard } from './SeasonFinishedCard';
 
 /** The month view, with the chosen day beneath it. */
 export function PlanCalendar({
   notices,
+  footer,
   selectedDate,
   onSelectDate,
   onAddSession,
@@ -64,7 +64,7 @@ export function PlanCalendar({
           <AgendaRow key={item.key} item={item} onEditSession={onEditSession} />
         ))}
       </View>
-      <SeasonFinishedCard />
+      {footer}
     </ScrollView>
   );
 }

@@ -7,6 +7,8 @@ import { WeekView } from '../week/WeekView';
 import { PlanCalendar } from './PlanCalendar';
 import { PlanList } from './PlanList';
 import { PlanNotices } from './PlanNotices';
+import { ReminderOfferCard } from './ReminderOfferCard';
+import { SeasonFinishedCard } from './SeasonFinishedCard';
 import { usePlanSelection } from './usePlanSelection';
 
 const VIEW_NAMES = ['list', 'week', 'calendar'];
@@ -16,6 +18,12 @@ export function PlanContent({ onRegenerate, ...handlers }) {
   const { t } = useTranslation();
   const { viewName, selectView, ...dateSelection } = usePlanSelection();
   const viewProps = { ...handlers, notices: <PlanNotices onRegenerate={onRegenerate} /> };
+  const footer = (
+    <>
+      <SeasonFinishedCard />
+      <ReminderOfferCard />
+    </>
+  );
 
   return (
     <>
@@ -28,8 +36,10 @@ export function PlanContent({ onRegenerate, ...handlers }) {
         />
       </View>
       {viewName === 'list' && <PlanList {...viewProps} />}
-      {viewName === 'week' && <WeekView {...viewProps} {...dateSelection} />}
-      {viewName === 'calendar' && <PlanCalendar {...viewProps} {...dateSelection} />}
+      {viewName === 'week' && <WeekView {...viewProps} {...dateSelection} footer={footer} />}
+      {viewName === 'calendar' && (
+        <PlanCalendar {...viewProps} {...dateSelection} footer={footer} />
+      )}
     </>
   );
 }

@@ -16,7 +16,6 @@ import { SPACING } from '../../theme/tokens';
 import { AgendaList } from '../sessions/AgendaList';
 import { TextButton } from '../ui/TextButton';
 import { AgendaRow } from './AgendaRow';
-import { ExamDayCard } from './ExamDayCard';
 import { ReminderOfferCard } from './ReminderOfferCard';
 import { SeasonFinishedCard } from './SeasonFinishedCard';
 import { UpNextCard } from './UpNextCard';
@@ -41,7 +40,6 @@ export function PlanList({ notices, onAddSession, onEditSession, onOpenDayMenu }
 
   const header = (
     <View style={styles.header}>
-      {!isShowingEarlier && <ExamDayCard />}
       {notices}
       {!isShowingEarlier && <SeasonFinishedCard />}
       {!isShowingEarlier && <UpNextCard />}

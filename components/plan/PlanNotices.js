@@ -1,10 +1,13 @@
 import { OutOfDateNotice } from '../generation/OutOfDateNotice';
 import { PlanWarningNotice } from '../generation/PlanWarningNotice';
+import { ExamDayCard } from './ExamDayCard';
 import { MissedNotice } from './MissedNotice';
 
+/** What every view shows first. */
 export function PlanNotices({ onRegenerate }) {
   return (
     <>
+      <ExamDayCard />
       <OutOfDateNotice onRegenerate={onRegenerate} />
       <PlanWarningNotice />
       <MissedNotice />

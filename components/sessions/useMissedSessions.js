@@ -7,8 +7,8 @@ export function useMissedSessions() {
   const now = useNow();
   const sessions = useAppStore((state) => state.sessions);
   const exams = useAppStore((state) => state.exams);
-  const seasonStart = useAppStore((state) => state.planSettings.seasonStart);
+  const planSettings = useAppStore((state) => state.planSettings);
   const timedSessionId = useAppStore((state) => state.timer?.sessionId);
 
-  return listMissedSessions({ sessions, exams, seasonStart, timedSessionId }, toWallClock(now));
+  return listMissedSessions({ sessions, exams, planSettings, timedSessionId }, toWallClock(now));
 }

@@ -22,9 +22,10 @@ import { createScale } from './timetableGeometry';
 import { TimetableGrid } from './TimetableGrid';
 import { WeekDayButtons } from './WeekDayButtons';
 
-/** The timetable of the week that contains `selectedDate`, beneath `notices`. */
+/** The timetable of the week that contains `selectedDate`, between `notices` and `footer`. */
 export function WeekView({
   notices,
+  footer,
   selectedDate,
   onSelectDate,
   onAddSession,
@@ -52,9 +53,9 @@ export function WeekView({
 
   return (
     <ScrollView stickyHeaderIndices={[1]} contentContainerStyle={styles.content}>
-      <View style={styles.notices}>
+      <View style={styles.cards}>
         {notices}
-        {/* Adds a gap after the last notice, and none when there is no notice. */}
+        {/* An empty view adds a gap beside a card, and none when there is no card. */}
         <View />
       </View>
       <View style={styles.stickyHeader}>
@@ -87,13 +88,17 @@ export function WeekView({
           />
         </SwipePager>
       </CardSegment>
+      <View style={styles.cards}>
+        <View />
+        {footer}
+      </View>
     </ScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   content: { flexGrow: 1, ...SCREEN_CONTENT_PADDING },
-  notices: { gap: SPACING.md },
+  cards: { gap: SPACING.md },
   stickyHeader: { backgroundColor: colors.background },
   header: { gap: 2, padding: SPACING.xs, paddingTop: 6 },
   body: {

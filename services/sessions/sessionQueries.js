@@ -2,7 +2,7 @@ import { memoize } from '../../utils/memoize';
 import { sortByStart } from '../../utils/records';
 import { toMinuteOfDay } from '../../utils/times';
 import { findNextExam, getSubjectExams } from '../exams/examSchedule';
-import { isInSeason } from '../seasons/seasons';
+import { findNewSeasonStart, isInSeason } from '../seasons/seasons';
 import { getSessionStatus } from './sessionStatus';
 
 /** Returns the earliest planned session that has not ended at `wallClock`, or null. */
@@ -13,8 +13,13 @@ export function findNextSession(sessions, wallClock) {
   return sortByStart(plannedSessions)[0] ?? null;
 }
 
-/** Returns the missed sessions of this season, except those of subjects whose exams are over. */
-export function listMissedSessions({ sessions, exams, seasonStart, timedSessionId }, wallClock) {
+/**
+ * Returns the missed sessions of this season, except those of subjects whose exams are over. A new
+ * season counts once it is due, so that adding its first exam does not bring the old sessions back.
+ */
+export function listMissedSessions({ sessions, exams, planSettings, timedSessionId }, wallClock) {
+  const seasonStart =
+    findNewSeasonStart({ exams, planSettings }, wallClock.date) ?? planSettings.seasonStart;
   const isSubjectFinished = memoize((subjectId) => {
     const subjectExams = getSubjectExams(exams, subjectId);
     return subjectExams.length > 0 && !findNextExam(subjectExams, wallClock);

@@ -38,10 +38,19 @@ describe('findTargetExam', () => {
 describe('listMissedSessions', () => {
   const sessions = [buildSession({ date: '2027-04-08' }), buildSession({ date: '2027-04-09' })];
   const listMissed = (overrides) =>
-    listMissedSessions({ sessions, exams: [buildExam()], ...overrides }, toWallClock(NOW));
+    listMissedSessions(
+      { sessions, exams: [buildExam()], planSettings: {}, ...overrides },
+      toWallClock(NOW),
+    );
 
   it('counts from seasonStart', () => {
-    expect(listMissed({ seasonStart: '2027-04-09' })).toEqual([sessions[1]]);
+    expect(listMissed({ planSettings: { seasonStart: '2027-04-09' } })).toEqual([sessions[1]]);
+  });
+
+  it('omits the previous plan when an exam is added after its last one has passed', () => {
+    const lastExam = buildExam({ date: '2027-04-10' });
+
+    expect(listMissed({ exams: [lastExam, buildExam()], planSettings: { lastExam } })).toEqual([]);
   });
 
   it('omits a subject whose exams are over', () => {

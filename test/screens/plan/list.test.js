@@ -208,6 +208,12 @@ describe('on an exam day', () => {
     expect(getTopHeading()).toHaveTextContent(expectedTitle);
   });
 
+  it.each(['week', 'calendar'])('the exam is also the top card of the %s', async (planView) => {
+    await renderPlan({ exams, sessions, appSettings: { planView } });
+
+    expect(getTopHeading()).toHaveTextContent('Maths Paper 1');
+  });
+
   it('a session before the exam can still be started', async () => {
     await renderPlan({ exams, sessions: [buildSession({ startTime: '12:15' })] });
 
@@ -217,8 +223,14 @@ describe('on an exam day', () => {
 
 describe('the offer of reminders', () => {
   const queryOffer = () => screen.queryByText('Would reminders help?');
-  const renderOffer = () =>
-    renderPlan({ sessions: [buildSession()], appSettings: { remindersOffered: false } });
+  const renderOffer = (planView = 'list') =>
+    renderPlan({ sessions: [buildSession()], appSettings: { remindersOffered: false, planView } });
+
+  it.each(['week', 'calendar'])('is also in the %s', async (planView) => {
+    await renderOffer(planView);
+
+    expect(queryOffer()).toBeOnTheScreen();
+  });
 
   it('switches them on', async () => {
     const { readCollection } = await renderOffer();
