@@ -4,7 +4,6 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { MANUAL_SESSION_MINUTES_RANGE } from '../../services/limits';
-import { doesSessionPassMidnight } from '../../services/sessions/sessionEditing';
 import { findTargetExam } from '../../services/sessions/sessionQueries';
 import { getSessionRange } from '../../services/sessions/sessionStatus';
 import { toEndTimeString } from '../../utils/times';
@@ -34,6 +33,10 @@ export function SessionFields({ session, noteText, onChange }) {
   const targetExam = findTargetExam(session, exams);
   const endTime = toEndTimeString(getSessionRange(session).endMinute);
 
+  function selectSubject(subjectId) {
+    if (subjectId !== session.subjectId) onChange({ subjectId });
+  }
+
   return (
     <>
       <SegmentedControl
@@ -43,7 +46,7 @@ export function SessionFields({ session, noteText, onChange }) {
         onChange={(status) => onChange({ status })}
       />
       <Field>
-        <SubjectField value={session.subjectId} onChange={(subjectId) => onChange({ subjectId })} />
+        <SubjectField value={session.subjectId} onChange={selectSubject} />
         <AppText variant="caption" color="textSecondary">
           {targetExam
             ? t('sessionEditor.reason', {
@@ -53,20 +56,18 @@ export function SessionFields({ session, noteText, onChange }) {
             : t('sessionEditor.noReason')}
         </AppText>
       </Field>
-      <Field error={doesSessionPassMidnight(session) && t('sessionEditor.pastMidnight')}>
-        <Columns>
-          <DateField
-            label={t('sessionEditor.date')}
-            value={session.date}
-            onChange={(date) => onChange({ date })}
-          />
-          <TimeField
-            label={t('sessionEditor.startTime')}
-            value={session.startTime}
-            onChange={(startTime) => onChange({ startTime })}
-          />
-        </Columns>
-      </Field>
+      <Columns>
+        <DateField
+          label={t('sessionEditor.date')}
+          value={session.date}
+          onChange={(date) => onChange({ date })}
+        />
+        <TimeField
+          label={t('sessionEditor.startTime')}
+          value={session.startTime}
+          onChange={(startTime) => onChange({ startTime })}
+        />
+      </Columns>
       <Stepper
         label={t('sessionEditor.length')}
         hint={t('sessionEditor.endsAt', { time: formatTime(endTime) })}

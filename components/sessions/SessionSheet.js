@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { useAnnouncement } from '../../hooks/useScreenReader';
 import {
   applySessionEdits,
   doesSessionPassMidnight,
@@ -16,7 +15,7 @@ import { Button } from '../ui/Button';
 import { createSheetComponent } from '../ui/createSheetComponent';
 import { DeleteButton } from '../ui/DeleteButton';
 import { FormSheet } from '../ui/form/FormSheet';
-import { Notice } from '../ui/Notice';
+import { FooterNotice } from './FooterNotice';
 import { SessionFields } from './SessionFields';
 import { useConflictMessages } from './useConflictMessages';
 
@@ -31,7 +30,7 @@ function SessionSheetContent({ sheet }) {
   const draft = applySessionEdits(session, edits, wallClock);
   const hasChanges = !isJsonEqual(draft, session);
   const conflictText = useConflictMessages(draft).join('\n');
-  useAnnouncement(conflictText);
+  const isPastMidnight = doesSessionPassMidnight(draft);
 
   // Both run once the sheet has closed, so that the focus returns before the list recycles the row.
   function commitDraft() {
@@ -46,6 +45,7 @@ function SessionSheetContent({ sheet }) {
     <FormSheet
       sheet={sheet}
       hasChanges={hasChanges}
+      isFullHeight
       title={t(isNew ? 'sessionEditor.addTitle' : 'sessionEditor.editTitle')}
       headerAction={
         !isNew && (
@@ -56,19 +56,23 @@ function SessionSheetContent({ sheet }) {
         )
       }
       footer={
-        <Button
-          label={t(conflictText ? 'sessionEditor.saveAnyway' : 'sessionEditor.save')}
-          disabled={doesSessionPassMidnight(draft)}
-          onPress={() => sheet.close(commitDraft)}
-        />
+        <>
+          {isPastMidnight ? (
+            <FooterNotice tone="danger" message={t('sessionEditor.pastMidnight')} />
+          ) : (
+            <FooterNotice tone="warning" message={conflictText} />
+          )}
+          <Button
+            label={t(conflictText ? 'sessionEditor.saveAnyway' : 'sessionEditor.save')}
+            disabled={isPastMidnight}
+            onPress={() => sheet.close(commitDraft)}
+          />
+        </>
       }
     >
-      {/* The sheet grows upward, so a notice here leaves the controls under the finger. */}
-      {conflictText !== '' && <Notice tone="warning" message={conflictText} />}
       <SessionFields
         session={draft}
         noteText={edits.note ?? session.note ?? ''}
-
         onChange={(changes) => setEdits(mergeSessionEdits(edits, changes))}
       />
     </FormSheet>

@@ -14,7 +14,8 @@ import { SheetModal } from './SheetModal';
  * `footer`. A sheet that opens over this one must be rendered among its `children`.
  *
  * `headerIcon` stands above the title and replaces the close button. `onRequestClose` handles the
- * close button, the backdrop, a downward drag, Android Back and `closeSheets`.
+ * close button, the backdrop, a downward drag, Android Back and `closeSheets`. With `isFullHeight`,
+ * a change in the height of `footer` does not move `children`.
  */
 export function BottomSheet({
   sheet,
@@ -22,6 +23,7 @@ export function BottomSheet({
   headerIcon,
   headerAction,
   footer,
+  isFullHeight = false,
   onRequestClose,
   children,
 }) {
@@ -51,13 +53,14 @@ export function BottomSheet({
       sheet={sheet}
       label={title}
       header={header}
+      isFullHeight={isFullHeight}
       onShow={focusTitle}
       onRequestClose={requestClose}
     >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
+        style={!isFullHeight && styles.fitContent}
         contentContainerStyle={styles.content}
       >
         {children}
@@ -76,7 +79,7 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   title: { flex: 1 },
-  scrollView: { flexGrow: 0 },
+  fitContent: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingVertical: 2 },
   footer: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
 });

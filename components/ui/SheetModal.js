@@ -51,7 +51,15 @@ function useIsModalVisible({ isOpen, finishClosing }) {
 }
 
 /** The modal, backdrop and panel of a `BottomSheet`. */
-export function SheetModal({ sheet, label, header, onShow, onRequestClose, children }) {
+export function SheetModal({
+  sheet,
+  label,
+  header,
+  isFullHeight,
+  onShow,
+  onRequestClose,
+  children,
+}) {
   const isModalVisible = useIsModalVisible(sheet);
   // `onRequestClose` must not receive the event.
   const requestClose = () => onRequestClose();
@@ -71,7 +79,12 @@ export function SheetModal({ sheet, label, header, onShow, onRequestClose, child
       {/* A modal is a separate native window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Backdrop isOpen={sheet.isOpen} onPress={requestClose} />
-        <SheetPanel isOpen={sheet.isOpen} header={header} onRequestClose={requestClose}>
+        <SheetPanel
+          isOpen={sheet.isOpen}
+          header={header}
+          isFullHeight={isFullHeight}
+          onRequestClose={requestClose}
+        >
           {children}
         </SheetPanel>
       </GestureHandlerRootView>

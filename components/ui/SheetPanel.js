@@ -24,7 +24,7 @@ const ENTER_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.c
 const EXIT_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.in(Easing.cubic) };
 
 /** The part of a sheet that slides with `isOpen`, clears the keyboard and drags by its `header`. */
-export function SheetPanel({ isOpen, header, onRequestClose, children }) {
+export function SheetPanel({ isOpen, header, isFullHeight, onRequestClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -55,7 +55,13 @@ export function SheetPanel({ isOpen, header, onRequestClose, children }) {
     >
       <Animated.View
         onAccessibilityEscape={onRequestClose}
-        style={[styles.panel, { paddingBottom }, !isOpen && styles.inert, offsetStyle]}
+        style={[
+          styles.panel,
+          { paddingBottom },
+          isFullHeight && styles.fullHeight,
+          !isOpen && styles.inert,
+          offsetStyle,
+        ]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
@@ -81,6 +87,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
+  fullHeight: { flexGrow: 1 },
   inert: { pointerEvents: 'none' },
   handle: {
     alignSelf: 'center',

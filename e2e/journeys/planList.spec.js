@@ -30,3 +30,27 @@ test('the list keeps its scroll position when a session is deleted', async ({ pa
 
   await expect(getControl(page, 'button', 'Start studying')).toBeInViewport();
 });
+
+for (const viewport of [
+  { width: 320, height: 640 },
+  { width: 430, height: 932 },
+]) {
+  test(`a warning moves no control of the editor at ${viewport.width} pt`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    await openApp(page, {
+      data: {
+        subjects: [buildSubject()],
+        sessions: [buildSession(), buildSession({ startTime: '17:50' })],
+      },
+    });
+    await tapButton(page, /Tue 13 Apr, 17:00/);
+    await tapButton(page, 'Increase Length');
+    const button = getControl(page, 'button', 'Increase Length');
+    const expectedBox = await button.boundingBox();
+
+    await tapButton(page, 'Increase Length');
+
+    await expect(page.getByRole('dialog').getByText(/^Overlaps/)).toBeInViewport();
+    expect(await button.boundingBox()).toEqual(expectedBox);
+  });
+}

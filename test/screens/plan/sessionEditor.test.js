@@ -118,6 +118,18 @@ it('saves picked topics and locks the session', async () => {
   ]);
 });
 
+it('keeps picked topics when the same subject is chosen again', async () => {
+  await renderEditor({ topics: [buildTopic(), buildTopic({ title: 'Vectors', sortIndex: 1 })] });
+  await pressButton(/^Topics, /);
+  await pressControl('checkbox', /^Vectors/);
+  await pressButton('Done');
+
+  await pressButton('Subject, Maths');
+  await pressControl('radio', 'Maths');
+
+  expect(screen.getByRole('button', { name: 'Topics, Vectors' })).toBeOnTheScreen();
+});
+
 it('warns of a time that has passed', async () => {
   await renderEditor();
 
