@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSubjectInitials } from '../../hooks/useSubjectInitials';
 import { AppText } from '../ui/AppText';
@@ -6,13 +6,20 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { MAX_FONT_SCALE } from './timetableGeometry';
 
-export const BLOCK_RADIUS = 6;
+export const BLOCK_SHAPE = { marginHorizontal: 1, marginBottom: 1, borderRadius: 6 };
 
 const MIN_STACKED_HEIGHT = 36;
 
-/** A control that fills its frame in the timetable. It takes Touchable's props. */
-export function Block({ style, ...touchableProps }) {
-  return <Touchable style={[styles.block, style]} {...touchableProps} />;
+/**
+ * A control that fills its frame in the timetable, and is drawn within the optional `insets`. It
+ * takes Touchable's props.
+ */
+export function Block({ insets, style, children, ...touchableProps }) {
+  return (
+    <Touchable style={styles.touchArea} {...touchableProps}>
+      <View style={[StyleSheet.absoluteFill, styles.block, insets, style]}>{children}</View>
+    </Touchable>
+  );
 }
 
 /**
@@ -54,12 +61,13 @@ export function SubjectBlock({
 }
 
 const styles = StyleSheet.create({
+  // A touch's `locationY` is relative to the touched view, which must not be a child.
+  touchArea: { flex: 1, pointerEvents: 'box-only' },
   block: {
-    flex: 1,
+    ...BLOCK_SHAPE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: BLOCK_RADIUS,
   },
   inline: { flexDirection: 'row' },
   narrowText: { fontSize: 9, letterSpacing: -0.3 },

@@ -9,7 +9,7 @@ import { openExamEditor } from '../subjects/subjectRoutes';
 import { SubjectBlock } from './Block';
 
 /** An exam in the timetable. It opens the exam's editor. */
-export function ExamBlock({ exam, height, laneCount }) {
+export function ExamBlock({ exam, ...layout }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getSubjectColor, getSubjectTint } = useTheme();
@@ -30,8 +30,7 @@ export function ExamBlock({ exam, height, laneCount }) {
       label={labelParts.filter(Boolean).join(', ')}
       icon={Flag}
       iconColor={subjectColor}
-      height={height}
-      laneCount={laneCount}
+      {...layout}
       onPress={() => openExamEditor(subject.id, exam.id)}
       style={{
         borderWidth: 1.5,

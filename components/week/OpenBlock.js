@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
@@ -40,14 +39,8 @@ export function OpenBlock({ date, range, onAddSession }) {
       onLayout={storeHeight}
       onPressIn={storeTouchFraction}
       onPress={() => onAddSession(date, getTappedRange(range, touchFractionRef.current))}
-      style={styles.block}
     >
       {hasIcon && <Icon icon={Plus} color="borderStrong" size={14} />}
     </Block>
   );
 }
-
-const styles = StyleSheet.create({
-  // `locationY` is relative to the touched view, which must not be the icon.
-  block: { pointerEvents: 'box-only' },
-});

@@ -43,7 +43,7 @@ function getAppearance({ status, subject }, isLocked, { colors, getSubjectColor 
 }
 
 /** A session in the timetable. It opens its editor through `onEdit({ session })`. */
-export function SessionBlock({ session, height, laneCount, onEdit }) {
+export function SessionBlock({ session, onEdit, ...layout }) {
   const theme = useTheme();
   const details = useSessionDetails(session);
   if (!details) return null;
@@ -52,8 +52,7 @@ export function SessionBlock({ session, height, laneCount, onEdit }) {
     <SubjectBlock
       subject={details.subject}
       label={details.label}
-      height={height}
-      laneCount={laneCount}
+      {...layout}
       onPress={() => onEdit({ session })}
       {...getAppearance(details, session.locked, theme)}
     />

@@ -1,23 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { SPACING } from '../../theme/tokens';
 import { getRangeMinutes } from '../../utils/timeRanges';
-import { BLOCK_RADIUS } from './Block';
+import { BLOCK_SHAPE } from './Block';
 import { ExamBlock } from './ExamBlock';
 import { OpenBlock } from './OpenBlock';
 import { SessionBlock } from './SessionBlock';
-import { UNTIMED_EXAM_HEIGHT, getBlockFrame, getMinHeight } from './timetableGeometry';
+import {
+  UNTIMED_EXAM_HEIGHT,
+  getBlockFrame,
+  getInsets,
+  getMinHeight,
+  getTouchRange,
+} from './timetableGeometry';
 import { BusyBlock, DayOffBlock } from './UnavailableBlock';
 
-function PositionedBlock({ block, date, scale, onAddSession, onEditSession, onOpenDayMenu }) {
+function PositionedBlock({ block, day, scale, onAddSession, onEditSession, onOpenDayMenu }) {
   const { type, record, range, laneCount } = block;
-  const size = { height: getMinHeight(getRangeMinutes(range), scale), laneCount };
+  const { date, blocks } = day;
+  const hasSubject = type === 'session' || type === 'exam';
+  const touchRange = hasSubject ? getTouchRange(block, blocks, scale) : range;
+  const layout = {
+    height: getMinHeight(getRangeMinutes(range), scale),
+    laneCount,
+    insets: getInsets(range, touchRange),
+  };
 
   return (
-    <View style={getBlockFrame(block, scale)}>
-      {type === 'session' && <SessionBlock session={record} {...size} onEdit={onEditSession} />}
-      {type === 'exam' && <ExamBlock exam={record} {...size} />}
+    <View style={getBlockFrame({ ...block, range: touchRange }, scale)}>
+      {type === 'session' && <SessionBlock session={record} {...layout} onEdit={onEditSession} />}
+      {type === 'exam' && <ExamBlock exam={record} {...layout} />}
       {type === 'busy' && <BusyBlock date={date} range={record} onOpenDayMenu={onOpenDayMenu} />}
       {type === 'open' && <OpenBlock date={date} range={record} onAddSession={onAddSession} />}
     </View>
@@ -46,12 +58,12 @@ export function TimetableColumn({ day, scale, untimedHeight, ...handlers }) {
           </View>
         ))}
         {isDayOff && (
-          <View style={[StyleSheet.absoluteFill, styles.dayOff]}>
+          <View style={StyleSheet.absoluteFill}>
             <DayOffBlock date={date} onOpenDayMenu={handlers.onOpenDayMenu} />
           </View>
         )}
         {blocks.map((block) => (
-          <PositionedBlock key={block.key} block={block} date={date} scale={scale} {...handlers} />
+          <PositionedBlock key={block.key} block={block} day={day} scale={scale} {...handlers} />
         ))}
       </View>
     </View>
@@ -60,13 +72,12 @@ export function TimetableColumn({ day, scale, untimedHeight, ...handlers }) {
 
 const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
-  untimedExam: { height: UNTIMED_EXAM_HEIGHT, paddingHorizontal: 1, paddingBottom: SPACING.xs },
+  untimedExam: { height: UNTIMED_EXAM_HEIGHT },
   // Translucent, so that the lines of the hours show through.
   freeRange: {
+    ...BLOCK_SHAPE,
     flex: 1,
-    borderRadius: BLOCK_RADIUS,
     backgroundColor: colors.borderStrong,
     opacity: 0.16,
   },
-  dayOff: { paddingHorizontal: 1 },
 }));

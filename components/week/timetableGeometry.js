@@ -3,12 +3,12 @@ import { MINUTES_PER_HOUR } from '../../utils/times';
 
 export const HOUR_LABEL_WIDTH = 38;
 export const UNTIMED_EXAM_HEIGHT = 48;
-/** Seven columns leave no room for larger text. */
+/** Larger text does not fit seven columns. */
 export const MAX_FONT_SCALE = 1.2;
 
-const BLOCK_MARGIN = 1;
 const MIN_HOUR_HEIGHT = 36;
-const MIN_SESSION_HEIGHT = 22;
+const MIN_SESSION_HEIGHT = 24;
+const MAX_TOUCH_MARGIN_MINUTES = 30;
 const TAP_STEP_MINUTES = 30;
 
 // The grid grows to fill the screen, so positions within it are percentages.
@@ -51,8 +51,31 @@ export function getBlockFrame({ range, laneIndex = 0, laneCount = 1 }, scale) {
     bottom: `${100 - getPercent(range.endMinute, scale)}%`,
     left: `${(100 * laneIndex) / laneCount}%`,
     width: `${100 / laneCount}%`,
-    paddingHorizontal: BLOCK_MARGIN,
-    paddingBottom: BLOCK_MARGIN,
+  };
+}
+
+/**
+ * Returns the range in which a tap selects `block`: its own, extended halfway to the previous and
+ * the next of the day's `blocks`. `hitSlop` would not do, as it ends at the parent's bounds.
+ */
+export function getTouchRange({ range }, blocks, { startHour, endHour }) {
+  const getMargin = (gaps) =>
+    Math.min(MAX_TOUCH_MARGIN_MINUTES, ...gaps.filter((gap) => gap >= 0).map((gap) => gap / 2));
+  const startMargin = getMargin(blocks.map((other) => range.startMinute - other.range.endMinute));
+  const endMargin = getMargin(blocks.map((other) => other.range.startMinute - range.endMinute));
+
+  return {
+    startMinute: Math.max(range.startMinute - startMargin, startHour * MINUTES_PER_HOUR),
+    endMinute: Math.min(range.endMinute + endMargin, endHour * MINUTES_PER_HOUR),
+  };
+}
+
+/** Returns the `top` and `bottom` that position `range` within the frame of `touchRange`. */
+export function getInsets(range, touchRange) {
+  const toPercent = (minutes) => `${(100 * minutes) / getRangeMinutes(touchRange)}%`;
+  return {
+    top: toPercent(range.startMinute - touchRange.startMinute),
+    bottom: toPercent(touchRange.endMinute - range.endMinute),
   };
 }
 

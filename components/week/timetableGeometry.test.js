@@ -1,5 +1,5 @@
 import { toRange } from '../../utils/timeRanges';
-import { createScale, getTappedRange } from './timetableGeometry';
+import { createScale, getTappedRange, getTouchRange } from './timetableGeometry';
 
 function buildTimetable(sessionMinutes) {
   const range = { startMinute: 600, endMinute: 600 + sessionMinutes };
@@ -8,7 +8,7 @@ function buildTimetable(sessionMinutes) {
 
 it.each([
   [45, 36],
-  [15, 88],
+  [15, 96],
 ])('with a session of %i minutes makes an hour at least %i points tall', (minutes, expected) => {
   expect(createScale(buildTimetable(minutes)).minHourHeight).toBe(expected);
 });
@@ -21,4 +21,28 @@ it.each([
   const range = toRange({ startTime: '16:55', endTime: '19:10' });
 
   expect(getTappedRange(range, fraction)).toEqual(toRange({ startTime, endTime: '19:10' }));
+});
+
+describe('getTouchRange', () => {
+  const scale = { startHour: 9, endHour: 19 };
+  const buildBlock = (startTime, endTime) => ({ range: toRange({ startTime, endTime }) });
+
+  it('extends a lone block by half an hour at each end', () => {
+    const block = buildBlock('12:00', '12:45');
+
+    expect(getTouchRange(block, [block], scale)).toEqual(buildBlock('11:30', '13:15').range);
+  });
+
+  it('ends halfway to each neighbour', () => {
+    const block = buildBlock('12:00', '12:45');
+    const blocks = [buildBlock('11:00', '12:00'), block, buildBlock('12:55', '13:40')];
+
+    expect(getTouchRange(block, blocks, scale)).toEqual(buildBlock('12:00', '12:50').range);
+  });
+
+  it('stays within the hours of the grid', () => {
+    const block = buildBlock('09:10', '18:50');
+
+    expect(getTouchRange(block, [block], scale)).toEqual(buildBlock('09:00', '19:00').range);
+  });
 });

@@ -48,6 +48,9 @@ test('session editor', async ({ page }) => {
   await expect(page.getByText(/^Overlaps/)).toBeVisible();
   await captureScreen(page, 'plan-session-conflict');
 
+  await page.getByText('6 h', { exact: true }).click();
+  await captureScreen(page, 'plan-session-six-hours');
+
   await tapButton(page, /^Subject, /);
   await captureScreen(page, 'plan-session-subject');
   await tapControl(page, 'radio', 'French');

@@ -62,6 +62,18 @@ test('week of 40 sessions', async ({ page }) => {
   await captureScreen(page, 'week-crowded');
 });
 
+test('exam day, with the offer of reminders', async ({ page }) => {
+  await openWeek(page, {
+    exams: [...DEMO_DATA.exams, buildExam({ date: '2027-04-13', startTime: '19:00' })],
+    appSettings: { planView: 'week', remindersOffered: false },
+    planSettings: {},
+  });
+  await captureWhenVisible(page, 'Exam today', 'week-exam-day');
+
+  await page.getByText('Remind me').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'week-reminder-offer');
+});
+
 test('day menu', async ({ page }) => {
   await openWeek(page);
   await tapButton(page, 'Change today');
