@@ -22,7 +22,7 @@ import { LockNotice } from './LockNotice';
 
 const STATUSES = ['planned', 'done', 'skipped'];
 const LENGTH_STEP_MINUTES = 5;
-const LENGTH_PRESETS = [45, 60, 90, 180, 360];
+const LENGTH_PRESETS = [45, 90, 180, 360];
 
 /** The session editor's controls. `noteText` is the note as typed; `onChange` gets changed fields. */
 export function SessionFields({ session, noteText, onChange }) {

@@ -48,7 +48,7 @@ test('session editor', async ({ page }) => {
   await expect(page.getByText(/^Overlaps/)).toBeVisible();
   await captureScreen(page, 'plan-session-conflict');
 
-  await page.getByText('6 h', { exact: true }).click();
+  await tapControl(page, 'radio', '6 h');
   await captureScreen(page, 'plan-session-six-hours');
 
   await tapButton(page, /^Subject, /);
