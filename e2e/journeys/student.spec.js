@@ -52,10 +52,10 @@ test('a student catches up after a missed week and a moved exam', async ({ page 
   await test.step('moves an exam earlier and regenerates', async () => {
     await openTab(page, 'Subjects');
     await tapButton(page, /^Statistics, 1 exam/);
-    await tapButton(page, /^Statistics exam/);
+    await tapButton(page, /^Next exam, Statistics exam/);
     await pickDate(page, 'Date', 'Wednesday 5 May');
     await tapButton(page, 'Save exam');
-    await tapButton(page, 'Save subject');
+    await tapButton(page, 'Back');
     await openTab(page, 'Plan');
     await tapButton(page, 'Plan may be out of date – Regenerate');
     await tapButton(page, 'Regenerate plan');
