@@ -13,7 +13,8 @@ import { isExamUpcoming } from '../../services/exams/examSchedule';
 import { describeExamCountdown, getShortExamTitle } from '../../services/exams/examText';
 import { findTimedSession } from '../../services/progress/sessionCompletion';
 import { findNextSession, findTargetExam } from '../../services/sessions/sessionQueries';
-import { describeTopicReason, describeTopics } from '../../services/topics/topicText';
+import { getSessionTitleParts } from '../../services/sessions/sessionText';
+import { describeTopicReason } from '../../services/topics/topicText';
 import { SPACING } from '../../theme/tokens';
 import { toMinuteOfDay, toWallClock } from '../../utils/times';
 import { LatestNote } from '../topics/LatestNote';
@@ -57,10 +58,10 @@ export function UpNextCard() {
   if (!timedSession && todayExam && isSessionAfterExam(session, todayExam)) return null;
 
   const today = wallClock.date;
-  const topicText = describeTopics(sessionTopics.topics, t);
+  const { heading, detail } = getSessionTitleParts(subject.name, sessionTopics.topics, t);
   const overline = formatDetails([
     t(timedSession ? 'plan.upNext.inProgress' : 'plan.upNext.title'),
-    topicText && subject.name,
+    detail,
     session.date !== today && formatRelativeDate(session.date),
     formatTime(session.startTime),
   ]);
@@ -85,7 +86,7 @@ export function UpNextCard() {
         detail={formatDuration(session.minutes)}
       />
       <AppText role="heading" variant="title" style={styles.title}>
-        {topicText ?? subject.name}
+        {heading}
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {reason}

@@ -6,8 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSubject } from '../../hooks/useSubject';
 import { getSessionStatus } from '../../services/sessions/sessionStatus';
-import { describeSession } from '../../services/sessions/sessionText';
-import { describeTopics } from '../../services/topics/topicText';
+import { describeSession, getSessionTitleParts } from '../../services/sessions/sessionText';
 import { toWallClock } from '../../utils/times';
 
 /**
@@ -26,18 +25,18 @@ export function useSessionDetails(session) {
   if (!subject) return null;
 
   const name = describeSession(session, subject, formatter);
-  const topicText = describeTopics(topics, t);
+  const { heading, detail } = getSessionTitleParts(subject.name, topics, t);
   const { startTime, minutes } = session;
   const duration = formatter.formatDuration(minutes);
-  const subtitleParts = topicText
-    ? [subject.name, formatter.formatTime(startTime), duration]
+  const subtitleParts = detail
+    ? [detail, formatter.formatTime(startTime), duration]
     : [formatter.formatTimeRange(startTime, minutes), duration];
   const labelParts = [
     name,
     duration,
     t(`plan.status.${status}`),
     session.locked && t('plan.locked'),
-    topicText,
+    topics.length > 0 && heading,
     session.note,
   ];
 
@@ -45,7 +44,7 @@ export function useSessionDetails(session) {
     subject,
     status,
     name,
-    title: topicText ?? subject.name,
+    title: heading,
     subtitle: formatter.formatDetails(subtitleParts),
     label: labelParts.filter(Boolean).join(', '),
   };

@@ -8,8 +8,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSheet } from '../../hooks/useSheet';
+import { getSessionTitle } from '../../services/sessions/sessionText';
 import { describeTimerTarget } from '../../services/timer/timerTargets';
-import { describeTopics } from '../../services/topics/topicText';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -48,7 +48,7 @@ export function StartCard({ onStarted }) {
     <Card style={styles.card}>
       {sessionBreak && <SessionBreakCountdown sessionBreak={sessionBreak} />}
       <ListRow
-        title={formatter.formatDetails([selectedTarget.subject.name, describeTopics(topics, t)])}
+        title={getSessionTitle(selectedTarget.subject.name, topics, { t, formatter })}
         subtitle={describeTarget(selectedTarget)}
         accessibilityHint={t('timer.chooseTargetHint')}
         leading={<SubjectAvatar subject={selectedTarget.subject} />}

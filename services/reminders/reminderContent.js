@@ -3,12 +3,11 @@ import { indexById, sumMinutes } from '../../utils/records';
 import { describeExamCountdown, getExamName } from '../exams/examText';
 import { createFormatter } from '../formatting/createFormatter';
 import { findTargetExam } from '../sessions/sessionQueries';
-import { getSessionTitle } from '../sessions/sessionText';
 import { createTopicLookup } from '../topics/topicLookup';
 import { describeTopics } from '../topics/topicText';
 
-function getTitle(session, subjectsById) {
-  return getSessionTitle({ ...session, subject: subjectsById.get(session.subjectId) });
+function getSubjectName(session, subjectsById) {
+  return subjectsById.get(session.subjectId).name;
 }
 
 /** Returns the `context` that a reminder's `createContent` takes. */
@@ -33,7 +32,7 @@ export function createDailyContent(
   { subjectsById, getTopicText, t, formatter },
 ) {
   const sessionTexts = daySessions.map((session) => {
-    const text = `${getTitle(session, subjectsById)} ${formatter.formatTime(session.startTime)}`;
+    const text = `${getSubjectName(session, subjectsById)} ${formatter.formatTime(session.startTime)}`;
     const topicText = getTopicText(session);
     return topicText ? `${text} (${topicText})` : text;
   });
@@ -52,7 +51,7 @@ export function createSessionContent(session, { subjectsById, exams, getTopicTex
   const nextExam = findTargetExam(session, exams);
   return {
     title: t('reminders.sessionTitle', {
-      subject: getTitle(session, subjectsById),
+      subject: getSubjectName(session, subjectsById),
       time: formatter.formatTime(session.startTime),
     }),
     body: formatter.formatDetails([

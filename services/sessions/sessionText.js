@@ -1,12 +1,24 @@
-/** Returns the title of `session` in reminders and exports, without its topics. It needs its `subject`. */
-export function getSessionTitle(session) {
-  return session.subject.name;
+import { describeTopics } from '../topics/topicText';
+
+/** Returns a session's title on one line: "Biology · Enzymes", or "Biology" without `topics`. */
+export function getSessionTitle(subjectText, topics, { t, formatter }) {
+  return formatter.formatDetails([subjectText, describeTopics(topics, t)]);
+}
+
+/**
+ * Returns a session's title in two parts. `heading` is its topics, else its subject. `detail` is
+ * the subject when `heading` does not name it, else null.
+ */
+export function getSessionTitleParts(subjectText, topics, t) {
+  return topics.length > 0
+    ? { heading: describeTopics(topics, t), detail: subjectText }
+    : { heading: subjectText, detail: null };
 }
 
 /** Returns the name that tells a session apart from every other: "Maths, Tue 13 Apr, 17:00". */
 export function describeSession(session, subject, formatter) {
   return [
-    getSessionTitle({ ...session, subject }),
+    subject.name,
     formatter.formatDate(session.date),
     formatter.formatTime(session.startTime),
   ].join(', ');

@@ -3,7 +3,6 @@ import { memoize } from '../../../utils/memoize';
 import { MS_PER_MINUTE, MS_PER_SECOND, toInstant } from '../../../utils/times';
 import { getExamName } from '../../exams/examText';
 import { getSessionTitle } from '../../sessions/sessionText';
-import { describeTopics } from '../../topics/topicText';
 import { LINE_END, formatDateValue, formatInstantValue, formatTextProperty } from './iCalendar';
 import { addSentEvents, listEvents } from './planEvents';
 
@@ -49,10 +48,10 @@ function createContentFormatter({ t, formatter }) {
   }
 
   function formatSession(session) {
-    const { status, topics } = session;
-    const summary = getSummaries(getSessionTitle(session))[status];
+    const { status, subject, topics } = session;
+    const subjectText = getSummaries(subject.name)[status];
     return joinLines([
-      formatSummary(formatter.formatDetails([summary, describeTopics(topics, t)])),
+      formatSummary(getSessionTitle(subjectText, topics, { t, formatter })),
       topics.length > 1 && formatDescription(topics.map(({ title }) => title).join('\n')),
       status === 'skipped' ? CANCELLED_STATUS : CONFIRMED_STATUS,
     ]);
