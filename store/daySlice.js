@@ -1,8 +1,7 @@
 import { i18n } from '../i18n/i18n';
-import { changeSessionStatuses } from '../services/completion/sessionChanges';
 import { getMoveValues } from '../services/dayChanges/dayChangeText';
-import { listInterruptedSessions } from '../services/dayChanges/listInterruptedSessions';
 import { moveSessionsToNow } from '../services/dayChanges/moveSessionsToNow';
+import { updateInterruptedSessions } from '../services/dayChanges/updateInterruptedSessions';
 import { MAX_SESSION_COUNT } from '../services/limits';
 import { createManualSession } from '../services/sessions/createManualSession';
 import { upsertRecords } from '../utils/records';
@@ -32,16 +31,9 @@ export function createDaySlice({ get }) {
 
     /** Stores `availabilityExceptions` through `replan`, whose result it returns. */
     replanWithExceptions(availabilityExceptions) {
-      const state = get();
-      const now = new Date();
-      const sessionIds = listInterruptedSessions(
-        { ...state, availabilityExceptions },
-        toWallClock(now),
-      ).map(({ id }) => id);
-      return state.replan({
-        ...changeSessionStatuses(state, { sessionIds, status: 'skipped' }, now),
-        availabilityExceptions,
-      });
+      const data = { ...get(), availabilityExceptions };
+      const sessions = updateInterruptedSessions(data, toWallClock(new Date()));
+      return get().replan({ sessions, availabilityExceptions });
     },
   };
 }

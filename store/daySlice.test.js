@@ -1,3 +1,4 @@
+import { toAvailabilityDraft } from '../services/availability/availabilityDraft';
 import { addExceptions } from '../services/availability/exceptions';
 import {
   TODAY,
@@ -93,6 +94,51 @@ describe('a session that has started', () => {
     blockTime(getState(), { dates: [TODAY], times });
 
     expect(findById(getState().sessions, session.id).status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['the menu of the day', (state) => state.replanWithExceptions([])],
+    [
+      'Availability',
+      (state) => state.saveAvailability({ ...toAvailabilityDraft(state), exceptions: [] }),
+    ],
+  ])('is restored when the day off is cancelled in %s', async (_, cancelDayOff) => {
+    const getState = await loadState({ sessions: [session] });
+    blockTime(getState(), { dates: [TODAY], times: null });
+
+    cancelDayOff(getState());
+
+    expect(findById(getState().sessions, session.id)).toEqual(session);
+  });
+
+  it('is restored after a restart', async () => {
+    const getPreviousState = await loadState({ sessions: [session] });
+    blockTime(getPreviousState(), { dates: [TODAY], times: null });
+    const { sessions, availabilityExceptions } = getPreviousState();
+    const getState = await loadState({ sessions, availabilityExceptions });
+
+    getState().replanWithExceptions([]);
+
+    expect(findById(getState().sessions, session.id)).toEqual(session);
+  });
+
+  it('stays skipped after a cancelled day off when the learner skipped it', async () => {
+    const getState = await loadState({ sessions: [{ ...session, status: 'skipped' }] });
+    blockTime(getState(), { dates: [TODAY], times: null });
+
+    getState().replanWithExceptions([]);
+
+    expect(findById(getState().sessions, session.id).status).toBe('skipped');
+  });
+
+  it('stays done after a cancelled day off when it was ticked meanwhile', async () => {
+    const getState = await loadState({ sessions: [session] });
+    blockTime(getState(), { dates: [TODAY], times: null });
+    getState().setSessionDone(session.id, true);
+
+    getState().replanWithExceptions([]);
+
+    expect(findById(getState().sessions, session.id).status).toBe('done');
   });
 });
 

@@ -7,7 +7,7 @@ import {
 } from '../progress/sessionCompletion';
 
 /** Returns `session` with `status`. `source` is the `completionSource` of the status 'done'. */
-export function applyStatus({ wasSkipped, ...session }, status, source = 'manual') {
+export function applyStatus({ wasSkipped, isInterrupted, ...session }, status, source = 'manual') {
   if (status !== 'done') return { ...session, status, completionSource: null };
   const doneSession = { ...session, status, completionSource: source };
   return wasSkipped || session.status === 'skipped'

@@ -101,6 +101,8 @@ const sessionSchema = v.object({
   // Present only on a done session that was skipped before, so that unticking restores that. On
   // every session it would take 8% of MAX_VALUE_BYTES at MAX_SESSION_COUNT.
   wasSkipped: v.optional(v.literal(true)),
+  // Present only on a session that a day off or busy time skipped, so that removing it restores it.
+  isInterrupted: v.optional(v.literal(true)),
 });
 
 const logSchema = v.object({
