@@ -1,3 +1,5 @@
+import { stripNotice } from './titles/notices';
+
 // Each event or record gives one row result: `{ exam }`, `{ ignoredRow }`, or for a cancellation
 // `{ ignoredRow, cancelledExam }`.
 
@@ -44,8 +46,9 @@ export function createIgnoredResult(reasonCode, title, dateText) {
 
 /** `date` is null when `dateText` is absent or unclear. */
 export function createCancelledResult({ dateText, code, externalRef, ...exam }) {
+  const title = exam.title && stripNotice(exam.title);
   return {
-    ...createIgnoredResult('cancelled', exam.title, dateText),
-    cancelledExam: { ...exam, code: code || null, externalRef: externalRef || null },
+    ...createIgnoredResult('cancelled', title, dateText),
+    cancelledExam: { ...exam, title, code: code || null, externalRef: externalRef || null },
   };
 }

@@ -3,7 +3,7 @@ import { mapInSteps } from '../mapInSteps';
 import { createCancelledResult, createExamResult, createIgnoredResult } from '../rowResults';
 import { createSource } from '../sheets';
 import { findCourseCode } from '../titles/courseCodes';
-import { findNotice, stripNotice } from '../titles/notices';
+import { findNotice } from '../titles/notices';
 import { createTimeConverter } from '../values/createTimeConverter';
 import { spansWholeDay } from '../values/dateTimes';
 import { parseIsoDuration, toExamDuration } from '../values/parseDuration';
@@ -54,7 +54,7 @@ function parseEvent(event, timeConverter) {
   const source = createSource([title ?? '', dateText ?? '', location ?? '']);
   if (notice === 'cancelled') {
     return createCancelledResult({
-      title: title && stripNotice(title),
+      title,
       subjectName,
       code,
       externalRef,

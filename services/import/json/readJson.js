@@ -22,6 +22,16 @@ function groupKeys(objects) {
   return [...groupBy(usedKeys, toColumnKey).values()].slice(0, MAX_COLUMN_COUNT);
 }
 
+/** A row without "title" may have "name" instead, and one without "subject" its parent's. */
+function listFallbackKeys(key, keyGroups) {
+  const { field, rank } = matchColumn(key) ?? {};
+  if (field !== 'title' && field !== 'subject') return [];
+  return keyGroups.flat().filter((otherKey) => {
+    const other = matchColumn(otherKey);
+    return other?.field === field && other.rank > rank;
+  });
+}
+
 /**
  * Returns the sheet of JSON `text`, whose rows are arrays or objects. A sheet of objects is a
  * single table, and has their keys as `headers`.
@@ -38,8 +48,12 @@ export function readJson(text) {
   const objects = findJsonRows(root);
   assertRowCount(objects.length);
   const keyGroups = groupKeys(objects);
+  const lookupKeyGroups = keyGroups.map((keys) => [
+    ...keys,
+    ...listFallbackKeys(keys[0], keyGroups),
+  ]);
   const rows = objects.map((object) => ({
-    cells: keyGroups.map((keys) => keys.map((key) => object[key]).find(isFilledText) ?? ''),
+    cells: lookupKeyGroups.map((keys) => keys.map((key) => object[key]).find(isFilledText) ?? ''),
   }));
   return { ...createSheet(rows), headers: keyGroups.map((keys) => keys[0]) };
 }

@@ -89,3 +89,7 @@ it('joins an array of rooms', () => {
 it('converts a numeric id to text', () => {
   expect(parseJsonValue([{ ...ROW, id: 4107 }]).exams[0].externalRef).toBe('4107');
 });
+
+it('reads a title under a different key in each row', () => {
+  expect(parseJsonValue([ROW, { name: 'Art', date: DATE }]).exams).toHaveLength(2);
+});

@@ -2,7 +2,7 @@ import { memoize } from '../../../utils/memoize';
 import { inferSubjectName } from '../inferSubjectName';
 import { mapInSteps } from '../mapInSteps';
 import { createCancelledResult, createExamResult, createIgnoredResult } from '../rowResults';
-import { findNotice, stripNotice } from '../titles/notices';
+import { findNotice } from '../titles/notices';
 import { createTimeConverter } from '../values/createTimeConverter';
 import { parseDateCell } from '../values/parseDateCell';
 import { parseTimeCell } from '../values/parseTimeCell';
@@ -25,7 +25,7 @@ function parseRecord(record, dateCell, context) {
   const notice = findNotice([status, record.title, subject, date, startTime, location]);
   if (notice === 'cancelled') {
     return createCancelledResult({
-      title: title && stripNotice(title),
+      title,
       subjectName,
       code,
       externalRef,

@@ -1,5 +1,5 @@
 import { isPlainDate } from '../values/findSchedule';
-import { parseDateCell } from '../values/parseDateCell';
+import { isDateText, parseDateCell } from '../values/parseDateCell';
 import { assignColumns } from './assignColumns';
 import { filterByField, getRole, hasField, NAME_FIELDS } from './columnRoles';
 import { readCell } from './createColumns';
@@ -30,8 +30,7 @@ function isRegularList({ rows, columns }) {
   return (
     datedCount >= Math.max(2, rows.length * MIN_DATED_ROW_SHARE) &&
     dateColumn.samples.some(isPlainDate) &&
-    (hasField(columns, 'startTime', 'gridCell') ||
-      dateColumn.samples.every((text) => parseDateCell(text)?.year))
+    (hasTimes({ rows, columns }) || dateColumn.samples.every((text) => parseDateCell(text)?.year))
   );
 }
 
@@ -81,7 +80,7 @@ export function isAssignable({ columns, headers, rows, failureCause }) {
     filledColumns.length > 1 &&
     (headers.length > 0 || rows.length > 1) &&
     (hasField(namedColumns, 'date', 'title', 'subject') ||
-      columns.some(({ kind }) => kind === 'date'))
+      filledColumns.some(({ kind, samples }) => kind === 'date' || samples.every(isDateText)))
   );
 }
 

@@ -19,13 +19,17 @@ function isName(text, header) {
   return /\d\d/.test(text) || !matchColumn(text);
 }
 
+function hasName(row, header) {
+  return header.nameIndices.some((index) => isName(row.cells[index], header));
+}
+
 /** Returns true when `row` has a name and a date or time where `header` expects them. */
 export function isExamRow(row, header) {
   return (
     !header.hasDates &&
     fitsHeader(row, header) &&
     header.dateIndices.some((index) => /\d/.test(row.cells[index] ?? '')) &&
-    header.nameIndices.some((index) => isName(row.cells[index], header)) &&
+    hasName(row, header) &&
     listTexts(row.cells).length > 1
   );
 }
@@ -42,7 +46,8 @@ export function isHeaderRow(row, header, { previousRow, nextRow }) {
   if (!header?.hasDates && previousRow && continuesDateColumn(row, previousRow)) return false;
   if (isListHeader(cells)) {
     // An undated row such as "Art, Exam, Hall" does not end its table.
-    const isInsideTable = header && nextRow && isExamRow(nextRow, header);
+    const repeatsValue = cells.some((text, index) => text && text === previousRow?.cells[index]);
+    const isInsideTable = header && (repeatsValue || (nextRow && isExamRow(nextRow, header)));
     return !isInsideTable || listHeaderFields(cells).some((field) => DATE_FIELDS.includes(field));
   }
   // In a grid, any date starts new columns, so that no exam below it keeps an earlier date.
@@ -50,7 +55,9 @@ export function isHeaderRow(row, header, { previousRow, nextRow }) {
   if (header?.cells.every((text, index) => text === cells[index])) return true;
 
   const nextCells = nextRow?.cells ?? [];
-  if (isDateHeader(cells, nextCells) || isTimeHeader(cells, nextCells)) return true;
+  const isNamedRow = header && !header.hasDates && hasName(row, header);
+  if (!isNamedRow && (isDateHeader(cells, nextCells) || isTimeHeader(cells, nextCells)))
+    return true;
   const dateIndex = header?.dateIndices[0] ?? previousRow?.cells.findIndex(isPlainDate);
   const isAboveSameColumns = /\d/.test(nextCells[dateIndex] ?? '');
   if (isAboveSameColumns || header?.hasDates || listTexts(nextCells).length < 2) return false;
@@ -67,7 +74,8 @@ export function isTextLine(row, header, changesHeading) {
   const hasOwnDate = row.cells[dateIndex] && !isMerged && !(header.nameIndices[0] > dateIndex);
 
   if (texts.length > 1) {
-    if (hasOwnDate || texts.length > MAX_HEADING_CELL_COUNT) return false;
+    const isNamed = dateIndex === index && header.nameIndices.some((other) => row.cells[other]);
+    if (hasOwnDate || isNamed || texts.length > MAX_HEADING_CELL_COUNT) return false;
     // A date in a column of names or times is a heading, even with a remark beside it.
     const isMisplaced =
       header?.nameIndices.length > 0 && HEADING_FIELDS.includes(header.fields[index]);

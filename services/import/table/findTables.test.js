@@ -162,3 +162,17 @@ it('starts a second table at unknown headers above other columns', () => {
 
   expect(tables).toMatchObject([{ isRead: true }, { isRead: false }]);
 });
+
+it.each([
+  ['words of a header', 'Subject,Date,Type,Room', 'Exam,Hall'],
+  ['the times of a grid', 'Subject,Date,Start,End', '9:00,11:00'],
+])('counts undated rows whose cells look like %s', (_, header, cells) => {
+  const result = parseLines([
+    header,
+    `Maths,2027-05-13,${cells}`,
+    `Art,,${cells}`,
+    `Law,,${cells}`,
+  ]);
+
+  expect(result.ignoredRows).toMatchObject([{ title: 'Art' }, { title: 'Law' }]);
+});

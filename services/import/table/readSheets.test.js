@@ -87,3 +87,12 @@ it('counts the exams in every column towards the limit', () => {
 
   expect(error).toMatchObject({ code: 'tooLarge', causeCode: 'tooManyRows' });
 });
+
+it('asks before it reads bare numbers without a header as dates', () => {
+  const lines = ['Optics,46520', 'Drama,46521'];
+
+  const result = parseLines(lines, assignRoles(lines, { 1: 'date' }));
+
+  expect(getParseError(lines).code).toBe('unknownColumns');
+  expect(listSittings(result)).toEqual(['Optics 2027-05-13', 'Drama 2027-05-14']);
+});

@@ -5,7 +5,7 @@ const ADMINISTRATIVE_WORDS = [
   'signed|signature|approved|version|revised on|ref|sent|wrote|actualizacion|stand',
   'results?|marks|grades|deadline|last (?:date|day)|closing|entry|entries|fees?|birth|dob',
   'week (?:of|beginning|commencing|starting|ending)|w/[cb]',
-  'regist(?:er|ration)|enrol+ment|anmeldung|revision|review|einsicht',
+  'regist(?:er|ration)|enrol+ment|anmeldung|reminder date|revision|review|einsicht',
   'arrive|arrival|report(?:ing)? (?:time|at|by)|doors|meeting|holidays?|term (?:starts|ends)',
 ];
 const ADMINISTRATIVE_PATTERN = new RegExp(`\\b(?:${ADMINISTRATIVE_WORDS.join('|')})\\b`);
