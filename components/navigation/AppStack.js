@@ -15,13 +15,18 @@ function StackScreen({ children }) {
   return children;
 }
 
+// Leaving a screen that a link opened mounts the tabs, which must still offer that screen's Undo.
+function renderScreenLayout({ route, children }) {
+  return route.name === '(tabs)' ? children : <StackScreen>{children}</StackScreen>;
+}
+
 /** A stack navigator whose screens draw their own headers. */
 export function AppStack() {
   const isMotionReduced = useReducedMotion();
 
   return (
     <Stack
-      screenLayout={({ children }) => <StackScreen>{children}</StackScreen>}
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
     />
   );

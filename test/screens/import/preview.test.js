@@ -34,6 +34,16 @@ it('acceptance check 6: imports three exams, then shows them as duplicates', asy
   expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(3);
 });
 
+it('offers Undo after an import that a link opened', async () => {
+  const { services } = await renderApp({ path: '/import' });
+  services.files.fileToPick = THREE_EXAMS_FILE;
+  await pressButton(/^Choose a file/);
+
+  await pressButton('Import selected');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 it('creates no subject for an unticked exam', async () => {
   const app = await renderImport(THREE_EXAMS_FILE);
 
