@@ -13,17 +13,16 @@ import { StackHeader } from '../components/ui/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
 import { useSheet } from '../hooks/useSheet';
 import { isHistoryFull } from '../services/completion/logChanges';
-import { listHistoryRows } from '../services/history/listHistoryRows';
+import { selectStudyEntries } from '../store/selectSeasonRecords';
 
 export default function HistoryScreen() {
   const { t } = useTranslation();
   const hasSubjects = useAppStore((state) => state.subjects.length > 0);
-  const sessions = useAppStore((state) => state.sessions);
-  const logs = useAppStore((state) => state.logs);
+  const isFull = useAppStore((state) => isHistoryFull(state.logs));
+  const entries = useAppStore(selectStudyEntries);
   const logSheet = useSheet();
   const sessionSheet = useSheet();
-  const rows = listHistoryRows({ sessions, logs });
-  const hasRows = rows.length > 0;
+  const hasEntries = entries.length > 0;
 
   function openEntry({ log, session }) {
     if (log) logSheet.open(log);
@@ -32,8 +31,8 @@ export default function HistoryScreen() {
 
   return (
     <Screen
-      isScrollable={!hasRows}
-      hasFooterBar={hasRows}
+      isScrollable={!hasEntries}
+      hasFooterBar={hasEntries}
       header={<StackHeader title={t('history.title')} />}
       footer={
         <>
@@ -41,14 +40,14 @@ export default function HistoryScreen() {
           <Button
             label={t('history.add')}
             icon={Plus}
-            disabled={!hasSubjects || isHistoryFull(logs)}
+            disabled={!hasSubjects || isFull}
             onPress={logSheet.open}
           />
         </>
       }
     >
-      {hasRows ? (
-        <HistoryList rows={rows} onOpenEntry={openEntry} />
+      {hasEntries ? (
+        <HistoryList entries={entries} onOpenEntry={openEntry} />
       ) : (
         <EmptyState
           icon={RotateCcwClock}

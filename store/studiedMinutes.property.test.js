@@ -4,7 +4,7 @@ import { listHistoryRows } from '../services/history/listHistoryRows';
 import { listSeasonWeeks } from '../services/history/listSeasonWeeks';
 import { listPlanSubjects } from '../services/planner/planSubjects';
 import { createTimeline } from '../services/planner/timeline';
-import { sumProgress, sumProgressBySubject } from '../services/progress/listSubjectProgress';
+import { sumProgress, sumProgressBySubject } from '../services/progress/subjectProgress';
 import { getSubjectTotals } from '../services/subjects/examProgress';
 import {
   NOW,
@@ -23,7 +23,7 @@ import { sumBy } from '../utils/collections';
 import { sumMinutes } from '../utils/records';
 import { createAppStore } from './createAppStore';
 import { selectPlanInput } from './selectPlanInput';
-import { selectSeasonRecords } from './selectSeasonRecords';
+import { selectSeasonRecords, selectStudyEntries } from './selectSeasonRecords';
 
 const RUN_OPTIONS = { seed: 20270413, numRuns: 40 };
 
@@ -126,7 +126,9 @@ it('gives the Timer tab, the subject page and the planner the same minutes', () 
 it('gives History and the season chart the total of the Timer tab', () => {
   assertEveryStep(({ state }) => {
     const { studiedMinutes } = sumProgress(listTimerTabRows(state));
-    const dayRows = listHistoryRows(state).filter(({ type }) => type === 'heading');
+    const dayRows = listHistoryRows(selectStudyEntries(state)).filter(
+      ({ type }) => type === 'heading',
+    );
     const weeks = listSeasonWeeks(selectSeasonRecords(state), 1);
 
     expect(sumMinutes(dayRows)).toBe(studiedMinutes);

@@ -10,7 +10,7 @@ import { CardSegment } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { SubjectDot } from '../ui/SubjectDot';
 
-/** A row of `listSubjectProgress`: studied against planned time, with logged time in a stronger tone. */
+/** A row of `sumProgressBySubject`: studied against planned time. Logged time has a stronger tone. */
 export function SubjectProgressRow({ progress, isFirst, isLast }) {
   const { t } = useTranslation();
   const formatter = useFormatter();

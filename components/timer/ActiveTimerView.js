@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
-import { sumProgressBySubject } from '../../services/progress/listSubjectProgress';
+import { sumProgressBySubject } from '../../services/progress/subjectProgress';
 import { getSuggestedMinutes } from '../../services/timer/timerStop';
 import { selectSeasonRecords } from '../../store/selectSeasonRecords';
 import { SPACING } from '../../theme/tokens';

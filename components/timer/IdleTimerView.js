@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { sumProgressBySubject } from '../../services/progress/listSubjectProgress';
+import { sumProgressBySubject } from '../../services/progress/subjectProgress';
 import { selectSeasonRecords } from '../../store/selectSeasonRecords';
 import { ProgressHeader } from '../progress/ProgressHeader';
 import { RecentStudyCard } from '../progress/RecentStudyCard';

@@ -2,7 +2,9 @@ import { groupBy } from '../../utils/collections';
 import { parseDateString } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
 import { MS_PER_MINUTE, toMinuteOfDay } from '../../utils/times';
-import { listStudyEntries } from '../progress/studiedMinutes';
+
+/** The number of days that History lists at first, and adds whenever its end is near. */
+export const HISTORY_PAGE_DAY_COUNT = 60;
 
 function sortNewestFirst(date, entries) {
   const dayStartMs = parseDateString(date).getTime();
@@ -27,12 +29,14 @@ function listDayRows(date, entries) {
 }
 
 /**
- * Flattens the logs and ticked sessions of every season for a virtualised list: each day's heading
- * row, then a row for each of its results of `listStudyEntries`, all newest first.
+ * Flattens the latest `maxDayCount` days of `entries`, from `listStudyEntries`, for a virtualised
+ * list: each day's heading row, then a row for each entry that has time, all newest first.
  */
-export function listHistoryRows({ sessions, logs }) {
-  const entries = listStudyEntries({ sessions, logs }).filter(({ minutes }) => minutes > 0);
-  const entriesByDate = groupBy(entries, (entry) => entry.date);
-  const dates = [...entriesByDate.keys()].sort().reverse();
+export function listHistoryRows(entries, maxDayCount = Infinity) {
+  const entriesByDate = groupBy(
+    entries.filter(({ minutes }) => minutes > 0),
+    (entry) => entry.date,
+  );
+  const dates = [...entriesByDate.keys()].sort().reverse().slice(0, maxDayCount);
   return dates.flatMap((date) => listDayRows(date, entriesByDate.get(date)));
 }

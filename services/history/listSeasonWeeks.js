@@ -3,7 +3,7 @@ import { getWeekRange } from '../../utils/dateRanges';
 import { WEEKDAYS, addDaysToDate } from '../../utils/dates';
 import { memoize } from '../../utils/memoize';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../../utils/times';
-import { sumProgress, sumProgressBySubject } from '../progress/listSubjectProgress';
+import { sumProgress, sumProgressBySubject } from '../progress/subjectProgress';
 
 const DAYS_PER_WEEK = WEEKDAYS.length;
 const MS_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY * MS_PER_MINUTE;

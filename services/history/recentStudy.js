@@ -1,6 +1,6 @@
 import { addDaysToDate, getWeekday, listDates } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
-import { sumProgressBySubject } from '../progress/listSubjectProgress';
+import { sumProgressBySubject } from '../progress/subjectProgress';
 import { isInSeason } from '../seasons/seasons';
 import { getSessionStatus } from '../sessions/sessionStatus';
 

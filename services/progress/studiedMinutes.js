@@ -31,7 +31,6 @@ function listTickEntries(sessions, logs) {
  * hand, whose `minutes` are those that its logs do not cover and may be 0.
  */
 export function listStudyEntries({ sessions, logs, seasonStart = null }) {
-  return [...logs.map(toLogEntry), ...listTickEntries(sessions, logs)].filter((entry) =>
-    isInSeason(entry.date, seasonStart),
-  );
+  const entries = logs.map(toLogEntry).concat(listTickEntries(sessions, logs));
+  return entries.filter(({ date }) => isInSeason(date, seasonStart));
 }

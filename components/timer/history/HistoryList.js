@@ -1,15 +1,27 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { HISTORY_PAGE_DAY_COUNT, listHistoryRows } from '../../../services/history/listHistoryRows';
 import { SPACING } from '../../../theme/tokens';
 import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { VirtualList } from '../../ui/VirtualList';
 import { HistoryRow } from './HistoryRow';
 
-/** The `rows` of `listHistoryRows`. `onOpenEntry` receives the entry that was pressed. */
-export function HistoryList({ rows, onOpenEntry }) {
+// In viewport heights, so that the next page is there before a fast scroll reaches it.
+const END_REACHED_THRESHOLD = 3;
+
+/** The `entries` of `listStudyEntries` by day. `onOpenEntry` receives the pressed one. */
+export function HistoryList({ entries, onOpenEntry }) {
   const { formatDuration, formatRelativeDate } = useFormatter();
+  const [dayCount, setDayCount] = useState(HISTORY_PAGE_DAY_COUNT);
+  const rows = listHistoryRows(entries, dayCount);
+
+  function addPage() {
+    const isPageFull = rows.filter(({ type }) => type === 'heading').length === dayCount;
+    if (isPageFull) setDayCount(dayCount + HISTORY_PAGE_DAY_COUNT);
+  }
 
   function renderRow({ item: row }) {
     return row.type === 'heading' ? (
@@ -28,7 +40,15 @@ export function HistoryList({ rows, onOpenEntry }) {
     );
   }
 
-  return <VirtualList data={rows} renderItem={renderRow} contentContainerStyle={styles.content} />;
+  return (
+    <VirtualList
+      data={rows}
+      renderItem={renderRow}
+      onEndReached={addPage}
+      onEndReachedThreshold={END_REACHED_THRESHOLD}
+      contentContainerStyle={styles.content}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,13 @@
 import { buildLog, buildSession, buildSubject } from '../../test/builders/records';
-import { listSubjectProgress } from './listSubjectProgress';
+import { listStudyEntries } from './studiedMinutes';
+import { listCountedSessions, sumProgressBySubject } from './subjectProgress';
 
 function getMathsProgress({ sessions = [], logs = [], seasonStart }) {
-  return listSubjectProgress({ subjects: [buildSubject()], sessions, logs, seasonStart })[0];
+  return sumProgressBySubject({
+    subjects: [buildSubject()],
+    countedSessions: listCountedSessions({ sessions, seasonStart }),
+    entries: listStudyEntries({ sessions, logs, seasonStart }),
+  })[0];
 }
 
 it('totals only the logs of the subject', () => {

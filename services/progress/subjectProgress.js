@@ -1,6 +1,5 @@
 import { sumBy } from '../../utils/collections';
 import { isInSeason } from '../seasons/seasons';
-import { listStudyEntries } from './studiedMinutes';
 
 /** Returns the sessions that count as planned time: those of the season that are not skipped. */
 export function listCountedSessions({ sessions, seasonStart }) {
@@ -33,15 +32,6 @@ export function sumProgressBySubject({ subjects, countedSessions, entries }) {
     if (log) row.loggedMinutes += minutes;
   }
   return rows;
-}
-
-/** Returns the result of `sumProgressBySubject` for everything from `seasonStart` on. */
-export function listSubjectProgress({ subjects, sessions, logs, seasonStart }) {
-  return sumProgressBySubject({
-    subjects,
-    countedSessions: listCountedSessions({ sessions, seasonStart }),
-    entries: listStudyEntries({ sessions, logs, seasonStart }),
-  });
 }
 
 /** Totals the `plannedMinutes` and `studiedMinutes` of `rows`. */
