@@ -47,6 +47,18 @@ function NoExamNotice({ input: { subjects, exams } }) {
   );
 }
 
+function ReplanNotice({ report: { message, wasOutOfDate, summary } }) {
+  const { t } = useTranslation();
+  const hasEarlierChanges = wasOutOfDate && summary.changedCount > 0;
+  const sentences = [message, hasEarlierChanges && t('generation.summary.wasOutOfDate')].filter(
+    Boolean,
+  );
+
+  if (sentences.length === 0) return null;
+
+  return <Notice message={sentences.join(' ')} />;
+}
+
 function UnavailableSessionsNotice({ sessions }) {
   const { t } = useTranslation();
   const values = { count: sessions.length, sessions: useSessionNames(sessions) };
@@ -74,7 +86,7 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
   const undoLastChange = useAppStore((state) => state.undoLastChange);
   const showToast = useAppStore((state) => state.showToast);
   const [report, setReport] = useState(sheet.payload);
-  const { kind, input, summary, limit, unavailableSessions, message, wasOutOfDate } = report;
+  const { kind, input, summary, limit, unavailableSessions } = report;
   const isEmpty = kind === 'first' && summary.sessionCount === 0;
   const isUpdate = kind === 'update';
 
@@ -117,10 +129,7 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
           {describeChanges(summary, t)}
         </AppText>
       )}
-      {message && <Notice message={message} />}
-      {wasOutOfDate && summary.changedCount > 0 && (
-        <Notice tone="neutral" message={t('generation.summary.wasOutOfDate')} />
-      )}
+      <ReplanNotice report={report} />
       {unavailableSessions.length > 0 && (
         <UnavailableSessionsNotice sessions={unavailableSessions} />
       )}

@@ -35,8 +35,9 @@ function selectLowestScore(entries, schedule, maxVirtualTime = Infinity) {
   let best = null;
   let bestScore = Infinity;
   for (const entry of entries) {
+    if (entry.exam.virtualTime > maxVirtualTime) continue;
     const score = getScore(entry, schedule);
-    if (score < bestScore && entry.exam.virtualTime <= maxVirtualTime) {
+    if (score < bestScore) {
       best = entry;
       bestScore = score;
     }
