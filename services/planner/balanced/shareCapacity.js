@@ -41,8 +41,8 @@ function findOverflowIndex(claims, sharedMinutes, level) {
 }
 
 /** Returns the highest `level` that fits, and the `claimCount` first claims that it limits. */
-function findBottleneck(claims, sharedMinutes) {
-  let level = MIN_LEVEL;
+function findBottleneck(claims, sharedMinutes, minLevel) {
+  let level = minLevel;
   let overflowLevel = MAX_LEVEL;
   let claimCount = claims.length;
 
@@ -62,15 +62,17 @@ function findBottleneck(claims, sharedMinutes) {
 /**
  * Shares time by max-min fairness, and returns a Map from each of `claims` to its level. A claim
  * has the `capacity` before its deadline, which claims with earlier deadlines also draw on, and
- * `getMinutes(level)`, which must not fall as the level rises.
+ * `getMinutes(level)`. A claim with more capacity never gets a lower level.
  */
 export function shareCapacity(claims) {
   const pendingClaims = [...claims].sort((first, second) => first.capacity - second.capacity);
   const levelByClaim = new Map();
   let sharedMinutes = 0;
+  let minLevel = MIN_LEVEL;
 
   while (pendingClaims.length > 0) {
-    const { level, claimCount } = findBottleneck(pendingClaims, sharedMinutes);
+    const { level, claimCount } = findBottleneck(pendingClaims, sharedMinutes, minLevel);
+    minLevel = level;
     for (const claim of pendingClaims.splice(0, claimCount)) {
       levelByClaim.set(claim, level);
       sharedMinutes += claim.getMinutes(level);
