@@ -1,7 +1,7 @@
 import { groupBy } from '../../utils/collections';
 import { containsDate, countDays } from '../../utils/dateRanges';
 import { getWeekday } from '../../utils/dates';
-import { mergeRanges, subtractRange, toRange } from '../../utils/timeRanges';
+import { doRangesOverlap, mergeRanges, subtractRange, toRange } from '../../utils/timeRanges';
 import { getDayRanges, toWeek } from './week';
 
 const NO_EXCEPTION = { isDayOff: false, busyRanges: [] };
@@ -69,4 +69,9 @@ export function createAvailabilityLookup({
  */
 export function getDayAvailability(data, date) {
   return createAvailabilityLookup(data)(date);
+}
+
+/** Returns true when `range` is on a day off or in busy time, for a result of `getDayAvailability`. */
+export function isRangeBlocked(range, { isDayOff, busyRanges }) {
+  return isDayOff || busyRanges.some((busyRange) => doRangesOverlap(busyRange, range));
 }

@@ -1,6 +1,5 @@
 import { upsertRecords } from '../../utils/records';
-import { doRangesOverlap } from '../../utils/timeRanges';
-import { getDayAvailability } from '../availability/dayAvailability';
+import { getDayAvailability, isRangeBlocked } from '../availability/dayAvailability';
 import { applyStatus } from '../completion/completionRule';
 import { getSessionRange } from '../sessions/sessionStatus';
 
@@ -10,11 +9,11 @@ import { getSessionRange } from '../sessions/sessionStatus';
  * skipped, unless it is locked or timed, and is planned again once its time is no longer blocked.
  */
 export function updateInterruptedSessions(data, wallClock) {
-  const { isDayOff, busyRanges } = getDayAvailability(data, wallClock.date);
+  const availability = getDayAvailability(data, wallClock.date);
 
   function listUpdates(session) {
     const range = getSessionRange(session);
-    const isBlocked = isDayOff || busyRanges.some((busyRange) => doRangesOverlap(busyRange, range));
+    const isBlocked = isRangeBlocked(range, availability);
     if (!isBlocked) return session.isInterrupted ? [applyStatus(session, 'planned')] : [];
     if (session.status !== 'planned' || range.startMinute > wallClock.minuteOfDay) return [];
     return [{ ...applyStatus(session, 'skipped'), isInterrupted: true }];

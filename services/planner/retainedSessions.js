@@ -1,31 +1,33 @@
 import { groupBy } from '../../utils/collections';
 import { sortByStart } from '../../utils/records';
-import { doRangesOverlap } from '../../utils/timeRanges';
-import { toMinuteOfDay } from '../../utils/times';
-import { createAvailabilityLookup } from '../availability/dayAvailability';
-import { getSessionRange } from '../sessions/sessionStatus';
+import { toMinuteOfDay, toWallClock } from '../../utils/times';
+import { createAvailabilityLookup, isRangeBlocked } from '../availability/dayAvailability';
+import { getSessionRange, hasSessionEnded } from '../sessions/sessionStatus';
 import { getLoggedMinutes } from '../progress/sessionCompletion';
 import { createTimeline } from './timeline';
 
-/** Returns a predicate for sessions that are planned, in the future and have not been timed. */
-function createPendingPredicate({ now, logs = [], timedSessionId }) {
-  const { wallClock, nowMinute } = createTimeline(now);
+/** Returns a predicate for sessions that are planned and have not been timed. */
+function createPendingPredicate({ logs = [], timedSessionId }) {
   const logsBySessionId = groupBy(logs, (log) => log.sessionId);
 
   return function isPending(session) {
     if (session.status !== 'planned') return false;
     if (timedSessionId && session.id === timedSessionId) return false;
     const sessionLogs = logsBySessionId.get(session.id);
-    if (sessionLogs && getLoggedMinutes(session, sessionLogs) > 0) return false;
-    if (session.date !== wallClock.date) return session.date > wallClock.date;
-    return toMinuteOfDay(session.startTime) >= nowMinute;
+    return !sessionLogs || getLoggedMinutes(session, sessionLogs) === 0;
   };
 }
 
 /** Splits the sessions of a plan input into `retainedSessions` and `replacedSessions`. */
 export function partitionSessions(input) {
+  const { wallClock, nowMinute } = createTimeline(input.now);
   const isPending = createPendingPredicate(input);
-  const groups = groupBy(input.sessions, (session) => !session.locked && isPending(session));
+  const isInFuture = ({ date, startTime }) =>
+    date === wallClock.date ? toMinuteOfDay(startTime) >= nowMinute : date > wallClock.date;
+  const groups = groupBy(
+    input.sessions,
+    (session) => !session.locked && isPending(session) && isInFuture(session),
+  );
   return { retainedSessions: groups.get(false) ?? [], replacedSessions: groups.get(true) ?? [] };
 }
 
@@ -37,10 +39,15 @@ export function isAfterExam(session, exam) {
 
 function listPendingLockedSessions(input) {
   const isPending = createPendingPredicate(input);
-  return sortByStart(input.sessions.filter((session) => session.locked && isPending(session)));
+  const wallClock = toWallClock(input.now);
+  return sortByStart(
+    input.sessions.filter(
+      (session) => session.locked && isPending(session) && !hasSessionEnded(session, wallClock),
+    ),
+  );
 }
 
-/** Returns the locked sessions still to start that fall after their subject's last exam. */
+/** Returns the locked sessions that have not ended and fall after their subject's last exam. */
 export function listObsoleteSessions(input) {
   const lastExamBySubjectId = new Map(
     sortByStart(input.exams).map((exam) => [exam.subjectId, exam]),
@@ -51,11 +58,10 @@ export function listObsoleteSessions(input) {
   });
 }
 
-/** Returns the locked sessions still to start that fall on a day off or in busy time. */
+/** Returns the locked sessions that have not ended and fall on a day off or in busy time. */
 export function listUnavailableSessions(input) {
   const getAvailability = createAvailabilityLookup(input);
-  return listPendingLockedSessions(input).filter((session) => {
-    const { isDayOff, busyRanges } = getAvailability(session.date);
-    return isDayOff || busyRanges.some((range) => doRangesOverlap(range, getSessionRange(session)));
-  });
+  return listPendingLockedSessions(input).filter((session) =>
+    isRangeBlocked(getSessionRange(session), getAvailability(session.date)),
+  );
 }

@@ -109,6 +109,18 @@ describe('listUnavailableSessions', () => {
     expect(listWithException()).toEqual(sessions);
   });
 
+  it.each([
+    ['includes', '11:30', 1],
+    ['excludes', '11:15', 0],
+  ])('at 12:00 %s a locked session of 45 minutes from %s', (_, startTime, expectedCount) => {
+    const input = buildPlanInput({
+      sessions: [buildSession({ startTime, locked: true })],
+      availabilityExceptions: [buildException(TODAY)],
+    });
+
+    expect(listUnavailableSessions(input)).toHaveLength(expectedCount);
+  });
+
   it('includes a locked session that overlaps busy time', () => {
     expect(listWithException({ startTime: '17:30', endTime: '20:00' })).toEqual(sessions);
   });
