@@ -17,6 +17,7 @@ import { getSessionTitleParts } from '../../services/sessions/sessionText';
 import { describeTopicReason } from '../../services/topics/topicText';
 import { SPACING } from '../../theme/tokens';
 import { toMinuteOfDay, toWallClock } from '../../utils/times';
+import { TITLE_LINE_LIMIT } from '../sessions/useSessionDetails';
 import { LatestNote } from '../topics/LatestNote';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -85,7 +86,7 @@ export function UpNextCard() {
         text={overline}
         detail={formatDuration(session.minutes)}
       />
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText role="heading" variant="title" numberOfLines={TITLE_LINE_LIMIT} style={styles.title}>
         {heading}
       </AppText>
       <AppText variant="caption" color="textSecondary">

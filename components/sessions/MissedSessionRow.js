@@ -4,7 +4,7 @@ import { Checkbox } from '../ui/Checkbox';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
 import { SubjectAvatar } from '../ui/SubjectAvatar';
-import { useSessionDetails } from './useSessionDetails';
+import { TITLE_LINE_LIMIT, useSessionDetails } from './useSessionDetails';
 
 /** A missed session with buttons that call `onMark([session], status)`. */
 export function MissedSessionRow({ session, onMark }) {
@@ -17,6 +17,7 @@ export function MissedSessionRow({ session, onMark }) {
   return (
     <ListRow
       title={title}
+      titleLineLimit={TITLE_LINE_LIMIT}
       subtitle={subtitle}
       leading={<SubjectAvatar subject={subject} />}
       controls={

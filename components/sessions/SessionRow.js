@@ -8,7 +8,7 @@ import { playSuccessHaptic } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { SubjectAvatar } from '../ui/SubjectAvatar';
-import { useSessionDetails } from './useSessionDetails';
+import { TITLE_LINE_LIMIT, useSessionDetails } from './useSessionDetails';
 
 // The unticked checkbox stands for 'planned'.
 const BADGE_TONES = { done: 'success', skipped: 'warning', missed: 'danger' };
@@ -30,6 +30,7 @@ export function SessionRow({ session, onEdit }) {
   return (
     <ListRow
       title={title}
+      titleLineLimit={TITLE_LINE_LIMIT}
       subtitle={session.note ? `${subtitle}\n${session.note}` : subtitle}
       label={label}
       leading={<SubjectAvatar subject={subject} />}

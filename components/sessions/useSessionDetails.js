@@ -9,6 +9,9 @@ import { getSessionStatus } from '../../services/sessions/sessionStatus';
 import { describeSession, getSessionTitleParts } from '../../services/sessions/sessionText';
 import { toWallClock } from '../../utils/times';
 
+/** Two topics can have 240 characters. The editor's picker and the timer show them in full. */
+export const TITLE_LINE_LIMIT = 3;
+
 /**
  * Returns what a row or a block shows of `session`, or null once its subject has been deleted.
  * `name` tells it apart from other sessions, and `label` is all of it for a screen reader.

@@ -20,6 +20,7 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
+  titleLineLimit,
   label,
   leading,
   status,
@@ -35,7 +36,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={titleLineLimit}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

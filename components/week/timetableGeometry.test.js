@@ -27,7 +27,7 @@ describe('getTouchRange', () => {
   const scale = { startHour: 9, endHour: 19 };
   const buildBlock = (startTime, endTime) => ({ range: toRange({ startTime, endTime }) });
 
-  it('extends a lone block by half an hour at each end', () => {
+  it('extends a single block by half an hour at each end', () => {
     const block = buildBlock('12:00', '12:45');
 
     expect(getTouchRange(block, [block], scale)).toEqual(buildBlock('11:30', '13:15').range);

@@ -118,6 +118,23 @@ test('topics and notes', async ({ page }) => {
   await captureScreen(page, 'plan-topics-editor');
 });
 
+test('long topics', async ({ page }) => {
+  const topics = Array.from({ length: 9 }, (_, sortIndex) =>
+    buildTopic({
+      title: `${sortIndex + 1}. Solve two simultaneous equations in two variables algebraically, and find approximate solutions using a graph`,
+      sortIndex,
+    }),
+  );
+  const sessions = [buildSession(), buildSession({ startTime: '17:55' })];
+  await openApp(page, {
+    data: { subjects: [buildSubject()], exams: [buildExam()], topics, sessions },
+  });
+  await captureScreen(page, 'plan-long-topics');
+
+  await tapButton(page, /Tue 13 Apr, 17:00/);
+  await captureScreen(page, 'plan-long-topics-editor');
+});
+
 test('exam morning', async ({ page }) => {
   const data = createDemoData(NOW);
   const sessions = data.sessions.map((session) =>

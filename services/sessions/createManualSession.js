@@ -54,8 +54,8 @@ function suggestRange({ date, minutes }, data, wallClock) {
 
 /**
  * Returns an unsaved, locked session of the subject whose exam is next. It starts `range` on `date`
- * and ends within it. Without `range` it takes open time, on the next day once `date` has no room
- * left before midnight. `data` holds the store's collections, with at least one subject.
+ * and ends within it. Without `range` it takes open time, on the next day once no session fits
+ * before midnight. `data` holds the store's collections, with at least one subject.
  */
 export function createManualSession({ date, range }, data, wallClock) {
   if (!range && getFirstMinute(date, wallClock) + MIN_MINUTES > MINUTES_PER_DAY) {

@@ -49,7 +49,7 @@ it('lists today when it is paged back to this month', async () => {
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
-it('counts the subjects that have no room for a dot', async () => {
+it('counts the subjects beyond the last dot', async () => {
   const subjects = ['Maths', 'Art', 'Music', 'Law', 'Drama'].map((name, sortIndex) =>
     buildSubject({ name, sortIndex }),
   );
