@@ -11,7 +11,6 @@ import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { DiscardSheet } from '../ui/form/DiscardSheet';
 import { Screen } from '../ui/Screen';
-import { StackHeader } from '../ui/ScreenHeader';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextButton } from '../ui/TextButton';
 import { ExceptionSections } from './dates/ExceptionSections';
@@ -19,7 +18,7 @@ import { OverrideSection } from './dates/OverrideSection';
 import { PlanSettingsCard } from './PlanSettingsCard';
 import { useScrollToOffset } from './useScrollToOffset';
 import { WeekField } from './week/WeekField';
-import { WeeklyTotalBadge } from './week/WeeklyTotalBadge';
+import { WeekHeader } from './week/WeekHeader';
 
 function SaveButton() {
   const { t } = useTranslation();
@@ -56,11 +55,7 @@ export function AvailabilityEditor() {
     <Screen
       hasFooterBar
       scrollViewProps={{ ref: scrollViewRef }}
-      header={
-        <StackHeader title={t('availability.title')}>
-          <WeeklyTotalBadge />
-        </StackHeader>
-      }
+      header={<WeekHeader title={t('availability.title')} />}
       footer={<SaveButton />}
     >
       <WeekField presets={PRESETS} />

@@ -5,7 +5,7 @@ import { addExceptions } from '../../services/availability/exceptions';
 import { buildWeekdaySlots } from '../../test/builders/records';
 import { addDaysToDate, listDates, toDateString } from '../../utils/dates';
 import { openApp } from '../support/openApp';
-import { getControl } from '../support/userActions';
+import { getControl, openTab } from '../support/userActions';
 import { matchLabel, matchText, measureTap } from './measureResponse';
 
 const NIGHT_SHIFT = { startTime: '22:00', endTime: '06:00' };
@@ -18,7 +18,8 @@ for (const shiftCount of [30, 300]) {
       availabilitySlots: buildWeekdaySlots(),
       availabilityExceptions: addExceptions([], { dates, times: NIGHT_SHIFT }, today),
     };
-    await openApp(page, { path: '/settings', data, now: null });
+    await openApp(page, { data, now: null });
+    await openTab(page, 'Settings');
     const measureButton = (name, xpath) =>
       measureTap(page, getControl(page, 'button', name), xpath);
 

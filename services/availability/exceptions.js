@@ -1,12 +1,12 @@
 import { containsDate } from '../../utils/dateRanges';
 import { addDaysToDate, sortUniqueDates } from '../../utils/dates';
-import { createId, sortByStart } from '../../utils/records';
+import { createId, indexById, sortByStart } from '../../utils/records';
 import { splitAtMidnight, toTimes } from '../../utils/timeRanges';
 import { DAY_END_TIME, DAY_START_TIME } from '../../utils/times';
 import { MAX_EXCEPTION_COUNT } from '../limits';
 
 // An exception without times is a "day off". A "busy time" is one exception with times, or the two
-// into which it was split at midnight.
+// into which it was split at midnight, which are consecutive in the collection.
 
 function isDayOff(exception) {
   return !exception.startTime;
@@ -39,8 +39,9 @@ function dropExcessPastExceptions(exceptions, today) {
 export function addExceptions(exceptions, { dates, times }, today) {
   const storedKeys = new Set(exceptions.map(getExceptionKey));
   const addedExceptions = sortUniqueDates(dates)
-    .flatMap((date) => listExceptionFields(date, times))
-    .filter((fields) => !storedKeys.has(getExceptionKey(fields)))
+    .map((date) => listExceptionFields(date, times))
+    .filter((parts) => !parts.every((fields) => storedKeys.has(getExceptionKey(fields))))
+    .flat()
     .map((fields) => ({ id: createId(), ...fields }));
   return dropExcessPastExceptions([...exceptions, ...addedExceptions], today);
 }
@@ -57,31 +58,38 @@ export function removeDaysOff(exceptions, dateRange) {
   );
 }
 
+/** Returns true when `exception` is the part of `busyTime` after midnight. */
+function isContinuation(exception, busyTime) {
+  return (
+    busyTime?.times.endTime === DAY_END_TIME &&
+    exception.startTime === DAY_START_TIME &&
+    exception.endTime < busyTime.times.startTime &&
+    exception.date === addDaysToDate(busyTime.startDate, 1)
+  );
+}
+
 /**
  * Returns the busy times of `exceptions` in order, each `{ id, exceptionIds, startDate, endDate,
  * times }`. One that passes midnight has an `endTime` before its `startTime`.
  */
 export function listBusyTimes(exceptions) {
   const busyTimes = [];
-  // The busy time that lasts until the midnight at which a date starts.
-  const precedingByDate = new Map();
-
-  for (const { id, date, startTime, endTime } of sortByStart(exceptions)) {
-    if (!startTime) continue;
-    const preceding = startTime === DAY_START_TIME && precedingByDate.get(date);
-    if (preceding && endTime < preceding.times.startTime) {
-      preceding.exceptionIds.push(id);
-      preceding.endDate = date;
-      preceding.times.endTime = endTime;
-      precedingByDate.delete(date);
+  for (const exception of exceptions) {
+    if (isDayOff(exception)) continue;
+    const { id, date, startTime, endTime } = exception;
+    const previousBusyTime = busyTimes.at(-1);
+    if (isContinuation(exception, previousBusyTime)) {
+      previousBusyTime.exceptionIds.push(id);
+      previousBusyTime.endDate = date;
+      previousBusyTime.times.endTime = endTime;
     } else {
       const times = { startTime, endTime };
-      const busyTime = { id, exceptionIds: [id], startDate: date, endDate: date, times };
-      busyTimes.push(busyTime);
-      if (endTime === DAY_END_TIME) precedingByDate.set(addDaysToDate(date, 1), busyTime);
+      busyTimes.push({ id, exceptionIds: [id], startDate: date, endDate: date, times });
     }
   }
-  return busyTimes;
+
+  const busyTimesById = indexById(busyTimes);
+  return sortByStart(exceptions).flatMap(({ id }) => busyTimesById.get(id) ?? []);
 }
 
 export function removeBusyTime(exceptions, { exceptionIds }) {

@@ -92,3 +92,16 @@ describe('busy times', () => {
     expect(removeBusyTime(exceptions, listBusyTimes(exceptions)[0])).toEqual([]);
   });
 });
+
+it.each([
+  ['start', { startTime: '20:00', endTime: '06:00' }],
+  ['end', { startTime: '22:00', endTime: '07:00' }],
+])('keeps all of an overnight busy time when one with another %s is removed', (_, times) => {
+  const removedTimes = { startTime: '22:00', endTime: '06:00' };
+  const firstExceptions = addExceptions([], { dates: [TODAY], times: removedTimes }, TODAY);
+  const exceptions = addExceptions(firstExceptions, { dates: [TODAY], times }, TODAY);
+
+  const remainingExceptions = removeBusyTime(exceptions, listBusyTimes(firstExceptions)[0]);
+
+  expect(listBusyTimes(remainingExceptions)).toMatchObject([{ times }]);
+});

@@ -18,11 +18,10 @@ import { DiscardSheet } from '../../ui/form/DiscardSheet';
 import { FormTextField } from '../../ui/form/FormField';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { useValidatedForm } from '../../ui/form/useValidatedForm';
-import { StackHeader } from '../../ui/ScreenHeader';
 import { DailyMaximumStepper } from '../DailyMaximumStepper';
 import { useEdgeOnlyBackSwipe } from '../useEdgeOnlyBackSwipe';
 import { WeekField } from '../week/WeekField';
-import { WeeklyTotalBadge } from '../week/WeeklyTotalBadge';
+import { WeekHeader } from '../week/WeekHeader';
 import { OverrideDateFields } from './OverrideDateFields';
 
 /**
@@ -63,11 +62,7 @@ export function OverrideEditor({ overrideId }) {
   return (
     <FormProvider {...overrideForm}>
       <FormScreen
-        header={
-          <StackHeader title={t('availability.overrides.title')}>
-            <WeeklyTotalBadge />
-          </StackHeader>
-        }
+        header={<WeekHeader title={t('availability.overrides.title')} />}
         footer={
           <Button label={t('common.done')} onPress={overrideForm.handleSubmit(submitOverride)} />
         }

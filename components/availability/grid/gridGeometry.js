@@ -84,12 +84,12 @@ export function getNearestNightRange({ startMinute, endMinute }) {
   return isNearTop ? EARLY_NIGHT_RANGE : LATE_NIGHT_RANGE;
 }
 
-/** Returns the weekdays of `week` with a range wholly `earlier` or `later` than `visibleRange`. */
+/** Returns the weekdays of `week` with any time `earlier` or `later` than `visibleRange`. */
 export function findHiddenWeekdays(week, visibleRange) {
   const listWeekdays = (isHidden) =>
     WEEKDAYS.filter((weekday) => getDayRanges(week, weekday).some(isHidden));
   return {
-    earlier: listWeekdays((range) => range.endMinute <= visibleRange.startMinute),
-    later: listWeekdays((range) => range.startMinute >= visibleRange.endMinute),
+    earlier: listWeekdays((range) => range.startMinute < visibleRange.startMinute),
+    later: listWeekdays((range) => range.endMinute > visibleRange.endMinute),
   };
 }

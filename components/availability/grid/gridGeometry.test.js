@@ -39,15 +39,16 @@ it.each([
   expect(topMinute).toBe(toMinuteOfDay(expectedTime));
 });
 
-it('finds the days with a range that is wholly out of view', () => {
+it('finds the days with any time out of view', () => {
   const week = toWeek([
     buildSlot({ weekday: 1, startTime: '11:00', endTime: '13:00' }),
     buildSlot({ weekday: 2, startTime: '20:00', endTime: '21:00' }),
+    buildSlot({ weekday: 3, startTime: '12:00', endTime: '20:00' }),
     buildSlot({ weekday: 6, startTime: '09:00', endTime: '12:00' }),
   ]);
 
   expect(findHiddenWeekdays(week, buildRange('12:00', '20:00'))).toEqual({
-    earlier: [6],
+    earlier: [1, 6],
     later: [2],
   });
 });
