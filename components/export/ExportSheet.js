@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/tokens';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -18,6 +19,7 @@ import { useExportSelection } from './useExportSelection';
 
 function ExportSheetContent({ sheet, exporter, options, onOptionsChange }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const selection = useExportSelection(options);
   const { format, rangeName } = options;
   const isEmpty = selection.days.length === 0;
@@ -26,6 +28,20 @@ function ExportSheetContent({ sheet, exporter, options, onOptionsChange }) {
   function closeAndExport(exportPlan) {
     sheet.close(() => exportPlan({ selection, format }));
   }
+
+  // With large text it scrolls, because the footer would otherwise fill a small screen.
+  const calendarFileRow = (
+    <CardList>
+      <ListRow
+        title={t('export.sendCalendarFile')}
+        titleColor={isEmpty ? 'textSecondary' : 'text'}
+        leading={<IconTile icon={CalendarPlus} tone={isEmpty ? 'neutral' : 'accent'} />}
+        hasChevron
+        disabled={isEmpty}
+        onPress={() => closeAndExport(exporter.sendCalendarFile)}
+      />
+    </CardList>
+  );
 
   const footer = (
     <>
@@ -47,16 +63,7 @@ function ExportSheetContent({ sheet, exporter, options, onOptionsChange }) {
           style={styles.button}
         />
       </View>
-      <CardList>
-        <ListRow
-          title={t('export.sendCalendarFile')}
-          titleColor={isEmpty ? 'textSecondary' : 'text'}
-          leading={<IconTile icon={CalendarPlus} tone={isEmpty ? 'neutral' : 'accent'} />}
-          hasChevron
-          disabled={isEmpty}
-          onPress={() => closeAndExport(exporter.sendCalendarFile)}
-        />
-      </CardList>
+      {!hasLargeText && calendarFileRow}
     </>
   );
 
@@ -71,6 +78,7 @@ function ExportSheetContent({ sheet, exporter, options, onOptionsChange }) {
         format={format}
         onUseList={() => onOptionsChange({ format: 'list' })}
       />
+      {hasLargeText && calendarFileRow}
     </BottomSheet>
   );
 }

@@ -56,5 +56,5 @@ export function RangePicker({ rangeName, range, onChange }) {
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, paddingHorizontal: SPACING.xs },
-  compactChip: { flexBasis: '40%' },
+  compactChip: { minWidth: '48%', paddingHorizontal: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../../theme/tokens';
 import { WEEKDAYS } from '../../../utils/dates';
 import { getRangeMinutes } from '../../../utils/timeRanges';
@@ -24,12 +25,13 @@ function listHourMinutes(gridRange) {
 
 export function WeekdayLabels() {
   const { formatWeekday } = useFormatter();
+  const nameWidth = useHasLargeText() ? 'narrow' : 'short';
 
   return (
     <View aria-hidden style={styles.weekdays}>
       {WEEKDAYS.map((weekday) => (
         <AppText key={weekday} {...LABEL_PROPS} style={styles.weekday}>
-          {formatWeekday(weekday, 'short')}
+          {formatWeekday(weekday, nameWidth)}
         </AppText>
       ))}
     </View>
