@@ -131,7 +131,7 @@ test.describe('by touch', () => {
 
     await swipeUp(page);
 
-    await expect(getControl(page, 'img', 'Earlier times on Saturday')).toBeVisible();
+    await expect(getControl(page, 'img', 'Earlier times on Monday and Saturday')).toBeVisible();
   });
 
   test('a preset scrolls its hours into view', async ({ page }) => {
