@@ -71,7 +71,7 @@ export function createCoverageQueue(timeline) {
       const count = Math.max(1, Math.ceil(getLoad(index)));
       const share = [];
       while (share.length < count && groups.length > 0) {
-        share.push(groups[0].states.shift());
+        share.push(...groups[0].states.splice(0, count - share.length));
         if (groups[0].states.length === 0) groups.shift();
       }
       return share;

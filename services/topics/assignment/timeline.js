@@ -9,8 +9,7 @@ function isBeforeExam(session, exam) {
 }
 
 function countSessionsBefore(exam, sortedSessions) {
-  const index = sortedSessions.findIndex((session) => !isBeforeExam(session, exam));
-  return index === -1 ? sortedSessions.length : index;
+  return sortedSessions.findLastIndex((session) => isBeforeExam(session, exam)) + 1;
 }
 
 /** Returns null for a session whose topics are assigned. */

@@ -31,8 +31,10 @@ const SCREEN_CASES = [
   {
     path: '/subject/maths',
     data: { subjects: [buildSubject()], topics: [buildTopic()] },
-    controls: [/^Confidence in/, 'Close', /^Algebra, /, 'Close', 'Add topics'],
+    controls: [/^Confidence in/, 'Close', /^Algebra, /],
   },
+  { path: '/subject/maths/topics', controls: ['Add topics'] },
+  { path: '/subject/new', controls: ['Add exam'] },
   { path: '/subject/maths/edit', controls: ['Delete subject'] },
   { path: '/subject/maths/exam', controls: ['Save exam', /^Date, /] },
   {
