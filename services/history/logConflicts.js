@@ -2,31 +2,42 @@ import { sumMinutes, upsertRecord } from '../../utils/records';
 import { addDaysToDate } from '../../utils/dates';
 import { containsDate } from '../../utils/dateRanges';
 import { doRangesOverlap } from '../../utils/timeRanges';
-import { MINUTES_PER_DAY } from '../../utils/times';
+import { MINUTES_PER_DAY, toInstant } from '../../utils/times';
 import { getLogDate, toEpochRange } from '../progress/logTimes';
 import { listStudyEntries } from '../progress/studiedMinutes';
 
-/** Returns the other `logs`, of any subject, that share a minute with `log`. */
-export function listOverlappingLogs(log, logs) {
+function listEntriesWithin(dateRange, { sessions, logs }) {
+  return listStudyEntries({
+    sessions: sessions.filter(({ date }) => containsDate(dateRange, date)),
+    logs: logs.filter((log) => containsDate(dateRange, getLogDate(log))),
+  });
+}
+
+function toStudyPeriod({ log, session }) {
+  const { subjectId, minutes } = log ?? session;
+  const startedAt = log?.startedAt ?? toInstant(session.date, session.startTime).toISOString();
+  return { subjectId, startedAt, minutes };
+}
+
+/**
+ * Returns `{ subjectId, startedAt, minutes }` for each other log or ticked session, of any subject,
+ * that shares a minute with `log` and would count it again.
+ */
+export function listOverlaps(log, data) {
   const range = toEpochRange(log.startedAt, log.minutes);
   const date = getLogDate(log);
   // A log lasts at most a day.
   const nearDates = { startDate: addDaysToDate(date, -1), endDate: addDaysToDate(date, 1) };
 
-  return logs.filter(
-    (other) =>
-      other.id !== log.id &&
-      containsDate(nearDates, getLogDate(other)) &&
-      doRangesOverlap(range, toEpochRange(other.startedAt, other.minutes)),
-  );
+  return listEntriesWithin(nearDates, data)
+    .filter((entry) => (entry.log ? entry.log.id !== log.id : entry.session.id !== log.sessionId))
+    .filter(({ minutes }) => minutes > 0)
+    .map(toStudyPeriod)
+    .filter(({ startedAt, minutes }) => doRangesOverlap(range, toEpochRange(startedAt, minutes)));
 }
 
-function sumDayMinutes(date, { sessions, logs }) {
-  const entries = listStudyEntries({
-    sessions: sessions.filter((session) => session.date === date),
-    logs: logs.filter((log) => getLogDate(log) === date),
-  });
-  return sumMinutes(entries);
+function sumDayMinutes(date, data) {
+  return sumMinutes(listEntriesWithin({ startDate: date, endDate: date }, data));
 }
 
 /** Returns true when saving `log` would raise the studied time of its day above 24 hours. */

@@ -1,19 +1,35 @@
-import { TODAY } from '../../test/builders/records';
+import { TODAY, buildSession } from '../../test/builders/records';
 import { buildLogAt } from '../../test/builders/timer';
-import { listOverlappingLogs } from './logConflicts';
+import { listOverlaps } from './logConflicts';
 
-const log = buildLogAt(TODAY, '00:15', { minutes: 30 });
+const log = buildLogAt(TODAY, '00:15', { sessionId: 'linked', minutes: 30 });
+
+function listOverlappingSubjectIds({ sessions = [], logs = [] }) {
+  return listOverlaps(log, { sessions, logs }).map(({ subjectId }) => subjectId);
+}
 
 it('finds a log of another subject that runs on from the day before', () => {
-  const otherLog = buildLogAt('2027-04-12', '23:30', { subjectId: 'biology', minutes: 46 });
+  const logs = [buildLogAt('2027-04-12', '23:30', { subjectId: 'biology', minutes: 46 })];
 
-  expect(listOverlappingLogs(log, [otherLog])).toEqual([otherLog]);
+  expect(listOverlappingSubjectIds({ logs })).toEqual(['biology']);
+});
+
+it('finds a ticked session', () => {
+  const sessions = [buildSession({ startTime: '00:30', status: 'done' })];
+
+  expect(listOverlappingSubjectIds({ sessions })).toEqual(['maths']);
+});
+
+it('ignores the ticked session that the log counts toward', () => {
+  const sessions = [buildSession({ id: 'linked', startTime: '00:30', status: 'done' })];
+
+  expect(listOverlappingSubjectIds({ sessions })).toEqual([]);
 });
 
 it('ignores a log that only touches it', () => {
-  expect(listOverlappingLogs(log, [buildLogAt(TODAY, '00:45')])).toEqual([]);
+  expect(listOverlappingSubjectIds({ logs: [buildLogAt(TODAY, '00:45')] })).toEqual([]);
 });
 
 it('ignores the saved version of the log', () => {
-  expect(listOverlappingLogs({ ...log, minutes: 40 }, [log])).toEqual([]);
+  expect(listOverlappingSubjectIds({ logs: [{ ...log, minutes: 40 }] })).toEqual([]);
 });

@@ -2,11 +2,14 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { sumBy } from '../../utils/collections';
 import { createId } from '../../utils/records';
+import { getRangeMinutes, subtractRange } from '../../utils/timeRanges';
 import { toInstant, toMinuteOfDay } from '../../utils/times';
 import { LOG_MINUTES_RANGE } from '../limits';
 import { getLocalStart } from '../progress/logTimes';
 import { findLinkedSession, isSessionComplete } from '../progress/sessionCompletion';
+import { getSessionRange } from '../sessions/sessionStatus';
 import { parseDurationInput, toDurationInput, validateDurationInput } from './durationInput';
 import { doesLogOverfillDay } from './logConflicts';
 
@@ -26,14 +29,23 @@ export function toLogFormValues({ log, defaultSubject, now }) {
   };
 }
 
-/** Returns the day's nearest session of the subject that is neither skipped nor complete. */
-function findNearestOpenSession({ subjectId, date, startTime }, { sessions, logs }) {
-  const getDistance = (session) =>
-    Math.abs(toMinuteOfDay(session.startTime) - toMinuteOfDay(startTime));
+/**
+ * Returns the day's session of the subject that the values overlap most, else the one that starts
+ * nearest. It is neither skipped nor complete.
+ */
+function findNearestOpenSession({ subjectId, date, startTime, duration }, { sessions, logs }) {
+  const range = getSessionRange({ startTime, minutes: parseDurationInput(duration) ?? 0 });
+  const getUncoveredMinutes = (session) =>
+    sumBy(subtractRange([range], getSessionRange(session)), getRangeMinutes);
+  const getDistance = (session) => Math.abs(toMinuteOfDay(session.startTime) - range.startMinute);
   const candidates = sessions
     .filter((session) => session.subjectId === subjectId && session.date === date)
     .filter((session) => session.status !== 'skipped' && !isSessionComplete(session, logs))
-    .sort((first, second) => getDistance(first) - getDistance(second));
+    .sort(
+      (first, second) =>
+        getUncoveredMinutes(first) - getUncoveredMinutes(second) ||
+        getDistance(first) - getDistance(second),
+    );
   return candidates[0] ?? null;
 }
 

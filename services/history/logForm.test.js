@@ -63,12 +63,19 @@ describe('validateLogForm at 12:00', () => {
 
 describe('findSessionForValues', () => {
   function findSession({ log = null, sessions, logs = [] }) {
-    const values = { subjectId: 'maths', date: TODAY, startTime: '10:00' };
+    const duration = { hours: '0', minutes: '15' };
+    const values = { subjectId: 'maths', date: TODAY, startTime: '10:00', duration };
     return findSessionForValues(values, { log, sessions, logs });
   }
 
   it('links the session that starts nearest to the log', () => {
     const sessions = [buildSession({ startTime: '07:00' }), buildSession({ startTime: '11:00' })];
+
+    expect(findSession({ sessions })).toBe(sessions[1]);
+  });
+
+  it('links the session that the log lies in, although the next one starts nearer', () => {
+    const sessions = [buildSession({ startTime: '10:25' }), buildSession({ startTime: '09:30' })];
 
     expect(findSession({ sessions })).toBe(sessions[1]);
   });

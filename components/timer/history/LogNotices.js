@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
-import { listOverlappingLogs } from '../../../services/history/logConflicts';
+import { listOverlaps } from '../../../services/history/logConflicts';
 import { getLocalStart } from '../../../services/progress/logTimes';
 import { findLinkedSession } from '../../../services/progress/sessionCompletion';
 import { findById } from '../../../utils/records';
 import { Notice } from '../../ui/Notice';
 
-const MAX_NAMED_LOG_COUNT = 3;
+const MAX_NAMED_OVERLAP_COUNT = 3;
 
 /** Names the session that the unsaved `log` counts toward, if any. */
 export function LinkedSessionNotice({ log }) {
@@ -23,15 +23,16 @@ export function LinkedSessionNotice({ log }) {
   );
 }
 
-/** Names the logs that the unsaved `log` overlaps, if any. */
+/** Names the logs and ticked sessions that the unsaved `log` overlaps, if any. */
 export function OverlapNotice({ log }) {
   const { t } = useTranslation();
   const { formatList, formatTimeRange } = useFormatter();
   const subjects = useAppStore((state) => state.subjects);
+  const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
 
-  const logTexts = listOverlappingLogs(log, logs)
-    .slice(0, MAX_NAMED_LOG_COUNT)
+  const logTexts = listOverlaps(log, { sessions, logs })
+    .slice(0, MAX_NAMED_OVERLAP_COUNT)
     .map(({ subjectId, startedAt, minutes }) =>
       t('history.form.overlappingLog', {
         name: findById(subjects, subjectId).name,
