@@ -12,7 +12,7 @@ const BAR_HEIGHT = 64;
 const MIN_SEGMENT_HEIGHT = 4;
 const SEGMENT_GAP = 2;
 
-// Seven columns leave no room for larger letters.
+// Larger letters would overflow the seven columns.
 const MAX_FONT_SCALE = 1.5;
 
 function DayColumn({ day, scaleMinutes, isToday }) {

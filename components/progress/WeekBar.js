@@ -14,7 +14,7 @@ const PLOT_HEIGHT = 140;
 const BAR_WIDTH = 26;
 const BAR_RADIUS = 5;
 
-// A column leaves no room for larger letters.
+// Larger letters would overflow the column.
 const MAX_FONT_SCALE = 1.4;
 
 /** A week of `listSeasonWeeks`: studied time, stacked by subject, in the outline of planned time. */

@@ -23,15 +23,9 @@ export function useTimerTargets() {
   const sessionAfterBreak = findSessionAfterBreak({ sessionBreak, sessions }, now);
   // The tab can stay open overnight.
   const pickedId = sessionId ?? (pickDate < wallClock.date ? undefined : subjectId);
-  const requestedId = pickedId ?? sessionAfterBreak?.id;
-  const targets = listTimerTargets({
-    subjects,
-    sessions,
-    wallClock,
-    requestedId,
-  });
-
-  const selectedTarget = selectTimerTarget(targets, requestedId);
+  const targets = listTimerTargets({ subjects, sessions, wallClock, requestedId: pickedId });
+  const selectedTarget =
+    findById(targets, pickedId) ?? selectTimerTarget(targets, sessionAfterBreak?.id);
 
   function pickTarget(targetId) {
     const { subject, session } = findById(targets, targetId);

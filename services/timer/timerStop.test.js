@@ -88,7 +88,7 @@ describe('resolveTimerStop', () => {
       expect(stopAfter(134, { sessions }).outcome).toBe('saved');
     });
 
-    it('saves one log when the history has room for only one', () => {
+    it('saves one log when the history can hold only one more', () => {
       const { changes } = stopAfter(86, { sessions, logs: buildFullHistory().slice(1) });
 
       expect(changes.logs.at(-1)).toMatchObject({ sessionId: session.id, minutes: 86 });

@@ -4,8 +4,8 @@ import { Vibration } from 'react-native';
 
 import { createFakeNotifier } from '../../../dev/standIns/createFakeNotifier';
 import { MS_PER_MINUTE } from '../../../utils/times';
-import { buildSession, buildSubject } from '../../builders/records';
-import { buildRunningTimer } from '../../builders/timer';
+import { NOW, buildSession, buildSubject } from '../../builders/records';
+import { buildPausedTimer, buildRunningTimer } from '../../builders/timer';
 import { advanceTime, renderApp } from '../../renderApp';
 import { openTab, pressButton, pressControl } from '../../userActions';
 
@@ -113,6 +113,21 @@ describe('after Stop, when another session follows', () => {
     await restart({ path: '/timer', now: addMinutes(new Date(), 4) });
 
     expect(screen.getByRole('timer', { name: 'Break, 6 min left' })).toBeOnTheScreen();
+  });
+
+  it('counts down to a late one when a reminder had opened the stopped session', async () => {
+    const [stoppedSession] = sessions;
+    const missedSession = buildSession({ startTime: '08:00' });
+    const timer = buildPausedTimer(45, { sessionId: stoppedSession.id });
+    await renderApp({
+      path: `/timer?sessionId=${stoppedSession.id}`,
+      now: addMinutes(NOW, 60),
+      data: { subjects, sessions: [missedSession, ...sessions], timer },
+    });
+
+    await pressButton('Stop');
+
+    expect(screen.getByRole('timer', { name: 'Break, 10 min left' })).toBeOnTheScreen();
   });
 
   it('starts it in one tap', async () => {
