@@ -50,7 +50,7 @@ module.exports = ({ config }) => ({
     ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: SEND_MIME_TYPES } }],
     './plugins/withoutIntentReplay',
     ['./plugins/withNotificationIcon', { iconPath: './assets/notification-icon.png' }],
-    // A staged restore stores up to 3 MB twice, and the default limit is 6 MB.
+    // A staged restore stores all the data twice, and the default limit is 6 MB.
     ['./plugins/withAsyncStorageSize', { megabytes: 20 }],
   ],
 });
