@@ -1,9 +1,9 @@
 import { parseCalendar } from './calendar/parseCalendar';
-import { createProgressReporter } from './createProgressReporter';
 import { ImportError } from './ImportError';
 import { createKeyAssigner } from './importKeys';
 import { mergeRepeats } from './mergeRepeats';
 import { parseRecords } from './records/parseRecords';
+import { runSteps, runStepsAsync } from './runSteps';
 import { readSheets } from './table/readSheets';
 
 function* readRowResults({ calendar, sheets }, options) {
@@ -46,20 +46,10 @@ function* readInSteps(content, options) {
  * - `columnRoles`: for the `id` of any of `tables`, an object from column index to role or null
  */
 export function readTimetable(content, options) {
-  const steps = readInSteps(content, options);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runSteps(readInSteps(content, options));
 }
 
 /** As `readTimetable`, but yields to the event loop. `options` also has `onProgress` and `signal`. */
-export async function readTimetableAsync(content, options) {
-  const reportProgress = createProgressReporter(options);
-  const steps = readInSteps(content, options);
-  let step = steps.next();
-  while (!step.done) {
-    await reportProgress(step.value);
-    step = steps.next();
-  }
-  return step.value;
+export function readTimetableAsync(content, options) {
+  return runStepsAsync(readInSteps(content, options), options);
 }

@@ -1,7 +1,9 @@
 import { createTextFile } from '../../dev/standIns/createFakeFiles';
 import { createKeyAssigner } from '../../services/import/importKeys';
 import { createPreview } from '../../services/import/preview/createPreview';
+import { prepareTimetable } from '../../services/import/preview/prepareTimetable';
 import { selectInitialRows } from '../../services/import/preview/rowSelection';
+import { runSteps } from '../../services/import/runSteps';
 import { NOW, buildSubject } from './records';
 
 /** An exam as `parseExamFile` returns it. The defaults equal those of `buildExam`. */
@@ -29,11 +31,12 @@ export function buildParsedExam(overrides) {
 
 /** The preview of one parsed exam for each of `examOverrides`, for a learner who has Maths. */
 export function buildPreview(examOverrides, { subjects = [buildSubject()], exams = [] } = {}) {
-  const timetable = {
+  const parsedTimetable = {
     exams: examOverrides.map(buildParsedExam),
     cancelledExams: [],
     ignoredRows: [],
   };
+  const timetable = runSteps(prepareTimetable(parsedTimetable, NOW));
   return createPreview({ timetable, subjects, exams, now: NOW });
 }
 

@@ -96,7 +96,7 @@ export function ColumnsQuestion({ content, tables, initialTable, answers, onAnsw
             <UnreadTablesNotice tables={uncheckedTables} onCheckTable={({ id }) => showTable(id)} />
           </ColumnsHeader>
         }
-        ListFooterComponent={firstExam ? <SampleExam parsedExam={firstExam} /> : null}
+        ListFooterComponent={firstExam ? <SampleExam exam={firstExam} /> : null}
       />
       <RoleSheet sheet={roleSheet} getRole={getRole} onSelect={assignRole} />
       <DiscardSheet sheet={discardSheet} />

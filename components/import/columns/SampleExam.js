@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
-import { applyExamLimits } from '../../../services/import/preview/applyExamLimits';
 import { describeSampleExam } from '../../../services/import/preview/columnText';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -11,10 +10,9 @@ import { DateTile } from '../../ui/DateTile';
 import { ListRow } from '../../ui/ListRow';
 
 /** The first exam that the chosen columns give. */
-export function SampleExam({ parsedExam }) {
+export function SampleExam({ exam }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const exam = applyExamLimits(parsedExam);
 
   return (
     <View style={styles.sample}>

@@ -24,7 +24,7 @@ export function usePreviewRows(timetable, onEdit) {
   const [hasChanges, setHasChanges] = useState(false);
   const selection = summarizeSelection(rows, preview);
 
-  // A screen above this one may have deleted saved exams, to make room for the import.
+  // A screen above this one may have deleted saved exams, to stay within the limit.
   useEffect(
     () =>
       navigation.addListener('focus', () => {

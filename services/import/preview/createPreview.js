@@ -2,34 +2,25 @@ import { groupBy } from '../../../utils/collections';
 import { indexById, sortByStart } from '../../../utils/records';
 import { toWallClock } from '../../../utils/times';
 import { isExamUpcoming } from '../../exams/examSchedule';
-import { applyExamLimits } from './applyExamLimits';
 import { filterCandidateRows } from './examPairs';
 import { findRemovals } from './findRemovals';
 import { matchSavedExams } from './matchSavedExams';
 import { listSharedWarnings } from './rowWarnings';
 import {
-  createSearchIndex,
   createSubjectNameResolver,
   getCodeKey,
+  getSearchText,
   normalizeText,
 } from './textMatching';
 
 const MAX_PERSONAL_ROW_COUNT = 40;
 const MIN_LESSON_DATE_COUNT = 4;
 
-function createRows(parsedExams, resolveSubjectName, today) {
-  // Assigning to the copy from `applyExamLimits` saves a second copy of each row.
-  return parsedExams.map(applyExamLimits).map((exam, index) =>
-    Object.assign(exam, {
-      id: index,
-      titleKey: normalizeText(exam.title),
-      codeKey: getCodeKey(exam.code),
-      subjectName: resolveSubjectName(exam.subjectName),
-      isPast: exam.date < today,
-      status: 'new',
-      savedExam: null,
-    }),
-  );
+function resolveSubjects(rows, resolveSubjectName) {
+  return rows.map((row) => {
+    const subjectName = resolveSubjectName(row.subjectName, row.subjectKey);
+    return subjectName === row.subjectName ? row : { ...row, subjectName };
+  });
 }
 
 function addMatchFields(exams, subjects, wallClock) {
@@ -65,6 +56,11 @@ function applyMatches(rows, matches, subjects) {
   });
 }
 
+function createRemovalRow(removal) {
+  const { savedExam } = removal;
+  return { ...savedExam, ...removal, action: null, searchText: getSearchText(savedExam) };
+}
+
 // "Paper 1" in four different subjects is four titles.
 function hasRecurringTitle(rows) {
   const rowGroups = groupBy(rows, (row) => `${row.titleKey}\n${row.subjectName}`);
@@ -74,7 +70,7 @@ function hasRecurringTitle(rows) {
 }
 
 /**
- * Prepares `timetable`, a result of `readTimetable`, for review against the saved `subjects` and
+ * Prepares `timetable`, a result of `prepareTimetable`, for review against the saved `subjects` and
  * `exams`.
  *
  * Each of `rows` has an `id`, a `status` and a `savedExam`. The file's upcoming exams,
@@ -85,31 +81,21 @@ function hasRecurringTitle(rows) {
 export function createPreview({ timetable, subjects, exams, now }) {
   const wallClock = toWallClock(now);
   const resolveSubjectName = createSubjectNameResolver(subjects);
-  const fileRows = sortByStart(createRows(timetable.exams, resolveSubjectName, wallClock.date));
+  const fileRows = sortByStart(resolveSubjects(timetable.exams, resolveSubjectName));
   const savedExams = addMatchFields(sortByStart(exams), subjects, wallClock);
   const candidateRows = filterCandidateRows(fileRows, savedExams);
   const matches = matchSavedExams(candidateRows, savedExams);
-  // A calendar may cancel an event by its UID alone.
-  const cancelledExams = timetable.cancelledExams.map((exam) => ({
-    ...exam,
-    title: exam.title ?? '',
-  }));
   const removals = findRemovals({
     rows: candidateRows,
-    cancelledRows: createRows(cancelledExams, resolveSubjectName, wallClock.date),
+    cancelledRows: resolveSubjects(timetable.cancelledExams, resolveSubjectName),
     ignoredRows: timetable.ignoredRows,
     savedExams,
     matches,
   });
   const upcomingRows = applyMatches(fileRows, matches, subjects).filter((row) => !row.isPast);
-  const rows = [
-    ...upcomingRows,
-    ...removals.map((removal) => ({ ...removal.savedExam, ...removal })),
-  ];
 
   return {
-    rows,
-    searchIndex: createSearchIndex(rows),
+    rows: upcomingRows.concat(removals.map(createRemovalRow)),
     pastRows: fileRows.filter((row) => row.isPast),
     duplicateCount: upcomingRows.filter(({ status }) => status === 'duplicate').length,
     sharedWarnings: listSharedWarnings(upcomingRows),

@@ -8,6 +8,8 @@ import {
 import { listUnmatchedExams } from './matchSavedExams';
 import { normalizeText } from './textMatching';
 
+const UNDATED_REASON_CODES = ['noDate', 'invalidDate'];
+
 // Without the same UID, a cancellation on another date is for another sitting.
 function isSameSitting({ row, savedExam }) {
   const hasSameRef = row.externalRef !== null && row.externalRef === savedExam.externalRef;
@@ -29,7 +31,11 @@ function filterUnlistedExams(savedExams, rows, ignoredRows) {
   const listedExams = new Set(
     listIdentityPairs(rows, savedExams).map(({ savedExam }) => savedExam),
   );
-  const ignoredTitleKeys = new Set(ignoredRows.map(({ title }) => normalizeText(title ?? '')));
+  const ignoredTitleKeys = new Set(
+    ignoredRows
+      .filter(({ reasonCode }) => UNDATED_REASON_CODES.includes(reasonCode))
+      .map(({ title }) => normalizeText(title ?? '')),
+  );
   return savedExams.filter(
     (exam) => !listedExams.has(exam) && !ignoredTitleKeys.has(exam.titleKey),
   );

@@ -4,6 +4,8 @@ import { decodeText } from '../decodeText';
 import { ImportError } from '../ImportError';
 import { assertByteCount } from '../importLimits';
 import { readTimetableAsync } from '../readTimetable';
+import { runStepsAsync } from '../runSteps';
+import { prepareTimetable } from './prepareTimetable';
 
 const READ_ERROR = { code: 'inaccessible', causeCode: 'readFailed' };
 const PARSER_ERROR = { code: 'unreadable', causeCode: 'unknownFormat' };
@@ -54,16 +56,25 @@ export async function openImportFile({ pickedFile, url, pastedText }, options) {
   }
 }
 
+/** A file that only cancels exams gives a timetable with no `exams`. */
+async function readExamsOrCancellations(content, options) {
+  try {
+    return await readTimetableAsync(content, options);
+  } catch (error) {
+    if (!error.details?.cancelledExams?.length) throw error;
+    return { ...error.details, exams: [] };
+  }
+}
+
 /**
- * Resolves to `{ timetable }`, the result of `readTimetableAsync`, or to `{ error }`. A file that
- * only cancels exams gives a `timetable` with no `exams`. `options` also has `system`.
+ * Resolves to `{ timetable }`, a result of `prepareTimetable`, or to `{ error }`. `options` are
+ * those of `readTimetableAsync`, and `system`.
  */
 export async function tryReadTimetable(content, options) {
   try {
-    return { timetable: await readTimetableAsync(content, options) };
+    const timetable = await readExamsOrCancellations(content, options);
+    return { timetable: await runStepsAsync(prepareTimetable(timetable, options.now), options) };
   } catch (error) {
-    if (error.details?.cancelledExams?.length > 0)
-      return { timetable: { ...error.details, exams: [] } };
     return { error: toDisplayedError(error, PARSER_ERROR, options) };
   }
 }

@@ -30,10 +30,10 @@ function createPastSection(pastRows, isExpanded) {
  * Returns the list's `items` and the `matchCount` of `filter`. Items refer to rows by index, so
  * ticking a row does not rebuild them.
  */
-export function listPreviewItems({ rows, pastRows, searchIndex }, { filter, isPastExpanded }) {
+export function listPreviewItems({ rows, pastRows }, { filter, isPastExpanded }) {
   const rowIndices = filter?.rowIds
     ? [...rows.keys()].filter((rowIndex) => filter.rowIds.has(rows[rowIndex].id))
-    : findMatchingIndices(searchIndex, filter?.query ?? '');
+    : findMatchingIndices(rows, filter?.query ?? '');
   const items = [
     ...createSections(rows, rowIndices),
     ...(filter ? [] : createPastSection(pastRows, isPastExpanded)),

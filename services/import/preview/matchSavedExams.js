@@ -16,6 +16,7 @@ const areBothUpcoming = ({ row, savedExam }) => !row.isPast && !savedExam.isPast
 
 // In order of precedence. Only its `importKey` identifies an exam whose date has passed.
 const CHANGE_RULES = [
+  { fields: [...IMPORT_KEY, 'date', 'startTime'], predicate: isAnyPair },
   { fields: [...IMPORT_KEY, 'date'], predicate: isAnyPair },
   { fields: IMPORT_KEY, predicate: areBothUpcoming },
   { fields: [...TITLE_AND_SUBJECT, 'externalRef'], predicate: areBothUpcoming },
@@ -93,8 +94,13 @@ function addAmbiguousMatches(matches, rows, savedExams) {
  */
 export function matchSavedExams(rows, savedExams) {
   const matches = new Map();
-  addExactMatches(matches, rows, savedExams);
-  addChangedExams(matches, rows, savedExams);
+  // A file may keep the row of a postponed exam beside the one with its new date.
+  const scheduledRows = rows.filter((row) => !row.notice);
+  const noticeRows = rows.filter((row) => row.notice);
+  for (const rowGroup of [scheduledRows, noticeRows]) {
+    addExactMatches(matches, rowGroup, savedExams);
+    addChangedExams(matches, rowGroup, savedExams);
+  }
   addOtherDuplicates(matches, rows, savedExams);
   addAmbiguousMatches(matches, rows, savedExams);
   return matches;

@@ -1,8 +1,10 @@
 import { toCalendarText } from '../../../dev/sampleData/createSampleTimetable';
 import { NOW, buildAppData, buildExam, buildTopic } from '../../../test/builders/records';
 import { parseExamFile } from '../parseExamFile';
+import { runSteps } from '../runSteps';
 import { applyImport } from './applyImport';
 import { createPreview } from './createPreview';
+import { prepareTimetable } from './prepareTimetable';
 import { getBulkSelection, getSectionName, selectInitialRows, setRowActions } from './rowSelection';
 
 const ALGEBRA = 'MA101,Maths,Algebra,2027-05-10,09:00,90,Hall';
@@ -16,7 +18,7 @@ function toCsvText(...lines) {
 }
 
 function previewText(text, savedData, now = NOW) {
-  const timetable = parseExamFile(text, { now });
+  const timetable = runSteps(prepareTimetable(parseExamFile(text, { now }), now));
   return selectInitialRows(createPreview({ ...savedData, timetable, now }));
 }
 
@@ -77,6 +79,20 @@ it('finds an exam whose title has gained "(rescheduled)"', () => {
   const text = toCsvText(MOVED_ALGEBRA.replace('Algebra', 'Algebra (rescheduled)'));
 
   expect(updateAll(text, ONE_EXAM).exams).toMatchObject([{ title: 'Algebra', date: '2027-05-20' }]);
+});
+
+it('updates a postponed exam whose old row is still in the file', () => {
+  const text = toCsvText(`${ALGEBRA},Postponed`, MOVED_ALGEBRA);
+
+  expect(updateAll(text, ONE_EXAM).exams).toMatchObject([{ date: '2027-05-20' }]);
+});
+
+it('tells two sittings of one day apart by their times', () => {
+  const text = toCsvText(ALGEBRA, ALGEBRA.replace('09:00', '13:30'));
+
+  const statuses = listStatuses(text.replaceAll('Hall', 'Gym'), importText(text));
+
+  expect(statuses).toEqual(['changed', 'changed']);
 });
 
 it('shows an applied update as a duplicate the next time', () => {
@@ -212,6 +228,12 @@ describe('a saved exam that the file lacks', () => {
     const row = previewText(toCsvText(OPTICS, POLYMERS), THREE_EXAMS).at(-1);
 
     expect(row).toMatchObject({ title: 'Algebra', status: 'missing', action: null });
+  });
+
+  it('is shown when the file only cancels it on another date', () => {
+    const text = toCsvText(`${MOVED_ALGEBRA},Cancelled`, OPTICS, POLYMERS);
+
+    expect(listStatuses(text, THREE_EXAMS)).toEqual(['duplicate', 'duplicate', 'missing']);
   });
 
   it('is not shown when the file matches a minority', () => {

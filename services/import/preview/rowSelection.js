@@ -34,10 +34,9 @@ export function selectInitialRows({ rows, isBulkFile }) {
   const isSelected = (row) =>
     row.status === 'cancelled' ||
     (row.status === 'new' && !isBulkFile && !row.isRepeating && !row.notice);
-  return rows.map((row) => ({
-    ...row,
-    action: isSelected(row) ? DEFAULT_ACTIONS[row.status] : null,
-  }));
+  return rows.map((row) =>
+    isSelected(row) ? { ...row, action: DEFAULT_ACTIONS[row.status] } : row,
+  );
 }
 
 /** Gives each of `rows` the choices of the one of `editedRows` with the same id and status. */
@@ -85,8 +84,8 @@ export function setRowActions(rows, rowIds, action) {
  */
 export function assignSubject(rows, { rowIds, name, savedSubjects }) {
   const rowIdSet = new Set(rowIds);
-  const subjectName = createSubjectNameResolver(savedSubjects)(name);
-  const subjectKey = getSubjectKey(subjectName);
+  const subjectKey = getSubjectKey(name);
+  const subjectName = createSubjectNameResolver(savedSubjects)(name, subjectKey);
   const otherSpelling = listNewSubjectNames(rows, savedSubjects).find(
     (newName) => getSubjectKey(newName) === subjectKey,
   );

@@ -1,7 +1,8 @@
 import { foldText } from '../values/cleanText';
 
 // "+" and "#" are absent because they tell C, C++ and C# apart.
-const SEPARATOR_PATTERN = /[\s.,:;()[\]"'‘’“”_/\-–—]+/g;
+const SEPARATOR_PATTERN = /[\s.,:;*()[\]"'‘’“”_/\-–—]+/g;
+const PLAIN_WORDS_PATTERN = /^[a-zA-Z\d]+(?: [a-zA-Z\d]+)*$/;
 
 // Only short forms with one meaning: "Eng" may be Engineering, and "Phys" may be Physiology.
 const FULL_NAMES = new Map([
@@ -40,6 +41,8 @@ const FULL_WORDS = new Map([
 
 /** Returns the words of `text` in lower case, without accents or punctuation, for comparing. */
 export function normalizeText(text) {
+  // Most texts need no replacement, and this test is several times faster.
+  if (PLAIN_WORDS_PATTERN.test(text)) return text.toLowerCase();
   return foldText(text).replaceAll('&', ' and ').replace(SEPARATOR_PATTERN, ' ').trim();
 }
 
@@ -56,39 +59,34 @@ export function getSubjectKey(name) {
 }
 
 /**
- * Returns `resolveSubjectName(name)`, which gives the name of the matching one of `subjects`, else
- * the first spelling of that subject that it was called with. Null stays null.
+ * Returns `resolveSubjectName(name, subjectKey)`, which gives the name of the matching one of
+ * `subjects`, else the first spelling of that subject that it was called with. Null stays null.
+ * `subjectKey` is `getSubjectKey(name)`.
  */
 export function createSubjectNameResolver(subjects) {
   const namesByKey = new Map(subjects.map(({ name }) => [getSubjectKey(name), name]).reverse());
   const namesBySpelling = new Map(subjects.map(({ name }) => [name.toLowerCase(), name]));
 
-  return function resolveSubjectName(name) {
+  return function resolveSubjectName(name, subjectKey) {
     if (name === null) return null;
-    const spelling = name.toLowerCase();
-    if (!namesBySpelling.has(spelling)) {
-      const key = getSubjectKey(name);
-      if (!namesByKey.has(key)) namesByKey.set(key, name);
-      namesBySpelling.set(spelling, namesByKey.get(key));
-    }
-    return namesBySpelling.get(spelling);
+    if (!namesByKey.has(subjectKey)) namesByKey.set(subjectKey, name);
+    return namesBySpelling.get(name.toLowerCase()) ?? namesByKey.get(subjectKey);
   };
 }
 
-/** Returns the searchable text of each of `rows`, in the same order. */
-export function createSearchIndex(rows) {
-  return rows.map(
-    ({ titleKey, codeKey, subjectName, location }) =>
-      `${titleKey} ${codeKey ?? ''} ${normalizeText(`${subjectName ?? ''} ${location ?? ''}`)}`,
+/** Returns the text in which `findMatchingIndices` searches for a row. */
+export function getSearchText({ titleKey, codeKey, subjectName, location }) {
+  return [titleKey, codeKey, normalizeText(subjectName ?? ''), normalizeText(location ?? '')].join(
+    ' ',
   );
 }
 
 /**
- * Returns the indices in `searchIndex` whose text contains every word of `query`, as typed or with
- * its short forms expanded.
+ * Returns the indices of the `rows` whose `searchText` contains every word of `query`, as typed or
+ * with its short forms expanded.
  */
-export function findMatchingIndices(searchIndex, query) {
+export function findMatchingIndices(rows, query) {
   const wordLists = [normalizeText(query).split(' '), getSubjectKey(query).split(' ')];
   const isMatch = (text) => wordLists.some((words) => words.every((word) => text.includes(word)));
-  return [...searchIndex.keys()].filter((index) => isMatch(searchIndex[index]));
+  return [...rows.keys()].filter((index) => query === '' || isMatch(rows[index].searchText));
 }

@@ -1,10 +1,13 @@
 import { buildPreviewRows } from '../../../test/builders/import';
 import { buildSubject } from '../../../test/builders/records';
-import { createSearchIndex, createSubjectNameResolver, findMatchingIndices } from './textMatching';
+import { createSubjectNameResolver, findMatchingIndices, getSubjectKey } from './textMatching';
 
 describe('subjectNames', () => {
   function createResolver(...savedNames) {
-    return createSubjectNameResolver(savedNames.map((name) => buildSubject({ name })));
+    const resolveSubjectName = createSubjectNameResolver(
+      savedNames.map((name) => buildSubject({ name })),
+    );
+    return (name) => resolveSubjectName(name, getSubjectKey(name));
   }
 
   it.each([
@@ -58,18 +61,18 @@ describe('rowSearch', () => {
     ['hall fren', [1]],
     ['biology', []],
   ])('finds the rows that match "%s"', (query, expectedIndices) => {
-    expect(findMatchingIndices(createSearchIndex(ROWS), query)).toEqual(expectedIndices);
+    expect(findMatchingIndices(ROWS, query)).toEqual(expectedIndices);
   });
 
   it.each(['PSY2010', 'psy 2010', 'PSY-2010', '2010'])('finds a code typed as %s', (query) => {
     const rows = buildPreviewRows([{ code: 'SOC 1001' }, { code: 'PSY 2010' }]);
 
-    expect(findMatchingIndices(createSearchIndex(rows), query)).toEqual([1]);
+    expect(findMatchingIndices(rows, query)).toEqual([1]);
   });
 
   it('finds a subject by its short form', () => {
     const rows = buildPreviewRows([{ title: 'Pure', subjectName: 'Further Mathematics' }]);
 
-    expect(findMatchingIndices(createSearchIndex(rows), 'maths')).toEqual([0]);
+    expect(findMatchingIndices(rows, 'maths')).toEqual([0]);
   });
 });
