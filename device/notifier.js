@@ -76,8 +76,13 @@ async function getAlarmSettings(launchId) {
   return { type, key: IS_ANDROID ? `${launchId}-${type}` : 'ios' };
 }
 
+/** Creates the channel, or renames it in the current language and keeps the learner's settings. */
+function upsertChannel() {
+  return notifee.createChannel({ ...CHANNEL, name: i18n.t('reminders.name') });
+}
+
 async function scheduleReminder(reminder, launchId) {
-  await notifee.createChannel({ ...CHANNEL, name: i18n.t('reminders.name') });
+  await upsertChannel();
   const alarm = await getAlarmSettings(launchId);
 
   const timestamp = Math.max(reminder.fireAt.getTime(), Date.now() + MIN_DELAY_MS);
@@ -135,6 +140,7 @@ function createPressSubscription() {
 /** Returns the adapter for local notifications. Call it once, before the app is registered. */
 export function createNotifier() {
   const launchId = createId();
+  i18n.on('languageChanged', upsertChannel);
 
   return {
     maxPendingCount: MAX_PENDING_COUNT,

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { i18n } from '../i18n/i18n';
 import { NOW } from '../test/builders/records';
 import { flushPromises } from '../test/createLoadedStore';
 import {
@@ -150,10 +151,18 @@ describe('a press', () => {
 
 if (Platform.OS === 'android') {
   describe('on Android', () => {
+    afterEach(() => i18n.changeLanguage('en'));
+
     it('posts to a channel that exists', async () => {
       const { notification } = await scheduleReminder();
 
       expect(nativeState.channels.get(notification.android.channelId).name).toBe('Study reminders');
+    });
+
+    it('renames the channel when the language changes', async () => {
+      await i18n.changeLanguage('es');
+
+      expect(nativeState.channels.get('reminders').name).toBe('Recordatorios de estudio');
     });
 
     it('opens the app on a press', async () => {

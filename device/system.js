@@ -2,6 +2,8 @@ import { reloadAppAsync } from 'expo';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Appearance, Linking } from 'react-native';
 
+import { DEFAULT_LANGUAGE_CODE, LANGUAGE_CODES } from '../i18n/i18n';
+
 const ISO_MONDAY = 1;
 const ISO_SUNDAY = 7;
 
@@ -16,6 +18,12 @@ function isMonthFirstIn(languageTag) {
   return november22.indexOf('11') < november22.indexOf('22');
 }
 
+/** Both systems put a language that is set for this app alone at the start of `locales`. */
+function selectLanguageTag(locales) {
+  const supportedLocale = locales.find(({ languageCode }) => LANGUAGE_CODES.includes(languageCode));
+  return supportedLocale?.languageTag ?? DEFAULT_LANGUAGE_CODE;
+}
+
 function getTimeZone() {
   return getCalendars()[0].timeZone;
 }
@@ -25,9 +33,11 @@ const LAUNCH_TIME_ZONE = getTimeZone();
 /** The phone's settings and the app's life cycle. */
 export const system = {
   getLocale() {
-    const [{ languageTag, regionCode }] = getLocales();
+    const locales = getLocales();
+    const [{ languageTag, regionCode }] = locales;
     const [{ uses24hourClock, firstWeekday }] = getCalendars();
     return {
+      languageTag: selectLanguageTag(locales),
       uses24HourClock: uses24hourClock ?? true,
       isMonthFirst: isMonthFirstIn(languageTag),
       firstWeekday: firstWeekday ? toIsoWeekday(firstWeekday) : ISO_MONDAY,

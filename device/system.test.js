@@ -13,10 +13,23 @@ it.each([
   ['GB', { uses24hourClock: true, firstWeekday: 2 }, BRITISH_LOCALE],
   ['US', { uses24hourClock: false, firstWeekday: 1 }, AMERICAN_LOCALE],
 ])('reads the locale of a phone set to en-%s', (regionCode, calendar, expected) => {
-  getLocales.mockReturnValue([{ languageTag: `en-${regionCode}`, regionCode }]);
+  getLocales.mockReturnValue([{ languageTag: `en-${regionCode}`, languageCode: 'en', regionCode }]);
   getCalendars.mockReturnValue([calendar]);
 
   expect(system.getLocale()).toEqual(expected);
+});
+
+it.each([
+  [['es-MX', 'en-US'], 'es-MX'],
+  [['en-US', 'es-MX'], 'en-US'],
+  [['ca-ES', 'es-ES', 'en-GB'], 'es-ES'],
+  [['fr-FR'], 'en'],
+])('selects from the languages %j the tag %s', (languageTags, expected) => {
+  getLocales.mockReturnValue(
+    languageTags.map((languageTag) => ({ languageTag, languageCode: languageTag.slice(0, 2) })),
+  );
+
+  expect(system.getLocale().languageTag).toBe(expected);
 });
 
 it('reports only the change to the active state as a return to the foreground', () => {

@@ -1,12 +1,9 @@
 import { BRITISH_LOCALE } from '../dev/standIns/createFakeSystem';
 import { createPrintDocument } from '../services/export/createPrintDocument';
-import { createFormatter } from '../services/formatting/createFormatter';
-import { TODAY } from './builders/records';
-import { t } from './textContext';
+import { createTextContext } from './textContext';
 
 export function buildPrintDocument(selection, { format, locale = BRITISH_LOCALE }) {
-  const formatter = createFormatter({ t, locale, today: TODAY });
-  return createPrintDocument(selection, { format, t, formatter });
+  return createPrintDocument(selection, { format, ...createTextContext(locale) });
 }
 
 /** Returns the text of a print document's body, with one space between its elements. */

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '../bootstrap/AppProviders';
+import { followSystemLanguage } from '../bootstrap/followSystemLanguage';
 import { GridTimePicker } from '../dev/standIns/GridTimePicker';
 import { createAppStore } from '../store/createAppStore';
 import { NOW } from './builders/records';
@@ -33,6 +34,7 @@ export async function renderApp({
 } = {}) {
   jest.useFakeTimers({ now });
   const services = createTestServices({ TimePicker: GridTimePicker, ...serviceOptions });
+  followSystemLanguage(services.system);
   const store = createAppStore(services);
   openStores.add(store);
 

@@ -59,7 +59,7 @@ test('a learner returns for a resit and starts a second season', async ({ page }
 
   await test.step('starts from no progress, with the first season still in History', async () => {
     await openTab(page, 'Timer');
-    await expect(page.getByText(/^0 min of/).first()).toBeVisible();
+    await expect(page.getByText(/^0\smin of/).first()).toBeVisible();
     await tapButton(page, 'History');
     await expect(getControl(page, 'heading', 'Tue 13 Apr')).toBeVisible();
   });

@@ -25,17 +25,19 @@ function createDateFormatter(t, locale, today) {
   const formatMonthName = (date, width = 'long') =>
     monthNames[width][splitDateString(date).month - 1];
 
-  function formatParts(date, { width = 'short', hasWeekday = true, isYearForced = false }) {
+  // A language without `_monthFirst` patterns keeps its own order in every region.
+  const context = locale.isMonthFirst ? 'monthFirst' : undefined;
+
+  function applyPattern(patternName, date, { width = 'short', isYearForced = false } = {}) {
     const { year, day } = splitDateString(date);
-    const monthName = formatMonthName(date, width);
-    const parts = [locale.isMonthFirst ? `${monthName} ${day}` : `${day} ${monthName}`];
-    if (hasWeekday) parts.unshift(formatWeekday(getWeekday(date), width));
-    if (isYearForced || year !== currentYear) parts.push(year);
-    return parts.join(locale.isMonthFirst ? ', ' : ' ');
+    const yearKey = isYearForced || year !== currentYear ? 'withYear' : 'withoutYear';
+    const weekday = formatWeekday(getWeekday(date), width);
+    const month = formatMonthName(date, width);
+    return t(`format.dates.${patternName}.${yearKey}`, { context, weekday, day, month, year });
   }
 
-  const formatDate = memoize((date) => formatParts(date, {}));
-  const formatDayAndMonth = (date) => formatParts(date, { hasWeekday: false });
+  const formatDate = memoize((date) => applyPattern('short', date));
+  const formatDayAndMonth = memoize((date) => applyPattern('dayAndMonth', date));
 
   return {
     /** "Tuesday", "Tue" or "T" for `width` 'long', 'short' or 'narrow'. */
@@ -47,13 +49,14 @@ function createDateFormatter(t, locale, today) {
     /** "22 Apr" */
     formatDayAndMonth,
     /** "Thu 22 Apr 2027" */
-    formatDateWithYear: (date) => formatParts(date, { isYearForced: true }),
+    formatDateWithYear: (date) => applyPattern('short', date, { isYearForced: true }),
     /** "Thursday 22 April" */
-    formatLongDate: (date) => formatParts(date, { width: 'long' }),
+    formatLongDate: memoize((date) => applyPattern('long', date, { width: 'long' })),
     /** "Yesterday", "Today", "Tomorrow" or "Thu 22 Apr" */
     formatRelativeDate: (date) => relativeNames[date] ?? formatDate(date),
     /** "April 2027" */
-    formatMonthAndYear: (date) => `${formatMonthName(date)} ${splitDateString(date).year}`,
+    formatMonthAndYear: (date) =>
+      t('format.monthAndYear', { month: formatMonthName(date), year: splitDateString(date).year }),
     /** "12 Apr – 18 Apr", or "Mon 12 Apr" for a single day. */
     formatDateRange: (startDate, endDate) =>
       startDate === endDate
@@ -101,7 +104,7 @@ function createTimeFormatter(t, locale) {
     formatHour,
     /** "16:55–17:40" or "4:55–5:40 pm" */
     formatTimeRange,
-    /** "45 min", "2 h" or "1 h 45 min" */
+    /** "45 min", "2 h" or "1 h 45 min", with no-break spaces. */
     formatDuration: memoize(formatDuration),
     /** The same, but in whole hours above MAX_EXACT_MINUTES. */
     formatRoundedDuration: (minutes) => formatDuration(roundLongDuration(minutes)),
@@ -110,8 +113,8 @@ function createTimeFormatter(t, locale) {
 
 /**
  * Returns the functions that turn stored dates, times and durations into the learner's text.
- * `locale` is `{ uses24HourClock, isMonthFirst, firstWeekday, regionCode }`. A date outside the
- * year of `today` shows its year.
+ * `locale` is a result of `system.getLocale`. A date outside the year of `today` shows its year.
+ * Dates are capitalised to stand alone; a Spanish sentence holds one as `{{date, lowercase}}`.
  */
 export function createFormatter({ t, locale, today }) {
   return {

@@ -1,9 +1,14 @@
-import { AMERICAN_LOCALE } from '../../dev/standIns/createFakeSystem';
+import {
+  AMERICAN_LOCALE,
+  BRITISH_LOCALE,
+  SPANISH_LOCALE,
+} from '../../dev/standIns/createFakeSystem';
+import { i18n } from '../../i18n/i18n';
 import { TODAY } from '../../test/builders/records';
-import { formatter, t } from '../../test/textContext';
+import { createTextContext, formatter } from '../../test/textContext';
 import { createFormatter } from './createFormatter';
 
-const americanFormatter = createFormatter({ t, locale: AMERICAN_LOCALE, today: TODAY });
+const americanFormatter = createTextContext(AMERICAN_LOCALE).formatter;
 
 it('omits the current year', () => {
   expect(formatter.formatDate('2027-04-22')).toBe('Thu 22 Apr');
@@ -58,6 +63,48 @@ it.each([
   expect(formatter.formatDuration(minutes)).toBe(expected);
 });
 
+it.each([BRITISH_LOCALE, SPANISH_LOCALE])(
+  'keeps a duration on one line in $languageTag',
+  (locale) => {
+    const t = i18n.getFixedT(locale.languageTag);
+
+    const { formatDuration } = createFormatter({ t, locale, today: TODAY });
+
+    expect(formatDuration(105)).toBe('1\u00a0h\u00a045\u00a0min');
+  },
+);
+
 it('joins a list with commas and a final "and"', () => {
   expect(formatter.formatList(['Maths', 'Art', 'R&D'])).toBe('Maths, Art and R&D');
+});
+
+describe('in Spanish', () => {
+  const spanishFormatter = createTextContext(SPANISH_LOCALE).formatter;
+
+  it('joins the parts of a long date with "de"', () => {
+    expect(spanishFormatter.formatLongDate('2028-01-10')).toBe('Lunes, 10 de enero de 2028');
+  });
+
+  it('capitalises a month that starts a heading', () => {
+    expect(spanishFormatter.formatMonthAndYear('2027-04-22')).toBe('Abril de 2027');
+  });
+
+  it('puts the day first also in a month-first region', () => {
+    const { formatDate } = createTextContext({
+      ...AMERICAN_LOCALE,
+      languageTag: 'es-US',
+    }).formatter;
+
+    expect(formatDate('2027-04-22')).toBe('Jue 22 abr');
+  });
+
+  it.each([
+    ['Física', 'Arte y Física'],
+    ['Inglés', 'Arte e Inglés'],
+    ['Historia', 'Arte e Historia'],
+    ['Índices', 'Arte e Índices'],
+    ['Hierro', 'Arte y Hierro'],
+  ])('ends a list with the conjunction that suits %s', (lastItem, expected) => {
+    expect(spanishFormatter.formatList(['Arte', lastItem])).toBe(expected);
+  });
 });

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import easConfig from '../../eas.json';
+import { LANGUAGE_CODES } from '../../i18n/i18n';
 import { introspectConfig } from './introspectConfig';
 import { listLibraryPermissions } from './libraryPermissions';
 
@@ -56,6 +57,22 @@ describe('with no variable set', () => {
     );
 
     expect([rtlString._, ios.infoPlist.ExpoLocalization_supportsRTL]).toEqual(['false', false]);
+  });
+
+  it('offers each language in the per-app setting of iOS', () => {
+    expect(ios.infoPlist.CFBundleLocalizations).toEqual(LANGUAGE_CODES);
+  });
+
+  it('has a per-app language setting on Android', () => {
+    const [application] = android.manifest.manifest.application;
+
+    expect(application.$['android:localeConfig']).toBe('@xml/locales_config');
+  });
+
+  it('keeps the Android activity, and so unsaved input, when the language changes', () => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+
+    expect(activity.$['android:configChanges'].split('|')).toContain('locale');
   });
 
   it('points Gradle at the core library of Notifee', () => {

@@ -4,12 +4,14 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 export const lifecycleState = { timeZone: process.env.TZ };
 
 beforeEach(() => {
-  Object.assign(lifecycleState, { timeZone: process.env.TZ, reloadCount: 0 });
+  Object.assign(lifecycleState, {
+    locales: [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
+    timeZone: process.env.TZ,
+    reloadCount: 0,
+  });
 });
 
-NativeLocalization.getLocales = () => [
-  { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' },
-];
+NativeLocalization.getLocales = () => lifecycleState.locales;
 NativeLocalization.getCalendars = () => [
   { uses24hourClock: true, firstWeekday: 2, timeZone: lifecycleState.timeZone },
 ];

@@ -39,8 +39,8 @@ describe('the Week', () => {
 
     expect(blocks.map(({ props }) => props.accessibilityLabel)).toEqual([
       'Maths Paper 1, Tue 13 Apr, 13:30, Exam',
-      'Maths, Tue 13 Apr, 17:00, 45 min, Planned',
-      'Maths, Thu 15 Apr, 09:00, 45 min, Planned',
+      'Maths, Tue 13 Apr, 17:00, 45\u00a0min, Planned',
+      'Maths, Thu 15 Apr, 09:00, 45\u00a0min, Planned',
     ]);
   });
 

@@ -210,7 +210,7 @@ describe('Stop', () => {
     await pressButton('Stop');
 
     expect(services.screenReader.announcements).toEqual([
-      '10 min of Maths saved. 14 min more and that session counts as done.',
+      '10\u00a0min of Maths saved. 14\u00a0min more and that session counts as done.',
     ]);
   });
 
