@@ -22,7 +22,7 @@ function splitClauses(sentence) {
     const schedule = findSchedule(clause);
     return schedule.dateCount === 1 && readSentenceNames(schedule.otherTexts).title !== '';
   };
-  const splits = ['; ', /,? and /, CLAUSE_END_PATTERN].map((separator) =>
+  const splits = ['; ', /,? (?:and|y) /, CLAUSE_END_PATTERN].map((separator) =>
     sentence.split(separator),
   );
   return splits.find((clauses) => clauses.every(isComplete)) ?? [sentence];

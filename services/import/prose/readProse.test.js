@@ -13,6 +13,8 @@ it.each([
   ['02/03/2027, 18:42 - Jo: Maths test on 13 May', 'Maths test 2027-05-13'],
   ['Klausur Analysis am 13.05.2027 um 9:00 Uhr', 'Klausur Analysis 2027-05-13 09:00'],
   ['Examen de Química: jueves 13 de mayo a las 9:00', 'Examen de Química 2027-05-13 09:00'],
+  ['Examen de Biología, 14 de mayo a las 9:00.', 'Examen de Biología 2027-05-14 09:00'],
+  ['El examen de Física es el 17 de mayo a la 1:30 p. m.', 'examen de Física 2027-05-17 13:30'],
 ])('reads the line %s', (line, sitting) => {
   expect(listSittings(parseLines([line]))).toEqual([sitting]);
 });
@@ -44,6 +46,12 @@ it('reads the length and the room', () => {
   const { exams } = parseLines(['Maths on 13 May at 9am (1 hour 30 minutes) in the Sports Hall']);
 
   expect(exams).toMatchObject([{ title: 'Maths', durationMin: 90, location: 'Sports Hall' }]);
+});
+
+it('reads the room of a Spanish sentence', () => {
+  const { exams } = parseLines(['Economía será el 13 de mayo a las 9:00 en el aula 5']);
+
+  expect(exams).toMatchObject([{ title: 'Economía', location: 'aula 5' }]);
 });
 
 it('reads two exams in one sentence', () => {
