@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { foldText } from '../../utils/cleanText';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -19,8 +20,8 @@ function TopicPickerSheetContent({ sheet, topics, pickedIds, onChange }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  const searchText = query.trim().toLowerCase();
-  const matchingTopics = topics.filter(({ title }) => title.toLowerCase().includes(searchText));
+  const searchText = foldText(query.trim());
+  const matchingTopics = topics.filter(({ title }) => foldText(title).includes(searchText));
   const visibleTopics = matchingTopics.filter(
     ({ id }, index) => index < rowCount || pickedIds.includes(id),
   );

@@ -1,6 +1,6 @@
+import { foldText } from '../../utils/cleanText';
 import { groupBy } from '../../utils/collections';
 import { stripNotice } from './titles/notices';
-import { foldText } from './values/cleanText';
 
 // Row numbers start at 0 or 1, or a little above when rows have been deleted.
 const MAX_FIRST_ROW_NUMBER = 99;

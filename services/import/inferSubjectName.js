@@ -1,7 +1,7 @@
+import { collapseWhitespace } from '../../utils/cleanText';
 import { findCourseCode } from './titles/courseCodes';
 import { stripNotice } from './titles/notices';
 import { stripExamTerms } from './titles/stripExamTerms';
-import { collapseWhitespace } from './values/cleanText';
 
 // Bounds the cost of the patterns. A subject's name is near the start of its title.
 const MAX_SCANNED_LENGTH = 200;

@@ -1,6 +1,6 @@
+import { collapseWhitespace } from '../../utils/cleanText';
 import { sumBy } from '../../utils/collections';
 import { assertFilledCellCount, MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from './importLimits';
-import { collapseWhitespace } from './values/cleanText';
 
 // Every tabular format is decoded to "sheets", each `{ name, rows }`. A row has `cells`, an array
 // of texts in which "\n" is a deliberate line break. A merged cell repeats its text in every cell

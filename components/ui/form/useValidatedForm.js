@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 function toResolverResult(values, messagesByFieldName) {
   const errorEntries = Object.entries(messagesByFieldName)
@@ -15,8 +17,18 @@ function toResolverResult(values, messagesByFieldName) {
  * field name; a valid field has none.
  */
 export function useValidatedForm({ defaultValues, validate }) {
-  return useForm({
+  const { t } = useTranslation();
+  const form = useForm({
     defaultValues,
     resolver: (values) => toResolverResult(values, validate(values)),
   });
+  const { getValues, getFieldState, trigger } = form;
+
+  // The form stores its messages, so it validates again when `t` changes with the language.
+  useEffect(() => {
+    const invalidNames = Object.keys(getValues()).filter((name) => getFieldState(name).invalid);
+    if (invalidNames.length > 0) trigger(invalidNames);
+  }, [t, getValues, getFieldState, trigger]);
+
+  return form;
 }

@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../values/cleanText';
+import { collapseWhitespace } from '../../../utils/cleanText';
 import { parseIsoDateTime } from '../values/dateTimes';
 
 // Each function accepts an absent `property`.

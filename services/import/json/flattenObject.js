@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../values/cleanText';
+import { collapseWhitespace } from '../../../utils/cleanText';
 
 /** Returns true for a JSON object or array. */
 export function isContainer(value) {

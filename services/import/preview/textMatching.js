@@ -1,4 +1,4 @@
-import { foldText } from '../values/cleanText';
+import { foldText } from '../../../utils/cleanText';
 
 // "+" and "#" are absent because they tell C, C++ and C# apart.
 const SEPARATOR_PATTERN = /[\s.,:;*()[\]"'‘’“”_/\-–—]+/g;

@@ -1,4 +1,4 @@
-import { foldText } from '../values/cleanText';
+import { foldText } from '../../../utils/cleanText';
 import { COLUMN_NAMES } from './columnNames';
 
 const MAX_HEADER_LENGTH = 80;

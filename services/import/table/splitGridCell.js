@@ -1,7 +1,7 @@
+import { collapseWhitespace } from '../../../utils/cleanText';
 import { inferSubjectName } from '../inferSubjectName';
 import { isCourseCode, startsWithCourseCode } from '../titles/courseCodes';
 import { hasExplicitTime } from '../values/classifyTimeText';
-import { collapseWhitespace } from '../values/cleanText';
 import { findSchedule } from '../values/findSchedule';
 import { isWeekdayName } from '../values/parseWrittenDate';
 

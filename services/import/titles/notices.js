@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../values/cleanText';
+import { collapseWhitespace } from '../../../utils/cleanText';
 
 const WORDS_BY_NOTICE = {
   cancelled: 'cancell?ed',

@@ -1,4 +1,4 @@
-import { foldText } from './cleanText';
+import { foldText } from '../../../utils/cleanText';
 import { MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './dateNames';
 import { parseDateCell } from './parseDateCell';
 

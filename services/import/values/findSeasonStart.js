@@ -1,5 +1,5 @@
+import { foldText } from '../../../utils/cleanText';
 import { addMonthsToDate, joinDateParts } from '../../../utils/dates';
-import { foldText } from './cleanText';
 import { MONTHS_BY_NAME } from './dateNames';
 
 const ACADEMIC_YEAR_START_MONTH = 9;

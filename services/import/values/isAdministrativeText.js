@@ -1,4 +1,4 @@
-import { foldText } from './cleanText';
+import { foldText } from '../../../utils/cleanText';
 
 const ADMINISTRATIVE_WORDS = [
   'issued?|dated|printed|published|generated|created|updated|modified|exported|as (?:of|at|on)',

@@ -1,6 +1,6 @@
+import { foldText } from '../../../utils/cleanText';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../utils/times';
 import { EXAM_MINUTES_RANGE } from '../../limits';
-import { foldText } from './cleanText';
 
 const SECONDS_PER_MINUTE = 60;
 const DAYS_PER_WEEK = 7;

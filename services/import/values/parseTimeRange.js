@@ -1,5 +1,5 @@
+import { foldText } from '../../../utils/cleanText';
 import { findDayPeriod, hasExplicitTime } from './classifyTimeText';
-import { foldText } from './cleanText';
 import { getStartMinute, parseClockTime } from './clockTimes';
 
 const MAX_TEXT_LENGTH = 80;

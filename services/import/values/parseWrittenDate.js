@@ -1,5 +1,5 @@
+import { collapseWhitespace, foldText } from '../../../utils/cleanText';
 import { hasExplicitTime } from './classifyTimeText';
-import { collapseWhitespace, foldText } from './cleanText';
 import { MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './dateNames';
 import { parseTimeRange } from './parseTimeRange';
 
