@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SESSION_MINUTES_RANGE } from '../../../services/limits';
@@ -66,8 +65,6 @@ function TargetField() {
 
 export function SubjectFormFields({ subjectId, isNew, onAddExam }) {
   const { t } = useTranslation();
-  // The last fields start at or below the bottom edge, so opening does not wait for them.
-  const isFirstFrameDrawn = useDeferredValue(true, false);
 
   return (
     <>
@@ -85,8 +82,8 @@ export function SubjectFormFields({ subjectId, isNew, onAddExam }) {
         name="sessionMinutes"
         render={(fieldProps) => <SessionLengthField {...fieldProps} />}
       />
-      {isFirstFrameDrawn && <StudyWindowFields subjectId={subjectId} />}
-      {isFirstFrameDrawn && <TargetField />}
+      <StudyWindowFields subjectId={subjectId} />
+      <TargetField />
     </>
   );
 }
