@@ -111,7 +111,7 @@ it('gives the Timer tab, the subject page and the planner the same minutes', () 
   assertEveryStep(({ state }) => {
     const now = new Date();
     const listMinutes = (rows) => rows.map((row) => row.studiedMinutes);
-    const pageRows = state.subjects.map(({ id }) => getSubjectTotals(state, id, now));
+    const pageRows = state.subjects.map(({ id }) => getSubjectTotals(state, id));
     const plannerRows = listPlanSubjects(
       selectPlanInput(state, now),
       state.sessions,
@@ -120,6 +120,14 @@ it('gives the Timer tab, the subject page and the planner the same minutes', () 
 
     expect(listMinutes(pageRows)).toEqual(listMinutes(listTimerTabRows(state)));
     expect(listMinutes(plannerRows)).toEqual(listMinutes(listTimerTabRows(state)));
+  });
+});
+
+it('gives the Timer tab and the subject page the same planned minutes', () => {
+  assertEveryStep(({ state }) => {
+    for (const { subject, plannedMinutes } of listTimerTabRows(state)) {
+      expect(getSubjectTotals(state, subject.id).plannedMinutes).toBe(plannedMinutes);
+    }
   });
 });
 

@@ -31,7 +31,7 @@ function ExamCard({ exam, subject }) {
   const subjectColor = getSubjectColor(subject.colour);
   const topics = getExamTopics(allTopics, exam);
   const preparation = {
-    studiedMinutes: getProgressByExamId(input, input.now).get(exam.id).studiedMinutes,
+    studiedMinutes: getProgressByExamId(input).get(exam.id).studiedMinutes,
     topicCount: topics.length,
     coveredCount: topics.filter((topic) => getTopicProgress(topic).doneCount > 0).length,
   };

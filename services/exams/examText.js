@@ -61,7 +61,7 @@ export function getVisibleExamCode({ code, title }) {
 /** Returns "11 h of 17 h studied", "11 h studied" or "6 h planned"; null when both are zero. */
 export function describeExamHours({ studiedMinutes, plannedMinutes }, { t, formatter }) {
   const studied = formatter.formatRoundedDuration(studiedMinutes);
-  const total = formatter.formatRoundedDuration(studiedMinutes + plannedMinutes);
+  const total = formatter.formatRoundedDuration(plannedMinutes);
   if (studiedMinutes === 0) return plannedMinutes > 0 ? t('exams.list.planned', { total }) : null;
   return t(plannedMinutes > 0 ? 'exams.list.studiedOfTotal' : 'exams.list.studied', {
     studied,

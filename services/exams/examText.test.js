@@ -57,7 +57,7 @@ it.each([
 });
 
 it.each([
-  [660, 360, '11 h of 17 h studied'],
+  [660, 1020, '11 h of 17 h studied'],
   [660, 0, '11 h studied'],
   [0, 360, '6 h planned'],
   [0, 0, null],

@@ -33,7 +33,7 @@ export function ExamList() {
   const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
   const planSettings = useAppStore((state) => state.planSettings);
-  const progressByExamId = getProgressByExamId({ exams, sessions, logs, planSettings }, now);
+  const progressByExamId = getProgressByExamId({ exams, sessions, logs, planSettings });
   const items = buildExamListItems(exams, { wallClock: toWallClock(now), t, formatter });
   const overlapCount = items.filter((item) => item.overlappingExams?.length > 0).length;
 

@@ -63,11 +63,10 @@ function NextExamRow({ subject }) {
 function SubjectHours({ subject }) {
   const { t } = useTranslation();
   const { formatRoundedDuration } = useFormatter();
-  const now = useNow();
   const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
   const planSettings = useAppStore((state) => state.planSettings);
-  const totals = getSubjectTotals({ sessions, logs, planSettings }, subject.id, now);
+  const totals = getSubjectTotals({ sessions, logs, planSettings }, subject.id);
   const toStat = (minutes, labelKey) => ({
     value: minutes > 0 ? formatRoundedDuration(minutes) : t('format.hours', { hours: 0 }),
     label: t(labelKey),

@@ -20,7 +20,7 @@ describe('the subject page', () => {
       logs: [buildLog()],
     });
 
-    for (const label of ['30 min studied', '3 h still planned', '24 h target']) {
+    for (const label of ['30 min studied', '3 h planned in all', '24 h target']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
   });
@@ -128,6 +128,6 @@ it('shows the hours and confidence of each exam in All exams', async () => {
   await renderApp({ path: '/exams', data: { ...PLAN, subjects: [buildSubject()], topics, logs } });
 
   expect(
-    screen.getByRole('button', { name: /1 h of 4 h studied, 1 of 2 topics shaky$/ }),
+    screen.getByRole('button', { name: /1 h of 3 h studied, 1 of 2 topics shaky$/ }),
   ).toBeOnTheScreen();
 });
