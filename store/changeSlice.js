@@ -1,3 +1,4 @@
+import { addTopicSnapshots } from '../services/sessions/addTopicSnapshots';
 import { assertValidChanges, findOversizedCollection } from '../services/storage/validateChanges';
 import { pickKeys } from '../utils/collections';
 
@@ -22,6 +23,11 @@ export function createChangeSlice({ set, get }) {
     return true;
   }
 
+  // Any change can redirect the derived topics, so the snapshots are taken on this shared path.
+  function applyNewChanges(changes, otherState) {
+    return applyChanges(addTopicSnapshots(get(), changes, new Date()), otherState);
+  }
+
   return {
     /** The collections that the latest change replaced, or null once it is undone. */
     undoSnapshot: null,
@@ -34,14 +40,14 @@ export function createChangeSlice({ set, get }) {
      * Replaces the collections in `changes` in one update. It throws on an invalid record, and
      * returns false when a collection would exceed its limit. Nothing changes in either case.
      */
-    commitChanges: (changes) => applyChanges(changes),
+    commitChanges: (changes) => applyNewChanges(changes),
 
     /**
      * Like `commitChanges`, and shows `message` with an Undo button in the same update. `action`,
      * a `{ label, onPress }`, adds a second button.
      */
     commitWithUndo: (changes, message, action) =>
-      applyChanges(changes, { toast: { message, hasUndo: true, action } }),
+      applyNewChanges(changes, { toast: { message, hasUndo: true, action } }),
 
     /** Reverts the latest change. A second call does nothing. */
     undoLastChange() {

@@ -1,5 +1,4 @@
 import { i18n } from '../i18n/i18n';
-import { storeEndedSessionTopics } from '../services/topics/storeSessionTopics';
 import { appendTopics, removeTopic, swapTopic } from '../services/topics/topicEditing';
 import { toDateString } from '../utils/dates';
 import { findById, upsertRecord, upsertRecords } from '../utils/records';
@@ -7,44 +6,29 @@ import { selectTopicLookup } from './selectTopicLookup';
 
 /** Changes topics, and opens and saves "How did it go?". */
 export function createTopicSlice({ set, get }) {
-  /** Returns the sessions to commit with a change to the topics of `subjectId`. */
-  const getSettledSessions = (subjectId) => storeEndedSessionTopics(get(), subjectId, new Date());
-
   return {
     /** Adds a topic for each of `titles`, which have passed `checkTopicList`. */
     addTopics({ subjectId, examId, titles }) {
       const topics = appendTopics(get().topics, { subjectId, examId, titles });
-      return get().commitWithUndo(
-        { topics, sessions: getSettledSessions(subjectId) },
-        i18n.t('topics.add.done', { count: titles.length }),
-      );
+      return get().commitWithUndo({ topics }, i18n.t('topics.add.done', { count: titles.length }));
     },
 
     /** Applies `changes` to a topic's `title`, `examId` or `confidence`. */
     updateTopic(topicId, changes) {
       const topic = { ...findById(get().topics, topicId), ...changes };
-      get().commitChanges({
-        topics: upsertRecord(get().topics, topic),
-        sessions: getSettledSessions(topic.subjectId),
-      });
+      get().commitChanges({ topics: upsertRecord(get().topics, topic) });
     },
 
     /** Moves a topic up (`offset` -1) or down (1) among those of its exam. */
     moveTopic(topicId, offset) {
       const topic = findById(get().topics, topicId);
-      get().commitChanges({
-        topics: swapTopic(get().topics, topic, offset),
-        sessions: getSettledSessions(topic.subjectId),
-      });
+      get().commitChanges({ topics: swapTopic(get().topics, topic, offset) });
     },
 
     deleteTopic(topicId) {
       const { topics, commitWithUndo } = get();
-      const { subjectId, title } = findById(topics, topicId);
-      commitWithUndo(
-        removeTopic({ topics, sessions: getSettledSessions(subjectId) }, topicId),
-        i18n.t('topics.editor.deleted', { title }),
-      );
+      const { title } = findById(topics, topicId);
+      commitWithUndo(removeTopic(get(), topicId), i18n.t('topics.editor.deleted', { title }));
     },
 
     /** `{ sessions, subject, topics, savedMinutes }` until the sheet has opened, otherwise null. */
@@ -69,7 +53,7 @@ export function createTopicSlice({ set, get }) {
 
     /** Stores the rated `topics`, and `note` on the last of `sessionIds` and on any other without one. */
     saveSessionReview(sessionIds, { topics, note }) {
-      const sessions = getSettledSessions(topics[0].subjectId);
+      const { sessions } = get();
       const notedSessions = sessionIds
         .map((id) => findById(sessions, id))
         .filter((session) => session.id === sessionIds.at(-1) || session.note === null)

@@ -103,6 +103,8 @@ const sessionSchema = v.object({
   wasSkipped: v.optional(v.literal(true)),
   // Present only on a session that a day off or busy time skipped, so that removing it restores it.
   isInterrupted: v.optional(v.literal(true)),
+  // Present only from a session's day on: the topics that it showed. See `addTopicSnapshots`.
+  topicSnapshot: v.optional(v.object({ topicIds: v.array(idSchema), isFinal: v.boolean() })),
 });
 
 const logSchema = v.object({

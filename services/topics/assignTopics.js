@@ -5,7 +5,7 @@ import { createInputGetter } from './assignment/createInputGetter';
 /**
  * Returns a Map from the id of each planned session, from today on, to its topic ids. `data` is
  * `{ topics, exams, sessions }`, optionally with `logs` and `planSettings`. Only the date of `now`
- * counts, so today's sessions keep their topics until the day ends. See docs/topics.md.
+ * counts. See docs/topics.md.
  */
 export function assignTopics({ now, ...data }) {
   const getInput = createInputGetter(data, toDateString(now));

@@ -5,6 +5,7 @@ import { buildDailySessions, buildExamIn } from '../../test/builders/topics';
 import { groupBy } from '../../utils/collections';
 import { addDaysToDate } from '../../utils/dates';
 import { findById, sortByStart } from '../../utils/records';
+import { addTopicSnapshots } from '../sessions/addTopicSnapshots';
 import { assignTopics } from './assignTopics';
 import { storeSessionTopics } from './storeSessionTopics';
 
@@ -134,6 +135,14 @@ it('gives the same result all day', () => {
   });
 });
 
+it('changes no session when snapshots are added', () => {
+  assertProperty(planArbitrary, (plan) => {
+    const changes = addTopicSnapshots(plan, { topics: plan.topics }, NOW);
+
+    expect(assignTopics({ ...plan, ...changes })).toEqual(assignTopics(plan));
+  });
+});
+
 it('changes no other session when sessions are ticked in order', () => {
   assertProperty(planArbitrary, (initialPlan) => {
     const expected = assignTopics(initialPlan);
@@ -152,11 +161,11 @@ it('changes no other session when sessions are ticked in order', () => {
 
 it('brings each Shaky topic up at least twice as often as each Confident one', () => {
   assertProperty(longPlanArbitrary, (plan) => {
-    const visitsById = groupBy(listShownIds(plan), (id) => id);
+    const occurrencesById = groupBy(listShownIds(plan), (id) => id);
     const listCounts = (confidence) =>
       plan.topics
         .filter((topic) => topic.confidence === confidence)
-        .map(({ id }) => visitsById.get(id).length);
+        .map(({ id }) => occurrencesById.get(id).length);
 
     expect(Math.min(...listCounts('low'))).toBeGreaterThanOrEqual(
       2 * Math.max(...listCounts('high')),

@@ -14,36 +14,36 @@ export const NO_SESSION_TOPICS = {
 const NO_PROGRESS = { doneCount: 0, lastStudiedDate: null, nextDate: null };
 
 /** Returns `{ session, topics, reason }` for each session of `input` with topics, in time order. */
-function listVisits(input) {
+function listAssignments(input) {
   if (input.topics.length === 0) return [];
   const topicsById = indexById(input.topics);
   const assignmentsBySessionId = new Map(
     assignSubjectTopics(input).map((assignment) => [assignment.session.id, assignment]),
   );
-  const toStoredVisit = (session) => ({
+  const toStoredAssignment = (session) => ({
     session,
     topics: (session.topicIds ?? []).map((id) => topicsById.get(id)).filter(Boolean),
     reason: 'stored',
   });
 
   return sortByStart(input.sessions)
-    .map((session) => assignmentsBySessionId.get(session.id) ?? toStoredVisit(session))
+    .map((session) => assignmentsBySessionId.get(session.id) ?? toStoredAssignment(session))
     .filter(({ topics }) => topics.length > 0);
 }
 
 function indexSubject(input) {
-  const visits = listVisits(input);
+  const assignments = listAssignments(input);
   const entriesBySessionId = new Map();
   const noteIndexesByTopicId = new Map();
   const progressByTopicId = new Map(input.topics.map(({ id }) => [id, { ...NO_PROGRESS }]));
 
-  visits.forEach(({ session, topics, reason }, index) => {
+  assignments.forEach(({ session, topics, reason }, index) => {
     const noteIndex = Math.max(...topics.map(({ id }) => noteIndexesByTopicId.get(id) ?? -1));
     entriesBySessionId.set(session.id, {
       topics,
       reason,
       lastStudiedDate: progressByTopicId.get(topics[0].id).lastStudiedDate,
-      latestNote: noteIndex === -1 ? null : visits[noteIndex].session.note,
+      latestNote: noteIndex === -1 ? null : assignments[noteIndex].session.note,
     });
 
     for (const { id } of topics) {

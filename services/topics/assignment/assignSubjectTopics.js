@@ -7,7 +7,7 @@ import { buildTimeline } from './timeline';
 /**
  * Assigns the `topics` of one subject, given in list order, to its `sessions`. Returns
  * `{ session, topics, reason }` for each planned session from `today` on, in time order. `reason`
- * is 'stored', 'carryOn', 'finalReview', 'coverage' or 'spacing'.
+ * is 'stored', 'retained', 'carryOn', 'finalReview', 'coverage' or 'spacing'.
  *
  * A choice depends on what the earlier sessions hold, and not on whether that was stored or
  * assigned. Storing a session's topics therefore changes no later session.
@@ -27,10 +27,10 @@ export function assignSubjectTopics({ topics, exams, sessions, loggedSessionIds,
     return freeSlotCount <= reviewQueue.countShaky(deadline.exam) ? deadline.exam : null;
   }
 
-  function chooseTopics(index, deadlines) {
+  function fillFreeSlot(index, deadlines) {
     const carriedStates = carryOnQueue.takeDue(index);
     if (carriedStates.length > 0) {
-      const newStates = coverageQueue.hasSpareSlot(index) ? [] : coverageQueue.takeShare(index);
+      const newStates = coverageQueue.hasSurplusSlot(index) ? [] : coverageQueue.takeShare(index);
       return { reason: 'carryOn', states: [...carriedStates, ...newStates] };
     }
     if (deadlines && !coverageQueue.isDueAt(index)) {
@@ -48,14 +48,29 @@ export function assignSubjectTopics({ topics, exams, sessions, loggedSessionIds,
     return { reason: 'spacing', states: state ? [state] : [] };
   }
 
-  const assignments = [];
-  timeline.slots.forEach(({ session, storedStates }, index) => {
-    const deadlines = deadlinesByLastIndex.get(index);
-    const { reason, states } = storedStates
-      ? { reason: 'stored', states: storedStates }
-      : chooseTopics(index, deadlines);
+  /** A retained slot gains only topics in progress, and those that no later slot can cover. */
+  function extendRetainedSlot(retainedStates, index, deadlines) {
+    const carriedStates = carryOnQueue.takeDue(index);
+    const overflowStates = coverageQueue.takeOverflow(index);
+    const states = [...new Set([...retainedStates, ...carriedStates, ...overflowStates])];
+    if (carriedStates.length > 0) return { reason: 'carryOn', states };
+    const isFinalReview = deadlines && states.every((state) => state.occurrenceCount > 0);
+    return { reason: isFinalReview ? 'finalReview' : 'retained', states };
+  }
 
-    for (const state of states) reviewQueue.recordVisit(state, index);
+  function chooseTopics({ type, states }, index, deadlines) {
+    if (type === 'stored') return { reason: 'stored', states };
+    if (type === 'retained') return extendRetainedSlot(states, index, deadlines);
+    return fillFreeSlot(index, deadlines);
+  }
+
+  const assignments = [];
+  timeline.slots.forEach((slot, index) => {
+    const { session } = slot;
+    const deadlines = deadlinesByLastIndex.get(index);
+    const { reason, states } = chooseTopics(slot, index, deadlines);
+
+    for (const state of states) reviewQueue.recordOccurrence(state, index);
     if (deadlines) reviewQueue.removeExpired(index + 1);
     if (session.status === 'planned') {
       assignments.push({ session, topics: states.map((state) => state.topic), reason });

@@ -9,13 +9,13 @@ export function createCarryOnQueue({ slots, topicStates }, loggedSessionIds) {
     .map((state) => ({
       state,
       studiedIndex: slots.findLastIndex(
-        ({ session, storedStates }) => storedStates?.includes(state) && isStudied(session),
+        ({ session, states }) => states.includes(state) && isStudied(session),
       ),
     }))
     .sort((first, second) => first.studiedIndex - second.studiedIndex);
 
   return {
-    /** Removes and returns the topics that the free slot `index` carries on. */
+    /** Removes and returns the topics that the slot `index` carries on. */
     takeDue(index) {
       const dueStates = [];
       while (entries.length > 0 && entries[0].studiedIndex < index) {

@@ -3,27 +3,27 @@ import { groupBy } from '../../../utils/collections';
 /** Returns, for each index and for the length of `slots`, the number of free slots before it. */
 function listFreeSlotCounts(slots) {
   const counts = [0];
-  slots.forEach((slot, index) => counts.push(counts[index] + (slot.storedStates ? 0 : 1)));
+  slots.forEach((slot, index) => counts.push(counts[index] + (slot.type === 'free' ? 1 : 0)));
   return counts;
 }
 
 /** Returns `{ dueIndex, states }` for the topics that no session holds in time, earliest first. */
 function listUncoveredGroups({ slots, deadlines, topicStates }) {
-  const firstFreeIndex = slots.findIndex((slot) => !slot.storedStates);
-  const nextDeadline = deadlines.find(({ endIndex }) => endIndex > firstFreeIndex);
+  const firstOpenIndex = slots.findIndex((slot) => slot.type !== 'stored');
+  const nextDeadline = deadlines.find(({ endIndex }) => endIndex > firstOpenIndex);
   const getDueIndex = (state) =>
     !state.topic.examId && nextDeadline ? nextDeadline.endIndex : state.endIndex;
 
   const coveredStates = new Set();
-  slots.forEach(({ storedStates }, index) => {
-    storedStates?.forEach((state) => {
+  slots.forEach(({ states }, index) => {
+    for (const state of states) {
       if (index < getDueIndex(state)) coveredStates.add(state);
-    });
+    }
   });
   // A topic in progress comes up by being carried on.
   const uncoveredStates = topicStates.filter(
     (state) =>
-      !coveredStates.has(state) && !state.topic.isInProgress && state.endIndex > firstFreeIndex,
+      !coveredStates.has(state) && !state.topic.isInProgress && state.endIndex > firstOpenIndex,
   );
   return [...groupBy(uncoveredStates, getDueIndex)]
     .map(([dueIndex, states]) => ({ dueIndex, states }))
@@ -32,12 +32,17 @@ function listUncoveredGroups({ slots, deadlines, topicStates }) {
 
 /** Queues the topics of `timeline` that have yet to come up: by exam, then in list order. */
 export function createCoverageQueue(timeline) {
-  const groups = listUncoveredGroups(timeline);
+  let groups = listUncoveredGroups(timeline);
   const freeSlotCounts = listFreeSlotCounts(timeline.slots);
 
   function countFreeSlots(startIndex, dueIndex) {
     if (dueIndex === Infinity) return Infinity;
     return freeSlotCounts[dueIndex] - freeSlotCounts[startIndex];
+  }
+
+  function countRetainedSlots(startIndex, dueIndex) {
+    return timeline.slots.slice(startIndex, dueIndex).filter(({ type }) => type === 'retained')
+      .length;
   }
 
   /** Returns the topics per free slot, from `index` on, that the tightest deadline requires. */
@@ -58,9 +63,9 @@ export function createCoverageQueue(timeline) {
     isEmpty: () => groups.length === 0,
 
     /** Returns true when the slots after `index` suffice at one topic each. */
-    hasSpareSlot: (index) => getLoad(index) < 1,
+    hasSurplusSlot: (index) => getLoad(index) < 1,
 
-    /** Returns true when the slots from `index` on suffice, with one to spare. */
+    /** Returns true when the slots from `index` on suffice, with a surplus of one. */
     canWaitUntil: (index) => groups[0].dueIndex > index && getLoad(index) < 1,
 
     /** Returns true when `index` is the last free slot for a queued topic. */
@@ -74,6 +79,17 @@ export function createCoverageQueue(timeline) {
         share.push(...groups[0].states.splice(0, count - share.length));
         if (groups[0].states.length === 0) groups.shift();
       }
+      return share;
+    },
+
+    /** Removes and returns the retained slot's share of the topics that no free slot can take. */
+    takeOverflow(index) {
+      const share = groups
+        .filter(({ dueIndex }) => countFreeSlots(index, dueIndex) === 0)
+        .flatMap(({ dueIndex, states }) =>
+          states.splice(0, Math.ceil(states.length / countRetainedSlots(index, dueIndex))),
+        );
+      groups = groups.filter(({ states }) => states.length > 0);
       return share;
     },
   };

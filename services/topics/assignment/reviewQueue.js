@@ -4,9 +4,9 @@ import { isTopicForExam } from '../topicQueries';
 // How often a topic returns, relative to a Confident one. Weakest first.
 const REVIEW_WEIGHTS = { low: 4, unrated: 2, medium: 2, high: 1 };
 
-// Twice the two visits that a Confident topic has on its first return. The weights alone reach
+// Twice the two occurrences of a Confident topic at its first return. The weights alone reach
 // that ratio only in a long plan.
-const MIN_SHAKY_VISIT_COUNT = 4;
+const MIN_SHAKY_OCCURRENCE_COUNT = 4;
 
 /** Returns the head of `queues` with the highest weighted wait; the longer wait wins a tie. */
 function findMostOverdue(queues, index) {
@@ -32,17 +32,17 @@ export function createReviewQueue() {
   const queues = Object.values(queuesByKey);
   const weakerQueues = queues.filter((queue) => queue !== queuesByKey.high);
   const isShakyTopicBehind = () =>
-    queuesByKey.low.states.some((state) => state.visitCount < MIN_SHAKY_VISIT_COUNT);
+    queuesByKey.low.states.some((state) => state.occurrenceCount < MIN_SHAKY_OCCURRENCE_COUNT);
 
   return {
     /** Records that the topic of `state` comes up in the slot `index`. */
-    recordVisit(state, index) {
+    recordOccurrence(state, index) {
       if (index >= state.endIndex) return;
       const { states } = queuesByKey[getConfidenceKey(state.topic.confidence)];
-      if (state.visitCount > 0) states.splice(states.indexOf(state), 1);
+      if (state.occurrenceCount > 0) states.splice(states.indexOf(state), 1);
       states.push(state);
       state.lastIndex = index;
-      state.visitCount += 1;
+      state.occurrenceCount += 1;
     },
 
     /** Removes the topics whose exam precedes the slot `index`. */

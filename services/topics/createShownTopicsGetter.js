@@ -1,0 +1,20 @@
+import { memoize } from '../../utils/memoize';
+import { assignSubjectTopics } from './assignment/assignSubjectTopics';
+import { createInputGetter } from './assignment/createInputGetter';
+
+/**
+ * Returns a function from a planned session of `data` to the ids of the topics that it shows, or
+ * showed on its own day. A past session without a final snapshot has seen no change since it
+ * ended, so assigning `data` as of its day gives what it showed.
+ */
+export function createShownTopicsGetter(data, today) {
+  const getInput = memoize(createInputGetter(data, today));
+
+  return ({ id, subjectId, date }) => {
+    const input = { ...getInput(subjectId), today: date < today ? date : today };
+    if (input.topics.length === 0) return [];
+    const assignment = assignSubjectTopics(input).find(({ session }) => session.id === id);
+    // A session of an earlier season has no assignment.
+    return assignment?.topics.map((topic) => topic.id) ?? [];
+  };
+}
