@@ -1,6 +1,8 @@
 const WHITESPACE_PATTERN = /[\s\p{Cc}\u200b]+/gu;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+// Arrows, symbols, and the surrogate pairs and joiners of emoji.
+const DECORATION_PATTERN = /[*_\u2190-\u2bff\ufe0f\ud83c-\ud83e][\udc00-\udfff]?\u200d?/g;
 
 /** Returns `text` on one line, with single spaces and no control characters. */
 export function collapseWhitespace(text) {
@@ -17,4 +19,9 @@ export function foldText(text) {
     .replace(COMBINING_MARK_PATTERN, '')
     .replaceAll('ı', 'i')
     .toLowerCase();
+}
+
+/** Returns `text` with a space for each emoji, arrow and emphasis mark. */
+export function stripDecorations(text) {
+  return text.replace(DECORATION_PATTERN, ' ');
 }

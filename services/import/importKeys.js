@@ -4,8 +4,9 @@ import { stripNotice } from './titles/notices';
 
 // Row numbers start at 0 or 1, or a little above when rows have been deleted.
 const MAX_FIRST_ROW_NUMBER = 99;
-const ROW_NUMBER_PATTERN = /^\d+\.?$/;
-const PUNCTUATION_PATTERN = /[ ,.:;()[\]'’"_|–—-]+/g;
+// Some calendar generators number their events "0@default", "1@default" and so on.
+const ROW_NUMBER_PATTERN = /^\d+(?:\.|@default)?$/;
+const PUNCTUATION_PATTERN = /[ ,.:;*()[\]'’"_|–—-]+/g;
 
 function toKeyPart(text) {
   return text ? foldText(stripNotice(text)).replace(PUNCTUATION_PATTERN, ' ').trim() : '';
@@ -18,7 +19,7 @@ function getNameKey({ code, subjectName, title }) {
 function areRowNumbers(externalRefs) {
   return (
     externalRefs.every((externalRef) => ROW_NUMBER_PATTERN.test(externalRef)) &&
-    externalRefs.some((externalRef) => Number(externalRef) <= MAX_FIRST_ROW_NUMBER)
+    externalRefs.some((externalRef) => parseInt(externalRef, 10) <= MAX_FIRST_ROW_NUMBER)
   );
 }
 

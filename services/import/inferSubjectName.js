@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../../utils/cleanText';
+import { collapseWhitespace, stripDecorations } from '../../utils/cleanText';
 import { findCourseCode } from './titles/courseCodes';
 import { stripNotice } from './titles/notices';
 import { stripExamTerms } from './titles/stripExamTerms';
@@ -6,8 +6,6 @@ import { stripExamTerms } from './titles/stripExamTerms';
 // Bounds the cost of the patterns. A subject's name is near the start of its title.
 const MAX_SCANNED_LENGTH = 200;
 
-// Arrows, symbols, and the surrogate pairs and joiners of emoji.
-const DECORATION_PATTERN = /[*_\u2190-\u2bff\ufe0f\ud83c-\ud83e][\udc00-\udfff]?\u200d?/g;
 // These tell two subjects apart, unlike other text in brackets.
 const VARIANT_PATTERN =
   /\((further|additional|advanced|standard|applied|extension(?: \d)?|language|literature|i{1,3})\)/gi;
@@ -32,8 +30,7 @@ function findName(text) {
  * "[Physics]", then to null.
  */
 export function inferSubjectName(title) {
-  const text = stripNotice(title.slice(0, MAX_SCANNED_LENGTH))
-    .replace(DECORATION_PATTERN, ' ')
+  const text = stripDecorations(stripNotice(title.slice(0, MAX_SCANNED_LENGTH)))
     .replace(LEADING_TAG_PATTERN, '$1 | ')
     .replace(VARIANT_PATTERN, ' $1');
   return (

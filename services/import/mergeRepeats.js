@@ -1,7 +1,7 @@
 import { groupBy } from '../../utils/collections';
 
 function getSittingKey({ code, subjectName, title, date, startTime, period, notice }) {
-  return `${code}\n${subjectName}\n${title}\n${date}\n${startTime}\n${period}\n${notice}`;
+  return `${code}\n${subjectName}\n${title}\n${date}\n${startTime}\n${period}\n${notice}`.toLowerCase();
 }
 
 function mergeExams(exams) {

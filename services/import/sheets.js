@@ -5,7 +5,7 @@ import { assertFilledCellCount, MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from './impo
 // Every tabular format is decoded to "sheets", each `{ name, rows }`. A row has `cells`, an array
 // of texts in which "\n" is a deliberate line break. A merged cell repeats its text in every cell
 // that it covers. A row of a PDF has its `page`. `isUnruled` marks a row of a PDF or a web page
-// that is outside every drawn table.
+// that is outside every drawn table, and `startsTable` the first row of a web page's table.
 
 function cleanCell(text) {
   if (text === '') return text;

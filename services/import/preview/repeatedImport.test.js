@@ -75,11 +75,16 @@ describe.each([
   });
 });
 
-it('finds an exam whose title has gained "(rescheduled)"', () => {
-  const text = toCsvText(MOVED_ALGEBRA.replace('Algebra', 'Algebra (rescheduled)'));
+it.each(['(rescheduled)', 'RE-SCHEDULED', '(nueva fecha)', '*'])(
+  'finds an exam whose title has gained "%s"',
+  (label) => {
+    const text = toCsvText(MOVED_ALGEBRA.replace('Algebra', `Algebra ${label}`));
 
-  expect(updateAll(text, ONE_EXAM).exams).toMatchObject([{ title: 'Algebra', date: '2027-05-20' }]);
-});
+    expect(updateAll(text, ONE_EXAM).exams).toMatchObject([
+      { title: 'Algebra', date: '2027-05-20' },
+    ]);
+  },
+);
 
 it('updates a postponed exam whose old row is still in the file', () => {
   const text = toCsvText(`${ALGEBRA},Postponed`, MOVED_ALGEBRA);

@@ -1,8 +1,9 @@
 import { mapInSteps } from '../mapInSteps';
 import { countOtherWords, findSchedule } from '../values/findSchedule';
-import { hasExamWord } from './readSentenceNames';
+import { hasExamWord, NAME_LABEL_PATTERN } from './readSentenceNames';
 
-const DETAIL_LABEL_PATTERN = /^(?:room|venue|location|duration|length):/i;
+const DETAIL_LABEL_PATTERN =
+  /^(?:(?:old|original|new) date|room|venue|location|seat(?: number)?|duration|length|aula|lugar|duración):/i;
 
 function getLineKind(text) {
   if (DETAIL_LABEL_PATTERN.test(text)) return 'detail';
@@ -10,6 +11,10 @@ function getLineKind(text) {
   if (countOtherWords(schedule) > 0) return 'name';
   if (schedule.dateText) return 'date';
   return schedule.timeText ? 'time' : 'detail';
+}
+
+function isExamName({ text }) {
+  return hasExamWord(text) || NAME_LABEL_PATTERN.test(text);
 }
 
 /**
@@ -22,8 +27,8 @@ function followsNames(lines, kind) {
   const nameBelow = lines.slice(indices.at(-1)).find((line) => line.kind === 'name');
   if (names.includes(null) || new Set(names).size < names.length) return false;
   if (!nameBelow) return true;
-  const isExamBelow = hasExamWord(nameBelow.text) || findSchedule(nameBelow.text).timeText !== '';
-  return !isExamBelow && names.every(({ text }) => hasExamWord(text));
+  const isExamBelow = isExamName(nameBelow) || findSchedule(nameBelow.text).timeText !== '';
+  return !isExamBelow && names.every(isExamName);
 }
 
 /** A generator that returns `lines`, each `{ text, page }`, with each exam's details on its line. */

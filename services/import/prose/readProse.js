@@ -1,32 +1,22 @@
 import { assertRowCount } from '../importLimits';
 import { mapInSteps } from '../mapInSteps';
 import { createRecord } from '../records/createRecord';
-import { createSource, joinLines, listTexts } from '../sheets';
+import { createSource, listTexts } from '../sheets';
 import { EMPTY_HEADING, updateHeading } from '../table/headings';
-import { hasExplicitTime } from '../values/classifyTimeText';
+import { removeFormerDates } from '../values/dateChanges';
 import { countOtherWords, findSchedule } from '../values/findSchedule';
 import { isAdministrativeText } from '../values/isAdministrativeText';
+import { createTitleCompleter } from './createTitleCompleter';
 import { joinDetailLines } from './joinDetailLines';
+import { listProseLines } from './listProseLines';
 import { hasExamWord, readSentenceNames } from './readSentenceNames';
+import { splitClauses } from './splitClauses';
 
-const MAIL_HEADER_PATTERN = /^(?:from|to|cc|sent|subject):|^date:.*\d:\d\d/i;
-const LIST_MARKER_PATTERN = /^(?:[-–•*>·▪●]+|\d\d?[.)](?= \D+\d)) */;
 // A full stop after a short word may end an abbreviation: "Wed. 12 Sept. Maths".
-const SENTENCE_END_PATTERN = /(?<=[a-z]{5}|\d{4}|\d[ap]m|:\d\d|May|June|July)[.!?] (?=[A-Z])/;
-const CLAUSE_END_PATTERN = /; |,? and (?=\D)|, (?=\D)/g;
-
-/** Splits a sentence with several dates where that leaves each part one date and its own name. */
-function splitClauses(sentence) {
-  if (findSchedule(sentence).dateCount < 2) return [sentence];
-  const isComplete = (clause) => {
-    const schedule = findSchedule(clause);
-    return schedule.dateCount === 1 && readSentenceNames(schedule.otherTexts).title !== '';
-  };
-  const splits = ['; ', /,? (?:and|y) /, CLAUSE_END_PATTERN].map((separator) =>
-    sentence.split(separator),
-  );
-  return splits.find((clauses) => clauses.every(isComplete)) ?? [sentence];
-}
+const SENTENCE_END_PATTERN =
+  /(?<=(?:[a-zà-ÿ]{5}|\d{4}|\d[ap]m|:\d\d|May|June|July|mayo)\.|[!?]) (?=[A-Z¿¡])|(?<=\.) (?=(?:The|Your?|It|Please|El|La) )/;
+const ARRIVAL_PATTERN =
+  /\b(?:arrive|arrival|report|doors(?: open)?|be there|llegad|llegar):?(?: at| by| from| a las)? \d\d?(?:[:.]\d\d(?: ?[ap]m)?| ?[ap]m)/gi;
 
 function readClause(clause, heading, isExamSentence) {
   const schedule = findSchedule(clause);
@@ -34,16 +24,17 @@ function readClause(clause, heading, isExamSentence) {
   const { title, location, status, isSentence } = readSentenceNames(schedule.otherTexts);
   if (!title || isAdministrativeText(title)) return null;
 
-  const hasTime = hasExplicitTime(timeText) || (timeText !== '' && !isSentence);
+  const hasTime = /\d/.test(timeText) || (timeText !== '' && !isSentence);
   if (!hasTime && !hasExamWord(title) && !isExamSentence) return null;
   // A sentence below a date heading is a remark, and may be about another day.
   if (!dateText && (!heading.date || isSentence)) return null;
+  const isUnclear = dateCount > 1 || clause.endsWith('?');
   return createRecord({
     title,
     location,
     status,
-    // The whole clause is no date, so a clause with several is counted as unclear.
-    date: dateCount > 1 ? clause : dateText || heading.date,
+    // The whole clause is no date, so the exam is counted as ignored.
+    date: isUnclear ? clause : dateText || heading.date,
     startTime: timeText || (dateText ? '' : heading.time),
     duration: durationText,
     seasonStart: heading.seasonStart,
@@ -51,27 +42,25 @@ function readClause(clause, heading, isExamSentence) {
 }
 
 function readLine(line, heading) {
-  return line.split(SENTENCE_END_PATTERN).flatMap((sentence) => {
-    const clauses = splitClauses(sentence);
+  const sentences = line
+    .replace(ARRIVAL_PATTERN, '')
+    .split(SENTENCE_END_PATTERN)
+    .map(removeFormerDates);
+  return sentences.flatMap((sentence, index) => {
+    const getPreviousTitle = () =>
+      readSentenceNames(findSchedule(sentences[index - 1] ?? '').otherTexts).title;
+    const clauses = splitClauses(sentence.replace(/^It\b/, getPreviousTitle));
     const isExamSentence = clauses.length > 1 && hasExamWord(sentence);
     return clauses.map((clause) => readClause(clause, heading, isExamSentence)).filter(Boolean);
   });
 }
 
-function listLines(sheet) {
-  return sheet.rows
-    .map(({ cells, page }) => {
-      const text = joinLines(listTexts(cells).join(', '));
-      return { text: text.replace(LIST_MARKER_PATTERN, ''), page };
-    })
-    .filter(({ text }) => !MAIL_HEADER_PATTERN.test(text));
-}
-
 function* readSheet(sheet) {
+  const completeTitles = createTitleCompleter();
   let heading = EMPTY_HEADING;
   let usedDate = '';
   const recordsByLine = yield* mapInSteps(
-    yield* joinDetailLines(listLines(sheet)),
+    yield* joinDetailLines(listProseLines(sheet)),
     ({ text, page }) => {
       const schedule = findSchedule(text);
       const hasWords = countOtherWords(schedule) > 0;
@@ -82,7 +71,7 @@ function* readSheet(sheet) {
       if (hasWords && (schedule.dateCount > 0 || usedDate !== heading.date)) {
         heading = { ...heading, date: '' };
       }
-      return records.map((record) => ({
+      return completeTitles(records, text).map((record) => ({
         ...record,
         source: createSource([text], page, sheet.name),
       }));

@@ -125,6 +125,10 @@ describe('a date with no year', () => {
     expect(parseDates([heading, ...buildLines(text)])).toEqual([date]);
   });
 
+  it('is in the year after the next when only that fits its weekday', () => {
+    expect(parseDates(buildLines('Monday 15 May'))).toEqual(['2028-05-15']);
+  });
+
   it('is ignored when its weekday puts it a year from the others', () => {
     const lines = buildLines('Thursday 13 May', 'Thursday 14 May', 'Monday 17 May');
 

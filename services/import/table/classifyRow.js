@@ -9,6 +9,9 @@ import { listHeaderFields, matchColumn } from './matchColumn';
 
 const HEADING_FIELDS = [...NAME_FIELDS, 'startTime', 'location'];
 const MAX_HEADING_CELL_COUNT = 4;
+// A whole label, unlike the words of `isAdministrativeText`, cannot be the name of an exam.
+const SIGNATURE_PATTERN =
+  /^(?:signed|signature|issued|printed|published|approved|(?:last )?updated|(?:issue )?date|dated|date (?:of issue|issued|signed)|fdo|firma(?:do)?|fecha(?: de (?:publicación|emisión))?)(?:\.?:|\.?$| (?:by|on|por|el)\b)/i;
 
 function isDateHeadingText(text) {
   return isPlainDate(text) && countOtherWords(findSchedule(text)) === 0;
@@ -23,6 +26,13 @@ function hasName(row, header) {
   return header.nameIndices.some((index) => isName(row.cells[index], header));
 }
 
+/** Returns true when `row` gives the date on which the timetable was issued or signed. */
+function isSignatureRow({ cells }) {
+  return (
+    SIGNATURE_PATTERN.test(cells.find(Boolean)) && listTexts(cells).filter(isPlainDate).length === 1
+  );
+}
+
 /** Returns true when `row` has a name and a date or time where `header` expects them. */
 export function isExamRow(row, header) {
   return (
@@ -30,7 +40,8 @@ export function isExamRow(row, header) {
     fitsHeader(row, header) &&
     header.dateIndices.some((index) => /\d/.test(row.cells[index] ?? '')) &&
     hasName(row, header) &&
-    listTexts(row.cells).length > 1
+    listTexts(row.cells).length > 1 &&
+    !isSignatureRow(row)
   );
 }
 
@@ -43,6 +54,8 @@ function continuesDateColumn(row, previousRow) {
 /** Returns true when `row` starts a table. `previousRow` is the last row of the current one. */
 export function isHeaderRow(row, header, { previousRow, nextRow }) {
   const { cells } = row;
+  const nextCells = nextRow?.cells ?? [];
+  if (row.startsTable && isUnknownHeader(cells, nextCells)) return true;
   if (!header?.hasDates && previousRow && continuesDateColumn(row, previousRow)) return false;
   if (isListHeader(cells)) {
     // An undated row such as "Art, Exam, Hall" does not end its table.
@@ -54,7 +67,6 @@ export function isHeaderRow(row, header, { previousRow, nextRow }) {
   if (header?.hasDates && cells.some(isPlainDate)) return true;
   if (header?.cells.every((text, index) => text === cells[index])) return true;
 
-  const nextCells = nextRow?.cells ?? [];
   const isNamedRow = header && !header.hasDates && hasName(row, header);
   if (!isNamedRow && (isDateHeader(cells, nextCells) || isTimeHeader(cells, nextCells)))
     return true;
@@ -66,6 +78,7 @@ export function isHeaderRow(row, header, { previousRow, nextRow }) {
 
 /** Returns true when `row` is a title, a heading or a note, and not part of a table. */
 export function isTextLine(row, header, changesHeading) {
+  if (isSignatureRow(row)) return true;
   const texts = listTexts(row.cells);
   const index = row.cells.indexOf(texts[0]);
   const isMerged = texts.length === 1 && row.cells[index + 1] === texts[0];

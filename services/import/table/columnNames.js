@@ -16,9 +16,10 @@ export const COLUMN_NAMES = {
     component code, syllabus code, sub code, class`,
   description: 'description, details',
   date: `date, date time, date and time, day date, day and date, date day, date and day, dates,
-    start date, start date time, date start, due date, dt, datum, fecha, data, tarih, tanggal, дата,
+    start date, start date time, date start, due date, original date, dt, datum, fecha, data, tarih, tanggal, дата,
     日期, 考试日期`,
-  revisedDate: 'new date, new exam date, revised date, revised exam date, rescheduled date',
+  revisedDate:
+    'new date, new exam date, revised date, revised exam date, rescheduled date, nueva fecha',
   day: 'day, weekday, day of week, jour, tag, wochentag, dia',
   startTime: `start time, start, starts, starts at, start at, starting time, time start, begin time,
     begin, begins, from time, time from, from, time, times, timing, timings, start tm, dtstart, when, heure,

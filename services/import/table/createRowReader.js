@@ -5,6 +5,7 @@ import { createRecord } from '../records/createRecord';
 import { createSource, joinLines } from '../sheets';
 import { isCourseCode, startsWithCourseCode } from '../titles/courseCodes';
 import { findNotice } from '../titles/notices';
+import { findSchedule } from '../values/findSchedule';
 import { isSameDay } from '../values/parseDateCell';
 import { filterByField } from './columnRoles';
 import { readCell } from './createColumns';
@@ -94,6 +95,8 @@ function isFilled({ title, subject, paper, code, date }, row, { columnsByField }
 export function createRowReader(table) {
   const groups = prepareGroups(table);
   const otherDateColumns = filterByField(table.columns, 'otherDate');
+  const remarkColumns = filterByField(table.columns, 'status');
+  const findRemarkDate = memoize((text) => findSchedule(text).dateText);
   const listEntries = memoize(splitGridCell);
 
   function readGroup(rowIndex, group, groupIndex) {
@@ -114,9 +117,11 @@ export function createRowReader(table) {
   return (rowIndex) => {
     const records = groups.flatMap((group, groupIndex) => readGroup(rowIndex, group, groupIndex));
     if (records.length === 0) return records;
-    const otherDate = otherDateColumns
-      .map((column) => joinLines(readCell(table.rows[rowIndex], column)))
-      .find((text) => /\d/.test(text) && !isSameDay(text, records[0].date));
+    const readText = (column) => joinLines(readCell(table.rows[rowIndex], column));
+    const remarkDates = remarkColumns.map(readText).map(findRemarkDate);
+    const otherDate = [...otherDateColumns.map(readText), ...remarkDates].find(
+      (text) => /\d/.test(text) && !isSameDay(text, records[0].date),
+    );
     return otherDate ? [...records, { ...records[0], date: '', otherDate }] : records;
   };
 }

@@ -176,3 +176,16 @@ it.each([
 
   expect(result.ignoredRows).toMatchObject([{ title: 'Art' }, { title: 'Law' }]);
 });
+
+it.each(['Signed: A Head', 'Date', 'Issued on', 'Fdo.: El Director'])(
+  'skips the date beside "%s" below a table',
+  (label) => {
+    const result = parseLines([
+      'Subject,Date',
+      'Signed Languages,14/05/2027',
+      `${label},20/04/2027`,
+    ]);
+
+    expect(listSittings(result)).toEqual(['Signed Languages 2027-05-14']);
+  },
+);

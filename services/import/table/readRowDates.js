@@ -1,5 +1,6 @@
 import { joinLines, listTexts } from '../sheets';
 import { findDayPeriod } from '../values/classifyTimeText';
+import { findNewDate } from '../values/dateChanges';
 import { parseStartMinute } from '../values/parseTimeRange';
 import { hasField, NAME_FIELDS } from './columnRoles';
 import { readCell } from './createColumns';
@@ -57,14 +58,14 @@ function hasCentredDates(rows, { date, startTime }) {
 }
 
 function readColumnDates(table, group) {
-  const { date, revisedDate, day } = group.columnsByField;
+  const { date, revisedDate, day, status } = group.columnsByField;
   const canInherit = isGroupedByDate(table, group);
   const inheritsAcrossPagesOnly = hasDrawnMerges(table.rows, date);
   const areDatesCentred = hasCentredDates(table.rows, group.columnsByField);
   let dated = null;
 
   return table.rows.map((row) => {
-    const revisedText = readCell(row, revisedDate);
+    const revisedText = readCell(row, revisedDate) || findNewDate(readCell(row, status));
     const dateText = joinLines(revisedText || readCell(row, date));
     const dayText = revisedText ? '' : joinLines(readCell(row, day));
     if (dateText) {

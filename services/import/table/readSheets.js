@@ -1,11 +1,17 @@
 import { sumBy } from '../../../utils/collections';
+import { memoize } from '../../../utils/memoize';
 import { ImportError } from '../ImportError';
 import { assertRowCount } from '../importLimits';
 import { mapInSteps } from '../mapInSteps';
 import { readProse } from '../prose/readProse';
+import { hasExplicitTime } from '../values/classifyTimeText';
+import { parseDateCell } from '../values/parseDateCell';
+import { isWeekdayName } from '../values/parseWrittenDate';
 import { analyzeTable, describeTable, hasTimes, isAssignable } from './analyzeTable';
 import { createRowReader } from './createRowReader';
 import { findTables } from './findTables';
+
+const MIN_USABLE_ROW_SHARE = 0.9;
 
 function countRows(tablesOrSheets) {
   return sumBy(tablesOrSheets, ({ rows }) => rows.length);
@@ -17,6 +23,10 @@ function sortBySize(tables) {
 
 function hasHeaders(table) {
   return table.headers.length > 0;
+}
+
+function isPdfGrid({ isGrid, rows }) {
+  return isGrid && rows.length > 1 && Boolean(rows[0].page);
 }
 
 /** Beside a table with headers, dated rows without any are a title block, unless they have times. */
@@ -41,18 +51,32 @@ function* readRecords(tables) {
   return records;
 }
 
+/** A title with a time, or with the weekday of its date, shows that a line was split wrongly. */
+function countUsableRecords(records) {
+  const parseDate = memoize(parseDateCell);
+  const isName = (title) => !hasExplicitTime(title) && !isWeekdayName(title.split(' ').at(-1));
+  return records.filter(({ date, title }) => parseDate(date) && isName(title)).length;
+}
+
 /** Commas can make a few lines of prose look like a table without headers. */
 function* readBetterProse(sheets, tableRecords) {
-  const datedCount = tableRecords.filter((record) => record.date).length;
+  const usableCount = countUsableRecords(tableRecords);
   const hasDigit = ({ cells }) => /\d/.test(cells.join());
-  if (datedCount >= sumBy(sheets, ({ rows }) => rows.filter(hasDigit).length)) return null;
+  const rowCount = sumBy(sheets, ({ rows }) => rows.filter(hasDigit).length);
+  if (usableCount >= rowCount * MIN_USABLE_ROW_SHARE) return null;
   const records = yield* readProse(sheets);
-  return records.length > datedCount ? records : null;
+  const proseCount = usableCount > 0 ? countUsableRecords(records) : records.length;
+  return proseCount > usableCount ? records : null;
+}
+
+/** Without headers, the first text is taken as the name, and the preview shows the result. */
+function isConfirmed(table) {
+  return !table.isGuessed || table.isGrid || (!hasHeaders(table) && !table.rows[0].page);
 }
 
 /** Returns true when most rows are in tables that were not read, or were read by a guess. */
 function isMostlyUnconfirmed(readableTables, otherTables) {
-  const confirmedTables = readableTables.filter((table) => !table.isGuessed || table.isGrid);
+  const confirmedTables = readableTables.filter(isConfirmed);
   return countRows(confirmedTables) < countRows([...readableTables, ...otherTables]) / 2;
 }
 
@@ -74,7 +98,7 @@ export function* readSheets(sheets, columnRoles) {
 
   const isTabular =
     [...readableTables, ...otherTables].some(hasHeaders) ||
-    tables.some((table) => (table.isGrid && table.rows.length > 1) || columnRoles?.[table.id]);
+    tables.some((table) => isPdfGrid(table) || columnRoles?.[table.id]);
   const proseRecords = isTabular ? null : yield* readBetterProse(sheets, records);
   if (proseRecords) return { records: proseRecords, tables: [], needsColumnCheck: false };
 

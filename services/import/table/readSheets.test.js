@@ -96,3 +96,19 @@ it('asks before it reads bare numbers without a header as dates', () => {
   expect(getParseError(lines).code).toBe('unknownColumns');
   expect(listSittings(result)).toEqual(['Optics 2027-05-13', 'Drama 2027-05-14']);
 });
+
+it('asks for no check of a list without headers', () => {
+  expect(parseLines(['Maths,2027-05-13', 'Art,2027-05-14']).needsColumnCheck).toBe(false);
+});
+
+it('takes the date to which a remark moves an exam', () => {
+  const { exams } = parseLines(['Subject,Date,Notes', 'Art,14/05/2027,Moved to 20/05/2027']);
+
+  expect(exams).toMatchObject([{ date: '2027-05-20' }]);
+});
+
+it('counts any other date in a remark', () => {
+  const { ignoredRows } = parseLines(['Subject,Date,Notes', 'Art,14/05/2027,Resit on 17/06/2027']);
+
+  expect(ignoredRows).toMatchObject([{ reasonCode: 'otherDate', text: '17/06/2027' }]);
+});

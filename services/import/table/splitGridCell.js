@@ -11,7 +11,7 @@ const SHORT_CODE_PATTERN = /^[A-Z]{2,8}[ -]?\d{1,6}[A-Z]{0,2}$/;
 // "Maths P1 (3hrs) Art P1 (2hrs)" is two exams.
 const DURATION_END_PATTERN = /((?:hrs?|hours?|mins?|minutes)\)) (?=\p{L})/gu;
 const NO_EXAM_PATTERN =
-  /^(?:x+|off|free|gap|lunch|break|recess|study (?:day|leave)|prep\w* (?:day|leave))$|\bno[n -]+(?:exam|paper)|\b(?:holiday|will|should|must|please|this is|are \w+ed)\b|^n\.?b\b|^notes?\b/i;
+  /^(?:x+|off|free|gap|lunch|break|recess|half[ -]term|descanso|recreo|festivo|study (?:day|leave)|prep\w* (?:day|leave))$|\bno[n -]+(?:exam|paper)|\b(?:holiday|will|should|must|please|this is|are \w+ed)\b|^n\.?b\b|^notes?\b/i;
 const SENTENCE_PATTERN = /(?: [\p{Ll}\d]\S*){5}\.$/u;
 const STAFF_PATTERN = /^(?:prof|dr|doç|mr|mrs|ms|öğr)[. ]/i;
 const ROOM_PATTERN =

@@ -47,7 +47,8 @@ function closeCell(state) {
 
 function closeRow(state) {
   const cells = Array.from(state.spans, (span) => span?.text ?? '');
-  addRow(state, { cells });
+  addRow(state, { cells, startsTable: state.isTableEmpty });
+  state.isTableEmpty = false;
   state.spans = state.spans.map((span) =>
     span?.rowCount > 1 ? { ...span, rowCount: span.rowCount - 1 } : null,
   );
@@ -59,7 +60,7 @@ function openTag(state, name, attributes) {
   if (SKIPPED_TAG_PATTERN.test(name)) state.skipDepth += 1;
   if (BLOCK_TAG_PATTERN.test(name)) state.text += '\n';
   if (name === 'br') state.text += BREAK_MARK;
-  if (name === 'table') state.spans = [];
+  if (name === 'table') Object.assign(state, { spans: [], isTableEmpty: true });
   if (CELL_TAG_PATTERN.test(name)) {
     // This also ends an outer cell, which only lays out the table inside it.
     flushLines(state);

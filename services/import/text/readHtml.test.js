@@ -45,3 +45,12 @@ it('reads a table inside a layout table', () => {
 
   expect(listSittings(result)).toEqual(['Maths 2027-05-13 09:00']);
 });
+
+it('does not read a table with unknown headers by the columns of the one above', () => {
+  const result = parseLines([
+    '<table><tr><th>Exam<th>Date<tr><td>Maths<td>14/05/2027</table>',
+    '<table><tr><th>Ders<th>Kayit<tr><td>Fizik<td>20/04/2027</table>',
+  ]);
+
+  expect(result.tables.map((table) => table.isRead)).toEqual([true, false]);
+});

@@ -8,7 +8,7 @@ const PAPER_NUMBER = joinAlternatives('#?\\d{1,2}[a-z]{0,2}', 'i{1,3}|iv|[a-d]|o
 
 const EXAM_NOUN = joinAlternatives(
   'exams?|(?<!physical )examinations?|mid[ -]?terms?|mocks?|re-?sits?|retake|prelims?|quiz',
-  '(?:examens?|exame|esame|épreuve|prova)(?: (?:final|terminal|parcial|trimestral|oral|écrit)e?)?',
+  '(?:examens?|exame|esame|épreuve|prova|prueba)(?: (?:final|terminal|parcial|trimestral|oral|écrit)e?)?',
   '(?:nach|probe)?klausur|(?:modul)?prüfung|(?:her|om)?tentamen|partiel|parcial',
   'eksamen|egzamin|экзамен|зач[её]т',
 );
@@ -73,7 +73,7 @@ export const LEADING_TERM = joinAlternatives(
   YEAR,
   TIME,
   '(?:advanced |adv )?higher(?! education| order)|a2|h[1-3]',
-  'finals?(?! year| project)|\\d{1,2}\\.',
+  'finals?(?! year| project)(?: de)?|\\d{1,2}\\.',
 );
 
 export const TRAILING_TERM = joinAlternatives(
@@ -93,6 +93,7 @@ export const GENERIC_PHRASE = joinAlternatives(
   SEASON,
   'theory|lab|lecture|tutorial|seminar|morning|afternoon|[ap]m|tb[acd]',
   'main|regular|annual|first|second|third|end|special|external|internal|public|formal',
+  'convocatoria(?: (?:extra)?ordinaria)?',
   'reminder|important|draft|provisional|updated|new',
   '(?:room|hall|seat|group|part|chapters?|raum|aula|salle) [a-z]?\\d.*',
 );

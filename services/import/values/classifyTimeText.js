@@ -7,8 +7,8 @@ const EXPLICIT_TIME_FORMS = [
   '\\b(?:noon|midday)',
 ];
 const EXPLICIT_TIME_PATTERN = new RegExp(EXPLICIT_TIME_FORMS.join('|'), 'i');
-const MORNING_PATTERN = /\b(?:a\.?m|morning|forenoon|fn)\b/i;
-const AFTERNOON_PATTERN = /\b(?:p\.?m|afternoon|evening)\b|^(?:an|ev)\b/i;
+const MORNING_PATTERN = /\b(?:a\.?m|morning|forenoon|fn|mañana)\b/i;
+const AFTERNOON_PATTERN = /\b(?:p\.?m|afternoon|evening|tarde|noche)\b|^(?:an|ev)\b/i;
 
 /** Returns 'am' or 'pm' when `text` names a half of the day, as "Afternoon" does, else null. */
 export function findDayPeriod(text) {
@@ -22,5 +22,5 @@ export function hasExplicitTime(text) {
 }
 
 export function isEveningText(text) {
-  return /\bevening\b|^ev\b/i.test(text);
+  return /\b(?:evening|noche)\b|^ev\b/i.test(text);
 }

@@ -36,3 +36,18 @@ export const MONTHS_BY_NAME = mapNamesToNumbers(MONTH_NAMES);
 
 /** Monday is 1. */
 export const WEEKDAYS_BY_NAME = mapNamesToNumbers(WEEKDAY_NAMES);
+
+const MONTH_NAME = `(?:${[...MONTHS_BY_NAME.keys()].join('|')})\\b`;
+const TUESDAY_PATTERN = new RegExp(
+  [
+    `\\bmar(?=[ .,]+(?:\\d+/\\d|\\d+([-.])\\d+\\1\\d|\\d\\d?[ ./-]*(?:de )?${MONTH_NAME}))`,
+    '(?<=\\d[-/.]\\d+[-/.]\\d+[ ,(]+)mar\\b',
+    '(?<=\\()mar(?=\\.?\\))',
+  ].join('|'),
+  'g',
+);
+
+/** Writes "tue" for each "mar" beside a whole date: it is Tuesday in Spanish, French and Italian. */
+export function replaceTuesday(foldedText) {
+  return foldedText.includes('mar') ? foldedText.replace(TUESDAY_PATTERN, 'tue') : foldedText;
+}

@@ -1,5 +1,5 @@
 import { foldText } from '../../../utils/cleanText';
-import { MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './dateNames';
+import { MONTHS_BY_NAME, replaceTuesday, WEEKDAYS_BY_NAME } from './dateNames';
 import { parseDateCell } from './parseDateCell';
 
 // These patterns only locate a value in a longer text. The cell parsers then read or reject it.
@@ -9,7 +9,7 @@ const MAX_VALUE_LENGTH = 100;
 // `maskDateNames` writes each letter of a month's name as "M", and of a weekday's as "W".
 const MONTH = 'M+(?!M)\\.?';
 const WEEKDAY = 'W+\\b\\.?';
-const ORDINAL = '(?:st|nd|rd|th|er)';
+const ORDINAL = '(?:st|nd|rd|th|er|(?<=\\d)o)';
 const DAY = `\\d\\d?(?: ?${ORDINAL})?`;
 const NOT_A_TIME = '(?!\\w|[:.]\\d| ?[ap]\\.?m\\b)';
 const NOT_A_LENGTH = '(?![-–]| to| ?h| ?min)';
@@ -21,7 +21,7 @@ const PAPER_NUMBER_BEFORE_DATE =
 
 const DATE_FORMS = [
   '20\\d\\d[-/.年]\\d\\d?[-/.月]\\d\\d?(?:日|t[\\d:.+z-]+)?',
-  `(?!${PAPER_NUMBER_BEFORE_DATE})${DAY}(?:[ ./-]*|, ?(?=M+,? 20\\d\\d))(?:of |de )?${MONTH}(?! (?:be|have|not) )(?:${LONG_YEAR}|(?:[-/]| ?['’])\\d\\d${NOT_A_TIME}| \\d\\d$)?`,
+  `(?!${PAPER_NUMBER_BEFORE_DATE})${DAY}(?:[ ./-]*|, ?(?=M+,? 20\\d\\d))(?:of |de )?${MONTH}(?! (?:be|have|not(?! on)) [a-z])(?:${LONG_YEAR}|(?:[-/]| ?['’])\\d\\d${NOT_A_TIME}| \\d\\d$)?`,
   `${MONTH}-\\d\\d?-(?:20)?\\d\\d`,
   // With a hyphen, "Jun-27" is a month.
   `${MONTH} ?${DAY}${NOT_A_TIME}(?:(?:[-–]|, | (?:&|and|or|to) )${DAY}${NOT_A_TIME}${NOT_A_LENGTH})*(?:${LONG_YEAR})?`,
@@ -30,8 +30,9 @@ const DATE_FORMS = [
 ];
 // A range or a bound is part of the date's text, so that the date is rejected as inexact.
 const INEXACT_PREFIXES = [
-  '(?:week (?:of|beginning|commencing|starting)|w/?[cb]|before|after|between|by|until) ',
-  `${DAY}(?:[-–]| (?:&|and|or|to) )`,
+  '(?:week (?:of|beginning|commencing|starting|on)|(?:week|day)s? from|w/?[cb]|before|after|between|by|until) ',
+  '(?:(?:semana|antes|despues|partir) del|hasta el) ',
+  `${DAY}(?:[-–]| (?:&|and|or|to|al|[yo](?: el)?) )`,
   `(?:^\\d\\d?|\\d\\d?${ORDINAL}|${WEEKDAY} ${DAY}) [-–] `,
 ];
 const DATE_PATTERN = new RegExp(
@@ -40,10 +41,12 @@ const DATE_PATTERN = new RegExp(
   'g',
 );
 
-const MERIDIEM = '(?:[ap]\\.? ?m\\b\\.?|noon|uhr)';
+const MERIDIEM =
+  "(?:[ap]\\.? ?m\\b\\.?|noon|uhr|hs\\b|o['’]clock|in the (?:morning|afternoon|evening)|de la (?:manana|tarde|noche))";
 const CLOCK = `(?:\\d\\d?(?:[:.]\\d\\d){1,2}(?! ?h(?:ou)?rs?\\)|\\d)(?: ?${MERIDIEM})?|\\d\\d? ?${MERIDIEM}|(?:[7-9]|[01]\\d)h(?:\\d\\d)?\\b|noon\\b|midday)`;
+const BARE_HOUR = `(?:at|a las?) \\d\\d?(?: horas| h)?(?! ${MERIDIEM})(?=$|[,.;!)](?!\\d)| (?:in|on|and|en|el|del|y) )`;
 const TIME_PATTERN = new RegExp(
-  `\\b(?:${CLOCK} ?(?:[-–—]|to|until) ?|\\d\\d?(?:[-–]| to ))?${CLOCK}`,
+  `\\b(?:${CLOCK} ?(?:[-–—]|to|until|a(?: las)? ) ?|\\d\\d?(?:[-–]| to )|(?<=(?:[\\0,]|from) )\\d\\d? [-–] )?${CLOCK}|\\b${BARE_HOUR}`,
   'g',
 );
 const MINUTES = '\\d+ ?(?:minutes|mins?)';
@@ -52,10 +55,10 @@ const DURATION_PATTERN = new RegExp(
   'g',
 );
 const PERIOD_PATTERN =
-  /\b(?:morning|forenoon|afternoon|evening|(?<!\bi )am|pm)\b(?: session)?|^[fa]\.?n\.?(?= ?\(|$)/g;
+  /\b(?:morning|forenoon|afternoon|evening|(?:por la )?(?:manana|tarde)|(?<!\bi )am|pm)\b(?: session)?|^[fa]\.?n\.?(?= ?\(|$)/g;
 
 const LABEL_PATTERN =
-  /\b(?:date|(?:day|week|session|shift|slot|sitting)(?:[ -]?(?:\d\d?|i{1,3}))?|times?|timings?|exam(?:ination)?s?|of|on|at|from|and|onwards|[fa]n)\b/gi;
+  /\b(?:date|(?:day|week|session|shift|slot|sitting)(?:[ -]?(?:\d\d?|i{1,3}))?|times?|timings?|exam(?:ination)?s?|of|on|at|from|and|onwards|fecha|hora|[fa]n)\b/gi;
 const WORD_PATTERN = /[\p{L}\p{M}\d]+/gu;
 // Every date has this, and most codes and times do not. It is much faster than DATE_PATTERN.
 const DATE_HINT_PATTERN =
@@ -74,10 +77,15 @@ function foldCharacters(text) {
 
 /** Two letters, as in "we" and "do", are more often a word than a weekday. */
 function maskDateNames(text) {
-  return text.replace(/[a-z]{3,}/g, (word) => {
+  return replaceTuesday(foldCharacters(text)).replace(/[a-z]{3,}/g, (word) => {
     if (MONTHS_BY_NAME.has(word)) return 'M'.repeat(word.length);
     return WEEKDAYS_BY_NAME.has(word) ? 'W'.repeat(word.length) : word;
   });
+}
+
+/** Returns `text` in lower case, with "\0" for each character of a date. Indices stay the same. */
+export function maskDates(text) {
+  return maskDateNames(text).replace(DATE_PATTERN, (match) => MASK.repeat(match.length));
 }
 
 /**
@@ -86,7 +94,7 @@ function maskDateNames(text) {
  * A half of the day is the `timeText` when there is no clock time.
  */
 export function findSchedule(text) {
-  let maskedText = maskDateNames(foldCharacters(text.replaceAll('\n', ' ')));
+  let maskedText = maskDateNames(text.replaceAll('\n', ' '));
   function extract(pattern) {
     const texts = [];
     maskedText = maskedText.replace(pattern, (match, index) => {

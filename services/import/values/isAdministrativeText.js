@@ -7,6 +7,8 @@ const ADMINISTRATIVE_WORDS = [
   'week (?:of|beginning|commencing|starting|ending)|w/[cb]',
   'regist(?:er|ration)|enrol+ment|anmeldung|reminder date|revision|review|einsicht',
   'arrive|arrival|report(?:ing)? (?:time|at|by)|doors|meeting|holidays?|term (?:starts|ends)',
+  'parents|school (?:closes|reopens)',
+  'notas|calificaciones|actas|matricula|plazo|publicacion|escribio|reunion|vacaciones|festivo',
 ];
 const ADMINISTRATIVE_PATTERN = new RegExp(`\\b(?:${ADMINISTRATIVE_WORDS.join('|')})\\b`);
 

@@ -16,7 +16,7 @@ const ISO_PATTERN = /^\+?p(?:(\d+)w)?(?:(\d+)d)?(?:t(?:(\d+)h)?(?:(\d+)m)?(?:(\d
 const NUMBER_PATTERN = /^\d+(?:\.\d+)?$/;
 const CLOCK_PATTERN = new RegExp(`^(\\d{1,2}):([0-5]\\d)(?::00)? ?(?:${HOUR_UNIT})?$`);
 const HOURS_PATTERN = new RegExp(
-  `^(\\d+(?:\\.\\d+)?)[ -]?${HOUR_UNIT}(?:,? ?(?:and |& )?(\\d+) ?(?:${MINUTE_UNIT})?)?$`,
+  `^(\\d+(?:\\.\\d+)?)[ -]?${HOUR_UNIT}(?:,? ?(?:and |& |y )?(\\d+) ?(?:${MINUTE_UNIT})?)?$`,
 );
 const MINUTES_PATTERN = new RegExp(`^(\\d+)(?:\\.0+)?[ -]?${MINUTE_UNIT}$`);
 // "1.30" may be 1 h 30 min or 1.3 hours.

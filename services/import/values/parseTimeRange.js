@@ -16,15 +16,16 @@ const ZONE_FORMS = [
 const ZONE_PATTERN = new RegExp(ZONE_FORMS.join('|'));
 
 const FILLER_FORMS = [
-  '\\b(?:at|from|starts?|um|om|von|de|a las|alle|as|a)\\b',
-  '\\b(?:morning|forenoon|afternoon|evening|session)\\b|^(?:am|pm|fn|an)\\b',
-  "(?:uhr|hrs|o['’]clock)\\b",
+  '\\b(?:at|from|starts?|um|om|von|de(?: la)?|in the|a las?|alle|as|a)\\b',
+  '\\b(?:morning|forenoon|afternoon|evening|session|manana|tarde|noche)\\b|^(?:am|pm|fn|an)\\b',
+  "(?:uhr|hr?s|horas|o['’]clock)\\b",
   '[()[\\],@*]',
 ];
 const FILLER_PATTERN = new RegExp(FILLER_FORMS.join('|'), 'g');
 
 const BRACKETED_PATTERN = /\(([^()]*)\)/;
 const MERIDIEM_PATTERN = /(\d) ?\(?([ap])(?:\.? ?m)?\b\.?/g;
+const SPANISH_RANGE_PATTERN = /(?<=[\dh]) a (?:las )?(?=\d)/;
 const NOON_PATTERN = /(?:12(?:[:.]00)? ?|\b)(?:noon|midday)\b/g;
 const EDGE_PUNCTUATION_PATTERN = /^[ .:;|/·–—-]+|[ .:;|/·–—-]+$/g;
 const RANGE_SEPARATOR_PATTERN = / *(?:[-‐−–—~]+|to|until|bis) */;
@@ -45,7 +46,10 @@ function selectTimeText(text) {
 export function parseTimeRange(text) {
   if (text === '' || text.length > MAX_TEXT_LENGTH) return null;
   const timeText = selectTimeText(
-    foldText(text).replace(NOON_PATTERN, '12pm').replace(MERIDIEM_PATTERN, '$1$2m'),
+    foldText(text)
+      .replace(SPANISH_RANGE_PATTERN, '-')
+      .replace(NOON_PATTERN, '12pm')
+      .replace(MERIDIEM_PATTERN, '$1$2m'),
   );
   const clockTimes = timeText
     .replace(ZONE_PATTERN, '')

@@ -1,21 +1,16 @@
 import { collapseWhitespace, foldText } from '../../../utils/cleanText';
 import { hasExplicitTime } from './classifyTimeText';
-import { MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './dateNames';
+import { MONTHS_BY_NAME, replaceTuesday, WEEKDAYS_BY_NAME } from './dateNames';
 import { parseTimeRange } from './parseTimeRange';
 
 const CENTURY_START_YEAR = 2000;
 
 const WORD_PATTERN = /[a-z]+/g;
 const FILLER_PATTERN =
-  /(?<=\d) ?(?:st|nd|rd|th|er)\b|\b(?:the|of|de|del|date|time)\b|-feira\b|\b(?:day|session|shift|slot)[ -]?\d(?=$|[)\]]|[,:]? (?:[-–(\d]|\w+day))|(?<=[ap]\.?m\.?|:\d\d) onwards/g;
-// "Mar" is Tuesday in Spanish, French and Italian when a whole date follows or precedes it.
-const MONTH_NAME = `(?:${[...MONTHS_BY_NAME.keys()].join('|')})\\b`;
-const TUESDAY_PATTERN = new RegExp(
-  `\\bmar(?=[ .,]+(?:\\d+/\\d|\\d+([-.])\\d+\\1\\d|\\d\\d?[ ./-]*${MONTH_NAME}))|(?<=\\d[-/.]\\d+[-/.]\\d+[ ,(]+)mar\\b`,
-);
+  /(?<=\d)(?: ?(?:st|nd|rd|th|er)|o)\b|\b(?:the|of|de|del|date|time)\b|-feira\b|\b(?:day|session|shift|slot)[ -]?\d(?=$|[)\]]|[,:]? (?:[-–(\d]|\w+day))|(?<=[ap]\.?m\.?|:\d\d) onwards/g;
 // Includes a second month name, and the start of the range "12.05.-14.05.2027".
 const INEXACT_DATE_PATTERN =
-  /\b(?:week|w\/?[cb]|before|after|between|by|until(?! \d)|onwards|or)\b|[<>]|^\d+\.\d+\.? ?[-–]$/;
+  /\b(?:weeks?|days|semana|antes|despues|partir|entre|hasta el|w\/?[cb]|before|after|between|by|until(?! \d)|onwards|or)\b|[<>?]|^\d+\.\d+\.? ?[-–]$/;
 
 // The "10" of "12 May 10:30", "12 May 10am" or "12 May 10-12" is not a year.
 const NOT_A_TIME = '(?!\\d|[:.h]\\d| ?(?:[ap]\\.?m|h|uhr|noon)\\b)';
@@ -69,7 +64,7 @@ export function findWeekday(text) {
  * first number and `month` the second. Returns null for no date, several dates or an inexact one.
  */
 export function parseWrittenDate(text) {
-  const foldedText = foldText(text).replace(FILLER_PATTERN, '').replace(TUESDAY_PATTERN, 'tue');
+  const foldedText = replaceTuesday(foldText(text).replace(FILLER_PATTERN, ''));
   const tokenizedText = tokenizeDateNames(foldedText);
   const match = DATE_PATTERNS.find((pattern) => pattern.test(tokenizedText))?.exec(tokenizedText);
   if (!match) return null;

@@ -22,13 +22,14 @@ function listCandidates(dateParts, today) {
   const nextDate = findNextDate(dateParts, addDaysToDate(today, -MAX_PAST_DAY_COUNT));
   if (!nextDate) return [];
   if (seasonStart) return [findNextDate(dateParts, seasonStart), nextDate];
-  return [nextDate, toValidDate(splitDateString(nextDate).year - 1, month, day)];
+  const nextYear = splitDateString(nextDate).year;
+  return [nextYear, nextYear - 1, nextYear + 1].map((value) => toValidDate(value, month, day));
 }
 
 /**
  * Returns the date string for `dateParts`, or null when the day does not exist or does not fall on
  * `dateParts.weekday`. With no year it is the first such day from `dateParts.seasonStart`, else
- * the next one; a weekday may select the one before.
+ * the next one; a weekday may select the one before or after.
  */
 export function resolveDate(dateParts, dateOrder, today) {
   const isSwapped = dateParts.isOrderUnknown && dateOrder === 'monthFirst';
