@@ -7,9 +7,11 @@ import { useSheet } from '../../hooks/useSheet';
 import { validateExceptionCount } from '../../services/availability/availabilityValidation';
 import {
   describeBusyDates,
+  describeDaysOff,
   describeStudyTimeChange,
 } from '../../services/dayChanges/dayChangeText';
 import { BusyTimeSheet } from '../availability/dates/BusyTimeSheet';
+import { DaysOffSheet } from '../availability/dates/DaysOffSheet';
 import { DayMenuSheet } from './DayMenuSheet';
 
 /**
@@ -22,6 +24,7 @@ export function DayMenu({ sheet, onAddSession, onReplan }) {
   const replanWithExceptions = useAppStore((state) => state.replanWithExceptions);
   const reportLimit = useLimitReporter();
   const busyTimeSheet = useSheet();
+  const daysOffSheet = useSheet();
 
   function changeExceptions(exceptions, changeText) {
     const limitMessage = validateExceptionCount(exceptions, { t });
@@ -41,12 +44,19 @@ export function DayMenu({ sheet, onAddSession, onReplan }) {
         sheet={sheet}
         onAddSession={onAddSession}
         onAddBusyTime={busyTimeSheet.open}
+        onAddDaysOff={daysOffSheet.open}
         onChange={changeExceptions}
       />
       <BusyTimeSheet
         sheet={busyTimeSheet}
         onChange={(exceptions, busyDates) =>
           changeExceptions(exceptions, describeBusyDates(busyDates, { t, formatter }))
+        }
+      />
+      <DaysOffSheet
+        sheet={daysOffSheet}
+        onChange={(exceptions, dateRange) =>
+          changeExceptions(exceptions, describeDaysOff(dateRange, { t, formatter }))
         }
       />
     </>

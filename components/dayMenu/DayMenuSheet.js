@@ -28,13 +28,13 @@ function MenuRow({ sheet, item: { icon, title, subtitle, onSelect } }) {
   );
 }
 
-function DayMenuSheetContent({ sheet, onAddSession, onAddBusyTime, onChange }) {
+function DayMenuSheetContent({ sheet, onAddSession, ...exceptionHandlers }) {
   const date = sheet.payload;
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   const startNowItems = useStartNowItems(date);
-  const exceptionItems = useExceptionItems(date, { onAddBusyTime, onChange });
+  const exceptionItems = useExceptionItems(date, exceptionHandlers);
   const addSessionItem = {
     icon: Plus,
     title: t('plan.addSession'),

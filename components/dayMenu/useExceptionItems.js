@@ -1,4 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +14,12 @@ import {
   removeDaysOff,
 } from '../../services/availability/exceptions';
 import { createBusyTimeValues } from '../../services/dayChanges/createBusyTimeValues';
-import { describeTimes } from '../../services/dayChanges/dayChangeText';
+import { describeDaysOff, describeTimes } from '../../services/dayChanges/dayChangeText';
 import { containsDate } from '../../utils/dateRanges';
 import { toWallClock } from '../../utils/times';
 
-/** Returns the menu items that add and remove busy time and a day off, none for a past `date`. */
-export function useExceptionItems(date, { onAddBusyTime, onChange }) {
+/** Returns the menu items that add and remove busy time and days off, none for a past `date`. */
+export function useExceptionItems(date, { onAddBusyTime, onAddDaysOff, onChange }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const input = usePlanInput();
@@ -26,7 +27,7 @@ export function useExceptionItems(date, { onAddBusyTime, onChange }) {
   if (date < wallClock.date) return [];
 
   const exceptions = input.availabilityExceptions;
-  const dateText = formatter.formatDate(date);
+  const dateRange = { startDate: date, endDate: date };
 
   function createRemovalItem(textKey, otherExceptions, values) {
     const changeText = t(`${textKey}.removed`, values);
@@ -52,12 +53,17 @@ export function useExceptionItems(date, { onAddBusyTime, onChange }) {
       { dates: [date], times: null },
       wallClock.date,
     );
-    onChange(nextExceptions, t('dayMenu.dayOff.added', { date: dateText }));
+    onChange(nextExceptions, describeDaysOff(dateRange, { t, formatter }));
+  }
+
+  function addDaysOff() {
+    onAddDaysOff({ editedRange: null, otherExceptions: exceptions, newRange: dateRange });
   }
 
   if (listDaysOff(exceptions).includes(date)) {
-    const otherExceptions = removeDaysOff(exceptions, { startDate: date, endDate: date });
-    return [createRemovalItem('dayMenu.dayOff', otherExceptions, { date: dateText })];
+    const otherExceptions = removeDaysOff(exceptions, dateRange);
+    const values = { date: formatter.formatDate(date) };
+    return [createRemovalItem('dayMenu.dayOff', otherExceptions, values)];
   }
 
   const busyTimes = listBusyTimes(exceptions).filter((busyTime) => containsDate(busyTime, date));
@@ -79,6 +85,12 @@ export function useExceptionItems(date, { onAddBusyTime, onChange }) {
       title: t('dayMenu.dayOff.title'),
       subtitle: t('dayMenu.dayOff.hint'),
       onSelect: takeDayOff,
+    },
+    {
+      icon: CalendarOff,
+      title: t('dayMenu.daysOff.title'),
+      subtitle: t('dayMenu.daysOff.hint'),
+      onSelect: addDaysOff,
     },
   ];
 }

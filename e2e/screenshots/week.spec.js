@@ -98,3 +98,11 @@ test('day off', async ({ page }) => {
   await tapButton(page, 'Change Wed 14 Apr');
   await captureScreen(page, 'day-menu-day-off');
 });
+
+test('several days off', async ({ page }) => {
+  await openWeek(page);
+  await tapButton(page, 'Change Wed 14 Apr');
+  await tapButton(page, /^Take several days off/);
+  await tapButton(page, 'Saturday 17 April');
+  await captureScreen(page, 'day-menu-days-off');
+});

@@ -1,3 +1,4 @@
+import { countDays } from '../../utils/dateRanges';
 import { getDurationMinutes } from '../../utils/timeRanges';
 
 /** "Change today" or "Change Thu 22 Apr" */
@@ -25,6 +26,14 @@ export function describeBusyDates({ dates, times }, { t, formatter }) {
     count: dates.length,
     date: formatter.formatDate(dates[0]),
     timeRange: describeTimes(times, formatter),
+  });
+}
+
+/** "Thu 22 Apr is now a day off." or "4 days off, 19 Apr – 22 Apr." */
+export function describeDaysOff(dateRange, { t, formatter }) {
+  return t('dayMenu.dayOff.added', {
+    count: countDays(dateRange),
+    dates: formatter.formatDateRange(dateRange.startDate, dateRange.endDate),
   });
 }
 

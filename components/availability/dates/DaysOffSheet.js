@@ -19,9 +19,9 @@ function DaysOffSheetContent({ sheet, onChange }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
-  const { editedRange, otherExceptions } = sheet.payload;
-  const [dateRange, setDateRange] = useState(editedRange);
-  const [activeEnd, setActiveEnd] = useState(editedRange ? 'endDate' : 'startDate');
+  const { editedRange, otherExceptions, newRange = null } = sheet.payload;
+  const [dateRange, setDateRange] = useState(editedRange ?? newRange);
+  const [activeEnd, setActiveEnd] = useState(dateRange ? 'endDate' : 'startDate');
   const dates = dateRange ? listDates(dateRange.startDate, dateRange.endDate) : [];
   const datesText = dateRange && formatDateRange(dateRange.startDate, dateRange.endDate);
   const hasChanges =
@@ -36,15 +36,15 @@ function DaysOffSheetContent({ sheet, onChange }) {
   }
 
   function submitDates() {
-    if (hasChanges) onChange(exceptions);
-    sheet.close();
+    if (hasChanges) sheet.close(() => onChange(exceptions, dateRange));
+    else sheet.close();
   }
 
   return (
     <FormSheet
       sheet={sheet}
       hasChanges={hasChanges}
-      title={t('availability.daysOff.add')}
+      title={t('availability.daysOff.title')}
       footer={
         <>
           {Boolean(error) && <FieldError message={error} />}
@@ -69,6 +69,7 @@ function DaysOffSheetContent({ sheet, onChange }) {
 
 /**
  * Picks one day off or a run of them. Open `sheet` with `{ editedRange, otherExceptions }`;
- * `editedRange` is null for a new one. `onChange` receives `otherExceptions` with the picked days.
+ * `editedRange` is null for a new one, which may start from `newRange`. Once the sheet has closed,
+ * `onChange` receives `otherExceptions` with the picked days, and their range.
  */
 export const DaysOffSheet = createSheetComponent(DaysOffSheetContent);

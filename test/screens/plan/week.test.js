@@ -151,6 +151,19 @@ describe('the menu of a day', () => {
     expect(screen.getByText(/^Maths on Tue 13 Apr/)).toBeOnTheScreen();
   });
 
+  it('takes a run of days off from its day', async () => {
+    const { readCollection } = await renderWeek();
+    await pressButton('Change today');
+    await pressButton(/^Take several days off/);
+
+    await pressButton('Thursday 15 April');
+    await pressButton(/^Take 3 days off/);
+
+    expect(readCollection('availabilityExceptions')).toMatchObject(
+      [TODAY, '2027-04-14', THURSDAY].map((date) => ({ date, startTime: null })),
+    );
+  });
+
   it('stores busy time on each chosen date', async () => {
     const { readCollection } = await renderWeek();
     await pressButton('Change today');
