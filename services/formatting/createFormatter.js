@@ -5,11 +5,8 @@ import { MINUTES_PER_HOUR, splitMinutes, toEndTimeString, toMinuteOfDay } from '
 const HOURS_PER_PERIOD = 12;
 const HOURS_PER_DAY = 24;
 const MAX_EXACT_MINUTES = 10 * MINUTES_PER_HOUR;
-
-function roundLongDuration(minutes) {
-  if (minutes <= MAX_EXACT_MINUTES) return minutes;
-  return Math.round(minutes / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
-}
+const QUARTER_FRACTIONS = ['', '¼', '½', '¾'];
+const MINUTES_PER_QUARTER = MINUTES_PER_HOUR / QUARTER_FRACTIONS.length;
 
 function createDateFormatter(t, locale, today) {
   const weekdayNames = t('format.weekdays', { returnObjects: true });
@@ -97,6 +94,14 @@ function createTimeFormatter(t, locale) {
     return t('format.hoursAndMinutes', { hours, minutes });
   }
 
+  function formatRoundedDuration(totalMinutes) {
+    if (totalMinutes <= MAX_EXACT_MINUTES) return formatDuration(totalMinutes);
+    const roundedMinutes = Math.round(totalMinutes / MINUTES_PER_QUARTER) * MINUTES_PER_QUARTER;
+    const { hours, minutes } = splitMinutes(roundedMinutes);
+    const fraction = QUARTER_FRACTIONS[minutes / MINUTES_PER_QUARTER];
+    return t('format.hours', { hours: `${hours}${fraction}` });
+  }
+
   return {
     /** "16:55" or "4:55 pm" */
     formatTime,
@@ -106,8 +111,8 @@ function createTimeFormatter(t, locale) {
     formatTimeRange,
     /** "45 min", "2 h" or "1 h 45 min", with no-break spaces. */
     formatDuration: memoize(formatDuration),
-    /** The same, but in whole hours above MAX_EXACT_MINUTES. */
-    formatRoundedDuration: (minutes) => formatDuration(roundLongDuration(minutes)),
+    /** The same, but in quarter hours above MAX_EXACT_MINUTES: "19½ h". */
+    formatRoundedDuration,
   };
 }
 

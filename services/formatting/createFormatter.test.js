@@ -63,6 +63,15 @@ it.each([
   expect(formatter.formatDuration(minutes)).toBe(expected);
 });
 
+it.each([
+  [595, '9 h 55 min'],
+  [615, '10¼ h'],
+  [1170, '19½ h'],
+  [1195, '20 h'],
+])('rounds %i minutes to %s', (minutes, expected) => {
+  expect(formatter.formatRoundedDuration(minutes)).toBe(expected);
+});
+
 it.each([BRITISH_LOCALE, SPANISH_LOCALE])(
   'keeps a duration on one line in $languageTag',
   (locale) => {
