@@ -1,6 +1,7 @@
 // Each action returns a "report" for the summary sheet, or null when a limit refuses its change:
 //
-// - `kind`: 'first' for a first plan, 'update' for a later one, 'review' when nothing changed.
+// - `kind`: 'first' for a first plan, 'season' for one that starts a new season, 'update' for any
+//   other, 'review' when nothing changed.
 // - `input`: the plan input afterwards, with its `strategy`.
 // - `summary`, `limit`, `unavailableSessions`: from `summarizePlan`, `generatePlan` and
 //   `listUnavailableSessions`.
@@ -16,6 +17,12 @@ import { findNewSeasonStart, getLastExamReference } from '../services/seasons/se
 import { toDateString } from '../utils/dates';
 import { createId } from '../utils/records';
 import { selectPlanInput } from './selectPlanInput';
+
+function getReportKind(state, nextState) {
+  if (!hasPlan(state)) return 'first';
+  const isNewSeason = nextState.planSettings.seasonStart !== state.planSettings.seasonStart;
+  return isNewSeason ? 'season' : 'update';
+}
 
 function createReport(kind, input, { previousSessions = input.sessions, limit = null } = {}) {
   return {
@@ -46,8 +53,8 @@ export function createPlanSlice({ get }) {
   /** Commits `changes` and the plan generated from them. While blocked, sessions stay as they are. */
   function commitPlan(changes, requestedStrategy) {
     const previousSessions = get().sessions;
-    const kind = hasPlan(get()) ? 'update' : 'first';
     const state = { ...get(), ...changes };
+    const kind = getReportKind(get(), state);
     const input = selectPlanInput(state, new Date());
     const pickedStrategy = requestedStrategy ?? state.planSettings.strategy;
     if (findBlockerCode(input) !== null) {

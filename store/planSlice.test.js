@@ -57,6 +57,14 @@ describe('replacePlan', () => {
     });
   });
 
+  it('reports a new season in place of an update', async () => {
+    const store = await createPlannableStore({ sessions: [buildSession({ date: '2027-01-12' })] });
+
+    const report = store.getState().replacePlan({ seasonStart: '2027-01-16' });
+
+    expect(report.kind).toBe('season');
+  });
+
   it('keeps every record when nothing has changed', async () => {
     const store = await createPlannableStore();
     store.getState().replacePlan({});

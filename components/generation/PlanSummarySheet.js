@@ -87,8 +87,11 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
   const showToast = useAppStore((state) => state.showToast);
   const [report, setReport] = useState(sheet.payload);
   const { kind, input, summary, limit, unavailableSessions } = report;
-  const isEmpty = kind === 'first' && summary.sessionCount === 0;
+  const isNewPlan = kind === 'first' || kind === 'season';
+  const isEmpty = isNewPlan && summary.sessionCount === 0;
   const isUpdate = kind === 'update';
+  const canUndo = isUpdate || kind === 'season';
+  const isSetupShown = isEmpty && kind === 'first';
 
   function applyFix(fix) {
     const nextReport = applyPlanFix(fix);
@@ -112,18 +115,20 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
       footer={
         <>
           <Button
-            variant={isEmpty ? 'secondary' : 'primary'}
-            label={t(isEmpty ? 'generation.summary.backToSetup' : 'generation.summary.seePlan')}
+            variant={isSetupShown ? 'secondary' : 'primary'}
+            label={t(
+              isSetupShown ? 'generation.summary.backToSetup' : 'generation.summary.seePlan',
+            )}
             onPress={() => sheet.close(onSeePlan)}
           />
-          {isUpdate && (
+          {canUndo && (
             <Button variant="secondary" label={t('common.undo')} onPress={undoAndClose} />
           )}
         </>
       }
     >
       {isEmpty && <AppText color="textSecondary">{t('generation.summary.emptyMessage')}</AppText>}
-      {kind === 'first' && !isEmpty && <PlanTotals summary={summary} />}
+      {isNewPlan && !isEmpty && <PlanTotals summary={summary} />}
       {isUpdate && (
         <AppText variant="note" color="textSecondary">
           {describeChanges(summary, t)}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { sumProgressBySubject } from '../../services/progress/subjectProgress';
+import { omitEarlierSubjects, sumProgressBySubject } from '../../services/progress/subjectProgress';
 import { selectSeasonRecords } from '../../store/selectSeasonRecords';
 import { ProgressHeader } from '../progress/ProgressHeader';
 import { RecentStudyCard } from '../progress/RecentStudyCard';
@@ -17,6 +17,9 @@ import { StopSummaryCard } from './StopSummaryCard';
 export function IdleTimerView({ stopSummary, onDismissSummary }) {
   const { t } = useTranslation();
   const seasonRecords = useAppStore(selectSeasonRecords);
+  const exams = useAppStore((state) => state.exams);
+  const seasonStart = useAppStore((state) => state.planSettings.seasonStart);
+  const rows = omitEarlierSubjects(sumProgressBySubject(seasonRecords), { exams, seasonStart });
 
   return (
     <Screen
@@ -28,7 +31,7 @@ export function IdleTimerView({ stopSummary, onDismissSummary }) {
         </TabHeader>
       }
     >
-      <SubjectProgressList rows={sumProgressBySubject(seasonRecords)}>
+      <SubjectProgressList rows={rows}>
         {stopSummary && <StopSummaryCard summary={stopSummary} onDismiss={onDismissSummary} />}
         <HistoryFullNotice hasLink />
         <StartCard onStarted={onDismissSummary} />

@@ -14,6 +14,7 @@ import { toWallClock } from '../../utils/times';
  */
 export function useTimerTargets() {
   const subjects = useAppStore((state) => state.subjects);
+  const exams = useAppStore((state) => state.exams);
   const sessions = useAppStore((state) => state.sessions);
   const sessionBreak = useAppStore((state) => state.sessionBreak);
   const now = useNow();
@@ -23,7 +24,7 @@ export function useTimerTargets() {
   const sessionAfterBreak = findSessionAfterBreak({ sessionBreak, sessions }, now);
   // The tab can stay open overnight.
   const pickedId = sessionId ?? (pickDate < wallClock.date ? undefined : subjectId);
-  const targets = listTimerTargets({ subjects, sessions, wallClock, requestedId: pickedId });
+  const targets = listTimerTargets({ subjects, exams, sessions, wallClock, requestedId: pickedId });
   const selectedTarget =
     findById(targets, pickedId) ?? selectTimerTarget(targets, sessionAfterBreak?.id);
 

@@ -1,4 +1,5 @@
 import { sumBy } from '../../utils/collections';
+import { getSubjectExams } from '../exams/examSchedule';
 import { isInSeason } from '../seasons/seasons';
 
 /** Returns the sessions that count as planned time: those of the season that are not skipped. */
@@ -32,6 +33,15 @@ export function sumProgressBySubject({ subjects, countedSessions, entries }) {
     if (log) row.loggedMinutes += minutes;
   }
   return rows;
+}
+
+/** Returns `rows` without the empty ones of subjects whose exams were all in earlier seasons. */
+export function omitEarlierSubjects(rows, { exams, seasonStart }) {
+  return rows.filter(({ subject, plannedMinutes, studiedMinutes }) => {
+    const lastExam = getSubjectExams(exams, subject.id).at(-1);
+    const hasMinutes = plannedMinutes + studiedMinutes > 0;
+    return hasMinutes || !lastExam || isInSeason(lastExam.date, seasonStart);
+  });
 }
 
 /** Totals the `plannedMinutes` and `studiedMinutes` of `rows`. */

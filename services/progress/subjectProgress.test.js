@@ -1,6 +1,6 @@
-import { buildLog, buildSession, buildSubject } from '../../test/builders/records';
+import { buildExam, buildLog, buildSession, buildSubject } from '../../test/builders/records';
 import { listStudyEntries } from './studiedMinutes';
-import { listCountedSessions, sumProgressBySubject } from './subjectProgress';
+import { listCountedSessions, omitEarlierSubjects, sumProgressBySubject } from './subjectProgress';
 
 function getMathsProgress({ sessions = [], logs = [], seasonStart }) {
   return sumProgressBySubject({
@@ -44,4 +44,22 @@ it('counts nothing from before the season', () => {
   const progress = getMathsProgress({ sessions, logs: [buildLog()], seasonStart: '2027-04-13' });
 
   expect(progress).toMatchObject({ plannedMinutes: 45, studiedMinutes: 0, loggedMinutes: 0 });
+});
+
+describe('omitEarlierSubjects', () => {
+  const emptyRow = { subject: buildSubject(), plannedMinutes: 0, studiedMinutes: 0 };
+  const earlierExam = buildExam({ date: '2027-01-15' });
+  const seasonStart = '2027-01-16';
+
+  it('omits a subject that finished before the season', () => {
+    expect(omitEarlierSubjects([emptyRow], { exams: [earlierExam], seasonStart })).toEqual([]);
+  });
+
+  it.each([
+    ['no exam', emptyRow, []],
+    ['a resit', emptyRow, [buildExam(), earlierExam]],
+    ['time studied this season', { ...emptyRow, studiedMinutes: 30 }, [earlierExam]],
+  ])('keeps a subject with %s', (_, row, exams) => {
+    expect(omitEarlierSubjects([row], { exams, seasonStart })).toEqual([row]);
+  });
 });

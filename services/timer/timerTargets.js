@@ -1,13 +1,15 @@
 import { findById, indexById, sortByStart } from '../../utils/records';
 import { findNextSession } from '../sessions/sessionQueries';
 import { getRemainingMinutes } from '../progress/sessionCompletion';
+import { partitionSubjects } from '../subjects/partitionSubjects';
 
 /**
  * Lists what the timer can start on, each `{ id, subject, session, isNextSession }`: today's
- * unfinished sessions in time order, then every subject as extra study, with a null `session`. A
- * planned session on a later day is included when its id is `requestedId`.
+ * unfinished sessions in time order, then every subject as extra study, with a null `session` and
+ * the finished subjects last. A planned session on a later day is included when its id is
+ * `requestedId`.
  */
-export function listTimerTargets({ subjects, sessions, wallClock, requestedId }) {
+export function listTimerTargets({ subjects, exams, sessions, wallClock, requestedId }) {
   const unfinishedSessions = sortByStart(
     sessions.filter(
       ({ id, date, status }) =>
@@ -24,7 +26,8 @@ export function listTimerTargets({ subjects, sessions, wallClock, requestedId })
     session,
     isNextSession: session === nextSession && session.date === wallClock.date,
   }));
-  const subjectTargets = subjects.map((subject) => ({
+  const { activeSubjects, finishedSubjects } = partitionSubjects({ subjects, exams }, wallClock);
+  const subjectTargets = [...activeSubjects, ...finishedSubjects].map((subject) => ({
     id: subject.id,
     subject,
     session: null,

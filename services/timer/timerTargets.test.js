@@ -1,4 +1,10 @@
-import { TODAY, buildLog, buildSession, buildSubject } from '../../test/builders/records';
+import {
+  TODAY,
+  buildExam,
+  buildLog,
+  buildSession,
+  buildSubject,
+} from '../../test/builders/records';
 import { formatter, t } from '../../test/textContext';
 import { toMinuteOfDay } from '../../utils/times';
 import { describeTimerTarget, listTimerTargets, selectTimerTarget } from './timerTargets';
@@ -7,9 +13,14 @@ const subjects = [buildSubject(), buildSubject({ name: 'Biology', sortIndex: 1 }
 const firstSession = buildSession({ subjectId: 'biology', startTime: '17:00', minutes: 45 });
 const secondSession = buildSession({ startTime: '18:00' });
 
-function listTargets({ sessions = [secondSession, firstSession], time = '12:00', requestedId }) {
+function listTargets({
+  exams = [],
+  sessions = [secondSession, firstSession],
+  time = '12:00',
+  requestedId,
+}) {
   const wallClock = { date: TODAY, minuteOfDay: toMinuteOfDay(time) };
-  return listTimerTargets({ subjects, sessions, wallClock, requestedId });
+  return listTimerTargets({ subjects, exams, sessions, wallClock, requestedId });
 }
 
 function selectTarget(options) {
@@ -55,6 +66,12 @@ describe('selectTimerTarget', () => {
 
   it('selects the first subject when today has no session', () => {
     expect(selectTarget({ sessions: [] }).id).toBe('maths');
+  });
+
+  it('prefers a subject whose exams are not over', () => {
+    const exams = [buildExam({ subjectId: 'maths', date: '2027-01-15' })];
+
+    expect(selectTarget({ exams, sessions: [] }).id).toBe('biology');
   });
 
   it('selects a requested session on a later day', () => {
