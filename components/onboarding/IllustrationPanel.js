@@ -40,7 +40,7 @@ export function IllustrationPanel({ children }) {
 const useStyles = createStylesHook((colors) => ({
   panel: {
     flexGrow: 1,
-    minHeight: 200,
+    minHeight: 120,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: SPACING.md,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IllustrationPanel } from './IllustrationPanel';
@@ -8,11 +9,12 @@ import { IllustrationPanel } from './IllustrationPanel';
 /** The illustration takes the height that the text leaves. With large text the page scrolls. */
 export function OnboardingPage({ textKey, illustration, width, isCurrent }) {
   const { t } = useTranslation();
+  const titleVariant = useIsCompactLayout() ? 'title' : 'screenTitle';
 
   return (
     <ScrollView alwaysBounceVertical={false} style={{ width }} contentContainerStyle={styles.page}>
       <IllustrationPanel>{illustration}</IllustrationPanel>
-      <AppText aria-hidden={!isCurrent} role="heading" variant="screenTitle">
+      <AppText aria-hidden={!isCurrent} role="heading" variant={titleVariant}>
         {t(`${textKey}.title`)}
       </AppText>
       <AppText aria-hidden={!isCurrent} color="textSecondary">

@@ -16,7 +16,8 @@ import { IllustrationRow } from './IllustrationRow';
 const [, GREEN] = SUBJECT_COLORS.map(({ light }) => light);
 
 const RING_SIZE = 176;
-const SESSION = { startTime: '17:00', minutes: 45, elapsedText: '27:00', elapsedFraction: 0.6 };
+const SESSION = { startTime: '17:00', minutes: 45, elapsedText: '22:00', elapsedFraction: 0.49 };
+const MINUTES_UNTIL_BREAK = 3;
 const PROGRESS = { plannedMinutes: 840, studiedMinutes: 540, loggedMinutes: 540 };
 
 export function TimerIllustration() {
@@ -44,6 +45,9 @@ export function TimerIllustration() {
         >
           <AppText variant="clock" style={styles.clock}>
             {SESSION.elapsedText}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('timer.break.startsIn', { duration: formatDuration(MINUTES_UNTIL_BREAK) })}
           </AppText>
         </TimerRing>
       </Card>
