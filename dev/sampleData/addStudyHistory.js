@@ -1,7 +1,9 @@
 import { generatePlan } from '../../services/planner/generatePlan';
 import { hashPlanInput } from '../../services/planner/hashPlanInput';
 import { hasSessionEnded } from '../../services/sessions/sessionStatus';
+import { storeSessionTopics } from '../../services/topics/storeSessionTopics';
 import { parseDateString } from '../../utils/dates';
+import { upsertRecords } from '../../utils/records';
 import { toInstant, toWallClock } from '../../utils/times';
 
 // Of the sessions that have ended, every ninth was skipped and every seventh has no log.
@@ -27,6 +29,18 @@ function markEndedSessions(sessions, wallClock) {
   });
 }
 
+/** Returns `data.sessions` in which each done session has stored its topics. */
+function storeStudiedTopics(data, now) {
+  const doneSessions = data.sessions.filter(({ status }) => status === 'done');
+  const doneIds = doneSessions.map(({ id }) => id);
+  const plannedSessions = doneSessions.map((session) => ({ ...session, status: 'planned' }));
+  const input = { ...data, sessions: upsertRecords(data.sessions, plannedSessions) };
+
+  return storeSessionTopics(input, doneIds, now).sessions.map((session) =>
+    doneIds.includes(session.id) ? { ...session, status: 'done' } : session,
+  );
+}
+
 /** Returns `data` with a plan generated on its `planStart` and followed, mostly, until `now`. */
 export function addStudyHistory(data, now) {
   const generatedAt = parseDateString(data.planSettings.planStart);
@@ -35,7 +49,8 @@ export function addStudyHistory(data, now) {
     id: `session-${index}`,
     ...session,
   }));
-  const sessions = markEndedSessions(plannedSessions, toWallClock(now));
+  const markedSessions = markEndedSessions(plannedSessions, toWallClock(now));
+  const sessions = storeStudiedTopics({ ...data, sessions: markedSessions }, now);
   const timedSessions = sessions.filter(({ completionSource }) => completionSource === 'logs');
 
   return {

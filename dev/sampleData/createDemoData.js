@@ -2,18 +2,21 @@ import { subDays } from 'date-fns/subDays';
 
 import { createDefaultData } from '../../services/storage/defaultData';
 import { createSubject } from '../../services/subjects/createSubject';
+import { addDaysToDate, toDateString } from '../../utils/dates';
 import { addStudyHistory } from './addStudyHistory';
 import { listSampleExams } from './sampleExams';
+import { listSampleTopics } from './sampleTopics';
 
 const DAYS_SINCE_PLAN_START = 21;
+const DAYS_UNTIL_BUSY_TIME = 2;
 
-const PRIORITY_BY_SUBJECT_NAME = {
-  Maths: 'high',
-  Biology: 'high',
-  English: 'medium',
-  Chemistry: 'medium',
-  History: 'low',
-  French: 'low',
+const FIELDS_BY_SUBJECT_NAME = {
+  Maths: { priority: 'high', targetMinutes: 27 * 60 },
+  Biology: { priority: 'high', targetMinutes: 24 * 60 },
+  English: { priority: 'medium' },
+  Chemistry: { priority: 'medium' },
+  History: { priority: 'low' },
+  French: { priority: 'low' },
 };
 
 // Weekday, start time, end time.
@@ -29,8 +32,8 @@ const SLOT_ROWS = [
 
 function createDemoSubjects(now) {
   const subjects = [];
-  for (const [name, priority] of Object.entries(PRIORITY_BY_SUBJECT_NAME)) {
-    subjects.push({ ...createSubject({ name, subjects, now }), id: name.toLowerCase(), priority });
+  for (const [name, fields] of Object.entries(FIELDS_BY_SUBJECT_NAME)) {
+    subjects.push({ ...createSubject({ name, subjects, now }), id: name.toLowerCase(), ...fields });
   }
   return subjects;
 }
@@ -46,6 +49,11 @@ function createDemoExams(now) {
   }));
 }
 
+function createDemoBusyTime(now) {
+  const date = addDaysToDate(toDateString(now), DAYS_UNTIL_BUSY_TIME);
+  return { id: 'busy-time', date, startTime: '16:00', endTime: '17:30' };
+}
+
 /** Returns every collection of a learner who is halfway through an exam season at `now`. */
 export function createDemoData(now) {
   const planStartedAt = subDays(now, DAYS_SINCE_PLAN_START);
@@ -55,13 +63,15 @@ export function createDemoData(now) {
     ...defaultData,
     subjects: createDemoSubjects(planStartedAt),
     exams: createDemoExams(now),
+    topics: listSampleTopics(),
     availabilitySlots: SLOT_ROWS.map(([weekday, startTime, endTime]) => ({
       id: `slot-${weekday}`,
       weekday,
       startTime,
       endTime,
     })),
-    appSettings: { ...defaultData.appSettings, onboardingCompleted: true },
+    availabilityExceptions: [createDemoBusyTime(now)],
+    appSettings: { ...defaultData.appSettings, onboardingCompleted: true, rhythmName: 'short' },
   };
   return addStudyHistory(data, now);
 }

@@ -18,6 +18,10 @@ function skipWeekend(date) {
   return getWeekday(date) > FRIDAY ? skipWeekend(addDaysToDate(date, 1)) : date;
 }
 
+export function getSampleExamId(subjectName, paperNumber) {
+  return `sample-${subjectName}-${paperNumber}`.toLowerCase();
+}
+
 /** Returns a school exam season on the weekdays that follow `now`. */
 export function listSampleExams(now) {
   return SAMPLE_EXAM_ROWS.map(
@@ -28,7 +32,7 @@ export function listSampleExams(now) {
       startTime,
       durationMin,
       location,
-      externalRef: `sample-${subjectName}-${paperNumber}`.toLowerCase(),
+      externalRef: getSampleExamId(subjectName, paperNumber),
     }),
   );
 }

@@ -70,7 +70,7 @@ const SCREEN_CASES = [
   { path: '/availability/override' },
   {
     path: '/timer',
-    controls: ['Breaks: Continuous', /^Your own lengths/, 'Done', /Today’s next session/],
+    controls: [/^Breaks: /, /^Your own lengths/, 'Done', /Today’s next session/],
   },
   {
     path: '/timer',
