@@ -10,12 +10,14 @@ import { listDates } from '../../utils/dates';
 import { CalendarDay } from './CalendarDay';
 import { MonthCalendar } from './MonthCalendar';
 
-function getMarking(date, { selectedRange, selectedDates = [], daysOff = [] }) {
+function getMarking(date, { selectedRange, selectedDates = [], daysOff = [], minDate, maxDate }) {
   const isInRange = Boolean(selectedRange) && containsDate(selectedRange, date);
   return {
     selected: isInRange || selectedDates.includes(date),
     isInterior: isInRange && selectedRange.startDate < date && date < selectedRange.endDate,
     isDayOff: daysOff.includes(date),
+    // The calendar's own `state` is never 'disabled' for today.
+    isOutOfRange: date < minDate || date > maxDate,
   };
 }
 
@@ -26,11 +28,11 @@ function markVisibleDates(visibleDate, marks) {
   );
 }
 
-function PickerDay({ date, state, marking = {}, onPress }) {
+function PickerDay({ date, marking = {}, onPress }) {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatter();
   const styles = useStyles();
-  const { selected = false, isInterior = false, isDayOff = false } = marking;
+  const { selected = false, isInterior = false, isDayOff = false, isOutOfRange } = marking;
   const dateText = formatLongDate(date.dateString);
 
   return (
@@ -39,7 +41,7 @@ function PickerDay({ date, state, marking = {}, onPress }) {
       label={isDayOff ? t('availability.daysOff.alreadyOff', { date: dateText }) : dateText}
       isSelected={selected && !isInterior}
       aria-selected={selected}
-      disabled={state === 'disabled'}
+      disabled={isOutOfRange}
       onPress={() => onPress(date)}
       style={[isDayOff && styles.dayOff, isInterior && styles.interiorDay]}
     >
@@ -57,6 +59,8 @@ export function PickerCalendar({
   selectedDates,
   daysOff,
   initialDate,
+  minDate,
+  maxDate,
   ...calendarProps
 }) {
   const styles = useStyles();
@@ -64,12 +68,15 @@ export function PickerCalendar({
   const [visibleDate, setVisibleDate] = useState(
     selectedRange?.startDate ?? selectedDates?.[0] ?? initialDate ?? today,
   );
+  const marks = { selectedRange, selectedDates, daysOff, minDate, maxDate };
 
   return (
     <MonthCalendar
       visibleDate={visibleDate}
       onVisibleDateChange={setVisibleDate}
-      markedDates={markVisibleDates(visibleDate, { selectedRange, selectedDates, daysOff })}
+      markedDates={markVisibleDates(visibleDate, marks)}
+      minDate={minDate}
+      maxDate={maxDate}
       dayComponent={PickerDay}
       style={styles.calendar}
       {...calendarProps}
