@@ -1,16 +1,24 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import {
   addSubjectWithExam,
+  closeSummary,
   generateAndOpenPlan,
   openAvailabilityFromSetup,
+  openSubjectPage,
+  pasteTopics,
+  relaunchApp,
 } from '../support/journeySteps';
+import { test } from '../support/offlineTest';
 import { openApp, readCollection } from '../support/openApp';
 import { getControl, openTab, tapButton, tapControl } from '../support/userActions';
 
-test('an adult does everything through labelled controls, with no drag or long press', async ({
-  page,
-}) => {
+const CHAPTERS = Array.from({ length: 30 }, (_, index) => `Chapter ${index + 1}`);
+const EXAM_MORNING = new Date(2027, 4, 27, 7, 30);
+const NEXT_AUTUMN = new Date(2027, 9, 4, 12, 0);
+
+// Every step uses a labelled control, with no drag or long press.
+test('an adult ticks through 30 chapters and then starts a second season', async ({ page }) => {
   await openApp(page, { storageEntries: [] });
 
   await test.step('reads the onboarding', async () => {
@@ -20,15 +28,12 @@ test('an adult does everything through labelled controls, with no drag or long p
     await tapButton(page, 'Get started');
   });
 
-  await test.step('adds two subjects and reorders them with a button', async () => {
-    await addSubjectWithExam(page, 'Audit', 'Tuesday 11 May');
-    await addSubjectWithExam(page, 'Taxation', 'Thursday 20 May');
-    await tapButton(page, /^Reorder Taxation/);
-    await tapButton(page, 'Move up');
-    await tapButton(page, 'Close');
-    await expect
-      .poll(() => readCollection(page, 'subjects'))
-      .toMatchObject([{ name: 'Taxation' }, { name: 'Audit' }]);
+  await test.step('adds a subject and pastes its chapters', async () => {
+    await addSubjectWithExam(page, 'Taxation', 'Thursday 27 May');
+    await openSubjectPage(page, 'Taxation');
+    await pasteTopics(page, CHAPTERS);
+    await expect(page.getByText('0 of 30 studied')).toBeVisible();
+    await tapButton(page, 'Back');
   });
 
   await test.step('enters study times in the list and copies them', async () => {
@@ -49,10 +54,47 @@ test('an adult does everything through labelled controls, with no drag or long p
     await expect(page.getByText('1 of 2 · 45 min left')).toBeVisible();
   });
 
-  await test.step('turns reminders on', async () => {
-    await openTab(page, 'Settings');
-    await tapControl(page, 'switch', 'Study reminders');
+  await test.step('accepts the offer of reminders', async () => {
+    await tapButton(page, 'Remind me');
     await tapButton(page, 'Allow');
+    await openTab(page, 'Settings');
     await expect(getControl(page, 'switch', 'Study reminders')).toBeChecked();
+  });
+
+  await test.step('ticks the other sessions, which cover every chapter', async () => {
+    await relaunchApp(page, EXAM_MORNING);
+    await tapButton(page, /missed sessions, Catch up$/);
+    await tapButton(page, 'Mark all done');
+    await tapButton(page, 'Back to my plan');
+    await expect(page.getByText(/covered all 30 topics/)).toBeVisible();
+    await openSubjectPage(page, 'Taxation');
+    await expect(page.getByText('30 of 30 studied')).toBeVisible();
+  });
+
+  await test.step('returns with two new subjects and reorders them with a button', async () => {
+    await relaunchApp(page, NEXT_AUTUMN);
+    await tapButton(page, 'Add your next exams');
+    await addSubjectWithExam(page, 'Audit', 'Tuesday 23 November');
+    await addSubjectWithExam(page, 'Law', 'Thursday 25 November');
+    await tapButton(page, /^Reorder Law/);
+    await tapButton(page, 'Move up');
+    await expect(page.getByRole('dialog').getByText(/1 of 2/)).toBeVisible();
+    await tapButton(page, 'Close');
+  });
+
+  await test.step('regenerates, with a new season already ticked', async () => {
+    await openTab(page, 'Plan');
+    await tapButton(page, 'Regenerate');
+    await expect(getControl(page, 'checkbox', /^Start a new season/)).toBeChecked();
+    await tapButton(page, 'Regenerate plan');
+    await closeSummary(page);
+    expect(await readCollection(page, 'planSettings')).toMatchObject({ seasonStart: '2027-05-28' });
+  });
+
+  await test.step('starts from no progress, with the first season still in History', async () => {
+    await openTab(page, 'Timer');
+    await expect(page.getByText(/^0\smin of/).first()).toBeVisible();
+    await tapButton(page, 'History');
+    await expect(getControl(page, 'heading', 'Tue 25 May')).toBeVisible();
   });
 });

@@ -2,29 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { buildExam, buildSlot, buildSubject } from '../../test/builders/records';
 import { WEEKDAYS } from '../../utils/dates';
-import { generateAndOpenPlan } from '../support/journeySteps';
+import { addShifts, closeSummary, generateAndOpenPlan } from '../support/journeySteps';
 import { openApp } from '../support/openApp';
-import { getControl, tapButton, tapControl, waitForSheetsToClose } from '../support/userActions';
-
-async function pickHour(page, label, hour) {
-  await tapButton(page, new RegExp(`^${label}, `));
-  await tapControl(page, 'radio', `Hour ${hour}`);
-  await tapButton(page, 'Done');
-}
-
-async function addShifts(page, { firstDate, otherDayNames, startHour, endHour }) {
-  await tapButton(page, `Change ${firstDate}`);
-  await tapButton(page, /^I’m busy for part of it/);
-  await pickHour(page, 'From', startHour);
-  await pickHour(page, 'To', endHour);
-  for (const dayName of otherDayNames) await tapButton(page, dayName);
-  await tapButton(page, /^Busy on \d days?$/);
-}
-
-async function closeSummary(page, buttonName = 'See my plan') {
-  await tapButton(page, buttonName);
-  await waitForSheetsToClose(page);
-}
+import { getControl, tapButton, tapControl } from '../support/userActions';
 
 function getSessionBlocks(page, date) {
   return getControl(page, 'button', new RegExp(`^Maths, ${date}, `));
