@@ -10,7 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSubject } from '../../hooks/useSubject';
 import { isExamUpcoming } from '../../services/exams/examSchedule';
-import { describeExamCountdown, getShortExamTitle } from '../../services/exams/examText';
+import { describeShortExamCountdown } from '../../services/exams/examText';
 import { findTimedSession } from '../../services/progress/sessionCompletion';
 import { findNextSession, findTargetExam } from '../../services/sessions/sessionQueries';
 import { getSessionTitleParts } from '../../services/sessions/sessionText';
@@ -34,7 +34,7 @@ function isSessionAfterExam({ date, startTime }, exam) {
 function describeTarget(session, subject, { exams, today, t }) {
   const exam = findTargetExam(session, exams);
   if (!exam || exam.date < today) return t('plan.upNext.extraStudy');
-  return describeExamCountdown({ ...exam, title: getShortExamTitle(exam, subject) }, today, t);
+  return describeShortExamCountdown(exam, today, t, subject);
 }
 
 /**

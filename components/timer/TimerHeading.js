@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
 import { findNextExam, getSubjectExams } from '../../services/exams/examSchedule';
-import { describeExamCountdown } from '../../services/exams/examText';
+import { describeShortExamCountdown } from '../../services/exams/examText';
 import { toWallClock } from '../../utils/times';
 import { AppText } from '../ui/AppText';
 
@@ -22,7 +22,7 @@ export function TimerHeading({ subject }) {
       </AppText>
       {nextExam && (
         <AppText color="textSecondary" isCentered>
-          {describeExamCountdown(nextExam, wallClock.date, t)}
+          {describeShortExamCountdown(nextExam, wallClock.date, t, subject)}
         </AppText>
       )}
     </View>

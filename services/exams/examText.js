@@ -41,6 +41,12 @@ export function describeExamCountdown(exam, today, t, subject) {
   return t('common.examCountdown', { title, count: countDaysBetween(today, exam.date) });
 }
 
+/** Returns "Paper 1 in 9 days" or "Exam in 9 days", for a line beneath the name of `subject`. */
+export function describeShortExamCountdown(exam, today, t, subject) {
+  const title = exam.title === subject.name ? t('plan.exam') : getShortExamTitle(exam, subject);
+  return describeExamCountdown({ ...exam, title }, today, t);
+}
+
 /** Returns the short title of each of `subjectExams`, with its date when another exam shares it. */
 export function listExamLabels(subjectExams, subject, formatter) {
   const titles = subjectExams.map((exam) => getShortExamTitle(exam, subject));

@@ -3,6 +3,7 @@ import { formatter, t } from '../../test/textContext';
 import {
   describeExamCountdown,
   describeExamHours,
+  describeShortExamCountdown,
   getExamName,
   getShortExamTitle,
   getVisibleExamCode,
@@ -67,3 +68,12 @@ it.each([
     expect(describeExamHours({ studiedMinutes, plannedMinutes }, { t, formatter })).toBe(expected);
   },
 );
+
+it.each([
+  ['Optics Paper 1', 'Paper 1 today'],
+  ['Optics', 'Exam today'],
+])('does not repeat the subject in the short countdown to %s', (title, expected) => {
+  const exam = buildExam({ title, date: TODAY });
+
+  expect(describeShortExamCountdown(exam, TODAY, t, { name: 'Optics' })).toBe(expected);
+});

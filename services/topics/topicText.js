@@ -40,7 +40,7 @@ function describeNextDate(nextDate, { today, t, formatter }) {
   return t('topics.progress.next', { count, date });
 }
 
-/** Returns "3 sessions · next Sat" for a result of `getTopicProgress`. */
+/** Returns "3 sessions · next on Sat" for a result of `getTopicProgress`. */
 export function describeTopicProgress({ doneCount, nextDate }, context) {
   const { t, formatter } = context;
   return formatter.formatDetails([

@@ -20,7 +20,7 @@ export function FinishedSubjects({ hasActiveSubjects }) {
   if (subjects.length === 0) return null;
 
   return (
-    <CardList style={hasActiveSubjects && styles.belowList}>
+    <CardList style={hasActiveSubjects ? styles.belowList : styles.belowHeader}>
       <ListRow
         title={t('subjects.finished.title')}
         subtitle={t('common.subjectCount', { count: subjects.length })}
@@ -45,4 +45,5 @@ export function FinishedSubjects({ hasActiveSubjects }) {
 
 const styles = StyleSheet.create({
   belowList: { marginTop: SPACING.md },
+  belowHeader: { marginTop: SPACING.xs },
 });

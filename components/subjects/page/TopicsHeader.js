@@ -38,6 +38,8 @@ export function TopicsHeader({ subjectId, topics }) {
   const studiedCount = topics.filter(
     (topic) => lookup.getTopicProgress(topic).doneCount > 0,
   ).length;
+  // Beneath the studied count, a bar with no ratings would read as no progress.
+  const hasRatings = topics.some((topic) => topic.confidence !== null);
 
   return (
     <View style={styles.header}>
@@ -52,13 +54,15 @@ export function TopicsHeader({ subjectId, topics }) {
           onPress={addTopics}
         />
       </SectionHeader>
-      <View
-        accessible
-        role="img"
-        aria-label={t('topics.summary.counts', countByConfidence(topics))}
-      >
-        <ConfidenceBar topics={topics} />
-      </View>
+      {hasRatings && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('topics.summary.counts', countByConfidence(topics))}
+        >
+          <ConfidenceBar topics={topics} />
+        </View>
+      )}
     </View>
   );
 }

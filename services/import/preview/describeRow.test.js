@@ -33,7 +33,7 @@ it('lists the old and new values of a changed exam', () => {
 
   expect(changes).toEqual([
     { fieldName: 'Date', oldValue: 'Tue 27 Apr', newValue: 'Thu 29 Apr' },
-    { fieldName: 'Room', oldValue: 'not set', newValue: 'Gym' },
+    { fieldName: 'Location', oldValue: 'not set', newValue: 'Gym' },
   ]);
 });
 
@@ -45,7 +45,7 @@ it.each([
   [{ isRepeating: true }, 'Only this date'],
   [{ unresolvedTimeZone: 'Campus Time' }, 'time zone “Campus Time”'],
   [{ unreadValues: [{ field: 'startTime', text: 'TBC' }] }, 'the time “TBC”'],
-  [{ unreadValues: [{ field: 'durationMin', text: 'varies' }] }, 'the length “varies”'],
+  [{ unreadValues: [{ field: 'durationMin', text: 'varies' }] }, 'the duration “varies”'],
 ])('warns about %j', (fileExam, expectedText) => {
   expect(describeFileExam(fileExam).warnings).toEqual([expect.stringContaining(expectedText)]);
 });
