@@ -6,7 +6,11 @@ import { MAX_SUBJECT_COUNT, MAX_SUBJECT_TOPIC_COUNT } from '../../services/limit
 import { THIS_WEEK, buildDenseSelection } from '../../test/builders/export';
 import { buildPrintDocument } from '../../test/printDocuments';
 
-const LOCALES_BY_PAPER = { A4: BRITISH_LOCALE, Letter: AMERICAN_LOCALE };
+const LOCALES_BY_PAPER = {
+  A4: BRITISH_LOCALE,
+  Letter: AMERICAN_LOCALE,
+  'Letter, in Spanish': { ...AMERICAN_LOCALE, languageTag: 'es-US' },
+};
 
 const ONE_PAGE_PLANS = {
   'a week with six sessions a day': { range: THIS_WEEK, sessionsPerDay: 6, examsPerDay: 1 },

@@ -1,4 +1,8 @@
-import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../../dev/standIns/createFakeSystem';
+import {
+  AMERICAN_LOCALE,
+  BRITISH_LOCALE,
+  SPANISH_LOCALE,
+} from '../../dev/standIns/createFakeSystem';
 import {
   MARKUP_NAME,
   THIS_MONTH,
@@ -95,8 +99,17 @@ describe.each([
   });
 });
 
-it('declares the language of its text', () => {
-  expect(printPlan({ format: 'list' }).html).toContain('<html lang="en-GB">');
+it.each([
+  ['en-GB', BRITISH_LOCALE],
+  ['es', SPANISH_LOCALE],
+])('declares the language of its text as %s', (expected, locale) => {
+  expect(printPlan({ format: 'list', locale }).html).toContain(`<html lang="${expected}">`);
+});
+
+it('names the file in the language of its text', () => {
+  const { fileName } = printPlan({ format: 'list', locale: SPANISH_LOCALE });
+
+  expect(fileName).toBe('lista-de-estudio-2027-04-12-a-2027-04-18.pdf');
 });
 
 it.each(['list', 'calendar'])("prints a session's topics as text in a week's %s", (format) => {
