@@ -33,7 +33,7 @@ for (const [sizeName, size] of Object.entries(SEASON_SIZES)) {
         'Shaky',
         matchLabel('Confidence in Topic 1, Shaky'),
       ),
-      'Open the subject editor': await measureButton('Edit subject', 'Session length'),
+      'Open the subject editor': await measureButton('Edit subject', 'Target in hours'),
     });
   });
 }

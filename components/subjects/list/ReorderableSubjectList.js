@@ -1,4 +1,3 @@
-import { useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,11 +12,6 @@ import { useDropHandlers } from './useDropHandlers';
 import { useActiveSubjects } from './useSubjectGroup';
 import { useSubjectMove } from './useSubjectMove';
 
-// One screen of rows first, then the rest in batches short enough not to delay a tap.
-const MIN_ROW_HEIGHT = 65;
-const HEADERS_AND_TAB_BAR_HEIGHT = 400;
-const BATCH_ROW_COUNT = 3;
-
 // The library's default is translucent, which mixes the dragged row's text with the row beneath.
 const DRAGGED_CELL_STYLE = { opacity: 1 };
 
@@ -28,8 +22,6 @@ function handleIndexChange() {
 
 export function ReorderableSubjectList({ onHandlePress, onPriorityPress }) {
   const subjects = useActiveSubjects();
-  const { height } = useWindowDimensions();
-  const visibleRowCount = Math.ceil((height - HEADERS_AND_TAB_BAR_HEIGHT) / MIN_ROW_HEIGHT);
   const listPanGesture = Gesture.Pan();
   const moveSubject = useSubjectMove();
   const dropHandlers = useDropHandlers(subjects, moveSubject);
@@ -55,8 +47,6 @@ export function ReorderableSubjectList({ onHandlePress, onPriorityPress }) {
       ListHeaderComponent={<SubjectListHeader subjectCount={subjects.length} />}
       ListFooterComponent={<FinishedSubjects hasActiveSubjects={subjects.length > 0} />}
       contentContainerStyle={SCREEN_CONTENT_PADDING}
-      initialNumToRender={Math.max(1, visibleRowCount)}
-      maxToRenderPerBatch={BATCH_ROW_COUNT}
       panGesture={listPanGesture}
       animationDuration={MOTION_DURATION_MS}
       cellAnimations={DRAGGED_CELL_STYLE}
