@@ -137,6 +137,24 @@ it('returns to each Shaky topic before its exam when the next exam’s topics ca
   expect(assigned).toEqual([...'ABABCDC']);
 });
 
+it('returns to Shaky topics only while every later exam keeps its last review', () => {
+  const assigned = listAssigned({
+    topics: [
+      ...[...'AB'].map((title) => ({ title, examId: 'first', confidence: 'low' })),
+      { title: 'C', examId: 'second' },
+      ...[...'DE'].map((title) => ({ title, examId: 'third' })),
+    ],
+    exams: [
+      buildExamIn(4, { id: 'first' }),
+      buildExamIn(6, { id: 'second' }),
+      buildExamIn(8, { id: 'third' }),
+    ],
+    sessions: buildDailySessions(8),
+  });
+
+  expect(assigned).toEqual([...'ABCADCED']);
+});
+
 describe('a topic in progress', () => {
   const topics = [{ title: 'A', isInProgress: true }, { title: 'B', confidence: 'low' }, 'C'];
 

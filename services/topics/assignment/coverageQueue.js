@@ -45,6 +45,12 @@ export function createCoverageQueue(timeline) {
       .length;
   }
 
+  function countDeadlines(startIndex, dueIndex) {
+    return timeline.deadlines.filter(
+      ({ endIndex }) => endIndex > startIndex && endIndex <= dueIndex,
+    ).length;
+  }
+
   /** Returns the topics per free slot, from `index` on, that the tightest deadline requires. */
   function getLoad(index) {
     let dueCount = 0;
@@ -65,8 +71,17 @@ export function createCoverageQueue(timeline) {
     /** Returns true when the slots after `index` suffice at one topic each. */
     hasSurplusSlot: (index) => getLoad(index) < 1,
 
-    /** Returns true when the slots from `index` on suffice, with a surplus of one. */
-    canWaitUntil: (index) => groups[0].dueIndex > index && getLoad(index) < 1,
+    /** Returns true when the slots from `index` on suffice, beside each exam's last review. */
+    canWaitUntil(index) {
+      let dueCount = 0;
+      return groups.every(({ dueIndex, states }) => {
+        dueCount += states.length;
+        return (
+          dueIndex > index &&
+          dueCount + countDeadlines(index, dueIndex) <= countFreeSlots(index, dueIndex)
+        );
+      });
+    },
 
     /** Returns true when `index` is the last free slot for a queued topic. */
     isDueAt: (index) => groups.length > 0 && countFreeSlots(index, groups[0].dueIndex) === 1,
