@@ -169,6 +169,16 @@ describe.each([
     expect(getTitles(store, 'first')).toBe('A');
   });
 
+  it('stores no topic that was deleted since', async () => {
+    const store = await createStoreWith();
+    jest.setSystemTime(now);
+    store.getState().deleteTopic('A');
+
+    store.getState().setSessionDone('first', true);
+
+    expect(getTitles(store, 'first')).toBe('');
+  });
+
   it('stores no topic that was added since', async () => {
     const store = await createStoreWith({ topics: [] });
     jest.setSystemTime(now);

@@ -1,4 +1,5 @@
 import { memoize } from '../../utils/memoize';
+import { findById } from '../../utils/records';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
 import { createInputGetter } from './assignment/createInputGetter';
 
@@ -10,10 +11,15 @@ import { createInputGetter } from './assignment/createInputGetter';
 export function createShownTopicsGetter(data, today) {
   const getInput = memoize(createInputGetter(data, today));
 
-  return ({ id, subjectId, date }) => {
-    const input = { ...getInput(subjectId), today: date < today ? date : today };
+  return ({ id, subjectId, date, topicIds, topicSnapshot }) => {
+    const input = getInput(subjectId);
     if (input.topics.length === 0) return [];
-    const assignment = assignSubjectTopics(input).find(({ session }) => session.id === id);
+    if (!topicIds && topicSnapshot?.isFinal) {
+      return topicSnapshot.topicIds.filter((topicId) => findById(input.topics, topicId));
+    }
+
+    const assignments = assignSubjectTopics({ ...input, today: date < today ? date : today }, date);
+    const assignment = assignments.find(({ session }) => session.id === id);
     // A session of an earlier season has no assignment.
     return assignment?.topics.map((topic) => topic.id) ?? [];
   };

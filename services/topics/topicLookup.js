@@ -1,5 +1,5 @@
 import { memoize } from '../../utils/memoize';
-import { indexById, sortByStart } from '../../utils/records';
+import { indexById } from '../../utils/records';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
 import { createInputGetter } from './assignment/createInputGetter';
 
@@ -26,7 +26,7 @@ function listAssignments(input) {
     reason: 'stored',
   });
 
-  return sortByStart(input.sessions)
+  return input.sessions
     .map((session) => assignmentsBySessionId.get(session.id) ?? toStoredAssignment(session))
     .filter(({ topics }) => topics.length > 0);
 }

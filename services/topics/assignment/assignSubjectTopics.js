@@ -5,14 +5,17 @@ import { createReviewQueue } from './reviewQueue';
 import { buildTimeline } from './timeline';
 
 /**
- * Assigns the `topics` of one subject, given in list order, to its `sessions`. Returns
- * `{ session, topics, reason }` for each planned session from `today` on, in time order. `reason`
- * is 'stored', 'retained', 'carryOn', 'finalReview', 'coverage' or 'spacing'.
+ * Assigns the `topics` of one subject, in list order, to its `sessions`, in time order. Returns
+ * `{ session, topics, reason }` for each planned session from `today` to the optional `lastDate`.
+ * `reason` is 'stored', 'retained', 'carryOn', 'finalReview', 'coverage' or 'spacing'.
  *
  * A choice depends on what the earlier sessions hold, and not on whether that was stored or
  * assigned. Storing a session's topics therefore changes no later session.
  */
-export function assignSubjectTopics({ topics, exams, sessions, loggedSessionIds, today }) {
+export function assignSubjectTopics(
+  { topics, exams, sessions, loggedSessionIds, today },
+  lastDate,
+) {
   const timeline = buildTimeline({ topics, exams, sessions, today });
   const deadlinesByLastIndex = groupBy(timeline.deadlines, ({ endIndex }) => endIndex - 1);
   const coverageQueue = createCoverageQueue(timeline);
@@ -67,6 +70,7 @@ export function assignSubjectTopics({ topics, exams, sessions, loggedSessionIds,
   const assignments = [];
   timeline.slots.forEach((slot, index) => {
     const { session } = slot;
+    if (lastDate && session.date > lastDate) return;
     const deadlines = deadlinesByLastIndex.get(index);
     const { reason, states } = chooseTopics(slot, index, deadlines);
 

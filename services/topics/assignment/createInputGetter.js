@@ -1,4 +1,5 @@
 import { groupBy } from '../../../utils/collections';
+import { sortByStart } from '../../../utils/records';
 import { isInSeason } from '../../seasons/seasons';
 import { getSubjectTopics } from '../topicQueries';
 
@@ -18,7 +19,7 @@ export function createInputGetter({ topics, exams, sessions, logs = [], planSett
   return (subjectId) => ({
     topics: getSubjectTopics(topicsBySubjectId.get(subjectId) ?? [], subjectId),
     exams: examsBySubjectId.get(subjectId) ?? [],
-    sessions: sessionsBySubjectId.get(subjectId)?.filter(isCounted) ?? [],
+    sessions: sortByStart(sessionsBySubjectId.get(subjectId)?.filter(isCounted) ?? []),
     loggedSessionIds,
     today,
   });

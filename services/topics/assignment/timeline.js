@@ -40,14 +40,12 @@ function buildSlot(session, index, statesByTopicId) {
  * - `topicStates`: one mutable state for each topic, which may come up only before its `endIndex`.
  */
 export function buildTimeline({ topics, exams, sessions, today }) {
-  const sortedSessions = sortByStart(
-    sessions.filter(
-      ({ status, date }) => status === 'done' || (status === 'planned' && date >= today),
-    ),
+  const countedSessions = sessions.filter(
+    ({ status, date }) => status === 'done' || (status === 'planned' && date >= today),
   );
   const deadlines = sortByStart(exams).map((exam) => ({
     exam,
-    endIndex: countSessionsBefore(exam, sortedSessions),
+    endIndex: countSessionsBefore(exam, countedSessions),
   }));
   const endIndexesByExamId = new Map(deadlines.map(({ exam, endIndex }) => [exam.id, endIndex]));
   const lastEndIndex = deadlines.at(-1)?.endIndex ?? Infinity;
@@ -57,6 +55,6 @@ export function buildTimeline({ topics, exams, sessions, today }) {
     const endIndex = endIndexesByExamId.get(topic.examId) ?? lastEndIndex;
     statesByTopicId.set(topic.id, { topic, endIndex, lastIndex: -1, occurrenceCount: 0 });
   }
-  const slots = sortedSessions.map((session, index) => buildSlot(session, index, statesByTopicId));
+  const slots = countedSessions.map((session, index) => buildSlot(session, index, statesByTopicId));
   return { slots, deadlines, topicStates: [...statesByTopicId.values()] };
 }
