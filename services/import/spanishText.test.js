@@ -59,3 +59,9 @@ it.each([
 
   expect(exams).toMatchObject([expectedValues]);
 });
+
+it('takes a missing year from the heading "Curso 2026-2027"', () => {
+  const result = parseLines(['Curso 2026-2027', 'Asignatura,Fecha', 'Cálculo,14 de enero']);
+
+  expect(listSittings(result)).toEqual(['Cálculo 2027-01-14']);
+});

@@ -8,11 +8,26 @@ const DEGREE_PATTERN =
   /^(?:[BM]\.? ?(?:A|Sc|SC|Eng|Tech|TECH|Ed|Com|BA)|LL\.?[BM]|Bachelor|Master|Diploma|Grado|Licenciatura)s?\b/;
 const PERSON_HEADER_PATTERN =
   /candidate|student|pupil|teacher|lecturer|instructor|invigilator|staff|faculty|examiner|coordinator|surname|(?:first|last|full).?name/i;
+const FULL_NAME_PATTERN = /^\p{Lu}\S+(?: \p{Lu}\S+){1,3}$/u;
+// The days on which a class meets: "MWF", "TuTh".
+const MEETING_DAYS_PATTERN = /^(?:[MWRF]|T[uh]?|[ /,])+$/;
 const NAME_HEADER_PATTERN = /subject|course|module|paper|title|exam/i;
 // A column of exam names has about as many different values as any other text column.
 const MIN_DISTINCT_SHARE = 0.7;
 
-/** "Name" is the candidate's when a paper has its own column, or one name has several subjects. */
+/** Returns true when most `rows` equal another one outside `column`. */
+function hasSharedSittings(column, rows) {
+  const getSittingKey = (row) => row.cells.filter((_, index) => index !== column.index).join();
+  const singleRows = [...groupBy(rows, getSittingKey).values()].filter(
+    ({ length }) => length === 1,
+  );
+  return singleRows.length < rows.length / 2;
+}
+
+/**
+ * "Name" is the candidate's when a paper has its own column, one name has several subjects, or
+ * several full names share a sitting.
+ */
 function isCandidateColumn(column, columns, rows) {
   const otherColumns = filterByField(columns, 'subject', 'title', 'paper').filter(
     (other) => other !== column,
@@ -23,6 +38,9 @@ function isCandidateColumn(column, columns, rows) {
     new Set(nameRows.map((row) => readCell(row, otherColumns[0]))).size > 1;
   return (
     (otherColumns.length > 1 && column.index < otherColumns[0].index) ||
+    (column.samples.length > 1 &&
+      column.samples.every((text) => FULL_NAME_PATTERN.test(text)) &&
+      hasSharedSittings(column, rows)) ||
     [...groupBy(rows, (row) => readCell(row, column)).values()].every(hasSeveralSubjects)
   );
 }
@@ -47,6 +65,7 @@ function guessTitleColumn(columns) {
       column.kind === 'text' &&
       !isWeekdayName(column.header) &&
       !PERSON_HEADER_PATTERN.test(column.header) &&
+      !column.samples.every((text) => MEETING_DAYS_PATTERN.test(text)) &&
       !isDegreeColumn(column),
   );
   const distinctCounts = [...candidates, codeColumn].map((column) => column?.samples.length ?? 0);

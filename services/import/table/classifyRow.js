@@ -51,12 +51,22 @@ function continuesDateColumn(row, previousRow) {
   return index >= 0 && isPlainDate(previousRow.cells[index] ?? '');
 }
 
+/** Returns true when `cells` have a date where `previousRow` has a time. */
+function hasDateBelowTime(cells, previousRow) {
+  return previousRow.cells.some(
+    (text, index) => isPlainDate(cells[index] ?? '') && isPlainTime(text),
+  );
+}
+
 /** Returns true when `row` starts a table. `previousRow` is the last row of the current one. */
 export function isHeaderRow(row, header, { previousRow, nextRow }) {
   const { cells } = row;
   const nextCells = nextRow?.cells ?? [];
-  if (row.startsTable && isUnknownHeader(cells, nextCells)) return true;
-  if (!header?.hasDates && previousRow && continuesDateColumn(row, previousRow)) return false;
+  const isBelowListRow = !header?.hasDates && previousRow;
+  if (isBelowListRow && continuesDateColumn(row, previousRow)) return false;
+  const isBoundary =
+    row.startsTable || (isBelowListRow && hasDateBelowTime(nextCells, previousRow));
+  if (isBoundary && isUnknownHeader(cells, nextCells)) return true;
   if (isListHeader(cells)) {
     // An undated row such as "Art, Exam, Hall" does not end its table.
     const repeatsValue = cells.some((text, index) => text && text === previousRow?.cells[index]);

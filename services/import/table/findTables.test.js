@@ -189,3 +189,14 @@ it.each(['Signed: A Head', 'Date', 'Issued on', 'Fdo.: El Director'])(
     expect(listSittings(result)).toEqual(['Signed Languages 2027-05-14']);
   },
 );
+
+it('starts a table at unknown headers above a date in the time column', () => {
+  const result = parseLines([
+    'Exam,Date,Time',
+    'Maths,14/05/2027,9:00',
+    'Ders,Kayit,Sinav',
+    'Fizik,20/04/2027,18/05/2027',
+  ]);
+
+  expect(listSittings(result)).toEqual(['Maths 2027-05-14 09:00']);
+});

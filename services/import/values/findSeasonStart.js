@@ -10,7 +10,7 @@ const AUTUMN_EXAM_MONTH = 11;
 const YEARS_PATTERN = /\b(20\d\d)(?: ?[-–/] ?(?:20)?(\d\d)(?![-/]))?\b/;
 // Any other year may be that of an intake, a syllabus or a room.
 const TIMETABLE_WORD_PATTERN =
-  /exam|mock|final|mid-?term|time.?table|schedule|date.?sheet|semest|term\b|session|series|academic|spring|summer|autumn|fall|winter|prufung|klausur/;
+  /exam|mock|final|mid-?term|time.?table|schedule|date.?sheet|semest|term\b|session|series|academic|spring|summer|autumn|fall|winter|prufung|klausur|curso|convocatoria|cuatrimestre/;
 const COHORT_YEAR_PATTERN =
   /(?:class of|batch|intake|cohort|regulations?|scheme|©)[ :-]*20[\d/-]+|20[\d/-]+ (?:batch|intake|cohort|admission|regulation|scheme|pattern)/g;
 
