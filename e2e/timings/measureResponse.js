@@ -1,24 +1,20 @@
+import { waitForDoubleTapTimeout } from '../support/userActions';
 import { observeResponse } from './observeResponse';
-
-const IDLE_DELAY_MS = 500;
 
 async function readResponseMs(page) {
   return Math.round(await page.evaluate(() => window.response));
 }
 
-export const matchText = (text) => `//*[starts-with(text(), "${text}")]`;
-export const matchLabel = (label) => `//*[starts-with(@aria-label, "${label}")]`;
-
 /** Returns the milliseconds from lifting the finger off `locator` until `xpath` is drawn. */
 export async function measureTap(page, locator, xpath) {
-  await page.waitForTimeout(IDLE_DELAY_MS);
+  await waitForDoubleTapTimeout(page);
   await locator.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await locator.boundingBox();
   if ((await page.locator(xpath).count()) > 0)
     throw new Error(`xpath matches before the tap: ${xpath}`);
 
   await page.evaluate(observeResponse, { xpath });
-  await page.waitForTimeout(IDLE_DELAY_MS);
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
   await page.touchscreen.tap(x + width / 2, y + height / 2);
   return readResponseMs(page);
 }
