@@ -1,5 +1,5 @@
 import { utils, write } from '@e965/xlsx';
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 /**
  * Returns the bytes of a workbook. `rowsBySheetName` holds arrays of cells, each a value or a
@@ -27,6 +27,12 @@ export function buildWorkbook(
 /** A number that a spreadsheet shows with `format`, as it does a date or a time. */
 export function buildFormattedCell(value, format) {
   return { t: 'n', v: value, z: format };
+}
+
+/** Returns the archive in `bytes`, with `editText` applied to its file at `path`. */
+export function editArchiveFile(bytes, path, editText) {
+  const files = unzipSync(bytes);
+  return zipSync({ ...files, [path]: strToU8(editText(strFromU8(files[path]))) });
 }
 
 export function buildWordDocument() {

@@ -1,102 +1,67 @@
-import { sumBy } from '../../../utils/collections';
+import { groupBy, sumBy } from '../../../utils/collections';
 import { ImportError } from '../ImportError';
-import { assertLineCount, MAX_COLUMN_COUNT, MAX_UNPACKED_BYTES } from '../importLimits';
-import { loadWorkbookLibrary, loadZipLibrary } from '../lazyLibraries';
+import { assertLineCount, MAX_COLUMN_COUNT } from '../importLimits';
+import { loadWorkbookLibrary } from '../lazyLibraries';
 import { createSheet } from '../sheets';
-import { formatCell } from './formatCell';
+import { packArchive, unpackArchive } from './archive';
+import { callLibrary } from './callLibrary';
+import { readWorksheets } from './readWorksheets';
+import { groupBatches } from './worksheetChunks';
 
-// `sheetRows` bounds a row that an .ods file repeats.
-const READ_OPTIONS = {
-  dense: true,
-  cellNF: true,
-  cellFormula: false,
-  cellHTML: false,
-  sheetRows: 65_536,
-};
-// SheetJS cannot pause, so a large .xlsx file is read in batches of sheets of about this size.
-const BATCH_BYTES = 1024 * 1024;
-const TEXT_DOCUMENT_MEDIA_TYPE = 'application/vnd.oasis.opendocument.text';
+function fillMergedCells(rows, merges) {
+  const cellRows = [];
+  for (const { index, cells } of rows) cellRows[index] = cells;
 
-/** SheetJS and fflate reject a file with a plain Error, so only its message gives the cause. */
-function callLibrary(read) {
-  try {
-    return read();
-  } catch (error) {
-    const isEncrypted = /password|encrypt/i.test(error.message);
-    throw new ImportError('unreadable', isEncrypted ? 'passwordProtected' : 'damagedFile');
-  }
-}
-
-function fillMergedCells(cellRows, merges) {
   for (const { s: start, e: end } of merges) {
     const text = cellRows[start.r]?.[start.c];
     if (!text) continue;
     const endIndex = Math.min(end.c + 1, MAX_COLUMN_COUNT);
-    for (const cells of cellRows.slice(start.r, end.r + 1)) {
+    for (const cells of cellRows.slice(start.r, end.r + 1).filter(Boolean)) {
       while (cells.length < endIndex) cells.push('');
       cells.fill(text, start.c, endIndex);
     }
   }
 }
 
-function readSheet(workbook, name, SSF) {
-  const worksheet = workbook.Sheets[name];
-  // SheetJS omits a sheet that it cannot parse.
-  if (!worksheet) throw new ImportError('unreadable', 'damagedFile');
-  const formatOptions = { SSF, is1904: Boolean(workbook.Workbook?.WBProps?.date1904) };
-  const cellRows = Array.from(worksheet['!data'] ?? [], (cells = []) =>
-    Array.from(cells.slice(0, MAX_COLUMN_COUNT), (cell) => formatCell(cell, formatOptions)),
-  );
-  fillMergedCells(cellRows, worksheet['!merges'] ?? []);
-  const rows = cellRows.map((cells) => ({ cells }));
-  return createSheet(rows, name);
-}
-
-async function readSheets(bytes, batchCount, reportProgress) {
-  const { read, SSF } = await loadWorkbookLibrary();
-  const readBatch = (sheets) => callLibrary(() => read(bytes, { ...READ_OPTIONS, sheets }));
-
-  let workbook = readBatch(batchCount > 1 ? 0 : undefined);
-  // A hidden sheet is not part of what the school shows, and may be an earlier draft.
-  const names = workbook.SheetNames.filter(
-    (_, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden,
-  );
-  const batchSize = Math.ceil(names.length / batchCount);
+/** Resolves to one sheet for each name among `worksheets`, which may be parts of sheets. */
+async function joinWorksheets(worksheets, reportProgress) {
+  assertLineCount(sumBy(worksheets, ({ rows }) => rows.length));
+  const partsByName = groupBy(worksheets, (worksheet) => worksheet.name);
+  const totalCount = partsByName.size;
   const sheets = [];
-  for (const [index, name] of names.entries()) {
-    await reportProgress({ unit: 'sheet', completedCount: index, totalCount: names.length });
-    if (!workbook.Sheets[name]) workbook = readBatch(names.slice(index, index + batchSize));
-    sheets.push(readSheet(workbook, name, SSF));
-    assertLineCount(sumBy(sheets, (sheet) => sheet.rows.length));
+  for (const [name, parts] of partsByName) {
+    await reportProgress({ unit: 'sheet', completedCount: sheets.length, totalCount });
+    const rows = parts.flatMap((part) => part.rows);
+    const merges = parts.flatMap((part) => part.merges);
+    fillMergedCells(rows, merges);
+    sheets.push(
+      createSheet(
+        rows.map(({ cells }) => ({ cells })),
+        name,
+      ),
+    );
   }
   return sheets;
 }
 
 /** Resolves to the sheets of a ZIP archive: an .xlsx or .ods file. */
 export async function readZippedWorkbook(bytes, reportProgress) {
-  const { strFromU8, unzipSync, zipSync } = await loadZipLibrary();
-  const entries = [];
-  function recordEntry(entry) {
-    entries.push(entry);
-    return entry.name === 'mimetype' && entry.originalSize === TEXT_DOCUMENT_MEDIA_TYPE.length;
+  const { filesByPath, chunks } = await unpackArchive(bytes, reportProgress);
+  const totalCount = sumBy(chunks, (chunk) => chunk.rowCount);
+  const parts = [];
+  let completedCount = 0;
+  for (const batch of groupBatches(chunks)) {
+    const { worksheets, hasHiddenSheets } = await readWorksheets(
+      await packArchive(filesByPath, batch),
+    );
+    // `totalCount` includes the rows of hidden sheets, to which the limit does not apply.
+    if (!hasHiddenSheets) assertLineCount(totalCount);
+    parts.push(...worksheets);
+    completedCount += sumBy(batch, (chunk) => chunk.rowCount);
+    if (completedCount < totalCount)
+      await reportProgress({ unit: 'row', completedCount, totalCount });
   }
-  const { mimetype } = callLibrary(() => unzipSync(bytes, { filter: recordEntry }));
-  const hasEntry = (prefix) => entries.some(({ name }) => name.startsWith(prefix));
-
-  if (hasEntry('word/') || (mimetype && strFromU8(mimetype) === TEXT_DOCUMENT_MEDIA_TYPE)) {
-    throw new ImportError('unreadable', 'wordDocument');
-  }
-  if (!hasEntry('xl') && !hasEntry('content.xml')) {
-    throw new ImportError('unreadable', 'binaryFile');
-  }
-  const unpackedBytes = sumBy(entries, (entry) => entry.originalSize);
-  if (unpackedBytes > MAX_UNPACKED_BYTES) throw new ImportError('tooLarge', 'tooManyUnpackedBytes');
-
-  const batchCount = hasEntry('xl') ? Math.ceil(unpackedBytes / BATCH_BYTES) : 1;
-  if (batchCount <= 1) return readSheets(bytes, 1, reportProgress);
-  // SheetJS inflates the whole archive for each batch, so it gets one that is not compressed.
-  const storedBytes = callLibrary(() => zipSync(unzipSync(bytes), { level: 0 }));
-  return readSheets(storedBytes, batchCount, reportProgress);
+  return joinWorksheets(parts, reportProgress);
 }
 
 /** Resolves to the sheets of a compound file: an .xls file. An encrypted .xlsx file is one too. */
@@ -107,5 +72,6 @@ export async function readCompoundWorkbook(bytes, reportProgress) {
   if (CFB.find(container, '/EncryptedPackage')) {
     throw new ImportError('unreadable', 'passwordProtected');
   }
-  return readSheets(bytes, 1, reportProgress);
+  const { worksheets } = await readWorksheets(bytes);
+  return joinWorksheets(worksheets, reportProgress);
 }
