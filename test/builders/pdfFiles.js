@@ -12,7 +12,7 @@ export function drawText(text, x, y) {
   return `BT /F1 9 Tf ${x} ${PAGE_HEIGHT - y} Td (${text.replace(/[()\\]/g, '\\$&')}) Tj ET`;
 }
 
-function drawLine(startX, startY, endX, endY) {
+export function drawLine(startX, startY, endX, endY) {
   return `${startX} ${PAGE_HEIGHT - startY} m ${endX} ${PAGE_HEIGHT - endY} l S`;
 }
 

@@ -1,3 +1,4 @@
+import { resolveCentredDates } from './unruled/resolveCentredDates';
 import { removeMarginLines } from './removeMarginLines';
 import { RULING_TOLERANCE } from './rulings';
 
@@ -41,9 +42,17 @@ function alignColumns(layout) {
 
 /** Returns the rows of all `pages` as the rows of one sheet. */
 export function joinPages(pages) {
-  const rows = removeMarginLines(pages).flatMap((pageRows, index) =>
+  const rowsByPage = resolveCentredDates(pages).map((unruledRows, index) =>
+    [...pages[index].ruledRows, ...unruledRows].sort((first, second) => first.y - second.y),
+  );
+  const rows = removeMarginLines(rowsByPage).flatMap((pageRows, index) =>
     pageRows.map((row) => ({ ...row, page: index + 1 })),
   );
   groupLayouts(rows.filter((row) => !row.isUnruled)).forEach(alignColumns);
-  return rows.map(({ cells, page, isUnruled = false }) => ({ cells, page, isUnruled }));
+  return rows.map(({ cells, page, isUnruled = false, hasCentredDate }) => ({
+    cells,
+    page,
+    isUnruled,
+    hasCentredDate,
+  }));
 }

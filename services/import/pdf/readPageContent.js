@@ -51,6 +51,11 @@ function interpretOperators({ fnArray, argsArray }, { OPS, getFontScale, pageMat
       transform(matrix ?? IDENTITY_MATRIX);
     },
     [OPS.paintFormXObjectEnd]: restore,
+    // A filled form field or an added text box is drawn after the page, in its own coordinates.
+    [OPS.beginAnnotation]: (_id, _rectangle, placementMatrix, formMatrix) => {
+      state = { ...INITIAL_STATE, matrix: multiplyMatrices(pageMatrix, placementMatrix) };
+      transform(formMatrix);
+    },
     [OPS.beginText]: () => startLine(IDENTITY_MATRIX),
     [OPS.setTextMatrix]: startLine,
     [OPS.moveText]: moveLine,

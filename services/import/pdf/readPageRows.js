@@ -1,7 +1,9 @@
 import { isListHeader } from '../table/headerRows';
+import { markAnchors } from './unruled/anchors';
+import { findColumnEdges } from './unruled/findColumnEdges';
 import { readRuledRows } from './readRuledRows';
-import { isAnchor, readUnruledRows, splitIntoCells } from './readUnruledRows';
-import { groupLines } from './textLines';
+import { readUnruledRows } from './unruled/readUnruledRows';
+import { groupLines, splitIntoCells } from './textLines';
 
 // As a multiple of the font size.
 const MAX_HEADER_DISTANCE = 3;
@@ -15,21 +17,30 @@ function toHeaderRow(line, ruledRows) {
   return isListHeader(cells) ? { y: line.y - line.size, bottom: rowBelow.y, edges, cells } : null;
 }
 
-/** Returns the rows of a page's `content`, from the top: by its rulings, else by text positions. */
-export function readPageRows(content) {
+/** Returns the `ruledRows` of a page's `content`, and the `lines` that are in none of them. */
+function splitContent(content) {
   const { rows: ruledRows, freeRuns } = readRuledRows(content);
-  const lines = groupLines(freeRuns);
+  const lines = markAnchors(groupLines(freeRuns));
   // Some tables have rulings around their header only.
   const isOnlyHeaderRuled =
     ruledRows.length > 0 && ruledRows.every((row) => isListHeader(row.cells));
-  if (isOnlyHeaderRuled && lines.some(isAnchor)) {
-    return readUnruledRows(groupLines(content.runs), content.segments);
+  if (isOnlyHeaderRuled && lines.some((line) => line.isAnchor)) {
+    return { ruledRows: [], lines: markAnchors(groupLines(content.runs)) };
   }
   const headerRows = lines.map((line) => toHeaderRow(line, ruledRows));
-  const otherLines = lines.filter((_, index) => !headerRows[index]);
-  return [
-    ...ruledRows,
-    ...headerRows.filter(Boolean),
-    ...readUnruledRows(otherLines, content.segments),
-  ].sort((first, second) => first.y - second.y);
+  return {
+    ruledRows: [...ruledRows, ...headerRows.filter(Boolean)],
+    lines: lines.filter((_, index) => !headerRows[index]),
+  };
+}
+
+/**
+ * Returns the rows of a page's `content`: `ruledRows` by its rulings, and `unruledRows` by text
+ * positions, with their column `edges` and their `sections`.
+ */
+export function readPageRows(content, previousPage) {
+  const { ruledRows, lines } = splitContent(content);
+  const edges = findColumnEdges(lines, previousPage?.edges ?? []);
+  const { rows: unruledRows, sections } = readUnruledRows(lines, edges, content.segments);
+  return { ruledRows, unruledRows, edges, sections };
 }

@@ -3,6 +3,7 @@ import { ImportError } from '../ImportError';
 import { assertLineCount, MAX_PAGE_COUNT } from '../importLimits';
 import { loadPdfLibrary } from '../lazyLibraries';
 import { createSheet } from '../sheets';
+import { createPdfWorker } from './createPdfWorker';
 import { joinPages } from './joinPages';
 import { readPageContent } from './readPageContent';
 import { readPageRows } from './readPageRows';
@@ -21,6 +22,10 @@ const CAUSE_CODES_BY_ERROR_NAME = {
   UnknownErrorException: 'damagedFile',
 };
 
+function countRows({ ruledRows, unruledRows }) {
+  return ruledRows.length + unruledRows.length;
+}
+
 async function readPages(pdf, OPS, reportProgress) {
   const totalCount = pdf.numPages;
   if (totalCount > MAX_PAGE_COUNT) throw new ImportError('tooLarge', 'tooManyPages');
@@ -29,20 +34,22 @@ async function readPages(pdf, OPS, reportProgress) {
   while (pages.length < totalCount) {
     await reportProgress({ unit: 'page', completedCount: pages.length, totalCount });
     const page = await pdf.getPage(pages.length + 1);
-    pages.push(readPageRows(await readPageContent(page, OPS)));
+    pages.push(readPageRows(await readPageContent(page, OPS), pages.at(-1)));
     page.cleanup();
-    assertLineCount(sumBy(pages, (rows) => rows.length));
+    assertLineCount(sumBy(pages, countRows));
   }
   // A scanner app may add a line of its own to each page.
-  if (pages.every((rows) => rows.length <= 1)) throw new ImportError('unreadable', 'scannedFile');
+  if (pages.every((page) => countRows(page) <= 1))
+    throw new ImportError('unreadable', 'scannedFile');
   return pages;
 }
 
 /** Resolves to one sheet with the rows of every page of the PDF in `bytes`. */
 export async function readPdf(bytes, reportProgress) {
-  const { getDocument, OPS } = await loadPdfLibrary();
+  const { getDocument, OPS, PDFWorker } = await loadPdfLibrary();
+  const worker = createPdfWorker(PDFWorker);
   // PDF.js takes ownership of the buffer, so it gets a copy.
-  const loadingTask = getDocument({ ...DOCUMENT_OPTIONS, data: new Uint8Array(bytes) });
+  const loadingTask = getDocument({ ...DOCUMENT_OPTIONS, worker, data: new Uint8Array(bytes) });
   try {
     return createSheet(joinPages(await readPages(await loadingTask.promise, OPS, reportProgress)));
   } catch (error) {
@@ -51,5 +58,6 @@ export async function readPdf(bytes, reportProgress) {
   } finally {
     // A failure to release the document must not replace the result or the error of the read.
     await Promise.allSettled([loadingTask.destroy()]);
+    worker.destroy();
   }
 }

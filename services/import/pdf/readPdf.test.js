@@ -1,5 +1,12 @@
-import { buildPdf, buildTablePdf, drawText, MERGED_CELL } from '../../../test/builders/pdfFiles';
+import {
+  buildEncryptedPdf,
+  buildPdf,
+  buildTablePdf,
+  drawText,
+  MERGED_CELL,
+} from '../../../test/builders/pdfFiles';
 import { listSittings, parseBytes } from '../../../test/parseTimetable';
+import { loadPdfLibrary } from '../lazyLibraries';
 
 const HEADER = ['Date', 'Time', 'Subject'];
 const MATHS_ROW = ['13 May 2027', '09:00', 'Maths'];
@@ -102,4 +109,32 @@ it('reads the lines of a letter', async () => {
   const page = ['Dear parents,', 'Maths is on 13 May at 9am.', 'Art is on 14 May at 1pm.'];
 
   expect(await readSittings([page])).toEqual(EXPECTED_SITTINGS);
+});
+
+describe('the PDF.js document', () => {
+  const BYTES = buildTablePdf([[HEADER, MATHS_ROW], [ART_ROW]]);
+  let destroySpy;
+
+  beforeEach(async () => {
+    // PDF.js does not export the class of a loading task.
+    const loadingTask = (await loadPdfLibrary()).getDocument({ data: BYTES.slice(), verbosity: 0 });
+    await loadingTask.promise;
+    await loadingTask.destroy();
+    destroySpy = jest.spyOn(Object.getPrototypeOf(loadingTask), 'destroy');
+  });
+
+  afterEach(() => destroySpy.mockRestore());
+
+  it('is destroyed when the read is aborted', async () => {
+    const promise = parseBytes(BYTES, { signal: AbortSignal.abort() });
+
+    await expect(promise).rejects.toMatchObject({ name: 'AbortError' });
+    await expect(destroySpy.mock.results[0].value).resolves.toBeUndefined();
+  });
+
+  it('is destroyed when the file is rejected', async () => {
+    await expect(parseBytes(buildEncryptedPdf())).rejects.toMatchObject({ code: 'unreadable' });
+
+    await expect(destroySpy.mock.results[0].value).resolves.toBeUndefined();
+  });
 });

@@ -1,7 +1,7 @@
 import { memoize } from '../../../utils/memoize';
 import { isPlainDate } from '../values/findSchedule';
 import { groupRulings, isDrawnAt, RULING_TOLERANCE } from './rulings';
-import { findColumnIndex, getLineText, groupLines } from './textLines';
+import { findColumnIndex, getLineText, groupLines, measureFirstWord } from './textLines';
 
 // A "band" is the strip of a page between two neighbouring horizontal rulings. Its `edges` are the
 // vertical rulings that cross it. It has a cell on each side of every edge.
@@ -51,13 +51,12 @@ function createBands(segments) {
   return bands.filter((band) => band.cells.length > 0);
 }
 
-/** Returns true when the first word of `nextLine` had no room at the end of `line`. */
+/** Returns true when the first word of `nextLine` did not fit at the end of `line`. */
 function isWrapped(line, nextLine, cell) {
-  const [{ text, left, right }] = nextLine.phrases;
-  const wordWidth = ((right - left) * (text.split(' ')[0].length + 1)) / text.length;
   const lineWidth = line.phrases.at(-1).right - line.phrases[0].left;
-  const hasRoom = lineWidth + wordWidth + line.size * CELL_PADDING < cell.right - cell.left;
-  return !hasRoom;
+  const maxWidth = cell.right - cell.left - line.size * CELL_PADDING;
+  // An outer cell has no width.
+  return Number.isNaN(maxWidth) || lineWidth + measureFirstWord(nextLine.phrases[0]) >= maxWidth;
 }
 
 function readCell(cell) {

@@ -1,8 +1,12 @@
 import { MAX_SPACE_WIDTH, MIN_SPACE_WIDTH } from './addGlyphs';
 
-// A "line" is `{ y, size, phrases }`. A "phrase" is `{ text, left, right }`: the runs of a line
-// that no more than a space separates.
+// A "line" is `{ y, size, phrases }`. A "phrase" is `{ text, left, right, y }`: the runs of a
+// line that no more than a space separates.
 
+/** Between the lines of a wrapped cell, as a multiple of the font size. */
+export const MAX_LINE_SPACING = 1.6;
+/** Baselines closer than this fraction of the font size are level. */
+export const POSITION_TOLERANCE = 0.3;
 // As a fraction of the font size. It keeps a superscript on its line.
 const MAX_BASELINE_SHIFT = 0.5;
 // Latin ligatures, and the positional forms of Arabic letters.
@@ -30,7 +34,7 @@ function joinRuns(runs) {
     const phrase = phrases.at(-1);
     const gap = phrase ? (run.left - phrase.right) / run.size : Infinity;
     if (gap > MAX_SPACE_WIDTH) {
-      phrases.push({ text: run.text, left: run.left, right: run.right });
+      phrases.push({ text: run.text, left: run.left, right: run.right, y: run.y });
     } else {
       phrase.text += gap < MIN_SPACE_WIDTH ? run.text : ` ${run.text}`;
       phrase.right = Math.max(phrase.right, run.right);
@@ -55,12 +59,30 @@ export function groupLines(runs) {
   });
 }
 
+export function listPhraseTexts(line) {
+  return line.phrases.map((phrase) => phrase.text);
+}
+
 export function getLineText(line) {
-  return line.phrases.map((phrase) => phrase.text).join(' ');
+  return listPhraseTexts(line).join(' ');
 }
 
 /** Returns the index of the interval between `edges` that holds the centre of a run or phrase. */
 export function findColumnIndex(edges, { left, right }) {
   const index = edges.findIndex((edge) => edge > (left + right) / 2);
   return index === -1 ? edges.length : index;
+}
+
+/** Returns the texts of `lines` in the columns that `edges` separate. */
+export function splitIntoCells(lines, edges) {
+  const cells = Array(edges.length + 1).fill('');
+  for (const phrase of lines.flatMap((line) => line.phrases)) {
+    cells[findColumnIndex(edges, phrase)] += ` ${phrase.text}`;
+  }
+  return cells.map((text) => text.trim());
+}
+
+/** Estimates the width of the first word of a phrase, with a space. */
+export function measureFirstWord({ text, left, right }) {
+  return ((right - left) * (text.split(' ')[0].length + 1)) / text.length;
 }

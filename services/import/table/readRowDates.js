@@ -72,7 +72,7 @@ function readColumnDates(table, group) {
       dated = { row, date: dateText, day: dayText };
       return { date: dateText, day: dayText, isDateInherited: false };
     }
-    if (areDatesCentred || !isScheduled(row, group)) return NO_DATE;
+    if (areDatesCentred || row.hasCentredDate || !isScheduled(row, group)) return NO_DATE;
     if (row.isHeadingInTable && row.heading.date && row.heading.date !== dated?.row.heading.date) {
       return { ...NO_DATE, date: row.heading.date };
     }

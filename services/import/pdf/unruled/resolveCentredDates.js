@@ -1,0 +1,48 @@
+import { findSchedule } from '../../values/findSchedule';
+import { parseStartMinute } from '../../values/parseTimeRange';
+
+/**
+ * Dates that each start their rows can be centred by chance, as "13 May, blank, 14 May, blank" is.
+ * Returns true when `section`, at `index` in its document, cannot be read that way.
+ */
+function hasMergedDate(section, index) {
+  if (section.hasDateBetweenRows) return true;
+  if (!section.datesByRow) return false;
+  const startsCell = index === 0 || section.isOneRuledCell;
+  return section.hasUnalignedDate || (startsCell && section.startsWithoutDate);
+}
+
+function findStartMinute(row) {
+  return parseStartMinute(findSchedule(row.cells.join(' ')).timeText);
+}
+
+/** Returns true when a row without a date may start the next day, by its position and its time. */
+function isAmbiguous({ columnIndex, datesByRow }) {
+  const rows = [...(datesByRow?.keys() ?? [])];
+  return rows
+    .slice(1)
+    .some(
+      (row, index) =>
+        !row.cells[columnIndex] &&
+        datesByRow.get(row) !== datesByRow.get(rows[index]) &&
+        (findStartMinute(row) ?? Infinity) <= findStartMinute(rows[index]),
+    );
+}
+
+function fillDates(sections) {
+  sections.forEach(({ columnIndex, datesByRow, isOneRuledCell }, index) => {
+    // After a cell that a page break splits, only a ruling shows where the next one starts.
+    const isStartKnown =
+      isOneRuledCell || sections.slice(0, index).every((item) => item.datesByRow);
+    if (isStartKnown) datesByRow?.forEach((text, row) => (row.cells[columnIndex] = text));
+  });
+}
+
+/** Returns the unruled rows of each of `pages`, with a centred date repeated in all of its rows. */
+export function resolveCentredDates(pages) {
+  const sections = pages.flatMap((page) => page.sections);
+  const isMerged = sections.some(hasMergedDate);
+  const hasCentredDate = isMerged || sections.some(isAmbiguous);
+  if (isMerged) fillDates(sections);
+  return pages.map((page) => page.unruledRows.map((row) => ({ ...row, hasCentredDate })));
+}
