@@ -87,6 +87,7 @@ test('an adult ticks through 30 chapters and then starts a second season', async
     await tapButton(page, 'Regenerate');
     await expect(getControl(page, 'checkbox', /^Start a new season/)).toBeChecked();
     await tapButton(page, 'Regenerate plan');
+    await expect(page.getByText('Your new plan is ready')).toBeVisible();
     await closeSummary(page);
     expect(await readCollection(page, 'planSettings')).toMatchObject({ seasonStart: '2027-05-28' });
   });
@@ -94,6 +95,7 @@ test('an adult ticks through 30 chapters and then starts a second season', async
   await test.step('starts from no progress, with the first season still in History', async () => {
     await openTab(page, 'Timer');
     await expect(page.getByText(/^0\smin of/).first()).toBeVisible();
+    await expect(getControl(page, 'button', /^Law, Extra study/)).toBeVisible();
     await tapButton(page, 'History');
     await expect(getControl(page, 'heading', 'Tue 25 May')).toBeVisible();
   });

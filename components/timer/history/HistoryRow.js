@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useSessionTopics } from '../../../hooks/useSessionTopics';
 import { useSubject } from '../../../hooks/useSubject';
 import { getLocalStart } from '../../../services/progress/logTimes';
+import { getSessionTitleParts } from '../../../services/sessions/sessionText';
+import { findById } from '../../../utils/records';
+import { TITLE_LINE_LIMIT } from '../../sessions/useSessionDetails';
 import { Badge } from '../../ui/Badge';
 import { CardSegment } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -11,8 +16,12 @@ import { SubjectAvatar } from '../../ui/SubjectAvatar';
 /** A log or a ticked session. `entry` comes from `listStudyEntries`. */
 export function HistoryRow({ entry, isFirst, isLast, onPress }) {
   const { t } = useTranslation();
-  const { formatDuration, formatRelativeDate, formatTime } = useFormatter();
+  const { formatDetails, formatDuration, formatRelativeDate, formatTime } = useFormatter();
   const subject = useSubject(entry.subjectId);
+  const linkedSession = useAppStore(
+    (state) => entry.session ?? findById(state.sessions, entry.log.sessionId),
+  );
+  const { topics } = useSessionTopics(linkedSession);
 
   if (!subject) return null;
 
@@ -23,13 +32,15 @@ export function HistoryRow({ entry, isFirst, isLast, onPress }) {
     time: formatTime(startTime),
   });
   const tickLabel = session && t('history.ticked');
+  const { heading, detail } = getSessionTitleParts(subject.name, topics, t);
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
-        title={subject.name}
-        subtitle={details}
-        label={[subject.name, formatRelativeDate(date), details, tickLabel]
+        title={heading}
+        titleLineLimit={TITLE_LINE_LIMIT}
+        subtitle={formatDetails([detail, details])}
+        label={[detail, heading, formatRelativeDate(date), details, tickLabel]
           .filter(Boolean)
           .join(', ')}
         leading={<SubjectAvatar subject={subject} />}

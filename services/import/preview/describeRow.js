@@ -33,9 +33,10 @@ function describeUnchangedValues(row, formatter) {
   const unchangedValues = Object.keys(values)
     .filter((field) => !changedFields.includes(field))
     .map((field) => values[field]);
+  const { subjectName } = row.savedExam;
   return formatter.formatDetails([
     getDisplayedCode(row),
-    row.savedExam.subjectName,
+    subjectName !== row.title && subjectName,
     ...unchangedValues,
   ]);
 }

@@ -20,6 +20,16 @@ async function startOverride(firstDayName, lastDayName) {
 }
 
 describe('a new override', () => {
+  it('cannot end today when it starts later', async () => {
+    await renderAvailability();
+    await pressButton(ADD_LABEL);
+    await pickDate('First day', 'Monday 19 April');
+
+    await pressButton(/^Last day, /);
+
+    expect(screen.getByRole('button', { name: 'Tuesday 13 April' })).toBeDisabled();
+  });
+
   it('starts from the usual week and leaves it unchanged', async () => {
     const weeklySlots = [buildSlot({ weekday: 1 })];
     const app = await renderAvailability({ availabilitySlots: weeklySlots });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { toInstant } from '../../../utils/times';
-import { TODAY, buildSession, buildSubject } from '../../builders/records';
+import { TODAY, buildSession, buildSubject, buildTopic } from '../../builders/records';
 import { buildFullHistory, buildLogAt } from '../../builders/timer';
 import { renderApp } from '../../renderApp';
 import {
@@ -37,6 +37,16 @@ it('lists a session that was ticked in an earlier season, and opens its editor',
   await pressButton('Maths, Yesterday, 45 min at 17:00, Ticked');
 
   expect(screen.getByRole('heading', { name: 'Edit session' })).toBeOnTheScreen();
+});
+
+it('names the topics of the session that a log counts toward', async () => {
+  const topic = buildTopic({ title: 'Algebra' });
+  const session = buildSession({ date: '2027-04-12', topicIds: [topic.id] });
+  const log = buildLogAt(session.date, '17:00', { sessionId: session.id, minutes: 20 });
+
+  await renderHistory({ topics: [topic], sessions: [session], logs: [log] });
+
+  expect(screen.getByRole('button', { name: /^Maths, Algebra, Yesterday/ })).toBeOnTheScreen();
 });
 
 describe('adding a log', () => {
