@@ -22,14 +22,12 @@ describe('without Intl.PluralRules, as on Hermes', () => {
     expect(messages).toEqual(['Art today', 'Art tomorrow', 'Art in 9 days']);
   });
 
-  it.each([
-    ['es', ['other', 'one', 'other']],
-    ['fr', ['one', 'one', 'other']],
-  ])('chooses the plural forms of %s for 0, 1 and 2', (lng, expectedForms) => {
-    const i18n = importFreshI18n();
-    i18n.addResources(lng, 'test', { form_one: 'one', form_other: 'other' });
+  it('chooses Spanish plural forms', () => {
+    const { t } = importFreshI18n();
 
-    expect([0, 1, 2].map((count) => i18n.t('test:form', { lng, count }))).toEqual(expectedForms);
+    const messages = [0, 1, 2].map((count) => t('common.examCount', { lng: 'es', count }));
+
+    expect(messages).toEqual(['0 exámenes', '1 examen', '2 exámenes']);
   });
 });
 

@@ -1,5 +1,6 @@
-import { buildExam, buildSubject } from '../test/builders/records';
+import { buildExam, buildSubject, buildTimer } from '../test/builders/records';
 import { createLoadedStore, flushPromises } from '../test/createLoadedStore';
+import { createReminderStore } from '../test/createReminderStore';
 import { createStorageWith, readStoredCollection } from '../test/createTestServices';
 import { WRITE_TIMEOUT_MS } from './storageSlice';
 
@@ -85,13 +86,31 @@ describe('a write that hangs', () => {
   });
 });
 
-it('leaves no key behind after deleting all data', async () => {
-  const { store, services } = await createLoadedStore({ data: { subjects: [buildSubject()] } });
+describe('deleting all data', () => {
+  let app;
 
-  await store.getState().deleteAllData();
-  await flushPromises();
+  beforeEach(async () => {
+    app = await createReminderStore({ data: { timer: buildTimer() } });
+    await app.files.shareText({ fileName: 'Plan.ics', text: '' });
+    await app.store.getState().deleteAllData();
+    await flushPromises();
+  });
 
-  expect(services.storage.values.size).toBe(0);
+  it('removes every key', () => {
+    expect(app.storage.values.size).toBe(0);
+  });
+
+  it('discards the timer', () => {
+    expect(app.store.getState().timer).toBeNull();
+  });
+
+  it('cancels the pending notifications', () => {
+    expect(app.notifier.pendingReminders).toEqual([]);
+  });
+
+  it('removes the exported files', () => {
+    expect(app.files.sharedFiles).toEqual([]);
+  });
 });
 
 it('keeps saving after a failed deletion', async () => {
