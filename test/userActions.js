@@ -2,17 +2,21 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { MOTION_DURATION_MS } from '../theme/tokens';
 import { advanceTime } from './renderApp';
+import { getModalCount } from './setup/MockModal';
+
+function getTopModal() {
+  return screen.getAllByTestId('modal').at(-1);
+}
 
 /** Returns the queries for what a finger can reach: the top sheet if one is open, else the screen. */
 export function getTopLayer() {
-  const topModal = screen.queryAllByTestId('modal').at(-1);
-  return topModal ? within(topModal) : screen;
+  return getModalCount() > 0 ? within(getTopModal()) : screen;
 }
 
 /** Lets writes finish and sheets close, including one that closes after the sheet above it. */
 export async function flushUiUpdates() {
   await advanceTime(0);
-  const openSheetCount = screen.queryAllByTestId('modal').length;
+  const openSheetCount = getModalCount();
   for (let index = 0; index < openSheetCount; index += 1) await advanceTime(MOTION_DURATION_MS);
 }
 
@@ -58,6 +62,6 @@ export async function pickDate(label, dayName, { monthCount = 0 } = {}) {
 
 /** Sends Android Back to the top sheet, as the system does while a modal is open. */
 export async function requestSheetClose() {
-  fireEvent(screen.getAllByTestId('modal').at(-1), 'requestClose');
+  fireEvent(getTopModal(), 'requestClose');
   await flushUiUpdates();
 }

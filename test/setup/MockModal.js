@@ -4,6 +4,13 @@ import { Platform, View } from 'react-native';
 // The labels of the modals that the enclosing modal, or else the app, is presenting.
 const PresentedLabelsContext = createContext(new Set());
 
+let presentedModalCount = 0;
+
+/** Returns the number of open modals without a search of the rendered tree, which is slow. */
+export function getModalCount() {
+  return presentedModalCount;
+}
+
 function PresentedModal({ label, onRequestClose, children }) {
   const siblingLabels = useContext(PresentedLabelsContext);
   const [childLabels] = useState(() => new Set());
@@ -13,7 +20,11 @@ function PresentedModal({ label, onRequestClose, children }) {
       throw new Error(`iOS cannot present modal "${label}" beside modal "${[...siblingLabels]}"`);
     }
     siblingLabels.add(label);
-    return () => siblingLabels.delete(label);
+    presentedModalCount += 1;
+    return () => {
+      siblingLabels.delete(label);
+      presentedModalCount -= 1;
+    };
   }, [label, siblingLabels]);
 
   return (
