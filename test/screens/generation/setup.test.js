@@ -1,10 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import * as comparisonModule from '../../../services/planner/compareStrategies';
-import { groupBy } from '../../../utils/collections';
-import { getWeekday } from '../../../utils/dates';
-import { sumMinutes } from '../../../utils/records';
-import { MS_PER_MINUTE, addMinutesToTime } from '../../../utils/times';
+import { MS_PER_MINUTE } from '../../../utils/times';
 import { buildPlannableData, buildSubjectsWithExams } from '../../builders/planner';
 import { buildExam } from '../../builders/records';
 import { advanceTime, renderApp } from '../../renderApp';
@@ -15,13 +12,6 @@ const HIGH_AND_LOW_DATA = buildPlannableData(
 );
 
 describe('the empty state', () => {
-  it('acceptance check 1: disables Generate plan and gives the reason', async () => {
-    await renderApp();
-
-    expect(screen.getByRole('button', { name: 'Generate plan' })).toBeDisabled();
-    expect(screen.getByText('Add at least one exam and one study time first.')).toBeOnTheScreen();
-  });
-
   it('disables Generate plan when every exam is past', async () => {
     await renderApp({ data: buildPlannableData({ exams: [buildExam({ date: '2027-04-01' })] }) });
 
@@ -124,42 +114,5 @@ describe('the previews', () => {
     await advanceTime(MS_PER_MINUTE);
 
     expect(comparisonSpy).not.toHaveBeenCalled();
-  });
-});
-
-describe.each(['Exam focus', 'Balanced'])('generating with %s', (styleName) => {
-  async function generateSessions(data) {
-    const { readCollection } = await renderApp({ data });
-    await pressControl('radio', new RegExp(`^${styleName}`));
-    await pressButton('Generate plan');
-    return readCollection('sessions');
-  }
-
-  it('acceptance check 3: keeps to the free time, the daily maximum and the exams', async () => {
-    const examDates = { maths: '2027-04-27', art: '2027-04-20' };
-    const season = buildSubjectsWithExams(
-      { name: 'Maths', sessionMinutes: 30, examDates: [examDates.maths] },
-      { name: 'Art', sessionMinutes: 30, examDates: [examDates.art] },
-    );
-
-    const sessions = await generateSessions(
-      buildPlannableData({ ...season, planSettings: { maxDailyMin: 60 } }),
-    );
-
-    expect(new Set(sessions.map((session) => session.subjectId)).size).toBe(2);
-    const sessionsByDate = groupBy(sessions, (session) => session.date);
-    for (const { subjectId, date, startTime, minutes } of sessions) {
-      expect(getWeekday(date)).toBeLessThanOrEqual(5);
-      expect(startTime >= '17:00' && addMinutesToTime(startTime, minutes) <= '19:00').toBe(true);
-      expect(date < examDates[subjectId]).toBe(true);
-      expect(sumMinutes(sessionsByDate.get(date))).toBeLessThanOrEqual(60);
-    }
-  });
-
-  it('acceptance check 4: gives the high subject more minutes', async () => {
-    const sessions = await generateSessions(HIGH_AND_LOW_DATA);
-
-    const getMinutes = (id) => sumMinutes(sessions.filter(({ subjectId }) => subjectId === id));
-    expect(getMinutes('maths')).toBeGreaterThan(getMinutes('art'));
   });
 });

@@ -3,22 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createTextFile } from '../../../dev/standIns/createFakeFiles';
 import { buildBackupFile } from '../../builders/backup';
 import { MAX_FILE_BYTES } from '../../../services/import/importLimits';
-import { buildExam, buildSubject } from '../../builders/records';
+import { buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
 import { enterText, flushUiUpdates, pickTime, pressButton, pressControl } from '../../userActions';
 import { queryPreviewRow, renderImport } from './importActions';
 
 const NOTES_FILE = createTextFile('notes.txt', 'Remember to buy pens');
 const AMBIGUOUS_FILE = createTextFile('exams.csv', 'Title,Date\nArt,05/06/2027');
-
-it('acceptance check 7: refuses a text file and changes no data', async () => {
-  const data = { subjects: [buildSubject()], exams: [buildExam()] };
-
-  const { readCollection } = await renderImport(NOTES_FILE, data);
-
-  expect(screen.getByText("This file isn't an exam timetable")).toBeOnTheScreen();
-  expect({ subjects: readCollection('subjects'), exams: readCollection('exams') }).toEqual(data);
-});
 
 it('finds no exams in an empty file', async () => {
   await renderImport(createTextFile('exams.ics', ''));

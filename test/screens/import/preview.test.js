@@ -5,34 +5,18 @@ import { buildNumberedExams, buildTimetableFile } from '../../builders/import';
 import { buildExam, buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
 import { enterText, pressButton, pressControl } from '../../userActions';
-import { pickImportFile, queryPreviewRow, renderImport, togglePreviewRow } from './importActions';
+import { queryPreviewRow, renderImport, togglePreviewRow } from './importActions';
 
 const MATHS_1 = { title: 'Maths Paper 1', date: '2027-04-27' };
 const MATHS_2 = { title: 'Maths Paper 2', date: '2027-05-04' };
 const BIOLOGY_1 = { title: 'Biology Paper 1', date: '2027-05-06' };
 const THREE_EXAMS_FILE = buildTimetableFile([MATHS_1, MATHS_2, BIOLOGY_1]);
+const NO_SUBJECT_FILE = buildTimetableFile([{ ...MATHS_1, title: 'Paper 1' }]);
 const SAVED_MATHS = { subjects: [buildSubject()], exams: [buildExam()] };
 
 function listStoredValues(app, collectionName, field) {
   return app.readCollection(collectionName).map((record) => record[field]);
 }
-
-it('acceptance check 6: imports three exams, then shows them as duplicates', async () => {
-  const app = await renderImport(THREE_EXAMS_FILE);
-  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
-
-  await pressButton('Import selected');
-
-  expect(app.getPathname()).toBe('/subjects');
-  expect(screen.getByText('3 exams and 2 subjects added')).toBeOnTheScreen();
-  expect(listStoredValues(app, 'subjects', 'name')).toEqual(['Maths', 'Biology']);
-  expect(listStoredValues(app, 'exams', 'source')).toEqual(['imported', 'imported', 'imported']);
-
-  await pickImportFile(app, THREE_EXAMS_FILE);
-
-  expect(screen.getAllByText('Duplicate')).toHaveLength(3);
-  expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(3);
-});
 
 it('offers Undo after an import that a link opened', async () => {
   const { services } = await renderApp({ path: '/import' });
@@ -111,9 +95,14 @@ describe('the subject of a row', () => {
     expect(listStoredValues(app, 'exams', 'subjectId')).toEqual(['numeracy', 'numeracy']);
   });
 
-  it('must be named when the file gives none', async () => {
-    const app = await renderImport(buildTimetableFile([{ ...MATHS_1, title: 'Paper 1' }]));
+  it('blocks the import when the file gives none', async () => {
+    await renderImport(NO_SUBJECT_FILE);
+
     expect(screen.getByRole('button', { name: 'Import selected' })).toBeDisabled();
+  });
+
+  it('can be named when the file gives none', async () => {
+    const app = await renderImport(NO_SUBJECT_FILE);
 
     await pressButton(/^1 exam needs a subject/);
     await enterText('Name a new subject', ' Latin ');

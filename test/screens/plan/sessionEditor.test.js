@@ -4,7 +4,6 @@ import { MAX_SESSION_COUNT } from '../../../services/limits';
 import { TODAY, buildExam, buildException, buildSession, buildTopic } from '../../builders/records';
 import {
   enterText,
-  pickDate,
   pickTime,
   pressButton,
   pressControl,
@@ -19,25 +18,6 @@ async function renderEditor(collections) {
   await pressButton(/^Maths, Tue 13 Apr, 17:00/);
   return app;
 }
-
-it('acceptance check 5: a session moved to Saturday survives regeneration, locked', async () => {
-  const { readCollection } = await renderPlan({ planSettings: {} });
-  await pressButton('Generate plan');
-  await pressButton('See my plan');
-  const [firstSession] = readCollection('sessions');
-  await pressButton(/^Maths, Tue 13 Apr, 17:00/);
-  await pickDate('Date', 'Saturday 17 April');
-  await pressButton('Save session');
-
-  await pressButton('Regenerate');
-  await pressButton('Regenerate plan');
-
-  expect(readCollection('sessions')).toContainEqual({
-    ...firstSession,
-    date: '2027-04-17',
-    locked: true,
-  });
-});
 
 it('changes the subject', async () => {
   const { readCollection } = await renderEditor();

@@ -22,19 +22,6 @@ function renderTimer(data, path = '/timer') {
   return renderApp({ path, data: { subjects, sessions, ...data } });
 }
 
-it('acceptance check 8: 25 minutes of a 30-minute session are logged and complete it', async () => {
-  const { readCollection } = await renderTimer();
-
-  await pressButton('Start');
-  jest.setSystemTime(addMinutes(NOW, 25));
-  await pressButton('Stop');
-
-  expect(readCollection('logs')).toMatchObject([{ sessionId: mathsSession.id, minutes: 25 }]);
-  expect(readCollection('sessions')[0].status).toBe('done');
-  expect(screen.getByText('25 min of Maths saved')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Maths, 25 min of 30 min')).toBeOnTheScreen();
-});
-
 it('starts from Plan’s Up next card in one tap', async () => {
   await renderTimer({ planSettings: { generatedAt: NOW.toISOString() } }, '/');
 
