@@ -69,7 +69,7 @@ export function Stepper({ label, hint, value, range, step, presets, onChange, st
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: SPACING.sm },
-  // The text takes the spare width of a shared line; on a line of their own the controls take it.
+  // The text takes the unused width of a shared line; on a line of their own the controls take it.
   text: { flexGrow: 1000 },
   controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   // Wide enough for "2 h 45 min", so the buttons stay under the finger as the value changes.
