@@ -12,13 +12,12 @@ import { SubjectDot } from '../ui/SubjectDot';
 
 /** Returns the `figures` and `change` that a row shows, and its spoken `label`. */
 function describeTotal({ subject, studiedMinutes, plannedMinutes, changeMinutes }, t, formatter) {
-  const { formatDuration, formatRoundedDuration } = formatter;
+  const { formatRoundedDuration } = formatter;
   const hasStudy = studiedMinutes > 0;
-  const format = hasStudy || subject.targetMinutes ? formatRoundedDuration : formatDuration;
   const values = {
-    studied: format(studiedMinutes),
-    planned: format(plannedMinutes),
-    target: subject.targetMinutes && format(subject.targetMinutes),
+    studied: formatRoundedDuration(studiedMinutes),
+    planned: formatRoundedDuration(plannedMinutes),
+    target: subject.targetMinutes && formatRoundedDuration(subject.targetMinutes),
     change: formatRoundedDuration(Math.abs(changeMinutes)),
   };
   const getText = (key, extraValues) =>

@@ -4,7 +4,6 @@ import { MINUTES_PER_HOUR, splitMinutes, toEndTimeString, toMinuteOfDay } from '
 
 const HOURS_PER_PERIOD = 12;
 const HOURS_PER_DAY = 24;
-const MAX_EXACT_MINUTES = 10 * MINUTES_PER_HOUR;
 const QUARTER_FRACTIONS = ['', '¼', '½', '¾'];
 const MINUTES_PER_QUARTER = MINUTES_PER_HOUR / QUARTER_FRACTIONS.length;
 
@@ -95,7 +94,7 @@ function createTimeFormatter(t, locale) {
   }
 
   function formatRoundedDuration(totalMinutes) {
-    if (totalMinutes <= MAX_EXACT_MINUTES) return formatDuration(totalMinutes);
+    if (totalMinutes < MINUTES_PER_HOUR) return formatDuration(totalMinutes);
     const roundedMinutes = Math.round(totalMinutes / MINUTES_PER_QUARTER) * MINUTES_PER_QUARTER;
     const { hours, minutes } = splitMinutes(roundedMinutes);
     const fraction = QUARTER_FRACTIONS[minutes / MINUTES_PER_QUARTER];
@@ -111,7 +110,7 @@ function createTimeFormatter(t, locale) {
     formatTimeRange,
     /** "45 min", "2 h" or "1 h 45 min", with no-break spaces. */
     formatDuration: memoize(formatDuration),
-    /** The same, but in quarter hours above MAX_EXACT_MINUTES: "19½ h". */
+    /** "45 min", "2 h" or "19½ h": the short form, in quarter hours, for totals side by side. */
     formatRoundedDuration,
   };
 }

@@ -14,7 +14,7 @@ export function describePreparation(
   { t, formatter },
 ) {
   if (studiedMinutes === 0) return t('plan.examToday.goodLuck');
-  const values = { duration: formatter.formatRoundedDuration(studiedMinutes), count: coveredCount };
+  const values = { duration: formatter.formatDuration(studiedMinutes), count: coveredCount };
   if (coveredCount === 0) return t('plan.examToday.studied', values);
   return t(`plan.examToday.${coveredCount === topicCount ? 'coveredAll' : 'covered'}`, values);
 }
