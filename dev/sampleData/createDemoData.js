@@ -71,7 +71,12 @@ export function createDemoData(now) {
       endTime,
     })),
     availabilityExceptions: [createDemoBusyTime(now)],
-    appSettings: { ...defaultData.appSettings, onboardingCompleted: true, rhythmName: 'short' },
+    appSettings: {
+      ...defaultData.appSettings,
+      onboardingCompleted: true,
+      remindersOffered: true,
+      rhythmName: 'short',
+    },
   };
   return addStudyHistory(data, now);
 }

@@ -21,6 +21,11 @@ const SAMPLE_TOPIC_ROWS = [
   ['Chemistry', 1, 'Moles', 'low'],
   ['Chemistry', 2, 'Rates of reaction', null],
   ['Chemistry', 2, 'Hydrocarbons', null],
+  ['English', null, 'Macbeth', 'medium'],
+  ['English', null, 'Unseen poetry', 'low'],
+  ['English', null, 'A Christmas Carol', 'high'],
+  ['History', null, 'The Cold War', 'medium'],
+  ['History', null, 'Weimar Germany', 'high'],
 ];
 
 export function listSampleTopics() {

@@ -49,7 +49,7 @@ test('idle timer', async ({ page }) => {
 });
 
 test('running and paused timer', async ({ page }) => {
-  await openTimer(page, { ...DEMO_DATA, timer: buildRunningTimer(27, SESSION_LINK) });
+  await openTimer(page, { ...DEMO_DATA, topics: [], timer: buildRunningTimer(27, SESSION_LINK) });
   await captureScreen(page, 'timer-running');
 
   await openTab(page, 'Subjects');
@@ -66,7 +66,12 @@ test('running and paused timer', async ({ page }) => {
 
 test('timer that completes its session', async ({ page }) => {
   const logs = [...DEMO_DATA.logs, buildLogAt(TODAY, '09:00', { ...SESSION_LINK, minutes: 20 })];
-  await openTimer(page, { ...DEMO_DATA, logs, timer: buildRunningTimer(20, SESSION_LINK) });
+  await openTimer(page, {
+    ...DEMO_DATA,
+    topics: [],
+    logs,
+    timer: buildRunningTimer(20, SESSION_LINK),
+  });
   await captureScreen(page, 'timer-complete');
 
   await tapButton(page, 'Stop');
