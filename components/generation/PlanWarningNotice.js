@@ -6,7 +6,11 @@ import { usePlanInput } from '../../hooks/usePlanInput';
 import { useSheet } from '../../hooks/useSheet';
 import { isPlanOutOfDate } from '../../services/planner/hashPlanInput';
 import { getWarningTitle } from '../../services/planner/warnings/listAdvice';
-import { listPlanWarnings } from '../../services/planner/warnings/planWarnings';
+import {
+  listPlanWarnings,
+  omitMissedShortfalls,
+} from '../../services/planner/warnings/planWarnings';
+import { useMissedSessions } from '../sessions/useMissedSessions';
 import { Notice } from '../ui/Notice';
 import { PlanSummarySheet } from './PlanSummarySheet';
 
@@ -20,8 +24,11 @@ export function PlanWarningNotice() {
   const reviewPlan = useAppStore((state) => state.reviewPlan);
   const sheet = useSheet();
   const input = usePlanInput();
+  const missedSessions = useMissedSessions();
   const isCurrent = input.planSettings.inputHash !== null && !isPlanOutOfDate(input);
-  const warnings = isCurrent ? listPlanWarnings(input) : [];
+  const warnings = isCurrent
+    ? omitMissedShortfalls(listPlanWarnings(input), { subjects: input.subjects, missedSessions })
+    : [];
 
   function getMessage() {
     const title = getWarningTitle(warnings[0], input.subjects, { t, formatter });

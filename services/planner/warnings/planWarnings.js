@@ -1,4 +1,5 @@
 import { addDaysToDate } from '../../../utils/dates';
+import { findById, sumMinutes } from '../../../utils/records';
 import { toTimeString, toWallClock } from '../../../utils/times';
 import { isExamUpcoming } from '../../exams/examSchedule';
 import { generatePlan } from '../generatePlan';
@@ -50,6 +51,18 @@ export function listPlanWarnings(input) {
     },
   );
   return [...examWarnings, ...targetWarnings];
+}
+
+/**
+ * Returns `warnings` without each shortfall that ticking `missedSessions` would make up. Those
+ * sessions have their own notice, and the shortfall counts once they are skipped.
+ */
+export function omitMissedShortfalls(warnings, { subjects, missedSessions }) {
+  return warnings.filter(({ code, subjectId, minutes }) => {
+    if (code !== 'shortTarget') return true;
+    const subjectSessions = missedSessions.filter((session) => session.subjectId === subjectId);
+    return minutes - sumMinutes(subjectSessions) >= findById(subjects, subjectId).sessionMinutes;
+  });
 }
 
 /** Returns the result of `generatePlan` with the `warnings` that the plan would have. */

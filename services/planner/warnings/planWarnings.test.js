@@ -1,6 +1,6 @@
 import { buildPlanInput } from '../../../test/builders/planner';
 import { buildExam, buildLog, buildSession, buildSubject } from '../../../test/builders/records';
-import { listPlanWarnings } from './planWarnings';
+import { listPlanWarnings, omitMissedShortfalls } from './planWarnings';
 
 const exam = buildExam({ date: '2027-04-20' });
 const listWarnings = (overrides) =>
@@ -60,5 +60,21 @@ describe('a target', () => {
 
   it('is met when less than one session is missing', () => {
     expect(listTargetWarnings(150)).toEqual([]);
+  });
+});
+
+describe('omitMissedShortfalls', () => {
+  const data = { subjects: [buildSubject()], missedSessions: [buildSession({ minutes: 45 })] };
+  const shortfall = { code: 'shortTarget', subjectId: 'maths', minutes: 60 };
+
+  it('omits a shortfall that the missed sessions account for', () => {
+    expect(omitMissedShortfalls([shortfall], data)).toEqual([]);
+  });
+
+  it.each([
+    ['a larger shortfall', { ...shortfall, minutes: 90 }],
+    ['an exam with no session', { code: 'noSession', subjectId: 'maths', exams: [exam] }],
+  ])('keeps %s', (_, warning) => {
+    expect(omitMissedShortfalls([warning], data)).toEqual([warning]);
   });
 });
