@@ -44,11 +44,20 @@ export function createIgnoredResult(reasonCode, title, dateText) {
   return { ignoredRow: { reasonCode, title: title || null, text: dateText || null } };
 }
 
-/** `date` is null when `dateText` is absent or unclear. */
-export function createCancelledResult({ dateText, code, externalRef, ...exam }) {
+/**
+ * `date` is null when `dateText` is absent or unclear. `notice` is 'postponed' or 'withdrawn' for an
+ * exam that has lost its date.
+ */
+export function createCancelledResult({
+  dateText,
+  code,
+  externalRef,
+  notice = 'cancelled',
+  ...exam
+}) {
   const title = exam.title && stripNotice(exam.title);
   return {
-    ...createIgnoredResult('cancelled', title, dateText),
-    cancelledExam: { ...exam, title, code: code || null, externalRef: externalRef || null },
+    ...createIgnoredResult(notice === 'cancelled' ? 'cancelled' : 'noDate', title, dateText),
+    cancelledExam: { ...exam, title, notice, code: code || null, externalRef: externalRef || null },
   };
 }

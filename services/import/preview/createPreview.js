@@ -75,7 +75,7 @@ function hasRecurringTitle(rows) {
  *
  * Each of `rows` has an `id`, a `status` and a `savedExam`. The file's upcoming exams,
  * within the stored limits, are 'new', 'duplicate' or 'changed'. Saved exams that could be removed
- * are 'cancelled' or 'missing'. A `subjectName` is spelt as the matching saved subject is.
+ * are those of `findRemovals`. A `subjectName` is spelt as the matching saved subject is.
  * `isBulkFile` is true when the file seems to hold lessons or other people's exams.
  */
 export function createPreview({ timetable, subjects, exams, now }) {

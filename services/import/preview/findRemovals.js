@@ -43,8 +43,8 @@ function filterUnlistedExams(savedExams, rows, ignoredRows) {
 
 /**
  * Returns `{ status, savedExam, source }` for each upcoming saved exam that the learner may want to
- * remove. `status` is 'cancelled', or 'missing' for an imported exam that is absent from a file
- * that matches most imported exams. `matches` is the result of `matchSavedExams` for `rows`.
+ * remove. `status` is the `notice` of its row, or 'missing' for an imported exam that is absent
+ * from a file that matches most imported exams. `matches` is from `matchSavedExams` for `rows`.
  */
 export function findRemovals({ rows, cancelledRows, ignoredRows, savedExams, matches }) {
   const upcomingExams = savedExams.filter((exam) => !exam.isPast);
@@ -62,8 +62,8 @@ export function findRemovals({ rows, cancelledRows, ignoredRows, savedExams, mat
     : [];
 
   return [
-    ...[...cancellations].map(([savedExam, { source }]) => ({
-      status: 'cancelled',
+    ...[...cancellations].map(([savedExam, { notice, source }]) => ({
+      status: notice,
       savedExam,
       source,
     })),

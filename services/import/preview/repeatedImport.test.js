@@ -92,6 +92,14 @@ it('updates a postponed exam whose old row is still in the file', () => {
   expect(updateAll(text, ONE_EXAM).exams).toMatchObject([{ date: '2027-05-20' }]);
 });
 
+it('shows a saved exam that is postponed with no new date, unticked', () => {
+  const row = previewText(toCsvText('MA101,Maths,Algebra,TBC,,,,Postponed', OPTICS), ONE_EXAM).at(
+    -1,
+  );
+
+  expect(row).toMatchObject({ title: 'Algebra', status: 'postponed', action: null });
+});
+
 it('tells two sittings of one day apart by their times', () => {
   const text = toCsvText(ALGEBRA, ALGEBRA.replace('09:00', '13:30'));
 

@@ -11,6 +11,8 @@ const DEFAULT_ACTIONS = {
   duplicate: 'add',
   changed: 'update',
   cancelled: 'remove',
+  postponed: 'remove',
+  withdrawn: 'remove',
   missing: 'remove',
 };
 

@@ -23,18 +23,19 @@ function parseRecord(record, dateCell, context) {
   if (record.otherDate) return createIgnoredResult('otherDate', title, record.otherDate);
 
   const notice = findNotice([status, record.title, subject, date, startTime, location]);
-  if (notice === 'cancelled') {
+  const reasonCode = findIgnoreReason(dateCell, title);
+  if (notice === 'cancelled' || (notice && reasonCode === 'noDate')) {
     return createCancelledResult({
       title,
       subjectName,
       code,
       externalRef,
+      notice,
       source,
       date: dateCell.date,
       dateText: dateCell.text,
     });
   }
-  const reasonCode = findIgnoreReason(dateCell, title);
   if (reasonCode) return createIgnoredResult(reasonCode, title, dateCell.text);
 
   return createExamResult({
