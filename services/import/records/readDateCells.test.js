@@ -129,6 +129,10 @@ describe('a date with no year', () => {
     expect(parseDates(buildLines('Monday 15 May'))).toEqual(['2028-05-15']);
   });
 
+  it('is ignored when its weekday fits only a date over 450 days ahead', () => {
+    expect(getParseError(buildLines('Monday 29 January'))).toMatchObject({ code: 'empty' });
+  });
+
   it('is ignored when its weekday puts it a year from the others', () => {
     const lines = buildLines('Thursday 13 May', 'Thursday 14 May', 'Monday 17 May');
 

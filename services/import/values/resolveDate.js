@@ -3,6 +3,8 @@ import { toValidDate } from './dateTimes';
 
 // A date this recent has just passed. An earlier one is next year's.
 const MAX_PAST_DAY_COUNT = 60;
+// A weekday that fits only a later date is that of an old timetable.
+const MAX_FUTURE_DAY_COUNT = 450;
 const LEAP_YEAR_INTERVAL = 4;
 
 function findNextDate({ month, day }, earliestDate) {
@@ -23,7 +25,9 @@ function listCandidates(dateParts, today) {
   if (!nextDate) return [];
   if (seasonStart) return [findNextDate(dateParts, seasonStart), nextDate];
   const nextYear = splitDateString(nextDate).year;
-  return [nextYear, nextYear - 1, nextYear + 1].map((value) => toValidDate(value, month, day));
+  return [nextYear, nextYear - 1, nextYear + 1]
+    .map((value) => toValidDate(value, month, day))
+    .filter((date) => date <= addDaysToDate(today, MAX_FUTURE_DAY_COUNT));
 }
 
 /**
