@@ -12,7 +12,7 @@ export function buildTopicScenario({ plannedData, topics }) {
       createButtonStep('Open the subject page', /^Applied Physics, \d/, matchText('Topic 1')),
       createButtonStep('Open a rating', /^Confidence in Topic 1,/, matchText('How confident')),
       createTapStep('Rate a topic', 'radio', 'Shaky', matchLabel('Confidence in Topic 1, Shaky')),
-      createButtonStep('Open the subject editor', 'Edit subject', matchText('Session length')),
+      createButtonStep('Open the subject editor', 'Edit subject', matchText('Target in hours')),
     ],
   };
 }
