@@ -6,18 +6,19 @@ import { openApp } from '../support/openApp';
 import { SEASON_SIZES, buildSeason } from './buildSeason';
 import { buildShiftScenario } from './scenarios/availability';
 import { buildCalendarImportScenario, buildCsvImportScenario } from './scenarios/import';
-import { buildGenerationScenario, buildPlanScenario } from './scenarios/plan';
+import { buildGenerationScenario, buildPlanScenario, buildTopicScenario } from './scenarios/plan';
 import { buildProgressScenario } from './scenarios/progress';
-import { buildTopicScenario } from './scenarios/subjects';
+import { buildSubjectScenario } from './scenarios/subjects';
 
 const RUN_COUNT = Number(process.env.RUN_COUNT ?? 3);
 
 // Each returns the `path` and `data` that a new page opens with, and the `steps` to take there.
 const SCENARIO_BUILDERS = [
   buildPlanScenario,
+  buildTopicScenario,
   buildGenerationScenario,
   buildShiftScenario,
-  buildTopicScenario,
+  buildSubjectScenario,
   buildProgressScenario,
   buildCalendarImportScenario,
   buildCsvImportScenario,

@@ -30,7 +30,7 @@ function listTabSteps(switchName) {
   );
 }
 
-export function createTickStep(name) {
+function createTickStep(name) {
   return createTapStep(
     name,
     'checkbox',
@@ -94,6 +94,16 @@ export function buildPlanScenario({ plannedData }) {
       ),
       CLOSE_SHEET_STEP,
       ...PRINT_STEPS,
+    ],
+  };
+}
+
+export function buildTopicScenario({ plannedData, topics }) {
+  return {
+    data: { ...plannedData, topics },
+    steps: [
+      createTickStep('Tick a session, with topics'),
+      createButtonStep('Open How did it go?', 'How did it go?', matchLabel('Shaky')),
     ],
   };
 }

@@ -1,12 +1,10 @@
 import { createBackStep, createButtonStep, createTapStep, matchLabel, matchText } from '../steps';
-import { createTickStep } from './plan';
 
-export function buildTopicScenario({ plannedData, topics }) {
+export function buildSubjectScenario({ plannedData, topics }) {
   return {
+    path: '/subjects',
     data: { ...plannedData, topics },
     steps: [
-      createTickStep('Tick a session, with topics'),
-      createTapStep(null, 'tab', 'Subjects', matchText('Priority order')),
       createButtonStep('Open All exams', /^Next exam/, matchText('Modern Physics Paper 1')),
       createBackStep(matchLabel('Back')),
       createButtonStep('Open the subject page', /^Applied Physics, \d/, matchText('Topic 1')),
