@@ -5,9 +5,20 @@ import { createStorageWith } from '../createTestServices';
 import { advanceTime, renderApp, renderScreen } from '../renderApp';
 import { pressButton } from '../userActions';
 
+const mockEvaluateLibrary = jest.fn();
+
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+jest.mock('@e965/xlsx', () => mockEvaluateLibrary('workbook'));
+// The package exports this path to `import` only.
+jest.mock('unpdf/pdfjs', () => mockEvaluateLibrary('PDF'), { virtual: true });
 
 const READ_DELAY_MS = 100;
+
+it('evaluates neither the PDF nor the workbook library at launch', async () => {
+  await renderApp();
+
+  expect(mockEvaluateLibrary).not.toHaveBeenCalled();
+});
 
 it('keeps the splash screen until the data has loaded', async () => {
   const storage = createStorageWith();
