@@ -48,26 +48,35 @@ function countUnchangedSessions(plan) {
   return plan.newSessions.filter((session) => session.id).length;
 }
 
+function createBothPlans(input, createPlan) {
+  return {
+    examFocus: createPlan({ ...input, strategy: 'examFocus' }),
+    balanced: createPlan({ ...input, strategy: 'balanced' }),
+  };
+}
+
 /**
- * Previews both `plans` for `input`. `defaultStrategy` is 'balanced' when a subject has a target,
- * when there is a `shortfall`, or when it changes less of the current plan. `isSuggested` is true
- * for the first two reasons.
+ * `defaultStrategy` is 'balanced' when a subject has a target, when there is a `shortfall`, or when
+ * it changes less of the current plan. `isSuggested` is true for the first two reasons.
  */
-export function compareStrategies(input) {
-  const examFocus = previewPlan({ ...input, strategy: 'examFocus' });
-  const balanced = previewPlan({ ...input, strategy: 'balanced' });
-  const plans = { examFocus, balanced };
+function comparePlans(plans, input) {
   const shortfall = findWorstShortfall(plans, input.exams);
   const isSuggested = shortfall !== null || hasActiveTarget(input);
-  const changesLess = countUnchangedSessions(balanced) > countUnchangedSessions(examFocus);
+  const changesLess =
+    countUnchangedSessions(plans.balanced) > countUnchangedSessions(plans.examFocus);
 
   return {
-    plans,
     shortfall,
     isSuggested,
-    arePlansEqual: isJsonEqual(examFocus.newSessions, balanced.newSessions),
     defaultStrategy: isSuggested || changesLess ? 'balanced' : 'examFocus',
   };
+}
+
+/** Returns both `plans` of `previewPlan` for `input`, with the result of `comparePlans`. */
+export function compareStrategies(input) {
+  const plans = createBothPlans(input, previewPlan);
+  const arePlansEqual = isJsonEqual(plans.examFocus.newSessions, plans.balanced.newSessions);
+  return { plans, arePlansEqual, ...comparePlans(plans, input) };
 }
 
 /** Returns the result of `generatePlan`, with the `strategy` that `selectStrategy` gives. */
@@ -75,11 +84,12 @@ export function generateSelectedPlan(input, pickedStrategy) {
   if (pickedStrategy) {
     return { ...generatePlan({ ...input, strategy: pickedStrategy }), strategy: pickedStrategy };
   }
-  const { plans, defaultStrategy } = compareStrategies(input);
+  const plans = createBothPlans(input, generatePlan);
+  const { defaultStrategy } = comparePlans(plans, input);
   return { ...plans[defaultStrategy], strategy: defaultStrategy };
 }
 
 /** Returns the learner's `pickedStrategy`, or else the default one for `input`. */
 export function selectStrategy(input, pickedStrategy) {
-  return pickedStrategy ?? compareStrategies(input).defaultStrategy;
+  return pickedStrategy ?? generateSelectedPlan(input, null).strategy;
 }
