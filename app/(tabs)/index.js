@@ -22,18 +22,19 @@ export default function PlanScreen() {
     if (report) summarySheet.open(report);
   }
 
+  // Inside the condition, React Compiler would key it on the sheets, which change when they open.
+  const planView = (
+    <PlanView
+      onRegenerate={regenerateSheet.open}
+      onAddSession={addSession}
+      onEditSession={sessionSheet.open}
+      onOpenDayMenu={dayMenuSheet.open}
+    />
+  );
+
   return (
     <>
-      {isPlanned ? (
-        <PlanView
-          onRegenerate={regenerateSheet.open}
-          onAddSession={addSession}
-          onEditSession={sessionSheet.open}
-          onOpenDayMenu={dayMenuSheet.open}
-        />
-      ) : (
-        <PlanSetup onGenerate={generateAndSummarize} />
-      )}
+      {isPlanned ? planView : <PlanSetup onGenerate={generateAndSummarize} />}
       <SessionSheet sheet={sessionSheet} />
       <DayMenu sheet={dayMenuSheet} onAddSession={addSession} onReplan={summarySheet.open} />
       <RegenerateSheet sheet={regenerateSheet} onGenerate={generateAndSummarize} />

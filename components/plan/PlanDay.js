@@ -12,9 +12,18 @@ const MAX_DOT_COUNT = 4;
 const DOT_SIZE = 5;
 const DOT_ROW_HEIGHT = 10;
 
+function HiddenCount({ hiddenCount }) {
+  const { t } = useTranslation();
+
+  return (
+    <AppText variant="label" allowFontScaling={false} style={styles.hiddenCount}>
+      {t('plan.moreSubjects', { hiddenCount })}
+    </AppText>
+  );
+}
+
 /** Above MAX_DOT_COUNT, the number of the remaining subjects replaces the last dot. */
 function SubjectDots({ colours }) {
-  const { t } = useTranslation();
   const { getSubjectColor } = useTheme();
   const shownColours =
     colours.length > MAX_DOT_COUNT ? colours.slice(0, MAX_DOT_COUNT - 1) : colours;
@@ -25,11 +34,7 @@ function SubjectDots({ colours }) {
       {shownColours.map((colour, index) => (
         <View key={index} style={[styles.dot, { backgroundColor: getSubjectColor(colour) }]} />
       ))}
-      {hiddenCount > 0 && (
-        <AppText variant="label" allowFontScaling={false} style={styles.hiddenCount}>
-          {t('plan.moreSubjects', { hiddenCount })}
-        </AppText>
-      )}
+      {hiddenCount > 0 && <HiddenCount hiddenCount={hiddenCount} />}
     </View>
   );
 }

@@ -14,10 +14,12 @@ export function useSessionEditor() {
   const draftSession = useAppStore((state) => state.draftSession);
   const reportLimit = useLimitReporter();
   const sessionSheet = useSheet();
+  // Unlike `sessionSheet`, it keeps its identity, and so does `addSession`.
+  const openSheet = sessionSheet.open;
 
   function addSession(date, range) {
     const session = draftSession({ date, range });
-    if (session) sessionSheet.open({ session, isNew: true });
+    if (session) openSheet({ session, isNew: true });
     else reportLimit(t('plan.sessionLimit', { max: MAX_SESSION_COUNT }));
   }
 

@@ -6,18 +6,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { createSheetComponent } from './createSheetComponent';
 import { IconButton } from './IconButton';
 import { SheetModal } from './SheetModal';
 
-/**
- * Every sheet and dialog. `sheet` comes from `useSheet`. `children` scroll between the title and
- * `footer`. A sheet that opens over this one must be rendered among its `children`.
- *
- * `headerIcon` stands above the title and replaces the close button. `onRequestClose` handles the
- * close button, the backdrop, a downward drag, Android Back and `closeSheets`. With `isFullHeight`,
- * a change in the height of `footer` does not move `children`.
- */
-export function BottomSheet({
+function BottomSheetContent({
   sheet,
   title,
   headerIcon,
@@ -32,8 +25,6 @@ export function BottomSheet({
   const titleRef = useRef(null);
   const requestClose = onRequestClose ?? sheet.close;
   const focusTitle = () => screenReader.focus(titleRef.current);
-
-  if (!sheet.isMounted) return null;
 
   const header = (
     <>
@@ -69,6 +60,16 @@ export function BottomSheet({
     </SheetModal>
   );
 }
+
+/**
+ * Every sheet and dialog. `sheet` comes from `useSheet`. `children` scroll between the title and
+ * `footer`. A sheet that opens over this one must be rendered among its `children`.
+ *
+ * `headerIcon` stands above the title and replaces the close button. `onRequestClose` handles the
+ * close button, the backdrop, a downward drag, Android Back and `closeSheets`. With `isFullHeight`,
+ * a change in the height of `footer` does not move `children`.
+ */
+export const BottomSheet = createSheetComponent(BottomSheetContent);
 
 const styles = StyleSheet.create({
   header: {

@@ -10,6 +10,9 @@ const DRAW_DISTANCE = 200;
 // By default FlashList scrolls to follow a visible row, which hides what is inserted above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+// By default FlashList mounts its first rows two at a time, with a layout pass after each pair.
+const SINGLE_INITIAL_BATCH = { initialDrawBatchSize: 20 };
+
 const getItemKey = (item) => item.key;
 const getItemType = (item) => item.type;
 
@@ -40,6 +43,7 @@ export function VirtualList({ ref, ...listProps }) {
         keyExtractor={getItemKey}
         getItemType={getItemType}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={SINGLE_INITIAL_BATCH}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={SCREEN_CONTENT_PADDING}
