@@ -41,8 +41,15 @@ function drawRows(rows, isRuled) {
   return operators.join('\n');
 }
 
+function buildStream(content, entries = '') {
+  return `<< /Length ${content.length} ${entries} >>\nstream\n${content}\nendstream`;
+}
+
 /** Returns the bytes of a PDF with one page for each of `contentStreams`. */
-export function buildPdf(contentStreams, trailerEntries = '') {
+export function buildPdf(
+  contentStreams,
+  { pageEntries = '', trailerEntries = '', lastObjects = [] } = {},
+) {
   const pageReferences = contentStreams.map((_, index) => `${4 + 2 * index} 0 R`);
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
@@ -50,9 +57,10 @@ export function buildPdf(contentStreams, trailerEntries = '') {
       /MediaBox [0 0 842 ${PAGE_HEIGHT}] /Resources << /Font << /F1 3 0 R >> >> >>`,
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>',
     ...contentStreams.flatMap((stream, index) => [
-      `<< /Type /Page /Parent 2 0 R /Contents ${5 + 2 * index} 0 R >>`,
-      `<< /Length ${stream.length} >>\nstream\n${stream}\nendstream`,
+      `<< /Type /Page /Parent 2 0 R /Contents ${5 + 2 * index} 0 R ${pageEntries} >>`,
+      buildStream(stream),
     ]),
+    ...lastObjects,
   ];
   let body = '%PDF-1.4\n';
   let crossReferences = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
@@ -73,6 +81,22 @@ export function buildTablePdf(pages, { isRuled = true } = {}) {
   return buildPdf(pages.map((rows) => drawRows(rows, isRuled)));
 }
 
+/** A ruled table of one-line `rows`, with `text` added in a text box over its last cell. */
+export function buildAnnotatedPdf(rows, text) {
+  const height = LINE_HEIGHT + 2 * CELL_PADDING;
+  const left = MARGIN + (rows[0].length - 1) * COLUMN_WIDTH;
+  const bottom = PAGE_HEIGHT - MARGIN - rows.length * height;
+  const rectangle = [left, bottom, left + COLUMN_WIDTH, bottom + height].join(' ');
+  const appearance = buildStream(
+    drawText(text, CELL_PADDING, PAGE_HEIGHT - 2 * CELL_PADDING),
+    `/BBox [0 0 ${COLUMN_WIDTH} ${height}] /Resources << /Font << /F1 3 0 R >> >>`,
+  );
+  return buildPdf([drawRows(rows, true)], {
+    pageEntries: '/Annots [7 0 R]',
+    lastObjects: [appearance, `<< /Subtype /FreeText /Rect [${rectangle}] /AP << /N 6 0 R >> >>`],
+  });
+}
+
 /** A page that is one image, below the invisible `recognizedRows` of text recognition. */
 export function buildScannedPdf(recognizedRows = []) {
   const image = 'q 842 0 0 842 0 0 cm BI /W 2 /H 2 /BPC 8 /CS /G ID abcd EI Q';
@@ -83,5 +107,5 @@ export function buildScannedPdf(recognizedRows = []) {
 export function buildEncryptedPdf() {
   const hash = `<${'ab'.repeat(32)}>`;
   const encryption = `<< /Filter /Standard /V 1 /R 2 /P -4 /O ${hash} /U ${hash} >>`;
-  return buildPdf([''], `/Encrypt ${encryption} /ID [${hash} ${hash}]`);
+  return buildPdf([''], { trailerEntries: `/Encrypt ${encryption} /ID [${hash} ${hash}]` });
 }

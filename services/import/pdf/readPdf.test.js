@@ -1,4 +1,5 @@
 import {
+  buildAnnotatedPdf,
   buildEncryptedPdf,
   buildPdf,
   buildTablePdf,
@@ -103,6 +104,12 @@ it('reads a table that is drawn sideways', async () => {
   const result = await parseBytes(buildPdf([`0 1 -1 0 842 0 cm ${operators.join(' ')}`]));
 
   expect(listSittings(result)).toEqual(EXPECTED_SITTINGS);
+});
+
+it('reads a text box in the cell that it covers', async () => {
+  const bytes = buildAnnotatedPdf([HEADER, MATHS_ROW, ['14 May 2027', '13:00', '']], 'Art');
+
+  expect(listSittings(await parseBytes(bytes))).toEqual(EXPECTED_SITTINGS);
 });
 
 it('reads the lines of a letter', async () => {

@@ -74,3 +74,12 @@ export function isDrawnAt(ruling, offset) {
   const margin = RULING_TOLERANCE / 2;
   return ruling.segments.some(({ start, end }) => start - margin < offset && offset < end + margin);
 }
+
+/** Returns the y of each horizontal one of `segments` that crosses any of `xPositions`. */
+export function listRulingsAcross(segments, xPositions) {
+  return segments
+    .filter(
+      ({ isVertical, start, end }) => !isVertical && xPositions.some((x) => start < x && x < end),
+    )
+    .map((segment) => segment.position);
+}

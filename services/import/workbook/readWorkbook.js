@@ -34,12 +34,8 @@ async function joinWorksheets(worksheets, reportProgress) {
     const rows = parts.flatMap((part) => part.rows);
     const merges = parts.flatMap((part) => part.merges);
     fillMergedCells(rows, merges);
-    sheets.push(
-      createSheet(
-        rows.map(({ cells }) => ({ cells })),
-        name,
-      ),
-    );
+    const sheetRows = rows.map(({ cells }) => ({ cells }));
+    sheets.push(createSheet(sheetRows, name));
   }
   return sheets;
 }
@@ -51,15 +47,15 @@ export async function readZippedWorkbook(bytes, reportProgress) {
   const parts = [];
   let completedCount = 0;
   for (const batch of groupBatches(chunks)) {
-    const { worksheets, hasHiddenSheets } = await readWorksheets(
-      await packArchive(filesByPath, batch),
-    );
+    const batchBytes = await packArchive(filesByPath, batch);
+    const { worksheets, hasHiddenSheets } = await readWorksheets(batchBytes);
     // `totalCount` includes the rows of hidden sheets, to which the limit does not apply.
     if (!hasHiddenSheets) assertLineCount(totalCount);
     parts.push(...worksheets);
     completedCount += sumBy(batch, (chunk) => chunk.rowCount);
-    if (completedCount < totalCount)
+    if (completedCount < totalCount) {
       await reportProgress({ unit: 'row', completedCount, totalCount });
+    }
   }
   return joinWorksheets(parts, reportProgress);
 }

@@ -1,6 +1,7 @@
 import { findSchedule, isPlainDate } from '../../values/findSchedule';
-import { findVerticalAlignment } from './findVerticalAlignment';
+import { listRulingsAcross } from '../rulings';
 import { getLineText, MAX_LINE_SPACING, POSITION_TOLERANCE, splitIntoCells } from '../textLines';
+import { findVerticalAlignment } from './findVerticalAlignment';
 
 // A "fragment" is a line that may be part of the wrapped cells of a neighbouring anchor.
 
@@ -28,9 +29,7 @@ function markFragment(line, edges) {
 /** Groups the lines that neither space, a ruling nor another font size sets apart. */
 function groupParagraphs(lines, edges, segments) {
   // A ruling that crosses no column edge underlines a word.
-  const rulings = segments.filter(
-    ({ isVertical, start, end }) => !isVertical && edges.some((x) => start < x && x < end),
-  );
+  const rulingPositions = listRulingsAcross(segments, edges);
   const paragraphs = [];
   lines.forEach((line, index) => {
     const previous = lines[index - 1];
@@ -38,7 +37,7 @@ function groupParagraphs(lines, edges, segments) {
       previous &&
       line.y - previous.y <= line.size * MAX_LINE_SPACING &&
       Math.abs(line.size - previous.size) <= MAX_SIZE_DIFFERENCE &&
-      !rulings.some(({ position }) => previous.y < position && position < line.y);
+      !rulingPositions.some((y) => previous.y < y && y < line.y);
     if (isContinuation) paragraphs.at(-1).push(line);
     else paragraphs.push([line]);
   });

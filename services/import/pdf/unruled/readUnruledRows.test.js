@@ -53,10 +53,27 @@ describe('a date that is centred beside its rows', () => {
     expect(sittings.slice(1)).toEqual(SECOND_DAY_SITTINGS);
   });
 
+  it('does not apply to exams that have no time', async () => {
+    const page = [
+      [60, 'Date', 'Code', 'Subject'],
+      [80, '', 'ART101', 'Art'],
+      [100, '14 May 2027', 'LAW101', 'Law'],
+      [120, '', 'LAT101', 'Latin'],
+    ];
+
+    expect(await readSittings(page)).toEqual(['Law 2027-05-14']);
+  });
+
   it('leaves a row undated that may belong to either day', async () => {
     const page = [HEADER, [80, '13 May 2027', '11:00', 'Maths'], ...THREE_ROWS];
 
     expect(await readSittings(page)).toEqual(['Maths 2027-05-13 11:00', 'Law 2027-05-14 13:00']);
+  });
+
+  it('gives no row the date above its ruling when it is off centre', async () => {
+    const page = [...FIRST_DAY, [87], ...THREE_ROWS.slice(0, 2)];
+
+    expect((await readSittings(page)).slice(1)).toEqual(['Law 2027-05-14 13:00']);
   });
 
   it('leaves the rows of a day undated that a page break splits', async () => {

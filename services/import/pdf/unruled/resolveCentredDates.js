@@ -6,18 +6,19 @@ import { parseStartMinute } from '../../values/parseTimeRange';
  * Returns true when `section`, at `index` in its document, cannot be read that way.
  */
 function hasMergedDate(section, index) {
-  if (section.hasDateBetweenRows) return true;
+  if (section.placements.includes('betweenRows')) return true;
   if (!section.datesByRow) return false;
   const startsCell = index === 0 || section.isOneRuledCell;
-  return section.hasUnalignedDate || (startsCell && section.startsWithoutDate);
+  return section.placements.includes('unaligned') || (startsCell && section.startsAboveDate);
 }
 
 function findStartMinute(row) {
   return parseStartMinute(findSchedule(row.cells.join(' ')).timeText);
 }
 
-/** Returns true when a row without a date may start the next day, by its position and its time. */
-function isAmbiguous({ columnIndex, datesByRow }) {
+/** Returns true when a row without a date may start the next day, by a ruling or by its time. */
+function isAmbiguous({ columnIndex, datesByRow, isOneRuledCell, startsAboveDate }) {
+  if (isOneRuledCell && startsAboveDate) return true;
   const rows = [...(datesByRow?.keys() ?? [])];
   return rows
     .slice(1)

@@ -5,7 +5,7 @@ import { isBodyRow } from './anchors';
 const MAX_OVERLAPPED_GAP = 1.7;
 
 export const getTop = (row) => row.lines[0].y;
-export const getBottom = (row) => row.lines.at(-1).y;
+const getBottom = (row) => row.lines.at(-1).y;
 const getTolerance = (row) => row.lines[0].size * POSITION_TOLERANCE;
 
 /** Returns true when `cell` is no higher than `firstRow` and no lower than `lastRow`. */
@@ -27,11 +27,15 @@ export function isAlignedWithRow(cell, row) {
   return distance < getTolerance(row) || isCentredOnRows(cell, row, row);
 }
 
+export function isInRow(cell, row) {
+  return isBesideRows(cell, row, row) || isAlignedWithRow(cell, row);
+}
+
 /**
  * Returns those `dateCells` that lie between two of `rows` without a line of their own. A heading
  * has one, so the rows around it are further apart than others.
  */
-export function listCellsBetweenRows(dateCells, rows) {
+function listCellsBetweenRows(dateCells, rows) {
   const gaps = rows.slice(1).flatMap((row, index) => {
     const rowAbove = rows[index];
     if (!isBodyRow(rowAbove) || !isBodyRow(row)) return [];
@@ -48,4 +52,19 @@ export function listCellsBetweenRows(dateCells, rows) {
   return gaps
     .filter((gap) => gap.cell && gap.height < getMaxHeight(gap.row))
     .map((gap) => gap.cell);
+}
+
+/**
+ * Returns `dateCells`, each with its `placement` among `rows`: 'aligned' or 'unaligned' within a
+ * row, 'betweenRows', or 'heading'.
+ */
+export function addPlacements(dateCells, rows) {
+  const bodyRows = rows.filter(isBodyRow);
+  const cellsBetweenRows = listCellsBetweenRows(dateCells, rows);
+  function findPlacement(cell) {
+    if (bodyRows.some((row) => isAlignedWithRow(cell, row))) return 'aligned';
+    if (bodyRows.some((row) => isInRow(cell, row))) return 'unaligned';
+    return cellsBetweenRows.includes(cell) ? 'betweenRows' : 'heading';
+  }
+  return dateCells.map((cell) => ({ ...cell, placement: findPlacement(cell) }));
 }

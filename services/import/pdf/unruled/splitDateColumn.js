@@ -1,6 +1,6 @@
 import { foldText } from '../../../../utils/cleanText';
 import { WEEKDAYS_BY_NAME } from '../../values/dateNames';
-import { isPlainDate } from '../../values/findSchedule';
+import { countOtherWords, findSchedule, isPlainDate } from '../../values/findSchedule';
 import { isBodyRow } from './anchors';
 import { findColumnIndex, MAX_LINE_SPACING } from '../textLines';
 
@@ -18,6 +18,12 @@ function joinCells(phrases, lineCount) {
       bottom: parts.at(-1).y,
     };
   });
+}
+
+/** A date heading that is joined to the time or name below it is not a date cell. */
+function isDateCell({ text }) {
+  const schedule = findSchedule(text);
+  return schedule.timeCount === 0 && countOtherWords(schedule) === 0 && isPlainDate(text);
 }
 
 function isWeekdayLine(line) {
@@ -41,7 +47,7 @@ export function splitDateColumn(rows, edges) {
   const datePhrases = phrases.filter((phrase) => findColumnIndex(edges, phrase) === columnIndex);
   const dateCells = DATE_LINE_COUNTS.filter((lineCount) => datePhrases.length % lineCount === 0)
     .map((lineCount) => joinCells(datePhrases, lineCount))
-    .find((cells) => cells.every(({ text }) => isPlainDate(text)));
+    .find((cells) => cells.every(isDateCell));
   if (!dateCells) return null;
 
   const otherLines = lines
