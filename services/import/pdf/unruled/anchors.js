@@ -26,16 +26,33 @@ function endsWrappedRange(phrase, linesAbove) {
   return OPEN_RANGE_PATTERN.test(phraseAbove?.text ?? '') && !OPEN_RANGE_PATTERN.test(phrase.text);
 }
 
-/** Returns `lines`, each with `isHeader` and `isAnchor`. */
+/** Returns true when `line` is only the start of a range of times, such as "09:00 -". */
+export function startsRange(line) {
+  return line?.phrases.length === 1 && OPEN_RANGE_PATTERN.test(line.phrases[0].text);
+}
+
+function markAnchor(line, linesAbove) {
+  const rangeEnd = line.phrases.find(
+    (phrase) => hasExplicitTime(phrase.text) && endsWrappedRange(phrase, linesAbove),
+  );
+  const lineAbove = linesAbove.at(-1);
+  const isCentredOnRange = startsRange(lineAbove) && line.y - lineAbove.y < line.size;
+  const hasValue =
+    isCentredOnRange ||
+    line.phrases.some((phrase) => phrase !== rangeEnd && isRowValue(phrase.text));
+  const isHeader = isListHeader(listPhraseTexts(line));
+  return {
+    ...line,
+    isHeader,
+    isAnchor: isHeader || (hasValue && hasSeveralPhrases(line)),
+    endsRange: Boolean(rangeEnd),
+  };
+}
+
+/** Returns `lines`, each with `isHeader`, `isAnchor` and `endsRange`. */
 export function markAnchors(lines) {
-  return lines.map((line, index) => {
-    // A centred cell of one line lies between the two lines of a range.
-    const linesAbove = lines.slice(Math.max(0, index - 2), index);
-    const isOwnValue = (phrase) => isRowValue(phrase.text) && !endsWrappedRange(phrase, linesAbove);
-    const isHeader = isListHeader(listPhraseTexts(line));
-    const isAnchor = isHeader || (hasSeveralPhrases(line) && line.phrases.some(isOwnValue));
-    return { ...line, isHeader, isAnchor };
-  });
+  // A centred cell of one line lies between the two lines of a range.
+  return lines.map((line, index) => markAnchor(line, lines.slice(Math.max(0, index - 2), index)));
 }
 
 /** Returns true when an unruled `row` has an anchor that is not a header. */

@@ -1,6 +1,7 @@
 import { findSchedule, isPlainDate } from '../../values/findSchedule';
 import { listRulingsAcross } from '../rulings';
 import { getLineText, MAX_LINE_SPACING, POSITION_TOLERANCE, splitIntoCells } from '../textLines';
+import { startsRange } from './anchors';
 import { findVerticalAlignment } from './findVerticalAlignment';
 
 // A "fragment" is a line that may be part of the wrapped cells of a neighbouring anchor.
@@ -61,6 +62,8 @@ function isOneRow(paragraph, edges) {
 
 /** Returns true when `fragment` ends the row of `anchor`, whose lines so far are `rowLines`. */
 function endsRow(fragment, anchor, rowLines, alignment) {
+  if (fragment.endsRange) return true;
+  if (startsRange(fragment)) return false;
   if (alignment !== 'middle') return alignment === 'top';
   // A centred cell reaches as far below its anchor as above it.
   return fragment.y - anchor.y < anchor.y - rowLines[0].y + fragment.size * POSITION_TOLERANCE;

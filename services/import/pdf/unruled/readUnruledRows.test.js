@@ -1,7 +1,7 @@
 import { buildPdf, drawLine, drawText } from '../../../../test/builders/pdfFiles';
 import { listSittings, parseBytes } from '../../../../test/parseTimetable';
 
-const COLUMN_POSITIONS = [40, 180, 320];
+const COLUMN_POSITIONS = [40, 180, 320, 460];
 const HEADER = [60, 'Date', 'Time', 'Subject'];
 
 /** Each of `lines` is its baseline, followed by its texts. A baseline alone is a ruling. */
@@ -182,4 +182,16 @@ describe('a wrapped title among closely spaced rows', () => {
 
     expect(await readSittings(page)).toEqual(EXPECTED_SITTINGS);
   });
+});
+
+it('reads a row that is centred on its wrapped range of times', async () => {
+  const page = [
+    [...HEADER, 'Room'],
+    [80, '13 May 2027', '09:00', 'Maths', 'Hall'],
+    [100, '', '13:00 -'],
+    [106, '', '', 'Art', 'Studio'],
+    [112, '', '15:00'],
+  ];
+
+  expect(await readSittings(page)).toEqual(['Maths 2027-05-13 09:00', 'Art 2027-05-13 13:00']);
 });

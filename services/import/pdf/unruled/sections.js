@@ -8,21 +8,22 @@ import { getTop, isBesideRows, isCentredOnRows, isAlignedWithRow, isInRow } from
 export const UNMATCHED_SECTION = { datesByRow: null, placements: [] };
 export const DATED_SECTION = { datesByRow: new Map(), placements: [] };
 
-/** Returns how many of the first `rows` share `cell`, or 0 when it is centred on none. */
-function countRowsOfCell(cell, rows) {
-  const rowCount = rows.findIndex((row) => isCentredOnRows(cell, rows[0], row)) + 1;
-  if (rowCount > 0 || rows.length === 0) return rowCount;
+/** Returns those `rows`, from `startIndex` on, that share `cell`. */
+function listRowsOfCell(cell, rows, startIndex) {
+  const laterRows = rows.slice(startIndex);
+  const lastIndex = laterRows.findIndex((row) => isCentredOnRows(cell, laterRows[0], row));
+  if (lastIndex >= 0) return laterRows.slice(0, lastIndex + 1);
   // A date of several lines may be taller than its only row.
-  return isAlignedWithRow(cell, rows[0]) ? 1 : 0;
+  const alignedRows = rows.filter((row) => isAlignedWithRow(cell, row));
+  return alignedRows.every((row) => row === laterRows[0]) ? alignedRows : [];
 }
 
 function matchDates(rows, dateCells) {
   const datesByRow = new Map();
   for (const cell of dateCells) {
-    const laterRows = rows.slice(datesByRow.size);
-    const rowCount = countRowsOfCell(cell, laterRows);
-    if (rowCount === 0) return null;
-    for (const row of laterRows.slice(0, rowCount)) datesByRow.set(row, cell.text);
+    const cellRows = listRowsOfCell(cell, rows, datesByRow.size);
+    if (cellRows.length === 0) return null;
+    for (const row of cellRows) datesByRow.set(row, cell.text);
   }
   return datesByRow.size === rows.length ? datesByRow : null;
 }
