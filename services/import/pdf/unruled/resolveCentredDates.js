@@ -1,5 +1,6 @@
 import { findSchedule } from '../../values/findSchedule';
 import { parseStartMinute } from '../../values/parseTimeRange';
+import { isBodyRow } from './anchors';
 
 /**
  * Dates that each start their rows can be centred by chance, as "13 May, blank, 14 May, blank" is.
@@ -17,17 +18,13 @@ function findStartMinute(row) {
 }
 
 /** Returns true when a row without a date may start the next day, by a ruling or by its time. */
-function isAmbiguous({ columnIndex, datesByRow, isOneRuledCell, startsAboveDate }) {
+function isAmbiguous({ columnIndex, datesByRow, isOneRuledCell, startsAboveDate }, bodyRows) {
   if (isOneRuledCell && startsAboveDate) return true;
-  const rows = [...(datesByRow?.keys() ?? [])];
-  return rows
-    .slice(1)
-    .some(
-      (row, index) =>
-        !row.cells[columnIndex] &&
-        datesByRow.get(row) !== datesByRow.get(rows[index]) &&
-        (findStartMinute(row) ?? Infinity) <= findStartMinute(rows[index]),
-    );
+  return [...(datesByRow ?? [])].some(([row, dateText]) => {
+    const rowAbove = bodyRows[bodyRows.indexOf(row) - 1];
+    if (!rowAbove || row.cells[columnIndex] || datesByRow.get(rowAbove) === dateText) return false;
+    return (findStartMinute(row) ?? Infinity) <= findStartMinute(rowAbove);
+  });
 }
 
 function fillDates(sections) {
@@ -42,8 +39,9 @@ function fillDates(sections) {
 /** Returns the unruled rows of each of `pages`, with a centred date repeated in all of its rows. */
 export function resolveCentredDates(pages) {
   const sections = pages.flatMap((page) => page.sections);
+  const bodyRows = pages.flatMap((page) => page.unruledRows).filter(isBodyRow);
   const isMerged = sections.some(hasMergedDate);
-  const hasCentredDate = isMerged || sections.some(isAmbiguous);
+  const hasCentredDate = isMerged || sections.some((section) => isAmbiguous(section, bodyRows));
   if (isMerged) fillDates(sections);
   return pages.map((page) => page.unruledRows.map((row) => ({ ...row, hasCentredDate })));
 }
