@@ -4,7 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import { FORMATS } from './formats';
-import en from './locales/en';
+import en from './locales/en.json';
 import es from './locales/es.json';
 
 /** Copies each `_other` text to `_many`, the form that Spanish selects for whole millions. */
