@@ -112,6 +112,7 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
     <BottomSheet
       sheet={sheet}
       title={t(`generation.summary.titles.${isEmpty ? 'empty' : kind}`)}
+      subtitle={isUpdate && describeChanges(summary, t)}
       footer={
         <>
           <Button
@@ -129,11 +130,6 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
     >
       {isEmpty && <AppText color="textSecondary">{t('generation.summary.emptyMessage')}</AppText>}
       {isNewPlan && !isEmpty && <PlanTotals summary={summary} />}
-      {isUpdate && (
-        <AppText variant="note" color="textSecondary">
-          {describeChanges(summary, t)}
-        </AppText>
-      )}
       <ReplanNotice report={report} />
       {unavailableSessions.length > 0 && (
         <UnavailableSessionsNotice sessions={unavailableSessions} />

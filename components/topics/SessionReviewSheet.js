@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { upsertRecord } from '../../utils/records';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { createSheetComponent } from '../ui/createSheetComponent';
 import { FormSheet } from '../ui/form/FormSheet';
@@ -26,6 +25,9 @@ function SessionReviewSheetContent({ sheet }) {
   const [note, setNote] = useState(initialNote);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hasChanges = topics !== initialTopics || note !== initialNote;
+  const subtitle = savedMinutes
+    ? t('topics.review.saved', { duration: formatDuration(savedMinutes), name: subject.name })
+    : formatDetails([subject.name, formatRelativeDate(lastSession.date)]);
 
   function saveAndClose() {
     if (hasChanges) saveSessionReview(sessionIds, { topics, note });
@@ -37,13 +39,9 @@ function SessionReviewSheetContent({ sheet }) {
       sheet={sheet}
       hasChanges={hasChanges}
       title={t('topics.review.title')}
+      subtitle={subtitle}
       footer={<Button label={t('common.done')} onPress={saveAndClose} />}
     >
-      <AppText variant="caption" color="textSecondary">
-        {savedMinutes
-          ? t('topics.review.saved', { duration: formatDuration(savedMinutes), name: subject.name })
-          : formatDetails([subject.name, formatRelativeDate(lastSession.date)])}
-      </AppText>
       {topics.slice(0, visibleCount).map((topic) => (
         <TopicReviewFields
           key={topic.id}

@@ -13,6 +13,7 @@ import { SheetModal } from './SheetModal';
 function BottomSheetContent({
   sheet,
   title,
+  subtitle,
   headerIcon,
   headerAction,
   footer,
@@ -30,9 +31,16 @@ function BottomSheetContent({
     <>
       {headerIcon && <View style={styles.header}>{headerIcon}</View>}
       <View style={styles.header}>
-        <AppText ref={titleRef} role="heading" variant="title" style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.titles}>
+          <AppText ref={titleRef} role="heading" variant="title">
+            {title}
+          </AppText>
+          {subtitle && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
         {headerAction}
         {!headerIcon && <IconButton icon={X} label={t('common.close')} onPress={requestClose} />}
       </View>
@@ -79,7 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingBottom: 10,
   },
-  title: { flex: 1 },
+  titles: { flex: 1 },
   fitContent: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingVertical: 2 },
   footer: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
