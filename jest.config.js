@@ -1,33 +1,83 @@
 // A zone with daylight saving, so that results do not depend on the computer's own.
 process.env.TZ = 'Europe/London';
 
-const PURE_DIRECTORIES = '{services,store,utils,theme,i18n,dev,test/project}';
-const BOTH_PLATFORM_DIRECTORIES = ['device', 'test/acceptance', 'test/integration'];
-const SINGLE_PLATFORM_DIRECTORIES = ['components', 'hooks', 'test/screens'];
+const NODE_DIRECTORIES = [
+  'components/!(ui)',
+  'dev',
+  'i18n',
+  'services',
+  'store',
+  'test/project',
+  'theme',
+  'utils',
+];
+const BOTH_PLATFORM_DIRECTORIES = [
+  'components/ui',
+  'device',
+  'test/acceptance',
+  'test/integration',
+];
+const SINGLE_PLATFORM_DIRECTORIES = ['hooks', 'test/screens'];
 
-const LAZY_MODULE_TRANSFORM = {
-  '(lazyLibraries\\.js|pdfjs\\.mjs)$': '<rootDir>/test/setup/transformLazyModules.js',
-};
+const ESBUILD_TRANSFORMER = '<rootDir>/test/setup/transformWithEsbuild.js';
+
+// These contain Flow syntax or worklets. esbuild transforms the other libraries, much faster.
+const BABEL_LIBRARIES = [
+  '@react-native',
+  '@react-native-community',
+  'react-native',
+  'react-native-reanimated/lib/module/hook',
+  'react-native-reorderable-list',
+  'react-native-swipe-gestures',
+];
+
+// Reading a global in Jest's sandbox is slow, unless Jest passes it to each module as a parameter.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'WeakMap',
+];
+
+function createProject(displayName, directories) {
+  return {
+    displayName,
+    testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
+  };
+}
 
 function createPlatformProject(platform, directories) {
   return {
-    displayName: platform,
+    ...createProject(platform, directories),
     preset: `jest-expo/${platform}`,
-    testMatch: [`<rootDir>/{${directories}}/**/*.test.js`],
-    // As in Metro, React Compiler compiles the app. Libraries fall through to the preset's entry.
+    // The first matching entry applies. BABEL_LIBRARIES fall through to the preset's entry.
     transform: {
-      ...LAZY_MODULE_TRANSFORM,
+      [`node_modules/(?!(${BABEL_LIBRARIES.join('|')})/).*\\.[jt]sx?$`]: [
+        ESBUILD_TRANSFORMER,
+        { platform },
+      ],
+      'lazyLibraries\\.js$': ESBUILD_TRANSFORMER,
+      // As in Metro, React Compiler compiles the app.
       '^(?!.*node_modules).*\\.js$': [
         'babel-jest',
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
     },
-    setupFiles: ['<rootDir>/test/setup/mockNativeModules.js'],
+    setupFiles: [
+      '<rootDir>/test/setup/limitStackTraces.js',
+      '<rootDir>/test/setup/mockNativeModules.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleErrors.js'],
-    moduleNameMapper: {
-      '^lucide-react-native/icons/(.*)$':
-        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    },
+    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/setup/MockIcon.js' },
   };
 }
 
@@ -38,13 +88,11 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
-      displayName: 'node',
-      testEnvironment: 'node',
-      transform: { ...LAZY_MODULE_TRANSFORM, '\\.js$': 'babel-jest' },
+      ...createProject('node', NODE_DIRECTORIES),
+      transform: { '\\.m?js$': ESBUILD_TRANSFORMER },
       transformIgnorePatterns: ['/node_modules/(?!unpdf/)'],
       // The package exports this path to `import` only.
       moduleNameMapper: { '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs' },
-      testMatch: [`<rootDir>/${PURE_DIRECTORIES}/**/*.test.js`],
     },
     createPlatformProject('ios', [...BOTH_PLATFORM_DIRECTORIES, ...SINGLE_PLATFORM_DIRECTORIES]),
     createPlatformProject('android', BOTH_PLATFORM_DIRECTORIES),
