@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: SPACING.md,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1 },
 });

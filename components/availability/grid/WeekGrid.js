@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   card: { padding: 0, paddingRight: SPACING.sm, overflow: 'hidden' },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  hint: { flexGrow: 1, flexBasis: 160 },
   hours: { flexDirection: 'row', paddingVertical: GRID_PADDING },
   cells: { flex: 1, flexDirection: 'row', pointerEvents: 'box-only' },
 });

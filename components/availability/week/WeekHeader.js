@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { describeWeeklyTotal } from '../../../services/availability/availabilityText';
 import { isWeekEmpty } from '../../../services/availability/week';
 import { SPACING } from '../../../theme/tokens';
@@ -16,12 +17,13 @@ export function WeekHeader({ title }) {
   const formatter = useFormatter();
   const week = useWatch({ name: 'week' });
   const isStacked = useHasLargeText();
+  const isCompactLayout = useIsCompactLayout();
 
   const totalBadge = (
     <Badge
       label={describeWeeklyTotal(week, { t, formatter })}
       tone={isWeekEmpty(week) ? 'neutral' : 'accent'}
-      style={isStacked ? styles.stackedBadge : styles.inlineBadge}
+      style={isStacked ? styles.stackedBadge : isCompactLayout && styles.compactBadge}
     />
   );
 
@@ -34,7 +36,8 @@ export function WeekHeader({ title }) {
 }
 
 const styles = StyleSheet.create({
-  inlineBadge: { maxWidth: '45%' },
+  // At 320 pt a wider badge would break the title within a word.
+  compactBadge: { maxWidth: 96 },
   stackedBadge: {
     flexShrink: 0,
     alignSelf: 'flex-start',

@@ -14,7 +14,7 @@ import { DurationPresets } from './DurationPresets';
  * Adjusts a duration, `value` minutes, by `step` within the inclusive `range`. Each of `presets`
  * is set in one tap.
  */
-export function Stepper({ label, hint, value, range, step, presets, onChange, style }) {
+export function Stepper({ label, hint, value, range, step, presets, onChange }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { screenReader } = useServices();
@@ -26,7 +26,7 @@ export function Stepper({ label, hint, value, range, step, presets, onChange, st
   }
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={styles.text}>
         <AppText variant="bodyStrong">{label}</AppText>
         {Boolean(hint) && (
@@ -71,8 +71,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: SPACING.sm },
   // The text takes the unused width of a shared line; on a line of their own the controls take it.
   text: { flexGrow: 1000 },
-  controls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  controls: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   // Wide enough for "2 h 45 min", so the buttons stay under the finger as the value changes.
-  value: { flexGrow: 1, minWidth: 82 },
+  value: { minWidth: 82 },
   presets: { width: '100%' },
 });
