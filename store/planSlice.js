@@ -111,7 +111,7 @@ export function createPlanSlice({ get }) {
     skipAndReplan: (sessionIds) =>
       replan(changeSessionStatuses(get(), { sessionIds, status: 'skipped' }, new Date())),
 
-    /** Applies a `fix` from `listAdvice` and regenerates, in one undoable change. */
+    /** Applies a `fix` from `listWarningNotices` and regenerates, in one undoable change. */
     applyPlanFix: (fix) => commitPlan(getFixChanges(get(), fix), fix.strategy),
 
     /** Returns the report of the stored plan. */

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import { getWarningKey, getWarningTitle } from '../../services/planner/warnings/listAdvice';
+import { getWarningKey, getWarningTitle } from '../../services/planner/warnings/warningNotices';
 import { listPlanWarnings } from '../../services/planner/warnings/planWarnings';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { usePlanAdvice } from './usePlanAdvice';
+import { useWarningNotices } from './useWarningNotices';
 
 const PAGE_SIZE = 3;
 
@@ -19,15 +19,15 @@ export function PlanAdvice({ input, onFix, onNavigate }) {
   const formatter = useFormatter();
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const warnings = listPlanWarnings(input);
-  const adviceList = usePlanAdvice(input, maxCount);
+  const notices = useWarningNotices(input, maxCount);
   const pendingWarnings = warnings
     .slice(0, maxCount)
-    .filter((warning) => !adviceList.some(({ key }) => key === getWarningKey(warning)));
+    .filter((warning) => !notices.some(({ key }) => key === getWarningKey(warning)));
   const hiddenCount = warnings.length - maxCount;
 
   return (
     <>
-      {adviceList.map(({ key, fix, route, ...noticeProps }) => (
+      {notices.map(({ key, fix, route, ...noticeProps }) => (
         <Notice key={key} {...noticeProps} onPress={() => (fix ? onFix(fix) : onNavigate(route))} />
       ))}
       {pendingWarnings.map((warning) => (

@@ -5,7 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useSheet } from '../../hooks/useSheet';
 import { isPlanOutOfDate } from '../../services/planner/hashPlanInput';
-import { getWarningTitle } from '../../services/planner/warnings/listAdvice';
+import { getWarningTitle } from '../../services/planner/warnings/warningNotices';
 import {
   listPlanWarnings,
   omitMissedShortfalls,

@@ -11,12 +11,12 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { SubjectDot } from '../ui/SubjectDot';
 
 /** Returns the `figures` and `change` that a row shows, and its spoken `label`. */
-function describeTotal({ subject, studiedMinutes, plannedMinutes, changeMinutes }, t, formatter) {
+function describeTotal({ subject, studiedMinutes, upcomingMinutes, changeMinutes }, t, formatter) {
   const { formatRoundedDuration } = formatter;
   const hasStudy = studiedMinutes > 0;
   const values = {
     studied: formatRoundedDuration(studiedMinutes),
-    planned: formatRoundedDuration(plannedMinutes),
+    planned: formatRoundedDuration(upcomingMinutes),
     target: subject.targetMinutes && formatRoundedDuration(subject.targetMinutes),
     change: formatRoundedDuration(Math.abs(changeMinutes)),
   };
@@ -41,11 +41,11 @@ function SubjectTotalRow({ total, scaleMinutes, hasStudy }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getSubjectColor } = useTheme();
-  const { subject, studiedMinutes, plannedMinutes } = total;
+  const { subject, studiedMinutes, upcomingMinutes } = total;
   const { figures, change, label } = describeTotal(total, t, formatter);
   const barMinutes = Math.max(
     subject.targetMinutes ?? scaleMinutes,
-    studiedMinutes + plannedMinutes,
+    studiedMinutes + upcomingMinutes,
     1,
   );
 
@@ -65,8 +65,8 @@ function SubjectTotalRow({ total, scaleMinutes, hasStudy }) {
       </View>
       <ProgressBar
         color={getSubjectColor(subject.colour)}
-        fraction={(hasStudy ? studiedMinutes : plannedMinutes) / barMinutes}
-        secondaryFraction={hasStudy ? plannedMinutes / barMinutes : 0}
+        fraction={(hasStudy ? studiedMinutes : upcomingMinutes) / barMinutes}
+        secondaryFraction={hasStudy ? upcomingMinutes / barMinutes : 0}
       />
     </View>
   );
@@ -79,7 +79,7 @@ function SubjectTotalRow({ total, scaleMinutes, hasStudy }) {
 export function SubjectTotals({ subjectTotals, hasChanges }) {
   const { t } = useTranslation();
   const hasStudy = subjectTotals.some((total) => total.studiedMinutes > 0);
-  const maxMinutes = Math.max(...subjectTotals.map((total) => total.plannedMinutes));
+  const maxMinutes = Math.max(...subjectTotals.map((total) => total.upcomingMinutes));
 
   if (subjectTotals.length === 0) return null;
 

@@ -64,8 +64,8 @@ describe('validateOverrideDates', () => {
     ['2027-04-15', '2027-04-19', 'End before Mon 19 Apr, or start on or after that day.'],
     ['2027-04-25', '2027-04-30', 'Start after Sun 25 Apr, or end by that day.'],
     ['2027-04-19', '2027-04-25', 'Edit those, or choose other days.'],
-  ])('says how to resolve the overlap of %s to %s', (startDate, endDate, expectedAdvice) => {
-    expect(validateNewOverride(startDate, endDate)).toContain(`19 Apr – 25 Apr. ${expectedAdvice}`);
+  ])('says how to resolve the overlap of %s to %s', (startDate, endDate, expectedText) => {
+    expect(validateNewOverride(startDate, endDate)).toContain(`19 Apr – 25 Apr. ${expectedText}`);
   });
 
   it('gives the name of the conflicting override', () => {

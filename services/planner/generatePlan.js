@@ -12,15 +12,18 @@ import { transferSessionContent } from './transferSessionContent';
 
 const HORIZON_MONTHS = 24;
 
-// `listBookings(context)` returns "bookings", `{ subject, date, startMinute }`, in start order.
+// `listAllocations(context)` returns "allocations", `{ subject, date, startMinute }`, in start order.
 const STRATEGY_DEFINITIONS = {
-  examFocus: { listBookings: planExamFocus, examMargin: { minutesBefore: 30, minutesAfter: 30 } },
-  balanced: { listBookings: planBalanced, examMargin: { minutesBefore: 180, minutesAfter: 90 } },
+  examFocus: {
+    listAllocations: planExamFocus,
+    examMargin: { minutesBefore: 30, minutesAfter: 30 },
+  },
+  balanced: { listAllocations: planBalanced, examMargin: { minutesBefore: 180, minutesAfter: 90 } },
 };
 
 export const STRATEGIES = Object.keys(STRATEGY_DEFINITIONS);
 
-function getPlanRange(subjects, planStart, { wallClock, getDayIndex }) {
+function getPlanningRange(subjects, planStart, { wallClock, getDayIndex }) {
   const today = wallClock.date;
   const startDate = planStart > today ? planStart : today;
   const horizonDayIndex = getDayIndex(addMonthsToDate(today, HORIZON_MONTHS));
@@ -42,16 +45,16 @@ export function createPlanContext(input) {
   const timeline = createTimeline(input.now);
   const { retainedSessions, replacedSessions } = partitionSessions(input);
   const subjects = listPlanSubjects(input, retainedSessions, timeline);
-  const range = getPlanRange(subjects, planStart, timeline);
+  const range = getPlanningRange(subjects, planStart, timeline);
   const days = listPlanDays(input, { ...range, timeline, retainedSessions, examMargin });
   return { subjects, days, range, timeline, breakMin, retainedSessions, replacedSessions };
 }
 
-/** Converts `bookings` to sessions, reusing each of `replacedSessions` that is booked again. */
-function toSessions(bookings, replacedSessions) {
+/** Converts `allocations` to sessions, reusing each of `replacedSessions` that is allocated again. */
+function toSessions(allocations, replacedSessions) {
   const sessionsByDate = groupBy(replacedSessions, (session) => session.date);
 
-  return bookings.map(({ subject, date, startMinute }) => {
+  return allocations.map(({ subject, date, startMinute }) => {
     const { id: subjectId, sessionMinutes: minutes } = subject;
     const startTime = toTimeString(startMinute);
     const isUnchanged = (session) =>
@@ -76,8 +79,8 @@ function toSessions(bookings, replacedSessions) {
   });
 }
 
-function getLimit(range, firstDroppedBooking) {
-  if (firstDroppedBooking) return { code: 'sessionCount', date: firstDroppedBooking.date };
+function getLimit(range, firstDroppedAllocation) {
+  if (firstDroppedAllocation) return { code: 'sessionCount', date: firstDroppedAllocation.date };
   return range.exceedsHorizon ? { code: 'horizon', date: range.endDate } : null;
 }
 
@@ -97,13 +100,13 @@ export function generatePlan(input) {
   }
   const context = createPlanContext(input);
   const { retainedSessions, replacedSessions, range } = context;
-  const bookings = STRATEGY_DEFINITIONS[input.strategy].listBookings(context);
+  const allocations = STRATEGY_DEFINITIONS[input.strategy].listAllocations(context);
   const maxCount = Math.max(0, MAX_SESSION_COUNT - retainedSessions.length);
-  const sessions = toSessions(bookings.slice(0, maxCount), replacedSessions);
+  const sessions = toSessions(allocations.slice(0, maxCount), replacedSessions);
 
   return {
     retainedSessions,
     newSessions: transferSessionContent(replacedSessions, sessions),
-    limit: getLimit(range, bookings[maxCount]),
+    limit: getLimit(range, allocations[maxCount]),
   };
 }

@@ -15,7 +15,7 @@ function selectHigherScore(best, entry) {
 }
 
 /**
- * Fills `days` in order and returns the bookings. Each goes to the highest weight × urgency, where
+ * Fills `days` in order and returns the allocations. Each goes to the highest weight × urgency, where
  * urgency is 1 / (days to the next exam + 1). A tie goes to fewer planned minutes, then to the
  * lower `sortIndex`.
  */
@@ -25,17 +25,20 @@ export function planExamFocus({ days, subjects, breakMin }) {
     plannedMinutes: sumMinutes(subject.creditedSessions),
     urgencyDivisor: 1,
   }));
-  const bookings = [];
+  const allocations = [];
   // A break carries into the next range, and past midnight.
   let breakEndMinute = 0;
 
   function fillDay({ date, freeRanges, remainingMinutes }, dayEntries) {
-    let bookedMinutes = 0;
+    let allocatedMinutes = 0;
     let rangeIndex = 0;
     while (rangeIndex < freeRanges.length) {
       const range = freeRanges[rangeIndex];
       const startMinute = Math.max(range.startMinute, breakEndMinute);
-      const maxMinutes = Math.min(range.endMinute - startMinute, remainingMinutes - bookedMinutes);
+      const maxMinutes = Math.min(
+        range.endMinute - startMinute,
+        remainingMinutes - allocatedMinutes,
+      );
       const candidates = dayEntries.filter(({ subject }) => subject.sessionMinutes <= maxMinutes);
       if (candidates.length === 0) {
         rangeIndex += 1;
@@ -44,9 +47,9 @@ export function planExamFocus({ days, subjects, breakMin }) {
 
       const entry = candidates.reduce(selectHigherScore);
       const { subject } = entry;
-      bookings.push({ subject, date, startMinute });
+      allocations.push({ subject, date, startMinute });
       entry.plannedMinutes += subject.sessionMinutes;
-      bookedMinutes += subject.sessionMinutes;
+      allocatedMinutes += subject.sessionMinutes;
       breakEndMinute = startMinute + subject.sessionMinutes + breakMin;
     }
   }
@@ -58,5 +61,5 @@ export function planExamFocus({ days, subjects, breakMin }) {
     }
     fillDay(day, dayEntries);
   }
-  return bookings;
+  return allocations;
 }

@@ -13,7 +13,7 @@ function createMinutesLookup(sessions) {
  * Totals the sessions of the plan in `input` that are still to be studied, and compares them by id
  * with `previousSessions`. A session that replaces another is one change.
  *
- * `subjectTotals` has `{ subject, studiedMinutes, plannedMinutes, changeMinutes }` for each subject
+ * `subjectTotals` has `{ subject, studiedMinutes, upcomingMinutes, changeMinutes }` for each subject
  * with an upcoming exam and any such minutes, in `sortIndex` order.
  */
 export function summarizePlan(input, previousSessions) {
@@ -38,11 +38,11 @@ export function summarizePlan(input, previousSessions) {
       .map(({ id, studiedMinutes, creditedMinutes }) => ({
         subject: findById(input.subjects, id),
         studiedMinutes,
-        plannedMinutes: creditedMinutes - studiedMinutes,
+        upcomingMinutes: creditedMinutes - studiedMinutes,
         changeMinutes: getMinutes(id) - getOldMinutes(id),
       }))
       .filter(
-        (total) => total.studiedMinutes + total.plannedMinutes > 0 || total.changeMinutes !== 0,
+        (total) => total.studiedMinutes + total.upcomingMinutes > 0 || total.changeMinutes !== 0,
       ),
   };
 }

@@ -41,7 +41,7 @@ it('gives the studied time, planned time and change of each subject that has any
   );
 
   expect(subjectTotals).toEqual([
-    { subject: maths, studiedMinutes: 60, plannedMinutes: 0, changeMinutes: -45 },
-    { subject: art, studiedMinutes: 0, plannedMinutes: 30, changeMinutes: 30 },
+    { subject: maths, studiedMinutes: 60, upcomingMinutes: 0, changeMinutes: -45 },
+    { subject: art, studiedMinutes: 0, upcomingMinutes: 30, changeMinutes: 30 },
   ]);
 });

@@ -2,14 +2,14 @@ import { sumBy } from '../../../utils/collections';
 import { getRangeMinutes } from '../../../utils/timeRanges';
 import { canStudyOnDay } from '../planSubjects';
 
-// A "schedule" holds the subjects booked on one day, in one "bin" for each free range. Sessions
+// A "schedule" holds the subjects allocated on one day, in one "bin" for each free range. Sessions
 // get their order and start times only once every day is filled.
 
-function createBin(range, previousBookings) {
-  const binBookings = previousBookings.filter(
+function createBin(range, previousAllocations) {
+  const binAllocations = previousAllocations.filter(
     ({ startMinute }) => startMinute >= range.startMinute && startMinute < range.endMinute,
   );
-  const previousSubjects = binBookings.map((booking) => booking.subject);
+  const previousSubjects = binAllocations.map((allocation) => allocation.subject);
 
   return {
     startMinute: range.startMinute,
@@ -18,26 +18,26 @@ function createBin(range, previousBookings) {
     // How many of the first `subjects` are final reviews, which never move.
     reviewCount: 0,
     previousSubjects,
-    // The `previousSubjects` that have not been booked again.
+    // The `previousSubjects` that have not been allocated again.
     unmatchedSubjects: [...previousSubjects],
   };
 }
 
-/** Returns an empty schedule for a plan day. `previousBookings` are the sessions being replaced. */
-export function createDaySchedule(day, previousBookings, breakMin) {
+/** Returns an empty schedule for a plan day. `previousAllocations` are the sessions being replaced. */
+export function createDaySchedule(day, previousAllocations, breakMin) {
   return {
     date: day.date,
     dayIndex: day.dayIndex,
     remainingMinutes: day.remainingMinutes,
     breakMin,
-    bins: day.freeRanges.map((range) => createBin(range, previousBookings)),
-    previousSubjects: new Set(previousBookings.map((booking) => booking.subject)),
+    bins: day.freeRanges.map((range) => createBin(range, previousAllocations)),
+    previousSubjects: new Set(previousAllocations.map((allocation) => allocation.subject)),
     // The subjects for which this is the last study day before an exam, earliest exam first.
     eveSubjects: [],
   };
 }
 
-/** Returns a copy of `schedule` on which bookings can be tried. */
+/** Returns a copy of `schedule` on which allocations can be tried. */
 export function copySchedule(schedule) {
   const bins = schedule.bins.map((bin) => ({
     ...bin,
@@ -53,7 +53,7 @@ export function getMaxSessionMinutes({ bins, remainingMinutes }) {
   return Math.min(remainingMinutes, maxFreeMinutes);
 }
 
-export function canBookSession(schedule, subject) {
+export function canAllocateSession(schedule, subject) {
   return (
     getMaxSessionMinutes(schedule) >= subject.sessionMinutes &&
     canStudyOnDay(subject, schedule.dayIndex)
@@ -69,7 +69,7 @@ export function countFittingSessions({ bins, remainingMinutes, breakMin }, minut
 }
 
 /** Returns the subject of each session in `schedule`. */
-export function listBookedSubjects(schedule) {
+export function listAllocatedSubjects(schedule) {
   return schedule.bins.flatMap((bin) => bin.subjects);
 }
 
@@ -88,16 +88,16 @@ function addToBin(schedule, bin, subject) {
   schedule.remainingMinutes -= subject.sessionMinutes;
 }
 
-/** Books a session, which must fit, where the previous plan had it or else as early as possible. */
-export function bookSession(schedule, subject) {
+/** Allocates a session, which must fit, where the previous plan had it or else as early as possible. */
+export function allocateSession(schedule, subject) {
   const bin =
     findPreviousBin(schedule, subject) ??
     schedule.bins.find(({ freeMinutes }) => freeMinutes >= subject.sessionMinutes);
   addToBin(schedule, bin, subject);
 }
 
-/** Books a session, which must fit, as late in the day as possible. */
-export function bookLateSession(schedule, subject) {
+/** Allocates a session, which must fit, as late in the day as possible. */
+export function allocateLateSession(schedule, subject) {
   const bin = schedule.bins.findLast(({ freeMinutes }) => freeMinutes >= subject.sessionMinutes);
   addToBin(schedule, bin, subject);
 }

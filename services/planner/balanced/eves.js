@@ -19,16 +19,16 @@ export function markEves(schedules, subjects) {
  * Leaves the last ranges before an exam day free when they are too short for its subjects, so that
  * no other subject comes between the final review and the exam.
  */
-export function closeEveEndings(schedules) {
+export function blockShortEveRanges(schedules) {
   for (const { dayIndex, bins, eveSubjects } of schedules) {
     const subjects = eveSubjects.filter((subject) => subject.examDayIndices.includes(dayIndex + 1));
     if (subjects.length === 0) continue;
 
     const minMinutes = Math.min(...subjects.map((subject) => subject.sessionMinutes));
-    let closedMinutes = 0;
+    let trailingMinutes = 0;
     for (const bin of [...bins].reverse()) {
-      closedMinutes += bin.freeMinutes;
-      if (bin.subjects.length > 0 || closedMinutes >= minMinutes) break;
+      trailingMinutes += bin.freeMinutes;
+      if (bin.subjects.length > 0 || trailingMinutes >= minMinutes) break;
       bin.freeMinutes = 0;
     }
   }

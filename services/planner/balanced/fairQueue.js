@@ -4,10 +4,10 @@ import { sumBy } from '../../../utils/collections';
 import { WEEKDAYS } from '../../../utils/dates';
 import { canStudyOnDay } from '../planSubjects';
 import {
-  bookLateSession,
-  bookSession,
+  allocateLateSession,
+  allocateSession,
   getMaxSessionMinutes,
-  listBookedSubjects,
+  listAllocatedSubjects,
 } from './daySchedule';
 import { listExamShares } from './examShares';
 import { canRepeatSession, createEntry, getScore, recordSession, startDay } from './queueEntries';
@@ -74,19 +74,19 @@ function selectOverdueEntry(overdueEntry, candidates, schedule) {
 }
 
 /**
- * Books the first of these among `candidates`, and returns its entry: an eve's subject that has no
+ * Allocates the first of these among `candidates`, and returns its entry: an eve's subject that has no
  * session that day, an overdue subject, an eve's subject within its share, the lowest score.
  */
-function bookNextSession(schedule, candidates, overdueDayIndex) {
+function allocateNextSession(schedule, candidates, overdueDayIndex) {
   const eveEntries = schedule.eveSubjects.flatMap((subject) =>
     candidates.filter((entry) => entry.subject === subject),
   );
-  const unbookedEntry = eveEntries.find(
-    ({ subject }) => !listBookedSubjects(schedule).includes(subject),
+  const unallocatedEntry = eveEntries.find(
+    ({ subject }) => !listAllocatedSubjects(schedule).includes(subject),
   );
-  if (unbookedEntry) {
-    bookLateSession(schedule, unbookedEntry.subject);
-    return unbookedEntry;
+  if (unallocatedEntry) {
+    allocateLateSession(schedule, unallocatedEntry.subject);
+    return unallocatedEntry;
   }
 
   const longestGapEntry = selectLongestGap(candidates);
@@ -95,7 +95,7 @@ function bookNextSession(schedule, candidates, overdueDayIndex) {
     longestGapEntry.nextSessionDayIndex > overdueDayIndex
       ? selectOverdueEntry(longestGapEntry, candidates, schedule)
       : selectByShare(dueEntries.length > 0 ? dueEntries : candidates, schedule);
-  bookSession(schedule, entry.subject);
+  allocateSession(schedule, entry.subject);
   return entry;
 }
 
@@ -108,7 +108,7 @@ function listCandidates(schedule, entries) {
 function fillSchedule(schedule, entries, overdueDayIndex) {
   let candidates = listCandidates(schedule, entries);
   while (candidates.length > 0) {
-    recordSession(bookNextSession(schedule, candidates, overdueDayIndex), schedule.dayIndex);
+    recordSession(allocateNextSession(schedule, candidates, overdueDayIndex), schedule.dayIndex);
     candidates = listCandidates(schedule, candidates);
   }
 }
@@ -125,7 +125,7 @@ export function fillSchedules(schedules, subjects) {
     const { dayIndex } = schedule;
     const dayEntries = entries.filter((entry) => canStudyOnDay(entry.subject, dayIndex));
     dayEntries.forEach((entry) => startDay(entry, schedule));
-    for (const subject of listBookedSubjects(schedule)) {
+    for (const subject of listAllocatedSubjects(schedule)) {
       if (entryBySubject.has(subject)) recordSession(entryBySubject.get(subject), dayIndex);
     }
 

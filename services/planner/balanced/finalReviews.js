@@ -1,20 +1,20 @@
-import { bookLateSession, copySchedule, getMaxSessionMinutes } from './daySchedule';
+import { allocateLateSession, copySchedule, getMaxSessionMinutes } from './daySchedule';
 import { findLatestDays, listReviewRequests } from './reviewRequests';
 
 function canHoldRequests(schedule, requests) {
   const trialSchedule = copySchedule(schedule);
   for (const { subject } of requests) {
     if (getMaxSessionMinutes(trialSchedule) < subject.sessionMinutes) return false;
-    bookLateSession(trialSchedule, subject);
+    allocateLateSession(trialSchedule, subject);
   }
   return true;
 }
 
 /**
- * Books a session for each exam of `subjects` on one of its final days, or as late as possible
+ * Allocates a session for each exam of `subjects` on one of its final days, or as late as possible
  * when those are full.
  */
-export function bookFinalReviews(schedules, subjects) {
+export function allocateFinalReviews(schedules, subjects) {
   const requestsByDay = new Map();
   const getRequests = (day) => requestsByDay.get(day) ?? [];
   const canAddRequest = (day, request) => canHoldRequests(day, [...getRequests(day), request]);
@@ -59,7 +59,7 @@ export function bookFinalReviews(schedules, subjects) {
   requests.filter((request) => request.sharesFinalDays).forEach(reserveLatestFreeDay);
 
   for (const [day, dayRequests] of requestsByDay) {
-    dayRequests.forEach(({ subject }) => bookLateSession(day, subject));
+    dayRequests.forEach(({ subject }) => allocateLateSession(day, subject));
     for (const bin of day.bins) bin.reviewCount = bin.subjects.length;
   }
 }

@@ -35,9 +35,9 @@ function listStudyDays({ days, subjects, breakMin }) {
 }
 
 /** Returns an empty schedule for each day of the plan on which a session fits, in date order. */
-export function listSchedules(context, previousBookings) {
-  const bookingsByDate = groupBy(previousBookings, (booking) => booking.date);
+export function listSchedules(context, previousAllocations) {
+  const allocationsByDate = groupBy(previousAllocations, (allocation) => allocation.date);
   return listStudyDays(context).map((day) =>
-    createDaySchedule(day, bookingsByDate.get(day.date) ?? [], context.breakMin),
+    createDaySchedule(day, allocationsByDate.get(day.date) ?? [], context.breakMin),
   );
 }

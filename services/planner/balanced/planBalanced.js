@@ -1,16 +1,16 @@
 import { indexById, sortByStart } from '../../../utils/records';
 import { getSessionRange } from '../../sessions/sessionStatus';
 import { toTimelineRange } from '../timeline';
-import { closeEveEndings, markEves } from './eves';
+import { blockShortEveRanges, markEves } from './eves';
 import { fillSchedules } from './fairQueue';
-import { bookFinalReviews } from './finalReviews';
-import { listBookings } from './listBookings';
+import { allocateFinalReviews } from './finalReviews';
+import { listAllocations } from './listAllocations';
 import { listSchedules } from './listSchedules';
-import { bookTargetShortfalls, bookTargets } from './targets';
+import { allocateTargetShortfalls, allocateTargets } from './targets';
 
 const MAX_ITERATION_COUNT = 8;
 
-function listPreviousBookings({ subjects, replacedSessions, timeline }) {
+function listPreviousAllocations({ subjects, replacedSessions, timeline }) {
   const subjectsById = indexById(subjects);
   return sortByStart(replacedSessions)
     .filter((session) => subjectsById.has(session.subjectId))
@@ -21,39 +21,40 @@ function listPreviousBookings({ subjects, replacedSessions, timeline }) {
     });
 }
 
-function areBookingsEqual(bookings, otherBookings) {
+function areAllocationsEqual(allocations, otherAllocations) {
   const isRepeated = ({ subject, startMinute }, index) =>
-    subject === otherBookings[index].subject && startMinute === otherBookings[index].startMinute;
-  return bookings.length === otherBookings.length && bookings.every(isRepeated);
+    subject === otherAllocations[index].subject &&
+    startMinute === otherAllocations[index].startMinute;
+  return allocations.length === otherAllocations.length && allocations.every(isRepeated);
 }
 
-/** Books the final reviews, then the targets, then shares the rest among the other subjects. */
-function reviseBookings(context, previousBookings) {
+/** Allocates the final reviews, then the targets, then shares the rest among the other subjects. */
+function reviseAllocations(context, previousAllocations) {
   const { subjects } = context;
-  const schedules = listSchedules(context, previousBookings);
+  const schedules = listSchedules(context, previousAllocations);
   if (schedules.length === 0) return [];
   const untargetedSubjects = subjects.filter((subject) => subject.targetMinutes === null);
 
   markEves(schedules, subjects);
-  bookFinalReviews(schedules, subjects);
-  bookTargets(schedules, subjects);
-  closeEveEndings(schedules);
+  allocateFinalReviews(schedules, subjects);
+  allocateTargets(schedules, subjects);
+  blockShortEveRanges(schedules);
   if (untargetedSubjects.length > 0) fillSchedules(schedules, untargetedSubjects);
-  bookTargetShortfalls(schedules, subjects);
-  return listBookings(schedules);
+  allocateTargetShortfalls(schedules, subjects);
+  return listAllocations(schedules);
 }
 
 /**
- * Returns the bookings of the balanced strategy. Targets that compete for time can move again in a
+ * Returns the allocations of the balanced strategy. Targets that compete for time can move again in a
  * second revision, so a plan with targets is revised until it reaches a fixed point.
  */
 export function planBalanced(context) {
   const hasTarget = context.subjects.some((subject) => subject.targetMinutes !== null);
-  let bookings = listPreviousBookings(context);
+  let allocations = listPreviousAllocations(context);
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
-    const previousBookings = bookings;
-    bookings = reviseBookings(context, previousBookings);
-    if (!hasTarget || areBookingsEqual(bookings, previousBookings)) break;
+    const previousAllocations = allocations;
+    allocations = reviseAllocations(context, previousAllocations);
+    if (!hasTarget || areAllocationsEqual(allocations, previousAllocations)) break;
   }
-  return bookings;
+  return allocations;
 }

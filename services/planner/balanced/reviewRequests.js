@@ -1,4 +1,4 @@
-import { canBookSession } from './daySchedule';
+import { canAllocateSession } from './daySchedule';
 
 // An exam's "final days" are the last days before it on which a session of its subject fits.
 const FINAL_DAY_COUNT = 2;
@@ -11,7 +11,7 @@ export function findLatestDays(schedules, { subject, examDayIndex }, count, isMa
   const latestDays = [];
   for (let index = schedules.length - 1; index >= 0 && latestDays.length < count; index -= 1) {
     const schedule = schedules[index];
-    const isAvailable = schedule.dayIndex < examDayIndex && canBookSession(schedule, subject);
+    const isAvailable = schedule.dayIndex < examDayIndex && canAllocateSession(schedule, subject);
     if (isAvailable && isMatch(schedule)) latestDays.push(schedule);
   }
   return latestDays;

@@ -1,6 +1,6 @@
 import { sumBy } from '../../../utils/collections';
 import { canStudyOnDay } from '../planSubjects';
-import { countFittingSessions, listBookedSubjects } from './daySchedule';
+import { countFittingSessions, listAllocatedSubjects } from './daySchedule';
 
 // A "level" is minutes for each unit of weight. The search narrows this range to within 0.05%.
 const MIN_LEVEL = 1e-3;
@@ -8,7 +8,7 @@ const MAX_LEVEL = 1e9;
 const SEARCH_STEP_COUNT = 16;
 
 /**
- * Returns `getCapacity(dayIndex)`: an estimate of the minutes that `subjects` have or can book in
+ * Returns `getCapacity(dayIndex)`: an estimate of the minutes that `subjects` have or can allocate in
  * `schedules`, up to and including that day.
  */
 export function createCapacityLookup(schedules, subjects) {
@@ -23,7 +23,7 @@ export function createCapacityLookup(schedules, subjects) {
         (max, minutes) => Math.max(max, minutes * countFittingSessions(schedule, minutes)),
         0,
       );
-      capacity += sumBy(listBookedSubjects(schedule), (subject) =>
+      capacity += sumBy(listAllocatedSubjects(schedule), (subject) =>
         subjects.includes(subject) ? subject.sessionMinutes : 0,
       );
     }

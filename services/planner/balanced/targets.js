@@ -1,9 +1,9 @@
 import { sumBy } from '../../../utils/collections';
 import { canStudyOnDay } from '../planSubjects';
-import { bookByRelocating } from './bookByRelocating';
+import { allocateByRelocating } from './allocateByRelocating';
 import {
-  bookSession,
-  canBookSession,
+  allocateSession,
+  canAllocateSession,
   copySchedule,
   countFittingSessions,
   findPreviousBin,
@@ -19,66 +19,75 @@ const UNREACHABLE_WEIGHT_FACTOR = 3;
 // The previous plan affects how sessions pack, so a reachable target may lack this many of them.
 const PACKING_TOLERANCE_SESSIONS = 1;
 
-// A "demand" is `{ subject, bookedCount, count, phase }`: a target needs `count` more sessions.
+// A "demand" is `{ subject, allocatedCount, count, phase }`: a target needs `count` more sessions.
 // `phase`, between 0 and 1, differs by subject so that their sessions fall on different days.
 
 function countInBins({ bins }, field, subject) {
   return sumBy(bins, (bin) => bin[field].filter((other) => other === subject).length);
 }
 
-function countVacancies(schedule, subject) {
+function countAllocatableSessions(schedule, subject) {
   if (!canStudyOnDay(subject, schedule.dayIndex)) return 0;
   return countFittingSessions(schedule, subject.sessionMinutes);
 }
 
-function countEveVacancies(schedule, subject) {
+function countAllocatableOnEve(schedule, subject) {
   if (!schedule.eveSubjects.includes(subject)) return 0;
-  return Math.ceil(countVacancies(schedule, subject) / schedule.eveSubjects.length);
+  return Math.ceil(countAllocatableSessions(schedule, subject) / schedule.eveSubjects.length);
 }
 
-function countOrdinaryVacancies(schedule, subject) {
-  return schedule.eveSubjects.length === 0 ? countVacancies(schedule, subject) : 0;
+function countAllocatableOffEve(schedule, subject) {
+  return schedule.eveSubjects.length === 0 ? countAllocatableSessions(schedule, subject) : 0;
 }
 
-/** Books up to `count` sessions evenly over the vacancies of each day, and returns how many. */
-function spreadSessions(schedules, { subject, phase }, count, countDayVacancies) {
+/** Allocates up to `count` sessions evenly over the days on which they fit, and returns how many. */
+function spreadSessions(schedules, { subject, phase }, count, countAllocatable) {
   if (count === 0) return 0;
-  const vacancyCounts = schedules.map((schedule) => countDayVacancies(schedule, subject));
-  const vacancyTotal = sumBy(vacancyCounts, Number);
-  const totalCount = Math.min(count, vacancyTotal);
+  const allocatableCounts = schedules.map((schedule) => countAllocatable(schedule, subject));
+  const allocatableTotal = sumBy(allocatableCounts, Number);
+  const totalCount = Math.min(count, allocatableTotal);
   const hasPreviousPlan = schedules.some((schedule) => findPreviousBin(schedule, subject));
   let remainingCount = totalCount;
-  let remainingVacancies = vacancyTotal;
+  let earlierAllocatableCount = allocatableTotal;
 
   for (let index = schedules.length - 1; remainingCount > 0; index -= 1) {
-    if (vacancyCounts[index] === 0) continue;
-    remainingVacancies -= vacancyCounts[index];
-    const dueCount = remainingCount - (totalCount * remainingVacancies) / vacancyTotal;
+    if (allocatableCounts[index] === 0) continue;
+    earlierAllocatableCount -= allocatableCounts[index];
+    const dueCount = remainingCount - (totalCount * earlierAllocatableCount) / allocatableTotal;
     const previousCount = countInBins(schedules[index], 'unmatchedSubjects', subject);
     const keepsPrevious =
       hasPreviousPlan && Math.abs(dueCount - previousCount) <= PACE_TOLERANCE_SESSIONS;
     const preferredCount = keepsPrevious ? previousCount : Math.floor(dueCount + phase);
-    const dayCount = Math.min(
-      Math.max(preferredCount, remainingCount - remainingVacancies, 0),
-      vacancyCounts[index],
+    const daySessionCount = Math.min(
+      Math.max(preferredCount, remainingCount - earlierAllocatableCount, 0),
+      allocatableCounts[index],
       remainingCount,
     );
-    for (let booked = 0; booked < dayCount; booked += 1) bookSession(schedules[index], subject);
-    remainingCount -= dayCount;
+    for (let sessionIndex = 0; sessionIndex < daySessionCount; sessionIndex += 1) {
+      allocateSession(schedules[index], subject);
+    }
+    remainingCount -= daySessionCount;
   }
   return totalCount;
 }
 
-/** Books the subject's own eves, then ordinary days, then any day. Returns how many do not fit. */
-function bookDemand(schedules, demand) {
+/** Allocates the subject's own eves, then ordinary days, then any day. Returns how many do not fit. */
+function allocateDemand(schedules, demand) {
   const { targetMinutes, sessionMinutes } = demand.subject;
   const maxEveCount = Math.floor((targetMinutes * EVE_RATIO) / sessionMinutes);
-  const openSchedules = schedules.filter((schedule) => canBookSession(schedule, demand.subject));
+  const openSchedules = schedules.filter((schedule) =>
+    canAllocateSession(schedule, demand.subject),
+  );
   let { count } = demand;
-  count -= spreadSessions(openSchedules, demand, Math.min(count, maxEveCount), countEveVacancies);
-  count -= spreadSessions(openSchedules, demand, count, countOrdinaryVacancies);
-  count -= spreadSessions(openSchedules, demand, count, countVacancies);
-  return count - bookByRelocating(schedules, demand.subject, count);
+  count -= spreadSessions(
+    openSchedules,
+    demand,
+    Math.min(count, maxEveCount),
+    countAllocatableOnEve,
+  );
+  count -= spreadSessions(openSchedules, demand, count, countAllocatableOffEve);
+  count -= spreadSessions(openSchedules, demand, count, countAllocatableSessions);
+  return count - allocateByRelocating(schedules, demand.subject, count);
 }
 
 /** Returns the demands in deadline order, so that a later one only takes what is left. */
@@ -88,11 +97,11 @@ function listDemands(schedules, subjects) {
     .map((subject, index, targetSubjects) => {
       const { targetMinutes, creditedMinutes, sessionMinutes } = subject;
       const neededCount = Math.ceil((targetMinutes - creditedMinutes) / sessionMinutes);
-      const bookedCount = sumBy(schedules, (schedule) =>
+      const allocatedCount = sumBy(schedules, (schedule) =>
         countInBins(schedule, 'subjects', subject),
       );
       const phase = (index + 0.5) / targetSubjects.length;
-      return { subject, bookedCount, count: neededCount - bookedCount, phase };
+      return { subject, allocatedCount, count: neededCount - allocatedCount, phase };
     })
     .filter((demand) => demand.count > 0)
     .sort(
@@ -101,18 +110,18 @@ function listDemands(schedules, subjects) {
     );
 }
 
-function countAllVacancies(schedules, subject) {
-  return sumBy(schedules, (schedule) => countVacancies(schedule, subject));
+function sumAllocatableSessions(schedules, subject) {
+  return sumBy(schedules, (schedule) => countAllocatableSessions(schedule, subject));
 }
 
 /** Returns the `demands` that can be met without making another one fail. */
 function listReachableDemands(schedules, demands) {
   const trialSchedules = schedules.map(copySchedule);
   const candidates = demands.filter(
-    ({ subject, count }) => count <= countAllVacancies(schedules, subject),
+    ({ subject, count }) => count <= sumAllocatableSessions(schedules, subject),
   );
   const results = candidates.map(
-    (demand) => bookDemand(trialSchedules, demand) <= PACKING_TOLERANCE_SESSIONS,
+    (demand) => allocateDemand(trialSchedules, demand) <= PACKING_TOLERANCE_SESSIONS,
   );
   return candidates.slice(results.lastIndexOf(false) + 1);
 }
@@ -128,8 +137,8 @@ function limitDemands(schedules, subjects, demands) {
     getMinutes,
   });
   const demandClaims = demands.map((demand) => {
-    const { subject, bookedCount, count } = demand;
-    const maxCount = bookedCount + Math.min(count, countAllVacancies(schedules, subject));
+    const { subject, allocatedCount, count } = demand;
+    const maxCount = allocatedCount + Math.min(count, sumAllocatableSessions(schedules, subject));
     const minutes = maxCount * subject.sessionMinutes;
     const weight = reachableDemands.includes(demand)
       ? Infinity
@@ -145,18 +154,18 @@ function limitDemands(schedules, subjects, demands) {
     const claim = demandClaims[index];
     const minutes = claim.getMinutes(levelByClaim.get(claim));
     const totalCount = Math.round(minutes / demand.subject.sessionMinutes);
-    return { ...demand, count: Math.max(0, totalCount - demand.bookedCount) };
+    return { ...demand, count: Math.max(0, totalCount - demand.allocatedCount) };
   });
 }
 
-/** Books the sessions that those of `subjects` with a target need, spread over their periods. */
-export function bookTargets(schedules, subjects) {
+/** Allocates the sessions that those of `subjects` with a target need, spread over their periods. */
+export function allocateTargets(schedules, subjects) {
   const demands = listDemands(schedules, subjects);
   if (demands.length === 0) return;
-  limitDemands(schedules, subjects, demands).forEach((demand) => bookDemand(schedules, demand));
+  limitDemands(schedules, subjects, demands).forEach((demand) => allocateDemand(schedules, demand));
 }
 
 /** Gives the time that is still free in `schedules` to the targets that fall short. */
-export function bookTargetShortfalls(schedules, subjects) {
-  listDemands(schedules, subjects).forEach((demand) => bookDemand(schedules, demand));
+export function allocateTargetShortfalls(schedules, subjects) {
+  listDemands(schedules, subjects).forEach((demand) => allocateDemand(schedules, demand));
 }

@@ -44,13 +44,13 @@ function getHighestMaximumByOverride(days) {
   return highestByOverride;
 }
 
-/** Returns the lowest step above `currentMinutes` that `isEnough`, as `highestMinutes` must be. */
-async function findLowestMaximum(currentMinutes, highestMinutes, isEnough) {
+/** Returns the lowest step above `currentMinutes` that `isSufficient`, as `highestMinutes` must be. */
+async function findLowestMaximum(currentMinutes, highestMinutes, isSufficient) {
   let lowStep = Math.floor(currentMinutes / DAILY_MAXIMUM_STEP_MINUTES);
   let highStep = highestMinutes / DAILY_MAXIMUM_STEP_MINUTES;
   while (highStep - lowStep > 1) {
     const middleStep = Math.floor((lowStep + highStep) / 2);
-    if (await isEnough(middleStep * DAILY_MAXIMUM_STEP_MINUTES)) highStep = middleStep;
+    if (await isSufficient(middleStep * DAILY_MAXIMUM_STEP_MINUTES)) highStep = middleStep;
     else lowStep = middleStep;
   }
   return highStep * DAILY_MAXIMUM_STEP_MINUTES;
@@ -87,12 +87,12 @@ export function createFixFinder(input, warnings, previewFix) {
     // A target that only just fits would take the time of the other subjects.
     const baseline = await measureFix(warning, regenerateFix);
     const minOtherMinutes = Math.min(baseline.otherMinutes, highest.otherMinutes);
-    const isEnough = async (minutes) => {
+    const isSufficient = async (minutes) => {
       const { gain, otherMinutes } = await measureFix(warning, createFix(minutes));
       return gain >= highest.gain && otherMinutes >= minOtherMinutes;
     };
     const { maxDailyMin } = override ?? input.planSettings;
-    return createFix(await findLowestMaximum(maxDailyMin, highestMinutes, isEnough));
+    return createFix(await findLowestMaximum(maxDailyMin, highestMinutes, isSufficient));
   }
 
   function listSessionLengthFixes({ code, subjectId }) {

@@ -12,18 +12,18 @@ import {
 } from '../../../test/builders/records';
 import { buildPlannedInput } from '../../../test/planQueries';
 import { formatter, t } from '../../../test/textContext';
-import { listAdvice } from './listAdvice';
+import { listWarningNotices } from './warningNotices';
 import { getFixChanges } from './planFixes';
 import { listPlanWarnings } from './planWarnings';
 
 const TOMORROW = '2027-04-14';
 
-function listInputAdvice(input) {
-  return listAdvice({ input }, { t, formatter });
+function listInputNotices(input) {
+  return listWarningNotices({ input }, { t, formatter });
 }
 
-function listPlanAdvice(overrides) {
-  return listInputAdvice(buildPlannedInput({ strategy: 'balanced', ...overrides }));
+function listPlanNotices(overrides) {
+  return listInputNotices(buildPlannedInput({ strategy: 'balanced', ...overrides }));
 }
 
 function buildExamsTomorrow(...names) {
@@ -31,13 +31,13 @@ function buildExamsTomorrow(...names) {
 }
 
 it('has none for a sound plan', async () => {
-  expect(await listPlanAdvice()).toEqual([]);
+  expect(await listPlanNotices()).toEqual([]);
 });
 
 it('offers Balanced when that gives the exam a session', async () => {
   const season = buildSubjectsWithExams({ name: 'Maths' }, { name: 'Art' });
 
-  expect(await listPlanAdvice({ ...season, strategy: 'examFocus' })).toMatchObject([
+  expect(await listPlanNotices({ ...season, strategy: 'examFocus' })).toMatchObject([
     {
       title: 'Not enough study time for Art',
       message: 'No session is planned before Art Paper 1. Balanced would make room.',
@@ -47,40 +47,40 @@ it('offers Balanced when that gives the exam a session', async () => {
 });
 
 it('offers the lowest daily maximum that helps when the maximum is used up', async () => {
-  const [advice] = await listPlanAdvice({
+  const [notice] = await listPlanNotices({
     ...buildExamsTomorrow('Maths', 'Art'),
     planSettings: { maxDailyMin: 45 },
   });
 
-  expect(advice.fix).toMatchObject({ code: 'dailyMaximum', maxDailyMin: 90, override: null });
+  expect(notice.fix).toMatchObject({ code: 'dailyMaximum', maxDailyMin: 90, override: null });
 });
 
 it('offers a maximum that covers a target without taking time from other subjects', async () => {
-  const [advice] = await listPlanAdvice({
+  const [notice] = await listPlanNotices({
     ...buildSubjectsWithExams({ name: 'Maths', targetMinutes: 19 * 45 }, { name: 'Art' }),
     availabilitySlots: buildWeekdaySlots({ endTime: '22:00' }),
     planSettings: { maxDailyMin: 45 },
   });
 
-  expect(advice.fix.maxDailyMin).toBe(150);
+  expect(notice.fix.maxDailyMin).toBe(150);
 });
 
 it('names the different hours whose maximum is the cause', async () => {
-  const [advice] = await listPlanAdvice({
+  const [notice] = await listPlanNotices({
     subjects: [buildSubject({ targetMinutes: 900 })],
     availabilityOverrides: [buildOverride({ name: 'Half-term', maxDailyMin: 60 })],
   });
 
-  expect(advice).toMatchObject({
+  expect(notice).toMatchObject({
     title: 'Maths is 3 h 45 min short of its target',
     message: 'Raising the daily maximum for Half-term to 1 h 30 min would cover it.',
   });
 });
 
 it('offers the longest session length that fits', async () => {
-  const [advice] = await listPlanAdvice({ subjects: [buildSubject({ sessionMinutes: 180 })] });
+  const [notice] = await listPlanNotices({ subjects: [buildSubject({ sessionMinutes: 180 })] });
 
-  expect(advice.fix).toMatchObject({
+  expect(notice.fix).toMatchObject({
     code: 'sessionLength',
     subjectId: 'maths',
     sessionMinutes: 120,
@@ -88,35 +88,35 @@ it('offers the longest session length that fits', async () => {
 });
 
 it('offers to shorten every subject when shortening one is not enough', async () => {
-  const [advice] = await listPlanAdvice(buildExamsTomorrow('Maths', 'Art', 'French'));
+  const [notice] = await listPlanNotices(buildExamsTomorrow('Maths', 'Art', 'French'));
 
-  expect(advice.fix).toMatchObject({ code: 'sessionLength', subjectId: null, sessionMinutes: 30 });
+  expect(notice.fix).toMatchObject({ code: 'sessionLength', subjectId: null, sessionMinutes: 30 });
 });
 
 it('says how much a fix adds when it cannot cover a target', async () => {
-  const [advice] = await listPlanAdvice({
+  const [notice] = await listPlanNotices({
     subjects: [buildSubject({ targetMinutes: 6000 })],
     planSettings: { maxDailyMin: 45 },
   });
 
-  expect(advice.message).toBe('Raising your daily maximum to 1 h 30 min would add 7 h 30 min.');
+  expect(notice.message).toBe('Raising your daily maximum to 1 h 30 min would add 7 h 30 min.');
 });
 
 it('gives the cause, and no fix, when none helps', async () => {
-  const [advice] = await listPlanAdvice({
+  const [notice] = await listPlanNotices({
     ...buildExamsTomorrow('Maths'),
     strategy: 'examFocus',
     availabilityExceptions: [buildException(TODAY)],
   });
 
-  expect(advice).toMatchObject({ route: '/availability' });
-  expect(advice).not.toHaveProperty('fix');
+  expect(notice).toMatchObject({ route: '/availability' });
+  expect(notice).not.toHaveProperty('fix');
 });
 
 it('offers to regenerate when the sessions were deleted by hand', async () => {
-  const [advice] = await listInputAdvice({ ...buildPlannedInput(), sessions: [] });
+  const [notice] = await listInputNotices({ ...buildPlannedInput(), sessions: [] });
 
-  expect(advice.fix.code).toBe('regenerate');
+  expect(notice.fix.code).toBe('regenerate');
 });
 
 describe('the search for fixes', () => {
@@ -125,7 +125,7 @@ describe('the search for fixes', () => {
   it('lets another task run before it finishes', async () => {
     const task = jest.fn();
 
-    const search = listInputAdvice(input);
+    const search = listInputNotices(input);
     setTimeout(task, 0);
     await search;
 
@@ -135,7 +135,7 @@ describe('the search for fixes', () => {
   it('stops once its signal is aborted', async () => {
     const abortController = new AbortController();
 
-    const search = listAdvice({ input, signal: abortController.signal }, { t, formatter });
+    const search = listWarningNotices({ input, signal: abortController.signal }, { t, formatter });
     abortController.abort();
 
     await expect(search).rejects.toMatchObject({ name: 'AbortError' });
@@ -147,13 +147,13 @@ describe('a slot that no session fits', () => {
   const availabilitySlots = [...buildWeekdaySlots(), lunchSlot];
 
   it('brings an offer of shorter sessions', async () => {
-    expect(await listPlanAdvice({ availabilitySlots })).toMatchObject([
+    expect(await listPlanNotices({ availabilitySlots })).toMatchObject([
       { key: 'unusedSlots', fix: { sessionMinutes: 30, gain: 60 } },
     ]);
   });
 
   it('brings no offer when the daily maximum would leave it unused', async () => {
-    expect(await listPlanAdvice({ availabilitySlots, planSettings: { maxDailyMin: 90 } })).toEqual(
+    expect(await listPlanNotices({ availabilitySlots, planSettings: { maxDailyMin: 90 } })).toEqual(
       [],
     );
   });
@@ -163,7 +163,7 @@ it('removes its warning with every fix that is offered as complete', async () =>
   const property = fc.asyncProperty(planInputArbitrary, async (arbitraryInput) => {
     const input = buildPlannedInput({ ...arbitraryInput, strategy: 'examFocus' });
     const warnings = listPlanWarnings(input);
-    const [{ fix } = {}] = await listAdvice({ input, maxCount: 1 }, { t, formatter });
+    const [{ fix } = {}] = await listWarningNotices({ input, maxCount: 1 }, { t, formatter });
     fc.pre(Boolean(fix?.isComplete));
 
     const changes = getFixChanges(input, fix);

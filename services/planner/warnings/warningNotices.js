@@ -1,4 +1,4 @@
-// "Advice" is the text of one warning, `{ key, tone, title, message, actionLabel }`, with either
+// A "notice" is the text of one warning, `{ key, tone, title, message, actionLabel }`, with either
 // the `fix` that its action applies or the `route` that it opens.
 import { findById } from '../../../utils/records';
 import { createFixFinder } from './createFixFinder';
@@ -10,7 +10,7 @@ import { listPlanWarnings } from './planWarnings';
 // Every other cause leads to the Availability screen.
 const SUBJECT_CAUSE_CODES = ['longerThanSlots', 'noTimeInWindow', 'examToday', 'beyondHorizon'];
 
-/** Returns the `key` of the advice for one of the results of `listPlanWarnings`. */
+/** Returns the `key` of the notice for one of the results of `listPlanWarnings`. */
 export function getWarningKey({ code, subjectId }) {
   return `${code}-${subjectId}`;
 }
@@ -24,7 +24,7 @@ export function getWarningTitle({ code, subjectId, minutes }, subjects, { t, for
 }
 
 /** Returns the locale `key` and `values` that name the change made by `fix`. */
-function getFixWording(fix, { t, formatter }) {
+function getFixTextParameters(fix, { t, formatter }) {
   const { code, override } = fix;
   if (code === 'dailyMaximum') {
     const duration = formatter.formatDuration(fix.maxDailyMin);
@@ -40,7 +40,7 @@ function getFixWording(fix, { t, formatter }) {
 }
 
 function describeFix(fix, warning, { t, formatter }) {
-  const { key, values } = getFixWording(fix, { t, formatter });
+  const { key, values } = getFixTextParameters(fix, { t, formatter });
   const gain = warning.code === 'shortTarget' ? formatter.formatDuration(fix.gain) : fix.gain;
   const effectKey = `${warning.code}${fix.isComplete ? '' : 'Partly'}`;
   return {
@@ -95,23 +95,21 @@ function describeWarning(input, warning, fix, textContext) {
 }
 
 /**
- * Resolves to advice for the first `maxCount` warnings of the plan in `input`, which has a
+ * Resolves to notices for the first `maxCount` warnings of the plan in `input`, which has a
  * `strategy`, and for slots that go unused. It runs the planner several times, and rejects with an
  * AbortError if `signal` is aborted before one of them.
  */
-export async function listAdvice({ input, maxCount = Infinity, signal }, textContext) {
+export async function listWarningNotices({ input, maxCount = Infinity, signal }, textContext) {
   const warnings = listPlanWarnings(input);
   const previewFix = createFixPreviewer(input, signal);
   const findFix = createFixFinder(input, warnings, previewFix);
 
-  const adviceList = [];
+  const notices = [];
   for (const warning of warnings.slice(0, maxCount)) {
-    adviceList.push(describeWarning(input, warning, await findFix(warning), textContext));
+    notices.push(describeWarning(input, warning, await findFix(warning), textContext));
   }
 
-  const offersShorterSessions = adviceList.some(({ fix }) => fix?.code === 'sessionLength');
+  const offersShorterSessions = notices.some(({ fix }) => fix?.code === 'sessionLength');
   const unusedSlotFix = offersShorterSessions ? null : await findUnusedSlotFix(input, previewFix);
-  return unusedSlotFix
-    ? [...adviceList, describeUnusedSlots(unusedSlotFix, textContext)]
-    : adviceList;
+  return unusedSlotFix ? [...notices, describeUnusedSlots(unusedSlotFix, textContext)] : notices;
 }

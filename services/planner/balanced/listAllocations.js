@@ -35,17 +35,17 @@ function endOnEveSubject(subjects, eveSubjects) {
   return [...subjects.filter((_, index) => index !== movedIndex), eveSubject];
 }
 
-/** Gives the sessions of `schedules` their start times, and returns the bookings in start order. */
-export function listBookings(schedules) {
-  const bookings = [];
+/** Gives the sessions of `schedules` their start times, and returns the allocations in start order. */
+export function listAllocations(schedules) {
+  const allocations = [];
   for (const { date, bins, eveSubjects, breakMin } of schedules) {
     for (const bin of bins) {
       let { startMinute } = bin;
       for (const subject of endOnEveSubject(orderSubjects(bin), eveSubjects)) {
-        bookings.push({ subject, date, startMinute });
+        allocations.push({ subject, date, startMinute });
         startMinute += subject.sessionMinutes + breakMin;
       }
     }
   }
-  return bookings;
+  return allocations;
 }

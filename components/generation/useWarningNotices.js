@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import { listAdvice } from '../../services/planner/warnings/listAdvice';
+import { listWarningNotices } from '../../services/planner/warnings/warningNotices';
 
 /**
- * Returns the result of `listAdvice` for `input`, or an empty list while it is searched for. The
+ * Returns the result of `listWarningNotices` for `input`, or an empty list while it is searched for. The
  * search stops on unmount, and its failure is thrown to the error boundary.
  */
-export function usePlanAdvice(input, maxCount) {
+export function useWarningNotices(input, maxCount) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [result, setResult] = useState(null);
@@ -19,13 +19,13 @@ export function usePlanAdvice(input, maxCount) {
     const settleSearch = (outcome) => {
       if (!signal.aborted) setResult({ input, ...outcome });
     };
-    listAdvice({ input, maxCount, signal }, { t, formatter }).then(
-      (adviceList) => settleSearch({ adviceList }),
+    listWarningNotices({ input, maxCount, signal }, { t, formatter }).then(
+      (notices) => settleSearch({ notices }),
       (error) => settleSearch({ error }),
     );
     return () => abortController.abort();
   }, [input, maxCount, t, formatter]);
 
   if (result?.error) throw result.error;
-  return result?.input === input ? result.adviceList : [];
+  return result?.input === input ? result.notices : [];
 }
