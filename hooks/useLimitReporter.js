@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { findCurrentSeasonStart } from '../services/seasons/earlierSeasons';
+import { findCurrentSeasonStart } from '../services/seasons/seasons';
 import { useAppStore } from './useAppStore';
 import { useToday } from './useNow';
 

@@ -10,6 +10,12 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+/** Returns a function from a key to the `items` that have it, or to an empty array. */
+export function createGroupLookup(items, getKey) {
+  const groups = groupBy(items, getKey);
+  return (key) => groups.get(key) ?? [];
+}
+
 export function sumBy(items, getValue) {
   return items.reduce((total, item) => total + getValue(item), 0);
 }

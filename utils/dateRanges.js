@@ -1,8 +1,10 @@
 import {
-  WEEKDAYS,
+  DAYS_PER_WEEK,
   addDaysToDate,
   addMonthsToDate,
   countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
   getMonthStart,
   getWeekday,
   listWeekdaysFrom,
@@ -23,18 +25,23 @@ export function doDateRangesOverlap(first, second) {
 }
 
 /** Returns the dates that two overlapping ranges share. */
-export function intersectRanges(first, second) {
+export function intersectDateRanges(first, second) {
   return {
-    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
-    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+    startDate: getLaterDate(first.startDate, second.startDate),
+    endDate: getEarlierDate(first.endDate, second.endDate),
   };
+}
+
+/** Returns the range with a new `startDate`. Its end moves too if it would precede the start. */
+export function moveRangeStart({ endDate }, startDate) {
+  return { startDate, endDate: getLaterDate(startDate, endDate) };
 }
 
 /** Returns the week that contains `date` and starts on the ISO weekday `firstWeekday`. */
 export function getWeekRange(date, firstWeekday) {
   const dayIndex = listWeekdaysFrom(firstWeekday).indexOf(getWeekday(date));
   const startDate = addDaysToDate(date, -dayIndex);
-  return { startDate, endDate: addDaysToDate(startDate, WEEKDAYS.length - 1) };
+  return { startDate, endDate: addDaysToDate(startDate, DAYS_PER_WEEK - 1) };
 }
 
 /** Returns the month that contains `date`. */

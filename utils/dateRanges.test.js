@@ -1,4 +1,4 @@
-import { getMonthRange, getWeekRange } from './dateRanges';
+import { getMonthRange, getWeekRange, moveRangeStart } from './dateRanges';
 
 it.each([
   ['2027-04-13', 1, '2027-04-12', '2027-04-18'],
@@ -15,4 +15,16 @@ it.each([
   ['2028-02-01', '2028-02-01', '2028-02-29'],
 ])('finds the month of %s', (date, startDate, endDate) => {
   expect(getMonthRange(date)).toEqual({ startDate, endDate });
+});
+
+describe('moveRangeStart', () => {
+  const dateRange = { startDate: '2027-04-12', endDate: '2027-04-18' };
+
+  it('keeps an end that follows the new start', () => {
+    expect(moveRangeStart(dateRange, '2027-04-15').endDate).toBe(dateRange.endDate);
+  });
+
+  it('moves an end that would precede the new start', () => {
+    expect(moveRangeStart(dateRange, '2027-04-20').endDate).toBe('2027-04-20');
+  });
 });

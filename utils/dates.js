@@ -11,6 +11,7 @@ const DATE_STRING_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 /** ISO weekday numbers: Monday is 1 and Sunday is 7. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const DAYS_PER_WEEK = WEEKDAYS.length;
 
 /** Returns the parts of `dateString` as numbers; `month` is 1 to 12. */
 export function splitDateString(dateString) {
@@ -50,6 +51,14 @@ export function addDaysToDate(dateString, dayCount) {
 
 export function addMonthsToDate(dateString, monthCount) {
   return toDateString(addMonths(parseDateString(dateString), monthCount));
+}
+
+export function getEarlierDate(first, second) {
+  return first < second ? first : second;
+}
+
+export function getLaterDate(first, second) {
+  return first > second ? first : second;
 }
 
 /** Returns the calendar days from `startDate` to `endDate`; negative when `endDate` is earlier. */

@@ -2,6 +2,7 @@
 import { nanoid } from 'nanoid/non-secure';
 
 import { sumBy } from './collections';
+import { compareStrings } from './text';
 
 const ID_LENGTH = 12;
 
@@ -38,11 +39,6 @@ export function upsertRecords(records, savedRecords) {
 /** Totals the `minutes` of sessions or logs. */
 export function sumMinutes(records) {
   return sumBy(records, (record) => record.minutes);
-}
-
-function compareStrings(first, second) {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }
 
 /** Returns a copy sorted by `date`, then `startTime`. A record with no time leads its day. */

@@ -10,3 +10,9 @@ export function countCharacters(text) {
 export function countUtf8Bytes(text) {
   return new TextEncoder().encode(text).length;
 }
+
+/** Compares by code unit, which orders date strings and times correctly. */
+export function compareStrings(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

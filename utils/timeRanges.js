@@ -38,6 +38,11 @@ export function subtractRange(ranges, removedRange) {
   return remainders;
 }
 
+/** Extends a range by `minutes` at each end. */
+export function padRange({ startMinute, endMinute }, minutes) {
+  return { startMinute: startMinute - minutes, endMinute: endMinute + minutes };
+}
+
 /** Returns true when every minute of `innerRange` is in `outerRange`. */
 export function containsRange(outerRange, innerRange) {
   return (

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { moveRangeStart } from '../../services/export/dateRanges';
 import { SPACING } from '../../theme/tokens';
+import { moveRangeStart } from '../../utils/dateRanges';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Columns } from '../ui/Columns';
 import { DateField } from '../ui/form/DateField';

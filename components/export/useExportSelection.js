@@ -2,7 +2,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useTopicLookup } from '../../hooks/useSessionTopics';
-import { getPlanRange } from '../../services/export/dateRanges';
+import { getPlanRange } from '../../services/export/getPlanRange';
 import { selectPlanRange } from '../../services/export/planSelection';
 import { getMonthRange, getWeekRange } from '../../utils/dateRanges';
 

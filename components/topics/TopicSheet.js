@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
-import { cleanTopicTitle } from '../../services/topics/parseTopicList';
 import { getSiblingTopics } from '../../services/topics/topicEditing';
 import { validateTopicTitle } from '../../services/topics/validateTopics';
+import { collapseWhitespace } from '../../utils/cleanText';
 import { findById } from '../../utils/records';
 import { Button } from '../ui/Button';
 import { createSheetComponent } from '../ui/createSheetComponent';
@@ -51,13 +51,13 @@ function TopicSheetContent({ sheet, subject }) {
   const form = useValidatedForm({
     defaultValues: { title: topic.title },
     validate: ({ title }) => ({
-      title: validateTopicTitle({ ...topic, title: cleanTopicTitle(title) }, { topics, t }),
+      title: validateTopicTitle({ ...topic, title: collapseWhitespace(title) }, { topics, t }),
     }),
   });
   const { isDirty } = useFormState({ control: form.control });
 
   const renameAndClose = form.handleSubmit(({ title }) => {
-    if (isDirty) updateTopic(topic.id, { title: cleanTopicTitle(title) });
+    if (isDirty) updateTopic(topic.id, { title: collapseWhitespace(title) });
     sheet.close();
   });
 

@@ -22,13 +22,17 @@ export function describeSelection({ weekdays, range }, formatter) {
   return `${formatter.formatList(dayNames)}, ${describeRange(range, formatter)}`;
 }
 
+/** Returns the name of an override, or its dates when it has none. */
+export function getOverrideName({ name, startDate, endDate }, formatter) {
+  return name || formatter.formatDateRange(startDate, endDate);
+}
+
 /** Says which hours apply where `override` nests with others of `overrides`, or returns null. */
 export function describeNesting(override, overrides, { t, formatter }) {
   const others = overrides.filter(({ id }) => id !== override.id);
   const innerOverrides = others.filter((other) => isNestedRange(other, override));
   const outerOverrides = others.filter((other) => isNestedRange(override, other));
-  const getName = ({ name, startDate, endDate }) =>
-    name || formatter.formatDateRange(startDate, endDate);
+  const getName = (other) => getOverrideName(other, formatter);
   const listNames = (nestedOverrides) => formatter.formatList(nestedOverrides.map(getName));
 
   if (innerOverrides.length > 0) {

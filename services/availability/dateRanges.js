@@ -1,5 +1,6 @@
-import { containsDate, countDays } from '../../utils/dateRanges';
+import { containsDate, countDays, moveRangeStart } from '../../utils/dateRanges';
 import { addDaysToDate, sortUniqueDates } from '../../utils/dates';
+import { compareStrings } from '../../utils/text';
 
 /** Returns one date range for each run of consecutive days in `sortedDates`. */
 export function groupConsecutiveDates(sortedDates) {
@@ -24,9 +25,8 @@ export function toggleDate(dates, date) {
 
 /** Returns `dateRanges` in date order, except that those that ended before `today` come last. */
 export function sortUpcomingFirst(dateRanges, today) {
-  const sortedRanges = [...dateRanges].sort(
-    (first, second) =>
-      Number(first.startDate > second.startDate) - Number(first.startDate < second.startDate),
+  const sortedRanges = [...dateRanges].sort((first, second) =>
+    compareStrings(first.startDate, second.startDate),
   );
   return [
     ...sortedRanges.filter(({ endDate }) => endDate >= today),
@@ -41,7 +41,7 @@ export function sortUpcomingFirst(dateRanges, today) {
 export function moveRangeEnd(dateRange, endName, date) {
   const { startDate, endDate } = dateRange ?? { startDate: date, endDate: date };
   if (endName === 'endDate' && date >= startDate) return { startDate, endDate: date };
-  return { startDate: date, endDate: endDate < date ? date : endDate };
+  return moveRangeStart({ startDate, endDate }, date);
 }
 
 /** Returns true when `innerRange` lies within `outerRange` and is shorter. */

@@ -2,6 +2,7 @@ import { groupBy } from '../../utils/collections';
 import { containsDate, countDays } from '../../utils/dateRanges';
 import { getWeekday } from '../../utils/dates';
 import { doRangesOverlap, mergeRanges, subtractRange, toRange } from '../../utils/timeRanges';
+import { isDayOffException } from './exceptions';
 import { getDayRanges, toWeek } from './week';
 
 const NO_EXCEPTION = { isDayOff: false, busyRanges: [] };
@@ -20,7 +21,7 @@ function indexExceptions(exceptions) {
     [...groupBy(exceptions, (exception) => exception.date)].map(([date, dayExceptions]) => [
       date,
       {
-        isDayOff: dayExceptions.some((exception) => !exception.startTime),
+        isDayOff: dayExceptions.some(isDayOffException),
         busyRanges: mergeRanges(dayExceptions.filter(({ startTime }) => startTime).map(toRange)),
       },
     ]),

@@ -8,7 +8,7 @@ import { MAX_EXCEPTION_COUNT } from '../limits';
 // An exception without times is a "day off". A "busy time" is one exception with times, or the two
 // into which it was split at midnight, which are consecutive in the collection.
 
-function isDayOff(exception) {
+export function isDayOffException(exception) {
   return !exception.startTime;
 }
 
@@ -48,13 +48,13 @@ export function addExceptions(exceptions, { dates, times }, today) {
 
 /** Returns the dates of the days off in `exceptions`, in order. */
 export function listDaysOff(exceptions) {
-  return sortUniqueDates(exceptions.filter(isDayOff).map(({ date }) => date));
+  return sortUniqueDates(exceptions.filter(isDayOffException).map(({ date }) => date));
 }
 
 /** Returns `exceptions` without the days off in `dateRange`. Busy times on those days remain. */
 export function removeDaysOff(exceptions, dateRange) {
   return exceptions.filter(
-    (exception) => !(isDayOff(exception) && containsDate(dateRange, exception.date)),
+    (exception) => !(isDayOffException(exception) && containsDate(dateRange, exception.date)),
   );
 }
 
@@ -75,7 +75,7 @@ function isContinuation(exception, busyTime) {
 export function listBusyTimes(exceptions) {
   const busyTimes = [];
   for (const exception of exceptions) {
-    if (isDayOff(exception)) continue;
+    if (isDayOffException(exception)) continue;
     const { id, date, startTime, endTime } = exception;
     const previousBusyTime = busyTimes.at(-1);
     if (isContinuation(exception, previousBusyTime)) {

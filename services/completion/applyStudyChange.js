@@ -1,4 +1,4 @@
-import { groupBy } from '../../utils/collections';
+import { createGroupLookup } from '../../utils/collections';
 import { indexById, upsertRecords } from '../../utils/records';
 import { getLogDate } from '../progress/logTimes';
 import { storeSessionTopics } from '../topics/storeSessionTopics';
@@ -8,11 +8,11 @@ import { linkOverlappingLogs } from './linkOverlappingLogs';
 /** Returns a function from each of `sessionIds` to its `{ session, logs }`. */
 function createSessionLookup({ sessions, logs }, sessionIds) {
   const sessionsById = indexById(sessions.filter(({ id }) => sessionIds.has(id)));
-  const logsBySessionId = groupBy(
+  const getSessionLogs = createGroupLookup(
     logs.filter((log) => sessionIds.has(log.sessionId)),
     (log) => log.sessionId,
   );
-  return (id) => ({ session: sessionsById.get(id), logs: logsBySessionId.get(id) ?? [] });
+  return (id) => ({ session: sessionsById.get(id), logs: getSessionLogs(id) });
 }
 
 /** Returns `{ previousSession, session }` for each of `sessionIds` that exists, after the rule. */

@@ -1,3 +1,4 @@
+import { getLaterDate } from '../../utils/dates';
 import { createId } from '../../utils/records';
 
 // One digit only, so that a module code or a year is not taken for a paper number.
@@ -62,5 +63,5 @@ export function parseExamFormValues(values) {
 /** Returns the date of the exam entered last, or `today` when there is none or it has passed. */
 export function getInitialCalendarDate(examsInEntryOrder, today) {
   const lastEnteredDate = examsInEntryOrder.at(-1)?.date ?? today;
-  return lastEnteredDate > today ? lastEnteredDate : today;
+  return getLaterDate(lastEnteredDate, today);
 }

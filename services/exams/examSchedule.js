@@ -1,15 +1,14 @@
 import { sortByStart } from '../../utils/records';
-import { toMinuteOfDay } from '../../utils/times';
+import { DAY_END_TIME, toMinuteOfDay } from '../../utils/times';
 
 const ASSUMED_EXAM_MINUTES = 60;
-const END_OF_DAY = '24:00';
 
 /** Returns `exams` in date order. One with no time ends its day, so that it hides no timed one. */
 export function sortExams(exams) {
   const entries = exams.map((exam) => ({
     exam,
     date: exam.date,
-    startTime: exam.startTime ?? END_OF_DAY,
+    startTime: exam.startTime ?? DAY_END_TIME,
   }));
   return sortByStart(entries).map((entry) => entry.exam);
 }
@@ -36,6 +35,11 @@ export function isExamUpcoming(exam, wallClock) {
   if (exam.date !== wallClock.date) return exam.date > wallClock.date;
   const range = getExamRange(exam);
   return range === null || range.endMinute > wallClock.minuteOfDay;
+}
+
+/** Returns true when there are `exams` and all of them have ended at `wallClock`. */
+export function areExamsFinished(exams, wallClock) {
+  return exams.length > 0 && !exams.some((exam) => isExamUpcoming(exam, wallClock));
 }
 
 /** Returns the earliest of `exams` that has not ended at `wallClock`, or null. */

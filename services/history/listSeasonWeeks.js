@@ -1,11 +1,10 @@
 import { groupBy } from '../../utils/collections';
 import { getWeekRange } from '../../utils/dateRanges';
-import { WEEKDAYS, addDaysToDate } from '../../utils/dates';
+import { DAYS_PER_WEEK, addDaysToDate } from '../../utils/dates';
 import { memoize } from '../../utils/memoize';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../../utils/times';
 import { sumProgress, sumProgressBySubject } from '../progress/subjectProgress';
 
-const DAYS_PER_WEEK = WEEKDAYS.length;
 const MS_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY * MS_PER_MINUTE;
 
 /**

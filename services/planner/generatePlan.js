@@ -1,5 +1,5 @@
 import { groupBy } from '../../utils/collections';
-import { addDaysToDate, addMonthsToDate } from '../../utils/dates';
+import { addDaysToDate, addMonthsToDate, getLaterDate } from '../../utils/dates';
 import { toTimeString } from '../../utils/times';
 import { MAX_SESSION_COUNT } from '../limits';
 import { planBalanced } from './balanced/planBalanced';
@@ -25,7 +25,7 @@ export const STRATEGIES = Object.keys(STRATEGY_DEFINITIONS);
 
 function getPlanningRange(subjects, planStart, { wallClock, getDayIndex }) {
   const today = wallClock.date;
-  const startDate = planStart > today ? planStart : today;
+  const startDate = getLaterDate(planStart, today);
   const horizonDayIndex = getDayIndex(addMonthsToDate(today, HORIZON_MONTHS));
   const lastStudyDayIndex = Math.max(-1, ...subjects.map((subject) => subject.lastDayIndex));
 

@@ -1,12 +1,12 @@
 import { groupBy } from '../../utils/collections';
 import { addDaysToDate, getWeekday, listDates, listWeekdaysFrom } from '../../utils/dates';
 import { sumMinutes } from '../../utils/records';
-import { subtractRange, toRange } from '../../utils/timeRanges';
+import { padRange, subtractRange, toRange } from '../../utils/timeRanges';
 import { MINUTES_PER_DAY, roundUpStartMinute } from '../../utils/times';
 import { createAvailabilityLookup } from '../availability/dayAvailability';
 import { getExamRange } from '../exams/examSchedule';
 import { getSessionRange, getSessionStatus, hasSessionEnded } from '../sessions/sessionStatus';
-import { padRange, toTimelineRange } from './timeline';
+import { toTimelineRange } from './timeline';
 
 /** An exam with no start time blocks its day until this time. */
 export const UNTIMED_EXAM_END_TIME = '16:00';

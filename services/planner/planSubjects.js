@@ -1,5 +1,5 @@
-import { groupBy, sumBy } from '../../utils/collections';
-import { toDateString } from '../../utils/dates';
+import { createGroupLookup, sumBy } from '../../utils/collections';
+import { getEarlierDate, getLaterDate, toDateString } from '../../utils/dates';
 import { sortByStart, sumMinutes } from '../../utils/records';
 import { isExamUpcoming } from '../exams/examSchedule';
 import { listStudyEntries } from '../progress/studiedMinutes';
@@ -17,17 +17,16 @@ export function getSubjectWeight({ priority, sortIndex }, subjectCount) {
   return PRIORITY_WEIGHTS[priority] * (TENTHS_PER_UNIT + subjectCount - sortIndex - 1);
 }
 
-/** Returns a function from a subject to those of `records` that belong to it. */
+/** Returns a function from a subject's id to those of `records` that belong to it. */
 function createSubjectLookup(records) {
-  const recordsBySubjectId = groupBy(records, (record) => record.subjectId);
-  return (subject) => recordsBySubjectId.get(subject.id) ?? [];
+  return createGroupLookup(records, (record) => record.subjectId);
 }
 
 /** Returns the first date on which `subject` could be studied, or `today` if that is earlier. */
 function getStartDate({ createdAt, windowStart }, today) {
   const createdDate = toDateString(new Date(createdAt));
-  const startDate = windowStart > createdDate ? windowStart : createdDate;
-  return startDate < today ? startDate : today;
+  const startDate = getLaterDate(windowStart ?? createdDate, createdDate);
+  return getEarlierDate(startDate, today);
 }
 
 /**
@@ -53,27 +52,27 @@ export function listPlanSubjects(input, sessions, { wallClock, getDayIndex }) {
   const getMissedSessions = createSubjectLookup(
     sessions.filter((session) => isInSeason(session.date, seasonStart) && !isCredited(session)),
   );
-  const logsBySessionId = groupBy(logs, (log) => log.sessionId);
+  const getSessionLogs = createGroupLookup(logs, (log) => log.sessionId);
 
   function sumUpcomingMinutes(creditedSessions, lastExam) {
     const upcomingSessions = creditedSessions.filter(
       (session) => session.status === 'planned' && !isAfterExam(session, lastExam),
     );
     return sumBy(upcomingSessions, (session) =>
-      getRemainingMinutes(session, logsBySessionId.get(session.id) ?? []),
+      getRemainingMinutes(session, getSessionLogs(session.id)),
     );
   }
 
   function toPlanSubject(subject) {
     // An exam that ended earlier today still rules today out for its subject.
-    const exams = getExams(subject).filter((exam) => exam.date >= today);
-    const pastExams = getExams(subject).filter(
+    const exams = getExams(subject.id).filter((exam) => exam.date >= today);
+    const pastExams = getExams(subject.id).filter(
       ({ date }) => date < today && isInSeason(date, seasonStart),
     );
     const examDayIndices = exams.map((exam) => getDayIndex(exam.date));
     const windowEndIndex = subject.windowEnd ? getDayIndex(subject.windowEnd) : Infinity;
-    const creditedSessions = getCreditedSessions(subject);
-    const studyEntries = getStudyEntries(subject);
+    const creditedSessions = getCreditedSessions(subject.id);
+    const studyEntries = getStudyEntries(subject.id);
     const studiedMinutes = sumMinutes(studyEntries);
 
     return {
@@ -88,7 +87,7 @@ export function listPlanSubjects(input, sessions, { wallClock, getDayIndex }) {
       firstDayIndex: subject.windowStart ? getDayIndex(subject.windowStart) : 0,
       lastDayIndex: Math.min(windowEndIndex, examDayIndices.at(-1) - 1),
       creditedSessions,
-      hasMissedSession: getMissedSessions(subject).length > 0,
+      hasMissedSession: getMissedSessions(subject.id).length > 0,
       studyEntries,
       studiedMinutes,
       creditedMinutes: studiedMinutes + sumUpcomingMinutes(creditedSessions, exams.at(-1)),
@@ -96,7 +95,7 @@ export function listPlanSubjects(input, sessions, { wallClock, getDayIndex }) {
   }
 
   return subjects
-    .filter((subject) => getExams(subject).some((exam) => isExamUpcoming(exam, wallClock)))
+    .filter((subject) => getExams(subject.id).some((exam) => isExamUpcoming(exam, wallClock)))
     .sort((first, second) => first.sortIndex - second.sortIndex)
     .map(toPlanSubject);
 }

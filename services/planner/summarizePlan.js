@@ -1,12 +1,12 @@
-import { groupBy } from '../../utils/collections';
+import { createGroupLookup } from '../../utils/collections';
 import { findById, indexById, sumMinutes } from '../../utils/records';
 import { getSessionStatus } from '../sessions/sessionStatus';
 import { listPlanSubjects } from './planSubjects';
 import { createTimeline } from './timeline';
 
 function createMinutesLookup(sessions) {
-  const sessionsBySubjectId = groupBy(sessions, (session) => session.subjectId);
-  return (subjectId) => sumMinutes(sessionsBySubjectId.get(subjectId) ?? []);
+  const getSessions = createGroupLookup(sessions, (session) => session.subjectId);
+  return (subjectId) => sumMinutes(getSessions(subjectId));
 }
 
 /**

@@ -23,8 +23,3 @@ export function toTimelineRange({ startMinute, endMinute }, dayIndex) {
   const offset = dayIndex * MINUTES_PER_DAY;
   return { startMinute: startMinute + offset, endMinute: endMinute + offset };
 }
-
-/** Extends a range by `minutes` at each end. */
-export function padRange({ startMinute, endMinute }, minutes) {
-  return { startMinute: startMinute - minutes, endMinute: endMinute + minutes };
-}

@@ -1,6 +1,6 @@
 // The one definition of studied minutes. A session ticked by hand counts as its length or its
 // logs, whichever is more. Otherwise only logs count.
-import { groupBy } from '../../utils/collections';
+import { createGroupLookup } from '../../utils/collections';
 import { isInSeason } from '../seasons/seasons';
 import { getLogDate } from './logTimes';
 import { getCompletionSource, getRemainingMinutes } from './sessionCompletion';
@@ -11,15 +11,14 @@ function toLogEntry(log) {
 }
 
 function listTickEntries(sessions, logs) {
-  const logsBySessionId = groupBy(logs, (log) => log.sessionId);
-  const getSessionLogs = (session) => logsBySessionId.get(session.id) ?? [];
+  const getSessionLogs = createGroupLookup(logs, (log) => log.sessionId);
 
   return sessions
-    .filter((session) => getCompletionSource(session, getSessionLogs(session)) === 'manual')
+    .filter((session) => getCompletionSource(session, getSessionLogs(session.id)) === 'manual')
     .map((session) => ({
       subjectId: session.subjectId,
       date: session.date,
-      minutes: getRemainingMinutes(session, getSessionLogs(session)),
+      minutes: getRemainingMinutes(session, getSessionLogs(session.id)),
       log: null,
       session,
     }));

@@ -1,10 +1,5 @@
 import { toDateString } from '../../utils/dates';
-import { findNewSeasonStart, isInSeason } from './seasons';
-
-/** Returns the first date after the earlier seasons, or null while the first is still running. */
-export function findCurrentSeasonStart(data, today) {
-  return findNewSeasonStart(data, today) ?? data.planSettings.seasonStart;
-}
+import { isInSeason } from './seasons';
 
 function getSubjectIds(records) {
   return new Set(records.map((record) => record.subjectId));

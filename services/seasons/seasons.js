@@ -23,3 +23,8 @@ export function findNewSeasonStart({ exams, planSettings }, today) {
   const { date } = findById(exams, lastExam.id) ?? lastExam;
   return date < today && isInSeason(date, seasonStart) ? addDaysToDate(date, 1) : null;
 }
+
+/** Returns the first date after the earlier seasons, or null while the first is still running. */
+export function findCurrentSeasonStart(data, today) {
+  return findNewSeasonStart(data, today) ?? data.planSettings.seasonStart;
+}

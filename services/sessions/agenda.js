@@ -1,6 +1,7 @@
 import { groupBy } from '../../utils/collections';
-import { WEEKDAYS, addDaysToDate, sortUniqueDates } from '../../utils/dates';
+import { DAYS_PER_WEEK, addDaysToDate, sortUniqueDates } from '../../utils/dates';
 import { sortByStart, sumMinutes } from '../../utils/records';
+import { isDayOffException } from '../availability/exceptions';
 
 /** Totals one day's sessions. Skipped sessions count toward nothing. */
 export function summarizeDay(daySessions) {
@@ -20,7 +21,7 @@ function toEntry(type, record) {
 
 function buildDayItems(date, { sessions = [], exams = [], exceptions = [] }) {
   const header = { type: 'header', key: date, date, summary: summarizeDay(sessions) };
-  const isDayOff = exceptions.some((exception) => !exception.startTime);
+  const isDayOff = exceptions.some(isDayOffException);
   const entries = sortByStart([
     ...exams.map((exam) => toEntry('exam', exam)),
     ...(isDayOff ? [] : exceptions).map((exception) => toEntry('busy', exception)),
@@ -65,7 +66,7 @@ export function listRecordDates(records) {
  * for a week only, so that a long holiday does not fill the list.
  */
 export function listUpcomingDates(records, today, exceptions = []) {
-  const lastExceptionDate = addDaysToDate(today, WEEKDAYS.length);
+  const lastExceptionDate = addDaysToDate(today, DAYS_PER_WEEK);
   const nearExceptions = exceptions.filter((exception) => exception.date <= lastExceptionDate);
   return [
     today,

@@ -1,4 +1,4 @@
-import { subtractRange } from '../../utils/timeRanges';
+import { padRange, subtractRange } from '../../utils/timeRanges';
 import { roundUpStartMinute } from '../../utils/times';
 import { getExamRange } from '../exams/examSchedule';
 import { getSessionRange } from './sessionStatus';
@@ -18,14 +18,11 @@ export function clipRanges(ranges, firstMinute) {
  * `breakMin` away from the day's `sessions` and timed `exams`. Each starts at a multiple of 5.
  */
 export function listOpenRanges(ranges, { sessions, exams, busyRanges, breakMin }) {
-  const takenRanges = [...sessions.map(getSessionRange), ...exams.map(getExamRange)]
+  const occupiedRanges = [...sessions.map(getSessionRange), ...exams.map(getExamRange)]
     .filter(Boolean)
-    .map(({ startMinute, endMinute }) => ({
-      startMinute: startMinute - breakMin,
-      endMinute: endMinute + breakMin,
-    }));
+    .map((range) => padRange(range, breakMin));
 
-  return [...takenRanges, ...busyRanges]
+  return [...occupiedRanges, ...busyRanges]
     .reduce(subtractRange, ranges)
     .map((range) => ({ ...range, startMinute: roundUpStartMinute(range.startMinute) }))
     .filter((range) => range.startMinute < range.endMinute);

@@ -1,8 +1,8 @@
 import { memoize } from '../../utils/memoize';
 import { sortByStart } from '../../utils/records';
 import { toMinuteOfDay } from '../../utils/times';
-import { findNextExam, getSubjectExams } from '../exams/examSchedule';
-import { findNewSeasonStart, isInSeason } from '../seasons/seasons';
+import { areExamsFinished, findNextExam, getSubjectExams } from '../exams/examSchedule';
+import { findCurrentSeasonStart, isInSeason } from '../seasons/seasons';
 import { getSessionStatus } from './sessionStatus';
 
 /** Returns the earliest planned session that has not ended at `wallClock`, or null. */
@@ -18,12 +18,10 @@ export function findNextSession(sessions, wallClock) {
  * season counts once it is due, so that adding its first exam does not bring the old sessions back.
  */
 export function listMissedSessions({ sessions, exams, planSettings, timedSessionId }, wallClock) {
-  const seasonStart =
-    findNewSeasonStart({ exams, planSettings }, wallClock.date) ?? planSettings.seasonStart;
-  const isSubjectFinished = memoize((subjectId) => {
-    const subjectExams = getSubjectExams(exams, subjectId);
-    return subjectExams.length > 0 && !findNextExam(subjectExams, wallClock);
-  });
+  const seasonStart = findCurrentSeasonStart({ exams, planSettings }, wallClock.date);
+  const isSubjectFinished = memoize((subjectId) =>
+    areExamsFinished(getSubjectExams(exams, subjectId), wallClock),
+  );
 
   return sessions.filter(
     (session) =>

@@ -1,5 +1,5 @@
 // Migration precedes validation, so it passes a value of an unexpected shape through unchanged.
-import { groupBy } from '../../utils/collections';
+import { createGroupLookup } from '../../utils/collections';
 import { sortByStart } from '../../utils/records';
 import { getCompletionSource } from '../progress/sessionCompletion';
 import { getLastExamReference } from '../seasons/seasons';
@@ -44,7 +44,7 @@ function inferLastPlannedExam(raw) {
 }
 
 function migrateFromVersion1(raw) {
-  const logsBySessionId = groupBy(listRecords(raw.logs), (log) => log.sessionId);
+  const getSessionLogs = createGroupLookup(listRecords(raw.logs), (log) => log.sessionId);
 
   return {
     ...raw,
@@ -59,7 +59,7 @@ function migrateFromVersion1(raw) {
     sessions: addFields(raw.sessions, (session) => ({
       topicIds: null,
       note: null,
-      completionSource: getCompletionSource(session, logsBySessionId.get(session.id) ?? []),
+      completionSource: getCompletionSource(session, getSessionLogs(session.id)),
     })),
     timer: addFields(raw.timer, () => ({
       rhythm: null,

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { isValidDateString } from '../../utils/dates';
 import { countCharacters } from '../../utils/text';
+import { DAY_END_TIME } from '../../utils/times';
 
 // The form that every engine's `Date` parses. `v.isoTimestamp` also accepts an offset of "+01".
 const INSTANT_PATTERN =
@@ -11,7 +12,7 @@ export const idSchema = v.pipe(v.string(), v.nonEmpty());
 // `v.isoDate` accepts 31 February.
 export const dateSchema = v.pipe(v.string(), v.check(isValidDateString));
 export const timeSchema = v.pipe(v.string(), v.isoTime());
-export const endTimeSchema = v.union([timeSchema, v.literal('24:00')]);
+export const endTimeSchema = v.union([timeSchema, v.literal(DAY_END_TIME)]);
 export const instantSchema = v.pipe(
   v.string(),
   v.regex(INSTANT_PATTERN),

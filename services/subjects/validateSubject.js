@@ -1,4 +1,4 @@
-import { addDaysToDate } from '../../utils/dates';
+import { addDaysToDate, getLaterDate } from '../../utils/dates';
 import { findById } from '../../utils/records';
 import { countCharacters } from '../../utils/text';
 import { MINUTES_PER_HOUR } from '../../utils/times';
@@ -46,7 +46,7 @@ function validateWindow(subject, { subjectExams, today, t, formatter }) {
   if (lateErrors.length > 0 || windowEnd === null) return Object.fromEntries(lateErrors);
 
   if (windowEnd < today) return { windowEnd: t('subjects.errors.windowPast') };
-  const startDate = windowStart !== null && windowStart > today ? windowStart : today;
+  const startDate = getLaterDate(windowStart ?? today, today);
   if (startDate > windowEnd) return { windowStart: describeError('startAfterEnd', windowEnd) };
   if (!hasOnlyExamDays(startDate, windowEnd, subjectExams)) return {};
   return { windowEnd: t('subjects.errors.onlyExamDays') };

@@ -1,3 +1,4 @@
+import { getEarlierDate } from '../../utils/dates';
 import { memoize } from '../../utils/memoize';
 import { findById } from '../../utils/records';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
@@ -18,7 +19,7 @@ export function createShownTopicsGetter(data, today) {
       return topicSnapshot.topicIds.filter((topicId) => findById(input.topics, topicId));
     }
 
-    const assignments = assignSubjectTopics({ ...input, today: date < today ? date : today }, date);
+    const assignments = assignSubjectTopics({ ...input, today: getEarlierDate(date, today) }, date);
     const assignment = assignments.find(({ session }) => session.id === id);
     // A session of an earlier season has no assignment.
     return assignment?.topics.map((topic) => topic.id) ?? [];

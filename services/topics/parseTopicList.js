@@ -1,5 +1,6 @@
+import { collapseWhitespace } from '../../utils/cleanText';
+
 const LINE_BREAK_PATTERN = /[\n\r\v\f\u0085\u2028\u2029]/;
-const WHITESPACE_PATTERN = /[\s\p{Cc}\u200b]+/gu;
 
 // Word pastes the bullets and boxes of its symbol fonts as private-use characters.
 const TICK_BOX = String.raw`[☐-☒□▢◻◽⬜❏-❒✓✔✗✘✅🔲🔳\p{Co}]\ufe0f?`;
@@ -15,13 +16,8 @@ const LEADING_MARKERS_PATTERN = new RegExp(`^(?:${MARKER} ?)+`, 'u');
 // A checklist table has boxes after the numbering, or in columns after the title.
 const OTHER_TICK_BOX_PATTERN = new RegExp(String.raw` ?(?:${TICK_BOX}|\[ \])`, 'gu');
 
-/** Returns `text` on one line, with single spaces. */
-export function cleanTopicTitle(text) {
-  return text.replace(WHITESPACE_PATTERN, ' ').trim();
-}
-
 function parseLine(line) {
-  return cleanTopicTitle(line.replace(LETTER_BULLET_PATTERN, ''))
+  return collapseWhitespace(line.replace(LETTER_BULLET_PATTERN, ''))
     .replace(LEADING_MARKERS_PATTERN, '')
     .replace(OTHER_TICK_BOX_PATTERN, '');
 }

@@ -1,4 +1,4 @@
-import { WEEKDAYS, countDaysBetween, getWeekday } from '../../utils/dates';
+import { DAYS_PER_WEEK, countDaysBetween, getWeekday } from '../../utils/dates';
 import { countByConfidence, getConfidenceKey } from './confidence';
 
 const MAX_NAMED_TOPIC_COUNT = 2;
@@ -34,7 +34,7 @@ export function describeTopicReason({ topics, reason, lastStudiedDate }, { today
 function describeNextDate(nextDate, { today, t, formatter }) {
   const count = countDaysBetween(today, nextDate);
   const date =
-    count < WEEKDAYS.length
+    count < DAYS_PER_WEEK
       ? formatter.formatWeekday(getWeekday(nextDate), 'short')
       : formatter.formatDayAndMonth(nextDate);
   return t('topics.progress.next', { count, date });

@@ -1,5 +1,5 @@
 import { sumBy } from '../../../utils/collections';
-import { WEEKDAYS } from '../../../utils/dates';
+import { DAYS_PER_WEEK } from '../../../utils/dates';
 import { getPaperSize } from '../paperSize';
 import { listSubjects } from '../planSelection';
 import { estimateTextWidth } from '../textMetrics';
@@ -81,7 +81,7 @@ function fitPage(page, { subjects, entryWidth, locale }) {
 
 function layOutPage(page, locale) {
   const subjects = listSubjects(page.days);
-  const cellWidth = getContentSize(locale).width / WEEKDAYS.length;
+  const cellWidth = getContentSize(locale).width / DAYS_PER_WEEK;
   const entryWidth = cellWidth - 2 * dimensions.CELL_PADDING - dimensions.GRID_LINE_WIDTH;
   const { density, legend, weeks } = fitPage(page, { subjects, entryWidth, locale });
 

@@ -1,7 +1,7 @@
 import { groupBy } from '../../../utils/collections';
-import { getMonthRange, getWeekRange, intersectRanges } from '../../../utils/dateRanges';
+import { getMonthRange, getWeekRange, intersectDateRanges } from '../../../utils/dateRanges';
 import {
-  WEEKDAYS,
+  DAYS_PER_WEEK,
   countDaysBetween,
   getMonthStart,
   getWeekday,
@@ -19,8 +19,8 @@ function listWeeks(gridRange, days, firstWeekday) {
     getWeekRange(gridRange.endDate, firstWeekday).endDate,
   ).map((date) => daysByDate.get(date) ?? createDay(date));
 
-  return Array.from({ length: gridDays.length / WEEKDAYS.length }, (_, weekIndex) =>
-    gridDays.slice(weekIndex * WEEKDAYS.length, (weekIndex + 1) * WEEKDAYS.length),
+  return Array.from({ length: gridDays.length / DAYS_PER_WEEK }, (_, weekIndex) =>
+    gridDays.slice(weekIndex * DAYS_PER_WEEK, (weekIndex + 1) * DAYS_PER_WEEK),
   );
 }
 
@@ -52,7 +52,7 @@ export function listCalendarPages({ range, days }, firstWeekday) {
   return [...daysByMonth].map(([monthStart, monthDays]) => {
     const monthRange = getMonthRange(monthStart);
     return {
-      range: intersectRanges(range, monthRange),
+      range: intersectDateRanges(range, monthRange),
       days: monthDays,
       weeks: listWeeks(monthRange, monthDays, firstWeekday),
       firstWeekday,

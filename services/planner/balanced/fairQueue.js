@@ -1,7 +1,7 @@
 // Shares time by weighted fair queuing, from the last day backwards, so that each exam takes the
 // days before it until it is level with the later exams.
 import { sumBy } from '../../../utils/collections';
-import { WEEKDAYS } from '../../../utils/dates';
+import { DAYS_PER_WEEK } from '../../../utils/dates';
 import { canStudyOnDay } from '../planSubjects';
 import {
   allocateLateSession,
@@ -13,7 +13,6 @@ import { listExamShares } from './examShares';
 import { canRepeatSession, createEntry, getScore, recordSession, startDay } from './queueEntries';
 import { createCapacityLookup } from './shareCapacity';
 
-const DAYS_PER_WEEK = WEEKDAYS.length;
 // Bringing each subject back takes at most this part of the time, so that weights keep an effect.
 const MAX_ROTATION_RATIO = 0.8;
 

@@ -1,7 +1,7 @@
 import { addDaysToDate } from '../../../utils/dates';
 import { findById, sumMinutes } from '../../../utils/records';
-import { toTimeString, toWallClock } from '../../../utils/times';
 import { isExamUpcoming } from '../../exams/examSchedule';
+import { getLocalStart } from '../../progress/logTimes';
 import { generatePlan } from '../generatePlan';
 import { listPlanSubjects } from '../planSubjects';
 import { isAfterExam } from '../retainedSessions';
@@ -12,9 +12,9 @@ const FINAL_REVIEW_DAYS = 3;
 
 /** Returns a predicate for the sessions that started at or after the instant `generatedAt`. */
 function createPlanMembershipPredicate(generatedAt) {
-  const { date, minuteOfDay } = toWallClock(new Date(generatedAt));
-  const time = toTimeString(minuteOfDay);
-  return (session) => session.date > date || (session.date === date && session.startTime >= time);
+  const { date, startTime } = getLocalStart(generatedAt);
+  return (session) =>
+    session.date > date || (session.date === date && session.startTime >= startTime);
 }
 
 /**

@@ -1,6 +1,7 @@
 // A "notice" is the text of one warning, `{ key, tone, title, message, actionLabel }`, with either
 // the `fix` that its action applies or the `route` that it opens.
 import { findById } from '../../../utils/records';
+import { getOverrideName } from '../../availability/availabilityText';
 import { createFixFinder } from './createFixFinder';
 import { findCauseCode } from './findCauseCode';
 import { findUnusedSlotFix } from './findUnusedSlotFix';
@@ -29,7 +30,7 @@ function getFixTextParameters(fix, { t, formatter }) {
   if (code === 'dailyMaximum') {
     const duration = formatter.formatDuration(fix.maxDailyMin);
     if (!override) return { key: code, values: { duration } };
-    const name = override.name ?? formatter.formatDateRange(override.startDate, override.endDate);
+    const name = getOverrideName(override, formatter);
     return { key: 'overrideMaximum', values: { duration, name } };
   }
   if (code === 'sessionLength') {

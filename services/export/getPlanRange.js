@@ -8,8 +8,3 @@ export function getPlanRange({ sessions, exams, seasonStart }, today) {
   );
   return { startDate: dates[0] ?? today, endDate: dates.at(-1) ?? today };
 }
-
-/** Returns `range` with a new `startDate`. Its end moves too if it would precede the start. */
-export function moveRangeStart(range, startDate) {
-  return { startDate, endDate: range.endDate < startDate ? startDate : range.endDate };
-}

@@ -1,6 +1,5 @@
-import { THIS_WEEK } from '../../test/builders/export';
 import { TODAY, buildExam, buildSession } from '../../test/builders/records';
-import { getPlanRange, moveRangeStart } from './dateRanges';
+import { getPlanRange } from './getPlanRange';
 
 describe('getPlanRange', () => {
   it('runs from a past session to an exam after the last session', () => {
@@ -26,15 +25,5 @@ describe('getPlanRange', () => {
       startDate: TODAY,
       endDate: TODAY,
     });
-  });
-});
-
-describe('moveRangeStart', () => {
-  it('keeps an end that follows the new start', () => {
-    expect(moveRangeStart(THIS_WEEK, '2027-04-15').endDate).toBe(THIS_WEEK.endDate);
-  });
-
-  it('moves an end that would precede the new start', () => {
-    expect(moveRangeStart(THIS_WEEK, '2027-04-20').endDate).toBe('2027-04-20');
   });
 });
