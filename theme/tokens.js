@@ -4,6 +4,8 @@ export const RADIUS = { control: 10, card: 14, sheet: 24, pill: 999 };
 
 export const MIN_TOUCH_TARGET = 48;
 
+export const DISABLED_OPACITY = 0.35;
+
 export const MOTION_DURATION_MS = 180;
 
 /** A tap within this time and distance of the previous one completes a double tap. */

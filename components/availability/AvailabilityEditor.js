@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useScrollToOffset } from '../../hooks/useScrollToOffset';
 import { PRESETS } from '../../services/availability/presets';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -16,7 +17,6 @@ import { TextButton } from '../ui/TextButton';
 import { ExceptionSections } from './dates/ExceptionSections';
 import { OverrideSection } from './dates/OverrideSection';
 import { PlanSettingsCard } from './PlanSettingsCard';
-import { useScrollToOffset } from './useScrollToOffset';
 import { WeekField } from './week/WeekField';
 import { WeekHeader } from './week/WeekHeader';
 

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorReporter } from '../../hooks/useErrorReporter';
@@ -12,7 +11,6 @@ export function useBackupPicker() {
   const { files } = useServices();
   const reportError = useErrorReporter();
   const restoreSheet = useSheet();
-  const isPickingRef = useRef(false);
 
   async function openPickedFile() {
     const file = await files.pickFile();
@@ -23,11 +21,7 @@ export function useBackupPicker() {
   }
 
   async function pickBackup() {
-    // The system picker rejects a second request while it is open.
-    if (isPickingRef.current) return;
-    isPickingRef.current = true;
     await openPickedFile().catch((error) => reportError(error, t('backup.readFailed')));
-    isPickingRef.current = false;
   }
 
   return { restoreSheet, pickBackup };

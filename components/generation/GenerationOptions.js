@@ -2,19 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { CardList } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
-import { CheckboxMark } from '../ui/SelectionMarks';
+import { CheckboxRow } from '../ui/CheckboxRow';
 import { useSessionNames } from './useSessionNames';
 
 function OptionRow({ form, name, ...textProps }) {
-  const isChecked = form.options[name];
-
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isChecked}
-      trailing={<CheckboxMark isChecked={isChecked} />}
-      onPress={() => form.toggleOption(name)}
+    <CheckboxRow
+      isChecked={form.options[name]}
+      onChange={() => form.toggleOption(name)}
       {...textProps}
     />
   );

@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +7,7 @@ import { useToday } from '../../hooks/useNow';
 import { UNTIMED_EXAM_END_TIME } from '../../services/planner/planDays';
 import { findById, sortByStart } from '../../utils/records';
 import { CardList } from '../ui/Card';
+import { DisclosureRow } from '../ui/DisclosureRow';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
@@ -28,15 +27,12 @@ export function UntimedExamsCard({ input, onEditExam }) {
 
   return (
     <CardList>
-      <ListRow
-        aria-expanded={isExpanded}
+      <DisclosureRow
+        isExpanded={isExpanded}
         leading={<Icon icon={Clock} size={24} color="textSecondary" />}
         title={t('generation.untimed.title', { count })}
         subtitle={t('generation.untimed.hint', { count, time: formatTime(UNTIMED_EXAM_END_TIME) })}
-        trailing={
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color="textSecondary" />
-        }
-        onPress={() => setIsExpanded(!isExpanded)}
+        onChange={setIsExpanded}
       />
       {isExpanded &&
         exams

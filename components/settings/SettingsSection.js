@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
+import { SectionLabel } from '../ui/SectionLabel';
 
 export function SettingsSection({ title, children }) {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="overline" color="textSecondary">
-        {title}
-      </AppText>
+      <SectionLabel title={title} />
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import { View, useWindowDimensions } from 'react-native';
 
 import { TYPOGRAPHY } from '../../theme/tokens';
+import { clampNumber } from '../../utils/clampNumber';
 import { AppText } from '../ui/AppText';
 import { TimerRing } from './TimerRing';
 
@@ -15,7 +16,7 @@ const MAX_CAPTION_FONT_SCALE = 1.3;
 
 function useRingSize() {
   const preferredSize = Math.round(useWindowDimensions().height * RING_TO_WINDOW_HEIGHT_RATIO);
-  return Math.min(RING_SIZE_RANGE.max, Math.max(RING_SIZE_RANGE.min, preferredSize));
+  return clampNumber(preferredSize, RING_SIZE_RANGE.min, RING_SIZE_RANGE.max);
 }
 
 function getClockStyle(ringSize, clockText) {

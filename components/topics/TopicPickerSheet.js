@@ -7,10 +7,9 @@ import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
+import { CheckboxRow } from '../ui/CheckboxRow';
 import { createSheetComponent } from '../ui/createSheetComponent';
 import { TextField } from '../ui/form/TextField';
-import { ListRow } from '../ui/ListRow';
-import { CheckboxMark } from '../ui/SelectionMarks';
 import { ConfidenceLabel } from './ConfidenceMeter';
 
 // A sheet's content is not virtualised, so a long list is searched or extended a page at a time.
@@ -54,14 +53,13 @@ function TopicPickerSheetContent({ sheet, topics, pickedIds, onChange }) {
       {visibleTopics.length > 0 && (
         <CardList>
           {visibleTopics.map(({ id, title, confidence }) => (
-            <ListRow
+            <CheckboxRow
               key={id}
-              role="checkbox"
-              aria-checked={pickedIds.includes(id)}
+              isChecked={pickedIds.includes(id)}
               title={title}
-              leading={<CheckboxMark isChecked={pickedIds.includes(id)} />}
+              isMarkLeading
               status={confidence && <ConfidenceLabel confidence={confidence} />}
-              onPress={() => toggleTopic(id)}
+              onChange={() => toggleTopic(id)}
             />
           ))}
         </CardList>

@@ -1,6 +1,6 @@
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useToday } from '../../hooks/useNow';
-import { RADIUS } from '../../theme/tokens';
+import { DISABLED_OPACITY, RADIUS } from '../../theme/tokens';
 import { splitDateString } from '../../utils/dates';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -57,5 +57,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: 'transparent',
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -1,5 +1,5 @@
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { RADIUS, getHitSlop } from '../../theme/tokens';
+import { DISABLED_OPACITY, RADIUS, getHitSlop } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -39,5 +39,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   tinted: { backgroundColor: colors.accentMuted },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -1,5 +1,6 @@
 import { CELL_MINUTES, GRID_RANGE } from '../../../services/availability/gridCells';
 import { getDayRanges, isWeekEmpty } from '../../../services/availability/week';
+import { clampNumber } from '../../../utils/clampNumber';
 import { WEEKDAYS } from '../../../utils/dates';
 import { getRangeMinutes, toRange } from '../../../utils/timeRanges';
 import { MINUTES_PER_HOUR, toMinuteOfDay } from '../../../utils/times';
@@ -23,10 +24,6 @@ const EMPTY_WEEK_LAST_MINUTE = toMinuteOfDay('20:00');
 const EARLY_NIGHT_RANGE = toRange({ startTime: '04:00', endTime: '06:00' });
 const LATE_NIGHT_RANGE = toRange({ startTime: '23:00', endTime: '24:00' });
 
-function clampValue(value, min, max) {
-  return Math.min(max, Math.max(min, value));
-}
-
 export function getRangeHeight(range) {
   return (getRangeMinutes(range) / CELL_MINUTES) * ROW_HEIGHT;
 }
@@ -46,21 +43,21 @@ export function getCellAtPoint({ x, y }, gridWidth, { startMinute, endMinute }) 
   const columnIndex = Math.floor((x / gridWidth) * WEEKDAYS.length);
   const cellMinute = startMinute + Math.floor(y / ROW_HEIGHT) * CELL_MINUTES;
   return {
-    weekday: WEEKDAYS[clampValue(columnIndex, 0, WEEKDAYS.length - 1)],
-    startMinute: clampValue(cellMinute, startMinute, endMinute - CELL_MINUTES),
+    weekday: WEEKDAYS[clampNumber(columnIndex, 0, WEEKDAYS.length - 1)],
+    startMinute: clampNumber(cellMinute, startMinute, endMinute - CELL_MINUTES),
   };
 }
 
 /** Returns the minutes, in whole rows, that fit a viewport of at most `availableHeight`. */
 export function getVisibleMinutes(availableHeight) {
   const rowCount = Math.floor((availableHeight - 2 * GRID_PADDING) / ROW_HEIGHT);
-  return clampValue(rowCount * CELL_MINUTES, MIN_VISIBLE_MINUTES, getRangeMinutes(GRID_RANGE));
+  return clampNumber(rowCount * CELL_MINUTES, MIN_VISIBLE_MINUTES, getRangeMinutes(GRID_RANGE));
 }
 
 /** Returns the `visibleMinutes` from `topMinute`, moved to lie within `gridRange`. */
 export function getVisibleRange(topMinute, visibleMinutes, gridRange) {
   const maxMinute = gridRange.endMinute - visibleMinutes;
-  const startMinute = clampValue(topMinute, gridRange.startMinute, maxMinute);
+  const startMinute = clampNumber(topMinute, gridRange.startMinute, maxMinute);
   return { startMinute, endMinute: startMinute + visibleMinutes };
 }
 
@@ -75,7 +72,7 @@ export function getInitialTopMinute(week, visibleMinutes) {
 /** Returns the top minute nearest to that of `visibleRange` that shows `range`, or its start. */
 export function getRevealingTopMinute(range, visibleRange) {
   const minMinute = range.endMinute - getRangeMinutes(visibleRange);
-  return clampValue(visibleRange.startMinute, minMinute, range.startMinute);
+  return clampNumber(visibleRange.startMinute, minMinute, range.startMinute);
 }
 
 /** Returns the night hours beyond the end of GRID_RANGE that `visibleRange` is nearer to. */

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToOffset } from '../../../hooks/useScrollToOffset';
 import {
   GRID_RANGE,
   NIGHT_GRID_RANGE,
   hasNightHours,
 } from '../../../services/availability/gridCells';
-import { useScrollToOffset } from '../useScrollToOffset';
 import * as geometry from './gridGeometry';
 
 // The header, the controls around the hours and the footer, plus the heading beneath the grid.

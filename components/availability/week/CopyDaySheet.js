@@ -8,9 +8,8 @@ import { AppText } from '../../ui/AppText';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
+import { CheckboxRow } from '../../ui/CheckboxRow';
 import { createSheetComponent } from '../../ui/createSheetComponent';
-import { ListRow } from '../../ui/ListRow';
-import { CheckboxMark } from '../../ui/SelectionMarks';
 
 function CopyDaySheetContent({ sheet, onChangeDays }) {
   const { t } = useTranslation();
@@ -51,13 +50,11 @@ function CopyDaySheetContent({ sheet, onChangeDays }) {
       </AppText>
       <CardList>
         {WEEKDAYS.filter((weekday) => weekday !== sourceWeekday).map((weekday) => (
-          <ListRow
+          <CheckboxRow
             key={weekday}
-            role="checkbox"
-            aria-checked={targetWeekdays.includes(weekday)}
+            isChecked={targetWeekdays.includes(weekday)}
             title={formatter.formatWeekday(weekday)}
-            trailing={<CheckboxMark isChecked={targetWeekdays.includes(weekday)} />}
-            onPress={() => toggleWeekday(weekday)}
+            onChange={() => toggleWeekday(weekday)}
           />
         ))}
       </CardList>

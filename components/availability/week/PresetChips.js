@@ -6,7 +6,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { describeSelection } from '../../../services/availability/availabilityText';
 import { togglePreset } from '../../../services/availability/presets';
 import { containsSelection, isWeekEmpty, toWeek } from '../../../services/availability/week';
-import { SPACING } from '../../../theme/tokens';
+import { DISABLED_OPACITY, SPACING } from '../../../theme/tokens';
 import { Chip } from '../../ui/Chip';
 
 /**
@@ -63,5 +63,5 @@ export function ClearChip({ week, onChange }) {
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { describeSampleExam } from '../../../services/import/preview/columnText';
 import { SPACING } from '../../../theme/tokens';
-import { AppText } from '../../ui/AppText';
 import { CardList } from '../../ui/Card';
 import { DateTile } from '../../ui/DateTile';
 import { ListRow } from '../../ui/ListRow';
+import { SectionLabel } from '../../ui/SectionLabel';
 
 /** The first exam that the chosen columns give. */
 export function SampleExam({ exam }) {
@@ -16,9 +16,7 @@ export function SampleExam({ exam }) {
 
   return (
     <View style={styles.sample}>
-      <AppText role="heading" variant="overline" color="textSecondary">
-        {t('import.columns.sample')}
-      </AppText>
+      <SectionLabel title={t('import.columns.sample')} />
       <CardList>
         <ListRow
           leading={<DateTile date={exam.date} />}

@@ -1,11 +1,9 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { describeSchedule } from '../../../services/import/preview/describeRow';
 import { CardSegment } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
+import { DisclosureRow } from '../../ui/DisclosureRow';
 import { ListRow } from '../../ui/ListRow';
 
 export function PastExamsToggle({ count, isExpanded, onChange }) {
@@ -13,12 +11,11 @@ export function PastExamsToggle({ count, isExpanded, onChange }) {
 
   return (
     <CardSegment isFirst isLast={!isExpanded}>
-      <ListRow
+      <DisclosureRow
         title={t('import.past.title', { count })}
         subtitle={t('import.past.message')}
-        aria-expanded={isExpanded}
-        trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
-        onPress={() => onChange(!isExpanded)}
+        isExpanded={isExpanded}
+        onChange={onChange}
       />
     </CardSegment>
   );

@@ -7,12 +7,11 @@ import { countCharacters } from '../../../utils/text';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
+import { CheckboxRow } from '../../ui/CheckboxRow';
 import { createSheetComponent } from '../../ui/createSheetComponent';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
-import { ListRow } from '../../ui/ListRow';
 import { OptionList } from '../../ui/OptionList';
-import { CheckboxMark } from '../../ui/SelectionMarks';
 import { SubjectAvatar } from '../../ui/SubjectAvatar';
 
 function toOption(subject, t) {
@@ -60,15 +59,14 @@ function SubjectSheetContent({ sheet, rows, subjects, onAssign }) {
       <AppText color="textSecondary">{t('import.subject.forExam', { title: row.title })}</AppText>
       {sameSubjectRows.length > 1 && (
         <CardList>
-          <ListRow
-            role="checkbox"
-            aria-checked={isAppliedToAll}
+          <CheckboxRow
+            isChecked={isAppliedToAll}
             title={t('import.subject.applyToOthers', {
               count: sameSubjectRows.length - 1,
               name: row.subjectName,
             })}
-            leading={<CheckboxMark isChecked={isAppliedToAll} />}
-            onPress={() => setIsAppliedToAll(!isAppliedToAll)}
+            isMarkLeading
+            onChange={setIsAppliedToAll}
           />
         </CardList>
       )}

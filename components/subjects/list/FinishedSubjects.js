@@ -1,12 +1,10 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../theme/tokens';
 import { CardList } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
+import { DisclosureRow } from '../../ui/DisclosureRow';
 import { ListRow } from '../../ui/ListRow';
 import { SubjectAvatar } from '../../ui/SubjectAvatar';
 import { openSubjectPage } from '../subjectRoutes';
@@ -21,12 +19,11 @@ export function FinishedSubjects({ hasActiveSubjects }) {
 
   return (
     <CardList style={hasActiveSubjects ? styles.belowList : styles.belowHeader}>
-      <ListRow
+      <DisclosureRow
         title={t('subjects.finished.title')}
         subtitle={t('common.subjectCount', { count: subjects.length })}
-        aria-expanded={isExpanded}
-        trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
-        onPress={() => setIsExpanded(!isExpanded)}
+        isExpanded={isExpanded}
+        onChange={setIsExpanded}
       />
       {isExpanded &&
         subjects.map((subject) => (

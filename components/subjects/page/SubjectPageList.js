@@ -11,8 +11,8 @@ import { getSubjectTopics } from '../../../services/topics/topicQueries';
 import { SPACING } from '../../../theme/tokens';
 import { toWallClock } from '../../../utils/times';
 import { TopicRow } from '../../topics/TopicRow';
-import { AppText } from '../../ui/AppText';
 import { CardSegment } from '../../ui/Card';
+import { SectionLabel } from '../../ui/SectionLabel';
 import { VirtualList } from '../../ui/VirtualList';
 import { SubjectSummaryCard } from './SubjectSummaryCard';
 import { TopicsHeader } from './TopicsHeader';
@@ -29,11 +29,7 @@ export function SubjectPageList({ subject, onTopicPress, onConfidencePress }) {
 
   function renderItem({ item }) {
     if (item.type === 'heading') {
-      return (
-        <AppText role="heading" variant="overline" color="textSecondary" style={styles.heading}>
-          {item.title}
-        </AppText>
-      );
+      return <SectionLabel title={item.title} style={styles.heading} />;
     }
     return (
       <CardSegment isFirst={item.isFirst} isLast={item.isLast}>

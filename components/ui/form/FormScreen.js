@@ -1,6 +1,6 @@
-import { createContext, useContext, useRef } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { createContext, useContext } from 'react';
 
+import { useScrollToOffset } from '../../../hooks/useScrollToOffset';
 import { MIN_TOUCH_TARGET } from '../../../theme/tokens';
 import { Screen } from '../Screen';
 
@@ -17,13 +17,11 @@ export function useScrollToView() {
 
 /** The `Screen` of an editor, in which each `FormField` can scroll itself into view. */
 export function FormScreen(screenProps) {
-  const scrollViewRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
+  const { scrollViewRef, scrollToOffset } = useScrollToOffset();
 
   function scrollToView(view) {
-    const scrollView = scrollViewRef.current;
-    view?.measureLayout(scrollView.getInnerViewRef(), (_left, top) => {
-      scrollView.scrollTo({ y: Math.max(0, top - SCROLL_MARGIN), animated: !isMotionReduced });
+    view?.measureLayout(scrollViewRef.current.getInnerViewRef(), (_left, top) => {
+      scrollToOffset(Math.max(0, top - SCROLL_MARGIN));
     });
   }
 

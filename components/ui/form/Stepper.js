@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useServices';
 import { SPACING } from '../../../theme/tokens';
+import { clampNumber } from '../../../utils/clampNumber';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { DurationPresets } from './DurationPresets';
@@ -20,7 +21,7 @@ export function Stepper({ label, hint, value, range, step, presets, onChange }) 
   const { screenReader } = useServices();
 
   function changeValue(delta) {
-    const nextValue = Math.min(range.max, Math.max(range.min, value + delta));
+    const nextValue = clampNumber(value + delta, range.min, range.max);
     onChange(nextValue);
     screenReader.announce(formatDuration(nextValue));
   }

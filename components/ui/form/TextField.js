@@ -8,15 +8,10 @@ import { Icon } from '../Icon';
 import { Field, FieldBox } from './Field';
 
 /** A labelled text input. It takes TextInput's props, `ref` included. */
-export function TextField({ label, isLabelHidden = false, error, icon, onBlur, ...inputProps }) {
+export function TextField({ label, isLabelHidden = false, error, icon, ...inputProps }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleBlur() {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <Field label={isLabelHidden ? null : label} error={error}>
@@ -28,7 +23,7 @@ export function TextField({ label, isLabelHidden = false, error, icon, onBlur, .
           cursorColor={colors.accent}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
           onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}
         />
