@@ -8,6 +8,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useAppStore } from '../hooks/useAppStore';
+import { useServices } from '../hooks/useServices';
 
 const FONT_ASSETS = {
   BebasNeue_400Regular,
@@ -19,6 +20,7 @@ const FONT_ASSETS = {
 
 /** Loads the fonts and the stored data, and keeps the splash screen up until both settle. */
 export function SplashGate({ children }) {
+  const { system } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isDataLoading = useAppStore((state) => state.loadStatus === 'loading');
   const loadData = useAppStore((state) => state.loadData);
@@ -28,6 +30,10 @@ export function SplashGate({ children }) {
   useEffect(() => {
     if (isDataLoading) loadData();
   }, [isDataLoading, loadData]);
+
+  useEffect(() => {
+    if (fontError) system.logError(fontError);
+  }, [fontError, system]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -7,6 +7,7 @@ import { BottomSheet } from '../components/ui/BottomSheet';
 import { Button } from '../components/ui/Button';
 import { createSheetComponent } from '../components/ui/createSheetComponent';
 import { useFormatter } from '../hooks/useFormatter';
+import { useServices } from '../hooks/useServices';
 import { useSheetStackEntry } from '../hooks/useSheetStack';
 import { useTheme } from '../hooks/useTheme';
 import { toInstant, toTimeString, toWallClock } from '../utils/times';
@@ -52,6 +53,7 @@ function IosTimePicker({ sheet, title, value, onSelect }) {
 
 function AndroidTimePicker({ sheet, value, onSelect }) {
   const { locale } = useFormatter();
+  const { system } = useServices();
 
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -63,7 +65,10 @@ function AndroidTimePicker({ sheet, value, onSelect }) {
         sheet.finishClosing();
       },
       onDismiss: sheet.finishClosing,
-      onError: sheet.finishClosing,
+      onError(error) {
+        system.logError(error);
+        sheet.finishClosing();
+      },
     }),
   );
 

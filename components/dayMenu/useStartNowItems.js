@@ -16,8 +16,8 @@ export function useStartNowItems(date) {
   const timer = useAppStore((state) => state.timer);
   const startFromNow = useAppStore((state) => state.startFromNow);
   const wallClock = toWallClock(input.now);
-  const isLeftToDo = (session) => session.date === date && session.status === 'planned';
-  if (date !== wallClock.date || !input.sessions.some(isLeftToDo)) return [];
+  const isPlannedOnDate = (session) => session.date === date && session.status === 'planned';
+  if (date !== wallClock.date || !input.sessions.some(isPlannedOnDate)) return [];
 
   const item = { icon: ClockArrowUp, title: t('dayMenu.startNow.title') };
   const movedSessions = moveSessionsToNow({ ...input, timer }, wallClock);

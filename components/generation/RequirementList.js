@@ -28,11 +28,11 @@ export function RequirementList({ input, onNavigate }) {
   return (
     <CardList>
       <RequirementRow
-        {...describeExamRequirement(input, t, formatter)}
+        {...describeExamRequirement(input, { t, formatter })}
         onPress={() => onNavigate('/subjects')}
       />
       <RequirementRow
-        {...describeAvailabilityRequirement(input, t, formatter)}
+        {...describeAvailabilityRequirement(input, { t, formatter })}
         onPress={() => onNavigate('/availability')}
       />
     </CardList>

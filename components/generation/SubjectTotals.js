@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   },
   name: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   shrink: { flexShrink: 1 },
-  figures: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  figures: { flexGrow: 1, textAlign: 'right' },
 });

@@ -5,7 +5,7 @@ import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { useTimetablePicker } from './useTimetablePicker';
 
-export function openNewSubject() {
+export function replaceWithNewSubject() {
   router.replace('/subject/new');
 }
 
@@ -28,7 +28,7 @@ export function FileActions({ file, onEditText }) {
       <Button {...mainAction} />
       <Columns>
         <Button variant="secondary" {...otherAction} />
-        <Button variant="secondary" label={t('import.addByHand')} onPress={openNewSubject} />
+        <Button variant="secondary" label={t('import.addByHand')} onPress={replaceWithNewSubject} />
       </Columns>
     </>
   );

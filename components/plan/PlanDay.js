@@ -30,7 +30,7 @@ function SubjectDots({ colours }) {
   const hiddenCount = colours.length - shownColours.length;
 
   return (
-    <View style={[styles.dots, hiddenCount > 0 && styles.crowdedDots]}>
+    <View style={[styles.dots, hiddenCount > 0 && styles.compactDots]}>
       {shownColours.map((colour, index) => (
         <View key={index} style={[styles.dot, { backgroundColor: getSubjectColor(colour) }]} />
       ))}
@@ -74,7 +74,7 @@ export function PlanDay({ date, marking = {}, onPress }) {
 
 const styles = StyleSheet.create({
   dots: { height: DOT_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  crowdedDots: { gap: 1 },
+  compactDots: { gap: 1 },
   hiddenCount: { fontSize: 9, lineHeight: DOT_ROW_HEIGHT, letterSpacing: -0.5 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE },
   flag: { position: 'absolute', top: 1, right: 1 },

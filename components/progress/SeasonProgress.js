@@ -12,7 +12,7 @@ import { Notice } from '../ui/Notice';
 import { StatRow } from '../ui/StatRow';
 import { SeasonChart } from './SeasonChart';
 import { SubjectProgressList } from './SubjectProgressList';
-import { WeekHeader } from './WeekHeader';
+import { SelectedWeekHeader } from './SelectedWeekHeader';
 
 function SeasonTotals() {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ export function SeasonProgress({ weeks }) {
     <SubjectProgressList rows={subjectRows}>
       <SeasonTotals />
       <SeasonChart weeks={weeks} selectedIndex={selectedIndex} onSelect={selectWeek} />
-      <WeekHeader weeks={weeks} selectedIndex={selectedIndex} onSelect={selectWeek} />
+      <SelectedWeekHeader weeks={weeks} selectedIndex={selectedIndex} onSelect={selectWeek} />
       {subjectRows.length === 0 && (
         <Notice tone="neutral" message={t('progress.season.emptyWeek')} />
       )}

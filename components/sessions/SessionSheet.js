@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useNow } from '../../hooks/useNow';
+import { usePlanInput } from '../../hooks/usePlanInput';
+import { describeSessionConflicts } from '../../services/sessions/describeSessionConflicts';
+import { findSessionConflicts } from '../../services/sessions/findSessionConflicts';
 import {
   applySessionEdits,
   doesSessionPassMidnight,
@@ -17,7 +19,6 @@ import { DeleteButton } from '../ui/DeleteButton';
 import { FormSheet } from '../ui/form/FormSheet';
 import { FooterNotice } from './FooterNotice';
 import { SessionFields } from './SessionFields';
-import { useConflictMessages } from './useConflictMessages';
 
 function SessionSheetContent({ sheet }) {
   const { session, isNew } = sheet.payload;
@@ -25,11 +26,18 @@ function SessionSheetContent({ sheet }) {
   const formatter = useFormatter();
   const saveSession = useAppStore((state) => state.saveSession);
   const deleteSession = useAppStore((state) => state.deleteSession);
-  const wallClock = toWallClock(useNow());
+  const input = usePlanInput();
+  const wallClock = toWallClock(input.now);
   const [edits, setEdits] = useState({});
   const draft = applySessionEdits(session, edits, wallClock);
   const hasChanges = !isJsonEqual(draft, session);
-  const conflictText = useConflictMessages(draft).join('\n');
+  const conflicts = findSessionConflicts(draft, input, wallClock);
+  const conflictText = describeSessionConflicts(conflicts, {
+    date: draft.date,
+    subjects: input.subjects,
+    t,
+    formatter,
+  }).join('\n');
   const isPastMidnight = doesSessionPassMidnight(draft);
 
   // Both run once the sheet has closed, so that the focus returns before the list recycles the row.

@@ -27,17 +27,17 @@ export function TopicReviewFields({ topic, onChange }) {
         accessibilityHint={topic.title}
         aria-checked={topic.isInProgress}
         onPress={() => onChange({ isInProgress: !topic.isInProgress })}
-        style={styles.carryOn}
+        style={styles.checkbox}
       >
         <CheckboxMark isChecked={topic.isInProgress} />
-        <AppText style={styles.carryOnLabel}>{t('topics.review.carryOn')}</AppText>
+        <AppText style={styles.checkboxLabel}>{t('topics.review.carryOn')}</AppText>
       </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  carryOn: {
+  checkbox: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.md,
   },
-  carryOnLabel: { flex: 1 },
+  checkboxLabel: { flex: 1 },
 });

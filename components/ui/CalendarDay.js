@@ -5,7 +5,7 @@ import { splitDateString } from '../../utils/dates';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-// Seven columns leave no room for larger numerals.
+// Larger numerals do not fit seven columns.
 const MAX_FONT_SCALE = 1.5;
 
 function getNumberColor(date, today, isSelected) {

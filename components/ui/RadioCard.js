@@ -18,6 +18,6 @@ export function RadioCard({ isSelected, style, ...cardProps }) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { gap: 10, padding: SPACING.card },
-  // The padding gives way to the thicker border, so that the content does not move.
+  // The padding compensates for the thicker border, so that the content does not move.
   selected: { padding: SPACING.card - 1, borderWidth: 2, borderColor: colors.accent },
 }));

@@ -7,7 +7,7 @@ import { hasAvailability } from './planStatus';
 
 // Each returns `{ isMet, title, subtitle }` for one of the two things that a plan needs.
 
-export function describeExamRequirement({ exams, now }, t, formatter) {
+export function describeExamRequirement({ exams, now }, { t, formatter }) {
   const wallClock = toWallClock(now);
   const upcomingExams = sortByStart(exams.filter((exam) => isExamUpcoming(exam, wallClock)));
   if (upcomingExams.length === 0) {
@@ -26,7 +26,7 @@ export function describeExamRequirement({ exams, now }, t, formatter) {
   };
 }
 
-export function describeAvailabilityRequirement(input, t, formatter) {
+export function describeAvailabilityRequirement(input, { t, formatter }) {
   const today = toDateString(input.now);
   if (input.availabilitySlots.length === 0) {
     const isMet = hasAvailability(input, today);

@@ -8,7 +8,7 @@ import { CardList } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
-import { openNewSubject } from '../FileActions';
+import { replaceWithNewSubject } from '../FileActions';
 import { ImportFrame } from '../ImportFrame';
 import { useTimetablePicker } from '../useTimetablePicker';
 
@@ -44,7 +44,7 @@ export function ImportStart({ onEditText }) {
           icon={Pencil}
           title={t('import.addByHand')}
           subtitle={t('import.start.byHandHint')}
-          onPress={openNewSubject}
+          onPress={replaceWithNewSubject}
         />
       </CardList>
     </ImportFrame>

@@ -7,8 +7,10 @@ import { useSheet } from '../../../hooks/useSheet';
 import { DAY_END_TIME, DAY_START_TIME } from '../../../utils/times';
 import { PickerField } from './PickerField';
 
+const DEFAULT_TIME = '09:00';
+
 /**
- * Picks an `HH:mm` time with the phone's own picker, which opens at `initialTime` when there is no
+ * Picks an `HH:mm` time with the phone's own picker, which opens at DEFAULT_TIME when there is no
  * `value`. `isClearable` lets `onChange` receive null. With `isEndTime`, midnight is 24:00.
  */
 export function TimeField({
@@ -16,7 +18,6 @@ export function TimeField({
   value,
   onChange,
   error,
-  initialTime = '09:00',
   isClearable = false,
   isEndTime = false,
 }) {
@@ -24,7 +25,7 @@ export function TimeField({
   const { formatTime } = useFormatter();
   const { TimePicker } = useServices();
   const sheet = useSheet();
-  const pickerTime = value === DAY_END_TIME ? DAY_START_TIME : (value ?? initialTime);
+  const pickerTime = value === DAY_END_TIME ? DAY_START_TIME : (value ?? DEFAULT_TIME);
   const selectTime = (time) => onChange(isEndTime && time === DAY_START_TIME ? DAY_END_TIME : time);
 
   return (

@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
 /** The dates and total of the selected one of `weeks`, with buttons for its neighbours. */
-export function WeekHeader({ weeks, selectedIndex, onSelect }) {
+export function SelectedWeekHeader({ weeks, selectedIndex, onSelect }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const week = weeks[selectedIndex];
