@@ -3,7 +3,7 @@ import { loadCalendarFileModule } from '../services/export/lazyLibraries';
 
 export function createExportSlice({ set, get, services }) {
   return {
-    /** Shares `selection` as a calendar file, and remembers its events for the next one. */
+    /** Shares `selection` as a calendar file, and stores its events for the next one. */
     async sendCalendarFile(selection, formatter) {
       const { createCalendarFile } = await loadCalendarFileModule();
       const context = { now: new Date(), t: i18n.t, formatter };

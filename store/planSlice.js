@@ -90,7 +90,7 @@ export function createPlanSlice({ get }) {
   return {
     /**
      * Generates a plan with the choices of setup or Regenerate, which have offered any new season.
-     * `strategy` may be null for the default one, and is remembered when `isStrategyPicked`.
+     * `strategy` may be null for the default one, and is stored when `isStrategyPicked`.
      */
     replacePlan({ strategy, isStrategyPicked, seasonStart, removedSessionIds = [] }) {
       const { exams, sessions, planSettings } = get();

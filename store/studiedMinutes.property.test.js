@@ -5,7 +5,7 @@ import { listSeasonWeeks } from '../services/history/listSeasonWeeks';
 import { listPlanSubjects } from '../services/planner/planSubjects';
 import { createTimeline } from '../services/planner/timeline';
 import { sumProgress, sumProgressBySubject } from '../services/progress/subjectProgress';
-import { getSubjectTotals } from '../services/subjects/examProgress';
+import { getSubjectTotals } from '../services/progress/examProgress';
 import {
   NOW,
   buildAppData,

@@ -52,7 +52,7 @@ export function createTimerSlice({ set, get }) {
     },
 
     /**
-     * Remembers `{ rhythmName, customRhythm }` and applies it to the current timer. The first rhythm
+     * Stores `{ rhythmName, customRhythm }` and applies it to the current timer. The first rhythm
      * with breaks asks for notification permission.
      */
     async chooseRhythm(choice) {

@@ -13,7 +13,7 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { createSheetComponent } from '../ui/createSheetComponent';
 import { Notice } from '../ui/Notice';
-import { PlanAdvice } from './PlanAdvice';
+import { WarningNoticeList } from './WarningNoticeList';
 import { PlanTotals } from './PlanTotals';
 import { SubjectTotals } from './SubjectTotals';
 import { useSessionNames } from './useSessionNames';
@@ -134,7 +134,7 @@ function PlanSummarySheetContent({ sheet, onSeePlan }) {
       {unavailableSessions.length > 0 && (
         <UnavailableSessionsNotice sessions={unavailableSessions} />
       )}
-      <PlanAdvice
+      <WarningNoticeList
         input={input}
         onFix={applyFix}
         onNavigate={(route) => sheet.close(() => router.navigate(route))}

@@ -5,8 +5,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { listWarningNotices } from '../../services/planner/warnings/warningNotices';
 
 /**
- * Returns the result of `listWarningNotices` for `input`, or an empty list while it is searched for. The
- * search stops on unmount, and its failure is thrown to the error boundary.
+ * Returns the result of `listWarningNotices` for `input`, or an empty list while it is searched
+ * for. The search stops on unmount, and its failure is thrown to the error boundary.
  */
 export function useWarningNotices(input, maxCount) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
 import { getExamName } from '../../services/exams/examText';
 import { describePreparation, describeTimeToExam } from '../../services/sessions/examDayText';
-import { getProgressByExamId } from '../../services/subjects/examProgress';
+import { getProgressByExamId } from '../../services/progress/examProgress';
 import { getExamTopics } from '../../services/topics/topicQueries';
 import { SPACING } from '../../theme/tokens';
 import { toWallClock } from '../../utils/times';

@@ -26,7 +26,7 @@ function describeDay(
   });
 }
 
-/** A day's name and its `summarizeDay` totals, with a button for each handler that is given. */
+/** A day's name and its `summarizeSessions` totals, with a button for each handler that is given. */
 export function DayHeader({ date, summary, onOpenDayMenu, onAddSession, style }) {
   const { t } = useTranslation();
   const formatter = useFormatter();

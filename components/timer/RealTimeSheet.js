@@ -5,7 +5,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { LOG_MINUTES_RANGE } from '../../services/limits';
 import { parseDurationInput, toDurationInput } from '../../services/history/durationInput';
-import { validateRealTime } from '../../services/history/logForm';
+import { validateConfirmedDuration } from '../../services/history/logForm';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -23,7 +23,7 @@ function RealTimeSheetContent({ sheet, timer, suggestedMinutes, onConfirm }) {
   const { outcome, minutes: elapsedMinutes } = sheet.payload;
   const duration = formatter.formatDuration(elapsedMinutes);
   const maxMinutes = Math.min(
-    outcome === 'forgotten' ? elapsedMinutes : Infinity,
+    outcome === 'overrun' ? elapsedMinutes : Infinity,
     LOG_MINUTES_RANGE.max,
   );
   const defaultMinutes = Math.min(suggestedMinutes, maxMinutes);
@@ -35,7 +35,7 @@ function RealTimeSheetContent({ sheet, timer, suggestedMinutes, onConfirm }) {
   const form = useValidatedForm({
     defaultValues: { duration: toDurationInput(defaultMinutes) },
     validate: (values) => ({
-      duration: validateRealTime(values.duration, {
+      duration: validateConfirmedDuration(values.duration, {
         timer,
         sessions,
         logs,

@@ -26,7 +26,7 @@ export function useTimerStop({ subject, onStopped }) {
     if (result.loggedSessions?.[0]?.status === 'done') playSuccessHaptic();
     else playImpactHaptic();
 
-    if (['forgotten', 'clockRegressed'].includes(result.outcome)) realTimeSheet.open(result);
+    if (['overrun', 'clockRegressed'].includes(result.outcome)) realTimeSheet.open(result);
     else if (result.outcome === 'historyFull') reportLimit(t('timer.result.historyFull'));
     else onStopped(describeStopResult(result, { subject, t, formatter }));
   }

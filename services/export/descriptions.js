@@ -1,13 +1,13 @@
 import { sumBy } from '../../utils/collections';
 import { getExamName } from '../exams/examText';
-import { summarizeDay } from '../sessions/agenda';
+import { summarizeSessions } from '../sessions/agenda';
 
 export const TOPIC_SEPARATOR = ' · ';
 
 /** Returns "20 sessions · 1 skipped · 2 exams"; a count of 0 is omitted. */
 export function describeCounts(days, { t, formatter }) {
   const sessions = days.flatMap((day) => day.sessions);
-  const { sessionCount } = summarizeDay(sessions);
+  const { sessionCount } = summarizeSessions(sessions);
   const skippedCount = sessions.length - sessionCount;
   const examCount = sumBy(days, (day) => day.exams.length);
 
@@ -28,7 +28,7 @@ export function describeSelection({ range, days }, { t, formatter }) {
 
 /** Returns the total length of the `sessions` that are not skipped, or null when it is 0. */
 export function describeStudyTime(sessions, formatter) {
-  const { totalMinutes } = summarizeDay(sessions);
+  const { totalMinutes } = summarizeSessions(sessions);
   return totalMinutes > 0 ? formatter.formatDuration(totalMinutes) : null;
 }
 
@@ -41,7 +41,7 @@ export function describeExamSubjectFirst(exam) {
     : `${subject.name}: ${name}`;
 }
 
-/** Returns the titles of all `topics`, as paper cannot be tapped for more; '' for none. */
+/** Returns the titles of all `topics`, which `describeTopics` would abbreviate; '' for none. */
 export function describeAllTopics(topics) {
   return topics.map((topic) => topic.title).join(TOPIC_SEPARATOR);
 }

@@ -41,7 +41,7 @@ function sumDayMinutes(date, data) {
 }
 
 /** Returns true when saving `log` would raise the studied time of its day above 24 hours. */
-export function doesLogOverfillDay(log, { sessions, logs }) {
+export function doesLogExceedDayLength(log, { sessions, logs }) {
   const date = getLogDate(log);
   const minutes = sumDayMinutes(date, { sessions, logs: upsertRecord(logs, log) });
   return minutes > MINUTES_PER_DAY && minutes > sumDayMinutes(date, { sessions, logs });

@@ -11,7 +11,7 @@ import { getLocalStart } from '../progress/logTimes';
 import { findLinkedSession, isSessionComplete } from '../progress/sessionCompletion';
 import { getSessionRange } from '../sessions/sessionStatus';
 import { parseDurationInput, toDurationInput, validateDurationInput } from './durationInput';
-import { doesLogOverfillDay } from './logConflicts';
+import { doesLogExceedDayLength } from './logConflicts';
 
 /** Returns the form values of `log`, or of one session of `defaultSubject` ending at `now`. */
 export function toLogFormValues({ log, defaultSubject, now }) {
@@ -75,7 +75,10 @@ export function toLog(values, { log, sessions, logs }) {
 }
 
 /** Returns the error message for the `duration` that the learner gives in place of the timer's. */
-export function validateRealTime(duration, { timer, sessions, logs, maxMinutes, t, formatter }) {
+export function validateConfirmedDuration(
+  duration,
+  { timer, sessions, logs, maxMinutes, t, formatter },
+) {
   const rangeError = validateDurationInput(duration, { maxMinutes, t, formatter });
   if (rangeError) return rangeError;
 
@@ -87,7 +90,9 @@ export function validateRealTime(duration, { timer, sessions, logs, maxMinutes, 
     startedAt,
     minutes: parseDurationInput(duration),
   };
-  return doesLogOverfillDay(newLog, { sessions, logs }) ? t('history.form.dayTooLong') : undefined;
+  return doesLogExceedDayLength(newLog, { sessions, logs })
+    ? t('history.form.dayTooLong')
+    : undefined;
 }
 
 /** Returns the error messages by field name. `context` holds the second parameter of `toLog`. */
@@ -102,6 +107,6 @@ export function validateLogForm(values, { now, t, formatter, ...context }) {
 
   const newLog = toLog(values, context);
   if (addMinutes(start, newLog.minutes) > now) return { duration: t('history.form.futureEnd') };
-  if (doesLogOverfillDay(newLog, context)) return { duration: t('history.form.dayTooLong') };
+  if (doesLogExceedDayLength(newLog, context)) return { duration: t('history.form.dayTooLong') };
   return {};
 }

@@ -12,7 +12,7 @@ import { transferSessionContent } from './transferSessionContent';
 
 const HORIZON_MONTHS = 24;
 
-// `listAllocations(context)` returns "allocations", `{ subject, date, startMinute }`, in start order.
+// An "allocation" is `{ subject, date, startMinute }`. `listAllocations` gives them in start order.
 const STRATEGY_DEFINITIONS = {
   examFocus: {
     listAllocations: planExamFocus,
@@ -50,7 +50,9 @@ export function createPlanContext(input) {
   return { subjects, days, range, timeline, breakMin, retainedSessions, replacedSessions };
 }
 
-/** Converts `allocations` to sessions, reusing each of `replacedSessions` that is allocated again. */
+/**
+ * Converts `allocations` to sessions, reusing each of `replacedSessions` that is allocated again.
+ */
 function toSessions(allocations, replacedSessions) {
   const sessionsByDate = groupBy(replacedSessions, (session) => session.date);
 

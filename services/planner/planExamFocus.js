@@ -15,9 +15,9 @@ function selectHigherScore(best, entry) {
 }
 
 /**
- * Fills `days` in order and returns the allocations. Each goes to the highest weight × urgency, where
- * urgency is 1 / (days to the next exam + 1). A tie goes to fewer planned minutes, then to the
- * lower `sortIndex`.
+ * Fills `days` in order and returns the allocations. Each goes to the highest weight × urgency,
+ * where urgency is 1 / (days to the next exam + 1). A tie goes to fewer planned minutes, then to
+ * the lower `sortIndex`.
  */
 export function planExamFocus({ days, subjects, breakMin }) {
   const entries = subjects.map((subject) => ({

@@ -150,7 +150,7 @@ describe('a session reminder', () => {
   });
 });
 
-it('gives the time and room of each exam on the evening before', () => {
+it('gives the time and location of each exam on the evening before', () => {
   const exams = [
     buildExam({ subjectId: 'biology', title: 'Practical', startTime: '13:30' }),
     buildExam({ startTime: '09:00', location: 'Main hall' }),

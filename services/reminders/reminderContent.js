@@ -63,7 +63,7 @@ export function createSessionContent(session, { subjectsById, exams, getTopicTex
   };
 }
 
-/** Gives each of the `exams` on `date` a line with its time and room. */
+/** Gives each of the `exams` on `date` a line with its time and location. */
 export function createExamEveContent(date, exams, { subjectsById, t, formatter }) {
   const examTexts = exams.map((exam) =>
     formatter.formatDetails([

@@ -1,15 +1,15 @@
 import { isJsonEqual } from '../../utils/isJsonEqual';
 import { indexById, upsertRecords } from '../../utils/records';
 import { toWallClock } from '../../utils/times';
-import { createShownTopicsGetter } from '../topics/createShownTopicsGetter';
+import { createShownTopicsLookup } from '../topics/createShownTopicsLookup';
 import { hasSessionEnded } from './sessionStatus';
 
 const ASSIGNMENT_COLLECTIONS = ['topics', 'exams', 'sessions', 'logs', 'planSettings'];
 
 /** Returns a function from a session to its snapshot. Only subjects with `topics` have any. */
-function createSnapshotGetter(data, topics, wallClock) {
+function createSnapshotLookup(data, topics, wallClock) {
   const today = wallClock.date;
-  const getShownTopicIds = createShownTopicsGetter(data, today);
+  const getShownTopicIds = createShownTopicsLookup(data, today);
   const subjectIds = new Set(topics.map((topic) => topic.subjectId));
   const previousSessionsById = indexById(
     data.sessions.filter(({ date, subjectId }) => date <= today && subjectIds.has(subjectId)),
@@ -39,7 +39,7 @@ export function addTopicSnapshots(data, changes, now) {
   const affectsAssignment = ASSIGNMENT_COLLECTIONS.some((name) => name in changes);
   if (topics.length === 0 || !affectsAssignment) return changes;
 
-  const getSnapshot = createSnapshotGetter(data, topics, toWallClock(now));
+  const getSnapshot = createSnapshotLookup(data, topics, toWallClock(now));
   const changedSessions = [];
   for (const session of sessions) {
     const topicSnapshot = getSnapshot(session);

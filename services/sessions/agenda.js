@@ -3,9 +3,9 @@ import { DAYS_PER_WEEK, addDaysToDate, sortUniqueDates } from '../../utils/dates
 import { sortByStart, sumMinutes } from '../../utils/records';
 import { isDayOffException } from '../availability/exceptions';
 
-/** Totals one day's sessions. Skipped sessions count toward nothing. */
-export function summarizeDay(daySessions) {
-  const activeSessions = daySessions.filter((session) => session.status !== 'skipped');
+/** Totals `sessions`. Skipped ones count toward nothing. */
+export function summarizeSessions(sessions) {
+  const activeSessions = sessions.filter((session) => session.status !== 'skipped');
   const plannedSessions = activeSessions.filter((session) => session.status === 'planned');
   return {
     sessionCount: activeSessions.length,
@@ -20,7 +20,7 @@ function toEntry(type, record) {
 }
 
 function buildDayItems(date, { sessions = [], exams = [], exceptions = [] }) {
-  const header = { type: 'header', key: date, date, summary: summarizeDay(sessions) };
+  const header = { type: 'header', key: date, date, summary: summarizeSessions(sessions) };
   const isDayOff = exceptions.some(isDayOffException);
   const entries = sortByStart([
     ...exams.map((exam) => toEntry('exam', exam)),

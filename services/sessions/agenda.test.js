@@ -1,5 +1,5 @@
 import { TODAY, buildExam, buildException, buildSession } from '../../test/builders/records';
-import { buildAgendaItems, listEarlierDates, listUpcomingDates, summarizeDay } from './agenda';
+import { buildAgendaItems, listEarlierDates, listUpcomingDates, summarizeSessions } from './agenda';
 
 const RECORDS = ['2027-04-20', '2027-04-01', '2027-04-14', '2027-04-12', '2027-04-14'].map((date) =>
   buildSession({ date }),
@@ -48,7 +48,7 @@ it('includes the days off of the coming week in the upcoming dates', () => {
 });
 
 it('leaves skipped sessions out of the totals of a day', () => {
-  const summary = summarizeDay([
+  const summary = summarizeSessions([
     buildSession({ minutes: 30, status: 'done' }),
     buildSession({ minutes: 45, status: 'planned' }),
     buildSession({ minutes: 60, status: 'skipped' }),

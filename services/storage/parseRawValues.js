@@ -15,12 +15,12 @@ import { DATA_KEYS, FORMAT_VERSION_KEY, getCollectionKey, getDamagedValueKey } f
 // A quote inside a JSON string is escaped, so this occurs only between two records.
 const RECORD_SEPARATOR = '},{"id"';
 
-/** Returns the complete records at the start of a JSON array that was cut short. */
+/** Returns the complete records at the start of a JSON array that is truncated. */
 function parseTruncatedArray(text) {
   return parseJson(`${text.slice(0, text.lastIndexOf(RECORD_SEPARATOR) + 1)}]`);
 }
 
-/** Returns the unvalidated collections, and a null count for each whose text is not whole JSON. */
+/** Returns the unvalidated collections, and a null count for each whose text is not valid JSON. */
 function decodeCollections(rawValues) {
   const collections = {};
   const omittedCounts = {};
@@ -74,7 +74,7 @@ function createRecovery({ data, omittedCounts: parseCounts }, rawValues, context
  * Migrates and validates `rawValues`, as `createRawReader` returns them. Returns `data`, which
  * holds all that can be read, and a `status`:
  *
- * - 'ready': `data` is whole. `formatVersion` is the stored one, or null in a fresh install.
+ * - 'ready': `data` is complete. `formatVersion` is the stored one, or null in a fresh install.
  * - 'damaged': `damage` has the `omittedCounts` of `parseCollections`, the `placeholderCount` of
  *   added subjects, `hasIncompleteStage`, and the `storageEntries` that keep the damaged text.
  * - 'newerFormat': `data` must not be saved.
@@ -100,12 +100,12 @@ export function parseRawValues(rawValues, { now, t, hasIncompleteStage = false }
   if (hasValidVersion && formatVersion > FORMAT_VERSION) return { status: 'newerFormat', data };
 
   const omittedCounts = { ...invalidCounts, ...decoded.omittedCounts };
-  const isWhole =
+  const isValid =
     hasValidVersion &&
     !hasIncompleteStage &&
     Object.keys(omittedCounts).length === 0 &&
     listMissingSubjectIds(data).length === 0;
-  if (isWhole) return { status: 'ready', data, formatVersion };
+  if (isValid) return { status: 'ready', data, formatVersion };
 
   const context = { now, t, hasIncompleteStage };
   return { status: 'damaged', ...createRecovery({ data, omittedCounts }, rawValues, context) };

@@ -14,8 +14,8 @@ import { getElapsedMinutes, hasClockRegressed, toPausedTimer } from './timerReco
 const MAX_OVERRUN_MINUTES = MINUTES_PER_HOUR;
 const MAX_UNPLANNED_MINUTES = 4 * MINUTES_PER_HOUR;
 
-/** Returns the counted minutes from which a timer on `run` has probably been forgotten. */
-function getForgottenMinutes(run, logs) {
+/** Returns the counted minutes from which a timer on `run` was probably left running. */
+function getOverrunThreshold(run, logs) {
   if (run.length === 0) return MAX_UNPLANNED_MINUTES;
   const plannedMinutes = sumBy(run, (session) => getRemainingMinutes(session, logs));
   return Math.min(plannedMinutes + MAX_OVERRUN_MINUTES, LOG_MINUTES_RANGE.max);
@@ -60,7 +60,7 @@ function createSavedResult(data, { run, minutes, now }) {
 /**
  * Returns the `outcome` of stopping `data.timer` at `now`, and the `changes` to commit, if any.
  *
- * - 'clockRegressed', 'forgotten': the counted `minutes` are doubtful, and nothing changes without
+ * - 'clockRegressed', 'overrun': the counted `minutes` are unreliable, and nothing changes without
  *   `confirmedMinutes`.
  * - 'tooShort': the timer ends with no log.
  * - 'historyFull': the timer pauses, so that its time is kept.
@@ -82,8 +82,8 @@ export function resolveTimerStop(data, { now, confirmedMinutes = null }) {
 
   const session = findLinkedSession(timer, sessions);
   const run = session ? listSessionRun(session, data) : [];
-  if (!isConfirmed && minutes >= getForgottenMinutes(run, logs)) {
-    return { outcome: 'forgotten', changes: null, minutes };
+  if (!isConfirmed && minutes >= getOverrunThreshold(run, logs)) {
+    return { outcome: 'overrun', changes: null, minutes };
   }
   return createSavedResult(data, { run, minutes, now });
 }

@@ -121,14 +121,14 @@ describe('resolveTimerStop', () => {
   describe('a forgotten timer', () => {
     it.each([
       [89, 'saved'],
-      [90, 'forgotten'],
+      [90, 'overrun'],
     ])('after %i minutes of a 30-minute session is %s', (minutes, expectedOutcome) => {
       expect(stopAfter(minutes).outcome).toBe(expectedOutcome);
     });
 
     it.each([
       [239, 'saved'],
-      [240, 'forgotten'],
+      [240, 'overrun'],
     ])('after %i minutes with no session is %s', (minutes, expectedOutcome) => {
       expect(stopAfter(minutes, { sessions: [] }).outcome).toBe(expectedOutcome);
     });
@@ -136,7 +136,7 @@ describe('resolveTimerStop', () => {
     it('counts earlier logs toward the planned length', () => {
       const logs = [buildLog({ ...link, minutes: 20 })];
 
-      expect(stopAfter(70, { logs }).outcome).toBe('forgotten');
+      expect(stopAfter(70, { logs }).outcome).toBe('overrun');
     });
 
     it('changes nothing until its length is confirmed', () => {

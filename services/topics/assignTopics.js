@@ -1,6 +1,6 @@
 import { toDateString } from '../../utils/dates';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
-import { createInputGetter } from './assignment/createInputGetter';
+import { createInputLookup } from './assignment/createInputLookup';
 
 /**
  * Returns a Map from the id of each planned session, from today on, to its topic ids. `data` is
@@ -8,7 +8,7 @@ import { createInputGetter } from './assignment/createInputGetter';
  * counts. See docs/topics.md.
  */
 export function assignTopics({ now, ...data }) {
-  const getInput = createInputGetter(data, toDateString(now));
+  const getInput = createInputLookup(data, toDateString(now));
   const topicIdsBySessionId = new Map();
 
   for (const subjectId of new Set(data.sessions.map((session) => session.subjectId))) {

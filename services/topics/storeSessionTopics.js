@@ -1,6 +1,6 @@
 import { toDateString } from '../../utils/dates';
 import { upsertRecords } from '../../utils/records';
-import { createShownTopicsGetter } from './createShownTopicsGetter';
+import { createShownTopicsLookup } from './createShownTopicsLookup';
 
 /** Returns the topics in progress that `session` carries on: those last studied before it. */
 function listCarriedTopics(session, { topics, sessions, logs = [] }) {
@@ -22,7 +22,7 @@ function listCarriedTopics(session, { topics, sessions, logs = [] }) {
  * state before the sessions are timed or marked done. An unchanged collection keeps its identity.
  */
 export function storeSessionTopics(data, sessionIds, now) {
-  const getShownTopicIds = createShownTopicsGetter(data, toDateString(now));
+  const getShownTopicIds = createShownTopicsLookup(data, toDateString(now));
   const requestedIds = new Set(sessionIds);
   const changedSessions = data.sessions
     .filter(({ id, status }) => status === 'planned' && requestedIds.has(id))

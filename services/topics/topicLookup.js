@@ -1,7 +1,7 @@
 import { memoize } from '../../utils/memoize';
 import { indexById } from '../../utils/records';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
-import { createInputGetter } from './assignment/createInputGetter';
+import { createInputLookup } from './assignment/createInputLookup';
 
 /** The result of `getSessionTopics` for a session without topics. */
 export const NO_SESSION_TOPICS = {
@@ -62,7 +62,7 @@ function indexSubject(input) {
 
 /** Answers questions about the topics in `data`. Each subject is assigned on first use. */
 export function createTopicLookup(data, today) {
-  const getInput = createInputGetter(data, today);
+  const getInput = createInputLookup(data, today);
   const getSubjectIndex = memoize((subjectId) => indexSubject(getInput(subjectId)));
 
   return {

@@ -6,7 +6,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../utils/times';
 import { createAvailabilityLookup } from '../availability/dayAvailability';
 import { getExamRange } from '../exams/examSchedule';
 import { MANUAL_SESSION_MINUTES_RANGE } from '../limits';
-import { summarizeDay } from '../sessions/agenda';
+import { summarizeSessions } from '../sessions/agenda';
 import { listOpenRanges } from '../sessions/openRanges';
 import { getSessionRange } from '../sessions/sessionStatus';
 import { assignLanes } from './assignLanes';
@@ -99,6 +99,6 @@ export function buildWeekTimetable(weekRange, data) {
       ...day,
       blocks: assignLanes([...blocks, ...listBusyBlocks(busyRanges, hours)]),
     })),
-    totalMinutes: summarizeDay(weekSessions).totalMinutes,
+    totalMinutes: summarizeSessions(weekSessions).totalMinutes,
   };
 }

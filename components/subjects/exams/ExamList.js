@@ -5,7 +5,7 @@ import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { buildExamListItems } from '../../../services/exams/buildExamListItems';
-import { getProgressByExamId } from '../../../services/subjects/examProgress';
+import { getProgressByExamId } from '../../../services/progress/examProgress';
 import { SPACING } from '../../../theme/tokens';
 import { toWallClock } from '../../../utils/times';
 import { Notice } from '../../ui/Notice';

@@ -9,7 +9,7 @@ import { useSubjectExams } from '../../../hooks/useSubjectExams';
 import { useTheme } from '../../../hooks/useTheme';
 import { isExamUpcoming } from '../../../services/exams/examSchedule';
 import { getShortExamTitle } from '../../../services/exams/examText';
-import { getSubjectTotals } from '../../../services/subjects/examProgress';
+import { getSubjectTotals } from '../../../services/progress/examProgress';
 import { SPACING } from '../../../theme/tokens';
 import { toWallClock } from '../../../utils/times';
 import { CardList } from '../../ui/Card';

@@ -17,7 +17,7 @@ it('limits the tall weeks to what the short ones leave', () => {
   expect(getMaxWeekHeight([{ height: 20 }, { height: 400 }, { height: 200 }], 300)).toBe(140);
 });
 
-it('limits the writing height to what the fullest cell can spare', () => {
+it('limits the note area to the unused height of the fullest cell', () => {
   const cells = [
     { height: 40, items: [{}] },
     { height: 80, items: [{}, {}] },

@@ -9,8 +9,8 @@ import {
 } from './daySchedule';
 
 /**
- * Allocates up to `count` sessions of `subject`, each in place of a session that fits on another day,
- * and returns how many. Short sessions on every day can otherwise exclude long ones.
+ * Allocates up to `count` sessions of `subject`, each in place of a session that fits on another
+ * day, and returns how many. Short sessions on every day can otherwise exclude long ones.
  */
 export function allocateByRelocating(schedules, subject, count) {
   const unfilledSchedules = schedules.filter(

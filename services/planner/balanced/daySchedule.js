@@ -23,7 +23,9 @@ function createBin(range, previousAllocations) {
   };
 }
 
-/** Returns an empty schedule for a plan day. `previousAllocations` are the sessions being replaced. */
+/**
+ * Returns an empty schedule for a plan day. `previousAllocations` are the sessions being replaced.
+ */
 export function createDaySchedule(day, previousAllocations, breakMin) {
   return {
     date: day.date,
@@ -88,7 +90,9 @@ function addToBin(schedule, bin, subject) {
   schedule.remainingMinutes -= subject.sessionMinutes;
 }
 
-/** Allocates a session, which must fit, where the previous plan had it or else as early as possible. */
+/**
+ * Allocates a session, which must fit, where the previous plan had it or else as early as possible.
+ */
 export function allocateSession(schedule, subject) {
   const bin =
     findPreviousBin(schedule, subject) ??

@@ -73,8 +73,8 @@ function selectOverdueEntry(overdueEntry, candidates, schedule) {
 }
 
 /**
- * Allocates the first of these among `candidates`, and returns its entry: an eve's subject that has no
- * session that day, an overdue subject, an eve's subject within its share, the lowest score.
+ * Allocates the first of these among `candidates`, and returns its entry: an eve's subject that has
+ * no session that day, an overdue subject, an eve's subject within its share, the lowest score.
  */
 function allocateNextSession(schedule, candidates, overdueDayIndex) {
   const eveEntries = schedule.eveSubjects.flatMap((subject) =>

@@ -35,7 +35,9 @@ function endOnEveSubject(subjects, eveSubjects) {
   return [...subjects.filter((_, index) => index !== movedIndex), eveSubject];
 }
 
-/** Gives the sessions of `schedules` their start times, and returns the allocations in start order. */
+/**
+ * Gives the sessions of `schedules` their start times, and returns the allocations in start order.
+ */
 export function listAllocations(schedules) {
   const allocations = [];
   for (const { date, bins, eveSubjects, breakMin } of schedules) {

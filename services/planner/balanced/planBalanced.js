@@ -45,8 +45,8 @@ function reviseAllocations(context, previousAllocations) {
 }
 
 /**
- * Returns the allocations of the balanced strategy. Targets that compete for time can move again in a
- * second revision, so a plan with targets is revised until it reaches a fixed point.
+ * Returns the allocations of the balanced strategy. Targets that compete for time can move again in
+ * a second revision, so a plan with targets is revised until it reaches a fixed point.
  */
 export function planBalanced(context) {
   const hasTarget = context.subjects.some((subject) => subject.targetMinutes !== null);

@@ -30,7 +30,7 @@ describe('final reviews', () => {
     expect(plan.getDates('art')).toEqual(expect.arrayContaining(['2027-04-16', '2027-04-21']));
   });
 
-  it('move to their other final day to make room', () => {
+  it('move to their other final day so that another review fits', () => {
     const plan = generateBalancedPlan(
       [
         { name: 'Maths', examDates: ['2027-04-15'] },
@@ -375,7 +375,7 @@ describe('a target', () => {
     expect([plan.getMinutes('maths'), plan.getMinutes('art')]).toEqual([50 * 45, 20 * 45]);
   });
 
-  it('with long sessions moves shorter ones to make room', () => {
+  it('with long sessions moves shorter ones so that its own fit', () => {
     const plan = generateBalancedPlan([
       { name: 'Maths', sessionMinutes: 30, targetMinutes: 270, examDates: ['2027-04-26'] },
       { name: 'Art', sessionMinutes: 120, targetMinutes: 600 },

@@ -8,8 +8,8 @@ const MAX_LEVEL = 1e9;
 const SEARCH_STEP_COUNT = 16;
 
 /**
- * Returns `getCapacity(dayIndex)`: an estimate of the minutes that `subjects` have or can allocate in
- * `schedules`, up to and including that day.
+ * Returns `getCapacity(dayIndex)`: an estimate of the minutes that `subjects` have or can allocate
+ * in `schedules`, up to and including that day.
  */
 export function createCapacityLookup(schedules, subjects) {
   const sessionLengths = [...new Set(subjects.map((subject) => subject.sessionMinutes))];

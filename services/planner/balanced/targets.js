@@ -40,7 +40,9 @@ function countAllocatableOffEve(schedule, subject) {
   return schedule.eveSubjects.length === 0 ? countAllocatableSessions(schedule, subject) : 0;
 }
 
-/** Allocates up to `count` sessions evenly over the days on which they fit, and returns how many. */
+/**
+ * Allocates up to `count` sessions evenly over the days on which they fit, and returns how many.
+ */
 function spreadSessions(schedules, { subject, phase }, count, countAllocatable) {
   if (count === 0) return 0;
   const allocatableCounts = schedules.map((schedule) => countAllocatable(schedule, subject));
@@ -71,7 +73,9 @@ function spreadSessions(schedules, { subject, phase }, count, countAllocatable) 
   return totalCount;
 }
 
-/** Allocates the subject's own eves, then ordinary days, then any day. Returns how many do not fit. */
+/**
+ * Allocates the subject's own eves, then ordinary days, then any day. Returns how many do not fit.
+ */
 function allocateDemand(schedules, demand) {
   const { targetMinutes, sessionMinutes } = demand.subject;
   const maxEveCount = Math.floor((targetMinutes * EVE_RATIO) / sessionMinutes);
@@ -158,7 +162,9 @@ function limitDemands(schedules, subjects, demands) {
   });
 }
 
-/** Allocates the sessions that those of `subjects` with a target need, spread over their periods. */
+/**
+ * Allocates the sessions that those of `subjects` with a target need, spread over their periods.
+ */
 export function allocateTargets(schedules, subjects) {
   const demands = listDemands(schedules, subjects);
   if (demands.length === 0) return;

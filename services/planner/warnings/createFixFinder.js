@@ -44,7 +44,9 @@ function getHighestMaximumByOverride(days) {
   return highestByOverride;
 }
 
-/** Returns the lowest step above `currentMinutes` that `isSufficient`, as `highestMinutes` must be. */
+/**
+ * Returns the lowest step above `currentMinutes` that `isSufficient`, as `highestMinutes` must be.
+ */
 async function findLowestMaximum(currentMinutes, highestMinutes, isSufficient) {
   let lowStep = Math.floor(currentMinutes / DAILY_MAXIMUM_STEP_MINUTES);
   let highStep = highestMinutes / DAILY_MAXIMUM_STEP_MINUTES;

@@ -2,14 +2,14 @@ import { sortByStart } from '../../../utils/records';
 import { toMinuteOfDay } from '../../../utils/times';
 
 // An exam with no start time may begin at any hour, so no session of its day precedes it.
-function isBeforeExam(session, exam) {
+function doesSessionEndBeforeExam(session, exam) {
   if (session.date !== exam.date) return session.date < exam.date;
   if (!exam.startTime) return false;
   return toMinuteOfDay(session.startTime) + session.minutes <= toMinuteOfDay(exam.startTime);
 }
 
 function countSessionsBefore(exam, sortedSessions) {
-  return sortedSessions.findLastIndex((session) => isBeforeExam(session, exam)) + 1;
+  return sortedSessions.findLastIndex((session) => doesSessionEndBeforeExam(session, exam)) + 1;
 }
 
 function buildSlot(session, index, statesByTopicId) {

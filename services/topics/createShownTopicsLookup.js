@@ -2,15 +2,15 @@ import { getEarlierDate } from '../../utils/dates';
 import { memoize } from '../../utils/memoize';
 import { findById } from '../../utils/records';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
-import { createInputGetter } from './assignment/createInputGetter';
+import { createInputLookup } from './assignment/createInputLookup';
 
 /**
  * Returns a function from a planned session of `data` to the ids of the topics that it shows, or
  * showed on its own day. A past session without a final snapshot has seen no change since it
  * ended, so assigning `data` as of its day gives what it showed.
  */
-export function createShownTopicsGetter(data, today) {
-  const getInput = memoize(createInputGetter(data, today));
+export function createShownTopicsLookup(data, today) {
+  const getInput = memoize(createInputLookup(data, today));
 
   return ({ id, subjectId, date, topicIds, topicSnapshot }) => {
     const input = getInput(subjectId);

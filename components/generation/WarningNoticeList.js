@@ -14,7 +14,7 @@ const PAGE_SIZE = 3;
  * The warnings of the plan in `input`. Each applies its fix through `onFix`, or passes a route to
  * `onNavigate`. A warning appears at once, and its fix when the search has finished.
  */
-export function PlanAdvice({ input, onFix, onNavigate }) {
+export function WarningNoticeList({ input, onFix, onNavigate }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);

@@ -9,7 +9,7 @@ const getSubjectId = (record) => record.subjectId;
  * Returns a function from a subject's id to its input for `assignSubjectTopics`. Sessions of
  * earlier seasons are omitted, so that a new season covers every topic again.
  */
-export function createInputGetter({ topics, exams, sessions, logs = [], planSettings }, today) {
+export function createInputLookup({ topics, exams, sessions, logs = [], planSettings }, today) {
   const topicsBySubjectId = groupBy(topics, getSubjectId);
   const examsBySubjectId = groupBy(exams, getSubjectId);
   const sessionsBySubjectId = groupBy(sessions, getSubjectId);

@@ -2,10 +2,10 @@ import { groupBy } from '../../utils/collections';
 import { sumMinutes } from '../../utils/records';
 import { toMinuteOfDay, toWallClock } from '../../utils/times';
 import { isExamUpcoming, sortExams } from '../exams/examSchedule';
-import { listStudyEntries } from '../progress/studiedMinutes';
-import { listCountedSessions } from '../progress/subjectProgress';
+import { listStudyEntries } from './studiedMinutes';
+import { listCountedSessions } from './subjectProgress';
 
-function isBeforeExam({ date, log, session }, exam) {
+function doesEntryPrecedeExamEnd({ date, log, session }, exam) {
   if (date !== exam.date) return date < exam.date;
   const start = log
     ? toWallClock(new Date(log.startedAt))
@@ -38,7 +38,7 @@ export function getProgressByExamId({ exams, sessions, logs, planSettings }) {
   function addEntry(entry, fieldName) {
     const nextExam = examsBySubjectId
       .get(entry.subjectId)
-      ?.find((exam) => isBeforeExam(entry, exam));
+      ?.find((exam) => doesEntryPrecedeExamEnd(entry, exam));
     if (nextExam) progressByExamId.get(nextExam.id)[fieldName] += entry.minutes;
   }
 
