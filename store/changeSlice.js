@@ -65,11 +65,6 @@ export function createChangeSlice({ set, get }) {
       set({ toast: { message, hasUndo: false, action, isError: true } });
     },
 
-    /** Shows `message` with an Undo button, for a change that was committed beneath a sheet. */
-    showUndoToast(message) {
-      set({ toast: { message, hasUndo: true } });
-    },
-
     dismissUndoToast() {
       if (get().toast?.hasUndo) set({ toast: null });
     },

@@ -4,11 +4,8 @@ import { createFakePrinter } from '../dev/standIns/createFakePrinter';
 import { createFakeScreenReader } from '../dev/standIns/createFakeScreenReader';
 import { createFakeSystem } from '../dev/standIns/createFakeSystem';
 import { createMemoryStorage } from '../dev/standIns/createMemoryStorage';
-import {
-  FORMAT_VERSION_ENTRY,
-  getCollectionKey,
-  toStorageEntries,
-} from '../services/storage/storageKeys';
+import { toStorageEntries } from '../services/storage/serialization';
+import { FORMAT_VERSION_ENTRY, getCollectionKey } from '../services/storage/storageKeys';
 import { buildAppData } from './builders/records';
 
 /** Returns a storage that holds `buildAppData(data)`. */

@@ -1,4 +1,5 @@
-import { FORMAT_VERSION_ENTRY, toStorageEntries } from '../../services/storage/storageKeys';
+import { toStorageEntries } from '../../services/storage/serialization';
+import { FORMAT_VERSION_ENTRY } from '../../services/storage/storageKeys';
 import { toDateString } from '../../utils/dates';
 import { createDemoData } from './createDemoData';
 

@@ -1,8 +1,5 @@
-import {
-  FORMAT_VERSION_ENTRY,
-  getCollectionKey,
-  toStorageEntries,
-} from '../../services/storage/storageKeys';
+import { toStorageEntries } from '../../services/storage/serialization';
+import { FORMAT_VERSION_ENTRY, getCollectionKey } from '../../services/storage/storageKeys';
 import { NOW, buildAppData } from '../../test/builders/records';
 
 /** Runs in the page before each load. It seeds once, so that a reload finds what the app saved. */

@@ -53,7 +53,7 @@ function findNearestOpenSession({ subjectId, date, startTime, duration }, { sess
  * Returns the session that `values` count toward, or null. `log` keeps its session while its
  * subject and start are unchanged, and when it moves within a day that has no open session.
  */
-export function findSessionForValues(values, { log, sessions, logs }) {
+function findSessionForValues(values, { log, sessions, logs }) {
   const previousStart = log && getLocalStart(log.startedAt);
   const isSameDay = log?.subjectId === values.subjectId && previousStart.date === values.date;
   const linkedSession = isSameDay ? findLinkedSession(log, sessions) : null;

@@ -1,8 +1,9 @@
 import { NOW, TODAY, buildLog, buildSession, buildSubject } from '../../test/builders/records';
 import { buildLogAt } from '../../test/builders/timer';
 import { formatter, t } from '../../test/textContext';
+import { findById } from '../../utils/records';
 import { toDurationInput } from './durationInput';
-import { findSessionForValues, toLogFormValues, validateLogForm } from './logForm';
+import { toLog, toLogFormValues, validateLogForm } from './logForm';
 
 it('starts a new log one usual session before now, across midnight too', () => {
   const now = new Date(2027, 3, 13, 0, 15);
@@ -61,11 +62,12 @@ describe('validateLogForm at 12:00', () => {
   });
 });
 
-describe('findSessionForValues', () => {
+describe('the session of a log', () => {
   function findSession({ log = null, sessions, logs = [] }) {
     const duration = { hours: '0', minutes: '15' };
     const values = { subjectId: 'maths', date: TODAY, startTime: '10:00', duration };
-    return findSessionForValues(values, { log, sessions, logs });
+    const { sessionId } = toLog(values, { log, sessions, logs });
+    return sessionId && findById(sessions, sessionId);
   }
 
   it('links the session that starts nearest to the log', () => {

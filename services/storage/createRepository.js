@@ -4,8 +4,9 @@ import { createRawReader } from './createRawReader';
 import { createDefaultData } from './defaultData';
 import { parseRawValues } from './parseRawValues';
 import { COLLECTION_NAMES, FORMAT_VERSION } from './schemas';
+import { toStorageEntries } from './serialization';
 import { applyStage, commitStage } from './stagedWrite';
-import { FORMAT_VERSION_ENTRY, LIVE_KEYS, toStorageEntries } from './storageKeys';
+import { FORMAT_VERSION_ENTRY, LIVE_KEYS } from './storageKeys';
 
 /** Loads and saves the collections in `storage`, one operation at a time, each all or nothing. */
 export function createRepository(storage) {

@@ -6,7 +6,7 @@ import { LOAD_CONTEXT, loadStoredData } from '../../test/loadStoredData';
 import { parseBackup } from '../backup/parseBackup';
 import { parseExamFile } from '../import/parseExamFile';
 import { hashPlanInput } from '../planner/hashPlanInput';
-import { toStorageEntries } from './storageKeys';
+import { toStorageEntries } from './serialization';
 
 const { formatVersion, ...data } = Object.fromEntries(
   Object.entries(storedValues).map(([key, value]) => [key.replace('runup.', ''), value]),

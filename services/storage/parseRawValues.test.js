@@ -10,12 +10,8 @@ import {
 import { LOAD_CONTEXT } from '../../test/loadStoredData';
 import { MAX_SUBJECT_COUNT } from '../limits';
 import { parseRawValues } from './parseRawValues';
-import {
-  DATA_KEYS,
-  FORMAT_VERSION_ENTRY,
-  FORMAT_VERSION_KEY,
-  toStorageEntries,
-} from './storageKeys';
+import { toStorageEntries } from './serialization';
+import { DATA_KEYS, FORMAT_VERSION_ENTRY, FORMAT_VERSION_KEY } from './storageKeys';
 
 const DATA = buildAppData({
   subjects: [buildSubject()],

@@ -25,21 +25,3 @@ export const STAGING_COMMIT_KEY = `${KEY_PREFIX}staging.committed`;
 /** The keys that are all present, or all absent in a fresh install. */
 export const DATA_KEYS = [FORMAT_VERSION_KEY, ...COLLECTION_NAMES.map(getCollectionKey)];
 export const LIVE_KEYS = [...DATA_KEYS, ...COLLECTION_NAMES.map(getDamagedValueKey)];
-
-// Collections are immutable, so the size check and the write share one serialization.
-const jsonByCollection = new WeakMap();
-
-export function serializeCollection(collection) {
-  if (!Array.isArray(collection)) return JSON.stringify(collection);
-  if (!jsonByCollection.has(collection))
-    jsonByCollection.set(collection, JSON.stringify(collection));
-  return jsonByCollection.get(collection);
-}
-
-/** Returns a `[key, json]` storage entry for each collection in `data`. */
-export function toStorageEntries(data) {
-  return Object.entries(data).map(([name, collection]) => [
-    getCollectionKey(name),
-    serializeCollection(collection),
-  ]);
-}

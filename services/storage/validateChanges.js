@@ -4,7 +4,7 @@ import { countUtf8Bytes } from '../../utils/text';
 import { MAX_VALUE_BYTES } from '../limits';
 import { listMissingSubjectIds } from './orphanedRecords';
 import { RECORD_COLLECTIONS, SINGLE_VALUE_SCHEMAS } from './schemas';
-import { serializeCollection } from './storageKeys';
+import { serializeCollection } from './serialization';
 
 function assertValidValue(collectionName, schema, value) {
   const { success, issues } = v.safeParse(schema, value);

@@ -6,7 +6,7 @@ const COPIED_FIELDS = ['name', 'colour', 'priority', 'sessionMinutes', 'windowSt
 const HOURS_PATTERN = /^\d+([.,]\d{1,2})?$/;
 
 /** Returns the minutes in `hoursText`: null when it is blank, and NaN when it is no number. */
-export function parseTargetMinutes(hoursText) {
+function parseTargetMinutes(hoursText) {
   const text = hoursText.trim();
   if (text === '') return null;
   if (!HOURS_PATTERN.test(text)) return NaN;

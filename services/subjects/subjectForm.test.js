@@ -1,5 +1,5 @@
 import { buildSubject } from '../../test/builders/records';
-import { applySubjectFormValues, parseTargetMinutes, toSubjectFormValues } from './subjectForm';
+import { applySubjectFormValues, toSubjectFormValues } from './subjectForm';
 
 it.each([
   [' 300 ', 18_000],
@@ -9,7 +9,9 @@ it.each([
   ['1,000', NaN],
   ['ten', NaN],
 ])('reads a target of %j hours as %s minutes', (hoursText, expected) => {
-  expect(parseTargetMinutes(hoursText)).toBe(expected);
+  const subject = applySubjectFormValues(buildSubject(), { name: 'Maths', targetHours: hoursText });
+
+  expect(subject.targetMinutes).toBe(expected);
 });
 
 it.each([null, 100, 18_000])(

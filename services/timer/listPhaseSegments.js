@@ -1,12 +1,11 @@
-import { MS_PER_MINUTE } from '../../utils/times';
+import { getRhythmLengths } from './rhythms';
 
 /**
  * Returns the study phases and breaks that make up `plannedMs`, as `{ lengthMs, fraction }`,
  * where `fraction` has passed. `phase` comes from `getPhase`, and `studiedMs` includes earlier logs.
  */
 export function listPhaseSegments({ rhythm, phase, studiedMs, plannedMs }) {
-  const studyMs = rhythm.studyMinutes * MS_PER_MINUTE;
-  const breakMs = rhythm.breakMinutes * MS_PER_MINUTE;
+  const { studyMs, breakMs } = getRhythmLengths(rhythm);
   // The studied time at which the current or next break starts.
   const breakStartMs = phase.isBreak ? studiedMs : studiedMs + phase.remainingMs;
 

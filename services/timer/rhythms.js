@@ -29,7 +29,7 @@ export function describeRhythm(rhythm, { t, formatter }) {
   });
 }
 
-function getLengths({ studyMinutes, breakMinutes }) {
+export function getRhythmLengths({ studyMinutes, breakMinutes }) {
   const studyMs = studyMinutes * MS_PER_MINUTE;
   const breakMs = breakMinutes * MS_PER_MINUTE;
   return { studyMs, breakMs, cycleLengthMs: studyMs + breakMs };
@@ -37,27 +37,27 @@ function getLengths({ studyMinutes, breakMinutes }) {
 
 /** Returns `cycleMs` without its whole cycles. */
 export function wrapCycleMs(rhythm, cycleMs) {
-  return rhythm ? cycleMs % getLengths(rhythm).cycleLengthMs : 0;
+  return rhythm ? cycleMs % getRhythmLengths(rhythm).cycleLengthMs : 0;
 }
 
 /** Returns the study time within `cycleMs`. */
 export function toStudiedMs(rhythm, cycleMs) {
   if (!rhythm) return cycleMs;
-  const { studyMs, cycleLengthMs } = getLengths(rhythm);
+  const { studyMs, cycleLengthMs } = getRhythmLengths(rhythm);
   return Math.floor(cycleMs / cycleLengthMs) * studyMs + Math.min(cycleMs % cycleLengthMs, studyMs);
 }
 
 /** Returns the earliest `cycleMs` that holds the positive `studiedMs`. */
 export function toCycleMs(rhythm, studiedMs) {
   if (!rhythm) return studiedMs;
-  const { studyMs, breakMs } = getLengths(rhythm);
+  const { studyMs, breakMs } = getRhythmLengths(rhythm);
   return studiedMs + (Math.ceil(studiedMs / studyMs) - 1) * breakMs;
 }
 
 /** Returns the `{ isBreak, elapsedMs, remainingMs }` of the phase at `cycleMs`. */
 export function getPhase(rhythm, cycleMs) {
   if (!rhythm) return { isBreak: false, elapsedMs: cycleMs, remainingMs: Infinity };
-  const { studyMs, cycleLengthMs } = getLengths(rhythm);
+  const { studyMs, cycleLengthMs } = getRhythmLengths(rhythm);
   const offsetMs = cycleMs % cycleLengthMs;
   return offsetMs < studyMs
     ? { isBreak: false, elapsedMs: offsetMs, remainingMs: studyMs - offsetMs }

@@ -1,6 +1,6 @@
 import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
-import { toStorageEntries } from '../../services/storage/storageKeys';
 import storedValues from '../fixtures/formatVersion1.json';
+import { toStorageEntries } from '../../services/storage/serialization';
 import { NOW } from './records';
 
 const { formatVersion, ...collections } = Object.fromEntries(
