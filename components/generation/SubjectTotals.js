@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { describeSubjectTotal } from '../../services/planner/describeSubjectTotal';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -10,39 +11,12 @@ import { CardList } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { SubjectDot } from '../ui/SubjectDot';
 
-/** Returns the `figures` and `change` that a row shows, and its spoken `label`. */
-function describeTotal({ subject, studiedMinutes, upcomingMinutes, changeMinutes }, t, formatter) {
-  const { formatRoundedDuration } = formatter;
-  const hasStudy = studiedMinutes > 0;
-  const values = {
-    studied: formatRoundedDuration(studiedMinutes),
-    planned: formatRoundedDuration(upcomingMinutes),
-    target: subject.targetMinutes && formatRoundedDuration(subject.targetMinutes),
-    change: formatRoundedDuration(Math.abs(changeMinutes)),
-  };
-  const getText = (key, extraValues) =>
-    t(`generation.totals.${key}`, { ...values, ...extraValues });
-  const addTarget = (time) => (values.target ? getText('ofTarget', { time }) : time);
-  const changeKey = changeMinutes > 0 ? 'gain' : 'loss';
-  const labelParts = [
-    subject.name,
-    addTarget(hasStudy ? getText('studiedAndPlannedLabel') : values.planned),
-    changeMinutes !== 0 && getText(`${changeKey}Label`),
-  ];
-
-  return {
-    figures: addTarget(hasStudy ? getText('studiedAndPlanned') : values.planned),
-    change: changeMinutes !== 0 && getText(changeKey),
-    label: labelParts.filter(Boolean).join(', '),
-  };
-}
-
 function SubjectTotalRow({ total, scaleMinutes, hasStudy }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getSubjectColor } = useTheme();
   const { subject, studiedMinutes, upcomingMinutes } = total;
-  const { figures, change, label } = describeTotal(total, t, formatter);
+  const { figures, change, label } = describeSubjectTotal(total, { t, formatter });
   const barMinutes = Math.max(
     subject.targetMinutes ?? scaleMinutes,
     studiedMinutes + upcomingMinutes,
