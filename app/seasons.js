@@ -8,7 +8,7 @@ import { useCollections } from '../components/backup/useCollections';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
-import { useCurrentSeasonStart } from '../hooks/useLimitReporter';
+import { useCurrentSeasonStart } from '../hooks/useEarlierSeasons';
 import { countEarlierRecords } from '../services/seasons/earlierSeasons';
 
 export default function EarlierSeasonsScreen() {

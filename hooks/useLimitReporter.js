@@ -1,26 +1,7 @@
-import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-
-import { findCurrentSeasonStart } from '../services/seasons/seasons';
 import { useAppStore } from './useAppStore';
-import { useToday } from './useNow';
+import { useEarlierSeasonsAction } from './useEarlierSeasons';
 
-/** Returns the first date after the earlier seasons, or null when there are none. */
-export function useCurrentSeasonStart() {
-  const today = useToday();
-  return useAppStore((state) => findCurrentSeasonStart(state, today));
-}
-
-/** Returns the `{ label, onPress }` that offers to delete earlier seasons, or null without any. */
-export function useEarlierSeasonsAction() {
-  const { t } = useTranslation();
-  const seasonStart = useCurrentSeasonStart();
-  return (
-    seasonStart && { label: t('seasons.makeRoom'), onPress: () => router.navigate('/seasons') }
-  );
-}
-
-/** Returns `reportLimit(message)`, which shows `message` with that offer. */
+/** Returns `reportLimit(message)`, which shows `message` and offers to delete earlier seasons. */
 export function useLimitReporter() {
   const showErrorToast = useAppStore((state) => state.showErrorToast);
   const action = useEarlierSeasonsAction();

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useEarlierSeasonsAction } from '../../hooks/useEarlierSeasons';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useEarlierSeasonsAction } from '../../hooks/useLimitReporter';
 import { useServices } from '../../hooks/useServices';
 import { MAX_SESSION_COUNT } from '../../services/limits';
 import { AppText } from '../ui/AppText';

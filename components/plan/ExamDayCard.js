@@ -11,6 +11,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { getExamName } from '../../services/exams/examText';
 import { describePreparation, describeTimeToExam } from '../../services/sessions/examDayText';
 import { getProgressByExamId } from '../../services/progress/examProgress';
+import { countStudiedTopics } from '../../services/topics/topicLookup';
 import { getExamTopics } from '../../services/topics/topicQueries';
 import { SPACING } from '../../theme/tokens';
 import { toWallClock } from '../../utils/times';
@@ -20,20 +21,20 @@ import { Icon } from '../ui/Icon';
 import { CardOverline } from './CardOverline';
 import { useTodayExam } from './useTodayExam';
 
-function ExamCard({ exam, subject }) {
+function ExamDayCardContent({ exam, subject }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { getSubjectColor, getSubjectTint } = useTheme();
   const input = usePlanInput();
   const allTopics = useAppStore((state) => state.topics);
-  const { getTopicProgress } = useTopicLookup();
+  const lookup = useTopicLookup();
 
   const subjectColor = getSubjectColor(subject.colour);
   const topics = getExamTopics(allTopics, exam);
   const preparation = {
     studiedMinutes: getProgressByExamId(input).get(exam.id).studiedMinutes,
     topicCount: topics.length,
-    coveredCount: topics.filter((topic) => getTopicProgress(topic).doneCount > 0).length,
+    studiedCount: countStudiedTopics(topics, lookup),
   };
   const details = formatter.formatDetails([
     exam.durationMin && formatter.formatDuration(exam.durationMin),
@@ -79,7 +80,7 @@ export function ExamDayCard() {
   const exam = useTodayExam();
   const subject = useSubject(exam?.subjectId);
 
-  return subject ? <ExamCard exam={exam} subject={subject} /> : null;
+  return subject ? <ExamDayCardContent exam={exam} subject={subject} /> : null;
 }
 
 const styles = StyleSheet.create({

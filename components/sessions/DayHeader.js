@@ -6,25 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { getDayMenuTitle } from '../../services/dayChanges/dayChangeText';
+import { describeDayTotals } from '../../services/sessions/sessionText';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { SectionHeader } from '../ui/SectionHeader';
-
-function describeDay(
-  { sessionCount, doneCount, totalMinutes, remainingMinutes },
-  t,
-  formatDuration,
-) {
-  if (sessionCount === 0) return null;
-  if (doneCount === 0) return formatDuration(totalMinutes);
-  if (doneCount === sessionCount)
-    return t('plan.dayComplete', { duration: formatDuration(totalMinutes) });
-  return t('plan.dayProgress', {
-    doneCount,
-    sessionCount,
-    duration: formatDuration(remainingMinutes),
-  });
-}
 
 /** A day's name and its `summarizeSessions` totals, with a button for each handler that is given. */
 export function DayHeader({ date, summary, onOpenDayMenu, onAddSession, style }) {
@@ -36,7 +21,7 @@ export function DayHeader({ date, summary, onOpenDayMenu, onAddSession, style })
     <View style={[styles.row, style]}>
       <SectionHeader
         title={formatter.formatRelativeDate(date)}
-        detail={describeDay(summary, t, formatter.formatDuration)}
+        detail={describeDayTotals(summary, { t, formatter })}
         style={styles.text}
       />
       {onOpenDayMenu && (

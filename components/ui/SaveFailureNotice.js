@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
-import { useEarlierSeasonsAction } from '../../hooks/useLimitReporter';
+import { useEarlierSeasonsAction } from '../../hooks/useEarlierSeasons';
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { SPACING } from '../../theme/tokens';
 import { Notice } from './Notice';

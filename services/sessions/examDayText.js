@@ -10,11 +10,11 @@ export function describeTimeToExam({ startTime }, wallClock, { t, formatter }) {
 
 /** Returns the encouragement before an exam. It names what was studied, never what was not. */
 export function describePreparation(
-  { studiedMinutes, topicCount, coveredCount },
+  { studiedMinutes, topicCount, studiedCount },
   { t, formatter },
 ) {
   if (studiedMinutes === 0) return t('plan.examToday.goodLuck');
-  const values = { duration: formatter.formatDuration(studiedMinutes), count: coveredCount };
-  if (coveredCount === 0) return t('plan.examToday.studied', values);
-  return t(`plan.examToday.${coveredCount === topicCount ? 'coveredAll' : 'covered'}`, values);
+  const values = { duration: formatter.formatDuration(studiedMinutes), count: studiedCount };
+  if (studiedCount === 0) return t('plan.examToday.studied', values);
+  return t(`plan.examToday.${studiedCount === topicCount ? 'coveredAll' : 'covered'}`, values);
 }

@@ -16,8 +16,8 @@ it.each([
   [90, 0, 'You’ve put in 1 h 30 min. Good luck!'],
   [90, 2, 'You’ve put in 1 h 30 min and covered 2 topics. Good luck!'],
   [1020, 7, 'You’ve put in 17 h and covered all 7 topics. Good luck!'],
-])('describes %i minutes and %i of 7 topics', (studiedMinutes, coveredCount, expected) => {
-  const preparation = { studiedMinutes, coveredCount, topicCount: 7 };
+])('describes %i minutes and %i of 7 topics', (studiedMinutes, studiedCount, expected) => {
+  const preparation = { studiedMinutes, studiedCount, topicCount: 7 };
 
   expect(describePreparation(preparation, { t, formatter })).toBe(expected);
 });

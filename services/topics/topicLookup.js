@@ -78,3 +78,8 @@ export function createTopicLookup(data, today) {
       getSubjectIndex(topic.subjectId).progressByTopicId.get(topic.id) ?? NO_PROGRESS,
   };
 }
+
+/** Returns how many of `topics` have a done session in the current season. */
+export function countStudiedTopics(topics, lookup) {
+  return topics.filter((topic) => lookup.getTopicProgress(topic).doneCount > 0).length;
+}

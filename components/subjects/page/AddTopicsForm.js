@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useEarlierSeasonsAction } from '../../../hooks/useLimitReporter';
+import { useEarlierSeasonsAction } from '../../../hooks/useEarlierSeasons';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { MAX_TOPIC_COUNT } from '../../../services/limits';
 import { checkTopicList } from '../../../services/topics/validateTopics';

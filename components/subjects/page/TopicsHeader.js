@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useTopicLookup } from '../../../hooks/useSessionTopics';
 import { countByConfidence } from '../../../services/topics/confidence';
+import { countStudiedTopics } from '../../../services/topics/topicLookup';
 import { SPACING } from '../../../theme/tokens';
 import { ConfidenceBar } from '../../topics/ConfidenceBar';
 import { Button } from '../../ui/Button';
@@ -35,9 +36,7 @@ export function TopicsHeader({ subjectId, topics }) {
     );
   }
 
-  const studiedCount = topics.filter(
-    (topic) => lookup.getTopicProgress(topic).doneCount > 0,
-  ).length;
+  const studiedCount = countStudiedTopics(topics, lookup);
   // Beneath the studied count, a bar with no ratings would read as no progress.
   const hasRatings = topics.some((topic) => topic.confidence !== null);
 

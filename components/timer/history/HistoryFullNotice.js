@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
-import { useEarlierSeasonsAction } from '../../../hooks/useLimitReporter';
+import { useEarlierSeasonsAction } from '../../../hooks/useEarlierSeasons';
 import { MAX_LOG_COUNT } from '../../../services/limits';
 import { isHistoryFull } from '../../../services/completion/logChanges';
 import { Notice } from '../../ui/Notice';
