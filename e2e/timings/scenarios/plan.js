@@ -102,6 +102,8 @@ export function buildTopicScenario({ plannedData, topics }) {
   return {
     data: { ...plannedData, topics },
     steps: [
+      createButtonStep('Show earlier days', 'Earlier days', matchText('Yesterday')),
+      createButtonStep(null, 'Back to today', matchText('Earlier days')),
       createTickStep('Tick a session, with topics'),
       createButtonStep('Open How did it go?', 'How did it go?', matchLabel('Shaky')),
     ],
