@@ -62,5 +62,5 @@ export function TimerIllustration() {
 
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center', marginVertical: SPACING.sm, padding: 10, borderRadius: RADIUS.pill },
-  clock: { fontSize: 56 },
+  clock: { fontSize: 56, lineHeight: 58 },
 });

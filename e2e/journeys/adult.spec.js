@@ -97,6 +97,8 @@ test('an adult ticks through 30 chapters and then starts a second season', async
     await expect(page.getByText(/^0\smin of/).first()).toBeVisible();
     await expect(getControl(page, 'button', /^Law, Extra study/)).toBeVisible();
     await tapButton(page, 'History');
-    await expect(getControl(page, 'heading', 'Tue 25 May')).toBeVisible();
+    await expect(
+      getControl(page, 'button', /^Taxation, Chapter .*Tue 25 May.*17:00/),
+    ).toBeVisible();
   });
 });

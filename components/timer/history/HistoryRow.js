@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useSessionTopics } from '../../../hooks/useSessionTopics';
 import { useSubject } from '../../../hooks/useSubject';
 import { getLocalStart } from '../../../services/progress/logTimes';
 import { getSessionTitleParts } from '../../../services/sessions/sessionText';
@@ -13,15 +13,18 @@ import { CardSegment } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { SubjectAvatar } from '../../ui/SubjectAvatar';
 
+// `useSessionTopics` covers only the current season.
+function listStoredTopics({ session, log }, { sessions, topics }) {
+  const topicIds = (session ?? findById(sessions, log.sessionId))?.topicIds ?? [];
+  return topicIds.flatMap((id) => findById(topics, id) ?? []);
+}
+
 /** A log or a ticked session. `entry` comes from `listStudyEntries`. */
 export function HistoryRow({ entry, isFirst, isLast, onPress }) {
   const { t } = useTranslation();
   const { formatDetails, formatDuration, formatRelativeDate, formatTime } = useFormatter();
   const subject = useSubject(entry.subjectId);
-  const linkedSession = useAppStore(
-    (state) => entry.session ?? findById(state.sessions, entry.log.sessionId),
-  );
-  const { topics } = useSessionTopics(linkedSession);
+  const topics = useAppStore(useShallow((state) => listStoredTopics(entry, state)));
 
   if (!subject) return null;
 
