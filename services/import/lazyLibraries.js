@@ -1,3 +1,14 @@
+let isRuntimePrepared = false;
+
+/**
+ * PDF.js calls `structuredClone(value, null)` for every message. The standard allows that, but
+ * Expo's polyfill throws, and the read then never ends.
+ */
+function allowNullCloneOptions() {
+  const cloneValue = globalThis.structuredClone;
+  globalThis.structuredClone = (value, options) => cloneValue(value, options ?? undefined);
+}
+
 /**
  * PDF.js shortens a buffer with this method for every font. Hermes and Node 20 lack it, and the
  * rest of the page is then dropped without an error.
@@ -11,7 +22,11 @@ function addBufferTransfer() {
 
 /** Resolves to PDF.js, which is evaluated on the first call. */
 export function loadPdfLibrary() {
-  addBufferTransfer();
+  if (!isRuntimePrepared) {
+    allowNullCloneOptions();
+    addBufferTransfer();
+    isRuntimePrepared = true;
+  }
   return import('unpdf/pdfjs');
 }
 

@@ -3,7 +3,6 @@ import { ImportError } from '../ImportError';
 import { assertLineCount, MAX_PAGE_COUNT } from '../importLimits';
 import { loadPdfLibrary } from '../lazyLibraries';
 import { createSheet } from '../sheets';
-import { createPdfWorker } from './createPdfWorker';
 import { joinPages } from './joinPages';
 import { readPageContent } from './readPageContent';
 import { readPageRows } from './readPageRows';
@@ -46,10 +45,9 @@ async function readPages(pdf, OPS, reportProgress) {
 
 /** Resolves to one sheet with the rows of every page of the PDF in `bytes`. */
 export async function readPdf(bytes, reportProgress) {
-  const { getDocument, OPS, PDFWorker } = await loadPdfLibrary();
-  const worker = createPdfWorker(PDFWorker);
+  const { getDocument, OPS } = await loadPdfLibrary();
   // PDF.js takes ownership of the buffer, so it gets a copy.
-  const loadingTask = getDocument({ ...DOCUMENT_OPTIONS, worker, data: new Uint8Array(bytes) });
+  const loadingTask = getDocument({ ...DOCUMENT_OPTIONS, data: new Uint8Array(bytes) });
   try {
     return createSheet(joinPages(await readPages(await loadingTask.promise, OPS, reportProgress)));
   } catch (error) {
@@ -58,6 +56,5 @@ export async function readPdf(bytes, reportProgress) {
   } finally {
     // A failure to release the document must not replace the result or the error of the read.
     await Promise.allSettled([loadingTask.destroy()]);
-    worker.destroy();
   }
 }
