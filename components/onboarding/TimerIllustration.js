@@ -46,7 +46,7 @@ export function TimerIllustration() {
           <AppText variant="clock" style={styles.clock}>
             {SESSION.elapsedText}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" isCentered style={styles.caption}>
             {t('timer.break.startsIn', { duration: formatDuration(MINUTES_UNTIL_BREAK) })}
           </AppText>
         </TimerRing>
@@ -63,4 +63,5 @@ export function TimerIllustration() {
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center', marginVertical: SPACING.sm, padding: 10, borderRadius: RADIUS.pill },
   clock: { fontSize: 56, lineHeight: 58 },
+  caption: { maxWidth: 100 },
 });
