@@ -45,11 +45,19 @@ describe('pickFile', () => {
     expect([...(await file.readBytes())]).toEqual([0x25, 0x00, 0xff]);
   });
 
-  it('offers every type of file, and copies it only on iOS', async () => {
+  it('offers every type of file', async () => {
     await pickDocument();
 
     expect(NativeDocumentPicker.getDocumentAsync).toHaveBeenLastCalledWith(
-      expect.objectContaining({ type: ['*/*'], copyToCacheDirectory: Platform.OS === 'ios' }),
+      expect.objectContaining({ type: ['*/*'] }),
+    );
+  });
+
+  it('copies the file only on iOS', async () => {
+    await pickDocument();
+
+    expect(NativeDocumentPicker.getDocumentAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ copyToCacheDirectory: Platform.OS === 'ios' }),
     );
   });
 

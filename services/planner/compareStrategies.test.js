@@ -50,7 +50,7 @@ it('counts minutes since the previous exam of the subject', () => {
   expect(shortfall).toMatchObject({ exam: { title: 'Art Paper 2' }, examFocusMinutes: 0 });
 });
 
-it('is not swayed by sessions that both plans retain', () => {
+it('ignores sessions that both plans retain', () => {
   const sessions = buildSessionsOn(listDates('2027-03-01', '2027-04-12'), {
     subjectId: 'art',
     status: 'done',

@@ -48,7 +48,7 @@ it.each([
   expect(listCancellations(plan, { range: THIS_WEEK })).toMatchObject([{ date: NEXT_WEEK_DATE }]);
 });
 
-it('leaves alone a day whose sessions the file does not hold', () => {
+it('cancels nothing on a day whose sessions the file does not hold', () => {
   const session = buildSession({ date: NEXT_WEEK_DATE });
   const movedPlan = { range: THIS_WEEK, sessions: [{ ...session, startTime: '18:00' }] };
 

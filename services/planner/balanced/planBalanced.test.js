@@ -384,7 +384,7 @@ describe('a target', () => {
     expect([plan.getMinutes('maths'), plan.getMinutes('art')]).toEqual([270, 600]);
   });
 
-  it('that cannot be met does not starve a subject without one', () => {
+  it('that cannot be met still leaves time to a subject without one', () => {
     const plan = generateBalancedPlan([{ name: 'Maths', targetMinutes: 6000 }, { name: 'Art' }]);
 
     expect([plan.getMinutes('maths'), plan.getMinutes('art')]).toEqual([15 * 45, 5 * 45]);
