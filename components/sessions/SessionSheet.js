@@ -53,6 +53,7 @@ function SessionSheetContent({ sheet }) {
     <FormSheet
       sheet={sheet}
       hasChanges={hasChanges}
+      hasTrailingInput
       isFullHeight
       title={t(isNew ? 'sessionEditor.addTitle' : 'sessionEditor.editTitle')}
       headerAction={

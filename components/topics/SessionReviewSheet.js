@@ -38,6 +38,7 @@ function SessionReviewSheetContent({ sheet }) {
     <FormSheet
       sheet={sheet}
       hasChanges={hasChanges}
+      hasTrailingInput
       title={t('topics.review.title')}
       subtitle={subtitle}
       footer={<Button label={t('common.done')} onPress={saveAndClose} />}

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/tokens';
@@ -18,14 +19,21 @@ function BottomSheetContent({
   headerAction,
   footer,
   isFullHeight = false,
+  hasTrailingInput = false,
   onRequestClose,
   children,
 }) {
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const titleRef = useRef(null);
+  const scrollViewRef = useRef(null);
   const requestClose = onRequestClose ?? sheet.close;
   const focusTitle = () => screenReader.focus(titleRef.current);
+
+  // The keyboard shrinks the scroll view, and iOS does not then scroll to the focused input.
+  function revealTrailingInput() {
+    if (KeyboardController.isVisible()) scrollViewRef.current.scrollToEnd({ animated: false });
+  }
 
   const header = (
     <>
@@ -57,6 +65,8 @@ function BottomSheetContent({
       onRequestClose={requestClose}
     >
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={hasTrailingInput ? revealTrailingInput : undefined}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={!isFullHeight && styles.fitContent}
@@ -75,7 +85,8 @@ function BottomSheetContent({
  *
  * `headerIcon` stands above the title and replaces the close button. `onRequestClose` handles the
  * close button, the backdrop, a downward drag, Android Back and `closeSheets`. With `isFullHeight`,
- * a change in the height of `footer` does not move `children`.
+ * a change in the height of `footer` does not move `children`. With `hasTrailingInput`, the end of
+ * `children` stays above the keyboard.
  */
 export const BottomSheet = createSheetComponent(BottomSheetContent);
 

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { MAX_SESSION_COUNT } from '../../../services/limits';
 import { TODAY, buildExam, buildException, buildSession, buildTopic } from '../../builders/records';
@@ -224,4 +226,13 @@ describe('adding', () => {
 
     expect(screen.getByText(/^Runup holds up to 8,000 sessions/)).toBeOnTheScreen();
   });
+});
+
+it('scrolls to the note when the keyboard shrinks the sheet', async () => {
+  await renderEditor();
+  KeyboardController.isVisible.mockReturnValueOnce(true);
+
+  fireEvent(screen.getByLabelText('Note (optional)'), 'layout');
+
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledWith({ animated: false });
 });
