@@ -13,7 +13,7 @@ import { AgendaList } from './AgendaList';
 import { MissedSessionRow } from './MissedSessionRow';
 
 /** Lists `missedSessions`, most recent day first, to be marked singly or together. */
-export function MissedSessionList({ missedSessions }) {
+export function MissedSessionList({ missedSessions, notice }) {
   const { t } = useTranslation();
   const markMissedSessions = useAppStore((state) => state.markMissedSessions);
 
@@ -37,6 +37,7 @@ export function MissedSessionList({ missedSessions }) {
   const header = (
     <View style={styles.header}>
       <AppText color="textSecondary">{t('missed.intro')}</AppText>
+      {notice}
       <Columns gap={SPACING.sm}>
         <Button
           variant="secondary"

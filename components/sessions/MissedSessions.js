@@ -13,8 +13,11 @@ import { MissedSessionList } from './MissedSessionList';
 import { ReplanAction } from './ReplanAction';
 import { useMissedSessions } from './useMissedSessions';
 
-/** The missed sessions or their empty state. `onReplan` receives the summary sheet's report. */
-export function MissedSessions({ onReplan }) {
+/**
+ * The missed sessions beneath `notice`, or their empty state. `onReplan` receives the summary
+ * sheet's report.
+ */
+export function MissedSessions({ notice, onReplan }) {
   const { t } = useTranslation();
   const missedSessions = useMissedSessions();
   const input = usePlanInput();
@@ -58,7 +61,7 @@ export function MissedSessions({ onReplan }) {
       hasFooterBar={canReplan}
       footer={canReplan && replanAction}
     >
-      <MissedSessionList missedSessions={missedSessions} />
+      <MissedSessionList missedSessions={missedSessions} notice={notice} />
     </Screen>
   );
 }

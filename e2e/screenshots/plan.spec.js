@@ -60,6 +60,8 @@ test('session editor', async ({ page }) => {
 
 test('missed sessions', async ({ page }) => {
   await openApp(page, { data: createDemoData(NOW), now: new Date(2027, 3, 15, 9, 0) });
+  await captureScreen(page, 'plan-missed-notice');
+
   await tapButton(page, /Catch up$/);
   await captureScreen(page, 'plan-missed');
 

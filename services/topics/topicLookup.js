@@ -1,7 +1,8 @@
 import { memoize } from '../../utils/memoize';
-import { indexById } from '../../utils/records';
+import { findById, indexById } from '../../utils/records';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
 import { createInputLookup } from './assignment/createInputLookup';
+import { createShownTopicsLookup } from './createShownTopicsLookup';
 
 /** The result of `getSessionTopics` for a session without topics. */
 export const NO_SESSION_TOPICS = {
@@ -60,18 +61,44 @@ function indexSubject(input) {
   return { entriesBySessionId, progressByTopicId };
 }
 
+/**
+ * Returns a function from a session's id to the entry with the topics that it showed, if it is a
+ * missed session of `input`. These cover nothing, and each is assigned on first use.
+ */
+function createMissedEntryLookup(input, getShownTopicIds) {
+  const missedSessionsById = indexById(
+    input.sessions.filter(({ status, date }) => status === 'planned' && date < input.today),
+  );
+
+  return memoize((sessionId) => {
+    const session = missedSessionsById.get(sessionId);
+    if (!session) return null;
+    const topics = getShownTopicIds(session).map((id) => findById(input.topics, id));
+    return { ...NO_SESSION_TOPICS, topics };
+  });
+}
+
 /** Answers questions about the topics in `data`. Each subject is assigned on first use. */
 export function createTopicLookup(data, today) {
   const getInput = createInputLookup(data, today);
-  const getSubjectIndex = memoize((subjectId) => indexSubject(getInput(subjectId)));
+  const getShownTopicIds = createShownTopicsLookup(data, today);
+  const getSubjectIndex = memoize((subjectId) => {
+    const input = getInput(subjectId);
+    return {
+      ...indexSubject(input),
+      findMissedEntry: createMissedEntryLookup(input, getShownTopicIds),
+    };
+  });
 
   return {
     /**
      * Returns `{ topics, reason, lastStudiedDate, latestNote }`. `topics` are stored or assigned.
      * The date is that of the first topic, and the note is from an earlier session of any of them.
      */
-    getSessionTopics: (session) =>
-      getSubjectIndex(session.subjectId).entriesBySessionId.get(session.id) ?? NO_SESSION_TOPICS,
+    getSessionTopics({ id, subjectId }) {
+      const { entriesBySessionId, findMissedEntry } = getSubjectIndex(subjectId);
+      return entriesBySessionId.get(id) ?? findMissedEntry(id) ?? NO_SESSION_TOPICS;
+    },
 
     /** Returns `{ doneCount, lastStudiedDate, nextDate }` for the current season. */
     getTopicProgress: (topic) =>

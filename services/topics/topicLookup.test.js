@@ -17,10 +17,18 @@ const LOOKUP = createTopicLookup(
   TEXT_CONTEXT.today,
 );
 
-it('gives stored topics, none for a missed session, and then assigned ones', () => {
+it('gives stored topics and then assigned ones, which repeat those of a missed session', () => {
   const titles = SESSIONS.map((session) => LOOKUP.getSessionTopics(session).topics[0]?.title);
 
-  expect(titles).toEqual(['A', 'A', 'B', undefined, 'C', 'A', 'A']);
+  expect(titles).toEqual(['A', 'A', 'B', 'C', 'C', 'A', 'A']);
+});
+
+it('gives a missed session the topics of its final snapshot', () => {
+  const topicSnapshot = { topicIds: ['C'], isFinal: true };
+  const sessions = buildDailySessions(1, { 0: { topicSnapshot } });
+  const lookup = createTopicLookup(buildAppData({ topics: TOPICS, sessions }), TEXT_CONTEXT.today);
+
+  expect(lookup.getSessionTopics(sessions[0]).topics).toEqual([TOPICS[2]]);
 });
 
 it('shows the latest note when its topic next comes up', () => {

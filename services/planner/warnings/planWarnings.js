@@ -53,16 +53,11 @@ export function listPlanWarnings(input) {
   return [...examWarnings, ...targetWarnings];
 }
 
-/**
- * Returns `warnings` without each shortfall that ticking `missedSessions` would make up. Those
- * sessions have their own notice, and the shortfall counts once they are skipped.
- */
-export function omitMissedShortfalls(warnings, { subjects, missedSessions }) {
-  return warnings.filter(({ code, subjectId, minutes }) => {
-    if (code !== 'shortTarget') return true;
-    const subjectSessions = missedSessions.filter((session) => session.subjectId === subjectId);
-    return minutes - sumMinutes(subjectSessions) >= findById(subjects, subjectId).sessionMinutes;
-  });
+/** Returns whether a warning is a target shortfall that ticking `missedSessions` would resolve. */
+export function isMissedShortfall({ code, subjectId, minutes }, { subjects, missedSessions }) {
+  if (code !== 'shortTarget') return false;
+  const subjectSessions = missedSessions.filter((session) => session.subjectId === subjectId);
+  return minutes - sumMinutes(subjectSessions) < findById(subjects, subjectId).sessionMinutes;
 }
 
 /** Returns the result of `generatePlan` with the `warnings` that the plan would have. */

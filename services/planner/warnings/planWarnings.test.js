@@ -1,6 +1,6 @@
 import { buildPlanInput } from '../../../test/builders/planner';
 import { buildExam, buildLog, buildSession, buildSubject } from '../../../test/builders/records';
-import { listPlanWarnings, omitMissedShortfalls } from './planWarnings';
+import { listPlanWarnings, isMissedShortfall } from './planWarnings';
 
 const exam = buildExam({ date: '2027-04-20' });
 const listWarnings = (overrides) =>
@@ -63,18 +63,18 @@ describe('a target', () => {
   });
 });
 
-describe('omitMissedShortfalls', () => {
+describe('isMissedShortfall', () => {
   const data = { subjects: [buildSubject()], missedSessions: [buildSession({ minutes: 45 })] };
   const shortfall = { code: 'shortTarget', subjectId: 'maths', minutes: 60 };
 
-  it('omits a shortfall that the missed sessions account for', () => {
-    expect(omitMissedShortfalls([shortfall], data)).toEqual([]);
+  it('is true for a shortfall that the missed sessions account for', () => {
+    expect(isMissedShortfall(shortfall, data)).toBe(true);
   });
 
   it.each([
     ['a larger shortfall', { ...shortfall, minutes: 90 }],
     ['an exam with no session', { code: 'noSession', subjectId: 'maths', exams: [exam] }],
-  ])('keeps %s', (_, warning) => {
-    expect(omitMissedShortfalls([warning], data)).toEqual([warning]);
+  ])('is false for %s', (_, warning) => {
+    expect(isMissedShortfall(warning, data)).toBe(false);
   });
 });

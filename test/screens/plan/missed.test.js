@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSession } from '../../builders/records';
+import { hashPlanInput } from '../../../services/planner/hashPlanInput';
+import { buildPlannableData } from '../../builders/planner';
+import { NOW, buildSession, buildSubject } from '../../builders/records';
 import { pressButton, pressControl } from '../../userActions';
 import { renderPlan } from './renderPlan';
 
@@ -83,4 +85,35 @@ it('does not offer to replan without study times', async () => {
   await renderMissedList({ availabilitySlots: [] });
 
   expect(screen.queryByRole('button', { name: 'Skip all and replan' })).not.toBeOnTheScreen();
+});
+
+describe('a target shortfall that only missed sessions cause', () => {
+  const SHORTFALL_TEXT = 'Maths is 1 h 30 min short of its target';
+  const NOTICE_NAME = `2 missed sessions, ${SHORTFALL_TEXT}, Catch up`;
+
+  function renderPlanWithTarget() {
+    const subjects = [buildSubject({ targetMinutes: 135 })];
+    const data = buildPlannableData({ subjects, sessions: SESSIONS });
+    const planSettings = { generatedAt: NOW.toISOString(), inputHash: hashPlanInput(data) };
+    return renderPlan({ ...data, planSettings });
+  }
+
+  it('appears only in the missed notice on the Plan tab', async () => {
+    await renderPlanWithTarget();
+
+    expect(screen.getByRole('button', { name: /short of its target/ })).toHaveAccessibleName(
+      NOTICE_NAME,
+    );
+  });
+
+  it('opens its fix from the missed sessions', async () => {
+    await renderPlanWithTarget();
+    await pressButton(NOTICE_NAME);
+
+    await pressButton(`${SHORTFALL_TEXT}, Review`);
+
+    expect(
+      await screen.findByRole('button', { name: /short of its target.*Regenerate$/ }),
+    ).toBeOnTheScreen();
+  });
 });
