@@ -11,7 +11,7 @@ describe('findNextSession', () => {
     );
   });
 
-  it('passes over missed, done and skipped sessions', () => {
+  it('ignores missed, done and skipped sessions', () => {
     const sessions = [
       buildSession({ startTime: '09:00' }),
       buildSession({ status: 'done' }),
@@ -23,7 +23,7 @@ describe('findNextSession', () => {
 });
 
 describe('findTargetExam', () => {
-  it('passes over an exam that ended earlier that day', () => {
+  it('ignores an exam that ended earlier that day', () => {
     const laterExam = buildExam({ date: '2027-05-11' });
     const exams = [laterExam, buildExam({ date: TODAY, startTime: '09:00' })];
 

@@ -30,7 +30,7 @@ function buildExamsTomorrow(...names) {
   return buildSubjectsWithExams(...names.map((name) => ({ name, examDates: [TOMORROW] })));
 }
 
-it('has none for a sound plan', async () => {
+it('has none for a plan without warnings', async () => {
   expect(await listPlanNotices()).toEqual([]);
 });
 
