@@ -13,7 +13,7 @@ export function Badge({ label, tone = 'neutral', fillColor, style }) {
 
   return (
     <View style={[styles.badge, { backgroundColor: background }, style]}>
-      <AppText variant="label" style={{ color: foreground }}>
+      <AppText variant="label" isCentered style={{ color: foreground }}>
         {label}
       </AppText>
     </View>

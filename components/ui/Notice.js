@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
@@ -41,7 +42,10 @@ export function Notice({
   const textColor = { color: foreground };
   const Container = onPress ? Touchable : View;
   const containerProps = onPress ? { label, onPress } : { accessible: true };
-  const isActionStacked = useIsCompactLayout() && label.length > MAX_INLINE_LABEL_LENGTH;
+  const hasLargeText = useHasLargeText();
+  const isCompactLayout = useIsCompactLayout();
+  const isActionStacked =
+    hasLargeText || (isCompactLayout && label.length > MAX_INLINE_LABEL_LENGTH);
   const action = Boolean(actionLabel) && (
     <AppText variant="noteStrong" style={[styles.action, textColor]}>
       {actionLabel}

@@ -2,15 +2,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** The title of a month or a week, with arrows that call `onPage(-1)` and `onPage(1)`. */
 export function PagerHeader({ title, detail, action, previousLabel, nextLabel, onPage }) {
+  const hasLargeText = useHasLargeText();
+
   return (
-    <View style={styles.header}>
-      <View style={styles.text}>
+    <View style={[styles.header, hasLargeText && styles.stackedHeader]}>
+      <View style={hasLargeText ? styles.stackedText : styles.text}>
         <AppText role="heading" variant="bodyStrong">
           {title}
         </AppText>
@@ -41,5 +44,7 @@ export function PagerHeader({ title, detail, action, previousLabel, nextLabel, o
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
+  stackedHeader: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   text: { flex: 1 },
+  stackedText: { width: '100%' },
 });

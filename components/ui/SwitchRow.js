@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MOTION_DURATION_MS, RADIUS } from '../../theme/tokens';
 import { ListRow } from './ListRow';
 
@@ -24,12 +25,15 @@ function SwitchMark({ isChecked }) {
   );
 }
 
-/** A `ListRow` that is one switch as a whole. */
-export function SwitchRow({ isChecked, onChange, ...rowProps }) {
+/** A `ListRow` that is one switch as a whole. With large text it omits `leading`. */
+export function SwitchRow({ isChecked, leading, onChange, ...rowProps }) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <ListRow
       role="switch"
       aria-checked={isChecked}
+      leading={!hasLargeText && leading}
       trailing={<SwitchMark isChecked={isChecked} />}
       onPress={() => onChange(!isChecked)}
       {...rowProps}
