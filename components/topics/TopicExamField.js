@@ -7,12 +7,12 @@ import { listExamLabels } from '../../services/exams/examText';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Field } from '../ui/form/Field';
 
-/** Picks the id of an exam of `subject`, or null for all. Absent while the subject has no exam. */
+/** Picks the id of an exam of `subject`, or null for all. Absent with fewer than two exams. */
 export function TopicExamField({ label, subject, value, onChange }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const exams = useSubjectExams(subject.id);
-  if (exams.length === 0) return null;
+  if (exams.length < 2) return null;
 
   const examLabels = listExamLabels(exams, subject, formatter);
   const options = [

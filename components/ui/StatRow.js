@@ -1,14 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 
+const MAX_COMPACT_ROW_LENGTH = 3;
+
 /** Large figures side by side. Each of `stats` is `{ value, label }`. */
 export function StatRow({ stats }) {
+  const hasTwoColumns = useIsCompactLayout() && stats.length > MAX_COMPACT_ROW_LENGTH;
+  const statStyle = [styles.stat, hasTwoColumns && styles.halfRow];
+
   return (
     <View style={styles.row}>
       {stats.map(({ value, label }) => (
-        <View key={label} accessible aria-label={`${value} ${label}`} style={styles.stat}>
+        <View key={label} accessible aria-label={`${value} ${label}`} style={statStyle}>
           <AppText variant="numeral">{value}</AppText>
           <AppText variant="caption" color="textSecondary">
             {label}
@@ -22,4 +28,5 @@ export function StatRow({ stats }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
   stat: { flexGrow: 1 },
+  halfRow: { flexBasis: '40%' },
 });

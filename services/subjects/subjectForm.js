@@ -13,11 +13,17 @@ function parseTargetMinutes(hoursText) {
   return Math.round(Number(text.replace(',', '.')) * MINUTES_PER_HOUR);
 }
 
+/** Returns `targetMinutes` in hours, with the decimal separator of `languageTag`. */
+function formatTargetHours(targetMinutes, languageTag) {
+  if (targetMinutes === null) return '';
+  const hours = targetMinutes / MINUTES_PER_HOUR;
+  return hours.toLocaleString(languageTag, { maximumFractionDigits: 2, useGrouping: false });
+}
+
 /** Returns the editable fields of `subject`, with its target as the text `targetHours`. */
-export function toSubjectFormValues(subject) {
-  const hours =
-    subject.targetMinutes && Number((subject.targetMinutes / MINUTES_PER_HOUR).toFixed(2));
-  return { ...pickKeys(subject, COPIED_FIELDS), targetHours: String(hours ?? '') };
+export function toSubjectFormValues(subject, languageTag) {
+  const targetHours = formatTargetHours(subject.targetMinutes, languageTag);
+  return { ...pickKeys(subject, COPIED_FIELDS), targetHours };
 }
 
 /** Returns `subject` with the form `values` applied. */
@@ -31,14 +37,14 @@ export function applySubjectFormValues(subject, { name, targetHours, ...values }
 }
 
 /** Returns the form values of `subject`, with the edits that `values` make to `previousSubject`. */
-export function rebaseSubjectFormValues(values, previousSubject, subject) {
+export function rebaseSubjectFormValues(values, { previousSubject, subject, languageTag }) {
   const edits = Object.entries(applySubjectFormValues(previousSubject, values)).filter(
     ([field, value]) => value !== previousSubject[field],
   );
   const editedSubject = { ...subject, ...Object.fromEntries(edits) };
   const isTargetEdited = editedSubject.targetMinutes !== subject.targetMinutes;
   return {
-    ...toSubjectFormValues(editedSubject),
+    ...toSubjectFormValues(editedSubject, languageTag),
     ...(isTargetEdited && { targetHours: values.targetHours }),
   };
 }

@@ -20,11 +20,12 @@ import { useValidatedForm } from '../../ui/form/useValidatedForm';
 export function useSubjectForm(subject) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { languageTag } = formatter.locale;
   const today = useToday();
   const subjects = useAppStore((state) => state.subjects);
   const subjectExams = useSubjectExams(subject.id);
   const form = useValidatedForm({
-    defaultValues: toSubjectFormValues(subject),
+    defaultValues: toSubjectFormValues(subject, languageTag),
     validate: (values) =>
       validateSubject(applySubjectFormValues(subject, values), {
         subjects,
@@ -43,12 +44,16 @@ export function useSubjectForm(subject) {
     const base = baseRef.current;
     if (base.subject === subject && base.subjectExams === subjectExams) return;
     baseRef.current = { subject, subjectExams, isStored };
-    const values = rebaseSubjectFormValues(getValues(), base.subject, subject);
-    reset(toSubjectFormValues(subject));
+    const values = rebaseSubjectFormValues(getValues(), {
+      previousSubject: base.subject,
+      subject,
+      languageTag,
+    });
+    reset(toSubjectFormValues(subject, languageTag));
     // The first exam stores every edit of a new subject.
     const wasJustStored = isStored && !base.isStored;
     if (!wasJustStored) reset(values, { keepDefaultValues: true });
-  }, [subject, subjectExams, isStored, getValues, reset]);
+  }, [subject, subjectExams, isStored, languageTag, getValues, reset]);
 
   return form;
 }

@@ -12,6 +12,8 @@ const PLAN = {
   sessions: buildDailySessions(4),
 };
 
+const TWO_EXAMS = [...PLAN.exams, buildExam({ id: 'paper2', title: 'Maths Paper 2' })];
+
 describe('the subject page', () => {
   it('shows the hours studied, planned and targeted', async () => {
     await renderMathsPage({
@@ -26,7 +28,7 @@ describe('the subject page', () => {
   });
 
   it('adds a pasted list for one exam', async () => {
-    const { readCollection } = await renderMathsPage({ ...PLAN, topics: [] });
+    const { readCollection } = await renderMathsPage({ ...PLAN, exams: TWO_EXAMS, topics: [] });
 
     await pressButton('Add topics');
     await enterText('Topics', '• Algebra\n\n• Vectors');
@@ -39,6 +41,15 @@ describe('the subject page', () => {
     expect(readCollection('topics')).toMatchObject([{ examId: 'exam' }, { examId: 'exam' }]);
   });
 
+  it('offers no choice of exam when the subject has one', async () => {
+    await renderMathsPage({ ...PLAN, topics: [] });
+
+    await pressButton('Add topics');
+
+    expect(screen.getByLabelText('Topics')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
+  });
+
   it('rates a topic in two taps', async () => {
     const { readCollection } = await renderMathsPage(PLAN);
 
@@ -49,7 +60,7 @@ describe('the subject page', () => {
   });
 
   it('renames, reorders and moves a topic', async () => {
-    const { readCollection } = await renderMathsPage(PLAN);
+    const { readCollection } = await renderMathsPage({ ...PLAN, exams: TWO_EXAMS });
 
     await pressButton(/^Algebra, /);
     await enterText('Name', 'Surds');
