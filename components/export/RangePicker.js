@@ -56,5 +56,5 @@ export function RangePicker({ rangeName, range, onChange }) {
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, paddingHorizontal: SPACING.xs },
-  compactChip: { minWidth: '48%', paddingHorizontal: SPACING.md },
+  compactChip: { flexBasis: '48%', paddingHorizontal: SPACING.md },
 });

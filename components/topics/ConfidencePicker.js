@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { CONFIDENCE_LEVELS } from '../../services/topics/confidence';
 import { describeConfidence } from '../../services/topics/topicText';
 import { SPACING } from '../../theme/tokens';
@@ -8,12 +9,10 @@ import { AppText } from '../ui/AppText';
 import { RadioCard } from '../ui/RadioCard';
 import { ConfidenceMeter } from './ConfidenceMeter';
 
-const MIN_CARD_WIDTH = 84;
-
-/** Shaky, OK or Confident, for the topic named `title`. With large text the cards wrap. */
+/** Shaky, OK or Confident, for the topic named `title`. With large text the cards stack. */
 export function ConfidencePicker({ title, value, onChange }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isStacked = useHasLargeText();
 
   return (
     <View role="radiogroup" aria-label={t('topics.rating.label', { title })} style={styles.row}>
@@ -23,7 +22,7 @@ export function ConfidencePicker({ title, value, onChange }) {
           label={describeConfidence(confidence, t)}
           isSelected={confidence === value}
           onPress={() => onChange(confidence)}
-          style={[styles.card, { minWidth: MIN_CARD_WIDTH * fontScale }]}
+          style={[styles.card, isStacked && styles.stackedCard]}
         >
           <ConfidenceMeter confidence={confidence} />
           <AppText variant="bodyStrong" style={styles.label}>
@@ -38,6 +37,7 @@ export function ConfidencePicker({ title, value, onChange }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   card: { flexGrow: 1, flexBasis: '30%', alignItems: 'center', gap: 6 },
+  stackedCard: { flexBasis: '100%' },
   // Takes the card's padding, so that three cards fit at 320 pt.
   label: { marginHorizontal: -SPACING.md },
 });

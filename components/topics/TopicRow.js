@@ -50,6 +50,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: SPACING.card,
+    paddingVertical: 6,
   },
   // Takes over the ListRow's bottom padding.
   stackedButton: { alignSelf: 'flex-start', marginTop: -SPACING.md, marginBottom: SPACING.xs },

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { Toast } from './Toast';
@@ -34,7 +35,8 @@ function FocusedContent({ children }) {
  *
  * - `isTab`: the tab bar already covers the bottom safe area.
  * - `isScrollable={false}`: `children` bring their own list.
- * - `hasFooterBar`: draws `footer` on a bordered bar, as editors do.
+ * - `hasFooterBar`: draws `footer` on a bordered bar, as editors do. Without it, and with large
+ *   text, `footer` scrolls after `children`, which it would otherwise mostly cover.
  */
 export function Screen({
   header,
@@ -51,6 +53,7 @@ export function Screen({
   // The keyboard covers this inset, and the rest of the bottom bar stands on the keyboard.
   const bottomInset = isTab ? 0 : insets.bottom;
   const keyboardOffset = bottomBarHeight - bottomInset;
+  const isFooterInline = useHasLargeText() && isScrollable && !hasFooterBar;
 
   return (
     <View style={styles.screen}>
@@ -68,6 +71,7 @@ export function Screen({
             {...scrollViewProps}
           >
             {children}
+            {isFooterInline && footer}
           </KeyboardAwareScrollView>
         ) : (
           <KeyboardAvoidingView
@@ -91,7 +95,9 @@ export function Screen({
           </FocusedContent>
         </View>
         <View style={[hasFooterBar && styles.footerBar, { paddingBottom: bottomInset }]}>
-          {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+          {footer && !isFooterInline && (
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          )}
         </View>
       </KeyboardStickyView>
     </View>

@@ -7,6 +7,10 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// A header does not scroll, so its title must leave most of the screen to the content.
+const MAX_TITLE_FONT_SCALE = 1.4;
+const TITLE_LINE_LIMIT = 2;
+
 /** The large title of a tab. `children` are its actions. */
 export function TabHeader({ title, children }) {
   return (
@@ -31,7 +35,13 @@ export function StackHeader({ title, children }) {
         onPress={router.back}
         style={styles.backButton}
       />
-      <AppText role="heading" variant="heading" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={TITLE_LINE_LIMIT}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}

@@ -91,7 +91,7 @@ test.describe('by touch', () => {
     await swipeUp(page);
 
     await expect(page.getByText('23:00')).toBeInViewport();
-    await expect(page.getByText('No study times')).toBeVisible();
+    await expect(page.getByText('No free time')).toBeVisible();
   });
 
   test('a swipe at the last hour scrolls the page', async ({ page }) => {

@@ -4,7 +4,7 @@ import { isNestedRange } from './dateRanges';
 import { getWeeklyMinutes } from './getWeeklyMinutes';
 import { isWeekEmpty, toSlots } from './week';
 
-/** "19 h a week" or "No study times" */
+/** "19 h a week" or "No free time" */
 export function describeWeeklyTotal(week, { t, formatter }) {
   if (isWeekEmpty(week)) return t('availability.emptyWeek');
   const duration = formatter.formatDuration(getWeeklyMinutes(toSlots(week)));

@@ -12,6 +12,8 @@ import { Chip, ChipGroup } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { TextButton } from '../../ui/TextButton';
 
+const MAX_INLINE_RANGE_COUNT = 2;
+
 function RangeChips({ weekday, ranges, onEdit }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -41,7 +43,7 @@ export function DayRow({ weekday, ranges, onAdd, onEdit, onCopy }) {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatter();
   const styles = useStyles();
-  const isCompactLayout = useIsCompactLayout();
+  const isStacked = useIsCompactLayout() || ranges.length > MAX_INLINE_RANGE_COUNT;
   const day = formatWeekday(weekday);
   const rangeChips = <RangeChips weekday={weekday} ranges={ranges} onEdit={onEdit} />;
 
@@ -51,7 +53,7 @@ export function DayRow({ weekday, ranges, onAdd, onEdit, onCopy }) {
         <AppText role="heading" aria-label={day} variant="bodyStrong" style={styles.dayName}>
           {formatWeekday(weekday, 'short')}
         </AppText>
-        <View style={styles.inlineRanges}>{!isCompactLayout && rangeChips}</View>
+        <View style={styles.inlineRanges}>{!isStacked && rangeChips}</View>
         {ranges.length > 0 && (
           <TextButton
             label={t('availability.copy.shortTitle')}
@@ -67,7 +69,7 @@ export function DayRow({ weekday, ranges, onAdd, onEdit, onCopy }) {
           onPress={onAdd}
         />
       </View>
-      {isCompactLayout && <View style={styles.stackedRanges}>{rangeChips}</View>}
+      {isStacked && <View style={styles.stackedRanges}>{rangeChips}</View>}
     </View>
   );
 }

@@ -3,10 +3,14 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useNow } from '../../../hooks/useNow';
+import { isExamUpcoming } from '../../../services/exams/examSchedule';
+import { toWallClock } from '../../../utils/times';
 import { Notice } from '../../ui/Notice';
 
-function selectNeedsStudyTimes({ exams, availabilitySlots, planSettings }) {
-  return exams.length > 0 && availabilitySlots.length === 0 && !planSettings.generatedAt;
+function selectNeedsStudyTimes({ exams, availabilitySlots, planSettings }, wallClock) {
+  if (availabilitySlots.length > 0 || planSettings.generatedAt) return false;
+  return exams.some((exam) => isExamUpcoming(exam, wallClock));
 }
 
 // Availability opens above the Plan tab, so that saving it leads to "Generate plan".
@@ -18,7 +22,8 @@ function openAvailability() {
 /** Leads from the first exams to the one step that a first plan still needs. */
 export function StudyTimesNotice() {
   const { t } = useTranslation();
-  const needsStudyTimes = useAppStore(selectNeedsStudyTimes);
+  const wallClock = toWallClock(useNow());
+  const needsStudyTimes = useAppStore((state) => selectNeedsStudyTimes(state, wallClock));
   if (!needsStudyTimes) return null;
 
   return (

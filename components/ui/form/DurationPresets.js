@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { SPACING } from '../../../theme/tokens';
 import { Chip, ChipGroup } from '../Chip';
 
 /** One chip for each of `presets`, in minutes, for the duration field named `label`. */
@@ -17,8 +19,14 @@ export function DurationPresets({ label, presets, value, onChange, style }) {
           label={formatDuration(minutes)}
           isSelected={minutes === value}
           onPress={() => onChange(minutes)}
+          style={styles.chip}
         />
       ))}
     </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits four presets on one line at 320 pt.
+  chip: { paddingHorizontal: SPACING.sm },
+});

@@ -29,7 +29,7 @@ describe('presets', () => {
 
     await pressControl('checkbox', 'Evenings');
 
-    expect(services.screenReader.announcements).toContain('10\u00a0h a week');
+    expect(services.screenReader.announcements).toContain('10\u00a0h a\u00a0week');
   });
 });
 

@@ -65,7 +65,7 @@ it('paints nothing when the system cancels a drag', async () => {
     State.CANCELLED,
   );
 
-  expect(screen.getByText('No study times')).toBeOnTheScreen();
+  expect(screen.getByText('No free time')).toBeOnTheScreen();
 });
 
 it('stores the last cell of the night hours up to 24:00', async () => {

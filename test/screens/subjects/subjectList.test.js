@@ -35,6 +35,13 @@ describe('the Subjects tab', () => {
     expect(screen.getByRole('button', { name: 'Maths, No exam – not planned' })).toBeOnTheScreen();
   });
 
+  it('does not ask for study times when every exam is over', async () => {
+    await renderSubjectsTab([buildExam({ date: '2027-04-01' })]);
+
+    expect(screen.getByText('No exams ahead')).toBeOnTheScreen();
+    expect(screen.queryByText('Next, when can you study?')).not.toBeOnTheScreen();
+  });
+
   it('counts down to the next exam', async () => {
     await renderSubjectsTab([
       buildExam({ date: '2027-04-22', startTime: '09:00', location: 'Gym' }),
