@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 
 import { PlanSummarySheet } from '../components/generation/PlanSummarySheet';
 import { PlanWarningNotice } from '../components/generation/PlanWarningNotice';
-import { useWarningMessages } from '../components/generation/useWarningMessages';
+import { useWarningSummary } from '../components/generation/useWarningSummary';
 import { MissedSessions } from '../components/sessions/MissedSessions';
 import { useSheet } from '../hooks/useSheet';
 
 export default function MissedSessionsScreen() {
   const summarySheet = useSheet();
-  const { missedShortfallMessage } = useWarningMessages();
+  const { missedShortfallMessage } = useWarningSummary();
 
   return (
     <>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/useAppStore';
 import { Notice } from '../ui/Notice';
 
-/** Shows a `message` of `useWarningMessages`. `onReview` receives the summary sheet's report. */
+/** Shows a `message` of `useWarningSummary`. `onReview` receives the summary sheet's report. */
 export function PlanWarningNotice({ message, onReview }) {
   const { t } = useTranslation();
   const reviewPlan = useAppStore((state) => state.reviewPlan);

@@ -5,19 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { useMissedSessions } from '../sessions/useMissedSessions';
 import { Notice } from '../ui/Notice';
 
-/** Counts the missed sessions, above the optional `shortfallMessage` that they cause. */
-export function MissedNotice({ shortfallMessage }) {
+/** Counts the missed sessions, and the `shortfallCount` targets that fall short without them. */
+export function MissedNotice({ shortfallCount }) {
   const { t } = useTranslation();
   const missedCount = useMissedSessions().length;
   if (missedCount === 0) return null;
 
   const countText = t('missed.notice', { count: missedCount });
+  const textProps =
+    shortfallCount > 0
+      ? {
+          title: countText,
+          message: t('generation.outcome.shortTargets', { count: shortfallCount }),
+        }
+      : { message: countText };
 
   return (
     <Notice
       icon={History}
-      title={shortfallMessage && countText}
-      message={shortfallMessage ?? countText}
+      {...textProps}
       actionLabel={t('missed.review')}
       onPress={() => router.navigate('/missed')}
     />

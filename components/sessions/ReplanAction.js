@@ -5,6 +5,9 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
+// The hint is in a fixed footer, where larger text would leave the list little height.
+const MAX_HINT_FONT_SCALE = 1.3;
+
 /** Skips any `missedSessions` and regenerates. `onReplan` receives the summary sheet's report. */
 export function ReplanAction({ missedSessions, onReplan }) {
   const { t } = useTranslation();
@@ -17,7 +20,12 @@ export function ReplanAction({ missedSessions, onReplan }) {
 
   return (
     <>
-      <AppText variant="caption" color="textSecondary" isCentered>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+      >
         {t('missed.replanHint')}
       </AppText>
       <Button

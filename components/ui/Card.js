@@ -57,16 +57,17 @@ const useStyles = createStylesHook((colors) => ({
   padded: { padding: SPACING.lg },
   clipped: { overflow: 'hidden' },
   divider: { height: 1, backgroundColor: colors.border },
+  // The divider is a top border, as a virtualised row can overlap the previous one by a point.
   segment: {
     backgroundColor: colors.surface,
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.border,
   },
-  firstSegment: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
+  firstSegment: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  lastSegment: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
   },
-  lastSegment: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 }));

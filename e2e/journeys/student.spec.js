@@ -100,7 +100,7 @@ test('a student keeps a plan through shifts, four days of illness and a moved ex
 
   await test.step('ticks off the first week', async () => {
     await relaunchApp(page, ILLNESS_START);
-    await tapButton(page, /missed sessions, Catch up$/);
+    await tapButton(page, /missed sessions, .*Catch up$/);
     await tapButton(page, 'Mark all done');
     await tapButton(page, 'Back to my plan');
   });

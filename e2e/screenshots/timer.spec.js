@@ -15,6 +15,11 @@ import { getControl, openTab, tapButton } from '../support/userActions';
 const DEMO_DATA = createDemoData(NOW);
 const NEXT_SESSION = DEMO_DATA.sessions.find((session) => session.date === TODAY);
 const SESSION_LINK = { subjectId: NEXT_SESSION.subjectId, sessionId: NEXT_SESSION.id };
+const CONTINUOUS_DATA = {
+  ...DEMO_DATA,
+  topics: [],
+  appSettings: { ...DEMO_DATA.appSettings, rhythmName: 'continuous' },
+};
 const LONG_NAME = 'Advanced Quantitative Methods for the Social Sciences Part 2';
 
 function openTimer(page, data) {
@@ -49,7 +54,7 @@ test('idle timer', async ({ page }) => {
 });
 
 test('running and paused timer', async ({ page }) => {
-  await openTimer(page, { ...DEMO_DATA, topics: [], timer: buildRunningTimer(27, SESSION_LINK) });
+  await openTimer(page, { ...CONTINUOUS_DATA, timer: buildRunningTimer(27, SESSION_LINK) });
   await captureScreen(page, 'timer-running');
 
   await openTab(page, 'Subjects');
@@ -66,12 +71,7 @@ test('running and paused timer', async ({ page }) => {
 
 test('timer that completes its session', async ({ page }) => {
   const logs = [...DEMO_DATA.logs, buildLogAt(TODAY, '09:00', { ...SESSION_LINK, minutes: 20 })];
-  await openTimer(page, {
-    ...DEMO_DATA,
-    topics: [],
-    logs,
-    timer: buildRunningTimer(20, SESSION_LINK),
-  });
+  await openTimer(page, { ...CONTINUOUS_DATA, logs, timer: buildRunningTimer(20, SESSION_LINK) });
   await captureScreen(page, 'timer-complete');
 
   await tapButton(page, 'Stop');

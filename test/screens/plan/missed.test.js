@@ -88,8 +88,7 @@ it('does not offer to replan without study times', async () => {
 });
 
 describe('a target shortfall that only missed sessions cause', () => {
-  const SHORTFALL_TEXT = 'Maths is 1 h 30 min short of its target';
-  const NOTICE_NAME = `2 missed sessions, ${SHORTFALL_TEXT}, Catch up`;
+  const NOTICE_NAME = '2 missed sessions, 1 target would fall short, Catch up';
 
   function renderPlanWithTarget() {
     const subjects = [buildSubject({ targetMinutes: 135 })];
@@ -101,16 +100,14 @@ describe('a target shortfall that only missed sessions cause', () => {
   it('appears only in the missed notice on the Plan tab', async () => {
     await renderPlanWithTarget();
 
-    expect(screen.getByRole('button', { name: /short of its target/ })).toHaveAccessibleName(
-      NOTICE_NAME,
-    );
+    expect(screen.getByRole('button', { name: /target/ })).toHaveAccessibleName(NOTICE_NAME);
   });
 
   it('opens its fix from the missed sessions', async () => {
     await renderPlanWithTarget();
     await pressButton(NOTICE_NAME);
 
-    await pressButton(`${SHORTFALL_TEXT}, Review`);
+    await pressButton('Maths is 1 h 30 min short of its target, Review');
 
     expect(
       await screen.findByRole('button', { name: /short of its target.*Regenerate$/ }),

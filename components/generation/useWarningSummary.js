@@ -8,11 +8,11 @@ import { getWarningTitle } from '../../services/planner/warnings/warningNotices'
 import { useMissedSessions } from '../sessions/useMissedSessions';
 
 /**
- * Summarises the generated plan's warnings: `missedShortfallMessage` for those that only missed
- * sessions cause, and `warningMessage` for the others. Each is null when there is no such warning,
- * and for an out-of-date plan, which has its own notice.
+ * Summarises the generated plan's warnings: the shortfalls that only missed sessions cause, and the
+ * others in `warningMessage`. A message is null without such a warning. An out-of-date plan has
+ * none, as it has its own notice.
  */
-export function useWarningMessages() {
+export function useWarningSummary() {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const input = usePlanInput();
@@ -21,6 +21,7 @@ export function useWarningMessages() {
   const isCurrent = planSettings.inputHash !== null && !isPlanOutOfDate(input);
   const warnings = isCurrent ? listPlanWarnings(input) : [];
   const isMissed = (warning) => isMissedShortfall(warning, { subjects, missedSessions });
+  const missedShortfalls = warnings.filter(isMissed);
 
   function summarizeWarnings([firstWarning, ...otherWarnings]) {
     if (!firstWarning) return null;
@@ -30,7 +31,8 @@ export function useWarningMessages() {
   }
 
   return {
-    missedShortfallMessage: summarizeWarnings(warnings.filter(isMissed)),
+    missedShortfallCount: missedShortfalls.length,
+    missedShortfallMessage: summarizeWarnings(missedShortfalls),
     warningMessage: summarizeWarnings(warnings.filter((warning) => !isMissed(warning))),
   };
 }
