@@ -100,8 +100,10 @@ const useStyles = createStylesHook((colors) => ({
   content: { flexGrow: 1, ...SCREEN_CONTENT_PADDING },
   cards: { gap: SPACING.md },
   stickyHeader: { backgroundColor: colors.background },
-  header: { gap: 2, padding: SPACING.xs, paddingTop: 6 },
+  // The header is sticky, so it draws the divider.
+  header: { borderBottomWidth: 1, gap: 2, padding: SPACING.xs, paddingTop: 6 },
   body: {
+    borderTopWidth: 0,
     flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SPACING.xs,
