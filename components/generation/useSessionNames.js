@@ -12,14 +12,12 @@ export function useSessionNames(sessions) {
   const { formatDate, formatList } = useFormatter();
   const subjects = useAppStore((state) => state.subjects);
 
-  const names = sessions
-    .slice(0, MAX_NAMED_SESSIONS)
-    .map(({ subjectId, date }) =>
-      t('generation.locked.session', {
-        name: findById(subjects, subjectId).name,
-        date: formatDate(date),
-      }),
-    );
+  const names = sessions.slice(0, MAX_NAMED_SESSIONS).map(({ subjectId, date }) =>
+    t('generation.locked.session', {
+      name: findById(subjects, subjectId).name,
+      date: formatDate(date),
+    }),
+  );
   const count = sessions.length - MAX_NAMED_SESSIONS;
   return formatList(count > 0 ? [...names, t('generation.locked.more', { count })] : names);
 }

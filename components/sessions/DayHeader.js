@@ -21,7 +21,7 @@ export function DayHeader({ date, summary, onOpenDayMenu, onAddSession, style })
     <View style={[styles.row, style]}>
       <SectionHeader
         title={formatter.formatRelativeDate(date)}
-        detail={describeDayTotals(summary, { t, formatter })}
+        detail={describeDayTotals(summary, { isPast: date < today, t, formatter })}
         style={styles.text}
       />
       {onOpenDayMenu && (

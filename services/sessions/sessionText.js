@@ -25,12 +25,13 @@ export function describeSession(session, subject, formatter) {
 }
 
 /** Returns the text for a `summary` from `summarizeSessions`, or null for a day without sessions. */
-export function describeDayTotals(summary, { t, formatter }) {
+export function describeDayTotals(summary, { isPast, t, formatter }) {
   const { sessionCount, doneCount, totalMinutes, remainingMinutes } = summary;
   if (sessionCount === 0) return null;
   const totalText = formatter.formatDuration(totalMinutes);
   if (doneCount === 0) return totalText;
   if (doneCount === sessionCount) return t('plan.dayComplete', { duration: totalText });
+  if (isPast) return t('plan.pastDayProgress', { doneCount, sessionCount });
   const duration = formatter.formatDuration(remainingMinutes);
   return t('plan.dayProgress', { doneCount, sessionCount, duration });
 }

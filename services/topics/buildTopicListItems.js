@@ -37,5 +37,7 @@ export function buildTopicListItems({
     const items = buildSectionItems(exam.id, title, topicsByExamId.get(exam.id));
     (isUpcoming ? upcomingItems : finishedItems).push(...items);
   });
-  return [...upcomingItems, ...finishedItems];
+  const items = [...upcomingItems, ...finishedItems];
+  const needsHeadings = subjectExams.length > 1 || subjectTopics.some((topic) => topic.examId);
+  return needsHeadings ? items : items.filter((item) => item.type === 'topic');
 }
