@@ -71,6 +71,12 @@ test('12 topics and their sheets', async ({ page }) => {
   await captureScreen(page, 'topics-editor');
 });
 
+test('topics of a single exam', async ({ page }) => {
+  const data = { ...PLAN, exams: PLAN.exams.slice(1), topics: buildNumberedTopics(4) };
+  await openApp(page, { path: '/subject/maths', data });
+  await captureScreen(page, 'topics-one-exam');
+});
+
 test('300 topics, and one more', async ({ page }) => {
   await openApp(page, {
     path: '/subject/maths',

@@ -27,9 +27,14 @@ export function SubjectPageList({ subject, onTopicPress, onConfidencePress }) {
   const subjectExams = useSubjectExams(subject.id);
   const subjectTopics = getSubjectTopics(topics, subject.id);
 
-  function renderItem({ item }) {
+  function renderItem({ item, index }) {
     if (item.type === 'heading') {
-      return <SectionLabel title={item.title} style={styles.heading} />;
+      return (
+        <SectionLabel
+          title={item.title}
+          style={[styles.heading, index > 0 && styles.laterHeading]}
+        />
+      );
     }
     return (
       <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
@@ -58,6 +63,7 @@ export function SubjectPageList({ subject, onTopicPress, onConfidencePress }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-  heading: { paddingTop: SPACING.lg, paddingBottom: 10 },
+  header: { gap: SPACING.md, paddingBottom: SPACING.lg },
+  heading: { paddingBottom: 10 },
+  laterHeading: { paddingTop: SPACING.lg },
 });
