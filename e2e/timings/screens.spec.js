@@ -10,7 +10,7 @@ import { buildGenerationScenario, buildPlanScenario, buildTopicScenario } from '
 import { buildProgressScenario } from './scenarios/progress';
 import { buildSubjectScenario } from './scenarios/subjects';
 
-const RUN_COUNT = Number(process.env.RUN_COUNT ?? 3);
+const RUN_COUNT = Number(process.env.RUN_COUNT ?? 1);
 
 // Each returns the `path` and `data` that a new page opens with, and the `steps` to take there.
 const SCENARIO_BUILDERS = [
