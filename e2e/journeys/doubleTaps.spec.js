@@ -5,6 +5,7 @@ import { expect, test } from '@playwright/test';
 import { FORMAT_VERSION_KEY } from '../../services/storage/storageKeys';
 import {
   buildExam,
+  buildException,
   buildLog,
   buildOverride,
   buildSession,
@@ -175,6 +176,26 @@ for (const viewport of VIEWPORTS) {
         sheet: 'Remove these different hours?',
       });
       await doubleTapButton(page, /^Remove/, { path: '/availability' });
+    });
+
+    test('removing days off, busy times and study times', async ({ page }) => {
+      const path = '/availability';
+      const availabilityExceptions = [
+        ...['2027-04-16', '2027-04-20'].map((date) => buildException(date)),
+        buildException('2027-04-22', { startTime: '09:00', endTime: '12:00' }),
+        buildException('2027-04-23', { startTime: '14:00', endTime: '16:00' }),
+      ];
+      await openApp(page, { path, data: { ...PLAN_DATA, availabilityExceptions } });
+
+      await doubleTapButton(page, /^Remove days off.*16 Apr/, { path });
+      await doubleTapButton(page, /^Remove busy time 09:00/, { path });
+      await tapControl(page, 'radio', 'List');
+      await doubleTapButton(page, 'Monday, 17:00–19:00', { sheet: 'Monday' });
+      await doubleTapButton(page, 'Remove this time', { path });
+      await tapButton(page, 'Save availability');
+
+      await expectRecordCount(page, 'availabilityExceptions', 2);
+      await expectRecordCount(page, 'availabilitySlots', 4);
     });
 
     test('deleting earlier seasons, restoring and deleting everything', async ({ page }) => {
