@@ -17,7 +17,7 @@ const BOTH_PLATFORM_DIRECTORIES = [
   'test/acceptance',
   'test/integration',
 ];
-const SINGLE_PLATFORM_DIRECTORIES = ['hooks', 'test/screens'];
+const SINGLE_PLATFORM_DIRECTORIES = ['test/screens'];
 
 const ESBUILD_TRANSFORMER = '<rootDir>/test/setup/transformWithEsbuild.js';
 
@@ -52,6 +52,8 @@ function createProject(displayName, directories) {
     displayName,
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     sandboxInjectedGlobals: INJECTED_GLOBALS,
+    // The recorded calls of React Native's mocks would retain every rendered tree.
+    clearMocks: true,
   };
 }
 
@@ -73,7 +75,7 @@ function createPlatformProject(platform, directories) {
       ],
     },
     setupFiles: [
-      '<rootDir>/test/setup/limitStackTraces.js',
+      '<rootDir>/test/setup/freezeReactClock.js',
       '<rootDir>/test/setup/mockNativeModules.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleErrors.js'],
@@ -84,8 +86,6 @@ function createPlatformProject(platform, directories) {
 module.exports = {
   // The first screen test of a file also transforms and loads the whole app.
   testTimeout: 180_000,
-  // Each screen test file leaves a copy of the app in its worker's heap.
-  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...createProject('node', NODE_DIRECTORIES),

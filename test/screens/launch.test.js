@@ -30,7 +30,6 @@ it('keeps the splash screen until the data has loaded', async () => {
   const storage = createStorageWith();
   const getItem = (key) =>
     new Promise((resolve) => setTimeout(() => resolve(storage.getItem(key)), READ_DELAY_MS));
-  SplashScreen.hide.mockClear();
 
   await renderApp({ storage: { ...storage, getItem } });
   expect(SplashScreen.hide).not.toHaveBeenCalled();

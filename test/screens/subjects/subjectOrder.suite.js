@@ -5,11 +5,7 @@ import { buildOrderedSubjects, listNames } from '../../builders/subjects';
 import { advanceTime, renderApp } from '../../renderApp';
 import { pressButton, pressControl, flushUiUpdates } from '../../userActions';
 
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
-
 const DROP_ANIMATION_MS = 1000;
-
-beforeEach(() => Haptics.selectionAsync.mockClear());
 
 function renderThreeSubjects() {
   const subjects = buildOrderedSubjects([{ name: 'Maths', priority: 'high' }, 'Art', 'French']);

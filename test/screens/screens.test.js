@@ -1,0 +1,3 @@
+import { describeSuites } from '../describeSuites';
+
+describeSuites(__dirname);
