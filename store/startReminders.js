@@ -1,7 +1,10 @@
 import { i18n } from '../i18n/i18n';
 import { assignNotificationIds } from '../services/reminders/assignNotificationIds';
 import { listReminders } from '../services/reminders/listReminders';
+import { createContentContext } from '../services/reminders/reminderContent';
 import { synchronizeReminders } from '../services/reminders/synchronizeReminders';
+import { toDateString } from '../utils/dates';
+import { selectTopicLookup } from './selectTopicLookup';
 
 const INPUT_STATE_NAMES = [
   'subjects',
@@ -37,12 +40,8 @@ export function startReminders(store, { notifier, system }) {
 
   // Synchronous, so that the ids share the write of the change that caused them. It bypasses
   // `commitChanges`, which would end the undo of that change.
-  function storeNotificationIds() {
+  function storeNotificationIds({ upcoming }) {
     const state = store.getState();
-    const { upcoming } = listReminders(state, {
-      now: new Date(),
-      maxCount: notifier.maxPendingCount,
-    });
     const sessions = assignNotificationIds(state.sessions, upcoming);
     if (sessions === state.sessions) return;
     isStoringIds = true;
@@ -55,16 +54,20 @@ export function startReminders(store, { notifier, system }) {
     else retryTimeoutId = setTimeout(() => requestRun(retryCount + 1), RETRY_DELAYS_MS[retryCount]);
   }
 
-  async function executeRun(signal, retryCount) {
+  async function executeRun(reminders, signal, retryCount) {
     if (signal.aborted) return;
     try {
-      const permissions = await synchronizeReminders(store.getState(), {
-        notifier,
-        signal,
-        onLateChange: () => requestRun(),
-        now: new Date(),
+      const contentContext = createContentContext(store.getState(), {
+        today: toDateString(new Date()),
         locale: system.getLocale(),
         t: i18n.t,
+        getTopicLookup: selectTopicLookup,
+      });
+      const permissions = await synchronizeReminders(reminders, {
+        notifier,
+        contentContext,
+        signal,
+        onLateChange: () => requestRun(),
       });
       if (!signal.aborted) applyNotificationPermissions(permissions);
     } catch (error) {
@@ -82,8 +85,12 @@ export function startReminders(store, { notifier, system }) {
     abortRun();
     abortController = new AbortController();
     const { signal } = abortController;
-    storeNotificationIds();
-    enqueueReminderRun(() => executeRun(signal, retryCount));
+    const reminders = listReminders(store.getState(), {
+      now: new Date(),
+      maxCount: notifier.maxPendingCount,
+    });
+    storeNotificationIds(reminders);
+    enqueueReminderRun(() => executeRun(reminders, signal, retryCount));
   }
 
   // A failure from before a restore or a deletion does not apply to the new data.

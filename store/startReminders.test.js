@@ -1,6 +1,6 @@
 import { createFakeNotifier } from '../dev/standIns/createFakeNotifier';
 import { AMERICAN_LOCALE, createFakeSystem } from '../dev/standIns/createFakeSystem';
-import { buildSession, buildSubject, buildTimer } from '../test/builders/records';
+import { buildSession, buildSubject, buildTimer, buildTopic } from '../test/builders/records';
 import { flushPromises } from '../test/createLoadedStore';
 import { createReminderStore, listPendingIds } from '../test/createReminderStore';
 import { readStoredCollection } from '../test/createTestServices';
@@ -52,6 +52,14 @@ describe('scheduling', () => {
     await commitAndFlush(store, { subjects: [buildSubject({ id: 'maths', name: 'Algebra' })] });
 
     expect(notifier.pendingReminders[0].body).toBe('Today: Algebra 17:00');
+  });
+
+  it('follows an added topic', async () => {
+    const { store, notifier } = await createReminderStore();
+
+    await commitAndFlush(store, { topics: [buildTopic({ title: 'Vectors' })] });
+
+    expect(notifier.pendingReminders[0].body).toBe('Today: Maths 17:00 (Vectors)');
   });
 
   it('uses the clock format of the phone', async () => {

@@ -10,6 +10,8 @@ import {
   buildTopic,
 } from '../../test/builders/records';
 import { t } from '../../test/textContext';
+import { toDateString } from '../../utils/dates';
+import { createTopicLookup } from '../topics/topicLookup';
 import { listReminders } from './listReminders';
 import { createContentContext } from './reminderContent';
 
@@ -22,7 +24,12 @@ function listRemindersInMode(reminderMode, { now = NOW, maxCount = 60, ...collec
     appSettings: { remindersOn: true, reminderMode },
     ...collections,
   });
-  const context = createContentContext(data, { now, locale: BRITISH_LOCALE, t });
+  const context = createContentContext(data, {
+    today: toDateString(now),
+    locale: BRITISH_LOCALE,
+    t,
+    getTopicLookup: createTopicLookup,
+  });
   return listReminders(data, { now, maxCount }).upcoming.map(({ createContent, ...reminder }) => ({
     ...reminder,
     ...createContent(context),

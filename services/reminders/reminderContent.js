@@ -1,23 +1,23 @@
-import { toDateString } from '../../utils/dates';
 import { indexById, sumMinutes } from '../../utils/records';
 import { describeExamCountdown, getExamName } from '../exams/examText';
 import { createFormatter } from '../formatting/createFormatter';
 import { findTargetExam } from '../sessions/sessionQueries';
-import { createTopicLookup } from '../topics/topicLookup';
 import { describeTopics } from '../topics/topicText';
 
 function getSubjectName(session, subjectsById) {
   return subjectsById.get(session.subjectId).name;
 }
 
-/** Returns the `context` that a reminder's `createContent` takes. */
-export function createContentContext(data, { now, locale, t }) {
-  const today = toDateString(now);
-  const { getSessionTopics } = createTopicLookup(data, today);
+/**
+ * Returns the `context` that a reminder's `createContent` takes. `getTopicLookup(data, today)` is
+ * called only for content that names a session's topics.
+ */
+export function createContentContext(data, { today, locale, t, getTopicLookup }) {
+  const getTopics = (session) => getTopicLookup(data, today).getSessionTopics(session).topics;
   return {
     subjectsById: indexById(data.subjects),
     exams: data.exams,
-    getTopicText: (session) => describeTopics(getSessionTopics(session).topics, t),
+    getTopicText: (session) => describeTopics(getTopics(session), t),
     t,
     formatter: createFormatter({ t, locale, today }),
   };

@@ -1,6 +1,4 @@
 import { diffReminders } from './diffReminders';
-import { listReminders } from './listReminders';
-import { createContentContext } from './reminderContent';
 
 export const NOTIFIER_TIMEOUT_MS = 3000;
 const NO_REMINDERS = { upcoming: [], overdue: [] };
@@ -17,24 +15,22 @@ function waitForNotifier(call, onLateResult) {
 }
 
 /**
- * Cancels and schedules what differs between the pending notifications of `notifier` and the
- * reminders of `data`, and resolves to the permissions. It makes no further change once `signal` is
- * aborted. `onLateChange` reports a change that took effect after its timeout.
+ * Cancels and schedules what differs between the pending notifications of `notifier` and
+ * `reminders`, from `listReminders`, and resolves to the permissions. It makes no further change once
+ * `signal` is aborted. `onLateChange` reports a change that took effect after its timeout.
  */
 export async function synchronizeReminders(
-  data,
-  { notifier, signal, onLateChange, now, locale, t },
+  reminders,
+  { notifier, contentContext, signal, onLateChange },
 ) {
   const [permissions, pendingNotifications] = await waitForNotifier(
     Promise.all([notifier.getPermissions(), notifier.listPending()]),
   );
-  const reminders = permissions.canNotify
-    ? listReminders(data, { now, maxCount: notifier.maxPendingCount })
-    : NO_REMINDERS;
-  const contentContext = createContentContext(data, { now, locale, t });
+  if (signal.aborted) return permissions;
+
   const { cancelledIds, newNotifications } = diffReminders(
     pendingNotifications,
-    reminders,
+    permissions.canNotify ? reminders : NO_REMINDERS,
     contentContext,
   );
 
