@@ -18,13 +18,10 @@ export function indexById(records) {
   return new Map(records.map((record) => [record.id, record]));
 }
 
-/** Replaces the record with the same id, or appends `record`. Others keep their identity. */
-export function upsertRecord(records, record) {
-  if (!findById(records, record.id)) return [...records, record];
-  return records.map((current) => (current.id === record.id ? record : current));
-}
-
-/** Like `upsertRecord`, for each of `savedRecords`. With none it returns `records` itself. */
+/**
+ * Returns `records` in which each of `savedRecords` replaces the record with its id, or is appended.
+ * Other records keep their identity, and so does `records` when `savedRecords` is empty.
+ */
 export function upsertRecords(records, savedRecords) {
   if (savedRecords.length === 0) return records;
   const pendingById = indexById(savedRecords);
@@ -34,6 +31,10 @@ export function upsertRecords(records, savedRecords) {
     return replacement ?? record;
   });
   return replacedRecords.concat([...pendingById.values()]);
+}
+
+export function upsertRecord(records, record) {
+  return upsertRecords(records, [record]);
 }
 
 /** Totals the `minutes` of sessions or logs. */
