@@ -1,7 +1,7 @@
 import { i18n } from '../i18n/i18n';
+import { addSessionInterruptions } from '../services/dayChanges/addSessionInterruptions';
 import { getMoveValues } from '../services/dayChanges/dayChangeText';
 import { moveSessionsToNow } from '../services/dayChanges/moveSessionsToNow';
-import { updateInterruptedSessions } from '../services/dayChanges/updateInterruptedSessions';
 import { MAX_SESSION_COUNT } from '../services/limits';
 import { createManualSession } from '../services/sessions/createManualSession';
 import { upsertRecords } from '../utils/records';
@@ -31,9 +31,7 @@ export function createDaySlice({ get }) {
 
     /** Stores `availabilityExceptions` through `replan`, whose result it returns. */
     replanWithExceptions(availabilityExceptions) {
-      const data = { ...get(), availabilityExceptions };
-      const sessions = updateInterruptedSessions(data, toWallClock(new Date()));
-      return get().replan({ sessions, availabilityExceptions });
+      return get().replan(addSessionInterruptions(get(), { availabilityExceptions }, new Date()));
     },
   };
 }
