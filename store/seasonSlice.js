@@ -1,5 +1,5 @@
 import { i18n } from '../i18n/i18n';
-import { hashPlanInput } from '../services/planner/hashPlanInput';
+import { hashPlanInput, isPlanUpToDate } from '../services/planner/hashPlanInput';
 import { dropEarlierSeasons } from '../services/seasons/earlierSeasons';
 import { reindexSubjects } from '../services/subjects/subjectOrder';
 
@@ -10,7 +10,7 @@ export function createSeasonSlice({ get }) {
       const { planSettings, commitWithUndo } = get();
       const changes = dropEarlierSeasons(get(), seasonStart);
       changes.subjects = reindexSubjects(changes.subjects);
-      if (planSettings.inputHash === hashPlanInput(get())) {
+      if (isPlanUpToDate(get())) {
         changes.planSettings = {
           ...planSettings,
           inputHash: hashPlanInput({ ...get(), ...changes }),

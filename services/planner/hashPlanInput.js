@@ -57,8 +57,12 @@ export function hashPlanInput(input) {
   );
 }
 
+/** Returns true when a plan was generated from the values in `input`. */
+export function isPlanUpToDate(input) {
+  return input.planSettings.inputHash === hashPlanInput(input);
+}
+
 /** Returns true when a plan was generated from other values than those in `input`. */
 export function isPlanOutOfDate(input) {
-  const { inputHash } = input.planSettings;
-  return inputHash !== null && inputHash !== hashPlanInput(input);
+  return input.planSettings.inputHash !== null && !isPlanUpToDate(input);
 }
