@@ -4,23 +4,27 @@ import { pickKeys } from '../utils/collections';
 
 /** The path by which actions change collections, with undo and the toast that offers it. */
 export function createChangeSlice({ set, get }) {
-  /** Sets `changes` and `otherState` in one update, and dismisses the previous Undo toast. */
-  function applyChanges(changes, otherState) {
+  /** Validates `changes`, and sets them with `otherState` in one update. */
+  function setValidChanges(changes, otherState) {
     assertValidChanges(get(), changes);
     const oversizedCollectionName = findOversizedCollection(get(), changes);
     if (oversizedCollectionName) {
       set({ oversizedCollectionName, undoSnapshot: null, toast: null });
       return false;
     }
+    set({ ...changes, ...otherState });
+    return true;
+  }
 
-    set((state) => ({
-      ...changes,
+  /** Makes `changes` the latest change, and dismisses the previous Undo toast. */
+  function applyChanges(changes, otherState) {
+    const state = get();
+    return setValidChanges(changes, {
       oversizedCollectionName: null,
       undoSnapshot: pickKeys(state, Object.keys(changes)),
       toast: state.toast?.hasUndo || state.oversizedCollectionName ? null : state.toast,
       ...otherState,
-    }));
-    return true;
+    });
   }
 
   // Any change can redirect the derived topics, so the snapshots are taken on this shared path.
@@ -48,6 +52,9 @@ export function createChangeSlice({ set, get }) {
      */
     commitWithUndo: (changes, message, action) =>
       applyNewChanges(changes, { toast: { message, hasUndo: true, action } }),
+
+    /** Validates like `commitChanges`, but Undo still reverts the change before this one. */
+    commitOutsideUndo: (changes) => setValidChanges(changes),
 
     /** Reverts the latest change. A second call does nothing. */
     undoLastChange() {

@@ -39,18 +39,37 @@ it('does not redo the change on a second undo', async () => {
 it('undoes only the latest change', async () => {
   const store = await createStoreWithUndoableDeletion();
 
-  store.getState().updateAppSettings({ theme: 'dark' });
+  store.getState().commitChanges({ exams: [buildExam()] });
   store.getState().undoLastChange();
 
-  expect(store.getState()).toMatchObject({ sessions: [], appSettings: { theme: 'system' } });
+  expect(store.getState()).toMatchObject({ sessions: [], exams: [] });
 });
 
 it('dismisses the undo toast at the next change of data', async () => {
   const store = await createStoreWithUndoableDeletion();
 
-  store.getState().updateAppSettings({ theme: 'dark' });
+  store.getState().commitChanges({ exams: [buildExam()] });
 
   expect(store.getState().toast).toBeNull();
+});
+
+describe('a change of app settings', () => {
+  it('keeps the undo toast', async () => {
+    const store = await createStoreWithUndoableDeletion();
+
+    store.getState().updateAppSettings({ theme: 'dark' });
+
+    expect(store.getState().toast.hasUndo).toBe(true);
+  });
+
+  it('remains when the change before it is undone', async () => {
+    const store = await createStoreWithUndoableDeletion();
+    store.getState().updateAppSettings({ theme: 'dark' });
+
+    store.getState().undoLastChange();
+
+    expect(store.getState()).toMatchObject({ sessions: SESSIONS, appSettings: { theme: 'dark' } });
+  });
 });
 
 describe('validation', () => {

@@ -1,16 +1,11 @@
 import { i18n } from '../i18n/i18n';
 
 /** The `appSettings` that the Plan tab writes. */
-export function createPlanTabSlice({ set, get }) {
-  // Not through `commitChanges`, which would end the undo of the latest change.
-  function setAppSettings(changes) {
-    set(({ appSettings }) => ({ appSettings: { ...appSettings, ...changes } }));
-  }
-
+export function createPlanTabSlice({ get }) {
   return {
-    setPlanView: (planView) => setAppSettings({ planView }),
+    setPlanView: (planView) => get().updateAppSettings({ planView }),
 
-    dismissReminderOffer: () => setAppSettings({ remindersOffered: true }),
+    dismissReminderOffer: () => get().updateAppSettings({ remindersOffered: true }),
 
     async acceptReminderOffer() {
       const { dismissReminderOffer, enableReminders, showToast, showErrorToast } = get();

@@ -23,8 +23,8 @@ export function createSettingsSlice({ set, get, services }) {
     requestNotificationPermission: requestPermission,
 
     updateAppSettings(changes) {
-      const { appSettings, commitChanges } = get();
-      commitChanges({ appSettings: { ...appSettings, ...changes } });
+      const { appSettings, commitOutsideUndo } = get();
+      commitOutsideUndo({ appSettings: { ...appSettings, ...changes } });
     },
 
     /**

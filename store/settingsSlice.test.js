@@ -39,6 +39,20 @@ it('treats a rejected permission request as a denial', async () => {
   expect(store.getState().reminderFailure).toBe('permissionDenied');
 });
 
+it('keeps the undo of a change whose reminder run switches reminders off', async () => {
+  const { store, notifier } = await createReminderStore();
+  notifier.canNotify = false;
+  store.getState().deleteSession('algebra');
+  await flushPromises();
+
+  store.getState().undoLastChange();
+
+  expect(store.getState()).toMatchObject({
+    sessions: [{ id: 'algebra' }],
+    appSettings: { remindersOn: false },
+  });
+});
+
 describe('permission granted in system settings', () => {
   it('switches on the reminders that a denial switched off', async () => {
     const { store, ...services } = await createDeniedStore();

@@ -38,8 +38,8 @@ export function startReminders(store, { notifier, system }) {
   let retryTimeoutId = null;
   let isStoringIds = false;
 
-  // Synchronous, so that the ids share the write of the change that caused them. It bypasses
-  // `commitChanges`, which would end the undo of that change.
+  // Synchronous, so that the ids share the write of the change that caused them. It bypasses the
+  // commit functions, whose size limit must not refuse the ids of a change that it has accepted.
   function storeNotificationIds({ upcoming }) {
     const state = store.getState();
     const sessions = assignNotificationIds(state.sessions, upcoming);
