@@ -16,6 +16,11 @@ export function createGroupLookup(items, getKey) {
   return (key) => groups.get(key) ?? [];
 }
 
+/** Returns true when both arrays hold the same items, by identity, in the same order. */
+export function areArraysEqual(first, second) {
+  return first.length === second.length && first.every((item, index) => item === second[index]);
+}
+
 export function sumBy(items, getValue) {
   return items.reduce((total, item) => total + getValue(item), 0);
 }

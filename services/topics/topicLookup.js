@@ -1,8 +1,8 @@
 import { memoize } from '../../utils/memoize';
 import { findById, indexById } from '../../utils/records';
 import { assignSubjectTopics } from './assignment/assignSubjectTopics';
-import { createInputLookup } from './assignment/createInputLookup';
-import { createShownTopicsLookup } from './createShownTopicsLookup';
+import { areInputsEqual, createInputLookup } from './assignment/createInputLookup';
+import { listShownTopicIds } from './createShownTopicsLookup';
 
 /** The result of `getSessionTopics` for a session without topics. */
 export const NO_SESSION_TOPICS = {
@@ -65,7 +65,7 @@ function indexSubject(input) {
  * Returns a function from a session's id to the entry with the topics that it showed, if it is a
  * missed session of `input`. These cover nothing, and each is assigned on first use.
  */
-function createMissedEntryLookup(input, getShownTopicIds) {
+function createMissedEntryLookup(input) {
   const missedSessionsById = indexById(
     input.sessions.filter(({ status, date }) => status === 'planned' && date < input.today),
   );
@@ -73,21 +73,29 @@ function createMissedEntryLookup(input, getShownTopicIds) {
   return memoize((sessionId) => {
     const session = missedSessionsById.get(sessionId);
     if (!session) return null;
-    const topics = getShownTopicIds(session).map((id) => findById(input.topics, id));
+    const topics = listShownTopicIds(session, input).map((id) => findById(input.topics, id));
     return { ...NO_SESSION_TOPICS, topics };
   });
 }
 
-/** Answers questions about the topics in `data`. Each subject is assigned on first use. */
-export function createTopicLookup(data, today) {
+/**
+ * Answers questions about the topics in `data`. Each subject is assigned on first use. Lookups that
+ * share `indexCache` return the same objects for a subject whose records are unchanged.
+ */
+export function createTopicLookup(data, today, indexCache = new Map()) {
   const getInput = createInputLookup(data, today);
-  const getShownTopicIds = createShownTopicsLookup(data, today);
   const getSubjectIndex = memoize((subjectId) => {
     const input = getInput(subjectId);
-    return {
+    const cachedIndex = indexCache.get(subjectId);
+    if (cachedIndex && areInputsEqual(cachedIndex.input, input)) return cachedIndex;
+
+    const index = {
+      input,
       ...indexSubject(input),
-      findMissedEntry: createMissedEntryLookup(input, getShownTopicIds),
+      findMissedEntry: createMissedEntryLookup(input),
     };
+    indexCache.set(subjectId, index);
+    return index;
   });
 
   return {

@@ -1,4 +1,4 @@
-import { groupBy } from '../../../utils/collections';
+import { areArraysEqual, groupBy } from '../../../utils/collections';
 import { sortByStart } from '../../../utils/records';
 import { isInSeason } from '../../seasons/seasons';
 import { getSubjectTopics } from '../topicQueries';
@@ -23,4 +23,15 @@ export function createInputLookup({ topics, exams, sessions, logs = [], planSett
     loggedSessionIds,
     today,
   });
+}
+
+/** Returns true when two inputs of one subject hold the same records for the same day. */
+export function areInputsEqual(first, second) {
+  return (
+    first.today === second.today &&
+    ['topics', 'exams', 'sessions'].every((name) => areArraysEqual(first[name], second[name])) &&
+    first.sessions.every(
+      ({ id }) => first.loggedSessionIds.has(id) === second.loggedSessionIds.has(id),
+    )
+  );
 }
