@@ -49,6 +49,15 @@ export function startReminders(store, { notifier, system }) {
     isStoringIds = false;
   }
 
+  function createContext() {
+    return createContentContext(store.getState(), {
+      today: toDateString(new Date()),
+      locale: system.getLocale(),
+      t: i18n.t,
+      getTopicLookup: selectTopicLookup,
+    });
+  }
+
   function handleFailure(retryCount) {
     if (retryCount === RETRY_DELAYS_MS.length) reportReminderFailure('schedulingFailed');
     else retryTimeoutId = setTimeout(() => requestRun(retryCount + 1), RETRY_DELAYS_MS[retryCount]);
@@ -57,15 +66,9 @@ export function startReminders(store, { notifier, system }) {
   async function executeRun(reminders, signal, retryCount) {
     if (signal.aborted) return;
     try {
-      const contentContext = createContentContext(store.getState(), {
-        today: toDateString(new Date()),
-        locale: system.getLocale(),
-        t: i18n.t,
-        getTopicLookup: selectTopicLookup,
-      });
       const permissions = await synchronizeReminders(reminders, {
         notifier,
-        contentContext,
+        createContext,
         signal,
         onLateChange: () => requestRun(),
       });

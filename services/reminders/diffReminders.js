@@ -12,12 +12,22 @@ function isSameNotification(pending, notification) {
   );
 }
 
+function toNotifications(reminders, createContext) {
+  if (reminders.length === 0) return [];
+  const context = createContext();
+  return reminders.map(({ id, fireAt, createContent }) => ({
+    id,
+    fireAt,
+    ...createContent(context),
+  }));
+}
+
 /**
  * Returns the `cancelledIds` and `newNotifications` that turn `pendingNotifications` into the result
  * of `listReminders`. An overdue reminder stays while it is pending for the same time, and is never
- * scheduled again.
+ * scheduled again. `createContext` returns the argument of each reminder's `createContent`.
  */
-export function diffReminders(pendingNotifications, { upcoming, overdue }, contentContext) {
+export function diffReminders(pendingNotifications, { upcoming, overdue }, createContext) {
   const pendingById = indexById(pendingNotifications);
   const undelivered = overdue.filter(
     (reminder) => !hasTimeChanged(pendingById.get(reminder.id), reminder),
@@ -26,10 +36,8 @@ export function diffReminders(pendingNotifications, { upcoming, overdue }, conte
 
   return {
     cancelledIds: [...pendingById.keys()].filter((id) => !expectedIds.has(id)),
-    newNotifications: upcoming
-      .map(({ id, fireAt, createContent }) => ({ id, fireAt, ...createContent(contentContext) }))
-      .filter(
-        (notification) => !isSameNotification(pendingById.get(notification.id), notification),
-      ),
+    newNotifications: toNotifications(upcoming, createContext).filter(
+      (notification) => !isSameNotification(pendingById.get(notification.id), notification),
+    ),
   };
 }

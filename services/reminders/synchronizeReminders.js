@@ -21,7 +21,7 @@ function waitForNotifier(call, onLateResult) {
  */
 export async function synchronizeReminders(
   reminders,
-  { notifier, contentContext, signal, onLateChange },
+  { notifier, createContext, signal, onLateChange },
 ) {
   const [permissions, pendingNotifications] = await waitForNotifier(
     Promise.all([notifier.getPermissions(), notifier.listPending()]),
@@ -31,7 +31,7 @@ export async function synchronizeReminders(
   const { cancelledIds, newNotifications } = diffReminders(
     pendingNotifications,
     permissions.canNotify ? reminders : NO_REMINDERS,
-    contentContext,
+    createContext,
   );
 
   const changes = [
