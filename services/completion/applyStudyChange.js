@@ -30,7 +30,9 @@ function listOutcomes(previousData, data, sessionIds) {
 
 /** Returns the `topics`, and the `sessions` of `outcomes` with the topics that they showed. */
 function storeShownTopics(data, outcomes, now) {
-  if (data.topics.length === 0) return { sessions: [], topics: data.topics };
+  if (data.topics.length === 0 || outcomes.length === 0) {
+    return { sessions: [], topics: data.topics };
+  }
 
   const shownSessions = outcomes.map(({ session, previousSession = session }) => ({
     ...session,
@@ -38,8 +40,10 @@ function storeShownTopics(data, outcomes, now) {
     date: previousSession.date,
     startTime: previousSession.startTime,
   }));
+  const subjectIds = new Set(shownSessions.map(({ subjectId }) => subjectId));
+  const subjectSessions = data.sessions.filter(({ subjectId }) => subjectIds.has(subjectId));
   const { sessions, topics } = storeSessionTopics(
-    { ...data, sessions: upsertRecords(data.sessions, shownSessions) },
+    { ...data, sessions: upsertRecords(subjectSessions, shownSessions) },
     shownSessions.map(({ id }) => id),
     now,
   );

@@ -1,5 +1,6 @@
 import hashString from '@emotion/hash';
 
+import { memoizeLast } from '../../utils/memoizeLast';
 import { toWeek } from '../availability/week';
 import { getExamRange } from '../exams/examSchedule';
 
@@ -13,48 +14,50 @@ function listIfSet(value) {
   return value ? [value] : [];
 }
 
+function serializeCollections(subjects, exams, slots, exceptions, overrides) {
+  return [
+    serializeUnordered(subjects, (subject) => [
+      subject.id,
+      subject.priority,
+      subject.sortIndex,
+      subject.sessionMinutes,
+      subject.windowStart,
+      subject.windowEnd,
+      ...listIfSet(subject.targetMinutes),
+    ]),
+    serializeUnordered(exams, (exam) => [exam.subjectId, exam.date, getExamRange(exam)]),
+    toWeek(slots),
+    serializeUnordered(exceptions, ({ date, startTime, endTime }) =>
+      startTime ? [date, startTime, endTime] : date,
+    ),
+    serializeUnordered(overrides, (override) => [
+      override.startDate,
+      override.endDate,
+      override.maxDailyMin,
+      toWeek(override.slots),
+    ]),
+  ];
+}
+
+// The Plan tab compares the hash after every change, and most changes affect none of its values.
+const getSerializedCollections = memoizeLast(serializeCollections);
+
+const getHash = memoizeLast((collections, { planStart, maxDailyMin, breakMin, seasonStart }) =>
+  hashString(
+    JSON.stringify([planStart, maxDailyMin, breakMin, ...collections, ...listIfSet(seasonStart)]),
+  ),
+);
+
 /** Hashes the stored values that affect planning. Names, colours and record order do not. */
 export function hashPlanInput(input) {
-  const { planStart, maxDailyMin, breakMin, seasonStart } = input.planSettings;
-  const subjects = serializeUnordered(input.subjects, (subject) => [
-    subject.id,
-    subject.priority,
-    subject.sortIndex,
-    subject.sessionMinutes,
-    subject.windowStart,
-    subject.windowEnd,
-    ...listIfSet(subject.targetMinutes),
-  ]);
-  const exams = serializeUnordered(input.exams, (exam) => [
-    exam.subjectId,
-    exam.date,
-    getExamRange(exam),
-  ]);
-  const week = toWeek(input.availabilitySlots);
-  const exceptions = serializeUnordered(
+  const collections = getSerializedCollections(
+    input.subjects,
+    input.exams,
+    input.availabilitySlots,
     input.availabilityExceptions,
-    ({ date, startTime, endTime }) => (startTime ? [date, startTime, endTime] : date),
+    input.availabilityOverrides,
   );
-  const overrides = serializeUnordered(input.availabilityOverrides, (override) => [
-    override.startDate,
-    override.endDate,
-    override.maxDailyMin,
-    toWeek(override.slots),
-  ]);
-
-  return hashString(
-    JSON.stringify([
-      planStart,
-      maxDailyMin,
-      breakMin,
-      subjects,
-      exams,
-      week,
-      exceptions,
-      overrides,
-      ...listIfSet(seasonStart),
-    ]),
-  );
+  return getHash(collections, input.planSettings);
 }
 
 /** Returns true when a plan was generated from the values in `input`. */
