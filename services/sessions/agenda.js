@@ -3,13 +3,14 @@ import { DAYS_PER_WEEK, addDaysToDate, sortUniqueDates } from '../../utils/dates
 import { sortByStart, sumMinutes } from '../../utils/records';
 import { isDayOffException } from '../availability/exceptions';
 
-/** Totals `sessions`. Skipped ones count toward nothing. */
+/** Totals `sessions`. Skipped ones count only toward `skippedCount`. */
 export function summarizeSessions(sessions) {
   const activeSessions = sessions.filter((session) => session.status !== 'skipped');
   const plannedSessions = activeSessions.filter((session) => session.status === 'planned');
   return {
     sessionCount: activeSessions.length,
     doneCount: activeSessions.length - plannedSessions.length,
+    skippedCount: sessions.length - activeSessions.length,
     totalMinutes: sumMinutes(activeSessions),
     remainingMinutes: sumMinutes(plannedSessions),
   };

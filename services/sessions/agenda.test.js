@@ -57,6 +57,7 @@ it('leaves skipped sessions out of the totals of a day', () => {
   expect(summary).toEqual({
     sessionCount: 2,
     doneCount: 1,
+    skippedCount: 1,
     totalMinutes: 75,
     remainingMinutes: 45,
   });

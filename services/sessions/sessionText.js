@@ -24,14 +24,20 @@ export function describeSession(session, subject, formatter) {
   ].join(', ');
 }
 
-/** Returns the text for a `summary` from `summarizeSessions`, or null for a day without sessions. */
+/**
+ * Returns the text for a `summary` from `summarizeSessions`, or null for a day with nothing to study.
+ * A skipped session counts as not done, and adds no time.
+ */
 export function describeDayTotals(summary, { isPast, t, formatter }) {
-  const { sessionCount, doneCount, totalMinutes, remainingMinutes } = summary;
-  if (sessionCount === 0) return null;
+  if (summary.sessionCount === 0) return null;
+  const { doneCount, skippedCount, totalMinutes, remainingMinutes } = summary;
+  const sessionCount = summary.sessionCount + skippedCount;
   const totalText = formatter.formatDuration(totalMinutes);
   if (doneCount === 0) return totalText;
   if (doneCount === sessionCount) return t('plan.dayComplete', { duration: totalText });
-  if (isPast) return t('plan.pastDayProgress', { doneCount, sessionCount });
+  if (isPast || remainingMinutes === 0) {
+    return t('plan.pastDayProgress', { doneCount, sessionCount });
+  }
   const duration = formatter.formatDuration(remainingMinutes);
   return t('plan.dayProgress', { doneCount, sessionCount, duration });
 }
