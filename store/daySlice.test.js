@@ -37,7 +37,7 @@ function listStartTimes({ sessions }, date) {
 }
 
 function blockTime(state, busyDates) {
-  return state.replanWithExceptions(addExceptions(state.availabilityExceptions, busyDates, TODAY));
+  return state.replanWithExceptions(addExceptions(state.availabilityExceptions, busyDates));
 }
 
 describe('replanWithExceptions', () => {

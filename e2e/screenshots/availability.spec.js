@@ -18,7 +18,6 @@ const TYPICAL_DATA = {
   availabilityExceptions: addExceptions(
     ['2027-04-02', '2027-04-17', ...listDates('2027-05-01', '2027-05-03')].map(buildException),
     { dates: ['2027-04-15', '2027-04-22'], times: { startTime: '22:00', endTime: '06:00' } },
-    TODAY,
   ),
   availabilityOverrides: [buildOverride({ name: 'Study leave' })],
 };

@@ -68,7 +68,7 @@ function buildExams(subjects, { examCount, futureDayCount }, today) {
 
 function buildNightShifts(shiftCount, today) {
   const dates = listDates(today, addDaysToDate(today, shiftCount - 1));
-  return addExceptions([], { dates, times: { startTime: '22:00', endTime: '06:00' } }, today);
+  return addExceptions([], { dates, times: { startTime: '22:00', endTime: '06:00' } });
 }
 
 function buildCsvText({ timetableRowCount, futureDayCount }, today) {

@@ -52,10 +52,10 @@ export function validateTimeRangeForm(times, { t }) {
 }
 
 /** Returns the error messages of the form that adds a busy time to `exceptions`, by field name. */
-export function validateBusyTimeForm({ dates, ...times }, exceptions, { t, today }) {
+export function validateBusyTimeForm({ dates, ...times }, exceptions, { t }) {
   return {
     ...validateTimeRangeForm(times, { t }),
-    dates: validateExceptionCount(addExceptions(exceptions, { dates, times }, today), { t }),
+    dates: validateExceptionCount(addExceptions(exceptions, { dates, times }), { t }),
   };
 }
 

@@ -32,11 +32,15 @@ describe('validateTimeRangeForm', () => {
   });
 });
 
-it('rejects a busy time beyond the limit when none has passed', () => {
-  const dates = listDates(TODAY, addDaysToDate(TODAY, MAX_EXCEPTION_COUNT - 1));
+it.each([
+  ['ahead', 1],
+  ['in the past', -MAX_EXCEPTION_COUNT],
+])('rejects a busy time when the days off %s reach the limit', (_description, dayOffset) => {
+  const startDate = addDaysToDate(TODAY, dayOffset);
+  const dates = listDates(startDate, addDaysToDate(startDate, MAX_EXCEPTION_COUNT - 1));
   const busyTime = { dates: [TODAY], startTime: '09:00', endTime: '17:00' };
 
-  const errors = validateBusyTimeForm(busyTime, dates.map(buildException), { t, today: TODAY });
+  const errors = validateBusyTimeForm(busyTime, dates.map(buildException), { t });
 
   expect(errors.dates).toMatch(/up to 750 days off and busy times/);
 });

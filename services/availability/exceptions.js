@@ -3,7 +3,6 @@ import { addDaysToDate, sortUniqueDates } from '../../utils/dates';
 import { createId, indexById, sortByStart } from '../../utils/records';
 import { splitAtMidnight, toTimes } from '../../utils/timeRanges';
 import { DAY_END_TIME, DAY_START_TIME } from '../../utils/times';
-import { MAX_EXCEPTION_COUNT } from '../limits';
 
 // An exception without times is a "day off". A "busy time" is one exception with times, or the two
 // into which it was split at midnight, which are consecutive in the collection.
@@ -24,26 +23,18 @@ function listExceptionFields(date, times) {
   }));
 }
 
-function dropExcessPastExceptions(exceptions, today) {
-  const excessCount = exceptions.length - MAX_EXCEPTION_COUNT;
-  if (excessCount <= 0) return exceptions;
-  const pastExceptions = sortByStart(exceptions.filter(({ date }) => date < today));
-  const droppedExceptions = new Set(pastExceptions.slice(0, excessCount));
-  return exceptions.filter((exception) => !droppedExceptions.has(exception));
-}
-
 /**
  * Returns `exceptions` with `times` busy on each of `dates`, or with those days off when `times` is
- * null. Nothing is added twice. Above MAX_EXCEPTION_COUNT, the oldest before `today` are dropped.
+ * null. Nothing is added twice.
  */
-export function addExceptions(exceptions, { dates, times }, today) {
+export function addExceptions(exceptions, { dates, times }) {
   const storedKeys = new Set(exceptions.map(getExceptionKey));
   const addedExceptions = sortUniqueDates(dates)
     .map((date) => listExceptionFields(date, times))
     .filter((parts) => !parts.every((fields) => storedKeys.has(getExceptionKey(fields))))
     .flat()
     .map((fields) => ({ id: createId(), ...fields }));
-  return dropExcessPastExceptions([...exceptions, ...addedExceptions], today);
+  return [...exceptions, ...addedExceptions];
 }
 
 /** Returns the dates of the days off in `exceptions`, in order. */

@@ -1,6 +1,4 @@
 import { TODAY, buildException } from '../../test/builders/records';
-import { addDaysToDate, listDates } from '../../utils/dates';
-import { MAX_EXCEPTION_COUNT } from '../limits';
 import {
   addExceptions,
   listBusyTimes,
@@ -15,7 +13,7 @@ const DAY_SHIFT = { startTime: '09:00', endTime: '17:00' };
 const NIGHT_SHIFT = { startTime: '22:00', endTime: '06:00' };
 
 function buildShifts(dates, times) {
-  return addExceptions([], { dates, times }, TODAY);
+  return addExceptions([], { dates, times });
 }
 
 describe('addExceptions', () => {
@@ -32,27 +30,7 @@ describe('addExceptions', () => {
   ])('does not add %s twice', (_description, times) => {
     const exceptions = buildShifts([DATE], times);
 
-    expect(addExceptions(exceptions, { dates: [DATE], times }, TODAY)).toEqual(exceptions);
-  });
-
-  it('keeps past exceptions below the limit', () => {
-    const pastException = buildException('2026-01-01');
-
-    const exceptions = addExceptions([pastException], { dates: [DATE], times: null }, TODAY);
-
-    expect(exceptions).toContain(pastException);
-  });
-
-  it('drops the oldest past exception at the limit', () => {
-    const pastDates = listDates(
-      addDaysToDate(TODAY, -MAX_EXCEPTION_COUNT),
-      addDaysToDate(TODAY, -1),
-    );
-    const pastShifts = buildShifts(pastDates, DAY_SHIFT);
-
-    const exceptions = addExceptions(pastShifts, { dates: [DATE], times: DAY_SHIFT }, TODAY);
-
-    expect(exceptions.map(({ date }) => date)).toEqual([...pastDates.slice(1), DATE]);
+    expect(addExceptions(exceptions, { dates: [DATE], times })).toEqual(exceptions);
   });
 });
 
@@ -98,8 +76,8 @@ it.each([
   ['end', { startTime: '22:00', endTime: '07:00' }],
 ])('keeps all of an overnight busy time when one with another %s is removed', (_, times) => {
   const removedTimes = { startTime: '22:00', endTime: '06:00' };
-  const firstExceptions = addExceptions([], { dates: [TODAY], times: removedTimes }, TODAY);
-  const exceptions = addExceptions(firstExceptions, { dates: [TODAY], times }, TODAY);
+  const firstExceptions = addExceptions([], { dates: [TODAY], times: removedTimes });
+  const exceptions = addExceptions(firstExceptions, { dates: [TODAY], times });
 
   const remainingExceptions = removeBusyTime(exceptions, listBusyTimes(firstExceptions)[0]);
 

@@ -200,7 +200,7 @@ describe('the menu of a day', () => {
       dates: ['2027-04-14', THURSDAY],
       times: { startTime: '22:00', endTime: '06:00' },
     };
-    const availabilityExceptions = addExceptions([], nightShifts, TODAY);
+    const availabilityExceptions = addExceptions([], nightShifts);
     const { readCollection } = await renderWeek({ availabilityExceptions });
     await pressButton('Change Thu 15 Apr');
 
