@@ -62,10 +62,17 @@ describe('a form that stays open', () => {
     expect(form.requestClose).toHaveBeenCalledTimes(1);
   });
 
-  it('delays the callback until it closes', () => {
+  it('blocks the callback', () => {
+    const { onClosed } = requestFormClose();
+
+    jest.runAllTimers();
+
+    expect(onClosed).not.toHaveBeenCalled();
+  });
+
+  it('unblocks the callback when it closes', () => {
     const { form, onClosed } = requestFormClose();
     jest.runAllTimers();
-    expect(onClosed).not.toHaveBeenCalled();
 
     form.close();
     jest.runAllTimers();

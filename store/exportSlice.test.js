@@ -26,7 +26,7 @@ it('cancels a session that was sent before a restart', async () => {
   expect(await deleteSessionsAndSend(restartedApp)).toContain('STATUS:CANCELLED');
 });
 
-it('remembers what was sent when the latest change is undone', async () => {
+it('keeps the sent events when the latest change is undone', async () => {
   const app = await createLoadedStore({ data: DATA });
   const { planSettings, commitChanges, undoLastChange } = app.store.getState();
   commitChanges({ planSettings: { ...planSettings, breakMin: 20 } });

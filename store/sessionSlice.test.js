@@ -94,7 +94,7 @@ describe('a session completed by its log', () => {
     return app;
   }
 
-  it('records that source', async () => {
+  it('has the completionSource "logs"', async () => {
     const { getSession } = await loadLoggedSession();
 
     expect(getSession()).toMatchObject({ status: 'done', completionSource: 'logs' });
@@ -114,7 +114,7 @@ describe('a session completed by its log', () => {
     expect(app.getSession()).toMatchObject({ status: 'planned', completionSource: null });
   });
 
-  it('takes its log along to another subject', async () => {
+  it('moves its log to its new subject', async () => {
     const { editSession, getState } = await loadLoggedSession();
 
     editSession({ subjectId: 'biology' });
@@ -180,7 +180,10 @@ describe('a session with topics', () => {
   it.each([
     ['ticked', ({ setSessionDone }) => setSessionDone(session.id, true)],
     ['marked done in its editor', ({ editSession }) => editSession({ status: 'done' })],
-    ['caught up on', ({ markMissedSessions }) => markMissedSessions([session.id], 'done')],
+    [
+      'marked done while missed',
+      ({ markMissedSessions }) => markMissedSessions([session.id], 'done'),
+    ],
     ['logged', ({ saveLog }) => saveLog(buildSessionLog(10))],
     ['timed', ({ startTimer }) => startTimer({ subjectId: 'maths', sessionId: session.id })],
   ])('stores them when it is %s', async (_, applyChange) => {

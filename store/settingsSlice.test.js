@@ -54,13 +54,20 @@ it('keeps the undo of a change whose reminder run switches reminders off', async
 });
 
 describe('permission granted in system settings', () => {
-  it('switches on the reminders that a denial switched off', async () => {
+  it('schedules the reminders that a denial switched off', async () => {
+    const services = await createDeniedStore();
+
+    await grantInSystemSettings(services);
+
+    expect(services.notifier.pendingReminders).toHaveLength(1);
+  });
+
+  it('clears reminderFailure', async () => {
     const { store, ...services } = await createDeniedStore();
 
     await grantInSystemSettings(services);
 
     expect(store.getState().reminderFailure).toBeNull();
-    expect(services.notifier.pendingReminders).toHaveLength(1);
   });
 
   it('leaves off the reminders that the learner never switched on', async () => {

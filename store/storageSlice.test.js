@@ -4,7 +4,7 @@ import { createReminderStore } from '../test/createReminderStore';
 import { createStorageWith, readStoredCollection } from '../test/createTestServices';
 import { WRITE_TIMEOUT_MS } from './storageSlice';
 
-it('finds a change again after a restart', async () => {
+it('loads a committed change after a restart', async () => {
   const { store, services } = await createLoadedStore();
   store.getState().commitChanges({ subjects: [buildSubject()] });
   await flushPromises();

@@ -17,10 +17,17 @@ async function createStoreWith(data) {
 }
 
 describe('saveSubject', () => {
-  it('remembers a changed session length', async () => {
+  it('stores a changed session length as lastSessionMinutes', async () => {
     const store = await createStoreWith();
 
     store.getState().saveSubject({ ...SUBJECTS[0], sessionMinutes: 90 });
+
+    expect(store.getState().appSettings.lastSessionMinutes).toBe(90);
+  });
+
+  it('keeps lastSessionMinutes when the session length is unchanged', async () => {
+    const store = await createStoreWith({ appSettings: { lastSessionMinutes: 90 } });
+
     store.getState().saveSubject({ ...SUBJECTS[1], name: 'Design' });
 
     expect(store.getState().appSettings.lastSessionMinutes).toBe(90);

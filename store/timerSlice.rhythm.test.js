@@ -80,14 +80,24 @@ describe('alerts with reminders off', () => {
     ]);
   });
 
-  it('gain the next one, and keep the late one, when an event passes', async () => {
+  async function passFirstEvent() {
     const { getState, notifier } = await loadStore({ timer: buildTimer({ rhythm }) });
     const initialIds = listPendingIds(notifier);
     jest.setSystemTime(addMinutes(NOW, 25));
-
     getState().reportTimerEvent(initialIds[0]);
     await flushPromises();
+    return { initialIds, pendingIds: listPendingIds(notifier) };
+  }
 
-    expect(listPendingIds(notifier)).toEqual([...initialIds, expect.any(String)]);
+  it('are extended by one when an event passes', async () => {
+    const { initialIds, pendingIds } = await passFirstEvent();
+
+    expect(pendingIds.slice(-4)).toEqual([...initialIds.slice(1), expect.any(String)]);
+  });
+
+  it('stay pending while their delivery is late', async () => {
+    const { initialIds, pendingIds } = await passFirstEvent();
+
+    expect(pendingIds).toContain(initialIds[0]);
   });
 });

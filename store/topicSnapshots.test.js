@@ -190,6 +190,16 @@ describe.each([
   });
 });
 
+it('stores what each missed session showed when several are marked done together', async () => {
+  const store = await createStoreWith({ sessions: buildSessions(4) });
+  const missedIds = ['first', 'day0', 'day1'];
+  jest.setSystemTime(TWO_DAYS_LATER);
+
+  store.getState().markMissedSessions(missedIds, 'done');
+
+  expect(missedIds.map((id) => getTitles(store, id))).toEqual([...'ABA']);
+});
+
 it('gives topics to an ended session without any that is moved to later today', async () => {
   const store = await createStoreWith({ topics: [] });
   jest.setSystemTime(EVENING);

@@ -24,11 +24,19 @@ function listStartTimesAt(time, collections) {
   return moveSessionsAt(time, collections).map((session) => session.startTime);
 }
 
-it('moves and locks the sessions in order, a break apart, from the next multiple of 5', () => {
-  expect(moveSessionsAt('17:18')).toEqual([
-    { ...SESSIONS[0], startTime: '17:20', locked: true },
-    { ...SESSIONS[1], startTime: '18:15', locked: true },
+it('rounds the first start up to a multiple of 5 minutes', () => {
+  expect(listStartTimesAt('17:18')[0]).toBe('17:20');
+});
+
+it('keeps the sessions in order, a break apart', () => {
+  expect(moveSessionsAt('17:20')).toMatchObject([
+    { id: SESSIONS[0].id, startTime: '17:20' },
+    { id: SESSIONS[1].id, startTime: '18:15' },
   ]);
+});
+
+it('locks a moved session', () => {
+  expect(moveSessionsAt('17:20')[0]).toEqual({ ...SESSIONS[0], startTime: '17:20', locked: true });
 });
 
 it('moves sessions earlier', () => {

@@ -13,12 +13,14 @@ it('titles a new exam after its subject', () => {
 });
 
 describe('createNextExamDraft', () => {
-  it('keeps the time, duration and location, and not the date', () => {
+  it('keeps the time, duration and location', () => {
     const details = { startTime: '09:00', durationMin: 90, location: 'Main hall' };
 
-    const draft = createNextExamDraft(buildSubject(), buildExam(details), t);
+    expect(createNextExamDraft(buildSubject(), buildExam(details), t)).toMatchObject(details);
+  });
 
-    expect(draft).toMatchObject({ ...details, date: null });
+  it('clears the date', () => {
+    expect(createNextExamDraft(buildSubject(), buildExam(), t).date).toBeNull();
   });
 
   it.each([

@@ -13,10 +13,12 @@ const APRIL_EXAM = buildExam({ date: '2027-04-22' });
 const MAY_EXAM = buildExam({ date: '2027-05-11' });
 
 describe('getSubjectExams', () => {
-  it('returns only the exams of the subject, in date order', () => {
-    const exams = [MAY_EXAM, buildExam({ subjectId: 'art' }), APRIL_EXAM];
+  it('omits the exams of other subjects', () => {
+    expect(getSubjectExams([buildExam({ subjectId: 'art' })], 'maths')).toEqual([]);
+  });
 
-    expect(getSubjectExams(exams, 'maths')).toEqual([APRIL_EXAM, MAY_EXAM]);
+  it('sorts the exams by date', () => {
+    expect(getSubjectExams([MAY_EXAM, APRIL_EXAM], 'maths')).toEqual([APRIL_EXAM, MAY_EXAM]);
   });
 });
 
@@ -57,15 +59,14 @@ describe('findNextExam', () => {
     expect(findNextExam([MAY_EXAM, PAST_EXAM, APRIL_EXAM], NOON)).toBe(APRIL_EXAM);
   });
 
+  it('returns a timed exam before an untimed one of the same day', () => {
+    const timedExam = buildExam({ startTime: '09:00' });
+    const wallClock = { date: timedExam.date, minuteOfDay: 0 };
+
+    expect(findNextExam([buildExam(), timedExam], wallClock)).toBe(timedExam);
+  });
+
   it('returns null when every exam has ended', () => {
     expect(findNextExam([PAST_EXAM], NOON)).toBeNull();
   });
-});
-
-it('finds a timed exam before an untimed one of the same day', () => {
-  const timedExam = buildExam({ startTime: '09:00' });
-
-  expect(findNextExam([buildExam(), timedExam], { date: timedExam.date, minuteOfDay: 0 })).toBe(
-    timedExam,
-  );
 });

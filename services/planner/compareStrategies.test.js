@@ -13,11 +13,14 @@ function compareSeason(subjectDefinitions, overrides) {
   return compareStrategies(buildPlanInput({ ...season, ...overrides }));
 }
 
-it('defaults to examFocus when both plans are alike', () => {
+it('reports equal plans for a single subject', () => {
+  expect(compareSeason([{ name: 'Maths' }]).arePlansEqual).toBe(true);
+});
+
+it('defaults to examFocus when there is no shortfall', () => {
   expect(compareSeason([{ name: 'Maths' }])).toMatchObject({
     defaultStrategy: 'examFocus',
     shortfall: null,
-    arePlansEqual: true,
   });
 });
 

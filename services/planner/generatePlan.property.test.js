@@ -10,7 +10,7 @@ import { hasSessionEnded } from '../sessions/sessionStatus';
 import { STRATEGIES, generatePlan } from './generatePlan';
 import { previewPlan } from './warnings/planWarnings';
 
-const RUN_OPTIONS = { seed: 20270413, numRuns: 100 };
+const RUN_OPTIONS = { seed: 20270413, numRuns: 200 };
 
 const EXAM_MARGINS = { examFocus: [30, 30], balanced: [180, 90] };
 
@@ -142,7 +142,7 @@ describe.each(STRATEGIES)('any %s plan', (strategy) => {
     );
   });
 
-  it('starts an exam day at 05:00, or at 16:00 when the exam has no time', () => {
+  it('starts nothing on an exam day before 05:00, or before 16:00 for an untimed exam', () => {
     assertEveryNewSession(({ date, startTime }, { exams }) =>
       exams.every(
         (exam) => exam.date !== date || startTime >= (exam.startTime ? '05:00' : '16:00'),

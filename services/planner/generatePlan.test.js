@@ -143,7 +143,7 @@ describe.each(STRATEGIES)('%s', (strategy) => {
     ]);
   });
 
-  it('keeps the id of an unchanged session', () => {
+  it('returns the stored record of an unchanged session', () => {
     const session = buildSession();
 
     expect(generateWith({ sessions: [session] }).newSessions[0]).toBe(session);
@@ -155,7 +155,7 @@ describe.each(STRATEGIES)('%s', (strategy) => {
     expect(plan.getStartTimes('2027-04-19')).toEqual(['10:00', '10:55']);
   });
 
-  it('lets an exception beat an override', () => {
+  it('gives an exception precedence over an override', () => {
     const plan = generateWith({
       availabilityOverrides: [buildOverride()],
       availabilityExceptions: [buildException('2027-04-19')],
@@ -181,15 +181,20 @@ describe.each(STRATEGIES)('%s', (strategy) => {
     expect(generateWith().limit).toBeNull();
   });
 
-  it('stops two years ahead', () => {
-    const { newSessions, limit } = generateWith({ exams: [buildExam({ date: '2031-06-02' })] });
+  describe('with an exam more than two years ahead', () => {
+    const plan = generateWith({ exams: [buildExam({ date: '2031-06-02' })] });
 
-    expect(newSessions.at(-1).date).toBe('2029-04-13');
-    expect(limit).toEqual({ code: 'horizon', date: '2029-04-13' });
+    it('stops after two years', () => {
+      expect(plan.newSessions.at(-1).date).toBe('2029-04-13');
+    });
+
+    it('reports the horizon', () => {
+      expect(plan.limit).toEqual({ code: 'horizon', date: '2029-04-13' });
+    });
   });
 
-  it('stops at the session limit, counting retained sessions', () => {
-    const { newSessions, limit } = generateWith({
+  describe('with time for more than MAX_SESSION_COUNT sessions', () => {
+    const plan = generateWith({
       subjects: [buildSubject({ sessionMinutes: 15 })],
       exams: [buildExam({ date: '2029-01-15' })],
       sessions: [buildSession({ locked: true })],
@@ -197,7 +202,12 @@ describe.each(STRATEGIES)('%s', (strategy) => {
       planSettings: { maxDailyMin: 600 },
     });
 
-    expect(newSessions).toHaveLength(MAX_SESSION_COUNT - 1);
-    expect(limit.code).toBe('sessionCount');
+    it('stops at the limit, counting retained sessions', () => {
+      expect(plan.newSessions).toHaveLength(MAX_SESSION_COUNT - 1);
+    });
+
+    it('reports the limit', () => {
+      expect(plan.limit.code).toBe('sessionCount');
+    });
   });
 });

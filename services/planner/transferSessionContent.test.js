@@ -16,7 +16,7 @@ it('moves the note and topics of a replaced session to the next one of its subje
   expect(listNotedSessions(sessions)).toMatchObject([{ date: '2027-04-15', ...CONTENT }]);
 });
 
-it('moves them to the last session when there is no later one', () => {
+it('moves the note and topics to the last session when there is no later one', () => {
   const sessions = [buildSession({ date: '2027-04-26', ...CONTENT })];
 
   expect(listNotedSessions(sessions)).toMatchObject([{ date: '2027-04-23', ...CONTENT }]);

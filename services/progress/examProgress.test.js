@@ -24,15 +24,20 @@ it('does not count a skipped session as planned time', () => {
   expect(getMathsTotals({ sessions }).plannedMinutes).toBe(0);
 });
 
-it('counts studied time from the start of the season', () => {
+describe('studied time before seasonStart', () => {
   const data = buildAppData({
     exams: EXAMS,
     sessions: ['2027-03-01', '2027-04-02'].map((date) => buildSession({ date, status: 'done' })),
     planSettings: { seasonStart: '2027-04-01' },
   });
 
-  expect(getSubjectTotals(data, 'maths').studiedMinutes).toBe(45);
-  expect(getProgressByExamId(data).get('first').studiedMinutes).toBe(45);
+  it('does not count toward its subject', () => {
+    expect(getSubjectTotals(data, 'maths').studiedMinutes).toBe(45);
+  });
+
+  it('does not count toward an exam', () => {
+    expect(getProgressByExamId(data).get('first').studiedMinutes).toBe(45);
+  });
 });
 
 it('counts each session toward the exam that follows it', () => {

@@ -67,22 +67,35 @@ describe.each(['daily', 'beforeSession'])('in %s mode', (reminderMode) => {
 });
 
 describe('a daily reminder', () => {
-  it('lists the sessions of its day at the reminder time', () => {
+  it('fires at the reminder time', () => {
+    const [{ fireAt }] = listRemindersInMode('daily', {
+      sessions: [buildSession({ date: TOMORROW })],
+    });
+
+    expect(fireAt).toEqual(new Date(2027, 3, 14, 8, 0));
+  });
+
+  it('lists the sessions of its day in start order', () => {
     const sessions = [
       buildSession({ id: 'second', date: TOMORROW, startTime: '17:50' }),
       buildSession({ id: 'first', date: TOMORROW, startTime: '16:55', subjectId: 'biology' }),
     ];
 
-    expect(listRemindersInMode('daily', { sessions })).toEqual([
+    expect(listRemindersInMode('daily', { sessions })).toMatchObject([
       {
-        id: 'day-2027-04-14',
-        fireAt: new Date(2027, 3, 14, 8, 0),
         title: '2 study sessions · 1 h 30 min',
         body: 'Today: Biology 16:55, Maths 17:50',
-        url: '/?date=2027-04-14',
         sessionIds: ['first', 'second'],
       },
     ]);
+  });
+
+  it('opens its day of the plan', () => {
+    const [{ url }] = listRemindersInMode('daily', {
+      sessions: [buildSession({ date: TOMORROW })],
+    });
+
+    expect(url).toBe('/?date=2027-04-14');
   });
 
   it.each([
@@ -107,16 +120,26 @@ describe('a daily reminder', () => {
 });
 
 describe('a session reminder', () => {
-  it('fires 15 minutes before the session and opens its timer', () => {
-    const sessions = [buildSession({ id: 'algebra', startTime: '17:00' })];
+  it('fires 15 minutes before the session', () => {
+    const [{ fireAt }] = listRemindersInMode('beforeSession', {
+      sessions: [buildSession({ startTime: '17:00' })],
+    });
 
-    expect(listRemindersInMode('beforeSession', { sessions })).toMatchObject([
-      {
-        fireAt: new Date(2027, 3, 13, 16, 45),
-        title: 'Maths starts at 17:00',
-        url: '/timer?sessionId=algebra',
-      },
-    ]);
+    expect(fireAt).toEqual(new Date(2027, 3, 13, 16, 45));
+  });
+
+  it('names the subject and the start time', () => {
+    const [{ title }] = listRemindersInMode('beforeSession', { sessions: [buildSession()] });
+
+    expect(title).toBe('Maths starts at 17:00');
+  });
+
+  it('opens the timer of its session', () => {
+    const [{ url }] = listRemindersInMode('beforeSession', {
+      sessions: [buildSession({ id: 'algebra' })],
+    });
+
+    expect(url).toBe('/timer?sessionId=algebra');
   });
 
   it('counts down to the next exam from the day of the session', () => {

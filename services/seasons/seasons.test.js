@@ -12,11 +12,11 @@ it('offers the day after the last exam of the previous plan', () => {
   expect(findStartWith([buildExam(LAST_EXAM), buildExam()])).toBe('2027-01-21');
 });
 
-it('offers it after that exam has been deleted', () => {
+it('offers the same day when the last exam has been deleted', () => {
   expect(findStartWith([buildExam()])).toBe('2027-01-21');
 });
 
-it('offers nothing when that exam has been moved to today', () => {
+it('offers nothing when the last exam has been moved to today', () => {
   expect(findStartWith([buildExam({ ...LAST_EXAM, date: TODAY })])).toBeNull();
 });
 
@@ -24,6 +24,6 @@ it('offers nothing before the first plan', () => {
   expect(findStartWith([buildExam(LAST_EXAM)], { lastExam: null })).toBeNull();
 });
 
-it('offers nothing once that season has been started', () => {
+it('offers nothing once the new season has been started', () => {
   expect(findStartWith([buildExam(LAST_EXAM)], { seasonStart: '2027-01-21' })).toBeNull();
 });

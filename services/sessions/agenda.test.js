@@ -5,7 +5,7 @@ const RECORDS = ['2027-04-20', '2027-04-01', '2027-04-14', '2027-04-12', '2027-0
   buildSession({ date }),
 );
 
-it('places an exam among the sessions by its start time', () => {
+it('sorts an exam among the sessions by its start time', () => {
   const morningSession = buildSession({ startTime: '08:00' });
   const eveningSession = buildSession({ startTime: '17:00' });
   const exam = buildExam({ date: TODAY, startTime: '13:30' });
@@ -25,7 +25,7 @@ it('gives a day without sessions a free-day row', () => {
   expect(items.map((item) => item.type)).toEqual(['header', 'freeDay']);
 });
 
-it('places busy time among the sessions by its start time', () => {
+it('sorts busy time among the sessions by its start time', () => {
   const exceptions = [buildException(TODAY, { startTime: '09:00', endTime: '16:00' })];
 
   const items = buildAgendaItems({ dates: [TODAY], sessions: [buildSession()], exceptions });

@@ -17,6 +17,12 @@ function findConflicts(collections, session = SESSION) {
   return findSessionConflicts(session, buildAppData(collections), toWallClock(NOW));
 }
 
+it('reports an overlapping session', () => {
+  const sessions = [buildSession({ startTime: '17:44' })];
+
+  expect(findConflicts({ sessions }).sessions).toEqual(sessions);
+});
+
 it.each([
   ['the stored version of the same session', SESSION],
   ['a session that starts as it ends', buildSession({ startTime: '17:45' })],

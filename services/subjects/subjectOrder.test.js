@@ -40,12 +40,18 @@ describe('insertByPriority', () => {
 });
 
 describe('reorderSubjects', () => {
-  it('sets each sortIndex and changes no priority', () => {
+  it('sets each sortIndex', () => {
     expect(reorderSubjects(SUBJECTS, 'french', 0)).toMatchObject([
-      { name: 'French', priority: 'low', sortIndex: 0 },
-      { name: 'Maths', priority: 'high', sortIndex: 1 },
-      { name: 'Art', priority: 'medium', sortIndex: 2 },
+      { name: 'French', sortIndex: 0 },
+      { name: 'Maths', sortIndex: 1 },
+      { name: 'Art', sortIndex: 2 },
     ]);
+  });
+
+  it('changes no priority', () => {
+    const subjects = reorderSubjects(SUBJECTS, 'french', 0);
+
+    expect(subjects.map(({ priority }) => priority)).toEqual(['low', 'high', 'medium']);
   });
 
   it('moves a subject down', () => {

@@ -27,7 +27,7 @@ it('follows extra study when a session starts within the hour', () => {
 });
 
 it.each([{ startTime: '21:00' }, { date: '2027-04-14' }, { status: 'skipped' }])(
-  'does not lead to a session with %j',
+  'does not start before a session with %j',
   (overrides) => {
     expect(createBreakAt('17:45', { sessions: [{ ...nextSession, ...overrides }] })).toBeNull();
   },
@@ -41,13 +41,13 @@ it('does not start while the stopped session is still the next one', () => {
   ).toBeNull();
 });
 
-it('leads nowhere on the next morning', () => {
+it('has no next session on the following morning', () => {
   const data = { sessionBreak: createBreakAt('17:45'), sessions: [nextSession] };
 
   expect(findSessionAfterBreak(data, toInstant('2027-04-14', '08:00'))).toBeNull();
 });
 
-it('leads nowhere once its session has moved to another day', () => {
+it('has no next session once that has moved to another day', () => {
   const sessions = [{ ...nextSession, date: '2027-04-14' }];
   const data = { sessionBreak: createBreakAt('17:45'), sessions };
 

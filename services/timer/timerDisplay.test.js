@@ -32,22 +32,24 @@ it.each([
 describe('getRingFractions', () => {
   const session = buildSession({ minutes: 30 });
 
-  it('fills over the planned length, with the mark at 80%', () => {
-    expect(getRingFractions(session, 15 * MS_PER_MINUTE)).toEqual({
-      fraction: 0.5,
-      markFraction: 0.8,
-    });
+  it('fills over the planned length', () => {
+    expect(getRingFractions(session, 15 * MS_PER_MINUTE).fraction).toBe(0.5);
   });
 
   it('stays full past the planned length', () => {
     expect(getRingFractions(session, 40 * MS_PER_MINUTE).fraction).toBe(1);
   });
 
-  it('fills once an hour, with no mark, when there is no session', () => {
-    expect(getRingFractions(null, 75 * MS_PER_MINUTE)).toEqual({
-      fraction: 0.25,
-      markFraction: null,
-    });
+  it('fills once an hour when there is no session', () => {
+    expect(getRingFractions(null, 75 * MS_PER_MINUTE).fraction).toBe(0.25);
+  });
+
+  it('has its mark at 80% of a session', () => {
+    expect(getRingFractions(session, 0).markFraction).toBe(0.8);
+  });
+
+  it('has no mark when there is no session', () => {
+    expect(getRingFractions(null, 0).markFraction).toBeNull();
   });
 });
 

@@ -95,7 +95,7 @@ describe('with a 25/5 rhythm', () => {
 describe('when the clock is set back', () => {
   const earlierInstant = addMinutes(NOW, -60);
 
-  it('remembers it through a pause', () => {
+  it('still reports the regression after a pause', () => {
     expect(hasClockRegressed(toPausedTimer(buildTimer(), earlierInstant), NOW)).toBe(true);
   });
 

@@ -16,11 +16,14 @@ describe('resolveTimerStop', () => {
     return resolveTimerStop(data, { now, confirmedMinutes });
   }
 
-  it('ends the timer and logs its whole minutes', () => {
-    expect(stopAfter(12.9).changes).toMatchObject({
-      timer: null,
-      logs: [{ subjectId: 'maths', sessionId: session.id, startedAt: STARTED_AT, minutes: 12 }],
-    });
+  it('ends the timer', () => {
+    expect(stopAfter(12).changes.timer).toBeNull();
+  });
+
+  it('logs the whole minutes of the timer', () => {
+    expect(stopAfter(12.9).changes.logs).toMatchObject([
+      { subjectId: 'maths', sessionId: session.id, startedAt: STARTED_AT, minutes: 12 },
+    ]);
   });
 
   it('discards less than one minute', () => {
@@ -84,7 +87,7 @@ describe('resolveTimerStop', () => {
       expect(stopAfter(40, { sessions }).changes.logs).toMatchObject([{ minutes: 40 }]);
     });
 
-    it('counts both sessions before it suspects a forgotten timer', () => {
+    it('counts both sessions in the overrun threshold', () => {
       expect(stopAfter(134, { sessions }).outcome).toBe('saved');
     });
 
@@ -118,7 +121,7 @@ describe('resolveTimerStop', () => {
     });
   });
 
-  describe('a forgotten timer', () => {
+  describe('a timer that runs long', () => {
     it.each([
       [89, 'saved'],
       [90, 'overrun'],

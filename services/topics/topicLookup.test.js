@@ -17,10 +17,20 @@ const LOOKUP = createTopicLookup(
   TEXT_CONTEXT.today,
 );
 
-it('gives stored topics and then assigned ones, which repeat those of a missed session', () => {
-  const titles = SESSIONS.map((session) => LOOKUP.getSessionTopics(session).topics[0]?.title);
+function listFirstTitles(sessions) {
+  return sessions.map((session) => LOOKUP.getSessionTopics(session).topics[0].title);
+}
 
-  expect(titles).toEqual(['A', 'A', 'B', 'C', 'C', 'A', 'A']);
+it('gives done sessions their stored topics', () => {
+  expect(listFirstTitles(SESSIONS.slice(0, 3))).toEqual([...'AAB']);
+});
+
+it('gives a missed session the topic that it showed on its day', () => {
+  expect(listFirstTitles([SESSIONS[3]])).toEqual(['C']);
+});
+
+it('assigns upcoming sessions from the topic of a missed one', () => {
+  expect(listFirstTitles(SESSIONS.slice(4))).toEqual([...'CAA']);
 });
 
 it('gives a missed session the topics of its final snapshot', () => {
@@ -31,9 +41,12 @@ it('gives a missed session the topics of its final snapshot', () => {
   expect(lookup.getSessionTopics(sessions[0]).topics).toEqual([TOPICS[2]]);
 });
 
-it('shows the latest note when its topic next comes up', () => {
-  expect(LOOKUP.getSessionTopics(SESSIONS[4]).latestNote).toBeNull();
+it('gives a session the latest note of its topic', () => {
   expect(LOOKUP.getSessionTopics(SESSIONS[5]).latestNote).toBe('Page 9');
+});
+
+it('gives a session no note of another topic', () => {
+  expect(LOOKUP.getSessionTopics(SESSIONS[4]).latestNote).toBeNull();
 });
 
 it.each([

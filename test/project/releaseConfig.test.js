@@ -51,12 +51,16 @@ describe('with no variable set', () => {
     expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
   });
 
-  it('lays out left to right on every phone', () => {
+  it('turns off right-to-left layout on Android', () => {
     const rtlString = android.strings.resources.string.find(
       ({ $ }) => $.name === 'ExpoLocalization_supportsRTL',
     );
 
-    expect([rtlString._, ios.infoPlist.ExpoLocalization_supportsRTL]).toEqual(['false', false]);
+    expect(rtlString._).toBe('false');
+  });
+
+  it('turns off right-to-left layout on iOS', () => {
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
   });
 
   it('offers each language in the per-app setting of iOS', () => {

@@ -30,7 +30,7 @@ function buildExamsTomorrow(...names) {
   return buildSubjectsWithExams(...names.map((name) => ({ name, examDates: [TOMORROW] })));
 }
 
-it('has none for a plan without warnings', async () => {
+it('lists no notice for a plan without warnings', async () => {
   expect(await listPlanNotices()).toEqual([]);
 });
 
@@ -102,15 +102,24 @@ it('says how much a fix adds when it cannot cover a target', async () => {
   expect(notice.message).toBe('Raising your daily maximum to 1 h 30 min would add 7 h 30 min.');
 });
 
-it('gives the cause, and no fix, when none helps', async () => {
-  const [notice] = await listPlanNotices({
+describe('a day off on the only day before an exam', () => {
+  const overrides = {
     ...buildExamsTomorrow('Maths'),
     strategy: 'examFocus',
     availabilityExceptions: [buildException(TODAY)],
+  };
+
+  it('has no fix', async () => {
+    const [notice] = await listPlanNotices(overrides);
+
+    expect(notice).not.toHaveProperty('fix');
   });
 
-  expect(notice).toMatchObject({ route: '/availability' });
-  expect(notice).not.toHaveProperty('fix');
+  it('has a link to Availability', async () => {
+    const [notice] = await listPlanNotices(overrides);
+
+    expect(notice.route).toBe('/availability');
+  });
 });
 
 it('offers to regenerate when the sessions were deleted by hand', async () => {
@@ -146,13 +155,13 @@ describe('a slot that no session fits', () => {
   const lunchSlot = buildSlot({ weekday: 3, startTime: '13:00', endTime: '13:30' });
   const availabilitySlots = [...buildWeekdaySlots(), lunchSlot];
 
-  it('brings an offer of shorter sessions', async () => {
+  it('causes an offer of shorter sessions', async () => {
     expect(await listPlanNotices({ availabilitySlots })).toMatchObject([
       { key: 'unusedSlots', fix: { sessionMinutes: 30, gain: 60 } },
     ]);
   });
 
-  it('brings no offer when the daily maximum would leave it unused', async () => {
+  it('causes no offer when the daily maximum would leave it unused', async () => {
     expect(await listPlanNotices({ availabilitySlots, planSettings: { maxDailyMin: 90 } })).toEqual(
       [],
     );
