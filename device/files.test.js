@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import NativeSharing from 'expo-sharing/build/SharingNativeModule';
 import { Platform } from 'react-native';
 
+import { createNativeError } from '../test/integration/fakes/createNativeError';
 import { files } from './files';
 
 // The libraries' JavaScript runs unmocked. expo-file-system ships an in-memory native module.
@@ -14,10 +15,6 @@ function createFile(pathSegments, content = 'Title,Date') {
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
   return file;
-}
-
-function createNativeError(code) {
-  return Object.assign(new Error(code), { code });
 }
 
 describe('pickFile', () => {

@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import NativePrint from 'expo-print/build/ExponentPrint';
 import NativeSharing from 'expo-sharing/build/SharingNativeModule';
 
+import { createNativeError } from '../test/integration/fakes/createNativeError';
 import { createId } from '../utils/records';
 import { printer } from './printer';
 
@@ -27,7 +28,7 @@ async function writeNativePdf({ html }) {
 }
 
 function rejectNextCall(nativeFunction, code) {
-  nativeFunction.mockRejectedValueOnce(Object.assign(new Error(code), { code }));
+  nativeFunction.mockRejectedValueOnce(createNativeError(code));
 }
 
 function getSharedFile() {
@@ -39,7 +40,6 @@ function getPrintedFile() {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   NativePrint.printToFileAsync.mockImplementation(writeNativePdf);
 });
 

@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { buildSubject } from '../builders/records';
+import { queryPreviewRow } from '../screens/import/importActions';
 import { pressButton, pressControl } from '../userActions';
 import { pickerState } from './fakes/documentPicker';
 import { emitHandOver, setLaunchHandOver } from './fakes/linking';
@@ -21,10 +22,6 @@ function createTimetableFile(title) {
   file.create({ intermediates: true, overwrite: true });
   file.write(`Title,Date\n${title},2027-05-04`);
   return url;
-}
-
-function queryPreviewRow(title) {
-  return screen.queryByRole('checkbox', { name: new RegExp(`^${title},`) });
 }
 
 describe.each(HAND_OVER_ACTIONS)('a hand-over by %s', (action) => {
@@ -63,7 +60,7 @@ describe.each(HAND_OVER_ACTIONS)('a hand-over by %s', (action) => {
     expect(queryPreviewRow('Art')).toBeChecked();
   });
 
-  it('prefers that file to the one that first created the activity', async () => {
+  it('prefers a file sent after a kill to the one that first created the activity', async () => {
     setLaunchHandOver({ action: 'view', url: createTimetableFile('Law') });
     emitHandOver(createHandOver('Art'));
 

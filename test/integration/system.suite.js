@@ -30,6 +30,8 @@ async function changeThemeOnFullDisk() {
 describe('the time picker', () => {
   // Android opens a system dialog; iOS shows a spinner in the app's own sheet.
   const getSpinner = () => screen.UNSAFE_getByType('RNDateTimePicker');
+  const setSpinnerValue = (timestamp) =>
+    fireEvent(getSpinner(), 'change', { nativeEvent: { timestamp } });
   const nativePicker = Platform.select({
     android: {
       getTimestamp: () => timePickerState.dialog.options.value,
@@ -39,40 +41,52 @@ describe('the time picker', () => {
     ios: {
       getTimestamp: () => getSpinner().props.date,
       confirm(timestamp) {
-        fireEvent(getSpinner(), 'change', { nativeEvent: { timestamp } });
+        setSpinnerValue(timestamp);
         return pressButton('Done');
       },
-      cancel: () => pressButton('Close'),
+      cancel(timestamp) {
+        setSpinnerValue(timestamp);
+        return pressButton('Close');
+      },
     },
   });
+
+  function getTimestampAt(hour, minute) {
+    return new Date(nativePicker.getTimestamp()).setHours(hour, minute);
+  }
 
   beforeEach(async () => {
     await launchApp({ path: '/settings', data: { appSettings: { remindersOn: true } } });
     await pressButton('Reminder time, 08:00');
   });
 
-  it('opens at the current time', () => {
+  it('opens at the stored time', () => {
     expect(new Date(nativePicker.getTimestamp()).toTimeString()).toMatch(/^08:00/);
   });
 
   it('stores the picked time', async () => {
-    await nativePicker.confirm(new Date(nativePicker.getTimestamp()).setHours(13, 5));
+    await nativePicker.confirm(getTimestampAt(13, 5));
 
     expect(readStoredSettings().reminderTime).toBe('13:05');
   });
 
-  it('keeps the time when cancelled', async () => {
-    await nativePicker.cancel();
+  it('keeps the stored time when cancelled', async () => {
+    await nativePicker.cancel(getTimestampAt(13, 5));
 
     expect(readStoredSettings().reminderTime).toBe('08:00');
   });
 });
 
 describe('a full disk', () => {
-  it('is reported, and the change stays on screen', async () => {
+  it('is reported', async () => {
     await changeThemeOnFullDisk();
 
     expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  });
+
+  it('leaves the change on screen', async () => {
+    await changeThemeOnFullDisk();
+
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
   });
 
@@ -108,10 +122,17 @@ describe('a return to the foreground', () => {
     expect(lifecycleState.reloadCount).toBe(1);
   });
 
-  it('reloads only after an open editor is left', async () => {
+  it('does not reload while an editor is open', async () => {
+    await openChangedEditor();
+
+    await returnInTokyo();
+
+    expect(lifecycleState.reloadCount).toBe(0);
+  });
+
+  it('reloads once an open editor is left', async () => {
     await openChangedEditor();
     await returnInTokyo();
-    expect(lifecycleState.reloadCount).toBe(0);
 
     await pressButton('Back');
     await pressButton('Discard changes');
@@ -153,17 +174,27 @@ if (Platform.OS === 'android') {
         : runSystemEvent(() => DeviceEventEmitter.emit('hardwareBackPress'));
     }
 
-    it('closes the top sheet first, then the screen', async () => {
-      const { getPathname } = await launchApp({
-        path: '/history',
-        data: { subjects: [buildSubject()] },
-      });
+    async function openSheetOnHistory() {
+      const app = await launchApp({ path: '/history', data: { subjects: [buildSubject()] } });
       await pressButton('Add study time');
+      return app;
+    }
+
+    it('closes only the sheet while one is open', async () => {
+      const { getPathname } = await openSheetOnHistory();
 
       await pressBack();
+
+      expect(screen.queryByTestId('modal')).not.toBeOnTheScreen();
       expect(getPathname()).toBe('/history');
+    });
+
+    it('leaves the screen once its sheet has closed', async () => {
+      const { getPathname } = await openSheetOnHistory();
+      await pressBack();
 
       await pressBack();
+
       expect(getPathname()).toBe('/');
     });
 

@@ -29,19 +29,31 @@ it('shows the first page in place of the tabs in a fresh install', async () => {
   expect(screen.queryByTestId('tab-bar')).not.toBeOnTheScreen();
 });
 
-it('says that data stays on the phone and that Runup is a study aid', async () => {
+it('says that data stays on the phone', async () => {
   await renderLastPage();
 
   expect(screen.getByRole('heading')).toHaveTextContent('Your data stays on this phone');
+});
+
+it('says that Runup is a study aid', async () => {
+  await renderLastPage();
+
   expect(screen.getByText(/^Runup is a study aid/)).toBeOnTheScreen();
 });
 
-it('ends on Subjects without asking for permission', async () => {
-  const { services } = await renderLastPage();
+it('ends on Subjects', async () => {
+  await renderLastPage();
 
   await pressButton('Get started');
 
   expect(getTab('Subjects')).toBeSelected();
+});
+
+it('does not ask for notification permission', async () => {
+  const { services } = await renderLastPage();
+
+  await pressButton('Get started');
+
   expect(services.notifier.permissionRequestCount).toBe(0);
 });
 

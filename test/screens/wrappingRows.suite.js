@@ -21,17 +21,20 @@ async function renderWrappingRows() {
 }
 
 // Yoga takes the percentage of the row's outer width, so the last child always wraps.
-it('gives no percentage minWidth to a child of a padded row', async () => {
-  const paddedRows = (await renderWrappingRows()).filter(({ style }) => style.padding > 0);
-  const children = paddedRows.flatMap((row) => row.children);
+it('gives no padding to a row whose child has a percentage minWidth', async () => {
+  const rows = (await renderWrappingRows()).filter(({ children }) =>
+    children.some(({ style }) => typeof style.minWidth === 'string'),
+  );
 
-  expect(children.filter(({ style }) => typeof style.minWidth === 'string')).toEqual([]);
+  expect(rows).not.toEqual([]);
+  expect(rows.filter(({ style }) => style.padding || style.paddingHorizontal)).toEqual([]);
 });
 
 // Yoga gives such a child a flex basis of 0, so the row never wraps.
 it('lets no child both grow and shrink', async () => {
   const children = (await renderWrappingRows()).flatMap((row) => row.children);
 
+  expect(children).not.toEqual([]);
   expect(children.filter(({ style }) => style.flexGrow && style.flexShrink)).toEqual([]);
 });
 
@@ -42,5 +45,6 @@ it('lets nothing grow in a nested row that is sized by its content', async () =>
     .filter(({ style }) => style.flexDirection === 'row' && !style.flexBasis)
     .flatMap((nestedRow) => nestedRow.children);
 
+  expect(grandchildren).not.toEqual([]);
   expect(grandchildren.filter(({ style }) => style.flexGrow)).toEqual([]);
 });

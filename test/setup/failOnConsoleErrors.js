@@ -5,7 +5,9 @@ let errorMessages = [];
 
 beforeEach(() => {
   errorMessages = [];
-  jest.spyOn(console, 'error').mockImplementation((...args) => errorMessages.push(format(...args)));
+  // `clearMocks` keeps a `mockImplementationOnce` that the previous test did not consume.
+  jest.spyOn(console, 'error').mockReset();
+  console.error.mockImplementation((...args) => errorMessages.push(format(...args)));
 });
 
 afterEach(() => {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { AMERICAN_LOCALE, createFakeSystem } from '../../../dev/standIns/createFakeSystem';
 import { THIS_MONTH, buildDensePlan } from '../../builders/export';
 import { buildExam, buildSession, buildSubject } from '../../builders/records';
+import { getPrintedText } from '../../printDocuments';
 import { renderApp } from '../../renderApp';
 import {
   getTopLayer,
@@ -29,11 +30,16 @@ it.each([
   ['This month', '1 Apr – 30 Apr · 2 sessions'],
   ['Whole plan', '20 Apr – 10 May · 3 sessions · 1 exam'],
   ['This week', 'Nothing is planned for 12 Apr – 18 Apr. Choose other dates.'],
-])('shows and announces what "%s" holds', async (rangeLabel, expectedSummary) => {
-  const { screenReader } = await chooseRange(rangeLabel);
+])('shows what "%s" holds', async (rangeLabel, expectedSummary) => {
+  await chooseRange(rangeLabel);
 
   expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
-  expect(screenReader.announcements.at(-1)).toBe(expectedSummary);
+});
+
+it('announces what the chosen range holds', async () => {
+  const { screenReader } = await chooseRange('Whole plan');
+
+  expect(screenReader.announcements.at(-1)).toBe('20 Apr – 10 May · 3 sessions · 1 exam');
 });
 
 it("starts this week on the phone's first weekday", async () => {
@@ -83,7 +89,7 @@ it('suggests List while the calendar cannot show every session', async () => {
   expect(getTopLayer().getByRole('radio', { name: 'List' })).toBeChecked();
 });
 
-it('prints every exam and no session as Exams, whatever the range', async () => {
+it('prints only the exams as Exams, whatever the range', async () => {
   const { printer } = await chooseRange('This week');
 
   await pressControl('radio', 'Exams');
@@ -93,4 +99,7 @@ it('prints every exam and no session as Exams, whatever the range', async () => 
   expect(printer.printedDocuments).toMatchObject([
     { fileName: 'exams-2027-05-10-to-2027-05-10.pdf' },
   ]);
+  const printedText = getPrintedText(printer.printedDocuments[0]);
+  expect(printedText).toContain('Paper 1');
+  expect(printedText).not.toContain('17:00');
 });

@@ -80,16 +80,23 @@ it('shows progress until the PDF has been shared', async () => {
   expect(screen.queryByText('Getting your plan ready…')).not.toBeOnTheScreen();
 });
 
+it('says when printing fails', async () => {
+  await openExportSheet('Print', { printer: createFakePrinter({ canPrint: false }) });
+
+  await startExport('Print');
+
+  expect(screen.getByRole('heading', { name: 'Couldn’t print your plan' })).toBeOnTheScreen();
+});
+
 it('offers the same pages as a PDF when printing fails', async () => {
   const { printer } = await openExportSheet('Print', {
     printer: createFakePrinter({ canPrint: false }),
   });
   await pressControl('radio', 'List');
-
   await startExport('Print');
-  expect(screen.getByRole('heading', { name: 'Couldn’t print your plan' })).toBeOnTheScreen();
 
   await startExport('Share PDF');
+
   expect(printer.sharedPdfs).toMatchObject([
     { fileName: 'study-list-2027-04-01-to-2027-04-30.pdf' },
   ]);

@@ -74,10 +74,17 @@ describe('the setup state', () => {
     expect(screen.getByRole('radio', { name })).toBeChecked();
   });
 
-  it('remembers a pick only once a plan is generated with it', async () => {
+  it('does not store a picked style before a plan is generated', async () => {
+    const { readCollection } = await renderApp({ data: HIGH_AND_LOW_DATA });
+
+    await pressControl('radio', /^Exam focus/);
+
+    expect(readCollection('planSettings').strategy).toBeNull();
+  });
+
+  it('stores a picked style with the generated plan', async () => {
     const { readCollection } = await renderApp({ data: HIGH_AND_LOW_DATA });
     await pressControl('radio', /^Exam focus/);
-    expect(readCollection('planSettings').strategy).toBeNull();
 
     await pressButton('Generate plan');
 
@@ -86,7 +93,9 @@ describe('the setup state', () => {
 });
 
 describe('the previews', () => {
-  const spyOnComparison = () => jest.spyOn(comparisonModule, 'compareStrategies').mockClear();
+  const spyOnComparison = () => jest.spyOn(comparisonModule, 'compareStrategies');
+
+  afterEach(() => comparisonModule.compareStrategies.mockRestore());
 
   it('follow the clock', async () => {
     await renderApp({ data: HIGH_AND_LOW_DATA });

@@ -74,15 +74,34 @@ it('leads to Availability when no fix helps', async () => {
   expect(getPathname()).toBe('/availability');
 });
 
-it('keeps a warning on the Plan tab until it is fixed', async () => {
-  await renderExamFocusSummary(['Maths', 'Art']);
-  await pressButton('See my plan');
+describe('the warning on the Plan tab', () => {
+  async function renderWarning() {
+    await renderExamFocusSummary(['Maths', 'Art']);
+    await pressButton('See my plan');
+  }
 
-  await pressButton('Not enough study time for Art, Review');
-  await pressButton(/Balanced would make room/);
+  async function applyFix() {
+    await pressButton('Not enough study time for Art, Review');
+    await pressButton(/Balanced would make room/);
+  }
 
-  expect(screen.getByLabelText(/^Art, (.+), \1 more than before$/)).toBeOnTheScreen();
-  expect(screen.queryByText(UNPLANNED_NAME, { includeHiddenElements: true })).not.toBeOnTheScreen();
+  it('offers a fix that gives the subject time', async () => {
+    await renderWarning();
+
+    await applyFix();
+
+    expect(screen.getByLabelText(/^Art, (.+), \1 more than before$/)).toBeOnTheScreen();
+  });
+
+  it('is removed by its fix', async () => {
+    await renderWarning();
+
+    await applyFix();
+
+    expect(
+      screen.queryByText(UNPLANNED_NAME, { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
+  });
 });
 
 it('expands a long list of subjects without time', async () => {
@@ -93,9 +112,14 @@ it('expands a long list of subjects without time', async () => {
   expect(getTopLayer().getAllByRole('button', { name: UNPLANNED_NAME })).toHaveLength(5);
 });
 
+it('says when no session fits', async () => {
+  await renderSummary({ planSettings: { maxDailyMin: 30 } });
+
+  expect(screen.getByRole('heading', { name: 'No sessions fit yet' })).toBeOnTheScreen();
+});
+
 it('returns to the setup when no session fits', async () => {
   await renderSummary({ planSettings: { maxDailyMin: 30 } });
-  expect(screen.getByRole('heading', { name: 'No sessions fit yet' })).toBeOnTheScreen();
 
   await pressButton('Back to setup');
 
