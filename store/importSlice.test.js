@@ -78,6 +78,14 @@ it('unsets a study window end that an updated exam leaves too late', async () =>
   expect(subjects[0].windowEnd).toBeNull();
 });
 
+it('reports a study window that an updated exam shortens', async () => {
+  const subject = buildSubject({ windowEnd: '2027-04-26' });
+
+  const { toast } = await updateSavedExam({ date: '2027-04-20' }, buildExam(), subject);
+
+  expect(toast.message).toMatch(/^1\sexam updated\. The study window for Maths/);
+});
+
 it('saves only records that pass the stored format, for any text and duration', async () => {
   const text = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 300, size: 'max' });
   const fileExam = fc.record({

@@ -71,3 +71,16 @@ it('cancels a reminder that is scheduled late, after reminders were switched off
 
   expect(notifier.pendingReminders).toEqual([]);
 });
+
+it('keeps the plan when every retry fails', async () => {
+  const { store } = await createStoreWithSchedule((mock) =>
+    mock.mockRejectedValue(SCHEDULING_ERROR),
+  );
+
+  await jest.runAllTimersAsync();
+
+  expect(store.getState().sessions).toMatchObject([
+    { date: '2027-04-14', notificationId: null },
+    { date: '2027-04-15', notificationId: null },
+  ]);
+});

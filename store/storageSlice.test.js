@@ -124,3 +124,13 @@ it('keeps saving after a failed deletion', async () => {
 
   expect(readStoredCollection(services.storage, 'appSettings').theme).toBe('dark');
 });
+
+it('keeps the pending notifications after a failed deletion', async () => {
+  const { store, storage, notifier } = await createReminderStore();
+  storage.failAfterWrites(0);
+
+  await expect(store.getState().deleteAllData()).rejects.toThrow();
+  await flushPromises();
+
+  expect(notifier.pendingReminders).toHaveLength(1);
+});

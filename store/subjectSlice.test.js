@@ -91,6 +91,18 @@ describe('saveExam', () => {
 
     expect(store.getState().subjects).toBe(subjects);
   });
+
+  it('unsets a window end that the moved exam leaves too late', async () => {
+    const exam = buildExam({ date: '2027-04-27' });
+    const store = await createStoreWith({
+      subjects: [buildSubject({ windowEnd: '2027-04-25' })],
+      exams: [exam],
+    });
+
+    store.getState().saveExam({ ...exam, date: '2027-04-20' });
+
+    expect(store.getState().subjects[0].windowEnd).toBeNull();
+  });
 });
 
 describe('deleteExam', () => {

@@ -1,12 +1,15 @@
-import { buildSession } from '../../test/builders/records';
+import { NOW, buildAppData, buildSession, buildSubject } from '../../test/builders/records';
+import { buildRunningTimer } from '../../test/builders/timer';
 import { formatter, t } from '../../test/textContext';
 import { MS_PER_MINUTE } from '../../utils/times';
 import {
+  describeStopResult,
   describeTimerStatus,
   formatCountdown,
   formatElapsedTime,
   getRingFractions,
 } from './timerDisplay';
+import { resolveTimerStop } from './timerStop';
 
 describe('formatElapsedTime', () => {
   it.each([
@@ -75,5 +78,22 @@ describe('describeTimerStatus', () => {
     ['that is paused', { isRunning: false }, 'Paused'],
   ])('describes a timer %s', (_, overrides, expectedLabel) => {
     expect(describeTimerStatus({ ...input, ...overrides }).label).toBe(expectedLabel);
+  });
+});
+
+describe('describeStopResult', () => {
+  const sessions = ['10:15', '11:10'].map((startTime) => buildSession({ startTime, minutes: 45 }));
+
+  it.each([
+    [0.5, 'The timer ran for under a minute.'],
+    [45, 'That session is done. Good work.'],
+    [101, '2 sessions are done. Good work.'],
+  ])('after %d minutes of two back-to-back sessions says "%s"', (minutes, expectedMessage) => {
+    const timer = buildRunningTimer(minutes, { sessionId: sessions[0].id });
+    const result = resolveTimerStop(buildAppData({ timer, sessions }), { now: NOW });
+
+    const { message } = describeStopResult(result, { subject: buildSubject(), t, formatter });
+
+    expect(message).toBe(expectedMessage);
   });
 });

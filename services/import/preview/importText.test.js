@@ -4,6 +4,7 @@ import { NOW } from '../../../test/builders/records';
 import { buildWordDocument } from '../../../test/builders/workbookFiles';
 import { formatter, t } from '../../../test/textContext';
 import { ImportError } from '../ImportError';
+import { MAX_FILE_BYTES } from '../importLimits';
 import { openImportFile, tryReadTimetable } from './importFile';
 import { describeImportError } from './importText';
 
@@ -58,6 +59,21 @@ it('describes a file whose name is unknown', async () => {
   const { message } = await describeFailure({ pickedFile: createTextFile(null, '') });
 
   expect(message).toMatch(/^The file is empty/);
+});
+
+it('titles an empty file "No exams found"', async () => {
+  const { title } = await describeFailure({ pickedFile: createTextFile('exams.ics', '') });
+
+  expect(title).toBe('No exams found');
+});
+
+it('names the size limit of a larger file without reading it', async () => {
+  const pickedFile = { name: 'lecture.mp4', size: MAX_FILE_BYTES + 1, readBytes: jest.fn() };
+
+  const { message } = await describeFailure({ pickedFile });
+
+  expect(message).toMatch(/^“lecture.mp4” is over 10 MB/);
+  expect(pickedFile.readBytes).not.toHaveBeenCalled();
 });
 
 it('says what a line of pasted text needs', async () => {
