@@ -44,16 +44,17 @@ describe('the days', () => {
     expect(screen.getByText('1 of 2 · 1 h 30 min left')).toBeOnTheScreen();
   });
 
-  it('show busy time and a day off', async () => {
-    await renderPlan({
-      sessions,
-      availabilityExceptions: [
-        buildException(TODAY, { startTime: '09:00', endTime: '16:00' }),
-        buildException('2027-04-14'),
-      ],
-    });
+  it('show busy time', async () => {
+    const busyTime = buildException(TODAY, { startTime: '09:00', endTime: '16:00' });
+
+    await renderPlan({ sessions, availabilityExceptions: [busyTime] });
 
     expect(screen.getByText('09:00–16:00')).toBeOnTheScreen();
+  });
+
+  it('show a day off', async () => {
+    await renderPlan({ sessions, availabilityExceptions: [buildException('2027-04-14')] });
+
     expect(screen.getByText('Day off')).toBeOnTheScreen();
   });
 

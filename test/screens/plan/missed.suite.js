@@ -46,12 +46,19 @@ it('says so once nothing is missed', async () => {
   expect(screen.getByText('You’re all caught up')).toBeOnTheScreen();
 });
 
-it('skips the missed sessions and shows the summary when replanning', async () => {
+it('skips the missed sessions when replanning', async () => {
   const { readStatuses } = await renderMissedList();
 
   await pressButton('Skip all and replan');
 
   expect(readStatuses().slice(0, 3)).toEqual(['skipped', 'skipped', 'planned']);
+});
+
+it('shows the summary after replanning', async () => {
+  await renderMissedList();
+
+  await pressButton('Skip all and replan');
+
   expect(screen.getByText('19 sessions changed, 1 stayed')).toBeOnTheScreen();
 });
 

@@ -136,11 +136,8 @@ describe('the menu of a day', () => {
     expect(queryButton(/^Take the day off/)).not.toBeOnTheScreen();
   });
 
-  it('says what a day off costs and which locked session remains', async () => {
-    await renderWeek({
-      exams: [buildExam({ date: '2027-04-14' })],
-      sessions: [buildSession({ locked: true }), buildSession({ startTime: '17:55' })],
-    });
+  it('says how much study a day off removes', async () => {
+    await renderWeek({ exams: [buildExam({ date: '2027-04-14' })] });
     await pressButton('Change today');
 
     await pressButton(/^Take the day off/);
@@ -148,6 +145,14 @@ describe('the menu of a day', () => {
     expect(
       screen.getByText('Tue 13 Apr is now a day off. Your plan loses 45 min of study.'),
     ).toBeOnTheScreen();
+  });
+
+  it('names a locked session that remains on a day off', async () => {
+    await renderWeek({ sessions: [buildSession({ locked: true })] });
+    await pressButton('Change today');
+
+    await pressButton(/^Take the day off/);
+
     expect(screen.getByText(/^Maths on Tue 13 Apr/)).toBeOnTheScreen();
   });
 

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MAX_EXAM_COUNT } from '../../../services/limits';
 import { buildExam, buildSubject } from '../../builders/records';
+import { buildExams } from '../../builders/subjects';
 import { renderApp } from '../../renderApp';
 import { pressButton } from '../../userActions';
 
@@ -12,17 +13,30 @@ const DATA = {
   planSettings: { seasonStart: '2027-01-21' },
 };
 
-it('offers to delete earlier seasons at a limit, and deletes them after a backup', async () => {
-  const { store, services, readCollection } = await renderApp({ path: '/settings', data: DATA });
-  const exams = Array.from({ length: MAX_EXAM_COUNT + 1 }, () => buildExam());
-  act(() => store.getState().commitChanges({ exams }));
+it('opens from the message of a limit', async () => {
+  const { store, getPathname } = await renderApp({ path: '/settings', data: DATA });
+  act(() => store.getState().commitChanges({ exams: buildExams(MAX_EXAM_COUNT + 1) }));
 
   await pressButton(/Make room$/);
+
+  expect(getPathname()).toBe('/seasons');
+});
+
+it('includes earlier seasons in the backup', async () => {
+  const { services } = await renderApp({ path: '/seasons', data: DATA });
+
   await pressButton('Share a backup');
+
+  expect(JSON.parse(services.files.sharedFiles[0].text).data.exams).toEqual(DATA.exams);
+});
+
+it('deletes earlier seasons after a backup', async () => {
+  const { readCollection } = await renderApp({ path: '/seasons', data: DATA });
+  await pressButton('Share a backup');
+
   await pressButton('Delete earlier seasons');
   await pressButton('Delete them');
 
-  expect(JSON.parse(services.files.sharedFiles[0].text).data.exams).toEqual(DATA.exams);
   expect(readCollection('exams')).toEqual([SUMMER_EXAM]);
 });
 
