@@ -103,7 +103,7 @@ it('pauses the running timer of a version 1 backup at its creation', () => {
   expect(data.timer).toMatchObject({ accumulatedMs: 600_000, resumedAt: null });
 });
 
-it('reads what it can of a raw-data file', () => {
+it('omits only the damaged value of a raw-data file', () => {
   const rawValues = Object.fromEntries(createVersion1Storage().values);
 
   const backup = parseText(JSON.stringify({ ...rawValues, 'runup.timer': '{"subj' }));

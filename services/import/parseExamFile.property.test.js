@@ -7,7 +7,7 @@ import { EXAM_MINUTES_RANGE } from '../limits';
 import { ImportError } from './ImportError';
 import { parseExamFile } from './parseExamFile';
 
-const PROPERTY_OPTIONS = { seed: 20270512, numRuns: 1000 };
+const PROPERTY_OPTIONS = { seed: 20270512, numRuns: 3000 };
 
 const VALID_FILES = [
   buildCalendarLines(

@@ -35,6 +35,12 @@ describe('importKey', () => {
     expect(exams[0]).toMatchObject({ externalRef: null, importKey: 'name:|optics|optics' });
   });
 
+  it('is not a numbered UID such as "1@default"', () => {
+    const { exams } = parseLines(['UID,Title,Date', '1@default,Optics,2027-05-13']);
+
+    expect(exams[0]).toMatchObject({ externalRef: null, importKey: 'name:|optics|optics' });
+  });
+
   it('is not a UID that different exams share', () => {
     const { exams } = parseEvents(
       ['UID:same', 'SUMMARY:Optics', 'DTSTART:20270513'],
@@ -50,6 +56,12 @@ describe('repeats', () => {
     const rows = ['B1', 'B2', 'B1'].map((room) => `Optics,2027-05-13,${room}`);
 
     expect(parseLines(['Title,Date,Room', ...rows]).exams).toMatchObject([{ location: 'B1, B2' }]);
+  });
+
+  it('merges rows that differ in letter case', () => {
+    const { exams } = parseLines(['Subject,Date', 'Maths,2027-05-14', 'MATHS,2027-05-14']);
+
+    expect(exams).toHaveLength(1);
   });
 
   it('keeps two sittings on one day', () => {
@@ -68,7 +80,7 @@ describe('notices', () => {
     'CANCELLED: Optics,2027-05-13,',
     'Optics cancelled,2027-05-13,',
     'Optics,Cancelled,',
-  ])('lists the row %s as cancelled, with its identity', (line) => {
+  ])('lists the row %s in cancelledExams', (line) => {
     expect(parseRow(line)).toMatchObject({
       exams: [{ title: 'Law' }],
       cancelledExams: [{ title: 'Optics', importKey: 'name:|optics|optics' }],

@@ -16,12 +16,16 @@ it.each([
   expect(listSittings(parseLines([text]))).toEqual([sitting]);
 });
 
-it('reads the subject, length and room of a sentence', () => {
+it.each([
+  ['subjectName', 'Latín'],
+  ['durationMin', 120],
+  ['location', 'aula 3'],
+])('reads the %s of a sentence', (field, expected) => {
   const { exams } = parseLines([
     'El examen de Latín es el 7 de junio de 9:00 a 11:00 en el aula 3',
   ]);
 
-  expect(exams).toMatchObject([{ subjectName: 'Latín', durationMin: 120, location: 'aula 3' }]);
+  expect(exams).toMatchObject([{ [field]: expected }]);
 });
 
 it.each([

@@ -55,7 +55,7 @@ describe('a fresh install', () => {
 });
 
 describe('save', () => {
-  it('writes a change of one collection directly', async () => {
+  it('writes a change of one collection without a stage', async () => {
     const storage = createStorageWith(MATHS_DATA);
     const { repository, data } = await createLoadedRepository(storage);
     const multiSet = jest.spyOn(storage, 'multiSet');
@@ -91,7 +91,7 @@ describe('save', () => {
 });
 
 describe('a committed stage', () => {
-  it('opens while the disk is full', async () => {
+  it('loads while every write fails', async () => {
     const storage = await createStorageWithStagedRestore();
     storage.failAfterWrites(0);
 
@@ -107,14 +107,22 @@ describe('a committed stage', () => {
     expect((await loadStoredData(storage)).data).toEqual({ ...FRENCH_DATA, exams: [] });
   });
 
-  it('is damaged when it lacks a value, and keeps the live one', async () => {
-    const storage = await createStorageWithStagedRestore();
-    storage.values.delete(getStagingKey(getCollectionKey('logs')));
+  describe('that lacks a value', () => {
+    async function loadIncompleteStage() {
+      const storage = await createStorageWithStagedRestore();
+      storage.values.delete(getStagingKey(getCollectionKey('logs')));
+      return loadStoredData(storage);
+    }
 
-    expect(await loadStoredData(storage)).toMatchObject({
-      status: 'damaged',
-      data: { logs: MATHS_DATA.logs },
-      damage: { hasIncompleteStage: true },
+    it('is reported as damage', async () => {
+      expect(await loadIncompleteStage()).toMatchObject({
+        status: 'damaged',
+        damage: { hasIncompleteStage: true },
+      });
+    });
+
+    it('falls back to the live value', async () => {
+      expect((await loadIncompleteStage()).data.logs).toEqual(MATHS_DATA.logs);
     });
   });
 });
@@ -125,6 +133,7 @@ it('clears every key, the values of an uncommitted stage included', async () => 
   const { repository } = await createLoadedRepository(storage);
 
   const data = await repository.clear(NOW);
+  // The next save applies the removal.
   await repository.save(() => data);
 
   expect(storage.values.size).toBe(0);

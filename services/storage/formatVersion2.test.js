@@ -24,7 +24,7 @@ it('restores its backup whole', () => {
   expect(parseBackup(text, LOAD_CONTEXT)).toMatchObject({ status: 'valid', data });
 });
 
-it('does not report its plan as out of date', () => {
+it('hashes the plan input to the stored inputHash', () => {
   expect(hashPlanInput(data)).toBe(data.planSettings.inputHash);
 });
 

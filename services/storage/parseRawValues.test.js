@@ -23,53 +23,70 @@ const DATA = buildAppData({
   appSettings: { theme: 'dark' },
 });
 
-function parseWith(changedValues) {
+function parseChangedValues(changedValues) {
   const rawValues = Object.fromEntries([FORMAT_VERSION_ENTRY, ...toStorageEntries(DATA)]);
   return parseRawValues({ ...rawValues, ...changedValues }, LOAD_CONTEXT);
 }
 
 it.each(DATA_KEYS)('reports the absence of %s as damage', (key) => {
-  expect(parseWith({ [key]: null }).status).toBe('damaged');
+  expect(parseChangedValues({ [key]: null }).status).toBe('damaged');
 });
 
-it.each([
-  ['truncated JSON', '[{"id":'],
-  ['an empty text', ''],
-  ['a value of the wrong type', '{}'],
-  ['a record that is null', '[null]'],
-  ['a date that does not exist', JSON.stringify([buildExam({ date: '2027-02-31' })])],
-  ['a repeated id', JSON.stringify([buildExam({ id: 'a' }), buildExam({ id: 'a' })])],
-  ['a failed read', { readError: 'Row too big to fit into CursorWindow' }],
-])('reports %s as damage in both format versions', (_description, rawValue) => {
-  const statuses = ['1', '2'].map(
-    (version) => parseWith({ [FORMAT_VERSION_KEY]: version, 'runup.exams': rawValue }).status,
-  );
+describe.each(['1', '2'])('in format version %s', (version) => {
+  it.each([
+    ['truncated JSON', '[{"id":'],
+    ['an empty text', ''],
+    ['a value of the wrong type', '{}'],
+    ['a record that is null', '[null]'],
+    ['a date that does not exist', JSON.stringify([buildExam({ date: '2027-02-31' })])],
+    ['a repeated id', JSON.stringify([buildExam({ id: 'a' }), buildExam({ id: 'a' })])],
+    ['a failed read', { readError: 'Row too big to fit into CursorWindow' }],
+  ])('reports %s as damage', (_description, rawValue) => {
+    const { status } = parseChangedValues({
+      [FORMAT_VERSION_KEY]: version,
+      'runup.exams': rawValue,
+    });
 
-  expect(statuses).toEqual(['damaged', 'damaged']);
-});
+    expect(status).toBe('damaged');
+  });
 
-it('reports a newer format version, with its theme', () => {
-  expect(parseWith({ [FORMAT_VERSION_KEY]: '3' })).toMatchObject({
-    status: 'newerFormat',
-    data: { appSettings: { theme: 'dark' } },
+  it('reports intact values as ready', () => {
+    expect(parseChangedValues({ [FORMAT_VERSION_KEY]: version }).status).toBe('ready');
   });
 });
 
-it('omits only the invalid record of a collection', () => {
+it('reports a newer format version', () => {
+  expect(parseChangedValues({ [FORMAT_VERSION_KEY]: '3' }).status).toBe('newerFormat');
+});
+
+it('reads the theme of a newer format version', () => {
+  expect(parseChangedValues({ [FORMAT_VERSION_KEY]: '3' }).data.appSettings.theme).toBe('dark');
+});
+
+describe('an invalid record', () => {
   const sessions = [...DATA.sessions, buildSession({ minutes: 0 })];
+  const changedValues = { 'runup.sessions': JSON.stringify(sessions) };
 
-  const { data, damage } = parseWith({ 'runup.sessions': JSON.stringify(sessions) });
+  it('is the only one omitted from its collection', () => {
+    expect(parseChangedValues(changedValues).data).toEqual(DATA);
+  });
 
-  expect(data).toEqual(DATA);
-  expect(damage.omittedCounts).toEqual({ sessions: 1 });
+  it('is counted as omitted', () => {
+    expect(parseChangedValues(changedValues).damage.omittedCounts).toEqual({ sessions: 1 });
+  });
 });
 
 it('omits only the timer when it is truncated', () => {
-  expect(parseWith({ 'runup.timer': '{"subjectId":"ma' }).data).toEqual({ ...DATA, timer: null });
+  expect(parseChangedValues({ 'runup.timer': '{"subjectId":"ma' }).data).toEqual({
+    ...DATA,
+    timer: null,
+  });
 });
 
 it('keeps the complete records of a truncated collection', () => {
-  const { data } = parseWith({ 'runup.sessions': JSON.stringify(DATA.sessions).slice(0, -20) });
+  const { data } = parseChangedValues({
+    'runup.sessions': JSON.stringify(DATA.sessions).slice(0, -20),
+  });
 
   expect(data.sessions).toEqual(DATA.sessions.slice(0, 2));
 });
@@ -77,15 +94,17 @@ it('keeps the complete records of a truncated collection', () => {
 it('resets only the invalid setting', () => {
   const appSettings = { ...DATA.appSettings, reminderTime: 'noon' };
 
-  expect(parseWith({ 'runup.appSettings': JSON.stringify(appSettings) }).data).toEqual(DATA);
+  expect(parseChangedValues({ 'runup.appSettings': JSON.stringify(appSettings) }).data).toEqual(
+    DATA,
+  );
 });
 
 it('omits nothing when only the format version is absent', () => {
-  expect(parseWith({ [FORMAT_VERSION_KEY]: null }).data).toEqual(DATA);
+  expect(parseChangedValues({ [FORMAT_VERSION_KEY]: null }).data).toEqual(DATA);
 });
 
 it('puts orphaned records under a placeholder subject', () => {
-  const { data } = parseWith({ 'runup.subjects': null });
+  const { data } = parseChangedValues({ 'runup.subjects': null });
 
   expect(data).toEqual({
     ...DATA,
@@ -93,23 +112,30 @@ it('puts orphaned records under a placeholder subject', () => {
   });
 });
 
-it('reports orphaned records for which no placeholder fits', () => {
+describe('an orphaned record whose placeholder would exceed MAX_SUBJECT_COUNT', () => {
   const logs = Array.from({ length: MAX_SUBJECT_COUNT }, (_, index) =>
     buildLog({ subjectId: `missing-${index}` }),
   );
+  const changedValues = { 'runup.logs': JSON.stringify(logs) };
 
-  const { data, damage } = parseWith({ 'runup.logs': JSON.stringify(logs) });
+  it('is omitted', () => {
+    expect(parseChangedValues(changedValues).data.logs).toEqual(logs.slice(0, -1));
+  });
 
-  expect(data.logs).toEqual(logs.slice(0, -1));
-  expect(damage.omittedCounts).toEqual({ logs: null });
+  it('is reported as damage to its collection', () => {
+    expect(parseChangedValues(changedValues).damage.omittedCounts).toEqual({ logs: null });
+  });
 });
 
-it('gives the topics of an omitted exam to all exams', () => {
-  expect(parseWith({ 'runup.exams': '[{' }).data.topics[0].examId).toBeNull();
+it('clears the examId of a topic whose exam is omitted', () => {
+  expect(parseChangedValues({ 'runup.exams': '[{' }).data.topics[0].examId).toBeNull();
 });
 
-it('keeps the damaged text after that of an earlier recovery', () => {
-  const { damage } = parseWith({ 'runup.timer': '{"second', 'runup.damaged.timer': '{"first' });
+it('appends the damaged text to that of an earlier recovery', () => {
+  const { damage } = parseChangedValues({
+    'runup.timer': '{"second',
+    'runup.damaged.timer': '{"first',
+  });
 
   expect(damage.storageEntries).toEqual([['runup.damaged.timer', '{"first\n{"second']]);
 });

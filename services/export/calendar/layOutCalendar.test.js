@@ -32,7 +32,7 @@ describe.each([
     expect(layOutDensePage({ ...options, range: SIX_WEEK_MONTH }).hasOverflow).toBe(false);
   });
 
-  it('sets a week as cards, which show names in full', () => {
+  it('lays out a week as cards', () => {
     expect(layOutDensePage({ ...options, range: THIS_WEEK }).density.variant).toBe('cards');
   });
 });
@@ -47,7 +47,7 @@ it('omits sessions before it omits an exam', () => {
 it.each([
   ['English Literature', false],
   ['Modern World History from 1918 to 1991', true],
-])('reports whether a month cuts the name %s', (name, expected) => {
+])('reports whether a month truncates the name %s', (name, expected) => {
   const subjects = [buildSubject({ id: 'maths', name })];
   const selection = buildSelection({ range: THIS_MONTH, subjects, sessions: [buildSession()] });
 

@@ -22,7 +22,7 @@ it('omits a month with no session or exam', () => {
   expect(listPages('2027-04-13', '2027-06-20')).toHaveLength(2);
 });
 
-it('fills a month out to whole weeks', () => {
+it('pads a month to whole weeks', () => {
   const [{ weeks }] = listPages(SIX_WEEK_MONTH.startDate, SIX_WEEK_MONTH.endDate);
 
   expect([weeks[0][0].date, weeks[5][6].date]).toEqual(['2027-04-26', '2027-06-06']);
@@ -32,13 +32,14 @@ it('keeps a week that spans two months on one page', () => {
   expect(listPages('2027-04-26', '2027-05-02')).toHaveLength(1);
 });
 
-it('sets seven days from a Wednesday in one row', () => {
-  const [{ weeks, firstWeekday }] = listPages('2027-04-14', '2027-04-20');
-
-  expect(weeks).toHaveLength(1);
-  expect(firstWeekday).toBe(WEDNESDAY);
+it('puts seven days from a Wednesday in one row', () => {
+  expect(listPages('2027-04-14', '2027-04-20')[0].weeks).toHaveLength(1);
 });
 
-it('keeps the usual columns for part of a week', () => {
+it('starts a range of seven days on its own first weekday', () => {
+  expect(listPages('2027-04-14', '2027-04-20')[0].firstWeekday).toBe(WEDNESDAY);
+});
+
+it('starts a shorter range on the first weekday of the locale', () => {
   expect(listPages('2027-04-14', '2027-04-16')[0].firstWeekday).toBe(MONDAY);
 });

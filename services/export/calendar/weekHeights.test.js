@@ -9,11 +9,11 @@ it('gives weeks equal heights when all fit', () => {
   expect(expandHeights([20, 90, 50], 300)).toEqual([100, 100, 100]);
 });
 
-it('shares what a taller week leaves among the others', () => {
+it('divides the height that remains beside a tall week equally', () => {
   expect(expandHeights([20, 180, 50], 300)).toEqual([60, 180, 60]);
 });
 
-it('limits the tall weeks to what the short ones leave', () => {
+it('limits tall weeks to an equal share of the remaining height', () => {
   expect(getMaxWeekHeight([{ height: 20 }, { height: 400 }, { height: 200 }], 300)).toBe(140);
 });
 

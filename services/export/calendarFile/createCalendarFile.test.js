@@ -59,7 +59,7 @@ describe('a session', () => {
     const topics = ['Sets; maps', 'Surds', 'Vectors'].map((title) => buildTopic({ title }));
     const sessions = [buildSession({ topicIds: topics.map(({ id }) => id) })];
 
-    it('names the first in its summary', () => {
+    it('names the first two and counts the rest in its summary', () => {
       expect(exportEvents({ topics, sessions })[0].summary).toBe(
         'Study: Maths · Sets; maps, Surds and 1 more',
       );
@@ -159,23 +159,24 @@ describe('an exam', () => {
     return exportEvents({ exams: [buildExam({ date: TODAY, ...overrides })] })[0];
   }
 
-  it('keeps its title and location', () => {
-    const event = exportExam({ location: 'Hall B; seat 4, row 2' });
+  it('has its title in the summary', () => {
+    expect(exportExam().summary).toBe('Exam: Maths Paper 1');
+  });
 
-    expect([event.summary, event.location]).toEqual([
-      'Exam: Maths Paper 1',
-      'Hall B; seat 4, row 2',
-    ]);
+  it('keeps a location that holds a semicolon and a comma', () => {
+    const location = 'Hall B; seat 4, row 2';
+
+    expect(exportExam({ location }).location).toBe(location);
   });
 
   it.each([
-    [105, new Date(2027, 3, 13, 10, 45)],
-    [null, new Date(2027, 3, 13, 10, 0)],
-  ])('at 09:00 with a durationMin of %s has an end', (durationMin, expectedEnd) => {
+    ['after its durationMin', 105, new Date(2027, 3, 13, 10, 45)],
+    ['after an hour when it has no durationMin', null, new Date(2027, 3, 13, 10, 0)],
+  ])('ends %s', (_, durationMin, expectedEnd) => {
     expect(exportExam({ startTime: '09:00', durationMin }).endDate.toJSDate()).toEqual(expectedEnd);
   });
 
-  it('with no start time takes its whole day', () => {
+  it('with no start time is an all-day event', () => {
     const { startDate, endDate } = exportExam({ startTime: null });
 
     expect([startDate.toString(), endDate.toString()]).toEqual(['2027-04-13', '2027-04-14']);

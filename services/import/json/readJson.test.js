@@ -55,13 +55,17 @@ it('does not take a subject from the title of the file', () => {
   expect(exams[0].subjectName).toBeNull();
 });
 
-it('does not take a date from the file or from the row above', () => {
-  const rows = [
+it('does not give the date of the file to an undated row', () => {
+  const { ignoredRows } = parseJsonValue({ date: '2027-01-01', exams: [ROW, { title: 'Art' }] });
+
+  expect(ignoredRows).toMatchObject([{ reasonCode: 'noDate', title: 'Art' }]);
+});
+
+it('does not give the date of the row above to an undated row', () => {
+  const { ignoredRows } = parseJsonValue([
     { date: DATE, title: 'Maths' },
     { title: 'Art', time: '09:00' },
-  ];
-
-  const { ignoredRows } = parseJsonValue({ date: '2027-01-01', exams: rows });
+  ]);
 
   expect(ignoredRows).toMatchObject([{ reasonCode: 'noDate', title: 'Art' }]);
 });

@@ -7,7 +7,7 @@ it('sorts rows by date', () => {
   expect(rows.map((row) => row.date)).toEqual(['2027-04-27', '2027-05-04']);
 });
 
-it('sets aside exams before today', () => {
+it('lists only exams before today in pastRows', () => {
   const preview = buildPreview([{ date: '2027-04-12' }, { date: TODAY }]);
 
   expect(preview).toMatchObject({ pastRows: [{ date: '2027-04-12' }], rows: [{ date: TODAY }] });
@@ -19,7 +19,7 @@ it.each([
   ['code', 40],
   ['location', 120],
   ['externalRef', 255],
-])('cuts %s to %i characters', (field, maxLength) => {
+])('truncates %s to %i characters', (field, maxLength) => {
   const { rows } = buildPreview([{ [field]: 'x'.repeat(1000) }]);
 
   expect(rows[0][field]).toHaveLength(maxLength);
@@ -33,7 +33,7 @@ it('keeps long externalRefs distinct when they differ only at the end', () => {
   expect(rows[0].externalRef).not.toBe(rows[1].externalRef);
 });
 
-it('cuts the importKey of a long title to 255 characters', () => {
+it('truncates the importKey of a long title to 255 characters', () => {
   expect(buildPreview([{ title: 'x'.repeat(1000) }]).rows[0].importKey).toHaveLength(255);
 });
 

@@ -50,7 +50,7 @@ it.each([
   expect(describeFileExam(fileExam).warnings).toEqual([expect.stringContaining(expectedText)]);
 });
 
-it('leaves out a warning that the preview shows once', () => {
+it('omits a warning that is in sharedWarnings', () => {
   const { rows, sharedWarnings } = buildPreview([{ isYearAssumed: true }, { isYearAssumed: true }]);
 
   expect(describeRow(rows[0], sharedWarnings, { t, formatter }).warnings).toEqual([]);

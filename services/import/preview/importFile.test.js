@@ -22,12 +22,17 @@ describe('a failed read', () => {
   const readError = new Error('Permission denied');
   const pickedFile = { name: 'exams.pdf', size: 1, readBytes: () => Promise.reject(readError) };
 
-  it('is logged and reported with the file name', async () => {
-    const system = { logError: jest.fn() };
-
-    const result = await openImportFile({ pickedFile }, { system });
+  it('is reported with the file name', async () => {
+    const result = await openImportFile({ pickedFile }, { system: { logError: jest.fn() } });
 
     expect(result).toMatchObject({ fileName: 'exams.pdf', error: { causeCode: 'readFailed' } });
+  });
+
+  it('is logged', async () => {
+    const system = { logError: jest.fn() };
+
+    await openImportFile({ pickedFile }, { system });
+
     expect(system.logError).toHaveBeenCalledWith(readError);
   });
 

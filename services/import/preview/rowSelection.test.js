@@ -61,7 +61,7 @@ describe('getBulkSelection', () => {
     expect(getBulkSelection(unselectedRows, 'exams')).toEqual({ rowIds: [1], action: 'add' });
   });
 
-  it('leaves out a postponed exam', () => {
+  it('excludes a postponed exam', () => {
     const postponedRows = buildPreviewRows([{ notice: 'postponed' }]);
 
     expect(getBulkSelection(postponedRows, 'exams').rowIds).toEqual([]);
@@ -101,14 +101,12 @@ describe('summarizeSelection', () => {
     return summarizeSelection(rows, { savedSubjects: [buildSubject()], savedExamCount });
   }
 
-  it('counts each new subject of the ticked rows once', () => {
-    const rows = [
-      { subjectName: 'Art' },
-      { subjectName: 'Art' },
-      { subjectName: 'Law', action: null },
-    ];
+  it('counts a new subject of two rows once', () => {
+    expect(summarizeRows([{ subjectName: 'Art' }, { subjectName: 'Art' }]).newSubjectCount).toBe(1);
+  });
 
-    expect(summarizeRows(rows).newSubjectCount).toBe(1);
+  it('does not count the new subject of an unticked row', () => {
+    expect(summarizeRows([{ subjectName: 'Law', action: null }]).newSubjectCount).toBe(0);
   });
 
   it('requires a subject only for ticked rows', () => {

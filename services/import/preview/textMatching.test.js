@@ -2,7 +2,7 @@ import { buildPreviewRows } from '../../../test/builders/import';
 import { buildSubject } from '../../../test/builders/records';
 import { createSubjectNameResolver, findMatchingIndices, getSubjectKey } from './textMatching';
 
-describe('subjectNames', () => {
+describe('createSubjectNameResolver', () => {
   function createResolver(...savedNames) {
     const resolveSubjectName = createSubjectNameResolver(
       savedNames.map((name) => buildSubject({ name })),
@@ -48,7 +48,7 @@ describe('subjectNames', () => {
   });
 });
 
-describe('rowSearch', () => {
+describe('findMatchingIndices', () => {
   const ROWS = buildPreviewRows([
     { title: 'ECO-101 Économie', subjectName: 'Economics', location: 'Main hall' },
     { title: 'Listening', subjectName: 'French', location: 'Sports hall' },

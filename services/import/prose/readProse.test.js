@@ -50,10 +50,13 @@ it.each([
   expect(ignoredRows).toMatchObject([{ reasonCode: 'invalidDate', title: 'Art exam' }]);
 });
 
-it('reads the length and the room', () => {
+it.each([
+  ['durationMin', 90],
+  ['location', 'Sports Hall'],
+])('separates the %s from the title', (field, expected) => {
   const { exams } = parseLines(['Maths on 13 May at 9am (1 hour 30 minutes) in the Sports Hall']);
 
-  expect(exams).toMatchObject([{ title: 'Maths', durationMin: 90, location: 'Sports Hall' }]);
+  expect(exams).toMatchObject([{ title: 'Maths', [field]: expected }]);
 });
 
 it('reads two exams in one sentence', () => {

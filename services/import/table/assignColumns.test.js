@@ -115,13 +115,13 @@ it('does not read a series such as Jun-27 as a date', () => {
   expect(result).toMatchObject({ exams: [{ date: '2027-05-13' }], ignoredRows: [] });
 });
 
-it('does not take the candidates of one sitting for titles', () => {
+it('does not read the candidates of one sitting as titles', () => {
   const lines = ['Name,Subject,Date', 'Jo Bloggs,Maths,2027-05-14', 'Al Khan,Maths,2027-05-14'];
 
   expect(parseLines(lines).exams).toMatchObject([{ title: 'Maths' }]);
 });
 
-it('does not take the meeting days of a class for its title', () => {
+it('does not read the meeting days of a class as its title', () => {
   const lines = ['Course,Meets,Final exam date', 'BIO 101,MWF,2027-05-14'];
 
   expect(parseLines(lines).exams).toMatchObject([{ title: 'BIO 101' }]);

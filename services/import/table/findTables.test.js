@@ -180,15 +180,17 @@ it.each([
 it.each(['Signed: A Head', 'Date', 'Issued on', 'Fdo.: El Director'])(
   'skips the date beside "%s" below a table',
   (label) => {
-    const result = parseLines([
-      'Subject,Date',
-      'Signed Languages,14/05/2027',
-      `${label},20/04/2027`,
-    ]);
+    const result = parseLines(['Subject,Date', 'Maths,14/05/2027', `${label},20/04/2027`]);
 
-    expect(listSittings(result)).toEqual(['Signed Languages 2027-05-14']);
+    expect(listSittings(result)).toEqual(['Maths 2027-05-14']);
   },
 );
+
+it('reads a subject whose name starts like the label of a signature', () => {
+  const result = parseLines(['Subject,Date', 'Signed Languages,14/05/2027']);
+
+  expect(listSittings(result)).toEqual(['Signed Languages 2027-05-14']);
+});
 
 it('starts a table at unknown headers above a date in the time column', () => {
   const result = parseLines([

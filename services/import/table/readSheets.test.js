@@ -12,10 +12,13 @@ function assignRoles(lines, rolesByIndex) {
 }
 
 describe('a table with unknown headers', () => {
-  it('is rejected with its columns and their likely roles', () => {
-    const { code, details } = getParseError(UNKNOWN_LINES);
+  it('is rejected', () => {
+    expect(getParseError(UNKNOWN_LINES).code).toBe('unknownColumns');
+  });
 
-    expect(code).toBe('unknownColumns');
+  it('is described by its columns and their guessed roles', () => {
+    const { details } = getParseError(UNKNOWN_LINES);
+
     expect(details.tables[0].columns).toEqual([
       { index: 0, header: 'Nr', samples: ['MA101', 'PH102'], role: 'code' },
       { index: 1, header: 'Lehrveranstaltung', samples: ['Algebra', 'Optik'], role: 'title' },
@@ -29,7 +32,10 @@ describe('a table with unknown headers', () => {
     const result = parseLines(UNKNOWN_LINES, assignRoles(UNKNOWN_LINES, {}));
 
     expect(result.exams[0]).toMatchObject({ title: 'Algebra', code: 'MA101', date: '2027-05-14' });
-    expect(result.needsColumnCheck).toBe(false);
+  });
+
+  it('needs no further check once its roles are confirmed', () => {
+    expect(parseLines(UNKNOWN_LINES, assignRoles(UNKNOWN_LINES, {})).needsColumnCheck).toBe(false);
   });
 
   it('is rejected again when the roles have no date', () => {
@@ -64,7 +70,7 @@ it('reads each of several name columns as an exam', () => {
 describe('a second date with an unknown header', () => {
   const lines = ['Subject,Date,Nachtermin', 'Optics,2027-05-13,2027-06-20'];
 
-  it('is counted', () => {
+  it('is counted as ignored', () => {
     expect(parseLines(lines).ignoredRows).toEqual([
       { reasonCode: 'otherDate', title: 'Optics', text: '2027-06-20' },
     ]);
@@ -88,13 +94,18 @@ it('counts the exams in every column towards the limit', () => {
   expect(error).toMatchObject({ code: 'tooLarge', causeCode: 'tooManyRows' });
 });
 
-it('asks before it reads bare numbers without a header as dates', () => {
+describe('a column of bare numbers without a header', () => {
   const lines = ['Optics,46520', 'Drama,46521'];
 
-  const result = parseLines(lines, assignRoles(lines, { 1: 'date' }));
+  it('is not guessed to hold dates', () => {
+    expect(getParseError(lines).code).toBe('unknownColumns');
+  });
 
-  expect(getParseError(lines).code).toBe('unknownColumns');
-  expect(listSittings(result)).toEqual(['Optics 2027-05-13', 'Drama 2027-05-14']);
+  it('is read as dates when it is assigned', () => {
+    const result = parseLines(lines, assignRoles(lines, { 1: 'date' }));
+
+    expect(listSittings(result)).toEqual(['Optics 2027-05-13', 'Drama 2027-05-14']);
+  });
 });
 
 it('asks for no check of a list without headers', () => {
@@ -107,7 +118,7 @@ it('takes the date to which a remark moves an exam', () => {
   expect(exams).toMatchObject([{ date: '2027-05-20' }]);
 });
 
-it('counts any other date in a remark', () => {
+it('counts any other date in a remark as ignored', () => {
   const { ignoredRows } = parseLines(['Subject,Date,Notes', 'Art,14/05/2027,Resit on 17/06/2027']);
 
   expect(ignoredRows).toMatchObject([{ reasonCode: 'otherDate', text: '17/06/2027' }]);

@@ -51,10 +51,14 @@ describe('a file with no header', () => {
 });
 
 describe('a blank date cell', () => {
-  it('takes the date above, and is marked, in a table grouped by date', () => {
-    const { exams } = parseLines(['Date,Time,Exam', '2027-05-13,09:00,Maths', ',13:00,Art']);
+  const GROUPED_LINES = ['Date,Time,Exam', '2027-05-13,09:00,Maths', ',13:00,Art'];
 
-    expect(exams[1]).toMatchObject({ date: '2027-05-13', isDateInherited: true });
+  it('takes the date above in a table grouped by date', () => {
+    expect(parseLines(GROUPED_LINES).exams[1].date).toBe('2027-05-13');
+  });
+
+  it('is marked when it takes the date above', () => {
+    expect(parseLines(GROUPED_LINES).exams[1].isDateInherited).toBe(true);
   });
 
   it('takes the date of a heading row', () => {

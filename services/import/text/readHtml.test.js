@@ -15,12 +15,16 @@ it('gives a cell to every row that it spans', () => {
   expect(sittings).toEqual(['Maths 2027-05-13 09:00', 'Art 2027-05-13 13:00']);
 });
 
-it('decodes entities and drops inline tags', () => {
-  const sittings = readSittings(
-    '<tr><td>13<sup>th</sup>&nbsp;May 2027<td>09&#58;00<td><b>Fran&ccedil;ais</b>',
-  );
+it('joins the text around an entity', () => {
+  const sittings = readSittings('<tr><td>13&nbsp;May 2027<td>09&#58;00<td>Fran&ccedil;ais');
 
   expect(sittings).toEqual(['Français 2027-05-13 09:00']);
+});
+
+it('joins the text around an inline tag', () => {
+  const sittings = readSittings('<tr><td>13<sup>th</sup> May 2027<td>09:00<td><b>M</b>aths');
+
+  expect(sittings).toEqual(['Maths 2027-05-13 09:00']);
 });
 
 it('skips a date that is struck out', () => {

@@ -24,19 +24,22 @@ async function parseExam(cells, options) {
 }
 
 describe.each(['xlsx', 'xls', 'ods'])('an .%s file', (bookType) => {
-  it('gives typed dates, times and durations by their values', async () => {
-    const cells = [
-      'Maths',
-      buildFormattedCell(JUNE_4_SERIAL, 'm/d/yy'),
-      buildFormattedCell(0.5625, 'h:mm'),
-      buildFormattedCell(0.0625, '[h]:mm'),
-    ];
+  it('gives a typed date by its value', async () => {
+    const cells = ['Maths', buildFormattedCell(JUNE_4_SERIAL, 'm/d/yy')];
 
-    expect(await parseExam(cells, { bookType })).toMatchObject({
-      date: '2027-06-04',
-      startTime: '13:30',
-      durationMin: 90,
-    });
+    expect((await parseExam(cells, { bookType })).date).toBe('2027-06-04');
+  });
+
+  it('gives a typed time by its value', async () => {
+    const cells = ['Maths', '2027-06-04', buildFormattedCell(0.5625, 'h:mm')];
+
+    expect((await parseExam(cells, { bookType })).startTime).toBe('13:30');
+  });
+
+  it('gives a typed duration by its value', async () => {
+    const cells = ['Maths', '2027-06-04', '13:30', buildFormattedCell(0.0625, '[h]:mm')];
+
+    expect((await parseExam(cells, { bookType })).durationMin).toBe(90);
   });
 
   it('gives a merged date to each of its rows', async () => {
@@ -85,7 +88,7 @@ it('keeps the column of a cell that has no address and follows an empty cell', a
   expect(exams).toMatchObject([{ startTime: null, durationMin: 90 }]);
 });
 
-it('reads every sheet and names it as the source', async () => {
+it('names the sheet of each exam in its source', async () => {
   const { exams } = await parseBytes(buildWorkbook(TWO_SHEETS));
 
   expect(exams.map((exam) => exam.source.sheet)).toEqual(['May', 'June']);
