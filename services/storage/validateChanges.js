@@ -6,6 +6,8 @@ import { listMissingSubjectIds } from './orphanedRecords';
 import { RECORD_COLLECTIONS, SINGLE_VALUE_SCHEMAS } from './schemas';
 import { serializeCollection } from './serialization';
 
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
 function assertValidValue(collectionName, schema, value) {
   const { success, issues } = v.safeParse(schema, value);
   if (success) return;
@@ -14,6 +16,7 @@ function assertValidValue(collectionName, schema, value) {
 }
 
 function assertValidRecords(collectionName, records, previousRecords) {
+  if (records === previousRecords) return;
   const { recordSchema } = RECORD_COLLECTIONS[collectionName];
   const unchangedRecords = new Set(previousRecords);
   const ids = new Set();
@@ -45,6 +48,8 @@ function countStoredBytes(records) {
 function isOversized(collectionName, records, previousRecords) {
   if (records === previousRecords) return false;
   if (records.length > RECORD_COLLECTIONS[collectionName].maxCount) return true;
+  if (serializeCollection(records).length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES)
+    return false;
   // Notification ids are stored unchecked, so a collection can already exceed MAX_VALUE_BYTES.
   const byteCount = countStoredBytes(records);
   return byteCount > MAX_VALUE_BYTES && byteCount > countStoredBytes(previousRecords);
