@@ -174,6 +174,18 @@ it('keeps a session skipped when its log is saved with no more time', async () =
   expect(getSession().status).toBe('skipped');
 });
 
+it('suggests Skipped in the toast of a deleted session', async () => {
+  const { deleteSession, getState } = await loadStore({
+    sessions: [{ ...session, startTime: '17:00' }],
+  });
+
+  deleteSession(session.id);
+
+  expect(getState().toast.message).toContain(
+    'Regenerating may refill this time; Skipped keeps it free',
+  );
+});
+
 describe('a session with topics', () => {
   const data = { exams: [buildExam()], topics: [buildTopic({ id: 'algebra' })] };
 

@@ -30,6 +30,13 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export async function pressButtonTwice(name) {
+  const button = getTopLayer().getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUiUpdates();
+}
+
 export function getTab(name) {
   return within(getTopLayer().getByTestId('tab-bar')).getByLabelText(name);
 }

@@ -3,8 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { MS_PER_MINUTE } from '../../../utils/times';
 import { buildExam, buildSubject } from '../../builders/records';
 import { advanceTime, renderApp } from '../../renderApp';
-import { enterText, pickDate, pickTime, pressButton, pressControl } from '../../userActions';
-import { addExam, pressButtonTwice, renderMathsEditor, renderNewSubject } from './subjectActions';
+import {
+  enterText,
+  pickDate,
+  pickTime,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+} from '../../userActions';
+import { addExam, renderMathsEditor, renderNewSubject } from './subjectActions';
 
 describe('a new exam', () => {
   async function renderExamOn11May() {

@@ -1,8 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildExam, buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
-import { enterText, pickDate, pressButton, flushUiUpdates } from '../../userActions';
+import { enterText, pickDate, pressButton } from '../../userActions';
 
 /** Opens the Subjects tab, presses "Add subject" and types `name`. */
 export async function renderNewSubject(name, data) {
@@ -33,11 +31,4 @@ export async function addExam(dayName) {
   await pressButton('Add exam');
   await pickDate('Date', dayName);
   await pressButton('Save exam');
-}
-
-export async function pressButtonTwice(name) {
-  const button = screen.getByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await flushUiUpdates();
 }

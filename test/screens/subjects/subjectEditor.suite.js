@@ -3,8 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { SUBJECT_COLORS } from '../../../theme/colors';
 import { buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
-import { enterText, pickDate, pressButton, pressControl } from '../../userActions';
-import { addExam, pressButtonTwice, renderMathsEditor, renderNewSubject } from './subjectActions';
+import {
+  enterText,
+  pickDate,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+} from '../../userActions';
+import { addExam, renderMathsEditor, renderNewSubject } from './subjectActions';
 
 describe('a new subject', () => {
   it('needs only its name and six taps to be stored with an exam', async () => {

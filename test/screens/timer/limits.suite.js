@@ -74,10 +74,18 @@ describe('stopping a forgotten timer', () => {
     expect(readCollection('timer')).toEqual(timer);
   });
 
+  it('can stop without saving', async () => {
+    const { readCollection } = await renderAndStop({ timer });
+
+    await pressButton('Stop without saving');
+
+    expect(readCollection('timer')).toBeNull();
+    expect(readCollection('logs')).toEqual([]);
+  });
+
   it('can undo a stop without saving', async () => {
     const { readCollection } = await renderAndStop({ timer });
     await pressButton('Stop without saving');
-    expect(readCollection('timer')).toBeNull();
 
     await pressButton('Undo');
 
