@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 
 import { ExamList } from '../components/subjects/exams/ExamList';
 import { Button } from '../components/ui/Button';
@@ -8,6 +7,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
+import { useTranslation } from '../hooks/useTranslation';
 
 export default function AllExamsScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
-import { useTranslation } from 'react-i18next';
 
 import { SessionSheet } from '../components/sessions/SessionSheet';
 import { HistoryFullNotice } from '../components/timer/history/HistoryFullNotice';
@@ -12,6 +11,7 @@ import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
 import { useSheet } from '../hooks/useSheet';
+import { useTranslation } from '../hooks/useTranslation';
 import { isHistoryFull } from '../services/completion/logChanges';
 import { selectStudyEntries } from '../store/selectSeasonRecords';
 

@@ -1,5 +1,4 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useTranslation } from 'react-i18next';
 
 import { SeasonProgress } from '../components/progress/SeasonProgress';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -7,6 +6,7 @@ import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
 import { useFormatter } from '../hooks/useFormatter';
+import { useTranslation } from '../hooks/useTranslation';
 import { listSeasonWeeks } from '../services/history/listSeasonWeeks';
 import { selectSeasonRecords } from '../store/selectSeasonRecords';
 

@@ -1,6 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeleteSeasonsCard } from '../components/backup/DeleteSeasonsCard';
 import { ShareBackupCard } from '../components/backup/ShareBackupCard';
@@ -9,6 +8,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
 import { useCurrentSeasonStart } from '../hooks/useEarlierSeasons';
+import { useTranslation } from '../hooks/useTranslation';
 import { countEarlierRecords } from '../services/seasons/earlierSeasons';
 
 export default function EarlierSeasonsScreen() {

@@ -1,19 +1,17 @@
-import { I18nextProvider } from 'react-i18next';
-
 import { AppStoreContext } from '../hooks/useAppStore';
 import { ServicesContext } from '../hooks/useServices';
-import { i18n } from '../i18n/i18n';
 import { ClockProvider } from './ClockProvider';
 import { FormatterProvider } from './FormatterProvider';
 import { InteractionProvider } from './InteractionProvider';
 import { SplashGate } from './SplashGate';
 import { ThemeProvider } from './ThemeProvider';
+import { TranslationProvider } from './TranslationProvider';
 
 export function AppProviders({ services, store, children }) {
   return (
     <ServicesContext value={services}>
       <AppStoreContext value={store}>
-        <I18nextProvider i18n={i18n}>
+        <TranslationProvider>
           <SplashGate>
             <ThemeProvider>
               <ClockProvider>
@@ -23,7 +21,7 @@ export function AppProviders({ services, store, children }) {
               </ClockProvider>
             </ThemeProvider>
           </SplashGate>
-        </I18nextProvider>
+        </TranslationProvider>
       </AppStoreContext>
     </ServicesContext>
   );

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
 import { FormatterContext } from '../hooks/useFormatter';
 import { useToday } from '../hooks/useNow';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../hooks/useTranslation';
 import { createFormatter } from '../services/formatting/createFormatter';
 
 export function FormatterProvider({ children }) {

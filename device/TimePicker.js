@@ -1,6 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '../components/ui/BottomSheet';
@@ -10,6 +9,7 @@ import { useFormatter } from '../hooks/useFormatter';
 import { useServices } from '../hooks/useServices';
 import { useSheetStackEntry } from '../hooks/useSheetStack';
 import { useTheme } from '../hooks/useTheme';
+import { useTranslation } from '../hooks/useTranslation';
 import { toInstant, toTimeString, toWallClock } from '../utils/times';
 
 // The pickers work on Dates. No clock change falls on this day, so every time of day exists.

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { findCurrentSeasonStart } from '../services/seasons/seasons';
 import { useAppStore } from './useAppStore';
 import { useToday } from './useNow';
+import { useTranslation } from './useTranslation';
 
 /** Returns the first date after the earlier seasons, or null when there are none. */
 export function useCurrentSeasonStart() {

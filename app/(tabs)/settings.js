@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { DataSection } from '../../components/settings/DataSection';
 import { PlanningSection } from '../../components/settings/PlanningSection';
 import { ReminderSection } from '../../components/settings/ReminderSection';
@@ -7,6 +5,7 @@ import { ThemeSection } from '../../components/settings/ThemeSection';
 import { AppText } from '../../components/ui/AppText';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();

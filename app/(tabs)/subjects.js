@@ -1,5 +1,4 @@
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { useTranslation } from 'react-i18next';
 
 import { AddSubjectButton, ImportExamsButton } from '../../components/subjects/list/SubjectButtons';
 import { SubjectList } from '../../components/subjects/list/SubjectList';
@@ -7,6 +6,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export default function SubjectsScreen() {
   const { t } = useTranslation();

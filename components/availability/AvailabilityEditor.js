@@ -1,12 +1,12 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useScrollToOffset } from '../../hooks/useScrollToOffset';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PRESETS } from '../../services/availability/presets';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { DAILY_MINUTES_RANGE } from '../../services/limits';
 import { Stepper } from '../ui/form/Stepper';
 

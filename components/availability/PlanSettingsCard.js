@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { BREAK_MINUTES_RANGE } from '../../services/limits';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';

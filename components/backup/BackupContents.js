@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../hooks/useTranslation';
 import { StatRow } from '../ui/StatRow';
 
 const COUNTED_COLLECTION_NAMES = ['subjects', 'exams', 'sessions', 'logs'];

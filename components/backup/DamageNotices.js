@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../hooks/useTranslation';
 import { listOmissionTexts } from '../../services/storage/listOmissionTexts';
 import { Notice } from '../ui/Notice';
 

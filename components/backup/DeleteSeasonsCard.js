@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';

@@ -1,6 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { BackupCard } from './BackupCard';
 import { RestoreSheet } from './RestoreSheet';

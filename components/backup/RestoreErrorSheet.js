@@ -1,6 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';

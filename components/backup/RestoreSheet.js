@@ -1,11 +1,11 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { parseBackup } from '../../services/backup/parseBackup';
 import { SPACING } from '../../theme/tokens';
 import { toTimeString, toWallClock } from '../../utils/times';

@@ -1,10 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Share from 'lucide-react-native/icons/share';
 import { useTransition } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createBackupFile } from '../../services/backup/createBackupFile';
 import { Button } from '../ui/Button';
 import { BackupCard } from './BackupCard';

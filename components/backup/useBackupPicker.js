@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MAX_BACKUP_BYTES } from '../../services/backup/backupFormat';
 
 /** `pickBackup` opens the file picker, then `restoreSheet`, which is a `RestoreSheet`'s sheet. */

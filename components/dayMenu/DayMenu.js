@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLimitReporter } from '../../hooks/useLimitReporter';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { validateExceptionCount } from '../../services/availability/availabilityValidation';
 import {
   describeBusyDates,

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDayMenuTitle } from '../../services/dayChanges/dayChangeText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { CardList } from '../ui/Card';

@@ -2,10 +2,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   addExceptions,
   listBusyTimes,

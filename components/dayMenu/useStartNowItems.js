@@ -1,9 +1,9 @@
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getMoveValues } from '../../services/dayChanges/dayChangeText';
 import { moveSessionsToNow } from '../../services/dayChanges/moveSessionsToNow';
 import { toWallClock } from '../../utils/times';

@@ -1,9 +1,9 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../ui/IconButton';
 import { ExportSheet } from './ExportSheet';
 import { PrintFailureSheet } from './PrintFailureSheet';

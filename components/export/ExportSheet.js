@@ -1,10 +1,10 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { moveRangeStart } from '../../utils/dateRanges';
 import { Chip, ChipGroup } from '../ui/Chip';

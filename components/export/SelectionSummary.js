@@ -1,9 +1,9 @@
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useAnnouncement } from '../../hooks/useScreenReader';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layOutCalendar } from '../../services/export/calendar/layOutCalendar';
 import { describeCounts, describeSelection } from '../../services/export/descriptions';
 import { AppText } from '../ui/AppText';

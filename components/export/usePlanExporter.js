@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createPrintDocument } from '../../services/export/createPrintDocument';
 import { yieldToEventLoop } from '../../utils/asyncTasks';
 

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CardList } from '../ui/Card';
 import { CheckboxRow } from '../ui/CheckboxRow';
 import { useSessionNames } from './useSessionNames';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePlanInput } from '../../hooks/usePlanInput';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isPlanOutOfDate } from '../../services/planner/hashPlanInput';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { openExamEditor } from '../subjects/subjectRoutes';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';

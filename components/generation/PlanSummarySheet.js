@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useEarlierSeasonsAction } from '../../hooks/useEarlierSeasons';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MAX_SESSION_COUNT } from '../../services/limits';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';

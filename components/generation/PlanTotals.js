@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { StatRow } from '../ui/StatRow';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from '../ui/Notice';
 
 /** Shows a `message` of `useWarningSummary`. `onReview` receives the summary sheet's report. */

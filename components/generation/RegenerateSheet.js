@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { partitionSessions } from '../../services/planner/retainedSessions';
 import { openExamEditor } from '../subjects/subjectRoutes';
 import { BottomSheet } from '../ui/BottomSheet';

@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describePreview, listOutcomes } from '../../services/planner/describePreview';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { STRATEGIES } from '../../services/planner/generatePlan';
 import { SPACING } from '../../theme/tokens';
 import { SectionHeader } from '../ui/SectionHeader';

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { UNTIMED_EXAM_END_TIME } from '../../services/planner/planDays';
 import { findById, sortByStart } from '../../utils/records';
 import { CardList } from '../ui/Card';

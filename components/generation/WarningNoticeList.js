@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getWarningKey, getWarningTitle } from '../../services/planner/warnings/warningNotices';
 import { listPlanWarnings } from '../../services/planner/warnings/planWarnings';
 import { Button } from '../ui/Button';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { findById } from '../../utils/records';
 
 const MAX_NAMED_SESSIONS = 3;

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isPlanOutOfDate } from '../../services/planner/hashPlanInput';
 import { isMissedShortfall, listPlanWarnings } from '../../services/planner/warnings/planWarnings';
 import { getWarningTitle } from '../../services/planner/warnings/warningNotices';

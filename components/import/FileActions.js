@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { useTimetablePicker } from './useTimetablePicker';

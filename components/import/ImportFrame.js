@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Screen } from '../ui/Screen';
 import { StackHeader } from '../ui/ScreenHeader';
 import { OpenPendingFileContext, PendingFileNotice } from './PendingFileNotice';

@@ -1,9 +1,9 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { createContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';
 

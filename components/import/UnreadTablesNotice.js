@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../hooks/useTranslation';
 import { sumBy } from '../../utils/collections';
 import { Notice } from '../ui/Notice';
 

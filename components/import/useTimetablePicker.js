@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { setIncomingFile } from '../../store/incomingFileStore';
 
 /** Returns the function that opens the picker and passes its file to the import screen. */

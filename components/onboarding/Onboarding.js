@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
 import { RestoreSheet } from '../backup/RestoreSheet';
 import { useBackupPicker } from '../backup/useBackupPicker';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import appIcon from '../../assets/icon.png';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { TextButton } from '../ui/TextButton';

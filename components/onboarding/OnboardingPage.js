@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IllustrationPanel } from './IllustrationPanel';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RADIUS } from '../../theme/tokens';
 
 export function PageIndicator({ pageIndex, pageCount }) {

@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { ConfidenceLabel } from '../topics/ConfidenceMeter';
 import { IconTile } from '../ui/IconTile';

@@ -2,11 +2,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

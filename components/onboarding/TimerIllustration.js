@@ -1,9 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SUBJECT_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { SubjectProgressRow } from '../progress/SubjectProgressRow';

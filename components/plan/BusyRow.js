@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeRange } from '../../services/availability/availabilityText';
 import { toRange } from '../../utils/timeRanges';
 import { IconTile } from '../ui/IconTile';

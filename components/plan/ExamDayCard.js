@@ -1,5 +1,4 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -8,6 +7,7 @@ import { usePlanInput } from '../../hooks/usePlanInput';
 import { useTopicLookup } from '../../hooks/useSessionTopics';
 import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getExamName } from '../../services/exams/examText';
 import { describePreparation, describeTimeToExam } from '../../services/sessions/examDayText';
 import { getProgressByExamId } from '../../services/progress/examProgress';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeExamTime, doesTitleNameSubject } from '../../services/exams/examText';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';

@@ -1,8 +1,8 @@
 import Clover from 'lucide-react-native/icons/clover';
 import Coffee from 'lucide-react-native/icons/coffee';
-import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 

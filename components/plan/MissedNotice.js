@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { useMissedSessions } from '../sessions/useMissedSessions';
 import { Notice } from '../ui/Notice';
 

@@ -1,9 +1,9 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from '../ui/AppText';
 import { CalendarDay } from '../ui/CalendarDay';
 import { Icon } from '../ui/Icon';

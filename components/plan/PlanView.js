@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { ExportActions } from '../export/ExportActions';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';

@@ -1,8 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

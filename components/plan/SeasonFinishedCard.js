@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isExamUpcoming } from '../../services/exams/examSchedule';
 import { listStudyEntries } from '../../services/progress/studiedMinutes';
 import { isInSeason } from '../../services/seasons/seasons';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
-import { useTranslation } from 'react-i18next';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -9,6 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSubject } from '../../hooks/useSubject';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isExamUpcoming } from '../../services/exams/examSchedule';
 import { describeShortExamCountdown } from '../../services/exams/examText';
 import { findTimedSession } from '../../services/progress/sessionCompletion';

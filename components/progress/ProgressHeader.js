@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TextButton } from '../ui/TextButton';
 

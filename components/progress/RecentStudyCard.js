@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow, useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   countRecentSessions,
   describeRecentDay,

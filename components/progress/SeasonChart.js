@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { MINUTES_PER_HOUR } from '../../utils/times';
 import { AppText } from '../ui/AppText';

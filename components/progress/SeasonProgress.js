@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { findWeekIndex } from '../../services/history/listSeasonWeeks';
 import { selectSeasonRecords } from '../../store/selectSeasonRecords';
 import { sumMinutes } from '../../utils/records';

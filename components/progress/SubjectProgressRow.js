@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeLoggedTime, describeStudiedTime } from '../../services/progress/progressText';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
 import { splitDateString } from '../../utils/dates';
 import { AppText } from '../ui/AppText';

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { BackupContents } from '../backup/BackupContents';
 import { DamageNotices } from '../backup/DamageNotices';
 import { AppText } from '../ui/AppText';

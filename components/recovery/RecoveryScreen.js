@@ -2,12 +2,12 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createRawDataFile } from '../../services/backup/createBackupFile';
 import { RestoreSheet } from '../backup/RestoreSheet';
 import { useBackupPicker } from '../backup/useBackupPicker';

@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useTranslation } from 'react-i18next';
 
 import { usePlanInput } from '../../hooks/usePlanInput';
+import { useTranslation } from '../../hooks/useTranslation';
 import { partitionSessions } from '../../services/planner/retainedSessions';
 import { Notice } from '../ui/Notice';
 

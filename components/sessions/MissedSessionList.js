@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { buildAgendaItems, listRecordDates } from '../../services/sessions/agenda';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { Checkbox } from '../ui/Checkbox';
 import { Chip } from '../ui/Chip';

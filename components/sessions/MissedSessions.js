@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlanInput } from '../../hooks/usePlanInput';
+import { useTranslation } from '../../hooks/useTranslation';
 import { findBlockerCode } from '../../services/planner/planStatus';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MANUAL_SESSION_MINUTES_RANGE } from '../../services/limits';
 import { findTargetExam } from '../../services/sessions/sessionQueries';
 import { getSessionRange } from '../../services/sessions/sessionStatus';

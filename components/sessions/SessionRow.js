@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../ui/Badge';
 import { Checkbox } from '../ui/Checkbox';
 import { playSuccessHaptic } from '../ui/haptics';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeSessionConflicts } from '../../services/sessions/describeSessionConflicts';
 import { findSessionConflicts } from '../../services/sessions/findSessionConflicts';
 import {

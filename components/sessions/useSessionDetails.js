@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSubject } from '../../hooks/useSubject';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getSessionStatus } from '../../services/sessions/sessionStatus';
 import { describeSession, getSessionTitleParts } from '../../services/sessions/sessionText';
 import { toWallClock } from '../../utils/times';

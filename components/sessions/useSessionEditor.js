@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLimitReporter } from '../../hooks/useLimitReporter';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MAX_SESSION_COUNT } from '../../services/limits';
 
 /**

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CardList } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconTile } from '../ui/IconTile';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getWeeklyMinutes } from '../../services/availability/getWeeklyMinutes';
 import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/Card';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
@@ -6,6 +5,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { REMINDER_LEAD_MINUTES } from '../../services/reminders/listReminders';
 import { MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

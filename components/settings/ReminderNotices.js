@@ -1,9 +1,9 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from '../ui/Notice';
 
 export function PermissionNotice() {

@@ -1,8 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CardList } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { SwitchRow } from '../ui/SwitchRow';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SettingsSection } from './SettingsSection';
 

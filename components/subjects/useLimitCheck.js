@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useLimitReporter } from '../../hooks/useLimitReporter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeExceededLimit } from '../../services/subjects/describeExceededLimit';
 
 /**

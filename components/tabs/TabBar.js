@@ -2,10 +2,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { TimerBar } from '../timer/TimerBar';
 import { TimerMonitor } from '../timer/TimerMonitor';

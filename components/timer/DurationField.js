@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { parseDurationInput, toDurationInput } from '../../services/history/durationInput';
 import { SPACING } from '../../theme/tokens';
 import { Chip, ChipGroup } from '../ui/Chip';

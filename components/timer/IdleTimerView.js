@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { omitEarlierSubjects, sumProgressBySubject } from '../../services/progress/subjectProgress';
 import { selectSeasonRecords } from '../../store/selectSeasonRecords';
 import { ProgressHeader } from '../progress/ProgressHeader';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';

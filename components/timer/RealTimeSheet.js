@@ -1,8 +1,8 @@
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LOG_MINUTES_RANGE } from '../../services/limits';
 import { parseDurationInput, toDurationInput } from '../../services/history/durationInput';
 import { validateConfirmedDuration } from '../../services/history/logForm';

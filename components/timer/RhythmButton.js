@@ -1,9 +1,9 @@
 import Coffee from 'lucide-react-native/icons/coffee';
-import { useTranslation } from 'react-i18next';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getRhythm, getRhythmLabel } from '../../services/timer/rhythms';
 import { RADIUS, SPACING, getHitSlop } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RHYTHM_BREAK_MINUTES_RANGE, RHYTHM_STUDY_MINUTES_RANGE } from '../../services/limits';
 import {
   RHYTHM_NAMES,

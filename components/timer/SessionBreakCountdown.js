@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatCountdown, formatRemainingMinutes } from '../../services/timer/timerDisplay';
 import { SPACING } from '../../theme/tokens';
 import { toTimeString, toWallClock } from '../../utils/times';

@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -8,6 +7,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getSessionTitle } from '../../services/sessions/sessionText';
 import { describeTimerTarget } from '../../services/timer/timerTargets';
 import { SPACING } from '../../theme/tokens';

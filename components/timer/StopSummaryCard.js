@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';

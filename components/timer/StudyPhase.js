@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getLocalStart } from '../../services/progress/logTimes';
 import {
   describeTimerStatus,

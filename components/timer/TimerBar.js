@@ -2,13 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Pause from 'lucide-react-native/icons/pause';
 import Timer from 'lucide-react-native/icons/timer';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatCountdown, formatElapsedTime } from '../../services/timer/timerDisplay';
 import { isTimerRunning } from '../../services/timer/timerRecord';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';

@@ -2,12 +2,12 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Square from 'lucide-react-native/icons/square';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { playImpactHaptic } from '../ui/haptics';

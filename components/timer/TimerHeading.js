@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { findNextExam, getSubjectExams } from '../../services/exams/examSchedule';
 import { describeShortExamCountdown } from '../../services/exams/examText';
 import { toWallClock } from '../../utils/times';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isTimerRunning } from '../../services/timer/timerRecord';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';

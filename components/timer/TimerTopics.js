@@ -1,7 +1,7 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { ConfidenceLabel } from '../topics/ConfidenceMeter';
 import { LatestNote } from '../topics/LatestNote';
 import { CardList } from '../ui/Card';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CONFIDENCE_LEVELS } from '../../services/topics/confidence';
 import { describeConfidence } from '../../services/topics/topicText';
 import { AppText } from '../ui/AppText';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CONFIDENCE_LEVELS } from '../../services/topics/confidence';
 import { describeConfidence } from '../../services/topics/topicText';
 import { SPACING } from '../../theme/tokens';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { findById } from '../../utils/records';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';

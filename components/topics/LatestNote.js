@@ -1,6 +1,6 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from '../ui/Notice';
 
 /** The note from an earlier session on the same topic. Renders nothing for null. */

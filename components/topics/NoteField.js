@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../hooks/useTranslation';
 import { MAX_NOTE_LENGTH } from '../../services/limits';
 import { TextField } from '../ui/form/TextField';
 

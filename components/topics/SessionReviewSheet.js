@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { upsertRecord } from '../../utils/records';
 import { Button } from '../ui/Button';
 import { createSheetComponent } from '../ui/createSheetComponent';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubjectExams } from '../../hooks/useSubjectExams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { listExamLabels } from '../../services/exams/examText';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { Field } from '../ui/form/Field';

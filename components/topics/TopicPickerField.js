@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getSubjectTopics } from '../../services/topics/topicQueries';
 import { describeTopics } from '../../services/topics/topicText';
 import { PickerField } from '../ui/form/PickerField';

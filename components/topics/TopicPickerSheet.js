@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { foldText } from '../../utils/cleanText';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';

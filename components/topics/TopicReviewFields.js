@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

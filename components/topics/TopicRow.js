@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeConfidence, describeTopicProgress } from '../../services/topics/topicText';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
 import { ListRow } from '../ui/ListRow';

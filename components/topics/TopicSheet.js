@@ -1,8 +1,8 @@
 import { FormProvider, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getSiblingTopics } from '../../services/topics/topicEditing';
 import { validateTopicTitle } from '../../services/topics/validateTopics';
 import { collapseWhitespace } from '../../utils/cleanText';

@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { createSheetComponent } from './createSheetComponent';

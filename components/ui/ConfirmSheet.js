@@ -1,6 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getMonthRange, containsDate } from '../../utils/dateRanges';
 import { listDates } from '../../utils/dates';
 import { CalendarDay } from './CalendarDay';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useEarlierSeasonsAction } from '../../hooks/useEarlierSeasons';
 import { useAnnouncement } from '../../hooks/useScreenReader';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { Notice } from './Notice';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

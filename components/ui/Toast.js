@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectVisibleToast } from '../../store/changeSlice';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';

@@ -1,9 +1,9 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeExamTime, getExamName } from '../../services/exams/examText';
 import { openExamEditor } from '../subjects/subjectRoutes';
 import { SubjectBlock } from './Block';

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeRange } from '../../services/availability/availabilityText';
 import { getRangeMinutes } from '../../utils/timeRanges';
 import { Icon } from '../ui/Icon';

@@ -1,9 +1,9 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Coffee from 'lucide-react-native/icons/coffee';
-import { useTranslation } from 'react-i18next';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeRange } from '../../services/availability/availabilityText';
 import { Icon } from '../ui/Icon';
 import { Block } from './Block';

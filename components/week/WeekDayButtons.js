@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDayMenuTitle } from '../../services/dayChanges/dayChangeText';
 import { MIN_TOUCH_TARGET, RADIUS } from '../../theme/tokens';
 import { getWeekday, splitDateString } from '../../utils/dates';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -7,6 +6,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { buildWeekTimetable } from '../../services/week/buildWeekTimetable';
 import { selectPlanRecords } from '../../store/selectPlanInput';
 import { SPACING } from '../../theme/tokens';

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '../../../components/recovery/NotFoundScreen';
 import { ExamEditor } from '../../../components/subjects/exams/ExamEditor';
 import { SubjectRoute } from '../../../components/subjects/SubjectRoute';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useSubjectExams } from '../../../hooks/useSubjectExams';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createExamDraft, createNextExamDraft } from '../../../services/exams/examForm';
 import { findById } from '../../../utils/records';
 

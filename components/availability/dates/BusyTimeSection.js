@@ -1,8 +1,8 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { listBusyTimes, removeBusyTime } from '../../../services/availability/exceptions';
 import { getDurationMinutes } from '../../../utils/timeRanges';
 import { BusyTimeSheet } from './BusyTimeSheet';

@@ -1,7 +1,7 @@
 import { FormProvider, useController, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { validateBusyTimeForm } from '../../../services/availability/availabilityValidation';
 import { toggleDate } from '../../../services/availability/dateRanges';
 import { addExceptions, listDaysOff } from '../../../services/availability/exceptions';

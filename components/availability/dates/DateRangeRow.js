@@ -1,9 +1,9 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SPACING } from '../../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';

@@ -1,9 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { sortUpcomingFirst } from '../../../services/availability/dateRanges';
 import { CardList } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';

@@ -1,8 +1,8 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { groupConsecutiveDates } from '../../../services/availability/dateRanges';
 import { listDaysOff, removeDaysOff } from '../../../services/availability/exceptions';
 import { countDays } from '../../../utils/dateRanges';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { validateExceptionCount } from '../../../services/availability/availabilityValidation';
 import { moveRangeEnd } from '../../../services/availability/dateRanges';
 import { addExceptions, listDaysOff } from '../../../services/availability/exceptions';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { BusyTimeSection } from './BusyTimeSection';
 import { DaysOffSection } from './DaysOffSection';
 

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeNesting } from '../../../services/availability/availabilityText';
 import { validateOverrideDates } from '../../../services/availability/availabilityValidation';
 import { AppText } from '../../ui/AppText';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { FormProvider, useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitReporter } from '../../../hooks/useLimitReporter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createOverrideDraft } from '../../../services/availability/availabilityDraft';
 import {
   validateOverrideCount,

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLimitReporter } from '../../../hooks/useLimitReporter';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeWeeklyTotal } from '../../../services/availability/availabilityText';
 import { validateOverrideCount } from '../../../services/availability/availabilityValidation';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { RADIUS } from '../../../theme/tokens';
 import { WEEKDAYS } from '../../../utils/dates';
 import { Icon } from '../../ui/Icon';

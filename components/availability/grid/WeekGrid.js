@@ -1,9 +1,9 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { useImperativeHandle, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { applyStroke, hasNightHours, selectCells } from '../../../services/availability/gridCells';
 import { getDayRanges } from '../../../services/availability/week';
 import { SPACING } from '../../../theme/tokens';

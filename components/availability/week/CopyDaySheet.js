@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeRange } from '../../../services/availability/availabilityText';
 import { WEEKDAYS } from '../../../utils/dates';
 import { AppText } from '../../ui/AppText';

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeRange, describeSelection } from '../../../services/availability/availabilityText';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';

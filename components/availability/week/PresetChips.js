@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeSelection } from '../../../services/availability/availabilityText';
 import { togglePreset } from '../../../services/availability/presets';
 import { containsSelection, isWeekEmpty, toWeek } from '../../../services/availability/week';

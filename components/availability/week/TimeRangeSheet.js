@@ -1,7 +1,7 @@
 import { FormProvider, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { validateTimeRangeForm } from '../../../services/availability/availabilityValidation';
 import { suggestRange } from '../../../services/availability/suggestRange';
 import { addTimes, getDayRanges, removeSelection } from '../../../services/availability/week';

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsScreenReaderEnabled } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SPACING } from '../../../theme/tokens';
 import { ChipGroup } from '../../ui/Chip';
 import { SegmentedControl } from '../../ui/SegmentedControl';

@@ -1,8 +1,8 @@
 import { useController, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeWeeklyTotal } from '../../../services/availability/availabilityText';
 import { applyStroke } from '../../../services/availability/gridCells';
 import { WeekEditor } from './WeekEditor';

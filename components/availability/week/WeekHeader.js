@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeWeeklyTotal } from '../../../services/availability/availabilityText';
 import { isWeekEmpty } from '../../../services/availability/week';
 import { SPACING } from '../../../theme/tokens';

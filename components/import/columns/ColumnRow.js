@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getColumnName } from '../../../services/import/preview/columnText';
 import { truncateQuotedText } from '../../../services/import/preview/importText';
 import { RADIUS, SPACING } from '../../../theme/tokens';

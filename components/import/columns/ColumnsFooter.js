@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeColumnsError } from '../../../services/import/preview/columnText';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/form/Field';

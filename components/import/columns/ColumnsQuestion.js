@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getColumnName } from '../../../services/import/preview/columnText';
 import {
   confirmTableRoles,

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeSampleExam } from '../../../services/import/preview/columnText';
 import { SPACING } from '../../../theme/tokens';
 import { CardList } from '../../ui/Card';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import {
   describeIgnoredRows,
   truncateQuotedText,

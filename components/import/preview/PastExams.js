@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeSchedule } from '../../../services/import/preview/describeRow';
 import { CardSegment } from '../../ui/Card';
 import { DisclosureRow } from '../../ui/DisclosureRow';

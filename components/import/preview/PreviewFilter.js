@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SPACING } from '../../../theme/tokens';
 import { Chip } from '../../ui/Chip';
 import { TextField } from '../../ui/form/TextField';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Notice } from '../../ui/Notice';
 import { UnreadTablesNotice } from '../UnreadTablesNotice';
 import { IgnoredRowsNotice } from './IgnoredRowsNotice';

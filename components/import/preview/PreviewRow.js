@@ -1,7 +1,7 @@
 import TextSearch from 'lucide-react-native/icons/text-search';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { isRemovalRow } from '../../../services/import/preview/rowSelection';
 import { SPACING } from '../../../theme/tokens';
 import { Badge } from '../../ui/Badge';

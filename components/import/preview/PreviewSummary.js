@@ -1,10 +1,10 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getFileLabel } from '../../../services/import/preview/importText';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';

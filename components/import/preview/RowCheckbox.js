@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeRow } from '../../../services/import/preview/describeRow';
 import { getToggledAction } from '../../../services/import/preview/rowSelection';
 import { SPACING } from '../../../theme/tokens';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getBulkSelection } from '../../../services/import/preview/rowSelection';
 import { AppText } from '../../ui/AppText';
 import { SectionHeader } from '../../ui/SectionHeader';

@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { RADIUS, SPACING, getHitSlop } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';

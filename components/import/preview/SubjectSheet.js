@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { listRowsOfSameSubject } from '../../../services/import/preview/rowSelection';
 import { MAX_SUBJECT_NAME_LENGTH } from '../../../services/limits';
 import { countCharacters } from '../../../utils/text';

@@ -1,8 +1,8 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getFileLabel } from '../../../services/import/preview/importText';
 import { RestoreSheet } from '../../backup/RestoreSheet';
 import { Button } from '../../ui/Button';

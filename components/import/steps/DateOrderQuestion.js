@@ -1,8 +1,8 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { truncateQuotedText } from '../../../services/import/preview/importText';
 import { CardList } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';

@@ -1,8 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { describeImportError } from '../../../services/import/preview/importText';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';

@@ -2,8 +2,8 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { CardList } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';

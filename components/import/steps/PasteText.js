@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { DiscardSheet } from '../../ui/form/DiscardSheet';

@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { DEFAULT_PERIOD_START_TIMES } from '../../../services/import/periods';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Columns';

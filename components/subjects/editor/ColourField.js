@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SUBJECT_COLORS } from '../../../theme/colors';
 import { MIN_TOUCH_TARGET, RADIUS } from '../../../theme/tokens';
 import { Field } from '../../ui/form/Field';

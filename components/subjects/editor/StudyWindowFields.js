@@ -1,8 +1,8 @@
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../hooks/useNow';
 import { useSubjectExams } from '../../../hooks/useSubjectExams';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getLastExamDate } from '../../../services/exams/examSchedule';
 import { WINDOW_FIELDS } from '../../../services/subjects/studyWindow';
 import { Columns } from '../../ui/Columns';

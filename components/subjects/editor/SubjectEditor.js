@@ -1,9 +1,9 @@
 import { FormProvider, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { applySubjectFormValues } from '../../../services/subjects/subjectForm';
 import { findById, upsertRecord } from '../../../utils/records';
 import { navigateToTab } from '../../navigation/navigateToTab';

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import { useSubjectExams } from '../../../hooks/useSubjectExams';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { CardList } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { SectionHeader } from '../../ui/SectionHeader';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SESSION_MINUTES_RANGE } from '../../../services/limits';
 import { PRIORITIES } from '../../../services/subjects/subjectOrder';
 import { AppText } from '../../ui/AppText';

@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { useSubjectExams } from '../../../hooks/useSubjectExams';
+import { useTranslation } from '../../../hooks/useTranslation';
 import {
   applySubjectFormValues,
   rebaseSubjectFormValues,

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { createSheetComponent } from '../../ui/createSheetComponent';
 

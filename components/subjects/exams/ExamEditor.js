@@ -1,11 +1,11 @@
 import { FormProvider, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { parseExamFormValues } from '../../../services/exams/examForm';
 import { upsertRecord } from '../../../utils/records';
 import { Button } from '../../ui/Button';

@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getInitialCalendarDate } from '../../../services/exams/examForm';
 import { Columns } from '../../ui/Columns';
 import { DateField } from '../../ui/form/DateField';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { buildExamListItems } from '../../../services/exams/buildExamListItems';
 import { getProgressByExamId } from '../../../services/progress/examProgress';
 import { SPACING } from '../../../theme/tokens';

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { parseExamFormValues } from '../../../services/exams/examForm';
 import { describeExamOverlap, findExamOverlaps } from '../../../services/exams/examOverlaps';
 import { upsertRecord } from '../../../utils/records';

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { openAllExams } from '../subjectRoutes';

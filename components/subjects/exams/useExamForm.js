@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToday } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { toExamFormValues } from '../../../services/exams/examForm';
 import { validateExamForm } from '../../../services/exams/validateExamForm';
 import { useValidatedForm } from '../../ui/form/useValidatedForm';

@@ -1,8 +1,8 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { MIN_TOUCH_TARGET } from '../../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';

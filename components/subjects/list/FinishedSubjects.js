@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SPACING } from '../../../theme/tokens';
 import { CardList } from '../../ui/Card';
 import { DisclosureRow } from '../../ui/DisclosureRow';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useSubject } from '../../../hooks/useSubject';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { AppText } from '../../ui/AppText';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { CardList } from '../../ui/Card';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useNow } from '../../../hooks/useNow';
 import { useSubject } from '../../../hooks/useSubject';
 import { useTheme } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { findNextExam } from '../../../services/exams/examSchedule';
 import { toWallClock } from '../../../utils/times';
 import { CardList } from '../../ui/Card';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useSubject } from '../../../hooks/useSubject';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { PRIORITIES } from '../../../services/subjects/subjectOrder';
 import { createSheetComponent } from '../../ui/createSheetComponent';
 import { OptionSheet } from '../../ui/OptionSheet';

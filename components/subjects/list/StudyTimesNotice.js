@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useNow } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { isExamUpcoming } from '../../../services/exams/examSchedule';
 import { toWallClock } from '../../../utils/times';
 import { Notice } from '../../ui/Notice';

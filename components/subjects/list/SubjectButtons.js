@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Button } from '../../ui/Button';
 import { openNewSubject } from '../subjectRoutes';
 import { useLimitCheck } from '../useLimitCheck';

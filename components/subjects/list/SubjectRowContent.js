@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useNow } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getSubjectExams } from '../../../services/exams/examSchedule';
 import { describeSubjectExams } from '../../../services/subjects/describeSubjectExams';
 import { MIN_TOUCH_TARGET, SPACING } from '../../../theme/tokens';

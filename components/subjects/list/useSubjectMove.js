@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { playSelectionHaptic } from '../../ui/haptics';
 import { useActiveSubjects } from './useSubjectGroup';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useEarlierSeasonsAction } from '../../../hooks/useEarlierSeasons';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { MAX_TOPIC_COUNT } from '../../../services/limits';
 import { checkTopicList } from '../../../services/topics/validateTopics';
 import { TopicExamField } from '../../topics/TopicExamField';

@@ -1,8 +1,8 @@
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { findSessionToStudy } from '../../../services/sessions/findSessionToStudy';
 import { toWallClock } from '../../../utils/times';
 import { navigateToTab } from '../../navigation/navigateToTab';

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ConfidenceSheet } from '../../topics/ConfidenceSheet';
 import { TopicSheet } from '../../topics/TopicSheet';
 import { Screen } from '../../ui/Screen';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -6,6 +5,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { useTopicLookup } from '../../../hooks/useSessionTopics';
 import { useSubjectExams } from '../../../hooks/useSubjectExams';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { buildTopicListItems } from '../../../services/topics/buildTopicListItems';
 import { getSubjectTopics } from '../../../services/topics/topicQueries';
 import { SPACING } from '../../../theme/tokens';

@@ -1,5 +1,4 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -7,6 +6,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
 import { useSubjectExams } from '../../../hooks/useSubjectExams';
 import { useTheme } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { isExamUpcoming } from '../../../services/exams/examSchedule';
 import { getShortExamTitle } from '../../../services/exams/examText';
 import { getSubjectTotals } from '../../../services/progress/examProgress';

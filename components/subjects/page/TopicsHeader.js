@@ -1,10 +1,10 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useTopicLookup } from '../../../hooks/useSessionTopics';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { countByConfidence } from '../../../services/topics/confidence';
 import { countStudiedTopics } from '../../../services/topics/topicLookup';
 import { SPACING } from '../../../theme/tokens';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useEarlierSeasonsAction } from '../../../hooks/useEarlierSeasons';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { MAX_LOG_COUNT } from '../../../services/limits';
 import { isHistoryFull } from '../../../services/completion/logChanges';
 import { Notice } from '../../ui/Notice';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSubject } from '../../../hooks/useSubject';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getLocalStart } from '../../../services/progress/logTimes';
 import { getSessionTitleParts } from '../../../services/sessions/sessionText';
 import { findById } from '../../../utils/records';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToday } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { Columns } from '../../ui/Columns';
 import { DateField } from '../../ui/form/DateField';
 import { FormField } from '../../ui/form/FormField';

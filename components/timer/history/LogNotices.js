@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { listOverlaps } from '../../../services/history/logConflicts';
 import { getLocalStart } from '../../../services/progress/logTimes';
 import { findLinkedSession } from '../../../services/progress/sessionCompletion';

@@ -1,9 +1,9 @@
 import { FormProvider, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useNow } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { toLog, toLogFormValues, validateLogForm } from '../../../services/history/logForm';
 import { Button } from '../../ui/Button';
 import { createSheetComponent } from '../../ui/createSheetComponent';

@@ -1,8 +1,8 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { BottomSheet } from '../BottomSheet';
 import { PickerCalendar } from '../PickerCalendar';
 import { PickerField } from './PickerField';

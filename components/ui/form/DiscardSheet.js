@@ -1,6 +1,6 @@
 import PencilOff from 'lucide-react-native/icons/pencil-off';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 /** Asks before unsaved input is lost. Open `sheet` with `{ onDiscard }`. */

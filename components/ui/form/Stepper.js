@@ -1,10 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useServices';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SPACING } from '../../../theme/tokens';
 import { clampNumber } from '../../../utils/clampNumber';
 import { AppText } from '../AppText';

@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { findById } from '../../../utils/records';
 import { OptionSheet } from '../OptionSheet';
 import { SubjectAvatar } from '../SubjectAvatar';

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { DAY_END_TIME, DAY_START_TIME } from '../../../utils/times';
 import { PickerField } from './PickerField';
 

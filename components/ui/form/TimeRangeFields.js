@@ -1,8 +1,8 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getDurationMinutes, isOvernight, moveStartTime } from '../../../utils/timeRanges';
 import { AppText } from '../AppText';
 import { Columns } from '../Columns';

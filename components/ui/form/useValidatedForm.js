@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '../../../hooks/useTranslation';
 
 function toResolverResult(values, messagesByFieldName) {
   const errorEntries = Object.entries(messagesByFieldName)
