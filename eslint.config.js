@@ -84,7 +84,7 @@ module.exports = defineConfig([
           importNames: ['memo', 'useCallback', 'useMemo'],
           message: 'React Compiler memoises.',
         },
-        ...['date-fns', 'lucide-react-native', '@expo-google-fonts/inter'].map((name) => ({
+        ...['date-fns', '@expo-google-fonts/inter'].map((name) => ({
           name,
           message: 'Import by path; the barrel adds megabytes to the bundle.',
         })),

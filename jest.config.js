@@ -79,7 +79,7 @@ function createPlatformProject(platform, directories) {
       '<rootDir>/test/setup/mockNativeModules.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleErrors.js'],
-    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/setup/MockIcon.js' },
+    moduleNameMapper: { 'lucide\\.ttf$': '<rootDir>/test/setup/mockFontAsset.js' },
   };
 }
 

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Flag from 'lucide-react-native/icons/flag';
 
 import { ExamList } from '../components/subjects/exams/ExamList';
 import { Button } from '../components/ui/Button';
@@ -8,6 +7,7 @@ import { Screen } from '../components/ui/Screen';
 import { StackHeader } from '../components/ui/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
 import { useTranslation } from '../hooks/useTranslation';
+import * as icons from '../theme/icons';
 
 export default function AllExamsScreen() {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export default function AllExamsScreen() {
       }
     >
       <EmptyState
-        icon={Flag}
+        icon={icons.flag}
         title={t('exams.list.emptyTitle')}
         message={t('exams.list.emptyMessage')}
       />

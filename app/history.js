@@ -1,6 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
-
 import { SessionSheet } from '../components/sessions/SessionSheet';
 import { HistoryFullNotice } from '../components/timer/history/HistoryFullNotice';
 import { HistoryList } from '../components/timer/history/HistoryList';
@@ -14,6 +11,7 @@ import { useSheet } from '../hooks/useSheet';
 import { useTranslation } from '../hooks/useTranslation';
 import { isHistoryFull } from '../services/completion/logChanges';
 import { selectStudyEntries } from '../store/selectSeasonRecords';
+import * as icons from '../theme/icons';
 
 export default function HistoryScreen() {
   const { t } = useTranslation();
@@ -39,7 +37,7 @@ export default function HistoryScreen() {
           <HistoryFullNotice />
           <Button
             label={t('history.add')}
-            icon={Plus}
+            icon={icons.plus}
             disabled={!hasSubjects || isFull}
             onPress={logSheet.open}
           />
@@ -50,7 +48,7 @@ export default function HistoryScreen() {
         <HistoryList entries={entries} onOpenEntry={openEntry} />
       ) : (
         <EmptyState
-          icon={RotateCcwClock}
+          icon={icons.rotateCcwClock}
           title={t('history.empty.title')}
           message={t('history.empty.message')}
         />

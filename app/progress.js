@@ -1,5 +1,3 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-
 import { SeasonProgress } from '../components/progress/SeasonProgress';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
@@ -9,6 +7,7 @@ import { useFormatter } from '../hooks/useFormatter';
 import { useTranslation } from '../hooks/useTranslation';
 import { listSeasonWeeks } from '../services/history/listSeasonWeeks';
 import { selectSeasonRecords } from '../store/selectSeasonRecords';
+import * as icons from '../theme/icons';
 
 export default function ProgressScreen() {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ export default function ProgressScreen() {
         <SeasonProgress weeks={weeks} />
       ) : (
         <EmptyState
-          icon={ChartColumn}
+          icon={icons.chartColumn}
           title={t('progress.season.empty.title')}
           message={t('progress.season.empty.message')}
         />

@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
 import { useState } from 'react';
 
 import { DeleteSeasonsCard } from '../components/backup/DeleteSeasonsCard';
@@ -10,6 +9,7 @@ import { StackHeader } from '../components/ui/ScreenHeader';
 import { useCurrentSeasonStart } from '../hooks/useEarlierSeasons';
 import { useTranslation } from '../hooks/useTranslation';
 import { countEarlierRecords } from '../services/seasons/earlierSeasons';
+import * as icons from '../theme/icons';
 
 export default function EarlierSeasonsScreen() {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export default function EarlierSeasonsScreen() {
         </>
       ) : (
         <EmptyState
-          icon={Archive}
+          icon={icons.archive}
           title={t('seasons.emptyTitle')}
           message={t('seasons.emptyMessage')}
         />

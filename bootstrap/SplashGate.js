@@ -5,6 +5,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
+import Lucide from 'lucide-static/font/lucide.ttf';
 import { useEffect } from 'react';
 
 import { useAppStore } from '../hooks/useAppStore';
@@ -16,6 +17,7 @@ const FONT_ASSETS = {
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
+  Lucide,
 };
 
 /** Loads the fonts and the stored data, and keeps the splash screen up until both settle. */

@@ -21,6 +21,7 @@ export const FONTS = {
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
   numeral: 'BebasNeue_400Regular',
+  icon: 'Lucide',
 };
 
 export const TYPOGRAPHY = {

@@ -1,5 +1,3 @@
-import LibraryBig from 'lucide-react-native/icons/library-big';
-
 import { AddSubjectButton, ImportExamsButton } from '../../components/subjects/list/SubjectButtons';
 import { SubjectList } from '../../components/subjects/list/SubjectList';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -7,6 +5,7 @@ import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 
 export default function SubjectsScreen() {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export default function SubjectsScreen() {
       }
     >
       <EmptyState
-        icon={LibraryBig}
+        icon={icons.libraryBig}
         title={t('subjects.empty.title')}
         message={t('subjects.empty.message')}
       />

@@ -1,4 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useScrollToOffset } from '../../hooks/useScrollToOffset';
 import { useTranslation } from '../../hooks/useTranslation';
 import { PRESETS } from '../../services/availability/presets';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { DiscardSheet } from '../ui/form/DiscardSheet';
@@ -61,7 +61,7 @@ export function AvailabilityEditor() {
       <WeekField presets={PRESETS} />
       <SectionHeader title={t('availability.settings.title')}>
         <TextButton
-          icon={ArrowDown}
+          icon={icons.arrowDown}
           label={t('availability.settings.skipToDates')}
           onPress={() => scrollToOffset(dateSectionsOffsetRef.current)}
         />

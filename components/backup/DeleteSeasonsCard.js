@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
@@ -25,7 +25,7 @@ export function DeleteSeasonsCard({ seasonStart, counts, hasBackup }) {
 
   return (
     <BackupCard
-      icon={Trash2}
+      icon={icons.trash2}
       title={t('seasons.deleteTitle')}
       message={t('seasons.deleteMessage', { date })}
     >

@@ -1,6 +1,5 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { Button } from '../ui/Button';
 import { BackupCard } from './BackupCard';
 import { RestoreSheet } from './RestoreSheet';
@@ -12,7 +11,7 @@ export function RestoreBackupCard() {
 
   return (
     <BackupCard
-      icon={ArchiveRestore}
+      icon={icons.archiveRestore}
       title={t('backup.restore.title')}
       message={t('backup.restore.message')}
     >

@@ -1,6 +1,5 @@
-import FileX from 'lucide-react-native/icons/file-x';
-
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -14,7 +13,7 @@ export function RestoreErrorSheet({ sheet, status }) {
     <BottomSheet
       sheet={sheet}
       title={t(`backup.errors.${status}.title`)}
-      headerIcon={<IconTile icon={FileX} tone="danger" size={52} />}
+      headerIcon={<IconTile icon={icons.fileX} tone="danger" size={52} />}
       footer={<Button variant="secondary" label={t('common.close')} onPress={sheet.close} />}
     >
       <AppText variant="bodyStrong">{sheet.payload.fileName}</AppText>

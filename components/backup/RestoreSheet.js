@@ -1,4 +1,3 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
 import { parseBackup } from '../../services/backup/parseBackup';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { toTimeString, toWallClock } from '../../utils/times';
 import { navigateToTab } from '../navigation/navigateToTab';
@@ -69,7 +69,7 @@ function RestoreSheetContent({ sheet }) {
   return (
     <ConfirmSheet
       sheet={sheet}
-      icon={ArchiveRestore}
+      icon={icons.archiveRestore}
       title={t('backup.confirm.title')}
       message={t('backup.confirm.message')}
       confirmLabel={t('backup.confirm.action')}

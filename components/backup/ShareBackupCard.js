@@ -1,11 +1,10 @@
-import Archive from 'lucide-react-native/icons/archive';
-import Share from 'lucide-react-native/icons/share';
 import { useTransition } from 'react';
 
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createBackupFile } from '../../services/backup/createBackupFile';
+import * as icons from '../../theme/icons';
 import { Button } from '../ui/Button';
 import { BackupCard } from './BackupCard';
 import { BackupContents } from './BackupContents';
@@ -27,14 +26,14 @@ export function ShareBackupCard({ onShared }) {
 
   return (
     <BackupCard
-      icon={Archive}
+      icon={icons.archive}
       title={t('backup.create.title')}
       message={t('backup.create.message')}
     >
       <BackupContents data={data} />
       <Button
         label={t('backup.create.action')}
-        icon={Share}
+        icon={icons.share}
         disabled={isSharing}
         onPress={() => startSharing(shareBackup)}
       />

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Plus from 'lucide-react-native/icons/plus';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getDayMenuTitle } from '../../services/dayChanges/dayChangeText';
+import * as icons from '../../theme/icons';
 import { BottomSheet } from '../ui/BottomSheet';
 import { CardList } from '../ui/Card';
 import { createSheetComponent } from '../ui/createSheetComponent';
@@ -36,13 +35,13 @@ function DayMenuSheetContent({ sheet, onAddSession, ...exceptionHandlers }) {
   const startNowItems = useStartNowItems(date);
   const exceptionItems = useExceptionItems(date, exceptionHandlers);
   const addSessionItem = {
-    icon: Plus,
+    icon: icons.plus,
     title: t('plan.addSession'),
     subtitle: t('dayMenu.addSessionHint'),
     onSelect: () => onAddSession(date),
   };
   const availabilityItem = {
-    icon: CalendarRange,
+    icon: icons.calendarRange,
     title: t('dayMenu.availability'),
     onSelect: () => router.navigate('/availability'),
   };

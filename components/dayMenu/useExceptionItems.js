@@ -1,8 +1,3 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Coffee from 'lucide-react-native/icons/coffee';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -15,6 +10,7 @@ import {
 } from '../../services/availability/exceptions';
 import { createBusyTimeValues } from '../../services/dayChanges/createBusyTimeValues';
 import { describeDaysOff, describeTimes } from '../../services/dayChanges/dayChangeText';
+import * as icons from '../../theme/icons';
 import { containsDate } from '../../utils/dateRanges';
 import { toWallClock } from '../../utils/times';
 
@@ -32,7 +28,7 @@ export function useExceptionItems(date, { onAddBusyTime, onAddDaysOff, onChange 
   function createRemovalItem(textKey, otherExceptions, values) {
     const changeText = t(`${textKey}.removed`, values);
     return {
-      icon: Undo2,
+      icon: icons.undo2,
       title: t(`${textKey}.remove`, values),
       subtitle: t(`${textKey}.removeHint`, values),
       onSelect: () => onChange(otherExceptions, changeText),
@@ -75,19 +71,19 @@ export function useExceptionItems(date, { onAddBusyTime, onAddDaysOff, onChange 
       }),
     ),
     {
-      icon: CalendarClock,
+      icon: icons.calendarClock,
       title: t('dayMenu.busy.title'),
       subtitle: t('dayMenu.busy.hint'),
       onSelect: addBusyTime,
     },
     {
-      icon: Coffee,
+      icon: icons.coffee,
       title: t('dayMenu.dayOff.title'),
       subtitle: t('dayMenu.dayOff.hint'),
       onSelect: takeDayOff,
     },
     {
-      icon: CalendarOff,
+      icon: icons.calendarOff,
       title: t('dayMenu.daysOff.title'),
       subtitle: t('dayMenu.daysOff.hint'),
       onSelect: addDaysOff,

@@ -1,9 +1,8 @@
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
 import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { IconButton } from '../ui/IconButton';
 import { ExportSheet } from './ExportSheet';
 import { PrintFailureSheet } from './PrintFailureSheet';
@@ -23,12 +22,12 @@ export function ExportActions() {
   return (
     <>
       <IconButton
-        icon={Share}
+        icon={icons.share}
         label={t('export.share')}
         onPress={() => exportSheet.open({ mainAction: 'sharePdf' })}
       />
       <IconButton
-        icon={Printer}
+        icon={icons.printer}
         label={t('export.print')}
         onPress={() => exportSheet.open({ mainAction: 'print' })}
       />

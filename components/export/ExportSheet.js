@@ -1,10 +1,8 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -35,7 +33,7 @@ function ExportSheetContent({ sheet, exporter, options, onOptionsChange }) {
       <ListRow
         title={t('export.sendCalendarFile')}
         titleColor={isEmpty ? 'textSecondary' : 'text'}
-        leading={<IconTile icon={CalendarPlus} tone={isEmpty ? 'neutral' : 'accent'} />}
+        leading={<IconTile icon={icons.calendarPlus} tone={isEmpty ? 'neutral' : 'accent'} />}
         hasChevron
         disabled={isEmpty}
         onPress={() => closeAndExport(exporter.sendCalendarFile)}
@@ -47,7 +45,7 @@ function ExportSheetContent({ sheet, exporter, options, onOptionsChange }) {
     <>
       <View style={styles.buttons}>
         <Button
-          icon={Printer}
+          icon={icons.printer}
           label={t('export.print')}
           variant={isPrintMain ? 'primary' : 'secondary'}
           disabled={isEmpty}
@@ -55,7 +53,7 @@ function ExportSheetContent({ sheet, exporter, options, onOptionsChange }) {
           style={styles.button}
         />
         <Button
-          icon={Share}
+          icon={icons.share}
           label={t('export.sharePdf')}
           variant={isPrintMain ? 'secondary' : 'primary'}
           disabled={isEmpty}

@@ -1,9 +1,9 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useTheme } from '../../hooks/useTheme';
 import { SUBJECT_COLORS } from '../../theme/colors';
+import * as icons from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { SubjectDot } from '../ui/SubjectDot';
@@ -62,7 +62,7 @@ export function ExamsThumbnail() {
     <View aria-hidden style={styles.list}>
       {[BLUE, GREEN, PINK].map((colour) => (
         <View key={colour} style={styles.listRow}>
-          <Icon icon={Flag} color={getSubjectColor(colour)} size={13} strokeWidth={3} />
+          <Icon icon={icons.flag} color={getSubjectColor(colour)} size={13} />
           <View style={styles.textLine} />
         </View>
       ))}

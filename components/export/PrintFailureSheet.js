@@ -1,7 +1,5 @@
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
-
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -15,11 +13,11 @@ function PrintFailureSheetContent({ sheet, onSharePdf }) {
     <BottomSheet
       sheet={sheet}
       title={t('export.printFailed.title')}
-      headerIcon={<IconTile icon={Printer} tone="warning" size={52} />}
+      headerIcon={<IconTile icon={icons.printer} tone="warning" size={52} />}
       footer={
         <>
           <Button
-            icon={Share}
+            icon={icons.share}
             label={t('export.sharePdf')}
             onPress={() => sheet.close(onSharePdf)}
           />

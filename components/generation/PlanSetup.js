@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { openExamEditor } from '../subjects/subjectRoutes';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -29,7 +28,7 @@ export function PlanSetup({ onGenerate }) {
       header={<TabHeader title={t('tabs.plan')} />}
       footer={
         <GenerateButton
-          icon={Sparkles}
+          icon={icons.sparkles}
           label={t('generation.generate')}
           blockerCode={blockerCode}
           onPress={() => onGenerate(form.values)}
@@ -39,7 +38,7 @@ export function PlanSetup({ onGenerate }) {
       {blockerCode && (
         <EmptyState
           // On a small screen the picture would push the second requirement out of view.
-          icon={isCompactLayout ? null : CalendarDays}
+          icon={isCompactLayout ? null : icons.calendarDays}
           title={t('generation.empty.title')}
           message={t('generation.empty.message', { count: missingCount })}
         />

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -8,6 +7,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import { MAX_SESSION_COUNT } from '../../services/limits';
+import * as icons from '../../theme/icons';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -66,7 +66,7 @@ function UnavailableSessionsNotice({ sessions }) {
   return (
     <Notice
       tone="neutral"
-      icon={Lock}
+      icon={icons.lock}
       title={t('generation.locked.kept', values)}
       message={t('generation.locked.unavailable', values)}
     />

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
 import { useTranslation } from '../../hooks/useTranslation';
 import { partitionSessions } from '../../services/planner/retainedSessions';
+import * as icons from '../../theme/icons';
 import { openExamEditor } from '../subjects/subjectRoutes';
 import { BottomSheet } from '../ui/BottomSheet';
 import { createSheetComponent } from '../ui/createSheetComponent';
@@ -46,7 +46,7 @@ function RegenerateSheetContent({ sheet, onGenerate }) {
       title={t('generation.regenerate.title')}
       footer={
         <GenerateButton
-          icon={RefreshCw}
+          icon={icons.refreshCw}
           label={t('generation.regenerate.confirm')}
           blockerCode={blockerCode}
           onPress={confirmRegeneration}

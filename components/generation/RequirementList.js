@@ -1,18 +1,16 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
 import {
   describeAvailabilityRequirement,
   describeExamRequirement,
 } from '../../services/planner/describeRequirements';
+import * as icons from '../../theme/icons';
 import { CardList } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
-const MET_ICON = { icon: CircleCheck, color: 'success' };
-const UNMET_ICON = { icon: CircleDashed, color: 'textSecondary' };
+const MET_ICON = { icon: icons.circleCheck, color: 'success' };
+const UNMET_ICON = { icon: icons.circleDashed, color: 'textSecondary' };
 
 function RequirementRow({ isMet, ...rowProps }) {
   const iconProps = isMet ? MET_ICON : UNMET_ICON;

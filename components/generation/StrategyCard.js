@@ -1,12 +1,10 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describePreview, listOutcomes } from '../../services/planner/describePreview';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -15,7 +13,11 @@ import { RadioCard } from '../ui/RadioCard';
 import { RadioMark } from '../ui/SelectionMarks';
 import { PreviewStrip } from './PreviewStrip';
 
-const OUTCOME_ICONS = { neutral: CircleDashed, success: CircleCheck, warning: TriangleAlert };
+const OUTCOME_ICONS = {
+  neutral: icons.circleDashed,
+  success: icons.circleCheck,
+  warning: icons.triangleAlert,
+};
 
 function Outcome({ tone, message }) {
   const color = useTheme().tones[tone].foreground;

@@ -1,10 +1,10 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { UNTIMED_EXAM_END_TIME } from '../../services/planner/planDays';
+import * as icons from '../../theme/icons';
 import { findById, sortByStart } from '../../utils/records';
 import { CardList } from '../ui/Card';
 import { DisclosureRow } from '../ui/DisclosureRow';
@@ -29,7 +29,7 @@ export function UntimedExamsCard({ input, onEditExam }) {
     <CardList>
       <DisclosureRow
         isExpanded={isExpanded}
-        leading={<Icon icon={Clock} size={24} color="textSecondary" />}
+        leading={<Icon icon={icons.clock} size={24} color="textSecondary" />}
         title={t('generation.untimed.title', { count })}
         subtitle={t('generation.untimed.hint', { count, time: formatTime(UNTIMED_EXAM_END_TIME) })}
         onChange={setIsExpanded}

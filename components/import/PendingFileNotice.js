@@ -1,9 +1,9 @@
-import FileDown from 'lucide-react-native/icons/file-down';
 import { createContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';
 
@@ -17,7 +17,7 @@ export function PendingFileNotice({ onOpen }) {
 
   return (
     <Notice
-      icon={FileDown}
+      icon={icons.fileDown}
       title={t('import.pendingFile.title')}
       message={t('import.pendingFile.message')}
       actionLabel={t('import.pendingFile.action')}

@@ -1,8 +1,7 @@
-import FileText from 'lucide-react-native/icons/file-text';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SUBJECT_COLORS } from '../../theme/colors';
+import * as icons from '../../theme/icons';
 import { ConfidenceLabel } from '../topics/ConfidenceMeter';
 import { IconTile } from '../ui/IconTile';
 import { CheckboxMark } from '../ui/SelectionMarks';
@@ -26,7 +25,7 @@ export function PlanIllustration() {
   return (
     <>
       <IllustrationRow
-        leading={<IconTile icon={FileText} size={40} />}
+        leading={<IconTile icon={icons.fileText} size={40} />}
         title={t('onboarding.illustrations.fileName')}
         subtitle={formatDetails([
           t('common.examCount', { count: EXAM_COUNT }),

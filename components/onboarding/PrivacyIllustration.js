@@ -1,13 +1,10 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SUBJECT_COLORS } from '../../theme/colors';
+import * as icons from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -22,9 +19,9 @@ const BARS = [0.8, 0.55, 0.7, 0.35].map((fraction, index) => ({
 }));
 
 const FEATURES = [
-  { labelKey: 'noAccount', icon: UserRoundX },
-  { labelKey: 'offline', icon: WifiOff },
-  { labelKey: 'noTracking', icon: EyeOff },
+  { labelKey: 'noAccount', icon: icons.userRoundX },
+  { labelKey: 'offline', icon: icons.wifiOff },
+  { labelKey: 'noTracking', icon: icons.eyeOff },
 ];
 
 function Phone() {
@@ -35,7 +32,7 @@ function Phone() {
     <View style={styles.phone}>
       <View style={styles.speaker} />
       <View style={styles.shield}>
-        <Icon icon={ShieldCheck} color="onAccent" size={44} />
+        <Icon icon={icons.shieldCheck} color="onAccent" size={44} />
       </View>
       {BARS.map(({ fraction, colour }) => (
         <View key={colour} style={styles.barRow}>

@@ -1,10 +1,10 @@
-import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SUBJECT_COLORS } from '../../theme/colors';
+import * as icons from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { SubjectProgressRow } from '../progress/SubjectProgressRow';
 import { TimerRing } from '../timer/TimerRing';
@@ -29,7 +29,7 @@ export function TimerIllustration() {
   return (
     <>
       <IllustrationRow
-        leading={<IconTile icon={Bell} size={40} />}
+        leading={<IconTile icon={icons.bell} size={40} />}
         title={t('reminders.sessionTitle', { subject: name, time: formatTime(SESSION.startTime) })}
         subtitle={formatDetails([
           formatDuration(SESSION.minutes),

@@ -1,10 +1,10 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubjectInitials } from '../../hooks/useSubjectInitials';
 import { useTheme } from '../../hooks/useTheme';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { WEEKDAYS } from '../../utils/dates';
 import { AppText } from '../ui/AppText';
@@ -33,7 +33,7 @@ function SubjectCell({ subject, isExam }) {
   return (
     <View style={[styles.cell, { borderColor: color, backgroundColor }]}>
       {isExam ? (
-        <Icon icon={Flag} color={color} size={16} />
+        <Icon icon={icons.flag} color={color} size={16} />
       ) : (
         <AppText variant="label" color="onFill">
           {initials}

@@ -1,8 +1,7 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describeRange } from '../../services/availability/availabilityText';
+import * as icons from '../../theme/icons';
 import { toRange } from '../../utils/timeRanges';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -16,7 +15,7 @@ export function BusyRow({ exception }) {
     <ListRow
       title={t('plan.busy')}
       subtitle={describeRange(toRange(exception), formatter)}
-      leading={<IconTile icon={CalendarClock} tone="neutral" size={40} />}
+      leading={<IconTile icon={icons.calendarClock} tone="neutral" size={40} />}
     />
   );
 }

@@ -1,4 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -13,6 +12,7 @@ import { describePreparation, describeTimeToExam } from '../../services/sessions
 import { getProgressByExamId } from '../../services/progress/examProgress';
 import { countStudiedTopics } from '../../services/topics/topicLookup';
 import { getExamTopics } from '../../services/topics/topicQueries';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { toWallClock } from '../../utils/times';
 import { AppText } from '../ui/AppText';
@@ -49,7 +49,7 @@ function ExamDayCardContent({ exam, subject }) {
       ]}
     >
       <CardOverline
-        leading={<Icon icon={Flag} color={subjectColor} size={16} />}
+        leading={<Icon icon={icons.flag} color={subjectColor} size={16} />}
         text={t('plan.examToday.title')}
         detail={describeTimeToExam(exam, toWallClock(input.now), { t, formatter })}
       />

@@ -1,13 +1,13 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 
+import * as icons from '../../theme/icons';
 import { Icon } from '../ui/Icon';
 
 /** Marks an exam in its subject's `color`, where a session shows the subject's avatar. */
 export function ExamFlag({ color }) {
   return (
     <View style={[styles.tile, { borderColor: color }]}>
-      <Icon icon={Flag} color={color} size={18} />
+      <Icon icon={icons.flag} color={color} size={18} />
     </View>
   );
 }

@@ -1,15 +1,13 @@
-import Clover from 'lucide-react-native/icons/clover';
-import Coffee from 'lucide-react-native/icons/coffee';
-
 import { useToday } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
-const FREE_DAY = { textKey: 'plan.freeDay', icon: Coffee, tone: 'accent' };
-const EXAM_DAY = { textKey: 'plan.examDay', icon: Clover, tone: 'success' };
-const DAY_OFF = { textKey: 'plan.dayOff', icon: Coffee, tone: 'accent' };
-const PAST_DAY = { textKey: 'plan.pastDay', icon: Coffee, tone: 'neutral' };
+const FREE_DAY = { textKey: 'plan.freeDay', icon: icons.coffee, tone: 'accent' };
+const EXAM_DAY = { textKey: 'plan.examDay', icon: icons.clover, tone: 'success' };
+const DAY_OFF = { textKey: 'plan.dayOff', icon: icons.coffee, tone: 'accent' };
+const PAST_DAY = { textKey: 'plan.pastDay', icon: icons.coffee, tone: 'neutral' };
 
 function getVariant({ isDayOff, isPast, hasExam }) {
   if (isDayOff) return DAY_OFF;

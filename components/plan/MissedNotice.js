@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import History from 'lucide-react-native/icons/history';
 
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { useMissedSessions } from '../sessions/useMissedSessions';
 import { Notice } from '../ui/Notice';
 
@@ -22,7 +22,7 @@ export function MissedNotice({ shortfallCount }) {
 
   return (
     <Notice
-      icon={History}
+      icon={icons.history}
       {...textProps}
       actionLabel={t('missed.review')}
       onPress={() => router.navigate('/missed')}

@@ -1,9 +1,9 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { AppText } from '../ui/AppText';
 import { CalendarDay } from '../ui/CalendarDay';
 import { Icon } from '../ui/Icon';
@@ -65,7 +65,7 @@ export function PlanDay({ date, marking = {}, onPress }) {
       <SubjectDots colours={subjectColours} />
       {examColour && (
         <View style={styles.flag}>
-          <Icon icon={Flag} color={getSubjectColor(examColour)} size={10} strokeWidth={2.5} />
+          <Icon icon={icons.flag} color={getSubjectColor(examColour)} size={10} />
         </View>
       )}
     </CalendarDay>

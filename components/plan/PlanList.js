@@ -1,6 +1,3 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import History from 'lucide-react-native/icons/history';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +9,7 @@ import {
   listEarlierDates,
   listUpcomingDates,
 } from '../../services/sessions/agenda';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { AgendaList } from '../sessions/AgendaList';
 import { TextButton } from '../ui/TextButton';
@@ -47,13 +45,13 @@ export function PlanList({ notices, onAddSession, onEditSession, onOpenDayMenu }
       <View style={styles.actions}>
         {(hasEarlierDays || isShowingEarlier) && (
           <TextButton
-            icon={isShowingEarlier ? ArrowLeft : History}
+            icon={isShowingEarlier ? icons.arrowLeft : icons.history}
             label={t(isShowingEarlier ? 'plan.backToToday' : 'plan.earlierDays')}
             onPress={() => setIsShowingEarlier(!isShowingEarlier)}
           />
         )}
         <TextButton
-          icon={Plus}
+          icon={icons.plus}
           label={t('plan.addSession')}
           onPress={() => onAddSession(today)}
           style={styles.addButton}

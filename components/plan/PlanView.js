@@ -1,6 +1,5 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { ExportActions } from '../export/ExportActions';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -17,7 +16,7 @@ export function PlanView({ onRegenerate, ...handlers }) {
       isScrollable={false}
       header={
         <TabHeader title={t('tabs.plan')}>
-          <IconButton icon={RefreshCw} label={t('plan.regenerate')} onPress={onRegenerate} />
+          <IconButton icon={icons.refreshCw} label={t('plan.regenerate')} onPress={onRegenerate} />
           <ExportActions />
         </TabHeader>
       }

@@ -1,8 +1,8 @@
-import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -24,7 +24,7 @@ export function ReminderOfferCard() {
       <ListRow
         title={t('plan.reminderOffer.title')}
         subtitle={t('plan.reminderOffer.message')}
-        leading={<IconTile icon={Bell} size={40} />}
+        leading={<IconTile icon={icons.bell} size={40} />}
       />
       <View style={styles.actions}>
         <TextButton

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -9,6 +8,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { isExamUpcoming } from '../../services/exams/examSchedule';
 import { listStudyEntries } from '../../services/progress/studiedMinutes';
 import { isInSeason } from '../../services/seasons/seasons';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { sumMinutes } from '../../utils/records';
 import { toWallClock } from '../../utils/times';
@@ -42,7 +42,7 @@ export function SeasonFinishedCard() {
   return (
     <>
       <EmptyState
-        icon={PartyPopper}
+        icon={icons.partyPopper}
         tone="success"
         title={t('plan.finished.title')}
         message={t('plan.finished.message')}

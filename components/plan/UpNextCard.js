@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import Play from 'lucide-react-native/icons/play';
-import Timer from 'lucide-react-native/icons/timer';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -15,6 +13,7 @@ import { findTimedSession } from '../../services/progress/sessionCompletion';
 import { findNextSession, findTargetExam } from '../../services/sessions/sessionQueries';
 import { getSessionTitleParts } from '../../services/sessions/sessionText';
 import { describeTopicReason } from '../../services/topics/topicText';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { toMinuteOfDay, toWallClock } from '../../utils/times';
 import { TITLE_LINE_LIMIT } from '../sessions/useSessionDetails';
@@ -95,7 +94,7 @@ export function UpNextCard() {
       {session.note && <AppText style={styles.section}>{session.note}</AppText>}
       <LatestNote note={sessionTopics.latestNote} style={styles.section} />
       <Button
-        icon={timer ? Timer : Play}
+        icon={timer ? icons.timer : icons.play}
         label={t(timer ? 'plan.upNext.openTimer' : 'plan.upNext.start')}
         onPress={openTimer}
         style={styles.section}

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -12,6 +11,7 @@ import {
   listRecentDays,
 } from '../../services/history/recentStudy';
 import { selectSeasonRecords } from '../../store/selectSeasonRecords';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { sumMinutes } from '../../utils/records';
 import { padTwoDigits } from '../../utils/text';
@@ -64,7 +64,7 @@ export function RecentStudyCard() {
           <AppText variant="overline" color="textSecondary">
             {title}
           </AppText>
-          <Icon icon={ChevronRight} color="textSecondary" size={16} />
+          <Icon icon={icons.chevronRight} color="textSecondary" size={16} />
         </View>
         <AppText variant="numeral" style={styles.duration}>
           {shortDuration}

@@ -1,10 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describeStudiedTime } from '../../services/progress/progressText';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -27,14 +26,14 @@ export function SelectedWeekHeader({ weeks, selectedIndex, onSelect }) {
       </View>
       <IconButton
         isRepeatable
-        icon={ChevronLeft}
+        icon={icons.chevronLeft}
         label={t('progress.season.previousWeek')}
         disabled={selectedIndex === 0}
         onPress={() => onSelect(selectedIndex - 1)}
       />
       <IconButton
         isRepeatable
-        icon={ChevronRight}
+        icon={icons.chevronRight}
         label={t('progress.season.nextWeek')}
         disabled={selectedIndex === weeks.length - 1}
         onPress={() => onSelect(selectedIndex + 1)}

@@ -1,7 +1,6 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -14,7 +13,7 @@ export function CrashScreen({ retry }) {
   return (
     <Screen footer={<Button label={t('common.tryAgain')} onPress={retry} />}>
       <EmptyState
-        icon={TriangleAlert}
+        icon={icons.triangleAlert}
         tone="danger"
         title={t('crash.title')}
         message={t('crash.message')}

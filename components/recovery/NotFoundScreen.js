@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import Signpost from 'lucide-react-native/icons/signpost';
 
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -12,7 +12,11 @@ export function NotFoundScreen() {
 
   return (
     <Screen footer={<Button label={t('notFound.action')} onPress={() => router.dismissTo('/')} />}>
-      <EmptyState icon={Signpost} title={t('notFound.title')} message={t('notFound.message')} />
+      <EmptyState
+        icon={icons.signpost}
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+      />
     </Screen>
   );
 }

@@ -1,14 +1,10 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createRawDataFile } from '../../services/backup/createBackupFile';
+import * as icons from '../../theme/icons';
 import { RestoreSheet } from '../backup/RestoreSheet';
 import { useBackupPicker } from '../backup/useBackupPicker';
 import { Button } from '../ui/Button';
@@ -62,7 +58,7 @@ export function RecoveryScreen({ loadStatus }) {
   return (
     <Screen footer={footer}>
       <EmptyState
-        icon={DatabaseZap}
+        icon={icons.databaseZap}
         tone="danger"
         title={t(`recovery.${loadStatus}.title`)}
         message={t(`recovery.${loadStatus}.message`)}
@@ -71,20 +67,20 @@ export function RecoveryScreen({ loadStatus }) {
         <ListRow
           title={t('recovery.shareRawData')}
           subtitle={t('recovery.shareRawDataHint')}
-          leading={<IconTile icon={Share} />}
+          leading={<IconTile icon={icons.share} />}
           onPress={shareRawData}
         />
         <ListRow
           title={t('backup.restore.action')}
           subtitle={t('backup.restore.hint')}
-          leading={<IconTile icon={ArchiveRestore} />}
+          leading={<IconTile icon={icons.archiveRestore} />}
           onPress={pickBackup}
         />
         <ListRow
           title={t('recovery.startAfresh')}
           subtitle={t('recovery.startAfreshHint')}
           titleColor="danger"
-          leading={<IconTile icon={Trash2} tone="danger" />}
+          leading={<IconTile icon={icons.trash2} tone="danger" />}
           onPress={deleteSheet.open}
         />
       </CardList>

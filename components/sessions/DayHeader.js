@@ -1,5 +1,3 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
@@ -7,6 +5,7 @@ import { useToday } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getDayMenuTitle } from '../../services/dayChanges/dayChangeText';
 import { describeDayTotals } from '../../services/sessions/sessionText';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -26,7 +25,7 @@ export function DayHeader({ date, summary, onOpenDayMenu, onAddSession, style })
       />
       {onOpenDayMenu && (
         <IconButton
-          icon={Ellipsis}
+          icon={icons.ellipsis}
           variant="plain"
           label={getDayMenuTitle(date, today, { t, formatter })}
           onPress={() => onOpenDayMenu(date)}
@@ -35,7 +34,7 @@ export function DayHeader({ date, summary, onOpenDayMenu, onAddSession, style })
       )}
       {onAddSession && (
         <IconButton
-          icon={Plus}
+          icon={icons.plus}
           variant="tinted"
           label={t('plan.addSession')}
           onPress={() => onAddSession(date)}

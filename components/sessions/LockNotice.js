@@ -1,9 +1,7 @@
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
-
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useTranslation } from '../../hooks/useTranslation';
 import { partitionSessions } from '../../services/planner/retainedSessions';
+import * as icons from '../../theme/icons';
 import { Notice } from '../ui/Notice';
 
 /** Shows and toggles the lock of `session`. It is absent when regeneration retains it either way. */
@@ -19,7 +17,7 @@ export function LockNotice({ session, onChange }) {
   return (
     <Notice
       tone={session.locked ? 'accent' : 'neutral'}
-      icon={session.locked ? Lock : LockOpen}
+      icon={session.locked ? icons.lock : icons.lockOpen}
       message={t(session.locked ? 'sessionEditor.lockedMessage' : 'sessionEditor.unlockedMessage')}
       actionLabel={t(session.locked ? 'sessionEditor.unlock' : 'sessionEditor.lock')}
       onPress={() => onChange(!session.locked)}

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState } from 'react';
 
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useTranslation } from '../../hooks/useTranslation';
 import { findBlockerCode } from '../../services/planner/planStatus';
+import * as icons from '../../theme/icons';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -45,7 +45,7 @@ export function MissedSessions({ notice, onReplan }) {
         }
       >
         <EmptyState
-          icon={CheckCheck}
+          icon={icons.checkCheck}
           tone="success"
           title={t('missed.emptyTitle')}
           message={t('missed.emptyMessage')}

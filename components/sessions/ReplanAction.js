@@ -1,7 +1,6 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
@@ -29,7 +28,7 @@ export function ReplanAction({ missedSessions, onReplan }) {
         {t('missed.replanHint')}
       </AppText>
       <Button
-        icon={RefreshCw}
+        icon={icons.refreshCw}
         label={t(missedSessions.length > 0 ? 'missed.replan' : 'missed.replanOnly')}
         onPress={replanAndReport}
       />

@@ -1,7 +1,6 @@
-import Lock from 'lucide-react-native/icons/lock';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { Badge } from '../ui/Badge';
 import { Checkbox } from '../ui/Checkbox';
 import { playSuccessHaptic } from '../ui/haptics';
@@ -41,7 +40,7 @@ export function SessionRow({ session, onEdit }) {
       }
       trailing={
         status === 'planned' &&
-        session.locked && <Icon icon={Lock} color="textSecondary" size={15} />
+        session.locked && <Icon icon={icons.lock} color="textSecondary" size={15} />
       }
       controls={
         <Checkbox

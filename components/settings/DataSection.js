@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { CardList } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconTile } from '../ui/IconTile';
@@ -36,14 +35,14 @@ export function DataSection() {
       <CardList>
         <ListRow
           title={t('backup.title')}
-          leading={<IconTile icon={Archive} />}
+          leading={<IconTile icon={icons.archive} />}
           hasChevron
           onPress={() => router.navigate('/backup')}
         />
         <ListRow
           title={t('settings.deleteAll.action')}
           titleColor="danger"
-          leading={<IconTile icon={Trash2} tone="danger" />}
+          leading={<IconTile icon={icons.trash2} tone="danger" />}
           onPress={deleteSheet.open}
         />
       </CardList>

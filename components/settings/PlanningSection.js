@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getWeeklyMinutes } from '../../services/availability/getWeeklyMinutes';
+import * as icons from '../../theme/icons';
 import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -26,7 +26,7 @@ export function PlanningSection() {
         <ListRow
           title={t('settings.availability')}
           label={`${t('settings.availability')}, ${summary}`}
-          leading={<IconTile icon={CalendarClock} />}
+          leading={<IconTile icon={icons.calendarClock} />}
           status={
             <AppText variant="caption" color="textSecondary">
               {summary}

@@ -1,9 +1,7 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import BellOff from 'lucide-react-native/icons/bell-off';
-
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { Notice } from '../ui/Notice';
 
 export function PermissionNotice() {
@@ -14,7 +12,7 @@ export function PermissionNotice() {
   return (
     <Notice
       tone="warning"
-      icon={BellOff}
+      icon={icons.bellOff}
       message={t('reminders.blocked')}
       actionLabel={t('reminders.openSettings')}
       onPress={system.openAppSettings}
@@ -30,7 +28,7 @@ export function ExactAlarmNotice() {
   return (
     <Notice
       tone="warning"
-      icon={AlarmClock}
+      icon={icons.alarmClock}
       title={t('reminders.exactAlarm.title')}
       message={t('reminders.exactAlarm.message')}
       actionLabel={t('reminders.exactAlarm.action')}

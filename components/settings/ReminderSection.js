@@ -1,8 +1,8 @@
-import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { CardList } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -35,7 +35,7 @@ export function ReminderSection() {
       <CardList>
         <SwitchRow
           title={t('reminders.name')}
-          leading={<IconTile icon={Bell} />}
+          leading={<IconTile icon={icons.bell} />}
           isChecked={remindersOn || isRequestingPermission}
           onChange={toggleReminders}
         />

@@ -1,11 +1,8 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import LibraryBig from 'lucide-react-native/icons/library-big';
-import Settings from 'lucide-react-native/icons/settings';
-import Timer from 'lucide-react-native/icons/timer';
 import { Platform, View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { TimerBar } from '../timer/TimerBar';
 import { TimerMonitor } from '../timer/TimerMonitor';
@@ -14,10 +11,10 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 const TABS_BY_ROUTE = {
-  index: { labelKey: 'tabs.plan', icon: CalendarDays },
-  subjects: { labelKey: 'tabs.subjects', icon: LibraryBig },
-  timer: { labelKey: 'tabs.timer', icon: Timer },
-  settings: { labelKey: 'tabs.settings', icon: Settings },
+  index: { labelKey: 'tabs.plan', icon: icons.calendarDays },
+  subjects: { labelKey: 'tabs.subjects', icon: icons.libraryBig },
+  timer: { labelKey: 'tabs.timer', icon: icons.timer },
+  settings: { labelKey: 'tabs.settings', icon: icons.settings },
 };
 
 // iOS has no trait for `tab` or `tablist`. VoiceOver announces the buttons of a tab bar as tabs.

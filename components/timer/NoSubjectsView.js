@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Timer from 'lucide-react-native/icons/timer';
 
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -19,12 +18,16 @@ export function NoSubjectsView() {
       footer={
         <Button
           label={t('timer.empty.action')}
-          icon={Plus}
+          icon={icons.plus}
           onPress={() => router.navigate('/subject/new')}
         />
       }
     >
-      <EmptyState icon={Timer} title={t('timer.empty.title')} message={t('timer.empty.message')} />
+      <EmptyState
+        icon={icons.timer}
+        title={t('timer.empty.title')}
+        message={t('timer.empty.message')}
+      />
     </Screen>
   );
 }

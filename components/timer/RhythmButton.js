@@ -1,10 +1,9 @@
-import Coffee from 'lucide-react-native/icons/coffee';
-
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getRhythm, getRhythmLabel } from '../../services/timer/rhythms';
+import * as icons from '../../theme/icons';
 import { RADIUS, SPACING, getHitSlop } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -32,7 +31,7 @@ export function RhythmButton({ style }) {
         onPress={sheet.open}
         style={[styles.button, style]}
       >
-        <Icon icon={Coffee} color="accent" size={18} />
+        <Icon icon={icons.coffee} color="accent" size={18} />
         <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {rhythmLabel}
         </AppText>

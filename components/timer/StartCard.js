@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Play from 'lucide-react-native/icons/play';
 import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
@@ -10,6 +8,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getSessionTitle } from '../../services/sessions/sessionText';
 import { describeTimerTarget } from '../../services/timer/timerTargets';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -52,12 +51,12 @@ export function StartCard({ onStarted }) {
         subtitle={describeTarget(selectedTarget)}
         accessibilityHint={t('timer.chooseTargetHint')}
         leading={<SubjectAvatar subject={selectedTarget.subject} />}
-        trailing={<Icon icon={ChevronDown} color="textSecondary" />}
+        trailing={<Icon icon={icons.chevronDown} color="textSecondary" />}
         onPress={sheet.open}
       />
       <Button
         label={t('timer.start')}
-        icon={Play}
+        icon={icons.play}
         onPress={startSelectedTarget}
         style={styles.button}
       />

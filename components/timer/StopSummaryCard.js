@@ -1,11 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
-import TimerOff from 'lucide-react-native/icons/timer-off';
-import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useScreenReader';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -23,9 +21,20 @@ export function StopSummaryCard({ summary: { title, message, tone }, onDismiss }
       <ListRow
         title={title}
         subtitle={message}
-        leading={<IconTile icon={tone === 'neutral' ? TimerOff : Check} tone={tone} size={40} />}
+        leading={
+          <IconTile
+            icon={tone === 'neutral' ? icons.timerOff : icons.check}
+            tone={tone}
+            size={40}
+          />
+        }
         controls={
-          <IconButton icon={X} variant="plain" label={t('common.dismiss')} onPress={onDismiss} />
+          <IconButton
+            icon={icons.x}
+            variant="plain"
+            label={t('common.dismiss')}
+            onPress={onDismiss}
+          />
         }
       />
     </Card>

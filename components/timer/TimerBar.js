@@ -1,7 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Coffee from 'lucide-react-native/icons/coffee';
-import Pause from 'lucide-react-native/icons/pause';
-import Timer from 'lucide-react-native/icons/timer';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
@@ -11,13 +7,14 @@ import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatCountdown, formatElapsedTime } from '../../services/timer/timerDisplay';
 import { isTimerRunning } from '../../services/timer/timerRecord';
+import * as icons from '../../theme/icons';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { useTimerReading } from './useTimerReading';
 
-const ICONS_BY_STATE = { running: Timer, onBreak: Coffee, paused: Pause };
+const ICONS_BY_STATE = { running: icons.timer, onBreak: icons.coffee, paused: icons.pause };
 const CAPTION_KEYS_BY_STATE = { onBreak: 'timer.break.label', paused: 'timer.paused' };
 
 function getTimerState(timer, phase) {
@@ -49,7 +46,7 @@ function TimerBarContent({ timer, subject, onPress }) {
         <AppText aria-hidden variant="bodyStrong" style={styles.clock}>
           {phase.isBreak ? formatCountdown(phase.remainingMs) : formatElapsedTime(studiedMs)}
         </AppText>
-        <Icon icon={ChevronRight} color="textSecondary" size={18} />
+        <Icon icon={icons.chevronRight} color="textSecondary" size={18} />
       </Touchable>
     </View>
   );

@@ -1,13 +1,10 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Square from 'lucide-react-native/icons/square';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { playImpactHaptic } from '../ui/haptics';
@@ -18,19 +15,19 @@ const BUTTON_SIZE = 72;
 
 const PRIMARY_CONTROLS = {
   pause: {
-    icon: Pause,
+    icon: icons.pause,
     labelKey: 'timer.pause',
     announcementKey: 'timer.announcement.paused',
     selectAction: (state) => state.pauseTimer,
   },
   resume: {
-    icon: Play,
+    icon: icons.play,
     labelKey: 'timer.resume',
     announcementKey: 'timer.announcement.resumed',
     selectAction: (state) => state.resumeTimer,
   },
   skipBreak: {
-    icon: SkipForward,
+    icon: icons.skipForward,
     labelKey: 'timer.skipBreak',
     announcementKey: 'timer.announcement.breakSkipped',
     selectAction: (state) => state.skipBreak,
@@ -76,7 +73,7 @@ export function TimerControls({ isRunning, isBreak, onStop }) {
   return (
     <View style={styles.row}>
       <RoundButton isPrimary label={t(labelKey)} icon={icon} onPress={handlePrimaryPress} />
-      <RoundButton label={t('timer.stop')} icon={Square} onPress={onStop} />
+      <RoundButton label={t('timer.stop')} icon={icons.square} onPress={onStop} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
 
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { ConfidenceLabel } from '../topics/ConfidenceMeter';
 import { LatestNote } from '../topics/LatestNote';
 import { CardList } from '../ui/Card';
@@ -32,7 +32,7 @@ export function TimerTopics({ topics, latestNote, sessionNote }) {
           )}
         </CardList>
       )}
-      {Boolean(sessionNote) && <Notice icon={StickyNote} message={sessionNote} />}
+      {Boolean(sessionNote) && <Notice icon={icons.stickyNote} message={sessionNote} />}
       <LatestNote note={latestNote} />
     </>
   );

@@ -1,6 +1,5 @@
-import StickyNote from 'lucide-react-native/icons/sticky-note';
-
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { Notice } from '../ui/Notice';
 
 /** The note from an earlier session on the same topic. Renders nothing for null. */
@@ -11,7 +10,7 @@ export function LatestNote({ note, style }) {
   return (
     <Notice
       tone="neutral"
-      icon={StickyNote}
+      icon={icons.stickyNote}
       message={t('topics.note.latest', { note })}
       style={style}
     />

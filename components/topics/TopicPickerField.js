@@ -1,11 +1,10 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSessionTopics } from '../../hooks/useSessionTopics';
 import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getSubjectTopics } from '../../services/topics/topicQueries';
 import { describeTopics } from '../../services/topics/topicText';
+import * as icons from '../../theme/icons';
 import { PickerField } from '../ui/form/PickerField';
 import { TopicPickerSheet } from './TopicPickerSheet';
 
@@ -33,7 +32,7 @@ export function TopicPickerField({ session, onChange }) {
         placeholder={
           assignedTitles ? t('topics.picker.assigned', { titles: assignedTitles }) : t(emptyKey)
         }
-        icon={ChevronDown}
+        icon={icons.chevronDown}
         onPress={sheet.open}
         onClear={() => onChange(null)}
       />

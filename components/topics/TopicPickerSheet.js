@@ -1,7 +1,7 @@
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { foldText } from '../../utils/cleanText';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -41,7 +41,7 @@ function TopicPickerSheetContent({ sheet, topics, pickedIds, onChange }) {
           isLabelHidden
           label={t('topics.picker.search')}
           placeholder={t('topics.picker.search')}
-          icon={Search}
+          icon={icons.search}
           autoCorrect={false}
           value={query}
           onChangeText={setQuery}

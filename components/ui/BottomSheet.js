@@ -1,10 +1,10 @@
-import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { createSheetComponent } from './createSheetComponent';
@@ -50,7 +50,9 @@ function BottomSheetContent({
           )}
         </View>
         {headerAction}
-        {!headerIcon && <IconButton icon={X} label={t('common.close')} onPress={requestClose} />}
+        {!headerIcon && (
+          <IconButton icon={icons.x} label={t('common.close')} onPress={requestClose} />
+        )}
       </View>
     </>
   );

@@ -1,6 +1,5 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -9,7 +8,7 @@ import { IconTile } from './IconTile';
 /** Asks before a destructive action. `onConfirm` runs once, after the sheet has closed. */
 export function ConfirmSheet({
   sheet,
-  icon = Trash2,
+  icon = icons.trash2,
   title,
   message,
   confirmLabel,

@@ -1,8 +1,7 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-
+import * as icons from '../../theme/icons';
 import { IconButton } from './IconButton';
 
 /** The round delete button in the header of an editor. */
 export function DeleteButton({ label, onPress }) {
-  return <IconButton icon={Trash2} color="danger" label={label} onPress={onPress} />;
+  return <IconButton icon={icons.trash2} color="danger" label={label} onPress={onPress} />;
 }

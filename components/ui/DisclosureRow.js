@@ -1,6 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-
+import * as icons from '../../theme/icons';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -9,7 +7,9 @@ export function DisclosureRow({ isExpanded, onChange, ...rowProps }) {
   return (
     <ListRow
       aria-expanded={isExpanded}
-      trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
+      trailing={
+        <Icon icon={isExpanded ? icons.chevronUp : icons.chevronDown} color="textSecondary" />
+      }
       onPress={() => onChange(!isExpanded)}
       {...rowProps}
     />

@@ -1,14 +1,25 @@
-import { View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
+import { FONTS } from '../../theme/tokens';
 
-/** Draws a Lucide `icon`, hidden from screen readers. `color` is a theme colour's name or a hex. */
-export function Icon({ icon: LucideIcon, color = 'text', size = 20, strokeWidth = 2 }) {
+/** Draws an `icon` of theme/icons, hidden from screen readers. `color` is a theme colour or a hex. */
+export function Icon({ icon, color = 'text', size = 20, style }) {
   const { colors } = useTheme();
+  const glyphStyle = { color: colors[color] ?? color, fontSize: size, lineHeight: size };
 
   return (
-    <View aria-hidden>
-      <LucideIcon color={colors[color] ?? color} size={size} strokeWidth={strokeWidth} />
-    </View>
+    <Text
+      aria-hidden
+      accessible={false}
+      allowFontScaling={false}
+      style={[styles.icon, glyphStyle, style]}
+    >
+      {icon}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: FONTS.icon, includeFontPadding: false },
+});

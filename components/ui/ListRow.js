@@ -1,7 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import * as icons from '../../theme/icons';
 import { MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -48,7 +48,7 @@ export function ListRow({
       </View>
       {!isStatusStacked && status}
       {trailing}
-      {hasChevron && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+      {hasChevron && <Icon icon={icons.chevronRight} color="textSecondary" size={18} />}
     </>
   );
 

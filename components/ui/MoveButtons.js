@@ -1,7 +1,5 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { Button } from './Button';
 import { Columns } from './Columns';
 
@@ -14,7 +12,7 @@ export function MoveButtons({ index, count, variant, onMove }) {
       <Button
         isRepeatable
         variant={variant}
-        icon={ArrowUp}
+        icon={icons.arrowUp}
         label={t('subjects.order.moveUp')}
         disabled={index <= 0}
         onPress={() => onMove(-1)}
@@ -22,7 +20,7 @@ export function MoveButtons({ index, count, variant, onMove }) {
       <Button
         isRepeatable
         variant={variant}
-        icon={ArrowDown}
+        icon={icons.arrowDown}
         label={t('subjects.order.moveDown')}
         disabled={index === count - 1}
         onPress={() => onMove(1)}

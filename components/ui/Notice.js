@@ -1,12 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTheme } from '../../hooks/useTheme';
+import * as icons from '../../theme/icons';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -16,11 +13,11 @@ import { Touchable } from './Touchable';
 const MAX_INLINE_LABEL_LENGTH = 30;
 
 const TONE_ICONS = {
-  neutral: Info,
-  accent: Info,
-  success: CircleCheck,
-  warning: TriangleAlert,
-  danger: CircleAlert,
+  neutral: icons.info,
+  accent: icons.info,
+  success: icons.circleCheck,
+  warning: icons.triangleAlert,
+  danger: icons.circleAlert,
 };
 
 /**

@@ -1,8 +1,7 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -26,14 +25,14 @@ export function PagerHeader({ title, detail, action, previousLabel, nextLabel, o
       {action}
       <IconButton
         isRepeatable
-        icon={ChevronLeft}
+        icon={icons.chevronLeft}
         variant="plain"
         label={previousLabel}
         onPress={() => onPage(-1)}
       />
       <IconButton
         isRepeatable
-        icon={ChevronRight}
+        icon={icons.chevronRight}
         variant="plain"
         label={nextLabel}
         onPress={() => onPage(1)}

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../hooks/useTranslation';
+import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -30,7 +30,7 @@ export function StackHeader({ title, children }) {
   return (
     <View style={styles.header}>
       <IconButton
-        icon={ChevronLeft}
+        icon={icons.chevronLeft}
         label={t('common.back')}
         onPress={router.back}
         style={styles.backButton}

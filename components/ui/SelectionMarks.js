@@ -1,7 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import * as icons from '../../theme/icons';
 import { RADIUS } from '../../theme/tokens';
 import { Icon } from './Icon';
 
@@ -12,7 +12,7 @@ export function CheckboxMark({ isChecked }) {
 
   return (
     <View style={[styles.mark, styles.square, isChecked && styles.checked]}>
-      {isChecked && <Icon icon={Check} color="onAccent" size={16} strokeWidth={2.5} />}
+      {isChecked && <Icon icon={icons.check} color="onAccent" size={16} />}
     </View>
   );
 }

@@ -1,10 +1,10 @@
-import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectVisibleToast } from '../../store/changeSlice';
+import * as icons from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -43,7 +43,7 @@ export function Toast() {
         </View>
       </View>
       <IconButton
-        icon={X}
+        icon={icons.x}
         variant="plain"
         color="background"
         label={t('common.dismiss')}

@@ -44,7 +44,7 @@ export function SubjectBlock({
   return (
     <Block style={[!isStacked && styles.inline, style]} {...touchableProps}>
       {icon && (isStacked || !isNarrow) && (
-        <Icon icon={icon} color={iconColor} size={isStacked ? 13 : 10} strokeWidth={2.5} />
+        <Icon icon={icon} color={iconColor} size={isStacked ? 13 : 10} />
       )}
       <AppText
         variant="label"

@@ -1,10 +1,9 @@
-import Flag from 'lucide-react-native/icons/flag';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSubject } from '../../hooks/useSubject';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describeExamTime, getExamName } from '../../services/exams/examText';
+import * as icons from '../../theme/icons';
 import { openExamEditor } from '../subjects/subjectRoutes';
 import { SubjectBlock } from './Block';
 
@@ -28,7 +27,7 @@ export function ExamBlock({ exam, ...layout }) {
     <SubjectBlock
       subject={subject}
       label={labelParts.filter(Boolean).join(', ')}
-      icon={Flag}
+      icon={icons.flag}
       iconColor={subjectColor}
       {...layout}
       onPress={() => openExamEditor(subject.id, exam.id)}

@@ -1,10 +1,10 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describeRange } from '../../services/availability/availabilityText';
+import * as icons from '../../theme/icons';
 import { getRangeMinutes } from '../../utils/timeRanges';
 import { Icon } from '../ui/Icon';
 import { Block } from './Block';
@@ -40,7 +40,7 @@ export function OpenBlock({ date, range, onAddSession }) {
       onPressIn={storeTouchFraction}
       onPress={() => onAddSession(date, getTappedRange(range, touchFractionRef.current))}
     >
-      {hasIcon && <Icon icon={Plus} color="borderStrong" size={14} />}
+      {hasIcon && <Icon icon={icons.plus} color="borderStrong" size={14} />}
     </Block>
   );
 }

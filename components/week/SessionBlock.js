@@ -1,8 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import History from 'lucide-react-native/icons/history';
-import Lock from 'lucide-react-native/icons/lock';
-
 import { useTheme } from '../../hooks/useTheme';
+import * as icons from '../../theme/icons';
 import { mixColors } from '../../theme/mixColors';
 import { useSessionDetails } from '../sessions/useSessionDetails';
 import { SubjectBlock } from './Block';
@@ -17,12 +14,12 @@ function getAppearance({ status, subject }, isLocked, { colors, getSubjectColor 
   switch (status) {
     case 'done':
       return {
-        icon: Check,
+        icon: icons.check,
         style: { backgroundColor: mixColors(subjectColor, colors.surface, DONE_OPACITY) },
       };
     case 'missed':
       return {
-        icon: History,
+        icon: icons.history,
         iconColor: 'danger',
         style: { ...outline, borderColor: subjectColor },
       };
@@ -34,7 +31,7 @@ function getAppearance({ status, subject }, isLocked, { colors, getSubjectColor 
       };
     default:
       return {
-        icon: isLocked ? Lock : null,
+        icon: isLocked ? icons.lock : null,
         iconColor: 'onFill',
         textColor: 'onFill',
         style: { backgroundColor: subjectColor },

@@ -1,10 +1,8 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Coffee from 'lucide-react-native/icons/coffee';
-
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describeRange } from '../../services/availability/availabilityText';
+import * as icons from '../../theme/icons';
 import { Icon } from '../ui/Icon';
 import { Block } from './Block';
 
@@ -27,7 +25,11 @@ export function BusyBlock({ date, range, onOpenDayMenu }) {
   });
 
   return (
-    <UnavailableBlock icon={CalendarClock} label={label} onPress={() => onOpenDayMenu(date)} />
+    <UnavailableBlock
+      icon={icons.calendarClock}
+      label={label}
+      onPress={() => onOpenDayMenu(date)}
+    />
   );
 }
 
@@ -36,7 +38,7 @@ export function DayOffBlock({ date, onOpenDayMenu }) {
   const { formatDate } = useFormatter();
   const label = t('week.dayOff', { date: formatDate(date) });
 
-  return <UnavailableBlock icon={Coffee} label={label} onPress={() => onOpenDayMenu(date)} />;
+  return <UnavailableBlock icon={icons.coffee} label={label} onPress={() => onOpenDayMenu(date)} />;
 }
 
 const useStyles = createStylesHook((colors) => ({

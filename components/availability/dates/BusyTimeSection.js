@@ -1,9 +1,8 @@
-import Briefcase from 'lucide-react-native/icons/briefcase';
-
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { listBusyTimes, removeBusyTime } from '../../../services/availability/exceptions';
+import * as icons from '../../../theme/icons';
 import { getDurationMinutes } from '../../../utils/timeRanges';
 import { BusyTimeSheet } from './BusyTimeSheet';
 import { DateRangeRow } from './DateRangeRow';
@@ -22,7 +21,7 @@ export function BusyTimeSection({ exceptions, onChange, onRemove }) {
         key={busyTime.id}
         title={formatDate(busyTime.startDate)}
         endDate={busyTime.endDate}
-        icon={Briefcase}
+        icon={icons.briefcase}
         details={[t('availability.busyTimes.row', { times })]}
         removeLabel={t('availability.busyTimes.remove', { times })}
         onEdit={() =>

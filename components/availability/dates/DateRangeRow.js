@@ -1,9 +1,9 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useNow';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
@@ -24,7 +24,7 @@ export function DateRangeRow({ title, endDate, icon, details, removeLabel, onEdi
       onPress={onEdit}
       controls={
         <IconButton
-          icon={Trash2}
+          icon={icons.trash2}
           variant="plain"
           label={`${removeLabel}, ${title}`}
           onPress={onRemove}

@@ -1,10 +1,9 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { useToday } from '../../../hooks/useNow';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { sortUpcomingFirst } from '../../../services/availability/dateRanges';
+import * as icons from '../../../theme/icons';
 import { CardList } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -39,7 +38,7 @@ export function DateRangeSection({ title, dateRanges, renderRow, addLabel, addHi
           <ListRow
             title={t('availability.dateRanges.showMore')}
             subtitle={t('availability.dateRanges.hiddenCount', { count: hiddenRanges.length })}
-            leading={<IconTile icon={Ellipsis} tone="neutral" />}
+            leading={<IconTile icon={icons.ellipsis} tone="neutral" />}
             onPress={() => setHiddenIds(getIds(hiddenRanges.slice(PAGE_ROW_COUNT)))}
           />
         )}
@@ -47,7 +46,7 @@ export function DateRangeSection({ title, dateRanges, renderRow, addLabel, addHi
           title={addLabel}
           titleColor="accent"
           subtitle={addHint}
-          leading={<IconTile icon={Plus} />}
+          leading={<IconTile icon={icons.plus} />}
           onPress={onAdd}
         />
       </CardList>

@@ -1,10 +1,9 @@
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { groupConsecutiveDates } from '../../../services/availability/dateRanges';
 import { listDaysOff, removeDaysOff } from '../../../services/availability/exceptions';
+import * as icons from '../../../theme/icons';
 import { countDays } from '../../../utils/dateRanges';
 import { DateRangeRow } from './DateRangeRow';
 import { DateRangeSection } from './DateRangeSection';
@@ -25,7 +24,7 @@ export function DaysOffSection({ exceptions, onChange, onRemove }) {
       key={dateRange.id}
       title={formatDateRange(dateRange.startDate, dateRange.endDate)}
       endDate={dateRange.endDate}
-      icon={CalendarOff}
+      icon={icons.calendarOff}
       details={[t('availability.daysOff.row', { count: countDays(dateRange) })]}
       removeLabel={t('availability.daysOff.remove')}
       onEdit={() =>

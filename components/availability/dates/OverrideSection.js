@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useController } from 'react-hook-form';
 
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -9,6 +8,7 @@ import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { describeWeeklyTotal } from '../../../services/availability/availabilityText';
 import { validateOverrideCount } from '../../../services/availability/availabilityValidation';
+import * as icons from '../../../theme/icons';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { DateRangeRow } from './DateRangeRow';
 import { DateRangeSection } from './DateRangeSection';
@@ -43,7 +43,7 @@ export function OverrideSection() {
       key={override.id}
       title={formatter.formatDetails([override.name, formatDates(override)])}
       endDate={override.endDate}
-      icon={CalendarClock}
+      icon={icons.calendarClock}
       details={[
         describeWeeklyTotal(override.week, { t, formatter }),
         t('availability.dailyMaximum', {

@@ -1,17 +1,16 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { RADIUS } from '../../../theme/tokens';
 import { WEEKDAYS } from '../../../utils/dates';
 import { Icon } from '../../ui/Icon';
 import { CELL_INSET, HOUR_LABEL_WIDTH } from './gridGeometry';
 
 const MARKER_HEIGHT = 12;
-const ICONS_BY_DIRECTION = { earlier: ChevronUp, later: ChevronDown };
+const ICONS_BY_DIRECTION = { earlier: icons.chevronUp, later: icons.chevronDown };
 
 /**
  * An arrow in the column of each of `weekdays`, whose times are scrolled out of view in
@@ -37,12 +36,7 @@ export function HiddenHourMarkers({ direction, weekdays }) {
         return (
           <View key={weekday} style={[styles.column, isMarked && styles.marker]}>
             {isMarked && (
-              <Icon
-                icon={ICONS_BY_DIRECTION[direction]}
-                color="onAccent"
-                size={MARKER_HEIGHT}
-                strokeWidth={3.5}
-              />
+              <Icon icon={ICONS_BY_DIRECTION[direction]} color="onAccent" size={MARKER_HEIGHT} />
             )}
           </View>
         );

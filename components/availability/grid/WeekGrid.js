@@ -1,4 +1,3 @@
-import Moon from 'lucide-react-native/icons/moon';
 import { useImperativeHandle, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -6,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { applyStroke, hasNightHours, selectCells } from '../../../services/availability/gridCells';
 import { getDayRanges } from '../../../services/availability/week';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { WEEKDAYS } from '../../../utils/dates';
 import { AppText } from '../../ui/AppText';
@@ -84,7 +84,7 @@ export function WeekGrid({ ref, week, onStroke }) {
         </AppText>
         {!hasNightHours(week) && (
           <TextButton
-            icon={Moon}
+            icon={icons.moon}
             label={
               isNightShown ? t('availability.grid.hideNight') : t('availability.grid.showNight')
             }

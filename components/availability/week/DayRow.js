@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
@@ -6,6 +5,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { describeRange, describeSelection } from '../../../services/availability/availabilityText';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Chip, ChipGroup } from '../../ui/Chip';
@@ -62,7 +62,7 @@ export function DayRow({ weekday, ranges, onAdd, onEdit, onCopy }) {
           />
         )}
         <IconButton
-          icon={Plus}
+          icon={icons.plus}
           variant="plain"
           color="accent"
           label={t('availability.list.add', { day })}

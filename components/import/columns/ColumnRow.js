@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
@@ -6,6 +5,7 @@ import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { getColumnName } from '../../../services/import/preview/columnText';
 import { truncateQuotedText } from '../../../services/import/preview/importText';
+import * as icons from '../../../theme/icons';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { CardSegment } from '../../ui/Card';
@@ -39,7 +39,7 @@ export function ColumnRow({ column, role, isFirst, isLast, onPress }) {
           <AppText variant="captionStrong" color={roleColor}>
             {roleName}
           </AppText>
-          <Icon icon={ChevronDown} color={roleColor} size={14} />
+          <Icon icon={icons.chevronDown} color={roleColor} size={14} />
         </View>
       </Touchable>
     </CardSegment>

@@ -1,10 +1,10 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { describeTable } from '../../../services/import/preview/columnText';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { PickerField } from '../../ui/form/PickerField';
@@ -28,7 +28,7 @@ function TableField({ tables, table, onChange }) {
           total: tables.length,
         })}
         valueText={options[tableIndex].label}
-        icon={ChevronDown}
+        icon={icons.chevronDown}
         onPress={sheet.open}
       />
       <OptionSheet

@@ -1,7 +1,7 @@
-import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { Chip } from '../../ui/Chip';
 import { TextField } from '../../ui/form/TextField';
@@ -25,7 +25,7 @@ export function PreviewFilter({ rows, filter, onChange }) {
           label={t('import.search.label')}
           isLabelHidden
           placeholder={t('import.search.label')}
-          icon={Search}
+          icon={icons.search}
           value={query}
           onChangeText={(text) => onChange(text === '' ? null : { query: text })}
           autoCapitalize="none"

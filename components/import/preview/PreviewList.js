@@ -1,9 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { listPreviewItems } from '../../../services/import/preview/listPreviewItems';
+import * as icons from '../../../theme/icons';
 import { EmptyState } from '../../ui/EmptyState';
 import { VirtualList } from '../../ui/VirtualList';
 import { PastExamRow, PastExamsToggle } from './PastExams';
@@ -82,7 +82,11 @@ export function PreviewList({
       keyExtractor={getItemKey}
       ListHeaderComponent={filter ? null : summary}
       ListEmptyComponent={
-        <EmptyState icon={SearchX} title={matchesText} message={t('import.search.noMatches')} />
+        <EmptyState
+          icon={icons.searchX}
+          title={matchesText}
+          message={t('import.search.noMatches')}
+        />
       }
     />
   );

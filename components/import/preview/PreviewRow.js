@@ -1,8 +1,8 @@
-import TextSearch from 'lucide-react-native/icons/text-search';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../../hooks/useTranslation';
 import { isRemovalRow } from '../../../services/import/preview/rowSelection';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { Badge } from '../../ui/Badge';
 import { CardSegment } from '../../ui/Card';
@@ -58,7 +58,7 @@ export function PreviewRow({
       <RowCheckbox row={row} sharedWarnings={sharedWarnings} onSetAction={onSetAction} />
       {row.source && (
         <IconButton
-          icon={TextSearch}
+          icon={icons.textSearch}
           variant="plain"
           label={t('import.source.label', { title: row.title })}
           onPress={() => onShowSource(row)}

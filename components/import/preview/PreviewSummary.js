@@ -1,11 +1,9 @@
-import Columns3 from 'lucide-react-native/icons/columns-3';
-import FileCheck from 'lucide-react-native/icons/file-check';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { getFileLabel } from '../../../services/import/preview/importText';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -37,7 +35,7 @@ export function PreviewSummary({
     <View style={styles.summary}>
       <Card style={styles.card}>
         <View style={styles.file}>
-          <Icon icon={FileCheck} color="accent" size={24} />
+          <Icon icon={icons.fileCheck} color="accent" size={24} />
           <AppText variant="bodyStrong" style={styles.fileName}>
             {getFileLabel(file, t)}
           </AppText>
@@ -51,13 +49,13 @@ export function PreviewSummary({
         />
         {tables.length > 0 && (
           <TextButton
-            icon={Columns3}
+            icon={icons.columns3}
             label={t('import.columns.title')}
             onPress={() => onReopenQuestion({ name: 'columnRoles', table: tables[0] })}
           />
         )}
         {file.isPasted && (
-          <TextButton icon={Pencil} label={t('import.paste.edit')} onPress={onEditText} />
+          <TextButton icon={icons.pencil} label={t('import.paste.edit')} onPress={onEditText} />
         )}
       </Card>
       <PreviewNotices

@@ -1,8 +1,8 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { RADIUS, SPACING, getHitSlop } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
@@ -30,7 +30,7 @@ export function SubjectChip({ row, colour, onPress }) {
       <AppText variant="label" color={contentColor} style={styles.name}>
         {name}
       </AppText>
-      <Icon icon={ChevronDown} color={contentColor} size={14} />
+      <Icon icon={icons.chevronDown} color={contentColor} size={14} />
     </Touchable>
   );
 }

@@ -1,9 +1,8 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { getFileLabel } from '../../../services/import/preview/importText';
+import * as icons from '../../../theme/icons';
 import { RestoreSheet } from '../../backup/RestoreSheet';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -31,7 +30,7 @@ export function BackupOffer({ file }) {
   return (
     <ImportFrame footer={footer}>
       <EmptyState
-        icon={ArchiveRestore}
+        icon={icons.archiveRestore}
         title={t('import.backup.title')}
         message={t('import.backup.message')}
       />

@@ -1,9 +1,8 @@
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { truncateQuotedText } from '../../../services/import/preview/importText';
+import * as icons from '../../../theme/icons';
 import { CardList } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
@@ -19,7 +18,11 @@ export function DateOrderQuestion({ example, onAnswer, onBack }) {
 
   return (
     <ImportFrame onBack={onBack}>
-      <EmptyState icon={CalendarSearch} title={title} message={t('import.dateOrder.message')} />
+      <EmptyState
+        icon={icons.calendarSearch}
+        title={title}
+        message={t('import.dateOrder.message')}
+      />
       <CardList>
         {Object.entries(datesByOrder).map(([dateOrder, date]) => (
           <ListRow

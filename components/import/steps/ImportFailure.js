@@ -1,9 +1,8 @@
-import FileX from 'lucide-react-native/icons/file-x';
-
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { describeImportError } from '../../../services/import/preview/importText';
+import * as icons from '../../../theme/icons';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { FileActions } from '../FileActions';
@@ -21,7 +20,7 @@ export function ImportFailure({ file, error, onEditText, onCheckColumns }) {
       onBack={file.isPasted ? onEditText : null}
       footer={<FileActions file={file} onEditText={onEditText} />}
     >
-      <EmptyState icon={FileX} tone="danger" title={title} message={message} />
+      <EmptyState icon={icons.fileX} tone="danger" title={title} message={message} />
       {onCheckColumns && (
         <Notice
           message={t('import.columns.suggestion')}

@@ -1,9 +1,5 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import FileDown from 'lucide-react-native/icons/file-down';
-import FileText from 'lucide-react-native/icons/file-text';
-import Pencil from 'lucide-react-native/icons/pencil';
-
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { CardList } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
@@ -23,25 +19,25 @@ export function ImportStart({ onEditText }) {
   return (
     <ImportFrame>
       <EmptyState
-        icon={FileDown}
+        icon={icons.fileDown}
         title={t('import.start.title')}
         message={t('import.start.message')}
       />
       <CardList>
         <SourceRow
-          icon={FileText}
+          icon={icons.fileText}
           title={t('import.start.file')}
           subtitle={t('import.start.fileHint')}
           onPress={pickTimetable}
         />
         <SourceRow
-          icon={ClipboardPaste}
+          icon={icons.clipboardPaste}
           title={t('import.paste.title')}
           subtitle={t('import.start.pasteHint')}
           onPress={onEditText}
         />
         <SourceRow
-          icon={Pencil}
+          icon={icons.pencil}
           title={t('import.addByHand')}
           subtitle={t('import.start.byHandHint')}
           onPress={replaceWithNewSubject}

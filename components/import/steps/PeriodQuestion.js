@@ -1,9 +1,9 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { DEFAULT_PERIOD_START_TIMES } from '../../../services/import/periods';
+import * as icons from '../../../theme/icons';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Columns';
 import { EmptyState } from '../../ui/EmptyState';
@@ -30,7 +30,7 @@ export function PeriodQuestion({ initialTimes = DEFAULT_PERIOD_START_TIMES, onAn
       }
     >
       <EmptyState
-        icon={Clock}
+        icon={icons.clock}
         title={t('import.periods.title')}
         message={t('import.periods.message')}
       />

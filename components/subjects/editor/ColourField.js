@@ -1,9 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { SUBJECT_COLORS } from '../../../theme/colors';
+import * as icons from '../../../theme/icons';
 import { MIN_TOUCH_TARGET, RADIUS } from '../../../theme/tokens';
 import { Field } from '../../ui/form/Field';
 import { Icon } from '../../ui/Icon';
@@ -24,7 +24,7 @@ function Swatch({ colour, label, isSelected, onPress }) {
       style={styles.cell}
     >
       <View style={[styles.swatch, fillStyle, isSelected && styles.selectedSwatch]}>
-        {isSelected && <Icon icon={Check} color="onFill" size={18} strokeWidth={2.5} />}
+        {isSelected && <Icon icon={icons.check} color="onFill" size={18} />}
       </View>
     </Touchable>
   );

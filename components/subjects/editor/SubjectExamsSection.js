@@ -1,7 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
-
 import { useSubjectExams } from '../../../hooks/useSubjectExams';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { CardList } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -15,7 +14,7 @@ export function SubjectExamsSection({ subjectId, onAddExam }) {
   return (
     <>
       <SectionHeader title={t('exams.title')}>
-        <TextButton icon={Plus} label={t('exams.add')} onPress={onAddExam} />
+        <TextButton icon={icons.plus} label={t('exams.add')} onPress={onAddExam} />
       </SectionHeader>
       {subjectExams.length === 0 ? (
         <Notice tone="neutral" message={t('subjects.editor.noExams')} />

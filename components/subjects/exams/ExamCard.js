@@ -1,5 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -14,6 +12,7 @@ import {
 } from '../../../services/exams/examText';
 import { getExamTopics } from '../../../services/topics/topicQueries';
 import { summarizeConfidence } from '../../../services/topics/topicText';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { countDaysBetween, getWeekday } from '../../../utils/dates';
 import { findById } from '../../../utils/records';
@@ -93,14 +92,14 @@ export function ExamCard({ item, progress }) {
           </AppText>
           {overlapText && (
             <View style={styles.line}>
-              <Icon icon={TriangleAlert} color="warning" size={14} />
+              <Icon icon={icons.triangleAlert} color="warning" size={14} />
               <AppText variant="captionStrong" color="warning" style={styles.text}>
                 {overlapText}
               </AppText>
             </View>
           )}
         </View>
-        <Icon icon={ChevronRight} color="textSecondary" size={18} />
+        <Icon icon={icons.chevronRight} color="textSecondary" size={18} />
       </View>
       {(hoursText || confidenceText) && (
         <Columns>

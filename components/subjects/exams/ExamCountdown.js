@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -10,6 +9,7 @@ import {
   getExamName,
   getVisibleExamCode,
 } from '../../../services/exams/examText';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { countDaysBetween } from '../../../utils/dates';
 import { AppText } from '../../ui/AppText';
@@ -78,7 +78,7 @@ export function ExamCountdown({ exam, subject, color, overline, footnote, ...tou
           </AppText>
         )}
       </View>
-      {!isCompactLayout && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+      {!isCompactLayout && <Icon icon={icons.chevronRight} color="textSecondary" size={18} />}
     </Touchable>
   );
 }

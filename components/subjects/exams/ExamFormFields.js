@@ -1,9 +1,9 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useToday } from '../../../hooks/useNow';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { getInitialCalendarDate } from '../../../services/exams/examForm';
+import * as icons from '../../../theme/icons';
 import { Columns } from '../../ui/Columns';
 import { DateField } from '../../ui/form/DateField';
 import { DurationPresets } from '../../ui/form/DurationPresets';
@@ -72,7 +72,7 @@ export function ExamFormFields({ subjectExams }) {
         name="location"
         label={t('exams.editor.location')}
         placeholder={t('exams.editor.locationPlaceholder')}
-        icon={MapPin}
+        icon={icons.mapPin}
       />
     </>
   );

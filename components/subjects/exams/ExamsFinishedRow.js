@@ -1,6 +1,5 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { openAllExams } from '../subjectRoutes';
@@ -12,7 +11,7 @@ export function ExamsFinishedRow() {
   return (
     <ListRow
       hasChevron
-      leading={<IconTile icon={CircleCheck} tone="success" size={40} />}
+      leading={<IconTile icon={icons.circleCheck} tone="success" size={40} />}
       title={t('exams.countdown.finished')}
       subtitle={t('exams.countdown.seeAll')}
       onPress={openAllExams}

@@ -1,8 +1,8 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { MIN_TOUCH_TARGET } from '../../../theme/tokens';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
@@ -40,7 +40,7 @@ export function DragHandle({ subject, index, subjectCount, drag, onMove, onPress
           onPress={onPress}
           style={styles.handle}
         >
-          <Icon icon={GripVertical} color={drag.isActive ? 'accent' : 'textSecondary'} />
+          <Icon icon={icons.gripVertical} color={drag.isActive ? 'accent' : 'textSecondary'} />
         </Touchable>
       </View>
     </GestureDetector>

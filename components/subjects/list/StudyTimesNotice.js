@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useNow } from '../../../hooks/useNow';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { isExamUpcoming } from '../../../services/exams/examSchedule';
+import * as icons from '../../../theme/icons';
 import { toWallClock } from '../../../utils/times';
 import { Notice } from '../../ui/Notice';
 
@@ -28,7 +28,7 @@ export function StudyTimesNotice() {
 
   return (
     <Notice
-      icon={CalendarClock}
+      icon={icons.calendarClock}
       message={t('import.nextStep.message')}
       actionLabel={t('import.nextStep.action')}
       onPress={openAvailability}

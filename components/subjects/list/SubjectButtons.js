@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import FileDown from 'lucide-react-native/icons/file-down';
-import Plus from 'lucide-react-native/icons/plus';
 
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { Button } from '../../ui/Button';
 import { openNewSubject } from '../subjectRoutes';
 import { useLimitCheck } from '../useLimitCheck';
@@ -17,7 +16,7 @@ export function AddSubjectButton() {
     if (checkLimits({ subjectCount: subjectCount + 1 })) openNewSubject();
   }
 
-  return <Button icon={Plus} label={t('subjects.add')} onPress={addSubject} />;
+  return <Button icon={icons.plus} label={t('subjects.add')} onPress={addSubject} />;
 }
 
 export function ImportExamsButton() {
@@ -26,7 +25,7 @@ export function ImportExamsButton() {
   return (
     <Button
       variant="secondary"
-      icon={FileDown}
+      icon={icons.fileDown}
       label={t('subjects.import')}
       onPress={() => router.navigate('/import')}
     />

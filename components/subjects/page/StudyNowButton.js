@@ -1,9 +1,7 @@
-import Play from 'lucide-react-native/icons/play';
-import Timer from 'lucide-react-native/icons/timer';
-
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { findSessionToStudy } from '../../../services/sessions/findSessionToStudy';
+import * as icons from '../../../theme/icons';
 import { toWallClock } from '../../../utils/times';
 import { navigateToTab } from '../../navigation/navigateToTab';
 import { Button } from '../../ui/Button';
@@ -22,7 +20,7 @@ export function StudyNowButton({ subject }) {
   const { id: subjectId, name } = subject;
 
   if (hasTimer)
-    return <Button icon={Timer} label={t('subjectPage.openTimer')} onPress={openTimer} />;
+    return <Button icon={icons.timer} label={t('subjectPage.openTimer')} onPress={openTimer} />;
 
   function startStudying() {
     const session = findSessionToStudy(sessions, subjectId, toWallClock(new Date()));
@@ -33,5 +31,5 @@ export function StudyNowButton({ subject }) {
 
   const labelKey =
     name.length > MAX_SHOWN_NAME_LENGTH ? 'subjectPage.studyShort' : 'subjectPage.study';
-  return <Button icon={Play} label={t(labelKey, { name })} onPress={startStudying} />;
+  return <Button icon={icons.play} label={t(labelKey, { name })} onPress={startStudying} />;
 }

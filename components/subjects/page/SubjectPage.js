@@ -1,7 +1,6 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-
 import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { ConfidenceSheet } from '../../topics/ConfidenceSheet';
 import { TopicSheet } from '../../topics/TopicSheet';
 import { Screen } from '../../ui/Screen';
@@ -20,7 +19,7 @@ export function SubjectPage({ subject }) {
   const header = (
     <StackHeader title={subject.name}>
       <TextButton
-        icon={Pencil}
+        icon={icons.pencil}
         label={t('subjectPage.edit')}
         accessibilityLabel={t('subjectPage.editLabel')}
         onPress={() => openSubjectEditor(subject.id)}

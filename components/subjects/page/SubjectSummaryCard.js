@@ -1,4 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '../../../hooks/useAppStore';
@@ -10,6 +9,7 @@ import { useTranslation } from '../../../hooks/useTranslation';
 import { isExamUpcoming } from '../../../services/exams/examSchedule';
 import { getShortExamTitle } from '../../../services/exams/examText';
 import { getSubjectTotals } from '../../../services/progress/examProgress';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { toWallClock } from '../../../utils/times';
 import { CardList } from '../../ui/Card';
@@ -33,7 +33,7 @@ function NextExamRow({ subject }) {
     return (
       <ListRow
         hasChevron
-        leading={<IconTile icon={Flag} size={40} />}
+        leading={<IconTile icon={icons.flag} size={40} />}
         title={t('exams.add')}
         subtitle={t('subjects.status.noExam')}
         onPress={() => openExamEditor(subject.id)}

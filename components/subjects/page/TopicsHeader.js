@@ -1,5 +1,3 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
@@ -7,6 +5,7 @@ import { useTopicLookup } from '../../../hooks/useSessionTopics';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { countByConfidence } from '../../../services/topics/confidence';
 import { countStudiedTopics } from '../../../services/topics/topicLookup';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { ConfidenceBar } from '../../topics/ConfidenceBar';
 import { Button } from '../../ui/Button';
@@ -27,11 +26,16 @@ export function TopicsHeader({ subjectId, topics }) {
       <View>
         <EmptyState
           // On a small screen the illustration would push the button out of view.
-          icon={isCompactLayout ? null : ListChecks}
+          icon={isCompactLayout ? null : icons.listChecks}
           title={t('subjectPage.emptyTitle')}
           message={t('subjectPage.emptyMessage')}
         />
-        <Button variant="secondary" icon={Plus} label={t('topics.add.title')} onPress={addTopics} />
+        <Button
+          variant="secondary"
+          icon={icons.plus}
+          label={t('topics.add.title')}
+          onPress={addTopics}
+        />
       </View>
     );
   }
@@ -47,7 +51,7 @@ export function TopicsHeader({ subjectId, topics }) {
         detail={t('subjectPage.studiedCount', { studiedCount, total: topics.length })}
       >
         <TextButton
-          icon={Plus}
+          icon={icons.plus}
           label={t('subjectPage.add')}
           accessibilityLabel={t('topics.add.title')}
           onPress={addTopics}

@@ -1,8 +1,7 @@
-import CalendarIcon from 'lucide-react-native/icons/calendar';
-
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { BottomSheet } from '../BottomSheet';
 import { PickerCalendar } from '../PickerCalendar';
 import { PickerField } from './PickerField';
@@ -39,7 +38,7 @@ export function DateField({
         label={label}
         valueText={value ? formatValue(value) : null}
         placeholder={placeholder ?? t('common.chooseDate')}
-        icon={CalendarIcon}
+        icon={icons.calendar}
         error={error}
         onPress={sheet.open}
         onClear={isClearable ? () => onChange(null) : undefined}

@@ -1,6 +1,5 @@
-import PencilOff from 'lucide-react-native/icons/pencil-off';
-
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 /** Asks before unsaved input is lost. Open `sheet` with `{ onDiscard }`. */
@@ -10,7 +9,7 @@ export function DiscardSheet({ sheet }) {
   return (
     <ConfirmSheet
       sheet={sheet}
-      icon={PencilOff}
+      icon={icons.pencilOff}
       title={t('discard.title')}
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}

@@ -1,8 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
+import * as icons from '../../../theme/icons';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -14,7 +14,7 @@ export function FieldError({ message }) {
 
   return (
     <View style={styles.error}>
-      <Icon icon={CircleAlert} color="danger" size={16} />
+      <Icon icon={icons.circleAlert} color="danger" size={16} />
       <AppText variant="caption" color="danger" style={styles.errorText}>
         {message}
       </AppText>

@@ -1,7 +1,7 @@
-import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -44,7 +44,7 @@ export function PickerField({
         </Touchable>
         {isClearable && (
           <IconButton
-            icon={X}
+            icon={icons.x}
             variant="plain"
             label={t('common.clearField', { label })}
             onPress={onClear}

@@ -1,10 +1,9 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useServices';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { SPACING } from '../../../theme/tokens';
 import { clampNumber } from '../../../utils/clampNumber';
 import { AppText } from '../AppText';
@@ -38,7 +37,7 @@ export function Stepper({ label, hint, value, range, step, presets, onChange }) 
       </View>
       <View style={styles.controls}>
         <IconButton
-          icon={Minus}
+          icon={icons.minus}
           isRepeatable
           label={t('common.decrease', { label })}
           disabled={value <= range.min}
@@ -48,7 +47,7 @@ export function Stepper({ label, hint, value, range, step, presets, onChange }) 
           {formatDuration(value)}
         </AppText>
         <IconButton
-          icon={Plus}
+          icon={icons.plus}
           isRepeatable
           label={t('common.increase', { label })}
           disabled={value >= range.max}

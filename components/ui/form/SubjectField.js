@@ -1,8 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { findById } from '../../../utils/records';
 import { OptionSheet } from '../OptionSheet';
 import { SubjectAvatar } from '../SubjectAvatar';
@@ -22,7 +21,7 @@ export function SubjectField({ value, onChange }) {
         label={t('common.subject')}
         valueText={selectedSubject?.name}
         placeholder={t('common.chooseSubject')}
-        icon={ChevronDown}
+        icon={icons.chevronDown}
         leading={selectedSubject && <SubjectDot colour={selectedSubject.colour} />}
         onPress={sheet.open}
       />

@@ -1,9 +1,8 @@
-import Clock from 'lucide-react-native/icons/clock';
-
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
+import * as icons from '../../../theme/icons';
 import { DAY_END_TIME, DAY_START_TIME } from '../../../utils/times';
 import { PickerField } from './PickerField';
 
@@ -34,7 +33,7 @@ export function TimeField({
         label={label}
         valueText={value ? formatTime(value) : null}
         placeholder={t('common.chooseTime')}
-        icon={Clock}
+        icon={icons.clock}
         error={error}
         onPress={sheet.open}
         onClear={isClearable ? () => onChange(null) : undefined}

@@ -1,0 +1,2 @@
+// Metro imports an asset as its numeric id.
+export default 1;
