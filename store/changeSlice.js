@@ -82,8 +82,11 @@ export function createChangeSlice({ set, get }) {
   };
 }
 
+export function selectHasUnsavedChange({ hasSaveFailed, oversizedCollectionName }) {
+  return hasSaveFailed || oversizedCollectionName !== null;
+}
+
 /** Returns the toast to show. A success message is hidden while a change is unsaved. */
-export function selectVisibleToast({ toast, hasSaveFailed, oversizedCollectionName }) {
-  const hasUnsavedChange = hasSaveFailed || oversizedCollectionName !== null;
-  return hasUnsavedChange && !toast?.isError ? null : toast;
+export function selectVisibleToast(state) {
+  return selectHasUnsavedChange(state) && !state.toast?.isError ? null : state.toast;
 }

@@ -14,6 +14,14 @@ export const DOUBLE_TAP_DISTANCE = MIN_TOUCH_TARGET / 2;
 
 /** Content is centred at this width on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 560;
+export const CONTENT_COLUMN = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' };
+
+/** The padding of a screen's content, and of a list that scrolls in place of the screen. */
+export const SCREEN_CONTENT_PADDING = {
+  paddingHorizontal: SPACING.gutter,
+  paddingTop: SPACING.xs,
+  paddingBottom: SPACING.lg,
+};
 
 export const FONTS = {
   regular: 'Inter_400Regular',

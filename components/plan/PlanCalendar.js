@@ -4,12 +4,11 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useToday } from '../../hooks/useNow';
 import { buildAgendaItems } from '../../services/sessions/agenda';
 import { buildMonthMarkings } from '../../services/sessions/buildMonthMarkings';
-import { SPACING } from '../../theme/tokens';
+import { SCREEN_CONTENT_PADDING, SPACING } from '../../theme/tokens';
 import { getMonthStart } from '../../utils/dates';
 import { DayHeader } from '../sessions/DayHeader';
 import { TodayButton } from '../sessions/TodayButton';
 import { MonthCalendar } from '../ui/MonthCalendar';
-import { SCREEN_CONTENT_PADDING } from '../ui/Screen';
 import { AgendaRow } from './AgendaRow';
 import { PlanDay } from './PlanDay';
 

@@ -7,17 +7,14 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/tokens';
 import { Notice } from './Notice';
 
+/** Says why a change is unsaved: the write failed, or the storage is full. */
 export function SaveFailureNotice() {
   const { t } = useTranslation();
   const hasSaveFailed = useAppStore((state) => state.hasSaveFailed);
   const saveData = useAppStore((state) => state.saveData);
-  const isStorageFull = useAppStore((state) => state.oversizedCollectionName !== null);
   const earlierSeasonsAction = useEarlierSeasonsAction();
-  const isVisible = hasSaveFailed || isStorageFull;
   const message = hasSaveFailed ? t('common.saveFailed') : t('common.storageFull');
-  useAnnouncement(isVisible && message);
-
-  if (!isVisible) return null;
+  useAnnouncement(message);
 
   const action = hasSaveFailed
     ? { label: t('common.retry'), onPress: saveData }

@@ -1,40 +1,42 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/tokens';
+import { selectHasUnsavedChange, selectVisibleToast } from '../../store/changeSlice';
+import { CONTENT_COLUMN, SPACING } from '../../theme/tokens';
 import { SaveFailureNotice } from './SaveFailureNotice';
+import { KeyboardAwareBody, PlainBody } from './ScreenBody';
 import { Toast } from './Toast';
-
-/** The padding of a screen's content, for a list that scrolls in place of the screen. */
-export const SCREEN_CONTENT_PADDING = {
-  paddingHorizontal: SPACING.gutter,
-  paddingTop: SPACING.xs,
-  paddingBottom: SPACING.lg,
-};
-
-// Keeps the focused field's border and error message in view.
-const CARET_MARGIN = 56;
 
 // Covered screens stay mounted; only the focused one shows the app-wide messages.
 function FocusedContent({ children }) {
   return useIsFocused() ? children : null;
 }
 
+function ScreenToast() {
+  const styles = useStyles();
+  const toast = useAppStore(selectVisibleToast);
+  if (!toast) return null;
+
+  return (
+    <FocusedContent>
+      <View style={styles.column}>
+        <Toast toast={toast} />
+      </View>
+    </FocusedContent>
+  );
+}
+
 /**
- * The frame of every screen: safe areas, keyboard avoidance, the toast and the failed-save notice.
- * `header` and `footer` stay fixed while `children` scroll.
+ * The frame of every screen: safe areas, the toast and the failed-save notice. `header` and
+ * `footer` stay fixed while `children` scroll.
  *
  * - `isTab`: the tab bar already covers the bottom safe area.
  * - `isScrollable={false}`: `children` bring their own list.
+ * - `hasTextInputs`: the screen avoids the keyboard. A sheet does that for its own inputs.
  * - `hasFooterBar`: draws `footer` on a bordered bar, as editors do. Without it, and with large
  *   text, `footer` scrolls after `children`, which it would otherwise mostly cover.
  */
@@ -43,73 +45,53 @@ export function Screen({
   footer,
   isTab = false,
   isScrollable = true,
+  hasTextInputs = false,
   hasFooterBar = false,
   scrollViewProps,
   children,
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [bottomBarHeight, setBottomBarHeight] = useState(0);
-  // The keyboard covers this inset, and the rest of the bottom bar stands on the keyboard.
+  const hasUnsavedChange = useAppStore(selectHasUnsavedChange);
   const bottomInset = isTab ? 0 : insets.bottom;
-  const keyboardOffset = bottomBarHeight - bottomInset;
   const isFooterInline = useHasLargeText() && isScrollable && !hasFooterBar;
+  const Body = hasTextInputs ? KeyboardAwareBody : PlainBody;
+
+  const bottomBar = (
+    <>
+      <ScreenToast />
+      <View style={[hasFooterBar && styles.footerBar, { paddingBottom: bottomInset }]}>
+        {footer && !isFooterInline && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </View>
+    </>
+  );
 
   return (
-    <View style={styles.screen}>
-      <View style={[styles.column, styles.fill, { paddingTop: Math.max(insets.top, SPACING.md) }]}>
+    <View style={[styles.screen, { paddingTop: Math.max(insets.top, SPACING.md) }]}>
+      <View style={styles.column}>
         {header}
-        <FocusedContent>
-          <SaveFailureNotice />
-        </FocusedContent>
-        {isScrollable ? (
-          <KeyboardAwareScrollView
-            bottomOffset={keyboardOffset + CARET_MARGIN}
-            extraKeyboardSpace={-bottomInset}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            {...scrollViewProps}
-          >
-            {children}
-            {isFooterInline && footer}
-          </KeyboardAwareScrollView>
-        ) : (
-          <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={keyboardOffset}
-            style={styles.fill}
-          >
-            {children}
-          </KeyboardAvoidingView>
+        {hasUnsavedChange && (
+          <FocusedContent>
+            <SaveFailureNotice />
+          </FocusedContent>
         )}
       </View>
-      <KeyboardStickyView
-        enabled={!isTab}
-        offset={{ opened: bottomInset }}
-        onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
-        style={styles.bottomBar}
+      <Body
+        isScrollable={isScrollable}
+        scrollViewProps={scrollViewProps}
+        bottomBar={bottomBar}
+        bottomInset={bottomInset}
       >
-        <View style={styles.column}>
-          <FocusedContent>
-            <Toast />
-          </FocusedContent>
-        </View>
-        <View style={[hasFooterBar && styles.footerBar, { paddingBottom: bottomInset }]}>
-          {footer && !isFooterInline && (
-            <View style={[styles.column, styles.footer]}>{footer}</View>
-          )}
-        </View>
-      </KeyboardStickyView>
+        {children}
+        {isFooterInline && footer}
+      </Body>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  fill: { flex: 1 },
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  content: { flexGrow: 1, gap: SPACING.md, ...SCREEN_CONTENT_PADDING },
-  bottomBar: { backgroundColor: colors.background },
+  column: CONTENT_COLUMN,
   footerBar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   footer: {
     gap: SPACING.md,

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTranslation } from '../../hooks/useTranslation';
-import { selectVisibleToast } from '../../store/changeSlice';
 import * as icons from '../../theme/icons';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -11,18 +10,15 @@ import { IconButton } from './IconButton';
 import { TextButton } from './TextButton';
 
 /**
- * Shows the store's toast, in inverted colours. It takes space in the layout, so it covers no
+ * Shows the store's `toast`, in inverted colours. It takes space in the layout, so it covers no
  * control. `useToastLifecycle` announces and dismisses it.
  */
-export function Toast() {
+export function Toast({ toast }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const toast = useAppStore(selectVisibleToast);
   const showToast = useAppStore((state) => state.showToast);
   const dismissToast = useAppStore((state) => state.dismissToast);
   const undoLastChange = useAppStore((state) => state.undoLastChange);
-
-  if (!toast) return null;
 
   function undoChange() {
     undoLastChange();

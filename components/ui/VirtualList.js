@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext, useRef } from 'react';
 import { View } from 'react-native';
 
-import { SCREEN_CONTENT_PADDING } from './Screen';
+import { SCREEN_CONTENT_PADDING } from '../../theme/tokens';
 
 // How far beyond the viewport rows are rendered, in points.
 const DRAW_DISTANCE = 200;

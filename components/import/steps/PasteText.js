@@ -24,6 +24,7 @@ export function PasteText({ initialText, onEdit, onSubmit, onClose }) {
     <ImportFrame
       title={t('import.paste.title')}
       onBack={hasText ? null : onClose}
+      hasTextInputs
       hasFooterBar
       footer={
         <Button

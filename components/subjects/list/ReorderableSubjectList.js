@@ -2,9 +2,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MOTION_DURATION_MS } from '../../../theme/tokens';
+import { MOTION_DURATION_MS, SCREEN_CONTENT_PADDING } from '../../../theme/tokens';
 import { playSelectionHaptic } from '../../ui/haptics';
-import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
 import { FinishedSubjects } from './FinishedSubjects';
 import { SubjectListHeader } from './SubjectListHeader';
 import { SubjectRow } from './SubjectRow';

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import { HISTORY_PAGE_DAY_COUNT, listHistoryRows } from '../../../services/history/listHistoryRows';
-import { SPACING } from '../../../theme/tokens';
-import { SCREEN_CONTENT_PADDING } from '../../ui/Screen';
+import { SCREEN_CONTENT_PADDING, SPACING } from '../../../theme/tokens';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { VirtualList } from '../../ui/VirtualList';
 import { HistoryRow } from './HistoryRow';

@@ -27,7 +27,12 @@ export function FormScreen(screenProps) {
 
   return (
     <ScrollToViewContext value={scrollToView}>
-      <Screen hasFooterBar scrollViewProps={{ ref: scrollViewRef }} {...screenProps} />
+      <Screen
+        hasTextInputs
+        hasFooterBar
+        scrollViewProps={{ ref: scrollViewRef }}
+        {...screenProps}
+      />
     </ScrollToViewContext>
   );
 }

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text, TextInput, View } from 'react-native';
 
 import { renderApp, renderScreen } from '../../renderApp';
 import { flushUiUpdates, pressControl } from '../../userActions';
@@ -45,6 +45,7 @@ it('reports each kind of violation', async () => {
       <View style={{ height: 20 }}>
         <Text>Clipped</Text>
       </View>
+      <TextInput aria-label="Name" />
     </Pressable>
   ));
 
@@ -53,5 +54,6 @@ it('reports each kind of violation', async () => {
     'View has no name',
     'View is nested in another control',
     'Text would be clipped at a large text size',
+    'Name could be covered by the keyboard',
   ]);
 });

@@ -1,6 +1,9 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
+import { KeyboardAwareBody } from '../../../components/ui/ScreenBody';
+import { SheetPanel } from '../../../components/ui/SheetPanel';
+
 function listHostAncestors(element) {
   if (!element.parent) return [];
   const ancestors = listHostAncestors(element.parent);
@@ -31,6 +34,11 @@ function hasFixedHeight(element) {
   return Number.isFinite(boundingStyle?.height);
 }
 
+function isKeyboardAware({ type, parent }) {
+  if (type === KeyboardAwareBody || type === SheetPanel) return true;
+  return parent !== null && isKeyboardAware(parent);
+}
+
 const RULES = {
   'has no role': (element) =>
     isPressable(element) && !(element.props.role ?? element.props.accessibilityRole),
@@ -40,6 +48,8 @@ const RULES = {
     isPressable(element) && listHostAncestors(element).some(isPressable),
   'would be clipped at a large text size': (element) =>
     isUnboundedText(element) && hasFixedHeight(element),
+  'could be covered by the keyboard': (element) =>
+    element.type === 'TextInput' && !isKeyboardAware(element),
 };
 
 /** Returns a message for each rule that a visible element of the rendered app breaks. */
