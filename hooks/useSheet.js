@@ -10,6 +10,7 @@ import { useServices } from './useServices';
  * - `open(payload)` shows it; `payload` stays readable while it closes.
  * - `close(onClosed)` hides it, then calls `onClosed`. Navigate, print, share or open the next
  *   sheet only from there, because iOS presents nothing while a modal is closing.
+ * - `replace(openNext)` removes it at once; `openNext` opens another sheet of its `SheetGroup`.
  * - `isMounted` is true until it has closed.
  */
 export function useSheet() {
@@ -30,6 +31,14 @@ export function useSheet() {
   function close(onClosed) {
     if (onClosed) onClosedRef.current = onClosed;
     setPhase('closing');
+  }
+
+  function replace(openNext) {
+    // The next sheet returns the focus to this one's opener.
+    lastPressedRef.current = openerRef.current;
+    openerRef.current = null;
+    setPhase('closed');
+    openNext();
   }
 
   const finishClosing = () => setPhase('closed');
@@ -54,6 +63,7 @@ export function useSheet() {
     payload,
     open,
     close,
+    replace,
     finishClosing,
   };
 }

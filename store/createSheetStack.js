@@ -26,6 +26,7 @@ export function createSheetStack() {
   return {
     subscribe: store.subscribe,
     hasOpenSheet: () => getSheets().length > 0,
+    closeTopSheet: () => getSheets().at(-1)?.requestClose(),
 
     /** Adds `sheet`, a `{ requestClose }`, and returns the function that removes it. */
     addSheet(sheet) {

@@ -7,6 +7,8 @@ export const MIN_TOUCH_TARGET = 48;
 export const DISABLED_OPACITY = 0.35;
 
 export const MOTION_DURATION_MS = 180;
+/** Shorter, because the action chosen in a sheet waits for its exit. */
+export const SHEET_EXIT_DURATION_MS = 120;
 
 /** A tap within this time and distance of the previous one completes a double tap. */
 export const DOUBLE_TAP_TIMEOUT_MS = 400;

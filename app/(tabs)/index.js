@@ -5,6 +5,7 @@ import { RegenerateSheet } from '../../components/generation/RegenerateSheet';
 import { PlanView } from '../../components/plan/PlanView';
 import { SessionSheet } from '../../components/sessions/SessionSheet';
 import { useSessionEditor } from '../../components/sessions/useSessionEditor';
+import { SheetGroup } from '../../components/ui/SheetGroup';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useSheet } from '../../hooks/useSheet';
 import { hasPlan } from '../../services/planner/planStatus';
@@ -15,6 +16,8 @@ export default function PlanScreen() {
   const regenerateSheet = useSheet();
   const summarySheet = useSheet();
   const dayMenuSheet = useSheet();
+  const busyTimeSheet = useSheet();
+  const daysOffSheet = useSheet();
   const { sessionSheet, addSession } = useSessionEditor();
 
   function generateAndSummarize(options) {
@@ -35,10 +38,27 @@ export default function PlanScreen() {
   return (
     <>
       {isPlanned ? planView : <PlanSetup onGenerate={generateAndSummarize} />}
-      <SessionSheet sheet={sessionSheet} />
-      <DayMenu sheet={dayMenuSheet} onAddSession={addSession} onReplan={summarySheet.open} />
-      <RegenerateSheet sheet={regenerateSheet} onGenerate={generateAndSummarize} />
-      <PlanSummarySheet sheet={summarySheet} />
+      <SheetGroup
+        sheets={[
+          sessionSheet,
+          dayMenuSheet,
+          busyTimeSheet,
+          daysOffSheet,
+          regenerateSheet,
+          summarySheet,
+        ]}
+      >
+        <SessionSheet sheet={sessionSheet} />
+        <DayMenu
+          sheet={dayMenuSheet}
+          busyTimeSheet={busyTimeSheet}
+          daysOffSheet={daysOffSheet}
+          onAddSession={addSession}
+          onReplan={summarySheet.open}
+        />
+        <RegenerateSheet sheet={regenerateSheet} onGenerate={generateAndSummarize} />
+        <PlanSummarySheet sheet={summarySheet} />
+      </SheetGroup>
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLimitReporter } from '../../hooks/useLimitReporter';
-import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../hooks/useTranslation';
 import { validateExceptionCount } from '../../services/availability/availabilityValidation';
 import {
@@ -15,15 +14,13 @@ import { DayMenuSheet } from './DayMenuSheet';
 
 /**
  * The quick changes to one day. Open `sheet` with its date. `onReplan` receives the report of a
- * change that replanned, for the summary sheet.
+ * change that replanned. It and `onAddSession` must open a sheet of the same `SheetGroup`.
  */
-export function DayMenu({ sheet, onAddSession, onReplan }) {
+export function DayMenu({ sheet, busyTimeSheet, daysOffSheet, onAddSession, onReplan }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const replanWithExceptions = useAppStore((state) => state.replanWithExceptions);
   const reportLimit = useLimitReporter();
-  const busyTimeSheet = useSheet();
-  const daysOffSheet = useSheet();
 
   function changeExceptions(exceptions, changeText) {
     const limitMessage = validateExceptionCount(exceptions, { t });
@@ -48,14 +45,18 @@ export function DayMenu({ sheet, onAddSession, onReplan }) {
       />
       <BusyTimeSheet
         sheet={busyTimeSheet}
-        onChange={(exceptions, busyDates) =>
-          changeExceptions(exceptions, describeBusyDates(busyDates, { t, formatter }))
+        onSubmit={(exceptions, busyDates) =>
+          busyTimeSheet.replace(() =>
+            changeExceptions(exceptions, describeBusyDates(busyDates, { t, formatter })),
+          )
         }
       />
       <DaysOffSheet
         sheet={daysOffSheet}
-        onChange={(exceptions, dateRange) =>
-          changeExceptions(exceptions, describeDaysOff(dateRange, { t, formatter }))
+        onSubmit={(exceptions, dateRange) =>
+          daysOffSheet.replace(() =>
+            changeExceptions(exceptions, describeDaysOff(dateRange, { t, formatter })),
+          )
         }
       />
     </>

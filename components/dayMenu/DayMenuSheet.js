@@ -13,8 +13,8 @@ import { ListRow } from '../ui/ListRow';
 import { useExceptionItems } from './useExceptionItems';
 import { useStartNowItems } from './useStartNowItems';
 
-/** `onSelect` runs once `sheet` has closed. Without it the row only explains. */
-function MenuRow({ sheet, item: { icon, title, subtitle, onSelect } }) {
+/** Without `onSelect` the row only explains. */
+function MenuRow({ item: { icon, title, subtitle, onSelect }, leaveSheet }) {
   return (
     <ListRow
       title={title}
@@ -22,7 +22,7 @@ function MenuRow({ sheet, item: { icon, title, subtitle, onSelect } }) {
       titleColor={onSelect ? 'text' : 'textSecondary'}
       leading={<IconTile icon={icon} tone={onSelect ? 'accent' : 'neutral'} size={40} />}
       hasChevron={Boolean(onSelect)}
-      onPress={onSelect && (() => sheet.close(onSelect))}
+      onPress={onSelect && (() => leaveSheet(onSelect))}
     />
   );
 }
@@ -49,12 +49,15 @@ function DayMenuSheetContent({ sheet, onAddSession, ...exceptionHandlers }) {
   return (
     <BottomSheet sheet={sheet} title={getDayMenuTitle(date, today, { t, formatter })}>
       <CardList>
-        {[...startNowItems, ...exceptionItems, addSessionItem].map((item, index) => (
-          <MenuRow key={index} sheet={sheet} item={item} />
+        {startNowItems.map((item) => (
+          <MenuRow key={item.title} item={item} leaveSheet={sheet.close} />
+        ))}
+        {[...exceptionItems, addSessionItem].map((item, index) => (
+          <MenuRow key={index} item={item} leaveSheet={sheet.replace} />
         ))}
       </CardList>
       <CardList>
-        <MenuRow sheet={sheet} item={availabilityItem} />
+        <MenuRow item={availabilityItem} leaveSheet={sheet.close} />
       </CardList>
     </BottomSheet>
   );

@@ -33,7 +33,7 @@ function RegenerateSheetContent({ sheet, onGenerate }) {
   const { input, blockerCode } = form;
 
   function confirmRegeneration() {
-    sheet.close(() => onGenerate(form.values));
+    sheet.replace(() => onGenerate(form.values));
   }
 
   function closeAndNavigate(route) {

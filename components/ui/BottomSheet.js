@@ -1,15 +1,35 @@
-import { useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useServices } from '../../hooks/useServices';
+import { useSheetStackEntry } from '../../hooks/useSheetStack';
 import { useTranslation } from '../../hooks/useTranslation';
 import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { createSheetComponent } from './createSheetComponent';
 import { IconButton } from './IconButton';
-import { SheetModal } from './SheetModal';
+import { IsGroupedContext } from './SheetGroup';
+import { IsModalShownContext, SheetModal } from './SheetModal';
+import { SheetPanel } from './SheetPanel';
+
+/** Takes the screen reader's focus once it is on screen. */
+function SheetTitle({ children }) {
+  const { screenReader } = useServices();
+  const isModalShown = useContext(IsModalShownContext);
+  const titleRef = useRef(null);
+
+  useEffect(() => {
+    if (isModalShown) screenReader.focus(titleRef.current);
+  }, [isModalShown, screenReader]);
+
+  return (
+    <AppText ref={titleRef} role="heading" variant="title">
+      {children}
+    </AppText>
+  );
+}
 
 function BottomSheetContent({
   sheet,
@@ -24,11 +44,11 @@ function BottomSheetContent({
   children,
 }) {
   const { t } = useTranslation();
-  const { screenReader } = useServices();
-  const titleRef = useRef(null);
+  const isGrouped = useContext(IsGroupedContext);
   const scrollViewRef = useRef(null);
-  const requestClose = onRequestClose ?? sheet.close;
-  const focusTitle = () => screenReader.focus(titleRef.current);
+  // Neither function must receive an event.
+  const requestClose = () => (onRequestClose ? onRequestClose() : sheet.close());
+  useSheetStackEntry(() => sheet.isOpen && requestClose());
 
   // The keyboard shrinks the scroll view, and iOS does not then scroll to the focused input.
   function revealTrailingInput() {
@@ -40,9 +60,7 @@ function BottomSheetContent({
       {headerIcon && <View style={styles.header}>{headerIcon}</View>}
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText ref={titleRef} role="heading" variant="title">
-            {title}
-          </AppText>
+          <SheetTitle>{title}</SheetTitle>
           {subtitle && (
             <AppText variant="caption" color="textSecondary">
               {subtitle}
@@ -57,13 +75,11 @@ function BottomSheetContent({
     </>
   );
 
-  return (
-    <SheetModal
-      sheet={sheet}
-      label={title}
+  const panel = (
+    <SheetPanel
+      isOpen={sheet.isOpen}
       header={header}
       isFullHeight={isFullHeight}
-      onShow={focusTitle}
       onRequestClose={requestClose}
     >
       <ScrollView
@@ -74,9 +90,17 @@ function BottomSheetContent({
         style={!isFullHeight && styles.fitContent}
         contentContainerStyle={styles.content}
       >
-        {children}
+        <IsGroupedContext value={false}>{children}</IsGroupedContext>
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
+    </SheetPanel>
+  );
+
+  if (isGrouped) return panel;
+
+  return (
+    <SheetModal sheet={sheet} label={title}>
+      {panel}
     </SheetModal>
   );
 }

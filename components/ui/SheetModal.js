@@ -1,13 +1,15 @@
-import { useEffect, useState } from 'react';
+import { createContext, useEffect, useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { useSheetStackEntry } from '../../hooks/useSheetStack';
+import { useSheetStack } from '../../hooks/useSheetStack';
 import { useTapGuard } from '../../hooks/useTapGuard';
-import { MOTION_DURATION_MS } from '../../theme/tokens';
-import { SheetPanel } from './SheetPanel';
+import { MOTION_DURATION_MS, SHEET_EXIT_DURATION_MS } from '../../theme/tokens';
+
+/** True once the system has presented the enclosing modal. */
+export const IsModalShownContext = createContext(false);
 
 function Backdrop({ isOpen, onPress }) {
   const styles = useStyles();
@@ -16,7 +18,8 @@ function Backdrop({ isOpen, onPress }) {
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withTiming(isOpen ? 1 : 0, { duration: MOTION_DURATION_MS }));
+    const duration = isOpen ? MOTION_DURATION_MS : SHEET_EXIT_DURATION_MS;
+    opacity.set(withTiming(isOpen ? 1 : 0, { duration }));
   }, [isOpen, opacity]);
 
   function handlePress({ nativeEvent }) {
@@ -43,27 +46,18 @@ function useIsModalVisible({ isOpen, finishClosing }) {
     if (isOpen) return undefined;
     // iOS dismisses a modal asynchronously and then calls `onDismiss`, which Android lacks.
     const hideModal = Platform.OS === 'ios' ? () => setIsDismissing(true) : finishClosing;
-    const timeoutId = setTimeout(hideModal, MOTION_DURATION_MS);
+    const timeoutId = setTimeout(hideModal, SHEET_EXIT_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [isOpen, finishClosing]);
 
   return isOpen || !isDismissing;
 }
 
-/** The modal, backdrop and panel of a `BottomSheet`. */
-export function SheetModal({
-  sheet,
-  label,
-  header,
-  isFullHeight,
-  onShow,
-  onRequestClose,
-  children,
-}) {
+/** The modal and backdrop behind the panel of a `BottomSheet`. */
+export function SheetModal({ sheet, label, children }) {
   const isModalVisible = useIsModalVisible(sheet);
-  // `onRequestClose` must not receive the event.
-  const requestClose = () => onRequestClose();
-  useSheetStackEntry(() => sheet.isOpen && requestClose());
+  const { closeTopSheet } = useSheetStack();
+  const [isShown, setIsShown] = useState(false);
 
   return (
     <Modal
@@ -72,21 +66,14 @@ export function SheetModal({
       navigationBarTranslucent
       aria-label={label}
       visible={isModalVisible}
-      onShow={onShow}
+      onShow={() => setIsShown(true)}
       onDismiss={sheet.isOpen ? undefined : sheet.finishClosing}
-      onRequestClose={requestClose}
+      onRequestClose={closeTopSheet}
     >
       {/* A modal is a separate native window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <Backdrop isOpen={sheet.isOpen} onPress={requestClose} />
-        <SheetPanel
-          isOpen={sheet.isOpen}
-          header={header}
-          isFullHeight={isFullHeight}
-          onRequestClose={requestClose}
-        >
-          {children}
-        </SheetPanel>
+        <Backdrop isOpen={sheet.isOpen} onPress={closeTopSheet} />
+        <IsModalShownContext value={isShown}>{children}</IsModalShownContext>
       </GestureHandlerRootView>
     </Modal>
   );

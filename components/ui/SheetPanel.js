@@ -12,7 +12,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
+import {
+  MAX_CONTENT_WIDTH,
+  MOTION_DURATION_MS,
+  RADIUS,
+  SHEET_EXIT_DURATION_MS,
+  SPACING,
+} from '../../theme/tokens';
 
 const DRAG_START_DISTANCE = 8;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -21,7 +27,7 @@ const PROJECTION_SECONDS = 0.1;
 
 // `withTiming` jumps to its end value when the system's reduce-motion setting is on.
 const ENTER_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
-const EXIT_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.in(Easing.cubic) };
+const EXIT_TIMING = { duration: SHEET_EXIT_DURATION_MS, easing: Easing.in(Easing.cubic) };
 
 /** The part of a sheet that slides with `isOpen`, clears the keyboard and drags by its `header`. */
 export function SheetPanel({ isOpen, header, isFullHeight, onRequestClose, children }) {

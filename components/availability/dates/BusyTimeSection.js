@@ -45,7 +45,10 @@ export function BusyTimeSection({ exceptions, onChange, onRemove }) {
         addHint={t('availability.busyTimes.addHint')}
         onAdd={() => sheet.open({ editedBusyTime: null, otherExceptions: exceptions })}
       />
-      <BusyTimeSheet sheet={sheet} onChange={onChange} />
+      <BusyTimeSheet
+        sheet={sheet}
+        onSubmit={(nextExceptions) => sheet.close(() => onChange(nextExceptions))}
+      />
     </>
   );
 }

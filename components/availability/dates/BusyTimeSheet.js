@@ -15,7 +15,7 @@ import { PickerCalendar } from '../../ui/PickerCalendar';
 
 const NEW_BUSY_TIME_VALUES = { dates: [], startTime: '09:00', endTime: '17:00' };
 
-function BusyTimeSheetContent({ sheet, onChange }) {
+function BusyTimeSheetContent({ sheet, onSubmit }) {
   const { t } = useTranslation();
   const today = useToday();
   const { editedBusyTime, otherExceptions, newValues = NEW_BUSY_TIME_VALUES } = sheet.payload;
@@ -32,7 +32,7 @@ function BusyTimeSheetContent({ sheet, onChange }) {
   function submitBusyTime({ dates, ...times }) {
     const exceptions = addExceptions(otherExceptions, { dates, times }, today);
     if (editedBusyTime && !isDirty) sheet.close();
-    else sheet.close(() => onChange(exceptions, { dates, times }));
+    else onSubmit(exceptions, { dates, times });
   }
 
   return (
@@ -68,7 +68,7 @@ function BusyTimeSheetContent({ sheet, onChange }) {
 
 /**
  * Picks the times and days of a busy time. Open `sheet` with `{ editedBusyTime, otherExceptions }`;
- * `editedBusyTime` is null for a new one, whose form may start from `newValues`. Once the sheet has
- * closed, `onChange` receives `otherExceptions` with the result, and its `{ dates, times }`.
+ * `editedBusyTime` is null for a new one, whose form may start from `newValues`. `onSubmit`
+ * receives `otherExceptions` with the result, and its `{ dates, times }`. It must close `sheet`.
  */
 export const BusyTimeSheet = createSheetComponent(BusyTimeSheetContent);

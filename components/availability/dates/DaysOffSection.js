@@ -47,7 +47,10 @@ export function DaysOffSection({ exceptions, onChange, onRemove }) {
         addHint={t('availability.daysOff.addHint')}
         onAdd={() => sheet.open({ editedRange: null, otherExceptions: exceptions })}
       />
-      <DaysOffSheet sheet={sheet} onChange={onChange} />
+      <DaysOffSheet
+        sheet={sheet}
+        onSubmit={(nextExceptions) => sheet.close(() => onChange(nextExceptions))}
+      />
     </>
   );
 }

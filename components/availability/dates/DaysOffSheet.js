@@ -15,7 +15,7 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { PickerCalendar } from '../../ui/PickerCalendar';
 import { RangeEndPicker } from './RangeEndPicker';
 
-function DaysOffSheetContent({ sheet, onChange }) {
+function DaysOffSheetContent({ sheet, onSubmit }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
@@ -36,7 +36,7 @@ function DaysOffSheetContent({ sheet, onChange }) {
   }
 
   function submitDates() {
-    if (hasChanges) sheet.close(() => onChange(exceptions, dateRange));
+    if (hasChanges) onSubmit(exceptions, dateRange);
     else sheet.close();
   }
 
@@ -69,7 +69,7 @@ function DaysOffSheetContent({ sheet, onChange }) {
 
 /**
  * Picks one day off or a run of them. Open `sheet` with `{ editedRange, otherExceptions }`;
- * `editedRange` is null for a new one, which may start from `newRange`. Once the sheet has closed,
- * `onChange` receives `otherExceptions` with the picked days, and their range.
+ * `editedRange` is null for a new one, which may start from `newRange`. `onSubmit` receives
+ * `otherExceptions` with the picked days, and their range. It must close `sheet`.
  */
 export const DaysOffSheet = createSheetComponent(DaysOffSheetContent);
