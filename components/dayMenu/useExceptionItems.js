@@ -44,11 +44,7 @@ export function useExceptionItems(date, { onAddBusyTime, onAddDaysOff, onChange 
   }
 
   function takeDayOff() {
-    const nextExceptions = addExceptions(
-      exceptions,
-      { dates: [date], times: null },
-      wallClock.date,
-    );
+    const nextExceptions = addExceptions(exceptions, { dates: [date], times: null });
     onChange(nextExceptions, describeDaysOff(dateRange, { t, formatter }));
   }
 

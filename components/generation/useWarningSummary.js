@@ -1,7 +1,7 @@
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useTranslation } from '../../hooks/useTranslation';
-import { isPlanOutOfDate } from '../../services/planner/hashPlanInput';
+import { isPlanUpToDate } from '../../services/planner/hashPlanInput';
 import { isMissedShortfall, listPlanWarnings } from '../../services/planner/warnings/planWarnings';
 import { getWarningTitle } from '../../services/planner/warnings/warningNotices';
 import { useMissedSessions } from '../sessions/useMissedSessions';
@@ -16,9 +16,8 @@ export function useWarningSummary() {
   const formatter = useFormatter();
   const input = usePlanInput();
   const missedSessions = useMissedSessions();
-  const { subjects, planSettings } = input;
-  const isCurrent = planSettings.inputHash !== null && !isPlanOutOfDate(input);
-  const warnings = isCurrent ? listPlanWarnings(input) : [];
+  const { subjects } = input;
+  const warnings = isPlanUpToDate(input) ? listPlanWarnings(input) : [];
   const isMissed = (warning) => isMissedShortfall(warning, { subjects, missedSessions });
   const missedShortfalls = warnings.filter(isMissed);
 

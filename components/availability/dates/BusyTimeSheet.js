@@ -23,14 +23,14 @@ function BusyTimeSheetContent({ sheet, onSubmit }) {
     defaultValues: editedBusyTime
       ? { dates: [editedBusyTime.startDate], ...editedBusyTime.times }
       : newValues,
-    validate: (values) => validateBusyTimeForm(values, otherExceptions, { t, today }),
+    validate: (values) => validateBusyTimeForm(values, otherExceptions, { t }),
   });
   const { isDirty } = useFormState({ control: form.control });
   const { field, fieldState } = useController({ control: form.control, name: 'dates' });
   const minDate = editedBusyTime?.startDate < today ? editedBusyTime.startDate : today;
 
   function submitBusyTime({ dates, ...times }) {
-    const exceptions = addExceptions(otherExceptions, { dates, times }, today);
+    const exceptions = addExceptions(otherExceptions, { dates, times });
     if (editedBusyTime && !isDirty) sheet.close();
     else onSubmit(exceptions, { dates, times });
   }

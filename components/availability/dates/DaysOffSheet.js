@@ -26,7 +26,7 @@ function DaysOffSheetContent({ sheet, onSubmit }) {
   const datesText = dateRange && formatDateRange(dateRange.startDate, dateRange.endDate);
   const hasChanges =
     dateRange?.startDate !== editedRange?.startDate || dateRange?.endDate !== editedRange?.endDate;
-  const exceptions = addExceptions(otherExceptions, { dates, times: null }, today);
+  const exceptions = addExceptions(otherExceptions, { dates, times: null });
   const error = validateExceptionCount(exceptions, { t });
   useAnnouncement(datesText);
 
