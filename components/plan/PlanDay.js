@@ -64,9 +64,7 @@ export function PlanDay({ date, marking = {}, onPress }) {
     >
       <SubjectDots colours={subjectColours} />
       {examColour && (
-        <View style={styles.flag}>
-          <Icon icon={icons.flag} color={getSubjectColor(examColour)} size={10} />
-        </View>
+        <Icon icon={icons.flag} color={getSubjectColor(examColour)} size={11} style={styles.flag} />
       )}
     </CalendarDay>
   );

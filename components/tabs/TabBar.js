@@ -42,9 +42,12 @@ function TabButton({ routeName, isSelected, onSelect }) {
       onPress={() => onSelect(routeName)}
       style={styles.tab}
     >
-      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        <Icon icon={icon} color={color} size={22} />
-      </View>
+      <Icon
+        icon={icon}
+        color={color}
+        size={22}
+        style={[styles.indicator, isSelected && styles.selectedIndicator]}
+      />
       <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </AppText>
@@ -92,9 +95,7 @@ const useStyles = createStylesHook((colors) => ({
   // Android drops the corner radius of a view that gains a background later, so it always has one.
   indicator: {
     width: 58,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },

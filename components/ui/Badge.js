@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -12,11 +12,13 @@ export function Badge({ label, tone = 'neutral', fillColor, style }) {
     : tones[tone];
 
   return (
-    <View style={[styles.badge, { backgroundColor: background }, style]}>
-      <AppText variant="label" isCentered style={{ color: foreground }}>
-        {label}
-      </AppText>
-    </View>
+    <AppText
+      variant="label"
+      isCentered
+      style={[styles.badge, { color: foreground, backgroundColor: background }, style]}
+    >
+      {label}
+    </AppText>
   );
 }
 

@@ -21,5 +21,5 @@ export function Icon({ icon, color = 'text', size = 20, style }) {
 }
 
 const styles = StyleSheet.create({
-  icon: { fontFamily: FONTS.icon, includeFontPadding: false },
+  icon: { fontFamily: FONTS.icon, includeFontPadding: false, textAlign: 'center' },
 });

@@ -31,9 +31,15 @@ export function ListRow({
   ...touchableProps
 }) {
   const isStatusStacked = useIsCompactLayout() || title.length > MAX_INLINE_TITLE_LENGTH;
-  const contentStyle = [styles.content, controls && styles.contentBeforeControls];
+  const Container = touchableProps.onPress ? Touchable : View;
+  const containerProps = touchableProps.onPress
+    ? { label: label ?? [title, subtitle].filter(Boolean).join(', '), ...touchableProps }
+    : { accessible: true };
   const content = (
-    <>
+    <Container
+      {...containerProps}
+      style={[styles.content, controls ? styles.contentBeforeControls : style]}
+    >
       {leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={titleColor} numberOfLines={titleLineLimit}>
@@ -49,24 +55,14 @@ export function ListRow({
       {!isStatusStacked && status}
       {trailing}
       {hasChevron && <Icon icon={icons.chevronRight} color="textSecondary" size={18} />}
-    </>
+    </Container>
   );
+
+  if (!controls) return content;
 
   return (
     <View style={[styles.row, style]}>
-      {touchableProps.onPress ? (
-        <Touchable
-          label={label ?? [title, subtitle].filter(Boolean).join(', ')}
-          style={contentStyle}
-          {...touchableProps}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible style={contentStyle}>
-          {content}
-        </View>
-      )}
+      {content}
       {controls}
     </View>
   );
@@ -75,7 +71,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
-    flex: 1,
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,7 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.card,
   },
-  contentBeforeControls: { paddingRight: 0 },
+  contentBeforeControls: { flex: 1, paddingRight: 0 },
   text: { flex: 1, gap: 1 },
   stackedStatus: { flexDirection: 'row', marginTop: SPACING.xs },
 });

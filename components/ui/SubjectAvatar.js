@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSubjectInitials } from '../../hooks/useSubjectInitials';
 import { useTheme } from '../../hooks/useTheme';
+import { TYPOGRAPHY } from '../../theme/tokens';
 import { AppText } from './AppText';
 
 export const AVATAR_SIZE = 40;
@@ -12,11 +13,17 @@ export function SubjectAvatar({ subject }) {
   const initials = useSubjectInitials(subject);
 
   return (
-    <View aria-hidden style={[styles.avatar, { backgroundColor: getSubjectColor(subject.colour) }]}>
-      <AppText variant="bodyStrong" color="onFill" allowFontScaling={false}>
-        {initials}
-      </AppText>
-    </View>
+    <AppText
+      aria-hidden
+      accessible={false}
+      variant="bodyStrong"
+      color="onFill"
+      isCentered
+      allowFontScaling={false}
+      style={[styles.avatar, { backgroundColor: getSubjectColor(subject.colour) }]}
+    >
+      {initials}
+    </AppText>
   );
 }
 
@@ -24,8 +31,7 @@ const styles = StyleSheet.create({
   avatar: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    paddingTop: (AVATAR_SIZE - TYPOGRAPHY.bodyStrong.lineHeight) / 2,
     borderRadius: 12,
   },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/createStylesHook';
 import { useTheme } from '../../../hooks/useTheme';
@@ -27,11 +27,7 @@ export function TextField({ label, isLabelHidden = false, error, icon, ...inputP
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}
         />
-        {icon && (
-          <View style={styles.icon}>
-            <Icon icon={icon} color="textSecondary" size={18} />
-          </View>
-        )}
+        {icon && <Icon icon={icon} color="textSecondary" size={18} style={styles.icon} />}
       </FieldBox>
     </Field>
   );
