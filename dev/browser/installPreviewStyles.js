@@ -2,7 +2,8 @@
 // or a pager, as a phone does. A phone also draws no focus ring on an input or a sheet's backdrop.
 // A covered screen keeps its layout on a phone; with no height, FlashList would mount every row.
 const PREVIEW_CSS = `
-  [style*='touch-action']:is([role='img'], [data-testid='swipePager']) {
+  [role='img'],
+  [data-testid='swipePager'] {
     touch-action: pan-y !important;
   }
 
