@@ -59,7 +59,7 @@ export function ImportPreview({ file, timetable, answers, onReopenQuestion, onEd
   return (
     <ImportFrame
       isScrollable={false}
-      hasTextInputs
+      hasTextInputs={preview.isBulkFile}
       hasFooterBar
       footer={
         rows.length > 0 ? selectionFooter : <FileActions file={file} onEditText={onEditText} />
