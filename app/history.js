@@ -48,7 +48,7 @@ export default function HistoryScreen() {
         <HistoryList entries={entries} onOpenEntry={openEntry} />
       ) : (
         <EmptyState
-          icon={icons.rotateCcwClock}
+          icon={icons.history}
           title={t('history.empty.title')}
           message={t('history.empty.message')}
         />

@@ -61,7 +61,6 @@ export const play = getGlyph('play');
 export const plus = getGlyph('plus');
 export const printer = getGlyph('printer');
 export const refreshCw = getGlyph('refresh-cw');
-export const rotateCcwClock = getGlyph('rotate-ccw-clock');
 export const search = getGlyph('search');
 export const searchX = getGlyph('search-x');
 export const settings = getGlyph('settings');

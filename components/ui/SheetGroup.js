@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useLayoutEffect } from 'react';
 
 import { SheetModal } from './SheetModal';
 
@@ -9,7 +9,13 @@ export const IsGroupedContext = createContext(false);
  * wait for a modal to close. `sheets` are their results of `useSheet`.
  */
 export function SheetGroup({ sheets, children }) {
-  const mountedSheet = sheets.find((sheet) => sheet.isMounted);
+  const [mountedSheet, extraSheet] = sheets.filter((sheet) => sheet.isMounted);
+
+  // A second tap can reach the screen before the modal covers it.
+  useLayoutEffect(() => {
+    extraSheet?.finishClosing();
+  }, [extraSheet]);
+
   if (!mountedSheet) return null;
 
   return (

@@ -15,6 +15,7 @@ function GroupScreen() {
   return (
     <>
       <Button label="Open first" onPress={firstSheet.open} />
+      <Button label="Open second" onPress={secondSheet.open} />
       <SheetGroup sheets={[firstSheet, secondSheet]}>
         <BottomSheet sheet={firstSheet} title="First">
           <Button label="Replace" onPress={() => firstSheet.replace(secondSheet.open)} />
@@ -83,4 +84,13 @@ it('closes only the nested sheet on Android Back', async () => {
   await requestSheetClose();
 
   expect(listSheetTitles()).toEqual(['Second']);
+});
+
+it('shows one sheet when two are opened', async () => {
+  await renderScreen(GroupScreen);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open first' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Open second' }));
+
+  expect(listSheetTitles()).toEqual(['First']);
 });
