@@ -6,7 +6,7 @@ import { assertFilledCellCount, MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from './impo
 // of texts in which "\n" is a deliberate line break. A merged cell repeats its text in every cell
 // that it covers. A row of a PDF has its `page`. `isUnruled` marks a row of a PDF or a web page
 // that is outside every drawn table, and `startsTable` the first row of a web page's table.
-// `hasCentredDate` marks a row of a PDF whose blank date is not the one above it.
+// `isDateUnclear` marks a row of a PDF whose date, if blank, may not be the one above it.
 
 function cleanCell(text) {
   if (text === '') return text;

@@ -3,6 +3,7 @@ const MARGIN = 40;
 const COLUMN_WIDTH = 130;
 const LINE_HEIGHT = 11;
 const CELL_PADDING = 4;
+const COLUMN_POSITIONS = [40, 180, 320, 460];
 
 /** In a row of `buildTablePdf`, a cell that is merged with the one above it. */
 export const MERGED_CELL = null;
@@ -12,7 +13,7 @@ export function drawText(text, x, y) {
   return `BT /F1 9 Tf ${x} ${PAGE_HEIGHT - y} Td (${text.replace(/[()\\]/g, '\\$&')}) Tj ET`;
 }
 
-export function drawLine(startX, startY, endX, endY) {
+function drawLine(startX, startY, endX, endY) {
   return `${startX} ${PAGE_HEIGHT - startY} m ${endX} ${PAGE_HEIGHT - endY} l S`;
 }
 
@@ -39,6 +40,11 @@ function drawRows(rows, isRuled) {
     });
   });
   return operators.join('\n');
+}
+
+function drawPositionedLine([y, ...texts]) {
+  if (texts.length === 0) return drawLine(30, y, 500, y);
+  return texts.map((text, index) => drawText(text, COLUMN_POSITIONS[index], y)).join('\n');
 }
 
 function buildStream(content, entries = '') {
@@ -79,6 +85,14 @@ export function buildPdf(
  */
 export function buildTablePdf(pages, { isRuled = true } = {}) {
   return buildPdf(pages.map((rows) => drawRows(rows, isRuled)));
+}
+
+/**
+ * Each of `pages` is an array of lines. A line is its baseline, followed by the text of each column.
+ * A baseline alone is a horizontal ruling.
+ */
+export function buildUnruledPdf(pages) {
+  return buildPdf(pages.map((lines) => lines.map(drawPositionedLine).join('\n')));
 }
 
 /** A ruled table of one-line `rows`, with `text` added in a text box over its last cell. */

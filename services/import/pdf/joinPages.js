@@ -1,4 +1,4 @@
-import { resolveCentredDates } from './unruled/resolveCentredDates';
+import { resolveMergedDates } from './mergedDates/resolveMergedDates';
 import { removeMarginLines } from './removeMarginLines';
 import { RULING_TOLERANCE } from './rulings';
 
@@ -40,19 +40,28 @@ function alignColumns(layout) {
   }
 }
 
+function mergeRows(ruledRows, unruledRows) {
+  return [...ruledRows, ...unruledRows].sort((first, second) => first.y - second.y);
+}
+
 /** Returns the rows of all `pages` as the rows of one sheet. */
 export function joinPages(pages) {
-  const rowsByPage = resolveCentredDates(pages).map((unruledRows, index) =>
-    [...pages[index].ruledRows, ...unruledRows].sort((first, second) => first.y - second.y),
+  const rowsByPage = removeMarginLines(
+    pages.map((page) => mergeRows(page.ruledRows, page.unruledRows)),
   );
-  const rows = removeMarginLines(rowsByPage).flatMap((pageRows, index) =>
-    pageRows.map((row) => ({ ...row, page: index + 1 })),
+  const unruledPages = pages.map(({ edges, segments }, index) => ({
+    rows: rowsByPage[index].filter((row) => row.isUnruled),
+    edges,
+    segments,
+  }));
+  const rows = resolveMergedDates(unruledPages).flatMap((unruledRows, index) =>
+    mergeRows(pages[index].ruledRows, unruledRows).map((row) => ({ ...row, page: index + 1 })),
   );
   groupLayouts(rows.filter((row) => !row.isUnruled)).forEach(alignColumns);
-  return rows.map(({ cells, page, isUnruled = false, hasCentredDate }) => ({
+  return rows.map(({ cells, page, isUnruled = false, isDateUnclear }) => ({
     cells,
     page,
     isUnruled,
-    hasCentredDate,
+    isDateUnclear,
   }));
 }

@@ -2,7 +2,7 @@ import { isListHeader } from '../table/headerRows';
 import { markAnchors } from './unruled/anchors';
 import { findColumnEdges } from './unruled/findColumnEdges';
 import { readRuledRows } from './readRuledRows';
-import { readUnruledRows } from './unruled/readUnruledRows';
+import { groupRows } from './unruled/groupRows';
 import { groupLines, splitIntoCells } from './textLines';
 
 // As a multiple of the font size.
@@ -36,11 +36,11 @@ function splitContent(content) {
 
 /**
  * Returns the rows of a page's `content`: `ruledRows` by its rulings, and `unruledRows` by text
- * positions, with their column `edges` and their `sections`.
+ * positions, with their column `edges` and the page's `segments`.
  */
 export function readPageRows(content, previousPage) {
   const { ruledRows, lines } = splitContent(content);
   const edges = findColumnEdges(lines, previousPage?.edges ?? []);
-  const { rows: unruledRows, sections } = readUnruledRows(lines, edges, content.segments);
-  return { ruledRows, unruledRows, edges, sections };
+  const { segments } = content;
+  return { ruledRows, unruledRows: groupRows(lines, edges, segments), edges, segments };
 }

@@ -86,6 +86,27 @@ it('does not give the date above to a merged cell whose date is on the next page
   expect(ignoredRows).toMatchObject([{ reasonCode: 'noDate', title: 'Law' }]);
 });
 
+it('gives a date to the next page past a footer that ends in "1/2"', async () => {
+  const pages = [
+    [HEADER, MATHS_ROW, ['Hill School', '', '1/2']],
+    [
+      ['', '13:00', 'Art'],
+      ['Hill School', '', '2/2'],
+    ],
+  ];
+
+  expect((await readSittings(pages, { isRuled: false }))[1]).toBe('Art 2027-05-13 13:00');
+});
+
+it('does not remove similar exams at the foot of each page as a footer', async () => {
+  const pages = [
+    [['Time', 'Subject'], '13 May 2027', ['09:00', 'Maths'], ['15:00', 'Latin Paper 1']],
+    ['14 May 2027', ['13:00', 'Art'], ['15:00', 'Latin Paper 2']],
+  ];
+
+  expect(await readSittings(pages, { isRuled: false })).toContain('Latin Paper 2 2027-05-14 15:00');
+});
+
 it('reads a grid with rulings', async () => {
   expect(await readSittings([GRID_ROWS])).toEqual(EXPECTED_SITTINGS);
 });

@@ -90,6 +90,14 @@ it('ends a date heading at a table with other headers', () => {
   expect(listSittings(parseLines(lines))).toEqual([EXPECTED_SITTINGS[0]]);
 });
 
+it('ignores a row whose weekday is not that of its date heading', () => {
+  const lines = ['Day,Time,Subject', '13 May 2027', 'Thursday,09:00,Maths', 'Friday,13:00,Art'];
+
+  expect(parseLines(lines).ignoredRows).toMatchObject([
+    { reasonCode: 'invalidDate', title: 'Art' },
+  ]);
+});
+
 it('does not give the date of a letter to a list of subjects', () => {
   const error = getParseError(['2 March 2027', 'Subject,Room', 'Maths,B1', 'Art,B2']);
 

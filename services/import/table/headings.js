@@ -10,8 +10,7 @@ export const EMPTY_HEADING = { date: '', time: '', seasonStart: null, isTimeDate
 // A longer line is a note, and not a heading for the rows below it.
 const MAX_OTHER_WORD_COUNT = 4;
 const MISTYPED_DATE_PATTERN = /\b\d\d?\D+20\d\d/;
-const UNDATED_HEADING_PATTERN =
-  /\b(?:tb[acd]|to be (?:confirmed|announced|arranged)|unscheduled)\b/i;
+const UNDATED_PATTERN = /\b(?:tb[acd]|to be (?:confirmed|announced|arranged)|unscheduled)\b/i;
 
 function isDateHeading(text, schedule) {
   const isExplicit = findWeekday(schedule.dateText) !== null || schedule.timeText !== '';
@@ -31,12 +30,17 @@ function isTimeHeading(text, schedule) {
   );
 }
 
+/** Returns true when `text` says that a date is yet to be set. */
+export function isUndatedText(text) {
+  return UNDATED_PATTERN.test(text);
+}
+
 /** Returns true for a line that may start another day, though it gives no usable date. */
 function endsDay(text, schedule) {
   const isShort = countOtherWords(schedule) <= MAX_OTHER_WORD_COUNT;
   return (
     schedule.dateCount > 0 ||
-    UNDATED_HEADING_PATTERN.test(text) ||
+    isUndatedText(text) ||
     (isShort && (findWeekday(text) !== null || MISTYPED_DATE_PATTERN.test(text)))
   );
 }

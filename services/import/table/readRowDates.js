@@ -43,25 +43,22 @@ function hasDrawnMerges(rows, dateColumn) {
   });
 }
 
-/**
- * Without rulings, a date may be centred beside its rows. It then lies between two of them, or the
- * row after it starts the next day at an earlier time.
- */
-function hasCentredDates(rows, { date, startTime }) {
-  if (!rows[0].isUnruled || !rows.some((row) => readCell(row, date))) return false;
+/** Without rulings, an undated row that starts before the row above may start the next day. */
+function hasUnsortedTimes(rows, { date, startTime }) {
+  if (!rows[0].isUnruled) return false;
   const startMinutes = rows.map((row) => parseStartMinute(readCell(row, startTime)));
   return rows.some(
-    (row, index) =>
-      !readCell(row, date) &&
-      ((row.isHeadingInTable && row.heading.date) || startMinutes[index] < startMinutes[index - 1]),
+    (row, index) => !readCell(row, date) && startMinutes[index] < startMinutes[index - 1],
   );
 }
 
 function readColumnDates(table, group) {
   const { date, revisedDate, day, status } = group.columnsByField;
-  const canInherit = isGroupedByDate(table, group);
+  const canInherit =
+    isGroupedByDate(table, group) && !hasUnsortedTimes(table.rows, group.columnsByField);
   const inheritsAcrossPagesOnly = hasDrawnMerges(table.rows, date);
-  const areDatesCentred = hasCentredDates(table.rows, group.columnsByField);
+  // Beside a column of dates, a date on an unruled line of its own may be a note.
+  const canUseHeadings = !table.rows.some((row) => row.isUnruled && readCell(row, date));
   let dated = null;
 
   return table.rows.map((row) => {
@@ -72,9 +69,12 @@ function readColumnDates(table, group) {
       dated = { row, date: dateText, day: dayText };
       return { date: dateText, day: dayText, isDateInherited: false };
     }
-    if (areDatesCentred || row.hasCentredDate || !isScheduled(row, group)) return NO_DATE;
-    if (row.isHeadingInTable && row.heading.date && row.heading.date !== dated?.row.heading.date) {
-      return { ...NO_DATE, date: row.heading.date };
+    if (row.isDateUnclear) dated = null;
+    if (row.isDateUnclear || !isScheduled(row, group)) return NO_DATE;
+    if (row.heading.date && row.heading.date !== dated?.row.heading.date) {
+      return row.isHeadingInTable && canUseHeadings
+        ? { ...NO_DATE, date: row.heading.date }
+        : NO_DATE;
     }
     const isSameGroup =
       canInherit &&
@@ -96,6 +96,8 @@ export function readRowDates(table, group) {
     if (table.hasHeaderDates) return { ...NO_DATE, date: group.anchor.date };
     if (hasField(table.columns, 'date')) return NO_DATE;
     // A single text below a heading may be a note.
-    return listTexts(row.cells).length > 1 ? { ...NO_DATE, date: row.heading.date } : NO_DATE;
+    if (listTexts(row.cells).length <= 1) return NO_DATE;
+    const day = joinLines(readCell(row, group.columnsByField.day));
+    return { ...NO_DATE, date: row.heading.date, day };
   });
 }

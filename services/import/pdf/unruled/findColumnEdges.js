@@ -1,3 +1,4 @@
+import { isPlainDate } from '../../values/findSchedule';
 import { findColumnIndex } from '../textLines';
 
 // The share of lines that may run across the gap between two columns, as a long title does.
@@ -15,6 +16,16 @@ function selectTableLines(lines) {
   const medianCount = counts[Math.floor(counts.length / 2)];
   const fullAnchors = anchors.filter((line) => line.phrases.length >= medianCount);
   return anchors.filter(({ y, size }) => fullAnchors.some((other) => Math.abs(other.y - y) < size));
+}
+
+/** Returns the `lines` that start with a date left of `tableLines`, in a column with no header. */
+function selectOutdentedDateLines(lines, tableLines) {
+  if (tableLines.length === 0) return [];
+  const anchors = lines.filter((line) => line.isAnchor);
+  const left = Math.min(...tableLines.map((line) => line.phrases[0].left));
+  return lines
+    .filter(({ y }) => anchors[0].y < y && y < anchors.at(-1).y)
+    .filter(({ phrases: [phrase] }) => phrase.right < left && isPlainDate(phrase.text));
 }
 
 /** Returns the intervals `{ left, right, count }` of a page's width, by how many phrases cover each. */
@@ -66,13 +77,12 @@ function fitsColumns({ phrases }, edges) {
 
 /**
  * Returns the x positions that separate the columns in which the phrases of `lines` line up. A table
- * that continues without a header keeps `previousEdges`, since a column may be empty on this page.
+ * that fits `previousEdges` keeps them, since a column may be empty on this page.
  */
 export function findColumnEdges(lines, previousEdges) {
   const tableLines = selectTableLines(lines);
-  const edges = listGapEdges(tableLines);
+  const edges = listGapEdges([...tableLines, ...selectOutdentedDateLines(lines, tableLines)]);
   const continuesTable =
-    tableLines.length > 0 &&
-    tableLines.every((line) => !line.isHeader && fitsColumns(line, previousEdges));
+    tableLines.length > 0 && tableLines.every((line) => fitsColumns(line, previousEdges));
   return continuesTable && edges.length < previousEdges.length ? previousEdges : edges;
 }

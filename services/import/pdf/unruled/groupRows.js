@@ -62,7 +62,8 @@ function isOneRow(paragraph, edges) {
 
 /** Returns true when `fragment` ends the row of `anchor`, whose lines so far are `rowLines`. */
 function endsRow(fragment, anchor, rowLines, alignment) {
-  if (fragment.endsRange) return true;
+  const overlapsAnchor = fragment.y - anchor.y < fragment.size;
+  if (fragment.endsRange || overlapsAnchor) return true;
   if (startsRange(fragment)) return false;
   if (alignment !== 'middle') return alignment === 'top';
   // A centred cell reaches as far below its anchor as above it.
