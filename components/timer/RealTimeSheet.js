@@ -40,6 +40,7 @@ function RealTimeSheetContent({ sheet, timer, suggestedMinutes, onConfirm }) {
         sessions,
         logs,
         maxMinutes,
+        now: new Date(),
         t,
         formatter,
       }),

@@ -1,15 +1,17 @@
 import { MAX_LOG_COUNT } from '../limits';
 
 /**
- * Returns what a change of logs did to the sessions: 'done' when it completed one, else 'reopened'
- * when it reopened one, else null. Such a change keeps the order of `previousSessions`.
+ * Returns what a change of logs did to the sessions, as the options of its message: the `context`
+ * 'done' with the `count` that it completed, else 'reopened', else none. Such a change keeps the
+ * order of `previousSessions`.
  */
 export function getSessionEffect(previousSessions, sessions) {
   const changedSessions = sessions.filter(
     ({ status }, index) => status !== previousSessions[index].status,
   );
-  if (changedSessions.length === 0) return null;
-  return changedSessions.some(({ status }) => status === 'done') ? 'done' : 'reopened';
+  if (changedSessions.length === 0) return {};
+  const count = changedSessions.filter(({ status }) => status === 'done').length;
+  return count > 0 ? { context: 'done', count } : { context: 'reopened' };
 }
 
 /** Returns true when `logs` can take no further log. */

@@ -1,10 +1,11 @@
-import { sumMinutes, upsertRecord } from '../../utils/records';
+import { sumMinutes, upsertRecords } from '../../utils/records';
 import { addDaysToDate } from '../../utils/dates';
 import { containsDate } from '../../utils/dateRanges';
 import { doRangesOverlap } from '../../utils/timeRanges';
 import { MINUTES_PER_DAY, toInstant } from '../../utils/times';
 import { getLogDate, toEpochRange } from '../progress/logTimes';
 import { listStudyEntries } from '../progress/studiedMinutes';
+import { listLogSessions, splitLog } from '../timer/sessionRun';
 
 function listEntriesWithin(dateRange, { sessions, logs }) {
   return listStudyEntries({
@@ -28,9 +29,12 @@ export function listOverlaps(log, data) {
   const date = getLogDate(log);
   // A log lasts at most a day.
   const nearDates = { startDate: addDaysToDate(date, -1), endDate: addDaysToDate(date, 1) };
+  const linkedSessions = listLogSessions(log, data);
 
   return listEntriesWithin(nearDates, data)
-    .filter((entry) => (entry.log ? entry.log.id !== log.id : entry.session.id !== log.sessionId))
+    .filter((entry) =>
+      entry.log ? entry.log.id !== log.id : !linkedSessions.includes(entry.session),
+    )
     .filter(({ minutes }) => minutes > 0)
     .map(toStudyPeriod)
     .filter(({ startedAt, minutes }) => doRangesOverlap(range, toEpochRange(startedAt, minutes)));
@@ -43,6 +47,7 @@ function sumDayMinutes(date, data) {
 /** Returns true when saving `log` would raise the studied time of its day above 24 hours. */
 export function doesLogExceedDayLength(log, { sessions, logs }) {
   const date = getLogDate(log);
-  const minutes = sumDayMinutes(date, { sessions, logs: upsertRecord(logs, log) });
+  const savedLogs = splitLog(log, { sessions, logs });
+  const minutes = sumDayMinutes(date, { sessions, logs: upsertRecords(logs, savedLogs) });
   return minutes > MINUTES_PER_DAY && minutes > sumDayMinutes(date, { sessions, logs });
 }

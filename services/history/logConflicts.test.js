@@ -26,6 +26,15 @@ it('ignores the ticked session that the log counts toward', () => {
   expect(listOverlappingSubjectIds({ sessions })).toEqual([]);
 });
 
+it('ignores a ticked session that the log runs on into', () => {
+  const sessions = [
+    buildSession({ id: 'linked', startTime: '00:15', minutes: 15 }),
+    buildSession({ startTime: '00:30', status: 'done' }),
+  ];
+
+  expect(listOverlappingSubjectIds({ sessions })).toEqual([]);
+});
+
 it('ignores a log that only touches it', () => {
   expect(listOverlappingSubjectIds({ logs: [buildLogAt(TODAY, '00:45')] })).toEqual([]);
 });

@@ -2,19 +2,22 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { sumBy } from '../../utils/collections';
 import { createId } from '../../utils/records';
-import { getRangeMinutes, subtractRange } from '../../utils/timeRanges';
-import { toInstant, toMinuteOfDay } from '../../utils/times';
+import { doRangesOverlap, padRange } from '../../utils/timeRanges';
+import { MINUTES_PER_HOUR, toInstant, toMinuteOfDay, toWallClock } from '../../utils/times';
 import { LOG_MINUTES_RANGE } from '../limits';
 import { getLocalStart } from '../progress/logTimes';
 import { findLinkedSession, isSessionComplete } from '../progress/sessionCompletion';
-import { getSessionRange } from '../sessions/sessionStatus';
+import { getSessionRange, hasSessionEnded } from '../sessions/sessionStatus';
+import { partitionSubjects } from '../subjects/partitionSubjects';
+import { createTimerLog } from '../timer/timerStop';
 import { parseDurationInput, toDurationInput, validateDurationInput } from './durationInput';
 import { doesLogExceedDayLength } from './logConflicts';
 
-/** Returns the form values of `log`, or of one session of `defaultSubject` ending at `now`. */
-export function toLogFormValues({ log, defaultSubject, now }) {
+const TICK_MARGIN_MINUTES = MINUTES_PER_HOUR;
+
+/** Returns the form values of `log`, or of a session of the first active subject ending at `now`. */
+export function toLogFormValues({ log, subjects, exams, now }) {
   if (log) {
     return {
       subjectId: log.subjectId,
@@ -22,53 +25,67 @@ export function toLogFormValues({ log, defaultSubject, now }) {
       duration: toDurationInput(log.minutes),
     };
   }
+  const { activeSubjects } = partitionSubjects({ subjects, exams }, toWallClock(now));
+  const defaultSubject = activeSubjects[0] ?? subjects[0];
   return {
     subjectId: defaultSubject.id,
-    ...getLocalStart(subMinutes(now, defaultSubject.sessionMinutes).toISOString()),
+    ...getLocalStart(subMinutes(now, defaultSubject.sessionMinutes)),
     duration: toDurationInput(defaultSubject.sessionMinutes),
   };
 }
 
 /**
- * Returns the day's session of the subject that the values overlap most, else the one that starts
- * nearest. It is neither skipped nor complete.
+ * Returns true when study during `range` can count toward `session`. A tick on a session that has
+ * ended accounts for the time around it, so study at another time of day is extra.
  */
-function findNearestOpenSession({ subjectId, date, startTime, duration }, { sessions, logs }) {
-  const range = getSessionRange({ startTime, minutes: parseDurationInput(duration) ?? 0 });
-  const getUncoveredMinutes = (session) =>
-    sumBy(subtractRange([range], getSessionRange(session)), getRangeMinutes);
+function isSessionOpen(session, range, { logs, now }) {
+  if (session.status === 'skipped' || isSessionComplete(session, logs)) return false;
+  if (session.status === 'planned' || !hasSessionEnded(session, toWallClock(now))) return true;
+  return doRangesOverlap(padRange(getSessionRange(session), TICK_MARGIN_MINUTES), range);
+}
+
+/** Returns the minutes that `session` shares with the first `session.minutes` of `range`. */
+function getLeadingOverlapMinutes(session, range) {
+  const { startMinute, endMinute } = getSessionRange(session);
+  const overlapEnd = Math.min(endMinute, range.endMinute, range.startMinute + session.minutes);
+  return Math.max(0, overlapEnd - Math.max(startMinute, range.startMinute));
+}
+
+/** Returns the one of `sessions` that the start of `range` overlaps most, else the nearest. */
+function findNearestSession(sessions, range) {
   const getDistance = (session) => Math.abs(toMinuteOfDay(session.startTime) - range.startMinute);
-  const candidates = sessions
-    .filter((session) => session.subjectId === subjectId && session.date === date)
-    .filter((session) => session.status !== 'skipped' && !isSessionComplete(session, logs))
-    .sort(
-      (first, second) =>
-        getUncoveredMinutes(first) - getUncoveredMinutes(second) ||
-        getDistance(first) - getDistance(second),
-    );
-  return candidates[0] ?? null;
+  return [...sessions].sort(
+    (first, second) =>
+      getLeadingOverlapMinutes(second, range) - getLeadingOverlapMinutes(first, range) ||
+      getDistance(first) - getDistance(second),
+  )[0];
 }
 
 /**
- * Returns the session that `values` count toward, or null. `log` keeps its session while its
- * subject and start are unchanged, and when it moves within a day that has no open session.
+ * Returns the first session that `values` count toward, or null. `log` keeps its session while its
+ * subject and start are unchanged, and when it moves within a day that has no nearer open session.
  */
-function findSessionForValues(values, { log, sessions, logs }) {
+function findSessionForValues(values, { log, sessions, logs, now }) {
+  const { subjectId, date, startTime, duration } = values;
   const previousStart = log && getLocalStart(log.startedAt);
-  const isSameDay = log?.subjectId === values.subjectId && previousStart.date === values.date;
+  const isSameDay = log?.subjectId === subjectId && previousStart.date === date;
   const linkedSession = isSameDay ? findLinkedSession(log, sessions) : null;
-  if (isSameDay && previousStart.startTime === values.startTime) return linkedSession;
+  if (isSameDay && previousStart.startTime === startTime) return linkedSession;
 
-  const otherLogs = logs.filter(({ id }) => id !== log?.id);
-  return findNearestOpenSession(values, { sessions, logs: otherLogs }) ?? linkedSession;
+  const range = getSessionRange({ startTime, minutes: parseDurationInput(duration) ?? 0 });
+  const context = { logs: logs.filter(({ id }) => id !== log?.id), now };
+  const candidates = sessions
+    .filter((session) => session.subjectId === subjectId && session.date === date)
+    .filter((session) => session === linkedSession || isSessionOpen(session, range, context));
+  return findNearestSession(candidates, range) ?? linkedSession;
 }
 
 /** Returns the log that `values` describe. Its `minutes` are 0 while the duration is unreadable. */
-export function toLog(values, { log, sessions, logs }) {
+export function toLog(values, { log, sessions, logs, now }) {
   return {
     id: log?.id ?? createId(),
     subjectId: values.subjectId,
-    sessionId: findSessionForValues(values, { log, sessions, logs })?.id ?? null,
+    sessionId: findSessionForValues(values, { log, sessions, logs, now })?.id ?? null,
     startedAt: toInstant(values.date, values.startTime).toISOString(),
     minutes: parseDurationInput(values.duration) ?? 0,
   };
@@ -77,26 +94,20 @@ export function toLog(values, { log, sessions, logs }) {
 /** Returns the error message for the `duration` that the learner gives in place of the timer's. */
 export function validateConfirmedDuration(
   duration,
-  { timer, sessions, logs, maxMinutes, t, formatter },
+  { timer, sessions, logs, maxMinutes, now, t, formatter },
 ) {
   const rangeError = validateDurationInput(duration, { maxMinutes, t, formatter });
   if (rangeError) return rangeError;
 
-  const { subjectId, sessionId, startedAt } = timer;
-  const newLog = {
-    id: createId(),
-    subjectId,
-    sessionId,
-    startedAt,
-    minutes: parseDurationInput(duration),
-  };
+  const newLog = createTimerLog(timer, parseDurationInput(duration), now);
   return doesLogExceedDayLength(newLog, { sessions, logs })
     ? t('history.form.dayTooLong')
     : undefined;
 }
 
 /** Returns the error messages by field name. `context` holds the second parameter of `toLog`. */
-export function validateLogForm(values, { now, t, formatter, ...context }) {
+export function validateLogForm(values, { t, formatter, ...context }) {
+  const { now } = context;
   const start = toInstant(values.date, values.startTime);
   const maxMinutes = LOG_MINUTES_RANGE.max;
   const errors = {

@@ -1,4 +1,11 @@
-import { NOW, TODAY, buildLog, buildSession, buildSubject } from '../../test/builders/records';
+import {
+  NOW,
+  TODAY,
+  buildExam,
+  buildLog,
+  buildSession,
+  buildSubject,
+} from '../../test/builders/records';
 import { buildLogAt } from '../../test/builders/timer';
 import { formatter, t } from '../../test/textContext';
 import { findById } from '../../utils/records';
@@ -10,11 +17,23 @@ it('starts a new log one usual session before now, across midnight too', () => {
 
   const values = toLogFormValues({
     log: null,
-    defaultSubject: buildSubject({ sessionMinutes: 45 }),
+    subjects: [buildSubject({ sessionMinutes: 45 })],
+    exams: [],
     now,
   });
 
   expect(values).toMatchObject({ date: '2027-04-12', startTime: '23:30' });
+});
+
+it('starts a new log on the first subject whose exams are not over', () => {
+  const values = toLogFormValues({
+    log: null,
+    subjects: [buildSubject(), buildSubject({ name: 'Biology' })],
+    exams: [buildExam({ date: '2027-04-01' })],
+    now: NOW,
+  });
+
+  expect(values.subjectId).toBe('biology');
 });
 
 describe('validateLogForm at 12:00', () => {
@@ -63,10 +82,10 @@ describe('validateLogForm at 12:00', () => {
 });
 
 describe('the session of a log', () => {
-  function findSession({ log = null, sessions, logs = [] }) {
-    const duration = { hours: '0', minutes: '15' };
+  function findSession({ log = null, minutes = 15, sessions, logs = [] }) {
+    const duration = toDurationInput(minutes);
     const values = { subjectId: 'maths', date: TODAY, startTime: '10:00', duration };
-    const { sessionId } = toLog(values, { log, sessions, logs });
+    const { sessionId } = toLog(values, { log, sessions, logs, now: NOW });
     return sessionId && findById(sessions, sessionId);
   }
 
@@ -82,10 +101,28 @@ describe('the session of a log', () => {
     expect(findSession({ sessions })).toBe(sessions[1]);
   });
 
-  it('links a session that was ticked done, so that its time is not counted twice', () => {
-    const session = buildSession({ status: 'done' });
+  it('links the first of two sessions that a late start goes through', () => {
+    const sessions = [buildSession({ startTime: '10:45' }), buildSession({ startTime: '09:50' })];
+
+    expect(findSession({ minutes: 90, sessions })).toBe(sessions[1]);
+  });
+
+  it('links a ticked session within an hour, so that its time is not counted twice', () => {
+    const session = buildSession({ startTime: '08:30', status: 'done' });
 
     expect(findSession({ sessions: [session] })).toBe(session);
+  });
+
+  it('links a session that was ticked ahead of its time', () => {
+    const session = buildSession({ startTime: '17:00', status: 'done' });
+
+    expect(findSession({ sessions: [session] })).toBe(session);
+  });
+
+  it('does not link a ticked session at another time of day', () => {
+    const session = buildSession({ startTime: '07:00', status: 'done' });
+
+    expect(findSession({ sessions: [session] })).toBeNull();
   });
 
   it.each([{ status: 'skipped' }, { subjectId: 'biology' }, { date: '2027-04-12' }])(

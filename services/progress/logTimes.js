@@ -10,7 +10,7 @@ export function getLogDate(log) {
   return datesByLog.get(log);
 }
 
-/** Returns the local `{ date, startTime }` of the ISO instant `startedAt`. */
+/** Returns the local `{ date, startTime }` of `startedAt`, a Date or an ISO instant. */
 export function getLocalStart(startedAt) {
   const { date, minuteOfDay } = toWallClock(new Date(startedAt));
   return { date, startTime: toTimeString(minuteOfDay) };

@@ -1,7 +1,14 @@
-// A "run" is a session and the back-to-back sessions of its subject that one timer can go through.
-import { sortByStart } from '../../utils/records';
-import { BREAK_MINUTES_RANGE } from '../limits';
-import { getRemainingMinutes, isSessionComplete } from '../progress/sessionCompletion';
+// A "run" is a session and the back-to-back sessions of its subject that one period of study can
+// go through, timed or typed.
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { createId, sortByStart, sumMinutes } from '../../utils/records';
+import { BREAK_MINUTES_RANGE, MAX_LOG_COUNT } from '../limits';
+import {
+  findLinkedSession,
+  getRemainingMinutes,
+  isSessionComplete,
+} from '../progress/sessionCompletion';
 import { getSessionRange } from '../sessions/sessionStatus';
 
 function getGapMinutes(first, second) {
@@ -17,8 +24,14 @@ export function areBackToBack(first, second) {
   );
 }
 
-/** Returns the run that starts with `firstSession`, without skipped or fully logged later sessions. */
-export function listSessionRun(firstSession, { sessions, logs }) {
+/**
+ * Returns the run that starts with the session of `timerOrLog`, without skipped or fully logged
+ * later sessions. It is empty for extra study.
+ */
+export function listSessionRun(timerOrLog, { sessions, logs }) {
+  const firstSession = findLinkedSession(timerOrLog, sessions);
+  if (!firstSession) return [];
+
   const candidates = sessions.filter(
     (session) =>
       session.date === firstSession.date &&
@@ -37,7 +50,7 @@ export function listSessionRun(firstSession, { sessions, logs }) {
  * Divides `minutes` among the sessions of a run, as `{ session, minutes }`. A surplus passes to the
  * next session when it outlasts the gap before it. An empty run gives one part with no session.
  */
-export function splitAcrossRun([session = null, ...laterSessions], minutes, logs) {
+function splitAcrossRun([session = null, ...laterSessions], minutes, logs) {
   if (laterSessions.length === 0) return [{ session, minutes }];
 
   const ownMinutes = getRemainingMinutes(session, logs);
@@ -47,4 +60,28 @@ export function splitAcrossRun([session = null, ...laterSessions], minutes, logs
   }
   const laterParts = splitAcrossRun(laterSessions, surplusMinutes, logs);
   return ownMinutes > 0 ? [{ session, minutes: ownMinutes }, ...laterParts] : laterParts;
+}
+
+/**
+ * Returns `log` as consecutive logs, one for each session of its run that it reaches, up to
+ * MAX_LOG_COUNT in all. The first keeps its id. `logs` may hold an earlier version of `log`.
+ */
+export function splitLog(log, { sessions, logs }) {
+  const otherLogs = logs.filter(({ id }) => id !== log.id);
+  const run = listSessionRun(log, { sessions, logs: otherLogs });
+  const freeLogCount = MAX_LOG_COUNT - otherLogs.length;
+  const parts = splitAcrossRun(run.slice(0, freeLogCount), log.minutes, otherLogs);
+
+  return parts.map(({ session, minutes }, index) => ({
+    id: index === 0 ? log.id : createId(),
+    subjectId: log.subjectId,
+    sessionId: session?.id ?? null,
+    startedAt: addMinutes(log.startedAt, sumMinutes(parts.slice(0, index))).toISOString(),
+    minutes,
+  }));
+}
+
+/** Returns the sessions that the results of `splitLog` count toward. */
+export function listLogSessions(log, data) {
+  return splitLog(log, data).flatMap((part) => findLinkedSession(part, data.sessions) ?? []);
 }

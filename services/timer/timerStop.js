@@ -1,14 +1,14 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { sumBy } from '../../utils/collections';
-import { createId, findById, sumMinutes } from '../../utils/records';
+import { createId, findById } from '../../utils/records';
 import { MINUTES_PER_HOUR } from '../../utils/times';
 import { applyStudyChange } from '../completion/applyStudyChange';
 import { isHistoryFull } from '../completion/logChanges';
-import { LOG_MINUTES_RANGE, MAX_LOG_COUNT } from '../limits';
+import { LOG_MINUTES_RANGE } from '../limits';
 import { findLinkedSession, getRemainingMinutes } from '../progress/sessionCompletion';
 import { createSessionBreak } from './sessionBreak';
-import { listSessionRun, splitAcrossRun } from './sessionRun';
+import { listSessionRun, splitLog } from './sessionRun';
 import { getElapsedMinutes, hasClockRegressed, toPausedTimer } from './timerRecord';
 
 const MAX_OVERRUN_MINUTES = MINUTES_PER_HOUR;
@@ -27,22 +27,14 @@ export function getSuggestedMinutes({ subject, session, logs }) {
   return remainingMinutes > 0 ? remainingMinutes : subject.sessionMinutes;
 }
 
-/** Returns consecutive logs for the `parts` of `splitAcrossRun`. None ends after `now`. */
-function createLogs(timer, parts, now) {
-  const startMs = Math.min(Date.parse(timer.startedAt), addMinutes(now, -sumMinutes(parts)));
-  return parts.map(({ session, minutes }, index) => ({
-    id: createId(),
-    subjectId: timer.subjectId,
-    sessionId: session?.id ?? null,
-    startedAt: addMinutes(startMs, sumMinutes(parts.slice(0, index))).toISOString(),
-    minutes,
-  }));
+/** Returns the log of `minutes` on `timer`. It does not end after `now`. */
+export function createTimerLog({ subjectId, sessionId, startedAt }, minutes, now) {
+  const start = new Date(Math.min(Date.parse(startedAt), addMinutes(now, -minutes)));
+  return { id: createId(), subjectId, sessionId, startedAt: start.toISOString(), minutes };
 }
 
-function createSavedResult(data, { run, minutes, now }) {
-  const freeLogCount = MAX_LOG_COUNT - data.logs.length;
-  const parts = splitAcrossRun(run.slice(0, freeLogCount), minutes, data.logs);
-  const savedLogs = createLogs(data.timer, parts, now);
+function createSavedResult(data, minutes, now) {
+  const savedLogs = splitLog(createTimerLog(data.timer, minutes, now), data);
   const changes = applyStudyChange(data, { savedLogs }, now);
   const loggedSessions = savedLogs.flatMap(
     ({ id }) => findLinkedSession(findById(changes.logs, id), changes.sessions) ?? [],
@@ -67,7 +59,7 @@ function createSavedResult(data, { run, minutes, now }) {
  * - 'saved': the result has the saved `minutes` and the `loggedSessions` that they count toward.
  */
 export function resolveTimerStop(data, { now, confirmedMinutes = null }) {
-  const { timer, sessions, logs } = data;
+  const { timer, logs } = data;
   const minutes = confirmedMinutes ?? getElapsedMinutes(timer, now);
   const isConfirmed = confirmedMinutes !== null;
   const isUndercounted = !isConfirmed && hasClockRegressed(timer, now);
@@ -80,10 +72,9 @@ export function resolveTimerStop(data, { now, confirmedMinutes = null }) {
   }
   if (isUndercounted) return { outcome: 'clockRegressed', changes: null, minutes };
 
-  const session = findLinkedSession(timer, sessions);
-  const run = session ? listSessionRun(session, data) : [];
+  const run = listSessionRun(timer, data);
   if (!isConfirmed && minutes >= getOverrunThreshold(run, logs)) {
     return { outcome: 'overrun', changes: null, minutes };
   }
-  return createSavedResult(data, { run, minutes, now });
+  return createSavedResult(data, minutes, now);
 }

@@ -50,7 +50,7 @@ export function performStudyAction(state, action) {
 
   function saveLogForm(editedLog) {
     const values = { ...action.values, duration: toDurationInput(action.values.minutes) };
-    state.saveLog(toLog(values, { log: editedLog, sessions, logs }));
+    state.saveLog(toLog(values, { log: editedLog, sessions, logs, now: new Date() }));
   }
 
   const handlersByType = {

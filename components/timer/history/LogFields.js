@@ -20,13 +20,14 @@ export function LogFields() {
       <Columns>
         <FormField
           name="date"
-          dependentNames={['startTime']}
+          dependentNames={['startTime', 'duration']}
           render={(fieldProps) => (
             <DateField label={t('history.form.date')} maxDate={today} {...fieldProps} />
           )}
         />
         <FormField
           name="startTime"
+          dependentNames={['duration']}
           render={(fieldProps) => <TimeField label={t('history.form.startTime')} {...fieldProps} />}
         />
       </Columns>

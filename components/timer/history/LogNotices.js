@@ -4,22 +4,26 @@ import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { listOverlaps } from '../../../services/history/logConflicts';
 import { getLocalStart } from '../../../services/progress/logTimes';
-import { findLinkedSession } from '../../../services/progress/sessionCompletion';
+import { listLogSessions } from '../../../services/timer/sessionRun';
 import { findById } from '../../../utils/records';
 import { Notice } from '../../ui/Notice';
 
 const MAX_NAMED_OVERLAP_COUNT = 3;
 
-/** Names the session that the unsaved `log` counts toward, if any. */
+/** Names the sessions that the unsaved `log` counts toward, if any. */
 export function LinkedSessionNotice({ log }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const session = useAppStore((state) => findLinkedSession(log, state.sessions));
+  const sessions = useAppStore((state) => state.sessions);
+  const logs = useAppStore((state) => state.logs);
+  const linkedSessions = listLogSessions(log, { sessions, logs });
 
-  if (!session) return null;
-  return (
-    <Notice message={t('history.form.linkedSession', { time: formatTime(session.startTime) })} />
-  );
+  if (linkedSessions.length === 0) return null;
+  const message = t('history.form.linkedSession', {
+    count: linkedSessions.length,
+    time: formatTime(linkedSessions[0].startTime),
+  });
+  return <Notice message={message} />;
 }
 
 /** Names the logs and ticked sessions that the unsaved `log` overlaps, if any. */

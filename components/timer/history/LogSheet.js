@@ -17,16 +17,17 @@ function LogSheetContent({ sheet }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useNow();
-  const defaultSubject = useAppStore((state) => state.subjects[0]);
+  const subjects = useAppStore((state) => state.subjects);
+  const exams = useAppStore((state) => state.exams);
   const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
   const saveLog = useAppStore((state) => state.saveLog);
   const deleteLog = useAppStore((state) => state.deleteLog);
 
   const log = sheet.payload;
-  const logContext = { log, sessions, logs };
+  const logContext = { log, sessions, logs, now };
   const form = useValidatedForm({
-    defaultValues: toLogFormValues({ log, defaultSubject, now }),
+    defaultValues: toLogFormValues({ log, subjects, exams, now }),
     validate: (values) => validateLogForm(values, { ...logContext, now: new Date(), t, formatter }),
   });
   const { control, handleSubmit } = form;

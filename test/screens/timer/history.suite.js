@@ -119,6 +119,17 @@ describe('adding a log', () => {
     expect(readCollection('logs')).toEqual([]);
   });
 
+  it('clears the error of an end in the future once the start is earlier', async () => {
+    await renderNewLog();
+    await pressControl('radio', '1 h');
+    await pressButton('Save study time');
+    const errorText = screen.getByText(/^That would end in the future/);
+
+    await pickTime('Start time', '09:00');
+
+    expect(errorText).not.toBeOnTheScreen();
+  });
+
   it('is unavailable when the history is full', async () => {
     await renderHistory({ logs: buildFullHistory() });
 
