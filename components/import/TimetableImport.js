@@ -40,7 +40,13 @@ export function TimetableImport({ file, onEdit, onEditText, onCancel }) {
     return <DateOrderQuestion example={question.example} {...questionProps} />;
   }
   if (question?.name === 'periodStartTimes') {
-    return <PeriodQuestion initialTimes={answers.periodStartTimes} {...questionProps} />;
+    return (
+      <PeriodQuestion
+        rows={result.timetable.exams}
+        previousAnswer={answers.periodStartTimes}
+        {...questionProps}
+      />
+    );
   }
   const tables = listTables(result);
   if (question?.name === 'columnRoles') {

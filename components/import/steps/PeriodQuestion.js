@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
+import { useAppStore } from '../../../hooks/useAppStore';
 import { useAnnouncement } from '../../../hooks/useScreenReader';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { DEFAULT_PERIOD_START_TIMES } from '../../../services/import/periods';
+import { findSavedPeriodStartTimes } from '../../../services/import/preview/periodStartTimes';
 import * as icons from '../../../theme/icons';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Columns';
@@ -11,10 +13,15 @@ import { FieldError } from '../../ui/form/Field';
 import { TimeField } from '../../ui/form/TimeField';
 import { ImportFrame } from '../ImportFrame';
 
-/** Asks for the `{ am, pm }` start times of exams whose file gives only a half of the day. */
-export function PeriodQuestion({ initialTimes = DEFAULT_PERIOD_START_TIMES, onAnswer, onBack }) {
+/** Asks for the `{ am, pm }` start times of those `rows` that give only a half of the day. */
+export function PeriodQuestion({ rows, previousAnswer, onAnswer, onBack }) {
   const { t } = useTranslation();
-  const [times, setTimes] = useState(initialTimes);
+  const exams = useAppStore((state) => state.exams);
+  const [times, setTimes] = useState(() => ({
+    ...DEFAULT_PERIOD_START_TIMES,
+    ...findSavedPeriodStartTimes(rows, exams),
+    ...previousAnswer,
+  }));
   const isInOrder = times.am < times.pm;
   useAnnouncement(t('import.periods.title'));
 

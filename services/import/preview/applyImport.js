@@ -43,7 +43,7 @@ function updateExams(exams, rows) {
     if (!row) return exam;
     return {
       ...exam,
-      ...pickKeys(row, listChangedFields(row, exam)),
+      ...pickKeys(row, listChangedFields(row, row.savedExam)),
       code: row.code ?? exam.code,
       externalRef: row.externalRef ?? exam.externalRef,
       importKey: row.importKey,

@@ -5,6 +5,7 @@ import { isExamUpcoming } from '../../exams/examSchedule';
 import { filterCandidateRows } from './examPairs';
 import { findRemovals } from './findRemovals';
 import { matchSavedExams } from './matchSavedExams';
+import { findSavedPeriodStartTimes } from './periodStartTimes';
 import { listSharedWarnings } from './rowWarnings';
 import {
   createSubjectNameResolver,
@@ -23,14 +24,16 @@ function resolveSubjects(rows, resolveSubjectName) {
   });
 }
 
-function addMatchFields(exams, subjects, wallClock) {
+function addMatchFields(exams, { subjects, fileRows, wallClock }) {
   const subjectsById = indexById(subjects);
-  return exams.map((exam) => ({
+  const periodStartTimes = Object.values(findSavedPeriodStartTimes(fileRows, exams));
+  return sortByStart(exams).map((exam) => ({
     ...exam,
     titleKey: normalizeText(exam.title),
     codeKey: getCodeKey(exam.code),
     subjectName: subjectsById.get(exam.subjectId).name,
     isPast: !isExamUpcoming(exam, wallClock),
+    hasPeriodStartTime: periodStartTimes.includes(exam.startTime),
   }));
 }
 
@@ -82,7 +85,7 @@ export function createPreview({ timetable, subjects, exams, now }) {
   const wallClock = toWallClock(now);
   const resolveSubjectName = createSubjectNameResolver(subjects);
   const fileRows = sortByStart(resolveSubjects(timetable.exams, resolveSubjectName));
-  const savedExams = addMatchFields(sortByStart(exams), subjects, wallClock);
+  const savedExams = addMatchFields(exams, { subjects, fileRows, wallClock });
   const candidateRows = filterCandidateRows(fileRows, savedExams);
   const matches = matchSavedExams(candidateRows, savedExams);
   const removals = findRemovals({
