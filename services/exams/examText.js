@@ -61,7 +61,8 @@ export function listExamLabels(subjectExams, subject, formatter) {
 
 /** Returns the code of `exam`, or null when it has none or its title already holds it. */
 export function getVisibleExamCode({ code, title }) {
-  return code && !title.toLowerCase().includes(code.toLowerCase()) ? code : null;
+  const joinWords = (text) => text.toLowerCase().replace(WORD_SEPARATOR_PATTERN, '');
+  return code && !joinWords(title).includes(joinWords(code)) ? code : null;
 }
 
 /** Returns "11 h of 17 h studied", "11 h studied" or "6 h planned"; null when both are zero. */

@@ -1,5 +1,5 @@
 import { getWeekday } from '../../../utils/dates';
-import { getDisplayedCode } from './describeRow';
+import { getVisibleExamCode } from '../../exams/examText';
 import { describePosition, truncateQuotedText } from './importText';
 
 const MISSING_COLUMN_CAUSE_CODES = ['noDateColumn', 'noTitleColumn'];
@@ -22,7 +22,7 @@ export function describeTable(table, { t, formatter }) {
 /** Returns "MA101 · Friday · 09:30", to stand beside the date of `exam`. */
 export function describeSampleExam(exam, formatter) {
   return formatter.formatDetails([
-    getDisplayedCode(exam),
+    getVisibleExamCode(exam),
     formatter.formatWeekday(getWeekday(exam.date)),
     exam.startTime && formatter.formatTime(exam.startTime),
     exam.durationMin && formatter.formatDuration(exam.durationMin),

@@ -1,12 +1,7 @@
+import { doesTitleNameSubject, getVisibleExamCode } from '../../exams/examText';
 import { listChangedFields } from './changedFields';
 import { isRemovalRow } from './rowSelection';
 import { listRowWarnings } from './rowWarnings';
-import { getCodeKey } from './textMatching';
-
-/** Returns the code of `exam`, or null when it has none or its title already shows it. */
-export function getDisplayedCode({ code, title }) {
-  return code && !getCodeKey(title).includes(getCodeKey(code)) ? code : null;
-}
 
 function formatFields({ date, startTime, durationMin, location }, formatter) {
   return {
@@ -27,16 +22,17 @@ function describeChanges(row, { t, formatter }) {
   }));
 }
 
+/** Describes a row that stands for a saved exam: its subject, and the values that do not change. */
 function describeUnchangedValues(row, formatter) {
-  const values = formatFields(row, formatter);
+  const values = formatFields(row.action === 'add' ? row : row.savedExam, formatter);
   const changedFields = listChangedFields(row, row.savedExam);
   const unchangedValues = Object.keys(values)
     .filter((field) => !changedFields.includes(field))
     .map((field) => values[field]);
   const { subjectName } = row.savedExam;
   return formatter.formatDetails([
-    getDisplayedCode(row),
-    subjectName !== row.title && subjectName,
+    getVisibleExamCode(row),
+    !doesTitleNameSubject(row, { name: subjectName }) && subjectName,
     ...unchangedValues,
   ]);
 }
@@ -68,7 +64,7 @@ function describeWarnings(row, sharedWarnings, { t, formatter }) {
 /** Returns "BI101 · Thu 22 Apr · 09:00 · 1 h 45 min · Main hall". */
 export function describeSchedule(row, formatter) {
   return formatter.formatDetails([
-    getDisplayedCode(row),
+    getVisibleExamCode(row),
     ...Object.values(formatFields(row, formatter)),
   ]);
 }
@@ -81,9 +77,10 @@ export function describeSchedule(row, formatter) {
 export function describeRow(row, sharedWarnings, textContext) {
   const { t, formatter } = textContext;
   const isChanged = row.status === 'changed';
-  const details = isChanged
-    ? describeUnchangedValues(row, formatter)
-    : describeSchedule(row, formatter);
+  const details =
+    isChanged || isRemovalRow(row)
+      ? describeUnchangedValues(row, formatter)
+      : describeSchedule(row, formatter);
   const changes = isChanged ? describeChanges(row, textContext) : [];
   const warnings = describeWarnings(row, sharedWarnings, textContext);
   const changeLabels = changes.map((change) => t('import.changed.changeLabel', change));

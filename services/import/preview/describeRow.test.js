@@ -37,6 +37,25 @@ it('lists the old and new values of a changed exam', () => {
   ]);
 });
 
+describe('a moved exam whose file says only "AM"', () => {
+  const fileExam = { date: '2027-04-29', period: 'am', startTime: '09:00' };
+  const [row] = buildPreviewRows([fileExam], { exams: [buildExam({ startTime: '08:00' })] });
+
+  it.each([
+    ['update', '08:00'],
+    ['add', '09:00'],
+  ])('shows the start time that %s saves', (action, expectedDetails) => {
+    expect(describeRow({ ...row, action }, [], { t, formatter }).details).toBe(expectedDetails);
+  });
+});
+
+it('names the subject of an exam that can be removed', () => {
+  const savedExam = { ...buildExam({ title: 'Paper 1' }), subjectName: 'Maths' };
+  const row = { ...savedExam, status: 'missing', savedExam };
+
+  expect(describeRow(row, [], { t, formatter }).details).toBe('Maths · Tue 27 Apr');
+});
+
 it.each([
   [{ isYearAssumed: true }, '2027 is assumed'],
   [{ notice: 'postponed' }, 'postponed'],
