@@ -17,6 +17,7 @@ export function TimetableImport({ file, onEdit, onEditText, onCancel }) {
   // The parser gives the `example` of a question only while it has no answer.
   const [answeredQuestions, setAnsweredQuestions] = useState({});
   const [reopenedQuestion, setReopenedQuestion] = useState(null);
+  const [previousRows, setPreviousRows] = useState([]);
   const { result, progress, isPending } = useTimetable(file.content, answers);
   if (isPending) return <ImportLoading progress={progress} onCancel={onCancel} />;
 
@@ -78,7 +79,11 @@ export function TimetableImport({ file, onEdit, onEditText, onCancel }) {
       file={file}
       timetable={result.timetable}
       answers={answers}
-      onReopenQuestion={reopenQuestion}
+      previousRows={previousRows}
+      onReopenQuestion={(nextQuestion, editedRows) => {
+        setPreviousRows(editedRows);
+        reopenQuestion(nextQuestion);
+      }}
       onEdit={onEdit}
       onEditText={onEditText}
     />

@@ -16,14 +16,23 @@ import { useFinishImport } from './useFinishImport';
 import { usePreviewRows } from './usePreviewRows';
 
 /**
- * `timetable` is the result of reading `file` with `answers`.
- * `onEdit` reports input that must not be lost.
+ * `timetable` is the result of reading `file` with `answers`. `onEdit` reports input that must not
+ * be lost. The rows given to `onReopenQuestion(question, editedRows)` return as `previousRows`.
  */
-export function ImportPreview({ file, timetable, answers, onReopenQuestion, onEdit, onEditText }) {
-  const { preview, rows, selection, hasChanges, setAction, setSubject } = usePreviewRows(
+export function ImportPreview({
+  file,
+  timetable,
+  answers,
+  previousRows,
+  onReopenQuestion,
+  onEdit,
+  onEditText,
+}) {
+  const { preview, rows, selection, hasChanges, setAction, setSubject } = usePreviewRows({
     timetable,
+    previousRows,
     onEdit,
-  );
+  });
   const { discardSheet, finishImport } = useFinishImport(hasChanges || file.isPasted);
   const subjectSheet = useSheet();
   const sourceSheet = useSheet();
@@ -36,9 +45,9 @@ export function ImportPreview({ file, timetable, answers, onReopenQuestion, onEd
     subjectSheet.open(row);
   }
 
-  function leavePreview(onDiscard) {
-    if (hasChanges) discardSheet.open({ onDiscard });
-    else onDiscard();
+  function editText() {
+    if (hasChanges) discardSheet.open({ onDiscard: onEditText });
+    else onEditText();
   }
 
   // The file only cancels exams, and none of them is saved.
@@ -80,8 +89,8 @@ export function ImportPreview({ file, timetable, answers, onReopenQuestion, onEd
             answers={answers}
             preview={preview}
             newSubjectCount={selection.newSubjectCount}
-            onReopenQuestion={(question) => leavePreview(() => onReopenQuestion(question))}
-            onEditText={() => leavePreview(onEditText)}
+            onReopenQuestion={(question) => onReopenQuestion(question, hasChanges ? rows : [])}
+            onEditText={editText}
           />
         }
         onSetAction={setAction}

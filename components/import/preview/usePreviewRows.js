@@ -11,8 +11,11 @@ import {
   summarizeSelection,
 } from '../../../services/import/preview/rowSelection';
 
-/** Holds the `preview` of `timetable` and its `rows` as edited. `setAction` calls `onEdit`. */
-export function usePreviewRows(timetable, onEdit) {
+/**
+ * Holds the `preview` of `timetable` and its `rows` as edited, starting with the edits in
+ * `previousRows`. `setAction` calls `onEdit`.
+ */
+export function usePreviewRows({ timetable, previousRows, onEdit }) {
   const navigation = useNavigation();
   const subjects = useAppStore((state) => state.subjects);
   const exams = useAppStore((state) => state.exams);
@@ -20,8 +23,8 @@ export function usePreviewRows(timetable, onEdit) {
   const [preview, setPreview] = useState(() =>
     createPreview({ timetable, subjects, exams, now: new Date() }),
   );
-  const [rows, setRows] = useState(() => selectInitialRows(preview));
-  const [hasChanges, setHasChanges] = useState(false);
+  const [rows, setRows] = useState(() => copyRowEdits(previousRows, selectInitialRows(preview)));
+  const [hasChanges, setHasChanges] = useState(previousRows.length > 0);
   const selection = summarizeSelection(rows, preview);
 
   // A screen above this one may have deleted saved exams, to stay within the limit.

@@ -1,4 +1,4 @@
-import { indexById } from '../../../utils/records';
+import { createGroupLookup } from '../../../utils/collections';
 import { MAX_EXAM_COUNT, MAX_SUBJECT_COUNT } from '../../limits';
 import { getNextSubjectColour } from '../../subjects/createSubject';
 import { createSubjectNameResolver, getSubjectKey } from './textMatching';
@@ -41,12 +41,25 @@ export function selectInitialRows({ rows, isBulkFile }) {
   );
 }
 
-/** Gives each of `rows` the choices of the one of `editedRows` with the same id and status. */
+// One source text may hold several exams. Another answer can shift their ids or change their keys.
+function findSameRow(sameSourceRows, row) {
+  const hasSameId = ({ id }) => id === row.id;
+  const sameKeyRows = sameSourceRows.filter(({ importKey }) => importKey === row.importKey);
+  return sameKeyRows.length === 1 ? sameKeyRows[0] : sameSourceRows.find(hasSameId);
+}
+
+/**
+ * Gives `rows` the learner's choices in `editedRows`, an earlier preview of the same file. A row
+ * whose status has changed keeps its own.
+ */
 export function copyRowEdits(editedRows, rows) {
-  const editedRowsById = indexById(editedRows);
+  const getRowsBySourceText = createGroupLookup(editedRows, (row) => row.source?.text);
   return rows.map((row) => {
-    const { status, action, subjectName } = editedRowsById.get(row.id) ?? row;
-    return status === row.status ? { ...row, action, subjectName } : row;
+    const editedRow = findSameRow(getRowsBySourceText(row.source?.text), row);
+    if (editedRow?.status !== row.status) return row;
+
+    const { action, subjectName, isSubjectChosen } = editedRow;
+    return { ...row, action, ...(isSubjectChosen && { subjectName, isSubjectChosen }) };
   });
 }
 
@@ -92,7 +105,7 @@ export function assignSubject(rows, { rowIds, name, savedSubjects }) {
     (newName) => getSubjectKey(newName) === subjectKey,
   );
   const shouldUpdate = (row) => rowIdSet.has(row.id) || row.subjectName === otherSpelling;
-  return updateRows(rows, shouldUpdate, { subjectName });
+  return updateRows(rows, shouldUpdate, { subjectName, isSubjectChosen: true });
 }
 
 /** Returns the distinct subject names of `rows` that none of `savedSubjects` has. */

@@ -44,6 +44,36 @@ describe('copyRowEdits', () => {
     expect(copyRowEdits(editedRows, buildPreviewRows([{}]))[0].action).toBeNull();
   });
 
+  it('follows a row whose id has shifted', () => {
+    const editedRows = setRowActions(buildPreviewRows([{}]), [0], null);
+
+    const rows = copyRowEdits(editedRows, buildPreviewRows([{ title: 'Art' }, {}]));
+
+    expect(rows.map((row) => row.action)).toEqual(['add', null]);
+  });
+
+  it('follows a row whose title is read from another column', () => {
+    const source = { text: 'Maths | Algebra | 27 April', page: null, sheet: null };
+    const editedRows = setRowActions(buildPreviewRows([{ title: 'Maths', source }]), [0], null);
+
+    const [row] = copyRowEdits(editedRows, buildPreviewRows([{ title: 'Algebra', source }]));
+
+    expect(row.action).toBeNull();
+  });
+
+  it('keeps a subject that the learner chose', () => {
+    const choice = { rowIds: [0], name: 'Pure', savedSubjects: [] };
+    const editedRows = assignSubject(buildPreviewRows([{}]), choice);
+
+    expect(copyRowEdits(editedRows, buildPreviewRows([{}]))[0].subjectName).toBe('Pure');
+  });
+
+  it('takes a newly read subject when the learner chose none', () => {
+    const [row] = copyRowEdits(buildPreviewRows([{}]), buildPreviewRows([{ subjectName: 'Pure' }]));
+
+    expect(row.subjectName).toBe('Pure');
+  });
+
   it('adds a row whose saved exam was deleted, instead of updating it', () => {
     const fileExams = [{ date: '2027-04-29' }];
     const editedRows = setRowActions(buildPreviewRows(fileExams, SAVED_DATA), [0], 'update');

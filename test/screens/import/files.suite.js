@@ -5,7 +5,7 @@ import { buildBackupFile } from '../../builders/backup';
 import { buildSubject } from '../../builders/records';
 import { renderApp } from '../../renderApp';
 import { enterText, flushUiUpdates, pickTime, pressButton, pressControl } from '../../userActions';
-import { queryPreviewRow, renderImport } from './importActions';
+import { queryPreviewRow, renderImport, togglePreviewRow } from './importActions';
 
 const NOTES_FILE = createTextFile('notes.txt', 'Remember to buy pens');
 const AMBIGUOUS_FILE = createTextFile('exams.csv', 'Title,Date\nArt,05/06/2027');
@@ -109,6 +109,17 @@ describe('dates that can be read two ways', () => {
 
     expect(queryPreviewRow('Art')).toHaveAccessibleName('Art, Thu 6 May');
   });
+});
+
+it('keeps the selection when a question is answered again', async () => {
+  await renderImport(AMBIGUOUS_FILE);
+  await pressButton(/^Saturday 5 June/);
+  await togglePreviewRow('Art');
+
+  await pressButton('Dates are read day first, Change');
+  await pressButton(/^Thursday 6 May/);
+
+  expect(queryPreviewRow('Art')).not.toBeChecked();
 });
 
 describe('pasted text', () => {
