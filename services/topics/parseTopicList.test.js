@@ -15,6 +15,15 @@ it.each([
   '✅Enzymes',
   '- [ ] Enzymes',
   '[x] Enzymes',
+  '➡️ Enzymes',
+  '🟢 Enzymes',
+  '❌ Enzymes',
+  '-> Enzymes',
+  '> Enzymes',
+  '## Enzymes',
+  '**Enzymes**',
+  '* **Enzymes**',
+  '*Enzymes*',
   'Enzymes\t☐\t☐\t☐',
   '\ufeffEnzymes\u00a0',
 ])('reads %j as "Enzymes"', (line) => {
@@ -29,6 +38,11 @@ it.each([
   '-1 to 1',
   'A → B',
   'main()',
+  '-mente adverbs',
+  '> 0 and < 1',
+  '#include',
+  'A* and D* search',
+  '2*3*4',
   'o que é',
   '光合作用',
 ])('leaves %j as it is', (line) => {
@@ -41,4 +55,19 @@ it('keeps the numbering around a tick box', () => {
 
 it('drops blank lines and lines with only a marker', () => {
   expect(parseTopicList('Cells\r\n\r\n•\r---\n \u2028Enzymes')).toEqual(['Cells', 'Enzymes']);
+});
+
+it('keeps the numbering before emphasised text', () => {
+  expect(parseTopicList('1. **Cells**: structure')).toEqual(['1. Cells: structure']);
+});
+
+it('drops dashes without a space when they are the bullets of the list', () => {
+  expect(parseTopicList('-cells\n-enzymes\n-the eye')).toEqual(['cells', 'enzymes', 'the eye']);
+});
+
+it.each([
+  ['a list of suffixes', ['-ar verbs', '-er verbs', '-tion nouns']],
+  ['suffixes in a list without bullets', ['Nouns', 'Tenses', '-ar verbs', '-mente adverbs']],
+])('keeps the dashes of %s', (_, lines) => {
+  expect(parseTopicList(lines.join('\n'))).toEqual(lines);
 });
