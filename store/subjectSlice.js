@@ -1,5 +1,6 @@
 import { i18n } from '../i18n/i18n';
 import { getSubjectExams } from '../services/exams/examSchedule';
+import { getDistinctExamTitle } from '../services/exams/examText';
 import { removeExams } from '../services/exams/removeExams';
 import { dropOrphanedRecords } from '../services/storage/orphanedRecords';
 import { partitionSubjects } from '../services/subjects/partitionSubjects';
@@ -26,8 +27,9 @@ function getSubjectChanges({ subjects, appSettings, planSettings }, subject) {
 
 /** Changes subjects, their order and their exams. */
 export function createSubjectSlice({ set, get }) {
-  /** Commits `changes` to the exams of `subject`, and unsets window dates that they leave too late. */
-  function commitExamChanges(changes, subject, result) {
+  /** Commits `changes` to `exam` of `subject`, and unsets window dates that they leave too late. */
+  function commitExamChanges(changes, { exam, subject, resultKey }) {
+    const result = i18n.t(resultKey, { title: getDistinctExamTitle(exam, subject, i18n.t) });
     const subjectExams = getSubjectExams(changes.exams, subject.id);
     const subjectChanges = getSubjectChanges(get(), fitWindowToExams(subject, subjectExams));
     const note = describeWindowReset(subject, subjectExams, i18n.t);
@@ -75,21 +77,16 @@ export function createSubjectSlice({ set, get }) {
     saveExam(exam) {
       const { exams, subjects, unsavedSubject } = get();
       const resultKey = findById(exams, exam.id) ? 'exams.editor.saved' : 'exams.editor.added';
-      commitExamChanges(
-        { exams: upsertRecord(exams, exam) },
-        findById(subjects, exam.subjectId) ?? unsavedSubject,
-        i18n.t(resultKey, { title: exam.title }),
-      );
+      const subject = findById(subjects, exam.subjectId) ?? unsavedSubject;
+      commitExamChanges({ exams: upsertRecord(exams, exam) }, { exam, subject, resultKey });
     },
 
     /** The exam's topics stay, for all exams. */
     deleteExam(examId) {
-      const { subjectId, title } = findById(get().exams, examId);
-      commitExamChanges(
-        removeExams(get(), [examId]),
-        findById(get().subjects, subjectId),
-        i18n.t('exams.deletion.done', { title }),
-      );
+      const exam = findById(get().exams, examId);
+      const subject = findById(get().subjects, exam.subjectId);
+      const resultKey = 'exams.deletion.done';
+      commitExamChanges(removeExams(get(), [examId]), { exam, subject, resultKey });
     },
   };
 }

@@ -126,3 +126,12 @@ describe('deleteExam', () => {
     expect(store.getState().subjects[0].windowEnd).toBeNull();
   });
 });
+
+it('reports a deleted exam that has the name of its subject as an exam', async () => {
+  const exam = buildExam({ subjectId: SUBJECTS[1].id, title: 'Art' });
+  const store = await createStoreWith({ exams: [exam] });
+
+  store.getState().deleteExam(exam.id);
+
+  expect(store.getState().toast.message).toBe('Art exam deleted');
+});

@@ -26,6 +26,11 @@ export function getExamName(exam, subject) {
   return doesTitleNameSubject(exam, subject) ? exam.title : `${subject.name} ${exam.title}`;
 }
 
+/** Returns the title of `exam`, or "History exam" when the title could be taken for `subject`. */
+export function getDistinctExamTitle({ title }, { name }, t) {
+  return title === name ? t('exams.editor.defaultTitle', { name }) : title;
+}
+
 /** Returns the name of `exam` within its subject: "Paper 1" for "Biology Paper 1". */
 export function getShortExamTitle({ title }, { name }) {
   if (!title.toLowerCase().startsWith(name.toLowerCase())) return title;

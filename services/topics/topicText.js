@@ -51,12 +51,11 @@ export function describeTopicProgress({ doneCount, nextDate }, context) {
   ]);
 }
 
-/** Returns "2 of 7 topics shaky", "No shaky topics" or "5 topics not rated". */
+/** Returns "2 of 7 topics shaky", else "5 topics not rated", else "No shaky topics". */
 export function summarizeConfidence(topics, t) {
   const { low: shakyCount, unrated: unratedCount } = countByConfidence(topics);
-  const count = topics.length;
-  if (shakyCount > 0) return t('topics.summary.shaky', { shakyCount, count });
-  return unratedCount === count
-    ? t('topics.summary.unrated', { count })
+  if (shakyCount > 0) return t('topics.summary.shaky', { shakyCount, count: topics.length });
+  return unratedCount > 0
+    ? t('topics.summary.unrated', { count: unratedCount })
     : t('topics.summary.noShaky');
 }

@@ -1,10 +1,11 @@
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { getDistinctExamTitle } from '../../../services/exams/examText';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { createSheetComponent } from '../../ui/createSheetComponent';
 
-function DeleteExamSheetContent({ sheet, exam, onConfirm }) {
+function DeleteExamSheetContent({ sheet, exam, subject, onConfirm }) {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatter();
   const topics = useAppStore((state) => state.topics);
@@ -17,7 +18,7 @@ function DeleteExamSheetContent({ sheet, exam, onConfirm }) {
   return (
     <ConfirmSheet
       sheet={sheet}
-      title={t('exams.deletion.title', { title: exam.title })}
+      title={t('exams.deletion.title', { title: getDistinctExamTitle(exam, subject, t) })}
       message={sentences.filter(Boolean).join(' ')}
       confirmLabel={t('exams.deletion.action')}
       cancelLabel={t('common.keepIt')}

@@ -79,6 +79,7 @@ export function ExamEditor({ exam, subject, isNew, onAddAnother }) {
       <DeleteExamSheet
         sheet={deleteSheet}
         exam={exam}
+        subject={subject}
         onConfirm={() => commitAndLeave(() => deleteExam(exam.id))}
       />
     </FormProvider>
