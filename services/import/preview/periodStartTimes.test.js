@@ -1,21 +1,17 @@
-import { buildPreviewRows } from '../../../test/builders/import';
+import { buildParsedExam, buildPreviewRows } from '../../../test/builders/import';
 import { NOW, buildAppData, buildExam, buildSubject } from '../../../test/builders/records';
 import { applyImport } from './applyImport';
 import { findSavedPeriodStartTimes } from './periodStartTimes';
 import { setRowActions } from './rowSelection';
 
 // The learner answered 08:45, then gave the first exam a time of its own.
-const SAVED_EXAMS = ['10:30', '08:45', '08:45'].map((startTime, index) =>
-  buildExam({ id: `exam${index}`, title: `Paper ${index}`, importKey: `key${index}`, startTime }),
-);
+const SAVED_EXAMS = ['10:30', '08:45', '08:45'].map((startTime, index) => {
+  const { title, importKey } = buildParsedExam({ title: `Paper ${index}` });
+  return buildExam({ id: `exam${index}`, title, importKey, startTime });
+});
 
 function buildMorningRows(startTime) {
-  const fileExams = SAVED_EXAMS.map(({ title, importKey }) => ({
-    title,
-    importKey,
-    period: 'am',
-    startTime,
-  }));
+  const fileExams = SAVED_EXAMS.map(({ title }) => ({ title, period: 'am', startTime }));
   return buildPreviewRows(fileExams, { exams: SAVED_EXAMS });
 }
 

@@ -46,8 +46,9 @@ describe('copyRowEdits', () => {
 
   it('follows a row whose id has shifted', () => {
     const editedRows = setRowActions(buildPreviewRows([{}]), [0], null);
+    const insertedExam = { title: 'Art', source: { text: 'Art · 27 April' } };
 
-    const rows = copyRowEdits(editedRows, buildPreviewRows([{ title: 'Art' }, {}]));
+    const rows = copyRowEdits(editedRows, buildPreviewRows([insertedExam, {}]));
 
     expect(rows.map((row) => row.action)).toEqual(['add', null]);
   });
