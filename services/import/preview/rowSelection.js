@@ -41,6 +41,11 @@ export function selectInitialRows({ rows, isBulkFile }) {
   );
 }
 
+// A row of a JSON file has no source text.
+function getSourceKey(row) {
+  return row.source?.text ?? row.importKey;
+}
+
 // One source text may hold several exams. Another answer can shift their ids or change their keys.
 function findSameRow(sameSourceRows, row) {
   const hasSameId = ({ id }) => id === row.id;
@@ -53,9 +58,9 @@ function findSameRow(sameSourceRows, row) {
  * whose status has changed keeps its own.
  */
 export function copyRowEdits(editedRows, rows) {
-  const getRowsBySourceText = createGroupLookup(editedRows, (row) => row.source?.text);
+  const getRowsBySourceKey = createGroupLookup(editedRows, getSourceKey);
   return rows.map((row) => {
-    const editedRow = findSameRow(getRowsBySourceText(row.source?.text), row);
+    const editedRow = findSameRow(getRowsBySourceKey(getSourceKey(row)), row);
     if (editedRow?.status !== row.status) return row;
 
     const { action, subjectName, isSubjectChosen } = editedRow;
