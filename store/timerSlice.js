@@ -9,6 +9,7 @@ import {
   toPausedTimer,
   toRunningTimer,
 } from '../services/timer/timerRecord';
+import { resolveTimerResume } from '../services/timer/timerResume';
 import { resolveTimerStop } from '../services/timer/timerStop';
 import { storeSessionTopics } from '../services/topics/storeSessionTopics';
 import { isJsonEqual } from '../utils/isJsonEqual';
@@ -39,8 +40,10 @@ export function createTimerSlice({ set, get }) {
     },
 
     resumeTimer() {
-      const { timer, commitChanges } = get();
-      if (timer) commitChanges({ timer: toRunningTimer(timer, new Date()) });
+      const { timer, commitChanges, showToast } = get();
+      if (!timer) return;
+      const changes = resolveTimerResume(get(), new Date());
+      if (commitChanges(changes) && changes.logs) showToast(i18n.t('timer.earlierTimeSaved'));
     },
 
     /** Starts the next study phase. Does nothing outside a break. */
