@@ -62,7 +62,8 @@ export function createSettingsSlice({ set, get, services }) {
 
     /** Like `restoreData`, but first asks for the permission that a new phone has not yet given. */
     async restoreBackup(data, damage) {
-      if (data.appSettings.remindersOn) await requestPermission();
+      const { remindersOn, timerAlertsOffered } = data.appSettings;
+      if (remindersOn || timerAlertsOffered) await requestPermission();
       await get().restoreData(data, damage);
     },
   };

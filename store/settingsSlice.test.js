@@ -89,11 +89,12 @@ describe('permission granted in system settings', () => {
 });
 
 it.each([
-  ['asks for permission', true, 1],
-  ['asks for no permission', false, 0],
-])('%s to restore a backup whose remindersOn is %s', async (_, remindersOn, expectedCount) => {
+  ['asks for permission', { remindersOn: true }, 1],
+  ['asks for permission', { remindersOn: false, timerAlertsOffered: true }, 1],
+  ['asks for no permission', { remindersOn: false }, 0],
+])('%s to restore a backup with %j', async (_, appSettings, expectedCount) => {
   const { store, notifier } = await createReminderStore({ data: REMINDERS_OFF });
-  const data = buildAppData({ ...REMINDER_DATA, appSettings: { remindersOn } });
+  const data = buildAppData({ ...REMINDER_DATA, appSettings });
 
   await store.getState().restoreBackup(data);
 

@@ -5,7 +5,7 @@ import { BackupCard } from './BackupCard';
 import { RestoreSheet } from './RestoreSheet';
 import { useBackupPicker } from './useBackupPicker';
 
-export function RestoreBackupCard() {
+export function RestoreBackupCard({ isPrimary }) {
   const { t } = useTranslation();
   const { restoreSheet, pickBackup } = useBackupPicker();
 
@@ -15,7 +15,11 @@ export function RestoreBackupCard() {
       title={t('backup.restore.title')}
       message={t('backup.restore.message')}
     >
-      <Button variant="secondary" label={t('backup.restore.action')} onPress={pickBackup} />
+      <Button
+        variant={isPrimary ? 'primary' : 'secondary'}
+        label={t('backup.restore.action')}
+        onPress={pickBackup}
+      />
       <RestoreSheet sheet={restoreSheet} />
     </BackupCard>
   );

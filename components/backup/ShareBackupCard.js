@@ -10,7 +10,7 @@ import { BackupCard } from './BackupCard';
 import { BackupContents } from './BackupContents';
 import { useCollections } from './useCollections';
 
-export function ShareBackupCard({ onShared }) {
+export function ShareBackupCard({ isPrimary = true, onShared }) {
   const { t } = useTranslation();
   const { files } = useServices();
   const data = useCollections();
@@ -32,6 +32,7 @@ export function ShareBackupCard({ onShared }) {
     >
       <BackupContents data={data} />
       <Button
+        variant={isPrimary ? 'primary' : 'secondary'}
         label={t('backup.create.action')}
         icon={icons.share}
         disabled={isSharing}
