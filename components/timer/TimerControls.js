@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import * as icons from '../../theme/icons';
@@ -12,6 +13,7 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 const BUTTON_SIZE = 72;
+const COMPACT_BUTTON_SIZE = 56;
 
 const PRIMARY_CONTROLS = {
   pause: {
@@ -36,10 +38,13 @@ const PRIMARY_CONTROLS = {
 
 function RoundButton({ label, icon, isPrimary = false, onPress }) {
   const styles = useStyles();
+  const size = useIsCompactLayout() ? COMPACT_BUTTON_SIZE : BUTTON_SIZE;
 
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
-      <View style={[styles.circle, isPrimary && styles.primaryCircle]}>
+      <View
+        style={[styles.circle, isPrimary && styles.primaryCircle, { width: size, height: size }]}
+      >
         <Icon icon={icon} color={isPrimary ? 'onAccent' : 'text'} size={28} />
       </View>
       <AppText variant="caption" color="textSecondary">
@@ -82,8 +87,6 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.xxl },
   button: { alignItems: 'center', gap: 6 },
   circle: {
-    width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

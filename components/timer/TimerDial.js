@@ -6,7 +6,7 @@ import { AppText } from '../ui/AppText';
 import { TimerRing } from './TimerRing';
 
 // The ring shrinks on a short screen, so that the controls stay in view.
-const RING_SIZE_RANGE = { min: 208, max: 276 };
+const RING_SIZE_RANGE = { min: 196, max: 276 };
 const RING_TO_WINDOW_HEIGHT_RATIO = 0.31;
 
 // These keep the text inside the ring.

@@ -35,5 +35,5 @@ export function TimerPanel({ timer, subject, onStop }) {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.gutter },
-  compactPanel: { gap: SPACING.md },
+  compactPanel: { gap: SPACING.sm },
 });

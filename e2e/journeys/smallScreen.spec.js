@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { buildExam, buildSession, buildSubject } from '../../test/builders/records';
+import { buildExam, buildSession, buildSubject, buildTimer } from '../../test/builders/records';
 import { openApp } from '../support/openApp';
 import { tapButton } from '../support/userActions';
 
@@ -49,3 +49,20 @@ for (const { path, message, data } of EMPTY_STATES) {
     await expectWholeTextInView(page, message);
   });
 }
+
+test('a timer with breaks shows its controls without scrolling', async ({ page }) => {
+  const session = buildSession();
+  const timer = buildTimer({
+    sessionId: session.id,
+    rhythm: { studyMinutes: 25, breakMinutes: 5 },
+  });
+  await openApp(page, { path: '/timer', data: { ...SUBJECT_DATA, sessions: [session], timer } });
+
+  await expectWholeTextInView(page, /^Stop$/);
+});
+
+test('a new phone shows "Restore a backup" without scrolling', async ({ page }) => {
+  await openApp(page, { path: '/backup' });
+
+  await expectWholeTextInView(page, 'Restore a backup');
+});
