@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
+import { getLocalStart } from '../../services/progress/logTimes';
 import { formatCountdown, formatRemainingMinutes } from '../../services/timer/timerDisplay';
 import { SPACING } from '../../theme/tokens';
-import { toTimeString, toWallClock } from '../../utils/times';
 import { AppText } from '../ui/AppText';
 import { ProgressBar } from '../ui/ProgressBar';
 import { useSecondClock } from './useSecondClock';
@@ -21,7 +21,7 @@ export function SessionBreakCountdown({ sessionBreak }) {
 
   const remainingMs = Math.max(0, endsAt - now);
   const isOver = remainingMs === 0;
-  const time = formatter.formatTime(toTimeString(toWallClock(endsAt).minuteOfDay));
+  const time = formatter.formatTime(getLocalStart(endsAt).startTime);
   const duration = formatRemainingMinutes(remainingMs, formatter);
 
   return (

@@ -34,8 +34,8 @@ export function useTimerTargets() {
   }
 
   function clearPick() {
-    if (pickedId)
-      router.setParams({ subjectId: undefined, sessionId: undefined, pickDate: undefined });
+    if (!pickedId) return;
+    router.setParams({ subjectId: undefined, sessionId: undefined, pickDate: undefined });
   }
 
   return {

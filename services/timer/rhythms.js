@@ -20,7 +20,7 @@ export function getRhythmLabel(rhythm, t) {
   return rhythm ? t('timer.rhythm.lengths', rhythm) : t('timer.rhythm.continuous');
 }
 
-/** Returns "No breaks" or "25 min of study, then a 5 min break". */
+/** Returns "No breaks" or "25 min study, 5 min break". */
 export function describeRhythm(rhythm, { t, formatter }) {
   if (!rhythm) return t('timer.rhythm.noBreaks');
   return t('timer.rhythm.description', {

@@ -5,6 +5,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useSubject } from '../../../hooks/useSubject';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { getLocalStart } from '../../../services/progress/logTimes';
+import { findLinkedSession } from '../../../services/progress/sessionCompletion';
 import { getSessionTitleParts } from '../../../services/sessions/sessionText';
 import { findById } from '../../../utils/records';
 import { TITLE_LINE_LIMIT } from '../../sessions/useSessionDetails';
@@ -15,7 +16,7 @@ import { SubjectAvatar } from '../../ui/SubjectAvatar';
 
 // `useSessionTopics` covers only the current season.
 function listStoredTopics({ session, log }, { sessions, topics }) {
-  const topicIds = (session ?? findById(sessions, log.sessionId))?.topicIds ?? [];
+  const topicIds = (session ?? findLinkedSession(log, sessions))?.topicIds ?? [];
   return topicIds.flatMap((id) => findById(topics, id) ?? []);
 }
 
