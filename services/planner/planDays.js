@@ -5,7 +5,7 @@ import { padRange, subtractRange, toRange } from '../../utils/timeRanges';
 import { MINUTES_PER_DAY, roundUpStartMinute } from '../../utils/times';
 import { createAvailabilityLookup } from '../availability/dayAvailability';
 import { getExamRange } from '../exams/examSchedule';
-import { getSessionRange, getSessionStatus, hasSessionEnded } from '../sessions/sessionStatus';
+import { getSessionRange, usesDailyMaximum } from '../sessions/sessionStatus';
 import { toTimelineRange } from './timeline';
 
 /** An exam with no start time blocks its day until this time. */
@@ -33,12 +33,6 @@ function listExamRanges(exams, examMargin, { getDayIndex }) {
       toTimelineRange(range, getDayIndex(exam.date)),
     ),
   );
-}
-
-/** A missed or skipped session stops counting toward the daily maximum once it has passed. */
-function usesDailyMaximum(session, wallClock, timedSessionId) {
-  const status = getSessionStatus(session, wallClock, timedSessionId);
-  return status === 'skipped' ? !hasSessionEnded(session, wallClock) : status !== 'missed';
 }
 
 function listSessionRanges(sessions, breakMin, { getDayIndex }) {

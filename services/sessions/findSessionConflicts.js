@@ -3,7 +3,7 @@ import { doRangesOverlap } from '../../utils/timeRanges';
 import { getDayAvailability } from '../availability/dayAvailability';
 import { getExamRange } from '../exams/examSchedule';
 import { listActiveSessionsOn } from './openRanges';
-import { getSessionRange, getSessionStatus } from './sessionStatus';
+import { getSessionRange, getSessionStatus, usesDailyMaximum } from './sessionStatus';
 
 const NO_CONFLICTS = {
   sessions: [],
@@ -20,7 +20,7 @@ function hasNewStart(session, storedSessions) {
 }
 
 /**
- * Returns what saving `session` would conflict with in `data`, the store's collections.
+ * Returns what saving `session` would conflict with in `data`, a plan input.
  * `exceededLimit` is `{ dayMinutes, maxDailyMin }` or null. Skipped sessions take no time, and a
  * day off or busy time concerns only a session that is still to come.
  */
@@ -33,7 +33,10 @@ export function findSessionConflicts(session, data, wallClock) {
     ({ id }) => id !== session.id,
   );
   const timedExams = data.exams.filter((exam) => exam.date === session.date && exam.startTime);
-  const dayMinutes = sumMinutes(otherSessions) + session.minutes;
+  const countedSessions = otherSessions.filter((other) =>
+    usesDailyMaximum(other, wallClock, data.timedSessionId),
+  );
+  const dayMinutes = sumMinutes(countedSessions) + session.minutes;
   const { maxDailyMin, isDayOff, busyRanges } = getDayAvailability(data, session.date);
 
   return {

@@ -46,6 +46,23 @@ it('uses the daily maximum of an override on its dates', () => {
   });
 });
 
+describe('the daily maximum', () => {
+  const morningSession = buildSession({ startTime: '08:00', minutes: 180 });
+
+  it('does not count a missed session', () => {
+    expect(findConflicts({ sessions: [morningSession] }).exceededLimit).toBeNull();
+  });
+
+  it('counts a done session', () => {
+    const sessions = [{ ...morningSession, status: 'done' }];
+
+    expect(findConflicts({ sessions }).exceededLimit).toEqual({
+      dayMinutes: 225,
+      maxDailyMin: 180,
+    });
+  });
+});
+
 it.each([
   ['planned', true],
   ['done', false],

@@ -23,3 +23,9 @@ export function getSessionStatus(session, wallClock, timedSessionId = null) {
     hasSessionEnded(session, wallClock);
   return isMissed ? 'missed' : session.status;
 }
+
+/** A missed or skipped session stops counting toward the daily maximum once it has passed. */
+export function usesDailyMaximum(session, wallClock, timedSessionId) {
+  const status = getSessionStatus(session, wallClock, timedSessionId);
+  return status === 'skipped' ? !hasSessionEnded(session, wallClock) : status !== 'missed';
+}
