@@ -15,17 +15,21 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { PickerCalendar } from '../../ui/PickerCalendar';
 import { RangeEndPicker } from './RangeEndPicker';
 
+function areRangesEqual(first, second) {
+  return first?.startDate === second?.startDate && first?.endDate === second?.endDate;
+}
+
 function DaysOffSheetContent({ sheet, onSubmit }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
   const { editedRange, otherExceptions, newRange = null } = sheet.payload;
-  const [dateRange, setDateRange] = useState(editedRange ?? newRange);
+  const initialRange = editedRange ?? newRange;
+  const [dateRange, setDateRange] = useState(initialRange);
   const [activeEnd, setActiveEnd] = useState(dateRange ? 'endDate' : 'startDate');
   const dates = dateRange ? listDates(dateRange.startDate, dateRange.endDate) : [];
   const datesText = dateRange && formatDateRange(dateRange.startDate, dateRange.endDate);
-  const hasChanges =
-    dateRange?.startDate !== editedRange?.startDate || dateRange?.endDate !== editedRange?.endDate;
+  const hasChanges = !areRangesEqual(dateRange, initialRange);
   const exceptions = addExceptions(otherExceptions, { dates, times: null });
   const error = validateExceptionCount(exceptions, { t });
   useAnnouncement(datesText);
@@ -36,8 +40,8 @@ function DaysOffSheetContent({ sheet, onSubmit }) {
   }
 
   function submitDates() {
-    if (hasChanges) onSubmit(exceptions, dateRange);
-    else sheet.close();
+    if (editedRange && !hasChanges) sheet.close();
+    else onSubmit(exceptions, dateRange);
   }
 
   return (

@@ -169,6 +169,26 @@ describe('the menu of a day', () => {
     );
   });
 
+  it('takes the suggested day off when no other is picked', async () => {
+    const { readCollection } = await renderWeek();
+    await pressButton('Change today');
+    await pressButton(/^Take several days off/);
+
+    await pressButton('Take Tue 13 Apr off');
+
+    expect(readCollection('availabilityExceptions')).toMatchObject([{ date: TODAY }]);
+  });
+
+  it('closes the unchanged days off without a confirmation', async () => {
+    await renderWeek();
+    await pressButton('Change today');
+    await pressButton(/^Take several days off/);
+
+    await pressButton('Close');
+
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  });
+
   it('stores busy time on each chosen date', async () => {
     const { readCollection } = await renderWeek();
     await pressButton('Change today');
