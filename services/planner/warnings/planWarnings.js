@@ -17,11 +17,35 @@ function createPlanMembershipPredicate(generatedAt) {
     session.date > date || (session.date === date && session.startTime >= startTime);
 }
 
+/** Study done before the plan was generated counts only as a final review. */
+function hasSessionBefore(exam, creditedSessions, isInPlan) {
+  const sessions = creditedSessions.filter((session) => !isAfterExam(session, exam));
+  if (sessions.some((session) => session.status === 'planned' || isInPlan(session))) return true;
+  const reviewDate = addDaysToDate(exam.date, -FINAL_REVIEW_DAYS);
+  return sessions.some((session) => session.date >= reviewDate);
+}
+
+/** No fix helps an exam on its own day, so it is reported only if `subject` was never planned. */
+function findExamWarning(subject, wallClock, isInPlan) {
+  const wasPlanned = subject.studiedMinutes > 0 || subject.hasMissedSession;
+  const exams = subject.exams
+    .filter((exam) => (wasPlanned ? exam.date > wallClock.date : isExamUpcoming(exam, wallClock)))
+    .filter((exam) => !hasSessionBefore(exam, subject.creditedSessions, isInPlan));
+  return exams.length > 0 ? { code: 'noSession', subjectId: subject.id, exams } : null;
+}
+
+/** A target is reported until the day before the last exam of `subject`. */
+function findTargetWarning(subject, wallClock) {
+  const { id, exams, targetMinutes, creditedMinutes, sessionMinutes } = subject;
+  if (targetMinutes === null || exams.at(-1).date === wallClock.date) return null;
+  const minutes = targetMinutes - creditedMinutes;
+  return minutes >= sessionMinutes ? { code: 'shortTarget', subjectId: id, minutes } : null;
+}
+
 /**
  * Returns the faults of the plan in `input.sessions`, without running the planner:
  *
- * - `{ code: 'noSession', subjectId, exams }`: the plan has no session before these exams. Study
- *   done before it was generated counts only as a final review.
+ * - `{ code: 'noSession', subjectId, exams }`: the plan has no session before these exams.
  * - `{ code: 'shortTarget', subjectId, minutes }`: a target falls short by a session or more.
  */
 export function listPlanWarnings(input) {
@@ -29,28 +53,10 @@ export function listPlanWarnings(input) {
   const subjects = listPlanSubjects(input, input.sessions, timeline);
   const isInPlan = createPlanMembershipPredicate(input.planSettings.generatedAt ?? input.now);
 
-  function hasSessionBefore(exam, creditedSessions) {
-    const sessions = creditedSessions.filter((session) => !isAfterExam(session, exam));
-    if (sessions.some((session) => session.status === 'planned' || isInPlan(session))) return true;
-    const reviewDate = addDaysToDate(exam.date, -FINAL_REVIEW_DAYS);
-    return sessions.some((session) => session.date >= reviewDate);
-  }
-
-  const examWarnings = subjects.flatMap((subject) => {
-    const exams = subject.exams.filter(
-      (exam) =>
-        isExamUpcoming(exam, timeline.wallClock) &&
-        !hasSessionBefore(exam, subject.creditedSessions),
-    );
-    return exams.length > 0 ? { code: 'noSession', subjectId: subject.id, exams } : [];
-  });
-  const targetWarnings = subjects.flatMap(
-    ({ id, targetMinutes, creditedMinutes, sessionMinutes }) => {
-      const minutes = (targetMinutes ?? 0) - creditedMinutes;
-      return minutes >= sessionMinutes ? { code: 'shortTarget', subjectId: id, minutes } : [];
-    },
-  );
-  return [...examWarnings, ...targetWarnings];
+  return [
+    ...subjects.map((subject) => findExamWarning(subject, timeline.wallClock, isInPlan)),
+    ...subjects.map((subject) => findTargetWarning(subject, timeline.wallClock)),
+  ].filter(Boolean);
 }
 
 /** Returns whether a warning is a target shortfall that ticking `missedSessions` would resolve. */

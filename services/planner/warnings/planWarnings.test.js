@@ -1,5 +1,11 @@
 import { buildPlanInput } from '../../../test/builders/planner';
-import { buildExam, buildLog, buildSession, buildSubject } from '../../../test/builders/records';
+import {
+  TODAY,
+  buildExam,
+  buildLog,
+  buildSession,
+  buildSubject,
+} from '../../../test/builders/records';
 import { listPlanWarnings, isMissedShortfall } from './planWarnings';
 
 const exam = buildExam({ date: '2027-04-20' });
@@ -60,6 +66,27 @@ describe('a target', () => {
 
   it('is met when less than one session is missing', () => {
     expect(listTargetWarnings(150)).toEqual([]);
+  });
+});
+
+describe('the day of the last exam', () => {
+  const exams = [buildExam({ date: TODAY, startTime: '14:00' })];
+
+  it.each(['done', 'skipped', 'planned'])('has no warning after an early %s session', (status) => {
+    const sessions = [buildSession({ date: '2027-04-05', status })];
+
+    expect(listWarnings({ exams, sessions })).toEqual([]);
+  });
+
+  it('has no warning for a target that fell short', () => {
+    const subjects = [buildSubject({ targetMinutes: 300 })];
+    const sessions = [buildSession({ date: '2027-04-12', status: 'done' })];
+
+    expect(listWarnings({ subjects, exams, sessions })).toEqual([]);
+  });
+
+  it('has a warning for a subject that was never planned', () => {
+    expect(listWarnings({ exams })).toEqual([{ code: 'noSession', subjectId: 'maths', exams }]);
   });
 });
 
