@@ -112,6 +112,16 @@ test('a target that falls short', async ({ page }) => {
   await captureWhenVisible(page, 'Raising your daily maximum', 'generation-short-target');
 });
 
+test('a target that leaves another subject little time', async ({ page }) => {
+  const season = buildSubjectsWithExams(
+    { name: 'Maths', targetMinutes: 14 * 60 },
+    { name: 'History', colour: SUBJECT_COLORS[1].light },
+  );
+  await openApp(page, { data: buildPlannableData(season) });
+  await tapButton(page, 'Generate plan');
+  await captureWhenVisible(page, 'Give it a target too', 'generation-low-share');
+});
+
 test('a second season', async ({ page }) => {
   const data = buildPlannableData({
     sessions: [buildSession({ date: '2027-01-12', status: 'done' })],

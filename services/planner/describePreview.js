@@ -28,6 +28,15 @@ function describeShortTargets(warnings, { t }) {
   return count > 0 && { tone: 'warning', message: t('generation.outcome.shortTargets', { count }) };
 }
 
+function describeLowShares(warnings, subjects, { t }) {
+  const lowShares = warnings.filter((warning) => warning.code === 'lowShare');
+  const [name] = listSubjectNames(lowShares, subjects);
+  const count = lowShares.length;
+  return (
+    count > 0 && { tone: 'warning', message: t('generation.outcome.lowShares', { count, name }) }
+  );
+}
+
 function describeShortfall(
   { exam, examFocusMinutes, balancedMinutes },
   subjects,
@@ -51,6 +60,7 @@ export function listOutcomes({ plans, shortfall, subjects }, strategy, textConte
   return [
     describeCoverage(warnings, subjects, textContext),
     describeShortTargets(warnings, textContext),
+    describeLowShares(warnings, subjects, textContext),
     strategy === 'balanced' && shortfall && describeShortfall(shortfall, subjects, textContext),
   ].filter(Boolean);
 }

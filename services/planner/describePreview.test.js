@@ -33,6 +33,14 @@ it('counts the targets that would fall short', () => {
   expect(listMessages(preview, 'balanced')).toContain('1 target would fall short');
 });
 
+it('names a subject to which a target would leave little time', () => {
+  const season = buildSubjectsWithExams({ targetMinutes: 19 * 45 }, { name: 'Art' });
+
+  expect(listMessages(buildPreview(['Maths', 'Art'], season), 'balanced')).toContain(
+    'Art would get little time',
+  );
+});
+
 it('says when no session would fit', () => {
   const preview = buildPreview(['Maths'], { planSettings: { maxDailyMin: 30 } });
 

@@ -4,24 +4,35 @@ import { getRangeMinutes } from '../../../utils/timeRanges';
 import { DAILY_MINUTES_RANGE } from '../../limits';
 import { STRATEGIES, createPlanContext } from '../generatePlan';
 import { SESSION_LENGTHS } from './planFixes';
+import { WARNING_CODES } from './planWarnings';
 
 const DAILY_MAXIMUM_STEP_MINUTES = 30;
-// A target tries only this many lengths, because still shorter sessions lose more time to breaks.
-const TARGET_LENGTH_COUNT = 2;
+// A fix for too few minutes tries only this many lengths, as still shorter ones lose more to breaks.
+const MAX_LENGTH_COUNT = 2;
 
-/** Totals the exams or minutes that `warnings` with `code` lack, for one subject or for all. */
+/** Returns the minutes or exams that `warning` lacks, or 1 when it has no amount. */
+function getDeficit({ minutes, exams }) {
+  return minutes ?? exams?.length ?? 1;
+}
+
+/** Totals the deficits of the `warnings` with `code`, for one subject or for all. */
 function sumDeficit(warnings, code, subjectId = null) {
   const matches = warnings.filter(
     (warning) => warning.code === code && (subjectId === null || warning.subjectId === subjectId),
   );
-  return sumBy(matches, (warning) => warning.minutes ?? warning.exams.length);
+  return sumBy(matches, getDeficit);
 }
 
-/** Returns how much of `warning` goes in `nextWarnings`, or 0 if other subjects lose as much. */
+/**
+ * Returns how much of `warning` goes in `nextWarnings`, or 0 if other subjects lose as much or a
+ * more severe deficit grows.
+ */
 function getGain({ code, subjectId }, warnings, nextWarnings) {
   const getReduction = (...filter) =>
     sumDeficit(warnings, ...filter) - sumDeficit(nextWarnings, ...filter);
-  const isImprovement = getReduction(code) > 0 && getReduction('noSession') >= 0;
+  const moreSevereCodes = WARNING_CODES.slice(0, WARNING_CODES.indexOf(code));
+  const isImprovement =
+    getReduction(code) > 0 && moreSevereCodes.every((other) => getReduction(other) >= 0);
   return isImprovement ? getReduction(code, subjectId) : 0;
 }
 
@@ -108,7 +119,7 @@ export function createFixFinder(input, warnings, previewFix) {
     });
     return code === 'noSession'
       ? fixes
-      : fixes.filter((fix) => fix.subjectId).slice(0, TARGET_LENGTH_COUNT);
+      : fixes.filter((fix) => fix.subjectId).slice(0, MAX_LENGTH_COUNT);
   }
 
   /** Yields each candidate, or a promise of it, only once the earlier ones have been tried. */
@@ -122,7 +133,7 @@ export function createFixFinder(input, warnings, previewFix) {
   }
 
   return async function findFix(warning) {
-    const deficit = sumDeficit([warning], warning.code);
+    const deficit = getDeficit(warning);
     let bestFix = null;
     for (const candidate of generateCandidates(warning)) {
       const fix = await candidate;

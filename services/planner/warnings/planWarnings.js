@@ -6,6 +6,10 @@ import { generatePlan } from '../generatePlan';
 import { listPlanSubjects } from '../planSubjects';
 import { isAfterExam } from '../retainedSessions';
 import { createTimeline } from '../timeline';
+import { findLowShareWarning } from './findLowShareWarning';
+
+/** Most severe first. */
+export const WARNING_CODES = ['noSession', 'shortTarget', 'lowShare'];
 
 // A done session this close to an exam was its final review. It reaches from Friday to Monday.
 const FINAL_REVIEW_DAYS = 3;
@@ -47,6 +51,7 @@ function findTargetWarning(subject, wallClock) {
  *
  * - `{ code: 'noSession', subjectId, exams }`: the plan has no session before these exams.
  * - `{ code: 'shortTarget', subjectId, minutes }`: a target falls short by a session or more.
+ * - `{ code: 'lowShare', subjectId }`: targets leave little time to a subject without one.
  */
 export function listPlanWarnings(input) {
   const timeline = createTimeline(input.now);
@@ -56,6 +61,7 @@ export function listPlanWarnings(input) {
   return [
     ...subjects.map((subject) => findExamWarning(subject, timeline.wallClock, isInPlan)),
     ...subjects.map((subject) => findTargetWarning(subject, timeline.wallClock)),
+    ...subjects.map((subject) => findLowShareWarning(subject, subjects, timeline)),
   ].filter(Boolean);
 }
 

@@ -1,4 +1,8 @@
-import { buildPlanInput } from '../../../test/builders/planner';
+import {
+  buildPlanInput,
+  buildSessionsOn,
+  buildSubjectsWithExams,
+} from '../../../test/builders/planner';
 import {
   TODAY,
   buildExam,
@@ -6,6 +10,7 @@ import {
   buildSession,
   buildSubject,
 } from '../../../test/builders/records';
+import { listDates } from '../../../utils/dates';
 import { listPlanWarnings, isMissedShortfall } from './planWarnings';
 
 const exam = buildExam({ date: '2027-04-20' });
@@ -66,6 +71,35 @@ describe('a target', () => {
 
   it('is met when less than one session is missing', () => {
     expect(listTargetWarnings(150)).toEqual([]);
+  });
+});
+
+describe('a subject with one session beside a subject with twenty', () => {
+  const maths = { name: 'Maths', targetMinutes: 20 * 45, examDates: ['2027-05-10'] };
+  const art = { name: 'Art', examDates: ['2027-05-10'] };
+  const sessions = [
+    ...buildSessionsOn(listDates('2027-04-20', '2027-05-09')),
+    buildSession({ subjectId: 'art' }),
+  ];
+  const listShareWarnings = (subjectDefinitions, overrides) =>
+    listWarnings({ ...buildSubjectsWithExams(...subjectDefinitions), sessions, ...overrides });
+
+  it('is reported when only the other has a target', () => {
+    expect(listShareWarnings([maths, art])).toEqual([{ code: 'lowShare', subjectId: 'art' }]);
+  });
+
+  it.each([
+    ['neither has a target', [{ ...maths, targetMinutes: null }, art]],
+    ['it has a target of its own', [maths, { ...art, targetMinutes: 60 }]],
+    ['its exam precedes those sessions', [maths, { ...art, examDates: ['2027-04-20'] }]],
+  ])('is not reported when %s', (_, subjectDefinitions) => {
+    expect(listShareWarnings(subjectDefinitions)).toEqual([]);
+  });
+
+  it('is not reported when it was studied earlier', () => {
+    const logs = [buildLog({ subjectId: 'art', minutes: 120 })];
+
+    expect(listShareWarnings([maths, art], { logs })).toEqual([]);
   });
 });
 

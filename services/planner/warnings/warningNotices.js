@@ -9,7 +9,15 @@ import { createFixPreviewer } from './planFixes';
 import { listPlanWarnings } from './planWarnings';
 
 // Every other cause leads to the Availability screen.
-const SUBJECT_CAUSE_CODES = ['longerThanSlots', 'noTimeInWindow', 'examToday', 'beyondHorizon'];
+const SUBJECT_CAUSE_CODES = [
+  'longerThanSlots',
+  'noTimeInWindow',
+  'examToday',
+  'beyondHorizon',
+  'takenByTargets',
+];
+// The cause of a 'noSession' warning varies, and comes from `findCauseCode`.
+const CAUSE_CODE_BY_WARNING_CODE = { shortTarget: 'noTimeForTarget', lowShare: 'takenByTargets' };
 
 /** Returns the `key` of the notice for one of the results of `listPlanWarnings`. */
 export function getWarningKey({ code, subjectId }) {
@@ -19,9 +27,8 @@ export function getWarningKey({ code, subjectId }) {
 /** Returns the headline of one of the results of `listPlanWarnings`. */
 export function getWarningTitle({ code, subjectId, minutes }, subjects, { t, formatter }) {
   const { name } = findById(subjects, subjectId);
-  return code === 'noSession'
-    ? t('generation.warnings.noSession', { name })
-    : t('generation.warnings.shortTarget', { name, duration: formatter.formatDuration(minutes) });
+  const duration = minutes && formatter.formatDuration(minutes);
+  return t(`generation.warnings.${code}`, { name, duration });
 }
 
 /** Returns the locale `key` and `values` that name the change made by `fix`. */
@@ -59,7 +66,7 @@ function getDestination(causeCode, subjectId) {
 }
 
 function describeCause(input, { code, subjectId, exams }, t) {
-  const causeCode = code === 'noSession' ? findCauseCode(input, exams[0]) : 'noTimeForTarget';
+  const causeCode = CAUSE_CODE_BY_WARNING_CODE[code] ?? findCauseCode(input, exams[0]);
   const { name, route } = getDestination(causeCode, subjectId);
   return {
     route,

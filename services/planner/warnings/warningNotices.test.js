@@ -102,6 +102,36 @@ it('says how much a fix adds when it cannot cover a target', async () => {
   expect(notice.message).toBe('Raising your daily maximum to 1 h 30 min would add 7 h 30 min.');
 });
 
+describe('a subject that a target cuts to its final review', () => {
+  const season = buildSubjectsWithExams(
+    { name: 'Art', priority: 'high' },
+    { name: 'Maths', targetMinutes: 19 * 45 },
+  );
+
+  it('is offered a higher daily maximum', async () => {
+    const notices = await listPlanNotices({
+      ...season,
+      availabilitySlots: buildWeekdaySlots({ endTime: '22:00' }),
+      planSettings: { maxDailyMin: 90 },
+    });
+
+    expect(notices).toMatchObject([
+      {
+        title: 'Subjects with a target leave little time for Art',
+        message: 'Raising your daily maximum to 2 h 30 min would give it more.',
+      },
+    ]);
+  });
+
+  it('leads to its page when every fix would cost the target', async () => {
+    const availabilitySlots = buildWeekdaySlots({ endTime: '18:40' });
+
+    expect(await listPlanNotices({ ...season, availabilitySlots })).toMatchObject([
+      { message: 'Give it a target too, or lower theirs.', route: '/subject/art' },
+    ]);
+  });
+});
+
 describe('a day off on the only day before an exam', () => {
   const overrides = {
     ...buildExamsTomorrow('Maths'),

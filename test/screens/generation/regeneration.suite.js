@@ -111,8 +111,8 @@ describe('a new season', () => {
 });
 
 describe.each([
-  ['after the last exam', '2027-05-01', /Maths on Sat 1 May now falls after/],
-  ['on a day off', '2027-04-20', /Maths on Tue 20 Apr falls when you’re not available/],
+  ['after the last exam', '2027-05-01', /Maths on Sat 1 May at 17:00 now falls after/],
+  ['on a day off', '2027-04-20', /Maths on Tue 20 Apr at 17:00 falls when you’re not available/],
 ])('a locked session %s', (_, date, optionName) => {
   const session = buildSession({ date, locked: true });
   const data = { sessions: [session], availabilityExceptions: [buildException('2027-04-20')] };
