@@ -1,4 +1,5 @@
 import { getTolerance, listGaps } from './rowPositions';
+import { listSections } from './ruledDates';
 
 // A "span" is `{ start, end }`: the gaps at which the merged cell of a date may start and end.
 
@@ -48,12 +49,15 @@ function selectAdjoiningSpans(spansByDate) {
 export function matchCentredDates(table, canShareDate = () => true) {
   const { rows, dateCells } = table;
   const boundaries = listBoundaries(table);
+  const sections = listSections(table);
+  const crossesRuling = ({ start, end }) =>
+    sections.some(({ startIndex }) => start.rowIndex < startIndex && startIndex < end.rowIndex);
   const spansByDate = selectAdjoiningSpans(
     dateCells.map((cell, index) =>
       boundaries[index]
         .flatMap((start) => boundaries[index + 1].map((end) => ({ start, end })))
         .filter(({ start, end }) => start.rowIndex < end.rowIndex)
-        .filter((span) => isCentred(cell, span, getTolerance(rows[0])))
+        .filter((span) => isCentred(cell, span, getTolerance(rows[0])) && !crossesRuling(span))
         .filter(({ start, end }) => canShareDate(rows.slice(start.rowIndex, end.rowIndex))),
     ),
   );

@@ -51,13 +51,14 @@ function getLeadingLayout(tables) {
 /** Returns the layout of `tables`, which are pages of one document. */
 export function findDateLayout(tables) {
   if (tables.length === 0) return LEADING_LAYOUT;
+  const canBeCentred = tables.every((table) => matchCentredDates(table));
   const hasRulings = tables.some((table) => listSections(table).length > 1);
   if (hasRulings && tables.every(matchRuledDates)) {
-    return { matchDates: matchRuledDates, canInherit: tables.every(hasLeadingRuledDates) };
+    const canInherit = !canBeCentred && tables.every(hasLeadingRuledDates);
+    return { matchDates: matchRuledDates, canInherit };
   }
 
   const canBeLeading = tables.every(matchLeadingDates);
-  const canBeCentred = tables.every((table) => matchCentredDates(table));
   const seemsCentred = !hasDateAboveRows(tables[0]) && tables.some(hasDateBetweenRows);
   if (!canBeLeading) {
     return canBeCentred && !tables.every(mayHaveUnscheduledExams) ? CENTRED_LAYOUT : UNKNOWN_LAYOUT;

@@ -41,6 +41,10 @@ describe('a date that is centred beside its rows', () => {
     expect(sittings.slice(1)).toEqual(SECOND_DAY_SITTINGS);
   });
 
+  it('does not apply across a ruling', async () => {
+    expect(await readSittings([HEADER, ...THREE_ROWS, [107]])).toEqual(['Law 2027-05-14 13:00']);
+  });
+
   it('does not apply to exams that have no time', async () => {
     const page = [
       [60, 'Date', 'Code', 'Subject'],
@@ -230,6 +234,21 @@ describe('a date that starts its rows', () => {
     ]);
 
     expect(sittings).toEqual(['Maths 2027-05-13 09:00']);
+  });
+
+  it('does not pass a ruling that has another date below it', async () => {
+    const page = [
+      HEADER,
+      [80, '12 May 2027', '09:00', 'Music'],
+      [100, '13 May 2027', '09:00', 'Maths'],
+      [107],
+      [120, '', '11:00', 'Art'],
+      [140, '14 May 2027', '13:00', 'Law'],
+    ];
+
+    const { ignoredRows } = await parseBytes(buildUnruledPdf([page]));
+
+    expect(ignoredRows).toMatchObject([{ title: 'Art' }]);
   });
 
   it('ends at "TBC"', async () => {

@@ -1,4 +1,4 @@
-import { MAX_LINE_SPACING, POSITION_TOLERANCE } from '../textLines';
+import { POSITION_TOLERANCE } from '../textLines';
 
 // In a table without space between its rows, `groupRows` may join a wrapped line to the wrong
 // neighbour. No position here depends on that choice.
@@ -36,9 +36,9 @@ function listGapsAbove(rows, rowIndex) {
 /** Returns the gaps between `rows`, and one as tall as any of them above and below the table. */
 export function listGaps(rows, dateCells) {
   const innerGaps = rows.slice(1).flatMap((_, index) => listGapsAbove(rows, index + 1));
-  const [firstLine] = rows[0].lines;
-  const height = Math.max(firstLine.size * MAX_LINE_SPACING, ...innerGaps.map(getHeight));
-  const [top, bottom] = [firstLine.y, rows.at(-1).lines.at(-1).y];
+  // Nothing shows the height of a single row.
+  const height = rows.length > 1 ? Math.max(...innerGaps.map(getHeight)) : Infinity;
+  const [top, bottom] = [rows[0].y, rows.at(-1).lines.at(-1).y];
   return [
     { top: Math.min(top, dateCells[0].top) - height, bottom: top, rowIndex: 0 },
     ...innerGaps,

@@ -1,13 +1,14 @@
 import { groupBy } from '../../../../utils/collections';
 import { listRulingsAcross } from '../rulings';
 
-/** Splits the rows of `table` at the rulings that cross its date column, as `{ rows, hasDate }`. */
+/** Splits the rows of `table` at the rulings that cross its date column. */
 export function listSections({ rows, dateCells, segments }) {
   const rulingPositions = listRulingsAcross(segments, [dateCells[0].x]);
   const countRulingsAbove = (item) => rulingPositions.filter((y) => y < item.y).length;
   const cellsByCount = groupBy(dateCells, countRulingsAbove);
   return [...groupBy(rows, countRulingsAbove)].map(([count, sectionRows]) => ({
     rows: sectionRows,
+    startIndex: rows.indexOf(sectionRows[0]),
     hasDate: cellsByCount.has(count),
   }));
 }
