@@ -6,9 +6,9 @@ import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
 import { parseBackup } from '../../services/backup/parseBackup';
+import { getLocalStart } from '../../services/progress/logTimes';
 import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
-import { toTimeString, toWallClock } from '../../utils/times';
 import { navigateToTab } from '../navigation/navigateToTab';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -21,13 +21,13 @@ import { RestoreErrorSheet } from './RestoreErrorSheet';
 function CreationTime({ createdAt }) {
   const { t } = useTranslation();
   const { formatDateWithYear, formatTime } = useFormatter();
-  const { date, minuteOfDay } = toWallClock(createdAt);
+  const { date, startTime } = getLocalStart(createdAt);
 
   return (
     <AppText variant="caption" color="textSecondary">
       {t('backup.createdAt', {
         date: formatDateWithYear(date),
-        time: formatTime(toTimeString(minuteOfDay)),
+        time: formatTime(startTime),
       })}
     </AppText>
   );

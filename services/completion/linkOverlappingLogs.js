@@ -1,8 +1,11 @@
 import { groupBy } from '../../utils/collections';
-import { upsertRecords } from '../../utils/records';
+import { sortByStart, upsertRecords } from '../../utils/records';
 import { doRangesOverlap } from '../../utils/timeRanges';
 import { toInstant } from '../../utils/times';
+import { MAX_LOG_COUNT } from '../limits';
 import { getLogDate, toEpochRange } from '../progress/logTimes';
+import { findLinkedSession, getRemainingMinutes } from '../progress/sessionCompletion';
+import { toConsecutiveLogs } from './logChanges';
 
 function isDuringSession(log, session) {
   return (
@@ -14,9 +17,31 @@ function isDuringSession(log, session) {
   );
 }
 
+/** Divides `minutes` among `sessions`, as `{ sessionId, minutes }`. The last takes any surplus. */
+function allocateMinutes([session, ...laterSessions], minutes, logs) {
+  if (laterSessions.length === 0) return [{ sessionId: session.id, minutes }];
+  const ownMinutes = Math.min(minutes, getRemainingMinutes(session, logs));
+  return [
+    { sessionId: session.id, minutes: ownMinutes },
+    ...allocateMinutes(laterSessions, minutes - ownMinutes, logs),
+  ].filter((part) => part.minutes > 0);
+}
+
+/** Returns the logs that replace `log`, or none when it stays as it is. */
+function listLinkedLogs(log, tickedSessions, logs) {
+  const sessions = tickedSessions.filter((session) => isDuringSession(log, session));
+  const isExtraStudy = log.sessionId === null;
+  if (sessions.length === 0 || !(isExtraStudy || findLinkedSession(log, sessions))) return [];
+
+  const otherLogs = logs.filter(({ id }) => id !== log.id);
+  const parts = allocateMinutes(sortByStart(sessions), log.minutes, otherLogs);
+  return isExtraStudy || parts.length > 1 ? toConsecutiveLogs(log, parts) : [];
+}
+
 /**
- * Returns `logs` in which each unlinked log on one of `dates` is linked to the ticked session of
- * its subject that it overlaps. Otherwise the tick and the log would both count those minutes.
+ * Returns `logs` in which each log on one of `dates` is divided among the ticked sessions of its
+ * subject that it overlaps, unless it counts toward another session. Otherwise a tick and the log
+ * would both count those minutes. Nothing changes when the result would exceed MAX_LOG_COUNT.
  */
 export function linkOverlappingLogs({ sessions, logs }, dates) {
   const tickedSessionsByDate = groupBy(
@@ -26,11 +51,8 @@ export function linkOverlappingLogs({ sessions, logs }, dates) {
     (session) => session.date,
   );
   const linkedLogs = logs
-    .filter((log) => log.sessionId === null && tickedSessionsByDate.has(getLogDate(log)))
-    .flatMap((log) => {
-      const daySessions = tickedSessionsByDate.get(getLogDate(log));
-      const session = daySessions.find((candidate) => isDuringSession(log, candidate));
-      return session ? { ...log, sessionId: session.id } : [];
-    });
-  return upsertRecords(logs, linkedLogs);
+    .filter((log) => tickedSessionsByDate.has(getLogDate(log)))
+    .flatMap((log) => listLinkedLogs(log, tickedSessionsByDate.get(getLogDate(log)), logs));
+  const nextLogs = upsertRecords(logs, linkedLogs);
+  return nextLogs.length > MAX_LOG_COUNT ? logs : nextLogs;
 }

@@ -1,3 +1,6 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { createId, sumMinutes } from '../../utils/records';
 import { MAX_LOG_COUNT } from '../limits';
 
 /**
@@ -17,4 +20,14 @@ export function getSessionEffect(previousSessions, sessions) {
 /** Returns true when `logs` can take no further log. */
 export function isHistoryFull(logs) {
   return logs.length >= MAX_LOG_COUNT;
+}
+
+/** Returns `log` as consecutive `parts`, each `{ sessionId, minutes }`. The first keeps its id. */
+export function toConsecutiveLogs(log, parts) {
+  return parts.map((part, index) => ({
+    ...log,
+    ...part,
+    id: index === 0 ? log.id : createId(),
+    startedAt: addMinutes(log.startedAt, sumMinutes(parts.slice(0, index))).toISOString(),
+  }));
 }

@@ -1,8 +1,7 @@
 // A "run" is a session and the back-to-back sessions of its subject that one period of study can
 // go through, timed or typed.
-import { addMinutes } from 'date-fns/addMinutes';
-
-import { createId, sortByStart, sumMinutes } from '../../utils/records';
+import { sortByStart } from '../../utils/records';
+import { toConsecutiveLogs } from '../completion/logChanges';
 import { BREAK_MINUTES_RANGE, MAX_LOG_COUNT } from '../limits';
 import {
   findLinkedSession,
@@ -72,13 +71,10 @@ export function splitLog(log, { sessions, logs }) {
   const freeLogCount = MAX_LOG_COUNT - otherLogs.length;
   const parts = splitAcrossRun(run.slice(0, freeLogCount), log.minutes, otherLogs);
 
-  return parts.map(({ session, minutes }, index) => ({
-    id: index === 0 ? log.id : createId(),
-    subjectId: log.subjectId,
-    sessionId: session?.id ?? null,
-    startedAt: addMinutes(log.startedAt, sumMinutes(parts.slice(0, index))).toISOString(),
-    minutes,
-  }));
+  return toConsecutiveLogs(
+    log,
+    parts.map(({ session, minutes }) => ({ sessionId: session?.id ?? null, minutes })),
+  );
 }
 
 /** Returns the sessions that the results of `splitLog` count toward. */
