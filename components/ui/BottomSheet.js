@@ -11,21 +11,21 @@ import { AppText } from './AppText';
 import { createSheetComponent } from './createSheetComponent';
 import { IconButton } from './IconButton';
 import { IsGroupedContext } from './SheetGroup';
-import { IsModalShownContext, SheetModal } from './SheetModal';
+import { ModalContext, SheetModal } from './SheetModal';
 import { SheetPanel } from './SheetPanel';
 
 /** Takes the screen reader's focus once it is on screen. */
 function SheetTitle({ children }) {
   const { screenReader } = useServices();
-  const isModalShown = useContext(IsModalShownContext);
+  const { titleId, isShown } = useContext(ModalContext);
   const titleRef = useRef(null);
 
   useEffect(() => {
-    if (isModalShown) screenReader.focus(titleRef.current);
-  }, [isModalShown, screenReader]);
+    if (isShown) screenReader.focus(titleRef.current);
+  }, [isShown, screenReader]);
 
   return (
-    <AppText ref={titleRef} role="heading" variant="title">
+    <AppText ref={titleRef} id={titleId} role="heading" variant="title">
       {children}
     </AppText>
   );
@@ -96,13 +96,7 @@ function BottomSheetContent({
     </SheetPanel>
   );
 
-  if (isGrouped) return panel;
-
-  return (
-    <SheetModal sheet={sheet} label={title}>
-      {panel}
-    </SheetModal>
-  );
+  return isGrouped ? panel : <SheetModal sheet={sheet}>{panel}</SheetModal>;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { createContext, useEffect, useState } from 'react';
+import { createContext, useEffect, useId, useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,8 +8,8 @@ import { useSheetStack } from '../../hooks/useSheetStack';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { MOTION_DURATION_MS, SHEET_EXIT_DURATION_MS } from '../../theme/tokens';
 
-/** True once the system has presented the enclosing modal. */
-export const IsModalShownContext = createContext(false);
+/** Holds the `titleId` that names the enclosing modal, and whether it `isShown` yet. */
+export const ModalContext = createContext(null);
 
 function Backdrop({ isOpen, onPress }) {
   const styles = useStyles();
@@ -54,9 +54,10 @@ function useIsModalVisible({ isOpen, finishClosing }) {
 }
 
 /** The modal and backdrop behind the panel of a `BottomSheet`. */
-export function SheetModal({ sheet, label, children }) {
+export function SheetModal({ sheet, children }) {
   const isModalVisible = useIsModalVisible(sheet);
   const { closeTopSheet } = useSheetStack();
+  const titleId = useId();
   const [isShown, setIsShown] = useState(false);
 
   return (
@@ -64,7 +65,7 @@ export function SheetModal({ sheet, label, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
+      aria-labelledby={titleId}
       visible={isModalVisible}
       onShow={() => setIsShown(true)}
       onDismiss={sheet.isOpen ? undefined : sheet.finishClosing}
@@ -73,7 +74,7 @@ export function SheetModal({ sheet, label, children }) {
       {/* A modal is a separate native window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Backdrop isOpen={sheet.isOpen} onPress={closeTopSheet} />
-        <IsModalShownContext value={isShown}>{children}</IsModalShownContext>
+        <ModalContext value={{ titleId, isShown }}>{children}</ModalContext>
       </GestureHandlerRootView>
     </Modal>
   );

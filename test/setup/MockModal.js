@@ -1,8 +1,8 @@
 import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
 
-// The labels of the modals that the enclosing modal, or else the app, is presenting.
-const PresentedLabelsContext = createContext(new Set());
+// The title ids of the modals that the enclosing modal, or else the app, is presenting.
+const PresentedIdsContext = createContext(new Set());
 
 let presentedModalCount = 0;
 
@@ -11,25 +11,25 @@ export function getModalCount() {
   return presentedModalCount;
 }
 
-function PresentedModal({ label, onRequestClose, children }) {
-  const siblingLabels = useContext(PresentedLabelsContext);
-  const [childLabels] = useState(() => new Set());
+function PresentedModal({ 'aria-labelledby': titleId, onRequestClose, children }) {
+  const siblingIds = useContext(PresentedIdsContext);
+  const [childIds] = useState(() => new Set());
 
   useEffect(() => {
-    if (Platform.OS === 'ios' && siblingLabels.size > 0) {
-      throw new Error(`iOS cannot present modal "${label}" beside modal "${[...siblingLabels]}"`);
+    if (Platform.OS === 'ios' && siblingIds.size > 0) {
+      throw new Error(`iOS cannot present modal ${titleId} beside modal ${[...siblingIds]}`);
     }
-    siblingLabels.add(label);
+    siblingIds.add(titleId);
     presentedModalCount += 1;
     return () => {
-      siblingLabels.delete(label);
+      siblingIds.delete(titleId);
       presentedModalCount -= 1;
     };
-  }, [label, siblingLabels]);
+  }, [titleId, siblingIds]);
 
   return (
     <View testID="modal" onRequestClose={onRequestClose}>
-      <PresentedLabelsContext value={childLabels}>{children}</PresentedLabelsContext>
+      <PresentedIdsContext value={childIds}>{children}</PresentedIdsContext>
     </View>
   );
 }
@@ -38,7 +38,7 @@ function PresentedModal({ label, onRequestClose, children }) {
  * Unlike React Native's own mock, this reports `onShow`. As on iOS, it also reports `onDismiss` and
  * refuses a sibling.
  */
-export function MockModal({ visible, 'aria-label': label, onShow, onDismiss, ...modalProps }) {
+export function MockModal({ visible, onShow, onDismiss, ...modalProps }) {
   const reportVisibility = useEffectEvent(() => {
     if (visible) onShow?.();
     else if (Platform.OS === 'ios') onDismiss?.();
@@ -48,5 +48,5 @@ export function MockModal({ visible, 'aria-label': label, onShow, onDismiss, ...
     reportVisibility();
   }, [visible]);
 
-  return visible ? <PresentedModal label={label} {...modalProps} /> : null;
+  return visible ? <PresentedModal {...modalProps} /> : null;
 }
