@@ -161,6 +161,19 @@ describe('the out-of-date notice', () => {
     expect(screen.queryByText(OUT_OF_DATE_TEXT)).not.toBeOnTheScreen();
   });
 
+  it('is absent once every exam is over', async () => {
+    const data = buildPlannableData({
+      exams: [buildExam({ date: '2027-04-12' })],
+      sessions: [buildSession({ date: '2027-04-09', status: 'done' })],
+      planSettings: { inputHash: 'stale' },
+    });
+
+    await renderApp({ data });
+
+    expect(screen.getByText('All exams are over')).toBeOnTheScreen();
+    expect(screen.queryByText(OUT_OF_DATE_TEXT)).not.toBeOnTheScreen();
+  });
+
   it('returns when the regeneration is undone', async () => {
     await renderPlanWithMovedExam();
     await pressButton(OUT_OF_DATE_TEXT);
