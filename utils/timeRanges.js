@@ -1,4 +1,10 @@
-import { MINUTES_PER_DAY, toEndTimeString, toMinuteOfDay, toTimeString } from './times';
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  toEndTimeString,
+  toMinuteOfDay,
+  toTimeString,
+} from './times';
 
 // A "range" is `{ startMinute, endMinute }`, in minutes since midnight. A day's ranges are sorted,
 // and no two of them overlap or touch.
@@ -94,4 +100,12 @@ export function moveStartTime(times, startTime) {
   if (isOvernight(times) || startTime < times.endTime) return { ...times, startTime };
   const endMinute = toMinuteOfDay(startTime) + getDurationMinutes(times);
   return { startTime, endTime: toEndTimeString(endMinute) };
+}
+
+/** Returns the minute of each hour of `range`, which lasts whole hours, with both its ends. */
+export function listHourMinutes(range) {
+  return Array.from(
+    { length: getRangeMinutes(range) / MINUTES_PER_HOUR + 1 },
+    (_, index) => range.startMinute + index * MINUTES_PER_HOUR,
+  );
 }

@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { BREAK_MINUTES_RANGE } from '../../services/limits';
 import { SPACING } from '../../theme/tokens';
+import { getEarlierDate } from '../../utils/dates';
 import { Card } from '../ui/Card';
 import { DateField } from '../ui/form/DateField';
 import { Stepper } from '../ui/form/Stepper';
@@ -37,7 +38,7 @@ export function PlanSettingsCard() {
       <DateField
         label={t('availability.settings.planStart')}
         value={planStartField.value}
-        minDate={savedPlanStart < today ? savedPlanStart : today}
+        minDate={getEarlierDate(savedPlanStart, today)}
         onChange={planStartField.onChange}
       />
     </Card>

@@ -1,6 +1,7 @@
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanInput } from '../../hooks/usePlanInput';
 import { useTranslation } from '../../hooks/useTranslation';
+import { describeTimes } from '../../services/availability/availabilityText';
 import {
   addExceptions,
   listBusyTimes,
@@ -9,7 +10,7 @@ import {
   removeDaysOff,
 } from '../../services/availability/exceptions';
 import { createBusyTimeValues } from '../../services/dayChanges/createBusyTimeValues';
-import { describeDaysOff, describeTimes } from '../../services/dayChanges/dayChangeText';
+import { describeDaysOff } from '../../services/dayChanges/dayChangeText';
 import * as icons from '../../theme/icons';
 import { containsDate } from '../../utils/dateRanges';
 import { toWallClock } from '../../utils/times';

@@ -11,11 +11,12 @@ import { isExamUpcoming } from '../../services/exams/examSchedule';
 import { describeShortExamCountdown } from '../../services/exams/examText';
 import { findTimedSession } from '../../services/progress/sessionCompletion';
 import { findNextSession, findTargetExam } from '../../services/sessions/sessionQueries';
+import { getSessionStart } from '../../services/sessions/sessionStatus';
 import { getSessionTitleParts } from '../../services/sessions/sessionText';
 import { describeTopicReason } from '../../services/topics/topicText';
 import * as icons from '../../theme/icons';
 import { SPACING } from '../../theme/tokens';
-import { toMinuteOfDay, toWallClock } from '../../utils/times';
+import { toWallClock } from '../../utils/times';
 import { TITLE_LINE_LIMIT } from '../sessions/useSessionDetails';
 import { LatestNote } from '../topics/LatestNote';
 import { AppText } from '../ui/AppText';
@@ -26,8 +27,8 @@ import { SubjectDot } from '../ui/SubjectDot';
 import { CardOverline } from './CardOverline';
 import { useTodayExam } from './useTodayExam';
 
-function isSessionAfterExam({ date, startTime }, exam) {
-  return !isExamUpcoming(exam, { date, minuteOfDay: toMinuteOfDay(startTime) });
+function isSessionAfterExam(session, exam) {
+  return !isExamUpcoming(exam, getSessionStart(session));
 }
 
 function describeTarget(session, subject, { exams, today, t }) {

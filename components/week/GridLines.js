@@ -4,6 +4,7 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { RADIUS } from '../../theme/tokens';
+import { listHourMinutes } from '../../utils/timeRanges';
 import { MINUTES_PER_HOUR, toWallClock } from '../../utils/times';
 import { AppText } from '../ui/AppText';
 import { HOUR_LABEL_WIDTH, getMinuteTop } from './timetableGeometry';
@@ -14,10 +15,10 @@ const NOW_DOT_SIZE = 8;
 export function HourLines({ scale }) {
   const styles = useStyles();
   const { formatHour } = useFormatter();
-  const hourMinutes = Array.from(
-    { length: scale.endHour - scale.startHour + 1 },
-    (_, index) => (scale.startHour + index) * MINUTES_PER_HOUR,
-  );
+  const hourMinutes = listHourMinutes({
+    startMinute: scale.startHour * MINUTES_PER_HOUR,
+    endMinute: scale.endHour * MINUTES_PER_HOUR,
+  });
 
   return hourMinutes.map((minuteOfDay) => (
     <View key={minuteOfDay} style={[styles.row, { top: getMinuteTop(minuteOfDay, scale) }]}>

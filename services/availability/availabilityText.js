@@ -1,4 +1,4 @@
-import { getRangeMinutes } from '../../utils/timeRanges';
+import { getDurationMinutes, getRangeMinutes } from '../../utils/timeRanges';
 import { toTimeString } from '../../utils/times';
 import { isNestedRange } from './dateRanges';
 import { getWeeklyMinutes } from './getWeeklyMinutes';
@@ -14,6 +14,11 @@ export function describeWeeklyTotal(week, { t, formatter }) {
 /** "16:00–19:00" */
 export function describeRange(range, formatter) {
   return formatter.formatTimeRange(toTimeString(range.startMinute), getRangeMinutes(range));
+}
+
+/** "22:00–06:00" */
+export function describeTimes(times, formatter) {
+  return formatter.formatTimeRange(times.startTime, getDurationMinutes(times));
 }
 
 /** "Saturday and Sunday, 10:00–13:00" */

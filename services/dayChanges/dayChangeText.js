@@ -1,5 +1,5 @@
 import { countDays } from '../../utils/dateRanges';
-import { getDurationMinutes } from '../../utils/timeRanges';
+import { describeTimes } from '../availability/availabilityText';
 
 /** "Change today" or "Change Thu 22 Apr" */
 export function getDayMenuTitle(date, today, { t, formatter }) {
@@ -13,11 +13,6 @@ export function getMoveValues(movedSessions, { formatList, formatTime }) {
     count: movedSessions.length,
     times: formatList(movedSessions.map((session) => formatTime(session.startTime))),
   };
-}
-
-/** "22:00–06:00" */
-export function describeTimes(times, formatter) {
-  return formatter.formatTimeRange(times.startTime, getDurationMinutes(times));
 }
 
 /** "Busy on Thu 22 Apr, 09:00–17:00." or "Busy on 3 days, 09:00–17:00." */

@@ -1,15 +1,14 @@
 import { groupBy } from '../../utils/collections';
 import { sumMinutes } from '../../utils/records';
-import { toMinuteOfDay, toWallClock } from '../../utils/times';
+import { toWallClock } from '../../utils/times';
 import { isExamUpcoming, sortExams } from '../exams/examSchedule';
+import { getSessionStart } from '../sessions/sessionStatus';
 import { listStudyEntries } from './studiedMinutes';
 import { listCountedSessions } from './subjectProgress';
 
 function doesEntryPrecedeExamEnd({ date, log, session }, exam) {
   if (date !== exam.date) return date < exam.date;
-  const start = log
-    ? toWallClock(new Date(log.startedAt))
-    : { date, minuteOfDay: toMinuteOfDay(session.startTime) };
+  const start = log ? toWallClock(new Date(log.startedAt)) : getSessionStart(session);
   return isExamUpcoming(exam, start);
 }
 

@@ -1,9 +1,8 @@
 import { memoize } from '../../utils/memoize';
 import { sortByStart } from '../../utils/records';
-import { toMinuteOfDay } from '../../utils/times';
 import { areExamsFinished, findNextExam, getSubjectExams } from '../exams/examSchedule';
 import { findCurrentSeasonStart, isInSeason } from '../seasons/seasons';
-import { getSessionStatus } from './sessionStatus';
+import { getSessionStart, getSessionStatus } from './sessionStatus';
 
 /** Returns the earliest planned session that has not ended at `wallClock`, or null. */
 export function findNextSession(sessions, wallClock) {
@@ -33,6 +32,5 @@ export function listMissedSessions({ sessions, exams, planSettings, timedSession
 
 /** Returns the exam that `session` prepares for: its subject's next one, or null. */
 export function findTargetExam(session, exams) {
-  const sessionStart = { date: session.date, minuteOfDay: toMinuteOfDay(session.startTime) };
-  return findNextExam(getSubjectExams(exams, session.subjectId), sessionStart);
+  return findNextExam(getSubjectExams(exams, session.subjectId), getSessionStart(session));
 }

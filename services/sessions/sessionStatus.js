@@ -1,5 +1,10 @@
 import { toMinuteOfDay } from '../../utils/times';
 
+/** Returns the wall clock at the start of `session`. */
+export function getSessionStart({ date, startTime }) {
+  return { date, minuteOfDay: toMinuteOfDay(startTime) };
+}
+
 /** Returns the minutes of its day that `session` takes. */
 export function getSessionRange(session) {
   const startMinute = toMinuteOfDay(session.startTime);

@@ -1,9 +1,9 @@
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { describeTimes } from '../../../services/availability/availabilityText';
 import { listBusyTimes, removeBusyTime } from '../../../services/availability/exceptions';
 import * as icons from '../../../theme/icons';
-import { getDurationMinutes } from '../../../utils/timeRanges';
 import { BusyTimeSheet } from './BusyTimeSheet';
 import { DateRangeRow } from './DateRangeRow';
 import { DateRangeSection } from './DateRangeSection';
@@ -11,15 +11,15 @@ import { DateRangeSection } from './DateRangeSection';
 /** Lists the busy times in `exceptions`, with an overnight one as one row. */
 export function BusyTimeSection({ exceptions, onChange, onRemove }) {
   const { t } = useTranslation();
-  const { formatDate, formatTimeRange } = useFormatter();
+  const formatter = useFormatter();
   const sheet = useSheet();
 
   function renderRow(busyTime) {
-    const times = formatTimeRange(busyTime.times.startTime, getDurationMinutes(busyTime.times));
+    const times = describeTimes(busyTime.times, formatter);
     return (
       <DateRangeRow
         key={busyTime.id}
-        title={formatDate(busyTime.startDate)}
+        title={formatter.formatDate(busyTime.startDate)}
         endDate={busyTime.endDate}
         icon={icons.briefcase}
         details={[t('availability.busyTimes.row', { times })]}

@@ -4,8 +4,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../../theme/tokens';
 import { WEEKDAYS } from '../../../utils/dates';
-import { getRangeMinutes } from '../../../utils/timeRanges';
-import { MINUTES_PER_HOUR } from '../../../utils/times';
+import { listHourMinutes } from '../../../utils/timeRanges';
 import { AppText } from '../../ui/AppText';
 import { HOUR_LABEL_WIDTH, MAX_LABEL_SCALE, getMinuteOffset } from './gridGeometry';
 
@@ -15,13 +14,6 @@ const LABEL_PROPS = {
   isCentered: true,
   maxFontSizeMultiplier: MAX_LABEL_SCALE,
 };
-
-function listHourMinutes(gridRange) {
-  return Array.from(
-    { length: getRangeMinutes(gridRange) / MINUTES_PER_HOUR + 1 },
-    (_, index) => gridRange.startMinute + index * MINUTES_PER_HOUR,
-  );
-}
 
 export function WeekdayLabels() {
   const { formatWeekday } = useFormatter();
