@@ -2,6 +2,7 @@ import { AppStack } from '../components/navigation/AppStack';
 import { ExternalNavigation } from '../components/navigation/ExternalNavigation';
 import { TimeZoneReloader } from '../components/navigation/TimeZoneReloader';
 import { RecoveryScreen } from '../components/recovery/RecoveryScreen';
+import { OpenedDateRecorder } from '../components/topics/OpenedDateRecorder';
 import { SessionReviewHost } from '../components/topics/SessionReviewHost';
 import { useAppStore } from '../hooks/useAppStore';
 import { useToastLifecycle } from '../hooks/useToastLifecycle';
@@ -21,6 +22,7 @@ export default function RootLayout() {
     <>
       <AppStack />
       <SessionReviewHost />
+      <OpenedDateRecorder />
       <ExternalNavigation />
       <TimeZoneReloader />
     </>

@@ -1,4 +1,5 @@
 import { i18n } from '../i18n/i18n';
+import { snapshotMissedSessions } from '../services/topics/snapshotMissedSessions';
 import { appendTopics, removeTopic, swapTopic } from '../services/topics/topicEditing';
 import { toDateString } from '../utils/dates';
 import { findById, upsertRecord, upsertRecords } from '../utils/records';
@@ -23,6 +24,16 @@ export function createTopicSlice({ set, get }) {
     moveTopic(topicId, offset) {
       const topic = findById(get().topics, topicId);
       get().commitChanges({ topics: swapTopic(get().topics, topic, offset) });
+    },
+
+    /** Stores `today`, with the topics that sessions have shown since the previous such date. */
+    recordOpenedDate(today) {
+      const { appSettings, commitOutsideUndo } = get();
+      const { lastOpenedDate = today } = appSettings;
+      commitOutsideUndo({
+        sessions: snapshotMissedSessions(get(), { lastOpenedDate, today }),
+        appSettings: { ...appSettings, lastOpenedDate: today },
+      });
     },
 
     deleteTopic(topicId) {

@@ -179,6 +179,8 @@ const appSettingsSchema = v.object({
   rhythmName: v.picklist(['continuous', 'short', 'long', 'custom']),
   customRhythm: rhythmSchema,
   timerAlertsOffered: v.boolean(),
+  // Absent until the app has been open with topics.
+  lastOpenedDate: v.optional(dateSchema),
 });
 
 /** The schema of a record and the record limit of each collection that is an array. */
