@@ -107,6 +107,17 @@ it('does not remove similar exams at the foot of each page as a footer', async (
   expect(await readSittings(pages, { isRuled: false })).toContain('Latin Paper 2 2027-05-14 15:00');
 });
 
+it('keeps the columns on a page that has one exam between a header and a footer', async () => {
+  const buildPage = (rows, pageText) => [
+    ['02/03/2027, 10:32', '', 'Exams'],
+    ...rows,
+    ['Hill School', '', '', pageText],
+  ];
+  const pages = [buildPage([HEADER, MATHS_ROW], '1/2'), buildPage([['', '13:00', 'Art']], '2/2')];
+
+  expect((await readSittings(pages, { isRuled: false }))[1]).toBe('Art 2027-05-13 13:00');
+});
+
 it('reads a grid with rulings', async () => {
   expect(await readSittings([GRID_ROWS])).toEqual(EXPECTED_SITTINGS);
 });

@@ -81,8 +81,8 @@ function fitsColumns({ phrases }, edges) {
  */
 export function findColumnEdges(lines, previousEdges) {
   const tableLines = selectTableLines(lines);
-  const edges = listGapEdges([...tableLines, ...selectOutdentedDateLines(lines, tableLines)]);
   const continuesTable =
     tableLines.length > 0 && tableLines.every((line) => fitsColumns(line, previousEdges));
-  return continuesTable && edges.length < previousEdges.length ? previousEdges : edges;
+  if (continuesTable) return previousEdges;
+  return listGapEdges([...tableLines, ...selectOutdentedDateLines(lines, tableLines)]);
 }
