@@ -85,8 +85,8 @@ describe('a date that is centred beside its rows', () => {
       [129, '', '11:00 -'],
       [129.5, '14 May 2027'],
       [140, '', '12:00', 'Law'],
-      [152, '', '13:00 -'],
-      [163, '', '14:00', 'Latin'],
+      [152, '', '13:00 -', 'Environmental Systems and'],
+      [163, '', '14:00', 'Societies'],
     ];
 
     const { exams } = await parseBytes(buildUnruledPdf([page]));
