@@ -49,7 +49,7 @@ async function doubleTapButton(page, name, { path, sheet }) {
     await doubleTap(getControl(page, 'button', name).last());
 
     if (sheet) {
-      await expect(sheets.last()).toHaveAttribute('aria-label', sheet);
+      await expect(sheets.last()).toHaveAccessibleName(sheet);
     } else {
       await expect(sheets).toHaveCount(0);
       await expect.poll(() => new URL(page.url()).pathname).toBe(path);
