@@ -67,7 +67,8 @@ function createPlatformProject(platform, directories) {
         ESBUILD_TRANSFORMER,
         { platform },
       ],
-      'lazyLibraries\\.js$': ESBUILD_TRANSFORMER,
+      // These call `import()`, which Babel would leave to Metro.
+      'services/(import|export)/.*\\.js$': ESBUILD_TRANSFORMER,
       // As in Metro, React Compiler compiles the app.
       '^(?!.*node_modules).*\\.js$': [
         'babel-jest',

@@ -20,9 +20,22 @@ export async function flushUiUpdates() {
   for (let index = 0; index < openSheetCount; index += 1) await advanceTime(MOTION_DURATION_MS);
 }
 
+// Every control has a label. `getByRole` would also search each one's text, which is slow.
+function getControl(role, name) {
+  const controls = getTopLayer()
+    .getAllByLabelText(name)
+    .filter(({ props }) => (role instanceof RegExp ? role.test(props.role) : role === props.role));
+  if (controls.length !== 1) {
+    throw new Error(
+      `Expected one control with role ${role} and name ${name}, found ${controls.length}`,
+    );
+  }
+  return controls[0];
+}
+
 /** Presses the reachable control with `role` and the accessible `name`, a string or a RegExp. */
 export async function pressControl(role, name) {
-  fireEvent.press(getTopLayer().getByRole(role, { name }));
+  fireEvent.press(getControl(role, name));
   await flushUiUpdates();
 }
 
