@@ -1,4 +1,10 @@
-import { NOW, buildExam, buildSubject, buildWeekdaySlots } from '../../builders/records';
+import {
+  NOW,
+  buildExam,
+  buildSession,
+  buildSubject,
+  buildWeekdaySlots,
+} from '../../builders/records';
 import { renderApp } from '../../renderApp';
 
 /** Opens the Plan tab of a learner with Maths and Biology. `collections` replace the defaults. */
@@ -11,4 +17,10 @@ export function renderPlan(collections, options) {
     ...collections,
   };
   return renderApp({ data, ...options });
+}
+
+/** Like `renderPlan`, in the Week view and with one session today. */
+export function renderWeek(collections, options) {
+  const data = { sessions: [buildSession()], appSettings: { planView: 'week' }, ...collections };
+  return renderPlan(data, options);
 }
