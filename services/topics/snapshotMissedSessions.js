@@ -8,9 +8,15 @@ import { assignTopics } from './assignTopics';
  * `lastOpenedDate`, because no later assignment was shown.
  */
 export function snapshotMissedSessions(data, { lastOpenedDate, today }) {
+  const missedSessions = data.sessions.filter(
+    ({ status, date, topicIds }) =>
+      status === 'planned' && !topicIds && lastOpenedDate <= date && date < today,
+  );
+  if (missedSessions.length === 0) return data.sessions;
+
   const shownTopicIds = assignTopics({ ...data, now: parseDateString(lastOpenedDate) });
-  const changedSessions = data.sessions
-    .filter(({ id, date, topicIds }) => date < today && !topicIds && shownTopicIds.get(id)?.length)
+  const changedSessions = missedSessions
+    .filter(({ id }) => shownTopicIds.get(id)?.length)
     .map((session) => ({
       ...session,
       topicSnapshot: { topicIds: shownTopicIds.get(session.id), isFinal: true },
