@@ -105,6 +105,11 @@ test('backup and restore', async ({ page }) => {
   });
 });
 
+test('backup and restore on a new phone', async ({ page }) => {
+  await openApp(page, { path: '/backup' });
+  await captureScreen(page, 'backup-new-phone');
+});
+
 test('earlier seasons', async ({ page }) => {
   const planSettings = { ...DEMO_DATA.planSettings, seasonStart: '2027-04-05' };
   await openApp(page, { path: '/seasons', data: { ...DEMO_DATA, planSettings } });
