@@ -14,7 +14,7 @@ import { useExceptionItems } from './useExceptionItems';
 import { useStartNowItems } from './useStartNowItems';
 
 /** Without `onSelect` the row only explains. */
-function MenuRow({ item: { icon, title, subtitle, onSelect }, leaveSheet }) {
+function MenuRow({ item: { icon, title, subtitle, onSelect }, closeSheet }) {
   return (
     <ListRow
       title={title}
@@ -22,7 +22,7 @@ function MenuRow({ item: { icon, title, subtitle, onSelect }, leaveSheet }) {
       titleColor={onSelect ? 'text' : 'textSecondary'}
       leading={<IconTile icon={icon} tone={onSelect ? 'accent' : 'neutral'} size={40} />}
       hasChevron={Boolean(onSelect)}
-      onPress={onSelect && (() => leaveSheet(onSelect))}
+      onPress={onSelect && (() => closeSheet(onSelect))}
     />
   );
 }
@@ -50,14 +50,14 @@ function DayMenuSheetContent({ sheet, onAddSession, ...exceptionHandlers }) {
     <BottomSheet sheet={sheet} title={getDayMenuTitle(date, today, { t, formatter })}>
       <CardList>
         {startNowItems.map((item) => (
-          <MenuRow key={item.title} item={item} leaveSheet={sheet.close} />
+          <MenuRow key={item.title} item={item} closeSheet={sheet.close} />
         ))}
         {[...exceptionItems, addSessionItem].map((item, index) => (
-          <MenuRow key={index} item={item} leaveSheet={sheet.replace} />
+          <MenuRow key={index} item={item} closeSheet={sheet.replace} />
         ))}
       </CardList>
       <CardList>
-        <MenuRow item={availabilityItem} leaveSheet={sheet.close} />
+        <MenuRow item={availabilityItem} closeSheet={sheet.close} />
       </CardList>
     </BottomSheet>
   );
