@@ -5,7 +5,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
-import { isExamUpcoming } from '../../services/exams/examSchedule';
+import { areExamsFinished } from '../../services/exams/examSchedule';
 import { listStudyEntries } from '../../services/progress/studiedMinutes';
 import { isInSeason } from '../../services/seasons/seasons';
 import * as icons from '../../theme/icons';
@@ -26,7 +26,7 @@ export function SeasonFinishedCard() {
   const sessions = useAppStore((state) => state.sessions);
   const logs = useAppStore((state) => state.logs);
   const seasonStart = useAppStore((state) => state.planSettings.seasonStart);
-  if (exams.length === 0 || exams.some((exam) => isExamUpcoming(exam, wallClock))) return null;
+  if (!areExamsFinished(exams, wallClock)) return null;
 
   const countInSeason = (records) =>
     records.filter(({ date }) => isInSeason(date, seasonStart)).length;

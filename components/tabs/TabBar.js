@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useTranslation } from '../../hooks/useTranslation';
 import * as icons from '../../theme/icons';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { CONTENT_COLUMN, RADIUS, SPACING } from '../../theme/tokens';
 import { TimerBar } from '../timer/TimerBar';
 import { TimerMonitor } from '../timer/TimerMonitor';
 import { AppText } from '../ui/AppText';
@@ -86,8 +86,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   tabs: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN,
     flexDirection: 'row',
     paddingHorizontal: SPACING.sm,
   },

@@ -8,7 +8,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { formatCountdown, formatElapsedTime } from '../../services/timer/timerDisplay';
 import { isTimerRunning } from '../../services/timer/timerRecord';
 import * as icons from '../../theme/icons';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
+import { CONTENT_COLUMN, MIN_TOUCH_TARGET, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -63,8 +63,7 @@ export function TimerBar({ onPress }) {
 const useStyles = createStylesHook((colors) => ({
   bar: { width: '100%', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.border },
   control: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN,
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import {
-  MAX_CONTENT_WIDTH,
+  CONTENT_COLUMN,
   MOTION_DURATION_MS,
   RADIUS,
   SHEET_EXIT_DURATION_MS,
@@ -85,8 +85,7 @@ const useStyles = createStylesHook((colors) => ({
   frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     borderTopWidth: 1,

@@ -7,8 +7,7 @@ export const TOPIC_SEPARATOR = ' · ';
 /** Returns "20 sessions · 1 skipped · 2 exams"; a count of 0 is omitted. */
 export function describeCounts(days, { t, formatter }) {
   const sessions = days.flatMap((day) => day.sessions);
-  const { sessionCount } = summarizeSessions(sessions);
-  const skippedCount = sessions.length - sessionCount;
+  const { sessionCount, skippedCount } = summarizeSessions(sessions);
   const examCount = sumBy(days, (day) => day.exams.length);
 
   return formatter.formatDetails([
